@@ -1,0 +1,94 @@
+import { configs, plugins } from 'eslint-config-airbnb-extended';
+import prettier from 'eslint-config-prettier';
+import globals from 'globals';
+
+const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+
+const hostCode = { regex: '(^|/)server/', message: 'Only the server may import server/.' };
+const coreUseCases = {
+  regex: '/core/(?!common/|[a-z]+/(rules|schemas)(/|\\.js$|$))',
+  message: 'The app imports only rules and schemas from core/. Use cases belong to the stand-in.',
+};
+const platformCode = {
+  regex: '^(node:|react|expo|fastify|@fastify/|pg$|better-sqlite3$)|(^|/)(app|server)/',
+  message: 'core/ runs on the server and on phones: platform parts are handed in.',
+};
+const impureCode = {
+  regex: '^(kysely|@date-fns/tz)$|/(database|runtime)/',
+  message: 'The app imports this file, so it may not reach the database or named time zones.',
+};
+
+export default [
+  { ignores: ['app/dist/', 'app/.expo/', 'app/ios/', 'app/android/', '.cache/', 'test-results/'] },
+  plugins.stylistic,
+  plugins.importX,
+  plugins.react,
+  plugins.reactA11y,
+  plugins.reactHooks,
+  ...configs.base.recommended,
+  ...configs.react.recommended.map((config) => ({ ...config, files: ['app/**/*.{js,jsx}'] })),
+  prettier,
+  {
+    files: ['**/*.{js,jsx,cjs,mjs}'],
+    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
+    rules: {
+      // Airbnb bans these for old browsers; queries in one transaction must run in order.
+      'no-restricted-syntax': ['error', 'ForInStatement', 'LabeledStatement', 'WithStatement'],
+      'no-await-in-loop': 'off',
+      'no-continue': 'off',
+      'import-x/prefer-default-export': 'off',
+      'import-x/no-rename-default': 'off',
+      'import-x/no-relative-packages': 'off',
+      'import-x/no-useless-path-segments': ['error', { noUselessIndex: false }],
+      'import-x/extensions': ['error', 'ignorePackages'],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-extraneous-dependencies': 'error',
+      'no-param-reassign': ['error', { props: true, ignorePropertyModificationsFor: ['state', 'draft'] }],
+    },
+  },
+  {
+    files: ['**/*.{js,cjs,mjs}'],
+    ignores: ['core/**', 'app/**'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['core/**', 'server/**'],
+    rules: { 'import-x/no-extraneous-dependencies': ['error', { devDependencies: false }] },
+  },
+  { files: ['core/**'], rules: forbidImports(platformCode) },
+  {
+    files: ['core/common/**', 'core/*/rules/**', 'core/*/schemas/**', 'core/*/{rules,schemas}.js'],
+    rules: forbidImports(platformCode, impureCode),
+  },
+  {
+    files: ['scripts/**', 'bench/**', 'server/cli.js', 'server/commands/**'],
+    rules: { 'no-console': 'off' },
+  },
+  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['app/**/*.{js,jsx}'],
+    languageOptions: {
+      globals: { ...globals.browser, ...globals.commonjs, process: 'readonly', __DEV__: 'readonly' },
+    },
+    settings: { 'import-x/ignore': ['node_modules'] },
+    rules: {
+      ...forbidImports(hostCode, coreUseCases),
+      // Metro picks a platform twin only when the extension is left out.
+      'import-x/extensions': 'off',
+      'import-x/no-extraneous-dependencies': [
+        'error',
+        { packageDir: [import.meta.dirname, `${import.meta.dirname}/app`] },
+      ],
+      'react/react-in-jsx-scope': 'off',
+      'react/jsx-uses-react': 'off',
+      'react/prop-types': 'off',
+      'react/require-default-props': 'off',
+      'react/jsx-props-no-spreading': 'off',
+    },
+  },
+  { files: ['app/services/standIn/**'], rules: forbidImports(hostCode) },
+  {
+    files: ['app/*.config.js', 'app/__tests__/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+];
