@@ -1,0 +1,40 @@
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
+
+// Published as ES modules or untranspiled source, which Jest cannot load as they are.
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'uuid',
+];
+const SCRIPTS = '\\.[jt]sx?$';
+
+function project({ watchPlugins, ...preset }) {
+  const [transformer, options] = preset.transform[SCRIPTS];
+  return {
+    ...preset,
+    rootDir: __dirname,
+    testMatch: ['<rootDir>/__tests__/**/*.test.{js,jsx}'],
+    resolver: require.resolve('react-native-worklets/jest/resolver.js'),
+    // Named here because core/ lies outside app/, where Babel would look for its configuration.
+    transform: {
+      ...preset.transform,
+      [SCRIPTS]: [transformer, { ...options, configFile: false, presets: ['babel-preset-expo'] }],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    setupFiles: [...preset.setupFiles, '<rootDir>/__tests__/support/nativeModules.js'],
+  };
+}
+
+module.exports = { projects: [getIOSPreset(), getAndroidPreset()].map(project), testTimeout: 120_000 };
