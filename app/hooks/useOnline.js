@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import { isOnline, onConnectivityChange } from '../services/connectivity';
+
+export default function useOnline() {
+  return useSyncExternalStore(onConnectivityChange, isOnline);
+}

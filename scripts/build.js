@@ -1,0 +1,72 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+import { APP_DIR, runExpo } from './expo.js';
+
+const ROOT = path.dirname(APP_DIR);
+const THIS_FILE = fileURLToPath(import.meta.url);
+const STAMP = '.source-hash';
+const NOT_SOURCE = /^(\..*|dist|node_modules|ios|android|__tests__)$/;
+const COMPRESSIBLE = /\.(js|mjs|css|html|json|webmanifest|ttf|wasm)$/;
+
+async function listFiles(folder, skip) {
+  const entries = await readdir(folder, { withFileTypes: true });
+  const lists = await Promise.all(
+    entries
+      .filter(({ name }) => !skip?.test(name))
+      .map((entry) => {
+        const file = path.join(folder, entry.name);
+        return entry.isDirectory() ? listFiles(file, skip) : file;
+      }),
+  );
+  return lists.flat().sort();
+}
+
+async function hashSources(env) {
+  const folders = [APP_DIR, path.join(ROOT, 'core')].filter(existsSync);
+  const sources = await Promise.all(folders.map((folder) => listFiles(folder, NOT_SOURCE)));
+  const hash = createHash('sha256').update(JSON.stringify(env));
+  for (const file of [...sources.flat(), THIS_FILE, path.join(ROOT, 'package-lock.json')]) {
+    hash.update(path.relative(ROOT, file)).update(await readFile(file));
+  }
+  return hash.digest('hex');
+}
+
+async function writeCompressedTwins(file) {
+  const bytes = await readFile(file);
+  const [brotli, gzip] = await Promise.all([
+    promisify(zlib.brotliCompress)(bytes, { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    promisify(zlib.gzip)(bytes),
+  ]);
+  await Promise.all([writeFile(`${file}.br`, brotli), writeFile(`${file}.gz`, gzip)]);
+}
+
+/** Exports the web app to `outDir` unless it is fresh. `env` holds EXPO_PUBLIC_ values. Resolves to `outDir`. */
+export async function buildWebApp({ outDir = path.join(APP_DIR, 'dist'), env = {} } = {}) {
+  const hash = await hashSources(env);
+  const stamp = path.join(outDir, STAMP);
+  if (existsSync(stamp) && (await readFile(stamp, 'utf8')) === hash) return outDir;
+
+  console.error('Building the web app…');
+  // Built aside, so that a failed build leaves the last good one in place.
+  await mkdir(path.join(APP_DIR, '.expo'), { recursive: true });
+  const staging = await mkdtemp(path.join(APP_DIR, '.expo', 'export-'));
+  try {
+    await runExpo(['export', '--platform', 'web', '--output-dir', staging], env);
+    const files = await listFiles(staging);
+    await Promise.all(files.filter((file) => COMPRESSIBLE.test(file)).map(writeCompressedTwins));
+    await writeFile(path.join(staging, STAMP), hash);
+    await rm(outDir, { recursive: true, force: true });
+    await mkdir(path.dirname(outDir), { recursive: true });
+    await rename(staging, outDir);
+  } finally {
+    await rm(staging, { recursive: true, force: true });
+  }
+  return outDir;
+}
+
+if (process.argv[1] === THIS_FILE) await buildWebApp();
