@@ -1,8 +1,8 @@
 import axios from 'axios';
 import Constants from 'expo-constants';
-import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import createSignal from '../../utils/createSignal';
+import newId from '../../utils/newId';
 import { errorFromAxios } from './errors';
 
 const TIMEOUT_MS = 15_000;
@@ -37,7 +37,7 @@ export const onTokenRefused = tokenRefused.listen;
 client.interceptors.request.use(
   (config) => {
     config.headers.set(authHeaders(), false);
-    if (config.method === 'post') config.headers.set('Idempotency-Key', randomUUID(), false);
+    if (config.method === 'post') config.headers.set('Idempotency-Key', newId(), false);
     return { ...config, baseURL: serverUrl() };
   },
   null,
