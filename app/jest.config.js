@@ -13,6 +13,8 @@ const UNTRANSPILED_PACKAGES = [
   'react-redux',
   'immer',
   'uuid',
+  'p-limit',
+  'yocto-queue',
 ];
 const SCRIPTS = '\\.[jt]sx?$';
 

@@ -1,0 +1,46 @@
+// A file in hand is `{uri, name, mediaType, size}`. Temporary ones live in one folder, so that they can be swept.
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+
+const temporaryFolder = () => new Directory(Paths.cache, 'temporary-files');
+
+/** Uploads and the share sheet show the name on disk, so each file has its own folder and keeps its name. */
+export function fileIn(folder, name) {
+  return new File(folder, name.replace(/[/\\"\r\n]|^\.+$/g, '_'));
+}
+
+function newTemporaryFile(name) {
+  const folder = new Directory(temporaryFolder(), randomUUID());
+  folder.create({ intermediates: true });
+  return fileIn(folder, name);
+}
+
+export const describeFile = ({ uri, size }, { name, mediaType }) => ({ uri, size, name, mediaType });
+
+/** Takes over the copy that a picker left in the cache. */
+export async function fileFromPicker({ uri }, details) {
+  const file = newTemporaryFile(details.name);
+  await new File(uri).move(file);
+  return describeFile(file, details);
+}
+
+export function fileFromBytes(bytes, details) {
+  const file = newTemporaryFile(details.name);
+  file.write(bytes);
+  return describeFile(file, details);
+}
+
+export const readBytes = ({ uri }) => new File(uri).bytes();
+
+export function deleteFolder(folder) {
+  if (folder.exists) folder.delete();
+}
+
+/** Deletes a temporary file. A kept one stays until it is discarded. */
+export function releaseFile({ uri }) {
+  if (uri.startsWith(temporaryFolder().uri)) deleteFolder(new File(uri).parentDirectory);
+}
+
+export function clearTemporaryFiles() {
+  deleteFolder(temporaryFolder());
+}

@@ -1,0 +1,14 @@
+const MESSAGES = {
+  camera_denied: 'Leave Claims is not allowed to use the camera.',
+  file_missing: 'This file is no longer on this device. Attach it again.',
+  file_too_large: 'This file is larger than 20 MB. Choose a smaller one.',
+  file_type: 'Choose a photo or a PDF.',
+  not_kept: 'The file could not be saved on this device. Free some storage and try again.',
+  photo_unreadable: 'This picture cannot be read. Choose a JPEG or PNG, or take a photo.',
+  print_protected: 'A protected PDF cannot be printed from here. Save it and print it from another app.',
+};
+
+/** A failure on the device, with a `code` and a `message` like the API client's, but no `status`. */
+export default function fileError(code) {
+  return Object.assign(new Error(MESSAGES[code]), { code });
+}

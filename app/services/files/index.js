@@ -1,0 +1,6 @@
+export { discardAttachment, ensureUploaded, keepAttachment } from './attachments';
+export { clearTemporaryFiles, releaseFile } from './deviceFiles';
+export { saveDownload } from './downloads';
+export { FILE_TYPES } from './mediaTypes';
+export { choosePhoto, pickDocuments, recoverPhoto, takePhoto } from './picking';
+export { uploadFile } from './transfers';

@@ -1,0 +1,81 @@
+// Each picker resolves to a file in hand, or to nothing when the person backs out.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getDocumentAsync } from 'expo-document-picker';
+import { getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { mayUseCamera } from './camera';
+import { fileFromPicker, releaseFile } from './deviceFiles';
+import encodePhoto from './encodePhoto';
+import fileError from './fileError';
+import { FILE_TYPES, isImage, PDF } from './mediaTypes';
+import PHOTO_KINDS from './photoKinds';
+
+const ASKER_KEY = 'photo-asked-by';
+const ATTACHMENT_BYTES = 20 * 1024 * 1024;
+
+async function shrinkPhoto(photo, kind) {
+  try {
+    return await encodePhoto(photo, PHOTO_KINDS[kind], photo.name.replace(/\.[^.]+$/, ''));
+  } catch {
+    throw fileError('photo_unreadable');
+  } finally {
+    releaseFile(photo);
+  }
+}
+
+async function photoFrom(result, kind) {
+  const [asset] = result?.assets ?? [];
+  if (!asset) return null;
+  const name = kind === 'selfie' ? 'Selfie' : (asset.fileName ?? 'Photo');
+  return shrinkPhoto(await fileFromPicker(asset, { name, mediaType: asset.mimeType }), kind);
+}
+
+// Android may kill the app while the camera is in front. The note says whose photo comes back.
+async function remembering(askedBy, launch) {
+  if (Platform.OS !== 'android') return launch();
+  await AsyncStorage.setItem(ASKER_KEY, askedBy ?? '');
+  try {
+    return await launch();
+  } finally {
+    await AsyncStorage.removeItem(ASKER_KEY);
+  }
+}
+
+/** `kind` is 'selfie' or 'document'. `askedBy` names the employee and the field, for `recoverPhoto`. */
+export async function takePhoto({ kind = 'document', askedBy } = {}) {
+  if (!(await mayUseCamera())) throw fileError('camera_denied');
+  const cameraType = PHOTO_KINDS[kind].camera;
+  const result = await remembering(askedBy, () => launchCameraAsync({ mediaTypes: 'images', cameraType }));
+  return photoFrom(result, kind);
+}
+
+export async function choosePhoto({ askedBy } = {}) {
+  const result = await remembering(askedBy, () => launchImageLibraryAsync({ mediaTypes: 'images' }));
+  return photoFrom(result, 'document');
+}
+
+/** The photo that `askedBy` was waiting for when Android killed the app, if any. */
+export async function recoverPhoto({ kind = 'document', askedBy }) {
+  if (Platform.OS !== 'android' || (await AsyncStorage.getItem(ASKER_KEY)) !== askedBy) return null;
+  const result = await getPendingResultAsync();
+  if (result) await AsyncStorage.removeItem(ASKER_KEY);
+  return photoFrom(result, kind);
+}
+
+/** Resolves to a list of files, unchanged. `types` is one of FILE_TYPES. */
+export async function pickDocuments({ types, multiple = false }) {
+  const { assets } = await getDocumentAsync({ type: types, multiple, base64: false });
+  return Promise.all(
+    (assets ?? []).map((asset) => fileFromPicker(asset, { name: asset.name, mediaType: asset.mimeType })),
+  );
+}
+
+/** A PDF or a picture from the device's files, ready to be attached. */
+export async function chooseAttachmentFile() {
+  const [file] = await pickDocuments({ types: FILE_TYPES.attachment });
+  if (!file) return null;
+  if (isImage(file.mediaType)) return shrinkPhoto(file, 'document');
+  if (file.mediaType === PDF && file.size <= ATTACHMENT_BYTES) return file;
+  releaseFile(file);
+  throw fileError(file.mediaType === PDF ? 'file_too_large' : 'file_type');
+}

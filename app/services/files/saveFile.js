@@ -1,0 +1,3 @@
+import { shareAsync } from 'expo-sharing';
+
+export default ({ uri, name, mediaType }) => shareAsync(uri, { mimeType: mediaType, dialogTitle: name });

@@ -1,0 +1,3 @@
+export default async function saveFile({ uri, name }) {
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+}
