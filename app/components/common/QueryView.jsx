@@ -1,0 +1,16 @@
+import { shownData } from './queryData';
+import QueryError from './QueryError';
+import SkeletonRows from './SkeletonRows';
+import StaleNotice from './StaleNotice';
+
+// Calls `children(data)` once there is data, fresh or cached; until then shows `skeleton` or the error.
+export default function QueryView({ query, skeleton = <SkeletonRows />, children }) {
+  const data = shownData(query);
+  if (data === undefined) return query.isError ? <QueryError query={query} /> : skeleton;
+  return (
+    <>
+      <StaleNotice query={query} />
+      {children(data)}
+    </>
+  );
+}

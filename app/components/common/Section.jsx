@@ -1,0 +1,35 @@
+import { isValidElement } from 'react';
+import { SPACING } from '../../constants';
+import Button from './Button';
+import Row from './Row';
+import Stack from './Stack';
+import Text from './Text';
+
+// The button keeps its full target without pushing the heading away from its content.
+const ACTION = { marginVertical: -SPACING.md, marginEnd: -SPACING.sm };
+
+// `action` is Button's props, such as `{title, onPress}`, or an element.
+export default function Section({ title, description, action, gap = 'md', style, children }) {
+  return (
+    <Stack gap={gap} style={style}>
+      <Row>
+        <Stack grow gap="xxs">
+          <Text variant="heading" level={2}>
+            {title}
+          </Text>
+          {!!description && (
+            <Text variant="label" tone="secondary">
+              {description}
+            </Text>
+          )}
+        </Stack>
+        {isValidElement(action) || !action ? (
+          action
+        ) : (
+          <Button variant="plain" size="small" style={ACTION} {...action} />
+        )}
+      </Row>
+      {children}
+    </Stack>
+  );
+}

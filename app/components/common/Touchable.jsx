@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { MOTION, MotionPressable } from './motion';
+
+const SHRUNK = { opacity: 0.85, transform: [{ scale: 0.98 }] };
+const AT_REST = { opacity: 1, transform: [{ scale: 1 }] };
+
+// The base of everything that can be pressed. It shrinks under a finger or, with `shrink={false}`, only takes
+// `activeStyle`, which a hovering pointer also brings. `selected` marks the current one of several buttons.
+export default function Touchable({
+  role = 'button',
+  shrink = true,
+  selected,
+  activeStyle,
+  style,
+  onPress,
+  disabled,
+  ...rest
+}) {
+  const [pressed, setPressed] = useState(false);
+  const [hovered, setHovered] = useState(false);
+
+  // react-native-web presses only buttons with the space bar.
+  const pressOnSpace = (event) => {
+    if (event.key !== ' ' || role === 'button' || disabled) return;
+    event.preventDefault();
+    onPress(event);
+  };
+  const platformProps =
+    Platform.OS === 'web'
+      ? { onKeyDown: pressOnSpace, 'aria-pressed': selected }
+      : { 'aria-selected': selected };
+
+  return (
+    <MotionPressable
+      role={role}
+      disabled={disabled}
+      onPress={onPress}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+      onHoverIn={() => setHovered(true)}
+      onHoverOut={() => setHovered(false)}
+      style={[
+        shrink && MOTION.press,
+        shrink && (pressed ? SHRUNK : AT_REST),
+        style,
+        (pressed || hovered) && !disabled && activeStyle,
+      ]}
+      {...platformProps}
+      {...rest}
+    />
+  );
+}

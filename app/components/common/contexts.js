@@ -1,0 +1,7 @@
+import { createContext } from 'react';
+
+// True where rows run from edge to edge of a card, and so bring their own padding.
+export const FlushRowsContext = createContext(false);
+
+// True inside something that already scrolls, where a list must not scroll by itself.
+export const ScrollingContext = createContext(false);

@@ -1,0 +1,64 @@
+import { useEffect, useId, useRef, useState } from 'react';
+import { HEIGHT, RADIUS, SPACING, TYPE } from '../../constants';
+import useTheme from '../../hooks/useTheme';
+
+const BOX = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  minHeight: HEIGHT.field,
+  borderRadius: RADIUS.lg,
+  borderWidth: 1,
+};
+
+// The box shows the focus, so the input has no outline. Below 16 points Safari zooms in on a focused input.
+const INPUT = {
+  flex: 1,
+  minWidth: 0,
+  minHeight: HEIGHT.field - 2,
+  paddingHorizontal: SPACING.lg,
+  fontSize: 16,
+  fontWeight: TYPE.body.fontWeight,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+};
+
+// What every field shares: props for its Field frame and its control, and the look of its box.
+// `register`, from useForm, tells the form that this field is on screen and how to bring it into view.
+export default function useField({ label, error, hint, required, disabled, style, onBlur, register }) {
+  const { colors, tone } = useTheme();
+  const noteId = useId();
+  const ref = useRef(null);
+  const [focused, setFocused] = useState(false);
+
+  useEffect(() => register?.(() => ref.current?.focus?.()), [register]);
+
+  const calmBorder = focused ? colors.text : tone('neutral').border;
+  const borderColor = error ? tone('danger').text : calmBorder;
+  const naming = {
+    'aria-label': label,
+    'aria-invalid': !!error,
+    'aria-describedby': error || hint ? noteId : undefined,
+    accessibilityHint: error || hint,
+  };
+
+  return {
+    frame: { label, required, error, hint, noteId, style },
+    naming,
+    control: {
+      ...naming,
+      ref,
+      'aria-required': required,
+      onFocus: () => setFocused(true),
+      onBlur: () => {
+        setFocused(false);
+        onBlur?.();
+      },
+    },
+    boxStyle: [
+      BOX,
+      { borderColor, backgroundColor: focused ? colors.card : colors.field },
+      focused && { outlineStyle: 'solid', outlineWidth: 1, outlineColor: borderColor },
+    ],
+    inputStyle: [INPUT, { color: disabled ? colors.secondary : colors.text }],
+  };
+}
