@@ -1,3 +1,4 @@
+/* eslint-disable global-require -- Jest hoists these factories above every import. */
 // Stands in for the native side of each library. The app's own code is never mocked.
 import 'react-native-gesture-handler/jestSetup';
 
@@ -8,3 +9,50 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(72),
+  };
+});
+
+jest.mock('@react-native-community/netinfo', () => {
+  const { networkChanged, phone } = require('./device');
+  return {
+    configure() {},
+    addEventListener(listener) {
+      const report = () => listener({ isConnected: phone.online });
+      report();
+      return networkChanged.listen(report);
+    },
+  };
+});
+jest.mock('expo-secure-store', () => {
+  const { phone } = require('./device');
+  return {
+    getItemAsync: async (key) => phone.keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => phone.keychain.set(key, value),
+    deleteItemAsync: async (key) => phone.keychain.delete(key),
+  };
+});
+jest.mock('expo-crypto', () => {
+  const { createHash, randomFillSync, randomUUID } = require('node:crypto');
+  return {
+    randomUUID,
+    getRandomValues: randomFillSync,
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    digest: async (algorithm, bytes) => new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer,
+  };
+});
+jest.mock('expo-print', () => ({
+  printAsync: async (options) => require('./device').phone.printed.push(options),
+}));
+jest.mock('expo-location', () => require('./nativeLocation').default);
+jest.mock('expo-document-picker', () => require('./nativeFiles').documentPicker);
+jest.mock('expo-image-picker', () => require('./nativeFiles').imagePicker);
+jest.mock('expo-image-manipulator', () => require('./nativeFiles').imageManipulator);
+jest.mock('expo-sharing', () => require('./nativeFiles').sharing);
+jest.mock('react-native-pdf', () => require('./nativeFiles').PdfView);

@@ -1,7 +1,7 @@
 // An attachment is plain JSON that fits in a draft or a queue: `{ownerId, localId, name, mediaType, fileId}`.
 // `localId` names the copy on this device and `fileId` the one on the server. Either may be absent.
-import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
+import newId from '../../utils/newId';
 import { releaseFile } from './deviceFiles';
 import { fetchFileLink } from './downloads';
 import fileError from './fileError';
@@ -16,7 +16,7 @@ const uploadedIds = new Map();
 
 /** Moves a file in hand to durable storage. Once this resolves, the attachment survives a restart. */
 export async function keepAttachment(file, ownerId) {
-  const attachment = { ownerId, localId: randomUUID(), name: file.name, mediaType: file.mediaType };
+  const attachment = { ownerId, localId: newId(), name: file.name, mediaType: file.mediaType };
   try {
     await writeKeptFile(attachment, file);
     return attachment;

@@ -1,6 +1,6 @@
 // A file in hand is `{uri, name, mediaType, size}`. Temporary ones live in one folder, so that they can be swept.
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import newId from '../../utils/newId';
 
 const temporaryFolder = () => new Directory(Paths.cache, 'temporary-files');
 
@@ -10,7 +10,7 @@ export function fileIn(folder, name) {
 }
 
 function newTemporaryFile(name) {
-  const folder = new Directory(temporaryFolder(), randomUUID());
+  const folder = new Directory(temporaryFolder(), newId());
   folder.create({ intermediates: true });
   return fileIn(folder, name);
 }
@@ -20,7 +20,8 @@ export const describeFile = ({ uri, size }, { name, mediaType }) => ({ uri, size
 /** Takes over the copy that a picker left in the cache. */
 export async function fileFromPicker({ uri }, details) {
   const file = newTemporaryFile(details.name);
-  await new File(uri).move(file);
+  // A content address on Android is the person's original, not a copy.
+  await new File(uri)[uri.startsWith('content:') ? 'copy' : 'move'](file);
   return describeFile(file, details);
 }
 

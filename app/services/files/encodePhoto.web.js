@@ -1,5 +1,5 @@
 // expo-image-manipulator's web build resamples pixel by pixel in JavaScript, which freezes the page.
-import { fileFromBlob } from './deviceFiles';
+import { fileFromBlob } from './deviceFiles.web';
 import { JPEG } from './mediaTypes';
 
 export default async function encodePhoto(photo, { fit, quality }, stem) {

@@ -1,0 +1,71 @@
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { choosePhoto, discardAttachment, keepAttachment, recoverPhoto, takePhoto } from '../../services/files';
+import { chooseAttachmentFile } from '../../services/files/picking';
+import useSession from '../useSession';
+
+const PICKERS = { camera: takePhoto, library: choosePhoto, files: chooseAttachmentFile };
+
+export default function useAttachmentPicker({ value, onChange, onBeforePick, recoveryKey }) {
+  const ownerId = useSession().employee.id;
+  const askedBy = recoveryKey && `${ownerId}/${recoveryKey}`;
+  const [isChoosing, setIsChoosing] = useState(false);
+  const [busySource, setBusySource] = useState(null);
+  const [error, setError] = useState(null);
+
+  // The form goes on changing while a picker is open.
+  const latest = useRef();
+  useLayoutEffect(() => {
+    latest.current = { value, onChange };
+  });
+
+  function replaceWith(attachment) {
+    const previous = latest.current.value;
+    latest.current.onChange(attachment);
+    return discardAttachment(previous);
+  }
+
+  async function attach(file) {
+    if (!file) return;
+    await replaceWith(await keepAttachment(file, ownerId));
+    // Not sooner: iOS drops a picker that is presented while a sheet is closing.
+    setIsChoosing(false);
+  }
+
+  async function pickFrom(source) {
+    setError(null);
+    setBusySource(source);
+    try {
+      await onBeforePick?.();
+      await attach(await PICKERS[source]({ askedBy }));
+    } catch (failure) {
+      setError(failure);
+    } finally {
+      setBusySource(null);
+    }
+  }
+
+  const recover = useEffectEvent(() =>
+    recoverPhoto({ askedBy })
+      .then(attach)
+      .catch((failure) => {
+        setError(failure);
+        setIsChoosing(true);
+      }),
+  );
+  useEffect(() => {
+    if (askedBy) recover();
+  }, [askedBy]);
+
+  return {
+    isChoosing,
+    busySource,
+    error,
+    pickFrom,
+    open() {
+      setError(null);
+      setIsChoosing(true);
+    },
+    close: () => setIsChoosing(false),
+    remove: () => replaceWith(null),
+  };
+}
