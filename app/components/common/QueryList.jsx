@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { Fragment, isValidElement, useContext } from 'react';
 import { View } from 'react-native';
 import { SPACING } from '../../constants';
+import useRefreshOnFocus from '../../hooks/useRefreshOnFocus';
 import Button from './Button';
 import { ScrollingContext } from './contexts';
 import EmptyState from './EmptyState';
@@ -49,6 +50,7 @@ export default function QueryList({
 }) {
   const isEmbedded = useContext(ScrollingContext);
   const refreshControl = useRefreshControl(onRefresh);
+  useRefreshOnFocus(query);
 
   // Rows of another filter are not shown while this one loads.
   const data = query.isFetching ? query.currentData : shownData(query);

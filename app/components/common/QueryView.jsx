@@ -1,3 +1,4 @@
+import useRefreshOnFocus from '../../hooks/useRefreshOnFocus';
 import { shownData } from './queryData';
 import QueryError from './QueryError';
 import SkeletonRows from './SkeletonRows';
@@ -5,6 +6,7 @@ import StaleNotice from './StaleNotice';
 
 // Calls `children(data)` once there is data, fresh or cached; until then shows `skeleton` or the error.
 export default function QueryView({ query, skeleton = <SkeletonRows />, children }) {
+  useRefreshOnFocus(query);
   const data = shownData(query);
   if (data === undefined) return query.isError ? <QueryError query={query} /> : skeleton;
   return (

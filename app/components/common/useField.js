@@ -1,4 +1,5 @@
 import { useEffect, useId, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { HEIGHT, RADIUS, SPACING, TYPE } from '../../constants';
 import useTheme from '../../hooks/useTheme';
 
@@ -22,6 +23,9 @@ const INPUT = {
   outlineWidth: 0,
 };
 
+// Strips a browser's own input or select, to sit in the box.
+const BARE = { borderWidth: 0, backgroundColor: 'transparent', fontFamily: 'System' };
+
 // What every field shares: props for its Field frame and its control, and the look of its box.
 // `register`, from useForm, tells the form that this field is on screen and how to bring it into view.
 export default function useField({ label, error, hint, required, disabled, style, onBlur, register }) {
@@ -34,15 +38,18 @@ export default function useField({ label, error, hint, required, disabled, style
 
   const calmBorder = focused ? colors.text : tone('neutral').border;
   const borderColor = error ? tone('danger').text : calmBorder;
+  const fill = focused ? colors.card : colors.field;
   const naming = {
     'aria-label': label,
-    'aria-invalid': !!error,
-    'aria-describedby': error || hint ? noteId : undefined,
-    accessibilityHint: error || hint,
+    ...Platform.select({
+      web: { 'aria-invalid': !!error, 'aria-describedby': error || hint ? noteId : undefined },
+      default: { accessibilityHint: error || hint || undefined },
+    }),
   };
 
   return {
     frame: { label, required, error, hint, noteId, style },
+    ref,
     naming,
     control: {
       ...naming,
@@ -54,9 +61,11 @@ export default function useField({ label, error, hint, required, disabled, style
         onBlur?.();
       },
     },
+    fill,
+    bareStyle: BARE,
     boxStyle: [
       BOX,
-      { borderColor, backgroundColor: focused ? colors.card : colors.field },
+      { borderColor, backgroundColor: fill },
       focused && { outlineStyle: 'solid', outlineWidth: 1, outlineColor: borderColor },
     ],
     inputStyle: [INPUT, { color: disabled ? colors.secondary : colors.text }],

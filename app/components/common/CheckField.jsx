@@ -1,0 +1,29 @@
+import { memo, useContext } from 'react';
+import { SPACING } from '../../constants';
+import { FlushRowsContext } from './contexts';
+import Field from './Field';
+import OptionRow from './OptionRow';
+import useField from './useField';
+
+const FLUSH = { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm };
+
+function CheckField({ role = 'checkbox', value, onChange, hint, ...props }) {
+  const field = useField(props);
+  const flush = useContext(FlushRowsContext);
+  return (
+    <Field {...field.frame} label={undefined} style={[flush && FLUSH, props.style]}>
+      <OptionRow
+        {...field.naming}
+        ref={field.ref}
+        role={role}
+        label={props.label}
+        description={hint}
+        checked={!!value}
+        disabled={props.disabled}
+        onPress={() => onChange(!value)}
+      />
+    </Field>
+  );
+}
+
+export default memo(CheckField);

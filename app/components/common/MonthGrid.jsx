@@ -1,0 +1,103 @@
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+import { StyleSheet, View } from 'react-native';
+import { HEIGHT, RADIUS, SPACING } from '../../constants';
+import useTheme from '../../hooks/useTheme';
+import { formatLongDate, formatMonth, WEEKDAY_NAMES } from '../../utils/format';
+import Pager from './Pager';
+import Row from './Row';
+import Stack from './Stack';
+import Text from './Text';
+import Touchable from './Touchable';
+
+// Rounded down, so that seven always fit on a line.
+const COLUMN_PERCENT = 14.28;
+
+const styles = StyleSheet.create({
+  column: { width: `${COLUMN_PERCENT}%` },
+  day: {
+    minHeight: HEIGHT.field,
+    alignItems: 'center',
+    gap: SPACING.xxs,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+  },
+  number: { minWidth: 26, paddingVertical: SPACING.xs, borderRadius: RADIUS.pill, overflow: 'hidden' },
+});
+
+// The days of `month` (YYYY-MM), Monday first. `renderDay(date)` draws under a day's number and
+// `describeDay(date)` says the same in words; `isMuted(date)` greys a day off.
+export default function MonthGrid({
+  month,
+  onMonthChange,
+  today,
+  selected,
+  onSelect,
+  renderDay,
+  describeDay,
+  isMuted,
+}) {
+  const { colors } = useTheme();
+  const first = parseISO(month);
+  const stepBy = (months) => () => onMonthChange(format(addMonths(first, months), 'yyyy-MM'));
+  const Day = onSelect ? Touchable : View;
+
+  const drawDay = (_, index) => {
+    const date = `${month}-${String(index + 1).padStart(2, '0')}`;
+    const isSelected = date === selected;
+    return (
+      <Day
+        key={date}
+        aria-label={[formatLongDate(date), date === today && 'today', describeDay?.(date)]
+          .filter(Boolean)
+          .join(', ')}
+        {...(onSelect
+          ? {
+              selected: isSelected,
+              onPress: () => onSelect(date),
+              activeStyle: { backgroundColor: colors.field },
+            }
+          : { accessible: true, role: 'img' })}
+        style={[
+          styles.column,
+          styles.day,
+          { borderColor: isSelected ? colors.accent : 'transparent' },
+          index === 0 && { marginStart: `${(getISODay(first) - 1) * COLUMN_PERCENT}%` },
+        ]}
+      >
+        <Text
+          variant="label"
+          align="center"
+          tone={isMuted?.(date) ? 'secondary' : undefined}
+          style={[
+            styles.number,
+            date === today && { backgroundColor: colors.accent, color: colors.onAccent },
+          ]}
+        >
+          {index + 1}
+        </Text>
+        {renderDay?.(date)}
+      </Day>
+    );
+  };
+
+  return (
+    <Stack gap="sm">
+      <Pager title={formatMonth(month)} unit="month" onPrevious={stepBy(-1)} onNext={stepBy(1)} />
+      <Row aria-hidden gap="none">
+        {WEEKDAY_NAMES.map((name) => (
+          <Text key={name} variant="caption" tone="secondary" align="center" style={styles.column}>
+            {name.slice(0, 2)}
+          </Text>
+        ))}
+      </Row>
+      <Row wrap gap="none" align="stretch">
+        {Array.from({ length: getDaysInMonth(first) }, drawDay)}
+      </Row>
+    </Stack>
+  );
+}

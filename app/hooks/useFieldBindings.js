@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+function createBindings() {
+  const handlers = new Map();
+  const onScreen = new Map();
+  let form;
+
+  const createHandlers = (name) => ({
+    onChange: (value) => form.setValue(name, value),
+    onBlur: () => form.leave(name),
+    onSubmitEditing: () => form.submit(),
+    register: (focus) => {
+      onScreen.set(name, focus);
+      return () => {
+        onScreen.delete(name);
+      };
+    },
+  });
+
+  return {
+    connect(latestForm) {
+      form = latestForm;
+    },
+
+    handlersOf(name) {
+      if (!handlers.has(name)) handlers.set(name, createHandlers(name));
+      return handlers.get(name);
+    },
+
+    // Focuses the first field at fault, and returns the messages that no field on screen will show.
+    pointOut(problems) {
+      const first = [...onScreen.keys()].find((name) => problems[name]);
+      onScreen.get(first)?.();
+      const unseen = Object.keys(problems).filter((name) => !onScreen.has(name));
+      return [...new Set(unseen.map((name) => problems[name]))].join('\n') || null;
+    },
+  };
+}
+
+// useForm's link to its fields. Their handlers never change, so typing redraws only the field typed in.
+export default function useFieldBindings() {
+  return useState(createBindings)[0];
+}
