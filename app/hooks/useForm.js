@@ -1,5 +1,5 @@
 import { getIn, useFormik } from 'formik';
-import { useMemo, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { findProblems } from '../../core/common/validation';
 import newId from '../utils/newId';
 import useFieldBindings from './useFieldBindings';
@@ -114,7 +114,7 @@ export default function useForm({
   const errorOf = (name) =>
     refusal.fields[name] ?? (submitCount > 0 || getIn(touched, name) ? problems[name] : undefined);
 
-  bindings.connect({ setValue, leave, submit });
+  useLayoutEffect(() => bindings.connect({ setValue, leave, submit }));
 
   return {
     values,

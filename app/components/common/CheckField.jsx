@@ -8,13 +8,13 @@ import useField from './useField';
 const FLUSH = { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm };
 
 function CheckField({ role = 'checkbox', value, onChange, hint, ...props }) {
-  const field = useField(props);
+  const { frame, naming, ref } = useField(props);
   const flush = useContext(FlushRowsContext);
   return (
-    <Field {...field.frame} label={undefined} style={[flush && FLUSH, props.style]}>
+    <Field {...frame} label={undefined} style={[flush && FLUSH, props.style]}>
       <OptionRow
-        {...field.naming}
-        ref={field.ref}
+        {...naming}
+        ref={ref}
         role={role}
         label={props.label}
         description={hint}

@@ -56,7 +56,7 @@ export default function MomentField({ mode, value, onChange, min, max, ...props 
     onChange(format(date, pattern));
   }
 
-  function open() {
+  const open = () => {
     if (Platform.OS !== 'android') setDraft(startingPoint());
     else {
       const onValueChange = (event, date) => choose(date);
@@ -67,7 +67,7 @@ export default function MomentField({ mode, value, onChange, min, max, ...props 
         onValueChange,
       });
     }
-  }
+  };
 
   return (
     <Field {...field.frame}>

@@ -13,7 +13,7 @@ export default function Overlays() {
   return (
     <>
       <ConfirmHost />
-      <Toast config={{ ...TOASTS, success: () => null }} topOffset={insets.top + SPACING.sm} />
+      <Toast type="notice" config={TOASTS} topOffset={insets.top + SPACING.sm} />
     </>
   );
 }
