@@ -61,7 +61,10 @@ function manipulate(uri) {
   return context;
 }
 
-export const imageManipulator = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg', PNG: 'png' } };
+export const imageManipulator = {
+  ImageManipulator: { manipulate },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+};
 
 export const sharing = {
   async shareAsync(uri) {

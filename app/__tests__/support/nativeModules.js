@@ -1,4 +1,3 @@
-/* eslint-disable global-require -- Jest hoists these factories above every import. */
 // Stands in for the native side of each library. The app's own code is never mocked.
 import 'react-native-gesture-handler/jestSetup';
 
@@ -7,7 +6,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => require('react-native-safe-area-context/jest/mock.tsx').default,
 );
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });

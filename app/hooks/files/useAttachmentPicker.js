@@ -1,5 +1,11 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { choosePhoto, discardAttachment, keepAttachment, recoverPhoto, takePhoto } from '../../services/files';
+import {
+  choosePhoto,
+  discardAttachment,
+  keepAttachment,
+  recoverPhoto,
+  takePhoto,
+} from '../../services/files';
 import { chooseAttachmentFile } from '../../services/files/picking';
 import useSession from '../useSession';
 

@@ -29,5 +29,10 @@ export default function useAttachmentUpload(attachment, onUploaded) {
   else if (!isOnline) status = 'waiting';
   else if (report.error) status = 'failed';
 
-  return { status, progress: report.progress ?? 0, error: report.error, retry: () => setAttempt(attempt + 1) };
+  return {
+    status,
+    progress: report.progress ?? 0,
+    error: report.error,
+    retry: () => setAttempt(attempt + 1),
+  };
 }

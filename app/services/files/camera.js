@@ -5,5 +5,5 @@ export const mayUseCamera = async () => (await requestCameraPermissionsAsync()).
 
 export const CAMERA_REMEDY = {
   instructions: 'Allow the camera in Settings, then try again.',
-  action: { label: 'Open Settings', onPress: () => Linking.openSettings() },
+  action: { title: 'Open Settings', onPress: () => Linking.openSettings() },
 };

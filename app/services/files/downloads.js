@@ -20,8 +20,8 @@ async function downloadFile(request, options) {
 export const fetchFileLink = async (fileId) => (await client.get(`/files/${fileId}/link`)).data;
 
 /** Downloads through a fresh signed link, and asks for one more if that ran out on the way. */
-export async function downloadLinked(fetchLink, options) {
-  const { url } = await fetchLink();
+export async function downloadLinked(fetchLink, options, urlInHand) {
+  const url = urlInHand ?? (await fetchLink()).url;
   try {
     return await downloadFile({ url }, options);
   } catch (error) {
