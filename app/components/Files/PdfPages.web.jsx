@@ -16,6 +16,7 @@ async function createViewer(container, signal, onPage) {
     annotationMode: AnnotationMode.ENABLE,
     annotationEditorMode: AnnotationEditorType.DISABLE,
     enableAutoLinking: false,
+    removePageBorders: true,
   });
   const fit = () => {
     if (container.clientWidth > 0) viewer.currentScaleValue = 'auto';
