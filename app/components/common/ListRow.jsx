@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
     minHeight: HEIGHT.field,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
-    outlineOffset: -3,
+    outlineOffset: -6,
   },
   // What trails drops below the words when they would be squeezed.
   content: { flex: 1, rowGap: SPACING.xs },
@@ -66,7 +66,7 @@ export default function ListRow({
             {children}
           </Stack>
           {(value != null || !!trailing) && (
-            <Stack gap="xs" align="flex-end" style={styles.end}>
+            <Stack gap="xs" align="flex-end" style={[styles.end, value != null && { marginStart: 'auto' }]}>
               {value != null && <Text variant="strong">{value}</Text>}
               {trailing}
             </Stack>

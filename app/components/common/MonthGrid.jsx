@@ -20,12 +20,11 @@ const styles = StyleSheet.create({
   column: { width: `${COLUMN_PERCENT}%` },
   day: {
     minHeight: HEIGHT.field,
-    alignItems: 'center',
-    gap: SPACING.xxs,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.md,
     borderWidth: 1,
   },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', color: 'transparent' },
   number: { minWidth: 26, paddingVertical: SPACING.xs, borderRadius: RADIUS.pill, overflow: 'hidden' },
 });
 
@@ -49,19 +48,17 @@ export default function MonthGrid({
   const drawDay = (_, index) => {
     const date = `${month}-${String(index + 1).padStart(2, '0')}`;
     const isSelected = date === selected;
+    const spoken = [formatLongDate(date), date === today && 'today', describeDay?.(date)];
     return (
       <Day
         key={date}
-        aria-label={[formatLongDate(date), date === today && 'today', describeDay?.(date)]
-          .filter(Boolean)
-          .join(', ')}
         {...(onSelect
           ? {
               selected: isSelected,
               onPress: () => onSelect(date),
               activeStyle: { backgroundColor: colors.field },
             }
-          : { accessible: true, role: 'img' })}
+          : { accessible: true })}
         style={[
           styles.column,
           styles.day,
@@ -69,18 +66,21 @@ export default function MonthGrid({
           index === 0 && { marginStart: `${(getISODay(first) - 1) * COLUMN_PERCENT}%` },
         ]}
       >
-        <Text
-          variant="label"
-          align="center"
-          tone={isMuted?.(date) ? 'secondary' : undefined}
-          style={[
-            styles.number,
-            date === today && { backgroundColor: colors.accent, color: colors.onAccent },
-          ]}
-        >
-          {index + 1}
-        </Text>
-        {renderDay?.(date)}
+        <Text style={styles.unseen}>{spoken.filter(Boolean).join(', ')}</Text>
+        <Stack aria-hidden gap="xxs" align="center">
+          <Text
+            variant="label"
+            align="center"
+            tone={isMuted?.(date) ? 'secondary' : undefined}
+            style={[
+              styles.number,
+              date === today && { backgroundColor: colors.accent, color: colors.onAccent },
+            ]}
+          >
+            {index + 1}
+          </Text>
+          {renderDay?.(date)}
+        </Stack>
       </Day>
     );
   };

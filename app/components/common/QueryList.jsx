@@ -52,8 +52,7 @@ export default function QueryList({
   const refreshControl = useRefreshControl(onRefresh);
   useRefreshOnFocus(query);
 
-  // Rows of another filter are not shown while this one loads.
-  const data = query.isFetching ? query.currentData : shownData(query);
+  const data = shownData(query);
   const rows = toRows(select(itemsOf(data)), sectionOf);
   const keyOfRow = ({ item }) => String(keyOf(item));
   const drawRow = ({ item, index, place }) => <GroupedRow {...place}>{renderItem(item, index)}</GroupedRow>;

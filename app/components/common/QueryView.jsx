@@ -5,9 +5,10 @@ import SkeletonRows from './SkeletonRows';
 import StaleNotice from './StaleNotice';
 
 // Calls `children(data)` once there is data, fresh or cached; until then shows `skeleton` or the error.
-export default function QueryView({ query, skeleton = <SkeletonRows />, children }) {
+// `keepPrevious` leaves the last answer up while other arguments load, as when paging a calendar.
+export default function QueryView({ query, skeleton = <SkeletonRows />, keepPrevious = false, children }) {
   useRefreshOnFocus(query);
-  const data = shownData(query);
+  const data = keepPrevious && query.isFetching ? query.data : shownData(query);
   if (data === undefined) return query.isError ? <QueryError query={query} /> : skeleton;
   return (
     <>

@@ -16,17 +16,16 @@ const CARD = {
   borderWidth: 1,
 };
 
+// With no action to offer it lets presses through to the header beneath.
 export default function ToastCard({ tone, title, message, action }) {
-  const { colors, shadows } = useTheme();
+  const { colors, shadows, isDark, tone: toneOf } = useTheme();
+  const surface = { backgroundColor: isDark ? colors.field : colors.card, borderColor: toneOf(tone).border };
   const act = () => {
     hideToast();
     action.onPress();
   };
   return (
-    <Row
-      role="alert"
-      style={[CARD, shadows.floating, { backgroundColor: colors.card, borderColor: colors.border }]}
-    >
+    <Row role="alert" style={[CARD, shadows.floating, surface, !action && { pointerEvents: 'none' }]}>
       <IconTile icon={TONE_ICONS[tone]} tone={tone} size={36} />
       <Stack grow gap="xxs">
         {!!title && <Text variant="strong">{title}</Text>}

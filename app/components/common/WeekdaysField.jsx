@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { HEIGHT, RADIUS, SPACING } from '../../constants';
+import useLayout from '../../hooks/useLayout';
 import useTheme from '../../hooks/useTheme';
 import { WEEKDAY_NAMES } from '../../utils/format';
 import Field from './Field';
@@ -12,7 +13,7 @@ const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const DAY = {
   flexGrow: 1,
   minWidth: HEIGHT.target,
-  maxWidth: 96,
+  maxWidth: 56,
   minHeight: HEIGHT.button,
   justifyContent: 'center',
   paddingHorizontal: SPACING.xs,
@@ -23,6 +24,7 @@ const DAY = {
 // `value` is a sorted array of ISO weekdays, where Monday is 1.
 function WeekdaysField({ value, onChange, ...props }) {
   const { colors, tone } = useTheme();
+  const { isWide } = useLayout();
   const field = useField(props);
   const isOn = (day) => !!value?.includes(day);
   const toggle = (pressed) => onChange(WEEKDAYS.filter((day) => isOn(day) !== (day === pressed)));
@@ -31,7 +33,7 @@ function WeekdaysField({ value, onChange, ...props }) {
 
   return (
     <Field {...field.frame}>
-      <Row wrap gap={2} role="group" {...field.naming}>
+      <Row wrap gap={isWide ? 'sm' : 'xxs'} role="group" {...field.naming}>
         {WEEKDAYS.map((day) => (
           <Touchable
             key={day}

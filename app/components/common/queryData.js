@@ -1,8 +1,8 @@
-// RTK Query's `data` keeps the last arguments' answer, which must not pass for this one's when it fails.
-// Nor is a record shown any longer once the server says that it is gone or closed to this person.
-export function shownData({ data, currentData, isError, error }) {
-  if (!isError) return data;
-  return [403, 404].includes(error.status) ? undefined : currentData;
+// RTK Query's `data` lingers from the last arguments, and one record must never pass for another.
+// Nor is a record shown once the server says that it is gone, or closed to this person.
+export function shownData(query) {
+  if ([403, 404].includes(query.error?.status)) return undefined;
+  return 'currentData' in query ? query.currentData : query.data;
 }
 
 // The rows of an infinite query, of one `{items}` page, or of a plain array.
