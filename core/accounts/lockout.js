@@ -1,0 +1,44 @@
+import { MINUTE_MS } from '../common/dates.js';
+import { Refusal } from '../common/errors.js';
+import { prepared, preparedOne } from '../database/prepared.js';
+
+const FAILURES_BEFORE_LOCK = 5;
+const LOCK_MS = 15 * MINUTE_MS;
+
+const findFailures = preparedOne((db, p) =>
+  db.selectFrom('signInFailures').selectAll().where('id', '=', p.id),
+);
+
+const saveFailures = prepared((db, p) =>
+  db
+    .insertInto('signInFailures')
+    .values({ id: p.id, count: p.count, lastFailedAt: p.now })
+    .onConflict((clash) => clash.column('id').doUpdateSet({ count: p.count, lastFailedAt: p.now })),
+);
+
+const deleteFailures = prepared((db, p) => db.deleteFrom('signInFailures').where('id', '=', p.id));
+
+/** Failures count against what was typed, so an unknown account locks like a real one. */
+export const lockoutKey = (ctx, companyCode, email) =>
+  ctx.services.crypto.digest(JSON.stringify([companyCode.toLowerCase(), email.toLowerCase()]));
+
+/** Answers the failures in a row so far, or throws 423 while the account is locked. */
+export async function requireUnlocked(ctx, id) {
+  const failures = await findFailures(ctx, { id });
+  if (!failures || failures.count < FAILURES_BEFORE_LOCK) return failures?.count ?? 0;
+  const leftMs = failures.lastFailedAt + LOCK_MS - ctx.now;
+  if (leftMs <= 0) return 0;
+  const minutes = Math.ceil(leftMs / MINUTE_MS);
+  throw new Refusal(423, 'account_locked', `Too many failed tries. Try again in ${minutes} min.`, {
+    retryAfterSeconds: Math.ceil(leftMs / 1000),
+  });
+}
+
+export const clearFailures = (ctx, id) => deleteFailures(ctx, { id });
+
+/** Counts one try under the lock, so that tries made in parallel count like tries made in turn. */
+export async function settleTry(ctx, id, succeeded) {
+  const count = await requireUnlocked(ctx, id);
+  await (succeeded ? clearFailures(ctx, id) : saveFailures(ctx, { id, count: count + 1, now: ctx.now }));
+  return succeeded;
+}

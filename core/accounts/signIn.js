@@ -1,0 +1,80 @@
+// Hashing is slow, so each use case has two halves: `prepare…` before the transaction, and the rest in it.
+import { invalid, Refusal } from '../common/errors.js';
+import { findCompanyByCode } from '../company/records.js';
+import { updateRow } from '../database/rows.js';
+import { findEmployeeByEmail } from '../people/records.js';
+import { acceptsCode, findCredentials, setPassword } from './credentials.js';
+import { clearFailures, lockoutKey, requireUnlocked, settleTry } from './lockout.js';
+import { canSignIn, startSession } from './sessions.js';
+
+const invalidCredentials = (message = 'Invalid credentials') =>
+  new Refusal(401, 'invalid_credentials', message);
+
+async function findAccount(ctx, { companyCode, email }) {
+  const company = await findCompanyByCode(ctx, companyCode);
+  const employee = company && (await findEmployeeByEmail(ctx, company.id, email));
+  const credentials = employee && canSignIn(employee) ? await findCredentials(ctx, employee.id) : {};
+  return { company, employee, credentials, key: lockoutKey(ctx, companyCode, email) };
+}
+
+async function checkPassword(ctx, account, password) {
+  await requireUnlocked(ctx, account.key);
+  const { passwordHash } = account.credentials;
+  const matches = await ctx.services.passwords.verify(passwordHash, password);
+  return { ...account, matchedHash: matches ? passwordHash : null };
+}
+
+// The password may have been replaced since it was checked.
+const settlePassword = (ctx, { key, credentials }, { matchedHash }) =>
+  settleTry(ctx, key, matchedHash !== null && matchedHash === credentials.passwordHash);
+
+export const lockAccount = (_, { prepared }) => prepared.employee?.id ?? prepared.key;
+
+export const prepareSignIn = async (ctx, { body }) =>
+  checkPassword(ctx, await findAccount(ctx, body), body.password);
+
+export async function signIn(ctx, { body, prepared }) {
+  const account = await findAccount(ctx, body);
+  // Returned, not thrown, so that the failure's count is committed.
+  if (!(await settlePassword(ctx, account, prepared))) return invalidCredentials();
+  return startSession(ctx, account.company, account.employee);
+}
+
+async function requireCode(ctx, body) {
+  const account = await findAccount(ctx, body);
+  if (acceptsCode(ctx, account.credentials, body.code)) return account;
+  throw invalidCredentials(
+    'Invalid credentials. The code may be used or expired; an admin can issue a new one.',
+  );
+}
+
+export const prepareActivation = async (ctx, { body }) => ({
+  ...(await requireCode(ctx, body)),
+  passwordHash: await ctx.services.passwords.hash(body.password),
+});
+
+export async function activate(ctx, { body, prepared }) {
+  const { company, employee, credentials, key } = await requireCode(ctx, body);
+  await setPassword(ctx, employee.id, prepared.passwordHash);
+  await clearFailures(ctx, key);
+  if (credentials.passwordHash) {
+    await updateRow(ctx, 'credentials', employee.id, { passwordResetAt: ctx.instant });
+    ctx.audit({ action: 'Reset the password with a code' });
+  }
+  return startSession(ctx, company, employee);
+}
+
+const findOwnAccount = (ctx) => findAccount(ctx, { companyCode: ctx.company.code, email: ctx.caller.email });
+
+export const preparePasswordChange = async (ctx, { body }) => ({
+  ...(await checkPassword(ctx, await findOwnAccount(ctx), body.currentPassword)),
+  passwordHash: await ctx.services.passwords.hash(body.newPassword),
+});
+
+export async function changePassword(ctx, { prepared }) {
+  if (!(await settlePassword(ctx, await findOwnAccount(ctx), prepared))) {
+    return invalid({ currentPassword: 'This is not your current password.' });
+  }
+  await setPassword(ctx, ctx.caller.id, prepared.passwordHash);
+  return {};
+}

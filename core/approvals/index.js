@@ -1,0 +1,9 @@
+// What features may use of approvals. Each also exports `approvalKinds` from its operations.js.
+export {
+  openApproval,
+  recordAdminAction,
+  rerouteOpenSteps,
+  updateApprovalSummary,
+  withdrawApproval,
+} from './lifecycle.js';
+export { canSeeItem, listOpenItems, readTrail } from './trail.js';

@@ -1,0 +1,39 @@
+// A calendar date is a YYYY-MM-DD string. The arithmetic runs in UTC, where every day is equally long.
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const FIRST_YEAR = 1900;
+export const LAST_YEAR = 2199;
+
+export const toInstant = (ms) => new Date(ms).toISOString();
+
+export const dateAtOffset = (ms, offsetMinutes) => toInstant(ms + offsetMinutes * MINUTE_MS).slice(0, 10);
+
+export const timeAtOffset = (ms, offsetMinutes) => toInstant(ms + offsetMinutes * MINUTE_MS).slice(11, 16);
+
+export const yearOf = (date) => Number(date.slice(0, 4));
+
+export const addDays = (date, days) => dateAtOffset(Date.parse(date) + days * DAY_MS, 0);
+
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** Monday is 1 and Sunday 7. */
+export const isoWeekday = (date) => new Date(date).getUTCDay() || 7;
+
+export const startOfWeek = (date) => addDays(date, 1 - isoWeekday(date));
+
+export const eachDate = (from, to) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+
+export function isDate(text) {
+  if (!/^\d{4}-\d\d-\d\d$/.test(text) || yearOf(text) < FIRST_YEAR || yearOf(text) > LAST_YEAR) return false;
+  // Date.parse rolls 30 February over into March, so the date must also survive the round trip.
+  return !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;
+}
+
+export const isInstant = (text) =>
+  /^.{10}T\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/.test(text) &&
+  isDate(text.slice(0, 10)) &&
+  !Number.isNaN(Date.parse(text));

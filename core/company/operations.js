@@ -1,0 +1,39 @@
+import { companyTime, describeCompany } from './records.js';
+import { settingsSchema } from './schemas.js';
+import { updateSettings } from './settings.js';
+
+export const operations = [
+  {
+    method: 'GET',
+    path: '/health',
+    summary: 'Whether the server can reach its database',
+    access: 'anyone',
+    async run(ctx) {
+      await ctx.connection.query('select 1');
+      return { status: 'ok' };
+    },
+  },
+  {
+    method: 'GET',
+    path: '/time',
+    summary: "The server's time and the company's date",
+    access: 'signedIn',
+    run: (ctx) => ({ now: ctx.instant, ...companyTime(ctx) }),
+  },
+  {
+    method: 'GET',
+    path: '/settings',
+    summary: "The company's settings",
+    access: 'employee',
+    run: (ctx) => describeCompany(ctx.company, ctx.now),
+  },
+  {
+    method: 'PATCH',
+    path: '/settings',
+    summary: 'Change settings',
+    action: 'Changed the settings',
+    access: 'admin',
+    body: settingsSchema,
+    run: (ctx, { body }) => updateSettings(ctx, body),
+  },
+];

@@ -1,0 +1,85 @@
+import { notFound } from '../common/errors.js';
+import { prepared } from './prepared.js';
+
+// Both databases take about 32,000 parameters in one statement; far fewer keeps each pause short.
+const PARAMETERS_PER_STATEMENT = 2000;
+
+const statements = new Map();
+
+function statement(key, build) {
+  if (!statements.has(key)) statements.set(key, prepared(build));
+  return statements.get(key);
+}
+
+const slotsFor = (columns, p) => Object.fromEntries(columns.map((column) => [column, p[column]]));
+
+/** Makes the function that turns a stored row into a record, by reading its flags and JSON. */
+export const decoder =
+  ({ flags = [], json = [] }) =>
+  (row) => {
+    const decoded = { ...row };
+    for (const column of flags) decoded[column] = Boolean(row[column]);
+    for (const column of json) decoded[column] = JSON.parse(row[column]);
+    return decoded;
+  };
+
+export async function insertRow(ctx, table, row) {
+  const columns = Object.keys(row);
+  await statement(`insert ${table} ${columns}`, (db, p) => db.insertInto(table).values(slotsFor(columns, p)))(
+    ctx,
+    row,
+  );
+  return row;
+}
+
+export const chunksOf = (list, size) =>
+  Array.from({ length: Math.ceil(list.length / size) }, (_, index) =>
+    list.slice(index * size, (index + 1) * size),
+  );
+
+/** Inserts rows that all have the same columns, pausing between statements so that reads are still answered. */
+export async function insertRows(ctx, table, rows) {
+  if (rows.length === 0) return;
+  const columns = Object.keys(rows[0]);
+  const chunks = chunksOf(rows, Math.floor(PARAMETERS_PER_STATEMENT / columns.length));
+  for (const chunk of chunks) {
+    const insert = statement(`insert ${chunk.length} ${table} ${columns}`, (db, p) =>
+      db
+        .insertInto(table)
+        .values(
+          chunk.map((_, row) =>
+            Object.fromEntries(columns.map((column, index) => [column, p[row * columns.length + index]])),
+          ),
+        ),
+    );
+    await insert(
+      ctx,
+      chunk.flatMap((row) => columns.map((column) => row[column])),
+    );
+    if (chunks.length > 1) await ctx.pause();
+  }
+}
+
+/** The id must come from a row already read within the caller's company. */
+export async function updateRow(ctx, table, id, changes) {
+  const columns = Object.keys(changes).sort();
+  if (columns.length === 0) return;
+  await statement(`update ${table} ${columns}`, (db, p) =>
+    db.updateTable(table).set(slotsFor(columns, p)).where('id', '=', p.id),
+  )(ctx, { ...changes, id });
+}
+
+/** The row with this id in the caller's company, or undefined. */
+export async function findRow(ctx, table, id) {
+  const [row] = await statement(`find ${table}`, (db, p) =>
+    db.selectFrom(table).selectAll().where('id', '=', p.id).where('companyId', '=', p.companyId),
+  )(ctx, { id, companyId: ctx.company.id });
+  return row;
+}
+
+/** As `findRow`, but a missing row is a 404 for `what`. */
+export async function requireRow(ctx, table, id, what) {
+  const row = await findRow(ctx, table, id);
+  if (!row) throw notFound(what);
+  return row;
+}

@@ -1,0 +1,36 @@
+import { sql } from 'kysely';
+
+// Byte order in both databases, and references that a restore can check at its end.
+function definitionFor(dialect, definition) {
+  const portable = definition.replace(/references (\w+)/, 'references "$1" (id) deferrable');
+  return dialect === 'postgres' ? portable.replace(/^text/, 'text collate "C"') : portable;
+}
+
+const columnList = (columns) => sql.join(columns.map((column) => sql.id(column)));
+
+/**
+ * What migrations build with. A column is `text`, `integer`, `bigint` or `double precision`, then its
+ * constraints, with `references TABLE` last. Flags are integers; dates, instants and JSON are text.
+ */
+export const tableBuilder = ({ dialect, db }) => ({
+  db,
+
+  async createTable(table, columns, { primaryKey } = {}) {
+    const parts = Object.entries(columns).map(
+      ([column, definition]) => sql`${sql.id(column)} ${sql.raw(definitionFor(dialect, definition))}`,
+    );
+    if (primaryKey) parts.push(sql`primary key (${columnList(primaryKey)})`);
+    // Keys are text, so a hidden row number would only add a second tree to write and search.
+    const storage = sql.raw(dialect === 'sqlite' ? 'without rowid' : '');
+    await sql`create table ${sql.id(table)} (${sql.join(parts)}) ${storage}`.execute(db);
+  },
+
+  /** `where` is SQL, with camel-case names in double quotes. */
+  async createIndex(name, table, columns, { unique = false, where } = {}) {
+    const kind = sql.raw(unique ? 'unique index' : 'index');
+    const condition = sql.raw(where ? `where ${where}` : '');
+    await sql`create ${kind} ${sql.id(name)} on ${sql.id(table)} (${columnList(columns)}) ${condition}`.execute(
+      db,
+    );
+  },
+});

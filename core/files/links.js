@@ -1,0 +1,48 @@
+import { canSeeItem } from '../approvals/index.js';
+import { notFound } from '../common/errors.js';
+import { preparedOne } from '../database/prepared.js';
+import { requireRow } from '../database/rows.js';
+import { findEmployee } from '../people/records.js';
+import { Download } from '../runtime/download.js';
+import { signLink } from '../runtime/signedLinks.js';
+import { selectUses } from './uses.js';
+
+const findUnsealed = preparedOne((db, p) =>
+  db.selectFrom('files').selectAll().where('id', '=', p.id).where('sealed', '=', 0),
+);
+
+const SEES_USE = {
+  attachment: (ctx, { itemId, ownerId }) => canSeeItem(ctx, itemId, ownerId),
+  selfie: async (ctx, { ownerId }) =>
+    ctx.isAdmin ||
+    (ctx.caller.role === 'approver' && (await findEmployee(ctx, ownerId)).approverId === ctx.caller.id),
+  private: () => false,
+};
+
+async function canOpen(ctx, file) {
+  if (file.sealed) return false;
+  if (file.uploaderId === ctx.caller.id) return true;
+  for (const use of await selectUses(ctx, { fileId: file.id })) {
+    if (use.ownerId === ctx.caller.id || (await SEES_USE[use.purpose](ctx, use))) return true;
+  }
+  return false;
+}
+
+/** A link to a file that the caller is already known to be allowed to see. */
+export const linkTo = (ctx, { id, name, mediaType }) => ({
+  ...signLink(ctx, `/files/${id}/content`),
+  name,
+  mediaType,
+});
+
+export async function linkToFile(ctx, fileId) {
+  const file = await requireRow(ctx, 'files', fileId, 'file');
+  if (!(await canOpen(ctx, file))) throw notFound('file');
+  return linkTo(ctx, file);
+}
+
+export async function openLinkedFile(ctx, id) {
+  const file = await findUnsealed(ctx, { id });
+  if (!file) throw notFound('file');
+  return new Download({ fileId: id, name: file.name, mediaType: file.mediaType, inline: true });
+}

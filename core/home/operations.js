@@ -1,0 +1,10 @@
+/** Home is one request, to which each feature adds its own keys. */
+export const homeOperation = (sections) => ({
+  feature: 'home',
+  method: 'GET',
+  path: '/home',
+  summary: 'All that Home shows',
+  access: 'employee',
+  run: async (ctx) =>
+    Object.assign({ today: ctx.today }, ...(await Promise.all(sections.map((read) => read(ctx))))),
+});

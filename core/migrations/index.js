@@ -1,0 +1,31 @@
+import { tableBuilder } from '../database/tables.js';
+import foundation from './001-foundation.js';
+import people from './002-people.js';
+import approvals from './003-approvals.js';
+import leave from './004-leave.js';
+import claims from './005-claims.js';
+import attendance from './006-attendance.js';
+import profile from './007-profile.js';
+import pay from './008-pay.js';
+import errorReports from './009-errorReports.js';
+
+// Append only: a database records each number that it has applied.
+const MIGRATIONS = [foundation, people, approvals, leave, claims, attendance, profile, pay, errorReports];
+
+export const LATEST_VERSION = MIGRATIONS.length;
+
+/** Applies what is missing, inside the caller's transaction. */
+export async function applyMigrations(connection, toVersion = LATEST_VERSION) {
+  const { db } = connection;
+  await connection.query('create table if not exists migrations (version integer primary key)');
+  const applied = await db.selectFrom('migrations').select('version').execute();
+  if (applied.some(({ version }) => version > LATEST_VERSION)) {
+    throw new Error(
+      'This database was written by a newer Leave Claims. Upgrade the program; nothing was changed.',
+    );
+  }
+  for (let version = applied.length + 1; version <= toVersion; version += 1) {
+    await MIGRATIONS[version - 1](tableBuilder(connection));
+    await db.insertInto('migrations').values({ version }).execute();
+  }
+}

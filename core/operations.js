@@ -1,0 +1,46 @@
+// The one table of operations. docs/architecture.md describes an entry, and what a feature can export.
+import * as accounts from './accounts/operations.js';
+import * as approvals from './approvals/operations.js';
+import * as attendance from './attendance/operations.js';
+import * as audit from './audit/operations.js';
+import * as claims from './claims/operations.js';
+import * as company from './company/operations.js';
+import * as errorReports from './errorReports/operations.js';
+import * as files from './files/operations.js';
+import { homeOperation } from './home/operations.js';
+import * as leave from './leave/operations.js';
+import * as pay from './pay/operations.js';
+import * as people from './people/operations.js';
+import * as profile from './profile/operations.js';
+import { ACCESS } from './runtime/access.js';
+
+const FEATURES = {
+  accounts,
+  company,
+  people,
+  files,
+  approvals,
+  leave,
+  claims,
+  attendance,
+  profile,
+  pay,
+  audit,
+  errorReports,
+};
+
+const exported = (name) => Object.values(FEATURES).flatMap((feature) => feature[name] ?? []);
+
+export const approvalKinds = Object.assign({}, ...exported('approvalKinds'));
+
+export const operations = [
+  homeOperation(exported('homeSection')),
+  ...Object.entries(FEATURES).flatMap(([feature, module]) =>
+    module.operations.map((entry) => ({ feature, ...entry })),
+  ),
+];
+
+for (const { method, path, access, action } of operations) {
+  if (!Object.hasOwn(ACCESS, access)) throw new Error(`${method} ${path} does not say who may call it.`);
+  if (method !== 'GET' && !action) throw new Error(`${method} ${path} names no action for the audit log.`);
+}

@@ -1,0 +1,72 @@
+import { notFound } from '../common/errors.js';
+import { prepared, preparedOne } from '../database/prepared.js';
+import { decoder, findRow } from '../database/rows.js';
+
+export const EMPLOYEE_COLUMNS = [
+  'id',
+  'companyId',
+  'role',
+  'fullName',
+  'email',
+  'employeeNumber',
+  'phone',
+  'address',
+  'dateOfBirth',
+  'nationalIdMasked',
+  'joinDate',
+  'endDate',
+  'approverId',
+  'siteIds',
+  'workdays',
+  'workStart',
+  'active',
+  'documentsOnly',
+  'createdAt',
+];
+
+const decode = decoder({ flags: ['active', 'documentsOnly'], json: ['siteIds', 'workdays'] });
+
+export function toEmployee(row) {
+  const employee = decode(row);
+  employee.authUserId = row.id;
+  return employee;
+}
+
+/** On the staff today: neither deactivated nor left with documents-only access. */
+export const isWorking = (employee) => Boolean(employee?.active && !employee.documentsOnly);
+
+/** `isWorking` for a query over `employees`: `.$call(working)`. */
+export const working = (query) =>
+  query.where('employees.active', '=', 1).where('employees.documentsOnly', '=', 0);
+
+export async function findEmployee(ctx, id) {
+  const row = await findRow(ctx, 'employees', id);
+  return row && toEmployee(row);
+}
+
+export async function requireEmployee(ctx, id) {
+  const employee = await findEmployee(ctx, id);
+  if (!employee) throw notFound('employee');
+  return employee;
+}
+
+const selectByEmail = preparedOne((db, p) =>
+  db.selectFrom('employees').selectAll().where('companyId', '=', p.companyId).where('email', '=', p.email),
+);
+
+export async function findEmployeeByEmail(ctx, companyId, email) {
+  const row = await selectByEmail(ctx, { companyId, email: email.trim().toLowerCase() });
+  return row && toEmployee(row);
+}
+
+const selectAdmins = prepared((db, p) =>
+  db
+    .selectFrom('employees')
+    .select('id')
+    .where('companyId', '=', p.companyId)
+    .where('role', '=', 'admin')
+    .$call(working),
+);
+
+export const listAdminIds = async (ctx) =>
+  (await selectAdmins(ctx, { companyId: ctx.company.id })).map(({ id }) => id);

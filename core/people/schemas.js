@@ -1,0 +1,45 @@
+import {
+  choice,
+  date,
+  email,
+  flag,
+  id,
+  listOf,
+  name,
+  note,
+  record,
+  text,
+  timeOfDay,
+  weekdays,
+} from '../common/fields.js';
+
+export const ROLES = ['employee', 'approver', 'admin'];
+
+/** What a person may ask to change about themselves. */
+export const particularsShape = {
+  fullName: name(),
+  email: email(),
+  phone: text().nullable(),
+  address: note().nullable(),
+  dateOfBirth: date().nullable(),
+  nationalId: text().nullable(),
+};
+
+export const employeeChangesSchema = record({
+  ...particularsShape,
+  role: choice(ROLES),
+  employeeNumber: name().nullable(),
+  joinDate: date().nullable(),
+  endDate: date().nullable(),
+  approverId: id().nullable(),
+  siteIds: listOf(id(), 200),
+  workdays: weekdays().nullable(),
+  workStart: timeOfDay().nullable(),
+  active: flag(),
+  documentsOnly: flag(),
+});
+
+export const newEmployeeSchema = employeeChangesSchema.shape({
+  fullName: name().required(),
+  email: email().required(),
+});

@@ -1,0 +1,126 @@
+import { authenticate, readIdentity } from '../accounts/sessions.js';
+import { notFound, Refusal } from '../common/errors.js';
+import { record } from '../common/fields.js';
+import { isStorable, validate, validateQuery } from '../common/validation.js';
+import { applyMigrations } from '../migrations/index.js';
+import { approvalKinds, operations } from '../operations.js';
+import { requireAccess } from './access.js';
+import { Context } from './context.js';
+import { findEarlierAnswer, rememberAnswer, repeatKeyOf } from './idempotency.js';
+import { requireSignedLink } from './signedLinks.js';
+
+const EMPTY_BODY = record({});
+
+/** Migrates the database and answers the key that signs links, which every process shares through it. */
+const prepareDatabase = ({ database, randomToken }) =>
+  database.write({ exclusive: 'migrations' }, async (connection) => {
+    await applyMigrations(connection);
+    const { db } = connection;
+    const stored = await db
+      .selectFrom('secrets')
+      .select('value')
+      .where('id', '=', 'signing')
+      .executeTakeFirst();
+    if (stored) return stored.value;
+    const value = randomToken();
+    await db.insertInto('secrets').values({ id: 'signing', value }).execute();
+    return value;
+  });
+
+function readInput(operation, { params = {}, query = {}, body, upload }) {
+  if (!Object.values(params).every(isStorable)) throw notFound();
+  const hasBody = operation.method !== 'GET' && (operation.body || body !== undefined);
+  return {
+    params,
+    query: operation.query ? validateQuery(operation.query, query) : {},
+    body: hasBody ? validate(operation.body ?? EMPTY_BODY, body === undefined ? {} : body) : undefined,
+    upload,
+  };
+}
+
+/** A write holds its whole company, or shares the company and holds one person. */
+const lockFor = (companyId = 'companies', personId = null) =>
+  personId ? { shared: companyId, exclusive: personId } : { exclusive: companyId };
+
+/**
+ * The product without its transport. The host hands in `database`, `clock`, `newId`, `pause`,
+ * `randomToken`, `createCrypto`, `passwords`, `fileStore` and `loadTool`; server/services.js describes each.
+ */
+export async function createApplication(host) {
+  const { database } = host;
+  const services = { ...host, approvalKinds, crypto: host.createCrypto(await prepareDatabase(host)) };
+  const reading = (identity) => new Context(services, database.reader, identity);
+
+  /** One transaction for work that no request asks for: the command line and background tasks. */
+  const write = ({ company, personId, ...auditDefaults }, work) =>
+    database.write(lockFor(company?.id, personId), async (connection) => {
+      const ctx = new Context(services, connection, { company });
+      const result = await work(ctx);
+      await ctx.saveAudit(auditDefaults);
+      return result;
+    });
+
+  async function runInTransaction(ctx, operation, input, { repeatKey, personId }) {
+    const earlier = await findEarlierAnswer(ctx, repeatKey);
+    if (earlier) return earlier;
+    const body = await operation.run(ctx, input);
+    if (body instanceof Refusal) return body;
+
+    const answer = { status: ctx.changedNothing ? 200 : (operation.status ?? 200), body };
+    if (ctx.auditEntries.length === 0 && !ctx.changedNothing) ctx.audit({});
+    const recordId = body.id ?? input.params.id;
+    await ctx.saveAudit({ kind: operation.feature, action: operation.action, subjectId: personId, recordId });
+    if (repeatKey) await rememberAnswer(ctx, repeatKey, answer);
+    return answer;
+  }
+
+  async function performWrite(outside, operation, given, idempotencyKey) {
+    const repeatKey = repeatKeyOf(outside, operation, idempotencyKey, given);
+    const earlier = operation.prepare && (await findEarlierAnswer(outside, repeatKey));
+    if (earlier) return earlier;
+
+    const input = { ...given, prepared: await operation.prepare?.(outside, given) };
+    try {
+      const personId = await operation.lock?.(outside, input);
+      const companyId = (outside.company ?? input.prepared?.company)?.id;
+      const answer = await database.write(lockFor(companyId, personId), async (connection) => {
+        const ctx = new Context(services, connection);
+        if (outside.caller) {
+          // Read again under the lock: the caller's role or the settings may have changed while this waited.
+          ctx.actAs(await readIdentity(ctx, outside.sessionId));
+          requireAccess(operation.access, ctx.caller);
+        }
+        return runInTransaction(ctx, operation, input, { repeatKey, personId });
+      });
+      if (answer instanceof Refusal) throw answer;
+      return answer;
+    } finally {
+      await operation.cleanUp?.(outside, input);
+    }
+  }
+
+  return {
+    operations,
+    services,
+    reading,
+    write,
+
+    /** The first half of a request, which needs no body: who calls, and may they? */
+    async admit(operation, token) {
+      if (operation.access === 'anyone') return undefined;
+      const identity = await authenticate(reading(), token);
+      requireAccess(operation.access, identity.caller);
+      return identity;
+    },
+
+    /** The second half. Answers `{status, body}`, where the body may be a Download, or throws. */
+    async perform(operation, identity, request) {
+      const ctx = reading(identity);
+      if (operation.signedLink) requireSignedLink(ctx, operation, request);
+      const input = readInput(operation, request);
+      if (operation.method === 'GET') return { status: 200, body: await operation.run(ctx, input) };
+      if (input.query.dryRun) return { status: 200, body: await operation.preview(ctx, input) };
+      return performWrite(ctx, operation, input, request.idempotencyKey);
+    },
+  };
+}

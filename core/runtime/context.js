@@ -1,0 +1,88 @@
+import { toInstant } from '../common/dates.js';
+import { localDate } from '../company/zone.js';
+import { insertRow, insertRows } from '../database/rows.js';
+
+/**
+ * What a use case works with: the connection (inside a write, its transaction), who is calling, one
+ * reading of the clock, and the `services` that the host handed in.
+ */
+export class Context {
+  constructor(services, connection, identity = {}) {
+    this.services = services;
+    this.connection = connection;
+    this.db = connection.db;
+    this.newId = services.newId;
+    this.pause = services.pause;
+    this.actAs(identity);
+    this.now = services.clock();
+    this.auditEntries = [];
+    this.changedNothing = false;
+  }
+
+  actAs({ caller = null, company = null, sessionId = null }) {
+    this.caller = caller;
+    this.company = company;
+    this.sessionId = sessionId;
+  }
+
+  get instant() {
+    return toInstant(this.now);
+  }
+
+  get today() {
+    return localDate(this.company.timezone, this.now);
+  }
+
+  get isAdmin() {
+    return this.caller?.role === 'admin';
+  }
+
+  /**
+   * Says what a write's audit row holds: `subjectId` (whose record it is), `recordId`, `changes` as
+   * `{field: {from, to}}`, and `kind` or `action` where they differ from the operation's. Each call is a row.
+   */
+  audit(entry) {
+    this.auditEntries.push(entry);
+  }
+
+  /** For a write that found its work already done: it answers 200 and leaves no audit row. */
+  unchanged() {
+    this.changedNothing = true;
+  }
+
+  async saveAudit(defaults) {
+    const rows = this.auditEntries.splice(0).map((entry) => {
+      const {
+        kind,
+        action,
+        subjectId,
+        recordId,
+        changes,
+        actorId = this.caller?.id,
+      } = { ...defaults, ...entry };
+      const companyId = this.company.id;
+      return {
+        id: this.newId(),
+        companyId,
+        at: this.instant,
+        actorId,
+        subjectId,
+        kind,
+        action,
+        recordId,
+        changes,
+      };
+    });
+    await (rows.length === 1
+      ? insertRow(this, 'auditEntries', rows[0])
+      : insertRows(this, 'auditEntries', rows));
+  }
+}
+
+/** The fields of `after` that differ from `before`, in the audit log's `{field: {from, to}}` form. */
+export const describeChanges = (before, after) =>
+  Object.fromEntries(
+    Object.entries(after)
+      .map(([field, to]) => [field, { from: before[field] ?? null, to }])
+      .filter(([, { from, to }]) => JSON.stringify(from) !== JSON.stringify(to)),
+  );

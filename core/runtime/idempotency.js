@@ -1,0 +1,42 @@
+import stringify from 'safe-stable-stringify';
+import { conflict, invalid } from '../common/errors.js';
+import { LIMITS } from '../common/limits.js';
+import { preparedOne } from '../database/prepared.js';
+import { insertRow } from '../database/rows.js';
+
+const findAnswer = preparedOne((db, p) =>
+  db.selectFrom('idempotencyKeys').selectAll().where('id', '=', p.id),
+);
+
+/** What identifies a repeat of this request, or null where it carries no key. Only digests are stored. */
+export function repeatKeyOf(ctx, operation, key, { params, query, body, upload }) {
+  if (key === undefined || operation.method !== 'POST' || !ctx.caller || operation.carriesPassword)
+    return null;
+  if (key.length < 1 || key.length > LIMITS.nameLength) {
+    throw invalid({ 'Idempotency-Key': `Use 1 to ${LIMITS.nameLength} characters.` });
+  }
+  const { digest } = ctx.services.crypto;
+  return {
+    id: digest(stringify([ctx.caller.id, operation.path, params, query, key])),
+    bodyDigest: digest(upload?.sha256 ?? stringify(body ?? null)),
+  };
+}
+
+export async function findEarlierAnswer(ctx, repeatKey) {
+  const earlier = repeatKey && (await findAnswer(ctx, repeatKey));
+  if (!earlier) return null;
+  if (earlier.bodyDigest !== repeatKey.bodyDigest) {
+    throw conflict('This Idempotency-Key was already used with another body.', 'idempotency_key_reused');
+  }
+  return { status: earlier.status, body: JSON.parse(earlier.answer) };
+}
+
+const withoutCodes = (key, value) => (key === 'inviteCode' ? null : value);
+
+export const rememberAnswer = (ctx, repeatKey, { status, body }) =>
+  insertRow(ctx, 'idempotencyKeys', {
+    ...repeatKey,
+    status,
+    answer: JSON.stringify(body, withoutCodes),
+    createdAt: ctx.instant,
+  });

@@ -1,0 +1,77 @@
+#!/usr/bin/env node
+import { Command, InvalidArgumentError, Option } from 'commander';
+import { version } from './version.js';
+
+function toPort(text) {
+  if (!/^\d+$/.test(text) || Number(text) > 65535)
+    throw new InvalidArgumentError('A port is a number from 0 to 65535.');
+  return Number(text);
+}
+
+const setting = (flags, variable, description) => new Option(flags, description).env(variable);
+
+const withStorage = (command) =>
+  command
+    .addOption(
+      setting('--data <dir>', 'LEAVE_CLAIMS_DATA', 'folder for files and the SQLite database').default(
+        './data',
+      ),
+    )
+    .addOption(
+      setting(
+        '--database-url <url>',
+        'LEAVE_CLAIMS_DATABASE_URL',
+        'use this PostgreSQL database in place of SQLite',
+      ),
+    );
+
+// Each command is loaded only when it runs, so that --help is instant.
+const run =
+  (file, name) =>
+  async (...parameters) =>
+    (await import(`./commands/${file}.js`))[name](...parameters);
+
+const program = new Command('leave-claims').description('Self-hosted HR self-service').version(version);
+
+withStorage(program.command('serve').description('serve the API and the web app'))
+  .addOption(setting('--port <n>', 'PORT', 'port to listen on').argParser(toPort).default(8080))
+  .addOption(setting('--host <host>', 'LEAVE_CLAIMS_HOST', 'address to listen on').default('127.0.0.1'))
+  .addOption(
+    setting(
+      '--trust-proxy <addresses>',
+      'LEAVE_CLAIMS_TRUST_PROXY',
+      'proxies whose X-Forwarded-For is believed, separated by commas',
+    ),
+  )
+  .action(run('serve', 'serve'));
+
+withStorage(program.command('company').description('manage companies').command('create'))
+  .description('make a company and its first admin')
+  .requiredOption('--code <code>', 'what staff type at sign-in, such as acme')
+  .requiredOption('--name <name>', "the company's name")
+  .requiredOption('--timezone <zone>', 'such as Asia/Singapore')
+  .requiredOption('--currency <code>', 'such as SGD')
+  .requiredOption('--admin-email <email>', "the first admin's email")
+  .requiredOption('--admin-name <name>', "the first admin's name")
+  .option('--json', 'print only {"inviteCode": "…"}')
+  .action(run('accounts', 'companyCreate'));
+
+withStorage(program.command('invite').description('issue a new one-time code, as for a locked-out admin'))
+  .requiredOption('--company <code>', "the company's code")
+  .requiredOption('--email <email>', "the person's email")
+  .option('--json', 'print only {"inviteCode": "…"}')
+  .action(run('accounts', 'invite'));
+
+const toFlag = (field) => `--${field.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`)}`;
+
+process.umask(0o077);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  const problems = Object.entries(error.details?.fields ?? {}).map(
+    ([field, message]) => `${toFlag(field)}: ${message}`,
+  );
+  console.error(problems.join('\n') || [error.message, error.cause?.message].filter(Boolean).join('\n'));
+  process.exitCode = 1;
+}

@@ -1,0 +1,51 @@
+import { issueCode } from '../../core/accounts/credentials.js';
+import { canSignIn } from '../../core/accounts/sessions.js';
+import { notFound } from '../../core/common/errors.js';
+import { validate } from '../../core/common/validation.js';
+import { createCompany } from '../../core/company/creation.js';
+import { findCompanyByCode } from '../../core/company/records.js';
+import { newCompanySchema } from '../../core/company/schemas.js';
+import { findEmployeeByEmail } from '../../core/people/records.js';
+import { openApplication } from '../services.js';
+
+async function printCode({ data, databaseUrl, json }, makeCode) {
+  const application = await openApplication({ data, databaseUrl });
+  try {
+    const inviteCode = await makeCode(application);
+    const advice = 'Open the app, choose "Activate", and set a password with it within 7 days.';
+    console.log(json ? JSON.stringify({ inviteCode }) : `One-time code: ${inviteCode}\n${advice}`);
+  } finally {
+    await application.close();
+  }
+}
+
+export const addCompany = (application, details) =>
+  application.write({}, async (ctx) => issueCode(ctx, (await createCompany(ctx, details)).id));
+
+export function companyCreate({ code, name, timezone, currency, adminEmail, adminName, ...options }) {
+  const details = validate(newCompanySchema, {
+    code,
+    name,
+    timezone,
+    currency: currency.toUpperCase(),
+    adminEmail,
+    adminName,
+  });
+  return printCode(options, (application) => addCompany(application, details));
+}
+
+export const invite = ({ company: code, email, ...options }) =>
+  printCode(options, async (application) => {
+    const company = await findCompanyByCode(application.reading(), code);
+    if (!company) throw notFound('company');
+    return application.write({ company }, async (ctx) => {
+      const employee = await findEmployeeByEmail(ctx, company.id, email);
+      if (!employee || !canSignIn(employee)) throw notFound('active employee');
+      ctx.audit({
+        kind: 'people',
+        action: 'Issued a one-time code from the command line',
+        subjectId: employee.id,
+      });
+      return issueCode(ctx, employee.id);
+    });
+  });

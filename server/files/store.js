@@ -1,0 +1,85 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { PHOTO_TYPES } from '../../core/files/rules.js';
+
+const PRIVATE_FILE = { mode: 0o600 };
+const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
+
+export async function flush(path) {
+  const handle = await open(path);
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
+
+/** Files by id in a private folder. Whatever stores one answers only once it is on disk. */
+export async function openFileStore(folder) {
+  const incoming = join(folder, 'incoming');
+  await mkdir(incoming, PRIVATE_FOLDER);
+
+  // An id starts with its time and ends at random, so the end spreads files evenly.
+  const pathOf = (id) => join(folder, id.slice(-2), id);
+  const remove = (id) => rm(pathOf(id), { force: true });
+
+  async function place(id, write) {
+    const path = pathOf(id);
+    try {
+      if (await mkdir(dirname(path), PRIVATE_FOLDER)) await flush(folder);
+      await write(path);
+      await Promise.all([flush(path), flush(dirname(path))]);
+    } catch (error) {
+      await remove(id);
+      throw error;
+    }
+  }
+
+  const put = (id, bytes) => place(id, (path) => writeFile(path, bytes, PRIVATE_FILE));
+
+  return {
+    folder,
+    pathOf,
+    put,
+    remove,
+    read: async (id) => (await open(pathOf(id))).createReadStream(),
+
+    /** Lends `use` an upload as `{path, size, sha256}`, and removes what it does not `keep`. */
+    async receive(stream, use) {
+      const path = join(incoming, randomUUID());
+      const hash = createHash('sha256');
+      const output = createWriteStream(path, PRIVATE_FILE);
+      try {
+        await pipeline(
+          stream,
+          async function* digesting(chunks) {
+            for await (const chunk of chunks) {
+              hash.update(chunk);
+              yield chunk;
+            }
+          },
+          output,
+        );
+        return await use({ path, size: output.bytesWritten, sha256: hash.digest('hex') });
+      } finally {
+        await rm(path, { force: true });
+      }
+    },
+
+    async mediaTypeOf(upload) {
+      const { fileTypeFromFile } = await import('file-type');
+      return (await fileTypeFromFile(upload.path))?.mime;
+    },
+
+    /** Stores an upload, a photo without its metadata, and answers the stored size. */
+    async keep(id, upload, mediaType) {
+      const stripped =
+        PHOTO_TYPES.includes(mediaType) && (await (await import('./photos.js')).stripPhoto(upload.path));
+      await (stripped ? put(id, stripped) : place(id, (path) => rename(upload.path, path)));
+      return stripped ? stripped.length : upload.size;
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
+import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
+import { v7 as timeOrderedId } from 'uuid';
+import { createApplication } from '../core/runtime/application.js';
+import { openDatabase } from './database/open.js';
+import { openFileStore } from './files/store.js';
+import { passwords } from './passwords.js';
+
+export const filesFolderIn = (data) => join(data, 'files');
+
+function createCrypto(signingKey) {
+  const sign = (text) => createHmac('sha256', signingKey).update(text).digest('base64url');
+  return {
+    randomBytes,
+    sign,
+    digest: (text) => hash('sha256', text, 'base64url'),
+    isSigned: (text, signature) =>
+      timingSafeEqual(hash('sha256', sign(text), 'buffer'), hash('sha256', signature, 'buffer')),
+  };
+}
+
+/** The application over Node's services. `close` ends its database connections. */
+export async function openApplication({ data, databaseUrl, clock = () => Date.now() }) {
+  const database = await openDatabase({ data, databaseUrl });
+  try {
+    const application = await createApplication({
+      database,
+      // Milliseconds since 1970.
+      clock,
+      // Lower-case hexadecimal that sorts by time of creation: lists are paged by it.
+      newId: () => timeOrderedId(),
+      // Lets other requests in during long work.
+      pause: () => setImmediate(),
+      randomToken: () => randomBytes(32).toString('base64url'),
+      createCrypto,
+      passwords,
+      fileStore: await openFileStore(filesFolderIn(data)),
+      // Work that needs Node or a heavy library, loaded on first use.
+      loadTool: (name) => import(`./tools/${name}.js`),
+    });
+    return { ...application, close: () => database.close() };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

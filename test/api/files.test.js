@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { readdir } from 'node:fs/promises';
+import { it } from 'node:test';
+import sharp from 'sharp';
+import { LIMITS } from '../../core/common/limits.js';
+import { assertRefused } from '../support/client.js';
+import { samplePdf, samplePhoto } from '../support/samples.js';
+import { describeOnEachDatabase } from '../support/suite.js';
+
+describeOnEachDatabase('files', (server) => {
+  const download = async (person, fileId) =>
+    server.anonymous.try.get((await person.get(`/files/${fileId}/link`)).url);
+  const storedFiles = async () =>
+    (
+      await readdir(server.application.services.fileStore.folder, { recursive: true, withFileTypes: true })
+    ).filter((entry) => entry.isFile()).length;
+
+  it('judges the type by content, and serves the same bytes uncached', async () => {
+    const { admin } = await server.createCompany();
+    const pdf = await samplePdf('Medical certificate');
+    const { fileId, mediaType } = await admin.upload(pdf, 'März "1".jpg');
+    assert.equal(mediaType, 'application/pdf');
+    const { body, headers } = await download(admin, fileId);
+    assert.deepEqual(body, pdf);
+    assert.equal(headers.get('cache-control'), 'no-store');
+    await assertRefused(admin.try.upload('<script>alert(1)</script>', 'photo.png'), 422, { field: 'file' });
+  });
+
+  for (const format of ['jpeg', 'png', 'webp']) {
+    it(`strips the position from a ${format} and keeps it upright`, async () => {
+      const { admin } = await server.createCompany();
+      const photo = await sharp(await samplePhoto())
+        .withMetadata({ orientation: 6 })
+        .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '1/1 17/1 25/1' } })
+        .toFormat(format)
+        .toBuffer();
+      assert.ok((await sharp(photo).metadata()).exif);
+      const { body } = await download(admin, (await admin.upload(photo)).fileId);
+      const { exif, width, height } = await sharp(body).metadata();
+      assert.deepEqual({ exif, width, height }, { exif: undefined, width: 480, height: 640 });
+    });
+  }
+
+  it('keeps nothing of an empty, cut-off or oversized file', async () => {
+    const person = await (await server.createCompany()).hire();
+    const before = await storedFiles();
+    const photo = await samplePhoto();
+    const padded = (size) => Buffer.concat([Buffer.from('%PDF-1.4\n')], size);
+    await assertRefused(person.try.upload(Buffer.alloc(0)), 422, { field: 'file' });
+    await assertRefused(person.try.upload(photo.subarray(0, photo.length / 2)), 422, { field: 'file' });
+    await assertRefused(person.try.post('/files', { file: 'text' }), 422, { field: 'file' });
+    for (const excess of [1, 1_000_000]) {
+      assert.match(
+        (await assertRefused(person.try.upload(padded(LIMITS.attachmentBytes + excess)), 413)).message,
+        /20 MB/,
+      );
+    }
+    assert.equal(await storedFiles(), before);
+    assert.equal((await person.upload(padded(LIMITS.attachmentBytes))).size, LIMITS.attachmentBytes);
+  });
+
+  it('shows an unused file to its uploader alone, by a link that lives 60 seconds', async () => {
+    await server.setTime('2027-03-01T09:00:00Z');
+    const { admin, hire } = await server.createCompany();
+    const person = await hire();
+    const { fileId } = await person.upload(await samplePhoto());
+    const other = await admin.upload(await samplePhoto());
+    await assertRefused(admin.try.get(`/files/${fileId}/link`), 404);
+
+    const { url } = await person.get(`/files/${fileId}/link`);
+    assert.equal((await server.anonymous.try.get(url)).status, 200);
+    for (const changed of [
+      url.replace(fileId, other.fileId),
+      url.replace('expires=1', 'expires=2'),
+      url.split('?')[0],
+    ]) {
+      await assertRefused(server.anonymous.try.get(changed), 404);
+    }
+    await server.setTime('2027-03-01T09:01:01Z');
+    await assertRefused(server.anonymous.try.get(url), 404);
+  });
+
+  it('stores a resent upload once', async () => {
+    const { admin } = await server.createCompany();
+    const photo = await samplePhoto();
+    const before = await storedFiles();
+    const answers = await Promise.all(
+      [1, 2, 3].map(() => admin.upload(photo, 'a.jpg', '/files', { 'idempotency-key': 'once' })),
+    );
+    assert.equal(new Set(answers.map(({ fileId }) => fileId)).size, 1);
+    assert.equal(await storedFiles(), before + 1);
+  });
+});

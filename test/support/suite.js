@@ -1,0 +1,18 @@
+import { after, afterEach, describe } from 'node:test';
+import { startTestServer } from './server.js';
+import { DATABASES } from './storage.js';
+
+// Far from every test company's zone, so that any use of the server's own zone shows.
+process.env.TZ = 'America/Los_Angeles';
+
+/** Declares the same tests once for each database. They share a server, so each makes its own company. */
+export function describeOnEachDatabase(title, declareTests) {
+  for (const database of DATABASES) {
+    describe(`${title} (${database})`, async () => {
+      const server = await startTestServer(database);
+      after(() => server.stop());
+      afterEach(() => server.setTime(null, { keepSessions: false }));
+      await declareTests(server, database);
+    });
+  }
+}
