@@ -1,4 +1,5 @@
 import { ActivityIndicator } from 'react-native';
+import useTheme from '../../hooks/useTheme';
 import { Card, ListRow, Sheet } from '../common';
 import PickingError from './PickingError';
 
@@ -15,6 +16,7 @@ const SOURCES = [
 
 // `picker` is what useAttachmentPicker returns.
 export default function SourcesSheet({ title, picker: { isChoosing, busySource, error, pickFrom, close } }) {
+  const { colors } = useTheme();
   return (
     <Sheet visible={isChoosing} title={title} onClose={close}>
       <PickingError error={error} />
@@ -24,7 +26,7 @@ export default function SourcesSheet({ title, picker: { isChoosing, busySource, 
             key={source}
             {...row}
             disabled={Boolean(busySource)}
-            trailing={busySource === source && <ActivityIndicator aria-hidden />}
+            trailing={busySource === source && <ActivityIndicator aria-hidden color={colors.secondary} />}
             onPress={() => pickFrom(source)}
           />
         ))}

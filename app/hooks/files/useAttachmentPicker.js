@@ -69,6 +69,8 @@ export default function useAttachmentPicker({ value, onChange, onBeforePick, rec
     pickFrom,
     open() {
       setError(null);
+      // Some browsers never say that their picker was dismissed.
+      setBusySource(null);
       setIsChoosing(true);
     },
     close: () => setIsChoosing(false),

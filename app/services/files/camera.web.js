@@ -1,4 +1,6 @@
 export async function mayUseCamera() {
+  // Plain HTTP is always told "denied", which is about live video and does not stop a photo.
+  if (!window.isSecureContext) return true;
   // Older browsers reject this question, and ask the person themselves when the camera opens.
   const permission = await navigator.permissions?.query({ name: 'camera' }).catch(() => null);
   return permission?.state !== 'denied';
