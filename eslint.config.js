@@ -42,8 +42,8 @@ export default [
       'import-x/no-useless-path-segments': ['error', { noUselessIndex: false }],
       'import-x/extensions': ['error', 'ignorePackages'],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
-      'import-x/no-extraneous-dependencies': 'error',
-      'no-param-reassign': ['error', { props: true, ignorePropertyModificationsFor: ['state', 'draft'] }],
+      'import-x/no-extraneous-dependencies': ['error', { devDependencies: true }],
+      'no-param-reassign': ['error', { props: true, ignorePropertyModificationsFor: ['state', 'draft', 'request'] }],
     },
   },
   {
