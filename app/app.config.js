@@ -1,14 +1,122 @@
+const { withGradleProperties } = require('expo/config-plugins');
 const { version } = require('./package.json');
+
+const APP_ID = process.env.LEAVE_CLAIMS_APP_ID ?? 'app.leaveclaims';
+
+// What the company's own server stores about a signed-in person. None of it serves tracking.
+const COLLECTED = [
+  'Name',
+  'EmailAddress',
+  'PhoneNumber',
+  'PhysicalAddress',
+  'PreciseLocation',
+  'PhotosorVideos',
+  'OtherFinancialInfo',
+  'OtherUserContent',
+  'UserID',
+];
+
+const collected = (type, linked) => ({
+  NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+  NSPrivacyCollectedDataTypeLinked: linked,
+  NSPrivacyCollectedDataTypeTracking: false,
+  NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+});
+
+// The reasons that the privacy manifests of React Native and our libraries give.
+const API_REASONS = {
+  UserDefaults: ['CA92.1'],
+  FileTimestamp: ['C617.1', '3B52.1'],
+  SystemBootTime: ['35F9.1'],
+  DiskSpace: ['E174.1'],
+};
+
+// Before Android 10 the image picker opens the camera only with access to external storage, which we block.
+const fromAndroid10 = (config) =>
+  withGradleProperties(config, (gradle) => {
+    const key = 'android.minSdkVersion';
+    const others = gradle.modResults.filter((entry) => entry.key !== key);
+    return { ...gradle, modResults: [...others, { type: 'property', key, value: '29' }] };
+  });
 
 module.exports = {
   name: 'Leave Claims',
   slug: 'leave-claims',
   scheme: 'leaveclaims',
   version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.leaveclaims' },
-  android: { package: 'app.leaveclaims' },
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [
+        ...COLLECTED.map((type) => collected(type, true)),
+        collected('CrashData', false),
+      ],
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
+  android: {
+    package: APP_ID,
+    // Cached records, drafts and selfies stay out of the phone maker's cloud.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#7A1F63',
+    },
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.ACCESS_BACKGROUND_LOCATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WAKE_LOCK',
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'com.google.android.gms.permission.AD_ID',
+    ],
+  },
   web: { bundler: 'metro', output: 'single' },
-  experiments: { baseUrl: '/app' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/logo.png',
+        imageWidth: 120,
+        backgroundColor: '#F5F4F6',
+        dark: { backgroundColor: '#0D0B0E' },
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your position is read when you clock in or out, to record whether you are at a work site.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'The camera takes photos of receipts and documents, and your clock-in selfie where your company asks for one.',
+        photosPermission: 'Choose a receipt or a document to attach to a claim or a leave request.',
+        microphonePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    fromAndroid10,
+  ],
+  // Only the web app is served under a path.
+  experiments: { baseUrl: process.env.LEAVE_CLAIMS_BASE_PATH },
   extra: { serverUrl: process.env.LEAVE_CLAIMS_SERVER_URL ?? '' },
 };

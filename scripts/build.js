@@ -6,12 +6,14 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { APP_DIR, runExpo } from './expo.js';
+import { copyPdfAssets } from './pdfAssets.js';
 
 const ROOT = path.dirname(APP_DIR);
 const THIS_FILE = fileURLToPath(import.meta.url);
+const BASE_PATH = '/app';
 const STAMP = '.source-hash';
 const NOT_SOURCE = /^(\..*|dist|node_modules|ios|android|__tests__)$/;
-const COMPRESSIBLE = /\.(js|mjs|css|html|json|webmanifest|ttf|wasm)$/;
+const COMPRESSIBLE = /\.(js|mjs|css|html|json|webmanifest|ttf)$/;
 
 async function listFiles(folder, skip) {
   const entries = await readdir(folder, { withFileTypes: true });
@@ -30,7 +32,12 @@ async function hashSources(env) {
   const folders = [APP_DIR, path.join(ROOT, 'core')].filter(existsSync);
   const sources = await Promise.all(folders.map((folder) => listFiles(folder, NOT_SOURCE)));
   const hash = createHash('sha256').update(JSON.stringify(env));
-  for (const file of [...sources.flat(), THIS_FILE, path.join(ROOT, 'package-lock.json')]) {
+  for (const file of [
+    ...sources.flat(),
+    THIS_FILE,
+    path.join(ROOT, 'scripts/pdfAssets.js'),
+    path.join(ROOT, 'package-lock.json'),
+  ]) {
     hash.update(path.relative(ROOT, file)).update(await readFile(file));
   }
   return hash.digest('hex');
@@ -45,6 +52,26 @@ async function writeCompressedTwins(file) {
   await Promise.all([writeFile(`${file}.br`, brotli), writeFile(`${file}.gz`, gzip)]);
 }
 
+/** The worker keeps the app's own files and nothing else: it has no route for API answers or documents. */
+async function writeServiceWorker(folder) {
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    swDest: path.join(folder, 'service-worker.js'),
+    globDirectory: folder,
+    globPatterns: ['index.html', 'manifest.webmanifest', '{_expo,assets,icons}/**'],
+    globIgnores: [],
+    dontCacheBustURLsMatching: /^(_expo|assets)\//,
+    maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
+    navigateFallback: `${BASE_PATH}/index.html`,
+    inlineWorkboxRuntime: true,
+    cleanupOutdatedCaches: true,
+    skipWaiting: true,
+    clientsClaim: true,
+    sourcemap: false,
+  });
+  if (warnings.length) throw new Error(warnings.join('\n'));
+}
+
 /** Exports the web app to `outDir` unless it is fresh. `env` holds EXPO_PUBLIC_ values. Resolves to `outDir`. */
 export async function buildWebApp({ outDir = path.join(APP_DIR, 'dist'), env = {} } = {}) {
   const hash = await hashSources(env);
@@ -56,7 +83,11 @@ export async function buildWebApp({ outDir = path.join(APP_DIR, 'dist'), env = {
   await mkdir(path.join(APP_DIR, '.expo'), { recursive: true });
   const staging = await mkdtemp(path.join(APP_DIR, '.expo', 'export-'));
   try {
-    await runExpo(['export', '--platform', 'web', '--output-dir', staging], env);
+    await runExpo(['export', '--platform', 'web', '--output-dir', staging], {
+      ...env,
+      LEAVE_CLAIMS_BASE_PATH: BASE_PATH,
+    });
+    await Promise.all([writeServiceWorker(staging), copyPdfAssets(staging)]);
     const files = await listFiles(staging);
     await Promise.all(files.filter((file) => COMPRESSIBLE.test(file)).map(writeCompressedTwins));
     await writeFile(path.join(staging, STAMP), hash);

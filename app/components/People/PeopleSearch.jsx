@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import useDebounced from '../../hooks/useDebounced';
+import { useSearchPeopleInfiniteQuery } from '../../services/api/people';
+import { Avatar, Icon, ListRow, QueryList, SearchField } from '../common';
+
+export default function PeopleSearch({ chosenIds, offer = () => true, includeLeavers, onPick }) {
+  const [text, setText] = useState('');
+  const search = useDebounced(text.trim()) || undefined;
+  const query = useSearchPeopleInfiniteQuery({ search, includeLeavers: includeLeavers || undefined });
+
+  const drawPerson = (person) => {
+    const chosen = chosenIds.includes(person.id);
+    return (
+      <ListRow
+        leading={<Avatar name={person.fullName} />}
+        title={person.fullName}
+        subtitle={[person.employeeNumber, person.email].filter(Boolean).join(' · ')}
+        trailing={chosen && <Icon name="checkmark-circle" tone="accent" />}
+        selected={chosen}
+        chevron={false}
+        onPress={() => onPick(person)}
+      />
+    );
+  };
+
+  return (
+    <>
+      <SearchField
+        label="Search people"
+        placeholder="Name, email or number"
+        value={text}
+        onChange={setText}
+      />
+      <QueryList
+        query={query}
+        select={(people) => people.filter(offer)}
+        renderItem={drawPerson}
+        empty={{
+          icon: 'people-outline',
+          title: 'Nobody found',
+          message: 'Try the start of a name, an email or an employee number.',
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { changePasswordSchema } from '../../../core/accounts/schemas';
+import { useChangePasswordMutation } from '../../services/api/session';
+import { showToast } from '../../utils/toast';
+import useForm from '../useForm';
+
+export default function useChangePassword() {
+  const navigation = useNavigation();
+  const [changePassword] = useChangePasswordMutation();
+  return useForm({
+    initialValues: { currentPassword: '', newPassword: '' },
+    schema: changePasswordSchema,
+    async onSubmit(body) {
+      await changePassword(body).unwrap();
+      showToast({ title: 'Password changed', message: 'Your other devices have been signed out.' });
+      navigation.goBack();
+    },
+  });
+}

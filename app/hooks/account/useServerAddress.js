@@ -1,0 +1,36 @@
+import axios from 'axios';
+import { useState } from 'react';
+import client, { serverUrl, setServerUrl } from '../../services/api/client';
+import useForm from '../useForm';
+import usePreferences from '../usePreferences';
+
+/** The server's address from what people type or paste: a bare host, or any link into the web app. */
+export function toServerUrl(text) {
+  const [, scheme = 'https://', host] = text.trim().match(/^(https?:\/\/)?([^\s/?#@]+)(?:[/?#]\S*)?$/i) ?? [];
+  return host && (scheme + host).toLowerCase();
+}
+
+export default function useServerAddress() {
+  const [, changePreferences] = usePreferences();
+  const [isOpen, setOpen] = useState(false);
+
+  const form = useForm({
+    initialValues: { address: serverUrl() },
+    validate: ({ address }) => ({
+      address: !toServerUrl(address) && 'Enter an address such as hr.example.com.',
+    }),
+    async onSubmit({ address }) {
+      const url = toServerUrl(address);
+      // Asked apart from the client, so that a wrong address does not put the app offline.
+      const { timeout, adapter } = client.defaults;
+      await axios.get(`${url}/health`, { timeout, adapter }).catch(() => {
+        throw new Error(`No server answered at ${url}. Check the address with your admin.`);
+      });
+      setServerUrl(url);
+      changePreferences({ serverUrl: url });
+      setOpen(false);
+    },
+  });
+
+  return { address: serverUrl(), form, isOpen, open: () => setOpen(true), close: () => setOpen(false) };
+}

@@ -1,0 +1,12 @@
+import account from './routes/account';
+import approvals from './routes/approvals';
+import attendance from './routes/attendance';
+import claims from './routes/claims';
+import home from './routes/home';
+import leave from './routes/leave';
+import pay from './routes/pay';
+import people from './routes/people';
+import profile from './routes/profile';
+
+/** Every feature's routes, in the order of the tabs and menus. docs/app.md describes an entry. */
+export default [home, people, leave, claims, attendance, profile, pay, approvals, account];

@@ -1,0 +1,34 @@
+import { isRejectedWithValue } from '@reduxjs/toolkit';
+import { api } from '../services/api/api';
+import offerRetry from '../utils/offerRetry';
+import { showToast } from '../utils/toast';
+import { selectSession } from './session';
+
+async function retry(dispatch, { type, endpointName, originalArgs }) {
+  const isWrite = type === 'mutation';
+  const options = isWrite ? { track: false } : { subscribe: false, forceRefetch: true };
+  const { error } = await dispatch(api.endpoints[endpointName].initiate(originalArgs, options));
+  if (!isWrite || error?.code === 'timeout') return;
+  showToast(
+    error
+      ? { tone: 'danger', title: 'Not saved', message: error.message }
+      : { tone: 'success', title: 'Saved' },
+  );
+}
+
+/** Tells the person about the two failures that any call can meet: a timeout and a missing permission. */
+const failureToasts =
+  ({ dispatch, getState }) =>
+  (next) =>
+  (action) => {
+    const error = isRejectedWithValue(action) ? action.payload : null;
+    if (error?.code === 'timeout') offerRetry(() => retry(dispatch, action.meta.arg));
+    if (error?.status === 403 && selectSession(getState()).employee) {
+      showToast({ tone: 'danger', title: 'You do not have permission', message: error.message });
+      // The person's role may have changed since it was last read.
+      if (action.meta.arg.endpointName !== 'getSession') dispatch(api.util.invalidateTags(['Session']));
+    }
+    return next(action);
+  };
+
+export default failureToasts;

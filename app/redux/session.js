@@ -1,0 +1,80 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { api } from '../services/api/api';
+import { forgetUnansweredPosts } from '../services/api/baseQuery';
+import client, { setServerUrl, setToken } from '../services/api/client';
+import { sessionApi } from '../services/api/session';
+import { announceSignOut } from '../services/session';
+import tokenStore from '../services/tokenStore';
+import { preferencesChanged, selectPreferences } from './preferences';
+
+const SIGNED_OUT = { signInId: null, employee: null, company: null, passwordResetAt: null, expired: false };
+
+// Too little of the token to be of use, but enough to tell whether the stored cache is this token's.
+const signInIdOf = (token) => token.slice(-6);
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: SIGNED_OUT,
+  reducers: {
+    started: (state, { payload }) => ({ ...SIGNED_OUT, ...payload }),
+    ended: (state, { payload }) => ({ ...SIGNED_OUT, ...payload }),
+  },
+  extraReducers: (builder) =>
+    builder.addMatcher(sessionApi.endpoints.getSession.matchFulfilled, (state, { payload }) => {
+      const changed = Object.entries(payload).filter(
+        ([name, value]) => JSON.stringify(state[name]) !== JSON.stringify(value),
+      );
+      if (payload.employee.id === state.employee?.id) Object.assign(state, Object.fromEntries(changed));
+    }),
+  selectors: { selectSession: (state) => state },
+});
+
+export const { selectSession } = sessionSlice.selectors;
+const { started, ended } = sessionSlice.actions;
+
+const forgetSession = (details) => (dispatch) => {
+  setToken(null);
+  forgetUnansweredPosts();
+  dispatch(ended(details));
+  dispatch(api.util.resetApiState());
+  announceSignOut();
+};
+
+/** Ends the session on this device. What the employee's own store holds (drafts, queued punches) stays. */
+export const endSession =
+  ({ expired = false } = {}) =>
+  async (dispatch) => {
+    dispatch(forgetSession({ expired }));
+    await tokenStore.clear();
+  };
+
+// Signing out works offline too: the token is then forgotten here, and lapses on the server.
+const revokeToken = () => client.post('/auth/sign-out').catch(() => {});
+
+export const signOut = () => (dispatch) => {
+  revokeToken();
+  return dispatch(endSession());
+};
+
+/** Takes the answer of a sign-in, an activation or the first-run setup. */
+export const startSession =
+  ({ token, employee, company }) =>
+  async (dispatch, getState) => {
+    await tokenStore.write(token);
+    if (selectSession(getState()).employee) {
+      revokeToken();
+      dispatch(forgetSession());
+    }
+    setToken(token);
+    dispatch(preferencesChanged({ companyCode: company.code }));
+    dispatch(started({ signInId: signInIdOf(token), employee, company }));
+  };
+
+/** At launch, once the stored state is read: resumes the session from its cached copy, with no network. */
+export const resumeSession = () => async (dispatch, getState) => {
+  setServerUrl(selectPreferences(getState()).serverUrl);
+  const { signInId } = selectSession(getState());
+  const token = await tokenStore.read().catch(() => null);
+  if (token && signInIdOf(token) === signInId) setToken(token);
+  else dispatch(forgetSession());
+};

@@ -1,0 +1,79 @@
+import { Card, IconTile, Row, Screen, Section, Stack, Text } from '../../components/common';
+
+const SECTIONS = {
+  'What your company’s server stores': [
+    [
+      'person-outline',
+      'Your record',
+      'Your particulars, emergency contacts and family, so that your employer’s records are right. Of a national ID, only the last four characters.',
+    ],
+    [
+      'calendar-outline',
+      'Leave and claims',
+      'Your requests, receipts and attachments, so that they can be approved. Your approvers and admins see them. Location data is removed from photos.',
+    ],
+    [
+      'location-outline',
+      'Clocking',
+      'The time and your position when you clock in or out, and a selfie where your company asks for one, to confirm your hours. Your manager and admins see them. Your position is never read in the background.',
+    ],
+    [
+      'document-lock-outline',
+      'Pay documents',
+      'Pay slips and tax statements, and whether you have opened them. Once published, they open only with your sign-in.',
+    ],
+    ['time-outline', 'A record of changes', 'Who changed or decided what, and when.'],
+    [
+      'bug-outline',
+      'Error reports',
+      'If the app fails: the kind of error, the screen, the place in the code and the app’s version. Nothing about you, and nothing you typed.',
+    ],
+  ],
+  'What this device keeps': [
+    [
+      'cloud-offline-outline',
+      'Recent lists',
+      'So that the app opens without a connection. They are erased when you sign out.',
+    ],
+    [
+      'create-outline',
+      'Drafts and queued clock events',
+      'With their photos, until you send or discard them. The app shows them to nobody else who signs in.',
+    ],
+  ],
+};
+
+export default function Privacy() {
+  return (
+    <Screen width="form" gap="xxl">
+      <Card tone="accent" gap="xs">
+        <Text variant="heading" level={2}>
+          No data is collected for tracking or third-party use
+        </Text>
+        <Text>
+          There are no advertising or analytics identifiers. The app talks to your company’s own server, and
+          to no other.
+        </Text>
+      </Card>
+      {Object.entries(SECTIONS).map(([heading, items]) => (
+        <Section key={heading} title={heading}>
+          <Card gap="lg">
+            {items.map(([icon, title, text]) => (
+              <Row key={title} align="flex-start">
+                <IconTile icon={icon} />
+                <Stack grow gap="xxs">
+                  <Text variant="strong">{title}</Text>
+                  <Text tone="secondary">{text}</Text>
+                </Stack>
+              </Row>
+            ))}
+          </Card>
+        </Section>
+      ))}
+      <Text tone="secondary">
+        Your employer runs the server and decides how long records are kept. Ask your admin for a copy or a
+        correction of yours.
+      </Text>
+    </Screen>
+  );
+}

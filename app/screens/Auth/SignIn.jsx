@@ -1,0 +1,53 @@
+import { Platform } from 'react-native';
+import { COMPANY_CODE, CURRENT_PASSWORD, EMAIL } from '../../components/Auth/fields';
+import ServerAddress from '../../components/Auth/ServerAddress';
+import { Banner, Button, Card, FormError, Screen, Stack, Text, TextField } from '../../components/common';
+import Logo from '../../components/Logo';
+import { SPACING } from '../../constants';
+import useSignIn from '../../hooks/account/useSignIn';
+
+export default function SignIn({ navigation }) {
+  const { form, expired } = useSignIn();
+  const { companyCode, email } = form.values;
+
+  return (
+    <Screen centered width="dialog">
+      <Stack gap="sm" align="center" style={{ paddingTop: SPACING.xxl, paddingBottom: SPACING.sm }}>
+        <Logo size={64} />
+        <Text variant="display" level={1} align="center" style={{ marginTop: SPACING.sm }}>
+          Leave Claims
+        </Text>
+        <Text tone="secondary" align="center">
+          Your leave, claims, hours and pay documents.
+        </Text>
+      </Stack>
+      {expired && <Banner message="Your session has ended. Sign in to carry on where you were." />}
+      {Platform.OS !== 'web' && <ServerAddress />}
+      <Card gap="lg">
+        <TextField {...COMPANY_CODE} {...form.field('companyCode')} />
+        <TextField {...EMAIL} {...form.field('email')} />
+        <TextField label="Password" {...CURRENT_PASSWORD} {...form.field('password')} />
+        <FormError error={form.error} />
+        <Button title="Sign in" size="large" loading={form.submitting} onPress={form.submit} />
+      </Card>
+      <Stack gap="none" align="center">
+        <Text variant="label" tone="secondary" align="center">
+          New here, or forgot your password?
+        </Text>
+        <Button
+          title="Use a one-time code"
+          variant="plain"
+          size="small"
+          onPress={() => navigation.navigate('Activate', { companyCode, email })}
+        />
+        <Button
+          title="Privacy"
+          variant="plain"
+          tone="neutral"
+          size="small"
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </Stack>
+    </Screen>
+  );
+}
