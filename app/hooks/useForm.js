@@ -2,6 +2,7 @@ import { getIn, useFormik } from 'formik';
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { findProblems } from '../../core/common/validation';
 import newId from '../utils/newId';
+import offerRetry from '../utils/offerRetry';
 import useFieldBindings from './useFieldBindings';
 
 const NO_REFUSAL = { fields: {}, message: null };
@@ -57,10 +58,11 @@ export default function useForm({
     }
     setRefusal(NO_REFUSAL);
     const body = toBody(values);
-    const { intent } = running.current;
+    const { intent, retry } = running.current;
     try {
       await onSubmit(body, { idempotencyKey: keyFor([intent, body]), values, intent });
     } catch (error) {
+      if (error.code === 'timeout') offerRetry(retry);
       const fields = byField(error.fields);
       setRefusal({
         fields,
@@ -98,7 +100,7 @@ export default function useForm({
   // Resolves to whether it was saved.
   async function submit(intent) {
     if (running.current) return false;
-    running.current = { intent };
+    running.current = { intent, retry: () => submit(intent) };
     try {
       return await formik.submitForm();
     } finally {

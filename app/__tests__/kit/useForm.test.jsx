@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { number, object, string } from 'yup';
-import { Button, FormError, NumberField, Text, TextField } from '../../components/common';
+import { Button, FormError, NumberField, Overlays, Text, TextField } from '../../components/common';
 import useForm from '../../hooks/useForm';
 import { toNumber } from '../../utils/numberText';
 
@@ -23,6 +23,7 @@ function Form({ onSubmit }) {
       <FormError error={form.error} />
       <Text>{form.dirty ? 'Unsaved' : 'Clean'}</Text>
       <Button title="Save" onPress={form.submit} />
+      <Overlays />
     </>
   );
 }
@@ -91,6 +92,15 @@ test('a retry keeps its idempotency key until the body changes', async () => {
   const [first, retry, changed] = onSubmit.mock.calls.map(([, { idempotencyKey }]) => idempotencyKey);
   expect(retry).toBe(first);
   expect(changed).not.toBe(first);
+});
+
+test("a timeout's toast sends the same request again", async () => {
+  const onSubmit = jest.fn().mockRejectedValueOnce({ status: 0, code: 'timeout', message: 'Too slow.' });
+  await fillIn(onSubmit);
+  await save();
+  await fire('Retry', 'press');
+  expect(onSubmit.mock.calls[1][1]).toEqual(onSubmit.mock.calls[0][1]);
+  expect(screen.getByText('Clean')).toBeOnTheScreen();
 });
 
 test('a second press while saving does nothing', async () => {
