@@ -46,7 +46,7 @@ async function hashSources(env) {
 async function writeCompressedTwins(file) {
   const bytes = await readFile(file);
   const [brotli, gzip] = await Promise.all([
-    promisify(zlib.brotliCompress)(bytes, { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    promisify(zlib.brotliCompress)(bytes, { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 10 } }),
     promisify(zlib.gzip)(bytes),
   ]);
   await Promise.all([writeFile(`${file}.br`, brotli), writeFile(`${file}.gz`, gzip)]);

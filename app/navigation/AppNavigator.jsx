@@ -51,11 +51,11 @@ export default function AppNavigator() {
   );
   const [state, setState] = useState(null);
 
-  function onStateChange(nextState) {
+  const onStateChange = (nextState) => {
     setState(nextState);
     if (!signedIn) return;
     dispatch(sessionApi.util.prefetch('getSession', undefined, { ifOlderThan: SESSION_FRESH_SECONDS }));
-  }
+  };
 
   return (
     <DirectoryContext value={directory}>

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { Platform } from 'react-native';
 import { api } from '../services/api/api';
 import { forgetUnansweredPosts } from '../services/api/baseQuery';
 import client, { setServerUrl, setToken } from '../services/api/client';
@@ -75,6 +76,18 @@ export const resumeSession = () => async (dispatch, getState) => {
   setServerUrl(selectPreferences(getState()).serverUrl);
   const { signInId } = selectSession(getState());
   const token = await tokenStore.read().catch(() => null);
-  if (token && signInIdOf(token) === signInId) setToken(token);
-  else dispatch(forgetSession());
+  if (token && signInIdOf(token) === signInId) {
+    setToken(token);
+    return;
+  }
+  dispatch(forgetSession());
+  // On a phone such a token is left from an earlier install, and may be another server's.
+  if (!token || Platform.OS !== 'web') return;
+
+  // The page was left, or another tab opened, before the new session was stored.
+  setToken(token);
+  await client.get('/session').then(
+    ({ data }) => dispatch(started({ ...data, signInId: signInIdOf(token) })),
+    () => setToken(null),
+  );
 };

@@ -5,6 +5,7 @@ import useSession from '../../hooks/useSession';
 import useTheme from '../../hooks/useTheme';
 import { TABS, useDirectory } from '../../navigation/directory';
 import navigationRef from '../../navigation/navigationRef';
+import { visitTab } from '../../navigation/tabAwareRouter';
 import { Avatar, Badge, Divider, Icon, Row, Stack, Text, Touchable } from '../common';
 import Logo from '../Logo';
 import useWaiting from './useWaiting';
@@ -33,7 +34,7 @@ function currentPlace(state, { tabs, rail }) {
 
 const open = (name) => navigationRef.navigate(name, undefined, { pop: true });
 
-function RailItem({ entry, name, active, ...aria }) {
+function RailItem({ entry, active, onPress, ...aria }) {
   const { colors } = useTheme();
   const { count, label } = useWaiting(entry);
   const icon = entry.icon.replace(/-outline$/, '');
@@ -42,7 +43,7 @@ function RailItem({ entry, name, active, ...aria }) {
       aria-label={label}
       {...aria}
       shrink={false}
-      onPress={() => open(name)}
+      onPress={onPress}
       style={[styles.item, active && { backgroundColor: colors.accentTint }]}
       activeStyle={!active && { backgroundColor: colors.field }}
     >
@@ -91,7 +92,7 @@ export default function SideRail({ state }) {
                 key={tab.name}
                 role="tab"
                 entry={tab}
-                name={tab.name}
+                onPress={() => navigationRef.dispatch(visitTab(tab.name))}
                 active={place === tab.name}
                 aria-selected={place === tab.name}
               />
@@ -104,7 +105,7 @@ export default function SideRail({ state }) {
             <RailItem
               key={row.screen}
               entry={row}
-              name={row.screen}
+              onPress={() => open(row.screen)}
               active={place === row.screen}
               aria-current={place === row.screen ? 'page' : undefined}
             />

@@ -31,7 +31,7 @@ export default function EmployeePicker({
   const nameOf = (id) => [...picked, ...known].find((person) => person?.id === id)?.fullName ?? 'Someone';
   const close = () => setOpen(false);
 
-  function pick(person) {
+  const pick = (person) => {
     setPicked([...picked, person]);
     if (multiple) {
       onChange(ids.includes(person.id) ? ids.filter((id) => id !== person.id) : [...ids, person.id], person);
@@ -39,7 +39,7 @@ export default function EmployeePicker({
     }
     onChange(person.id, person);
     close();
-  }
+  };
 
   return (
     <Field {...field.frame}>

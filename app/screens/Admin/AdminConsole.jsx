@@ -1,24 +1,37 @@
-import { Suspense } from 'react';
-import { Grid, Screen, Section } from '../../components/common';
+import { createElement, Suspense } from 'react';
+import { Columns, Screen, Section, Stack } from '../../components/common';
 import MenuRows from '../../components/Navigation/MenuRows';
 import componentOf from '../../navigation/componentOf';
 import { useDirectory } from '../../navigation/directory';
 
+// The groups in their order, parted where half of the rows have been placed.
+function inTwoColumns(sections) {
+  const columns = { first: [], second: [] };
+  let placed = 0;
+  for (const title of new Set(sections.map(({ group }) => group))) {
+    const rows = sections.filter(({ group }) => group === title);
+    columns[placed + rows.length / 2 <= sections.length / 2 ? 'first' : 'second'].push({ title, rows });
+    placed += rows.length;
+  }
+  return Object.entries(columns);
+}
+
 export default function AdminConsole() {
   const { adminSections, adminHeader } = useDirectory();
-  const Header = adminHeader && componentOf(adminHeader);
-  const groups = [...new Set(adminSections.map(({ group }) => group))];
-
   return (
     <Screen>
-      <Suspense>{Header && <Header />}</Suspense>
-      <Grid minWidth={380} gap="xxl">
-        {groups.map((group) => (
-          <Section key={group} title={group}>
-            <MenuRows rows={adminSections.filter((section) => section.group === group)} />
-          </Section>
+      <Suspense>{!!adminHeader && createElement(componentOf(adminHeader))}</Suspense>
+      <Columns>
+        {inTwoColumns(adminSections).map(([column, groups]) => (
+          <Stack key={column} gap="xxl">
+            {groups.map(({ title, rows }) => (
+              <Section key={title} title={title}>
+                <MenuRows rows={rows} />
+              </Section>
+            ))}
+          </Stack>
         ))}
-      </Grid>
+      </Columns>
     </Screen>
   );
 }
