@@ -11,5 +11,4 @@ export async function serve(options) {
     ? `\nCreate your company with this one-time link:\n${url}/app/setup?token=${setupToken}`
     : '';
   console.log(`Leave Claims is running at ${url}/app/${setup}`);
-  return { application, url };
 }

@@ -8,6 +8,7 @@ import { mountOperations } from './routes.js';
 import { webApp } from './webApp.js';
 
 const IDLE_CONNECTION_MS = 120_000;
+const SHUTDOWN_GRACE_MS = 30_000;
 
 // The web app replaces these with its own.
 const API_HEADERS = {
@@ -46,6 +47,12 @@ export async function createHttpServer(application, { trustProxy = false, logStr
   server.addHook('onRequest', (_, reply, done) => {
     reply.headers(API_HEADERS);
     done();
+  });
+  // Otherwise a connection whose request ends during shutdown stays open until it times out.
+  server.addHook('preClose', async () => {
+    const closing = setInterval(() => server.server.closeIdleConnections(), 50).unref();
+    const deadline = setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    server.server.once('close', () => [closing, deadline].forEach(clearTimeout));
   });
   acceptJson(server);
 

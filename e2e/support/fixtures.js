@@ -1,0 +1,65 @@
+import { test as base, expect } from '@playwright/test';
+import { startTestServer } from '../../test/support/server.js';
+
+export { expect };
+export { DESKTOP, expectAccessible, PHONE, saveScreenshots } from './screens.js';
+
+/** Collects what must never happen in a page: a request to another host, a blocked resource, a crash. */
+function watch(context, faults) {
+  context.on('request', (request) => {
+    const { protocol, hostname } = new URL(request.url());
+    if (protocol.startsWith('http') && hostname !== '127.0.0.1') faults.push(`Request to ${hostname}`);
+  });
+  context.on('console', (message) => {
+    if (message.text().includes('Content Security Policy')) faults.push(message.text());
+  });
+  context.on('weberror', (webError) => faults.push(webError.error().stack));
+}
+
+/** Signs in through the form. With `path`, such as 'leave/apply', the app opens on that screen. */
+export async function signIn(page, { companyCode, email, password }, path = '') {
+  await page.goto(/^http/.test(path) ? path : `/app/${path}`);
+  await page.getByLabel('Company code').fill(companyCode);
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect(page.getByLabel('Company code')).toBeHidden();
+}
+
+export const test = base.extend({
+  /** The real server on a new SQLite database: see test/support/server.js. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  async server({}, use) {
+    const server = await startTestServer();
+    await use(server);
+    await server.stop();
+  },
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  company: async ({ server }, use) => use(await server.createCompany()),
+
+  faults: [
+    async ({ context }, use) => {
+      const faults = [];
+      watch(context, faults);
+      await use(faults);
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  /** Opens another person's browser, signed in: `await openAs(manager, 'approvals', { viewport: DESKTOP })`. */
+  async openAs({ browser, faults }, use) {
+    const contexts = [];
+    await use(async (person, path, options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      watch(context, faults);
+      const page = await context.newPage();
+      await signIn(page, person, path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});

@@ -1,0 +1,68 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { expect } from '@playwright/test';
+import axe from 'axe-core';
+
+export const PHONE = { width: 390, height: 844 };
+export const DESKTOP = { width: 1280, height: 800 };
+const NARROWEST = { width: 320, height: 640 };
+
+// Colours are judged at rest, not halfway through a transition.
+const settled = (page) =>
+  page.evaluate(async () => {
+    await new Promise((resolve) => {
+      requestAnimationFrame(() => requestAnimationFrame(resolve));
+    });
+    const ending = document
+      .getAnimations()
+      .filter(({ effect }) => effect.getComputedTiming().endTime !== Infinity);
+    await Promise.allSettled(ending.map(({ finished }) => finished));
+  });
+
+async function seriousViolations(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
+    );
+}
+
+async function inSize(page, size, work) {
+  const original = page.viewportSize();
+  await page.setViewportSize(size);
+  await settled(page);
+  await work();
+  await page.setViewportSize(original);
+  await settled(page);
+}
+
+/** Saves the screen at both widths, light and dark, as NAME-WIDTH-SCHEME.png. */
+export async function saveScreenshots(page, folder, name) {
+  await mkdir(folder, { recursive: true });
+  for (const size of [PHONE, DESKTOP]) {
+    await inSize(page, size, async () => {
+      for (const colorScheme of ['dark', 'light']) {
+        await page.emulateMedia({ colorScheme });
+        await settled(page);
+        await page.screenshot({ path: join(folder, `${name}-${size.width}-${colorScheme}.png`) });
+      }
+    });
+  }
+}
+
+/** No serious axe violation, light or dark, and on a phone no sideways scrolling at 320 px. */
+export async function expectAccessible(page) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await settled(page);
+    await expect.poll(() => seriousViolations(page), `axe, ${colorScheme}`).toEqual([]);
+  }
+  if (page.viewportSize().width > PHONE.width) return;
+  await inSize(page, NARROWEST, () =>
+    expect
+      .poll(() => page.evaluate(() => document.documentElement.scrollWidth))
+      .toBeLessThanOrEqual(NARROWEST.width),
+  );
+}
