@@ -1,7 +1,6 @@
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import App from './App';
-import { setAdapter } from './services/api/client';
 import watchReleases from './services/releases';
 import watchUncaughtErrors from './services/uncaughtErrors';
 
@@ -9,9 +8,5 @@ SplashScreen.preventAutoHideAsync();
 watchUncaughtErrors();
 watchReleases();
 
-if (process.env.EXPO_PUBLIC_STAND_IN) {
-  // eslint-disable-next-line global-require -- Metro drops a require in a dead branch, and never an import.
-  setAdapter(require('./services/standIn').default);
-}
-
-registerRootComponent(App);
+// eslint-disable-next-line global-require -- Metro drops a require in a dead branch, and never an import.
+registerRootComponent(process.env.EXPO_PUBLIC_STAND_IN ? require('./services/standIn').default(App) : App);

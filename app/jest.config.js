@@ -18,6 +18,13 @@ const UNTRANSPILED_PACKAGES = [
 ];
 const SCRIPTS = '\\.[jt]sx?$';
 
+// Named here because core/ lies outside app/, where Babel would look for its configuration.
+const BABEL = {
+  configFile: false,
+  presets: ['babel-preset-expo'],
+  plugins: ['@babel/plugin-transform-dynamic-import'],
+};
+
 function project({ watchPlugins, ...preset }) {
   const [transformer, options] = preset.transform[SCRIPTS];
   return {
@@ -25,10 +32,9 @@ function project({ watchPlugins, ...preset }) {
     rootDir: __dirname,
     testMatch: ['<rootDir>/__tests__/**/*.test.{js,jsx}'],
     resolver: require.resolve('react-native-worklets/jest/resolver.js'),
-    // Named here because core/ lies outside app/, where Babel would look for its configuration.
     transform: {
       ...preset.transform,
-      [SCRIPTS]: [transformer, { ...options, configFile: false, presets: ['babel-preset-expo'] }],
+      [SCRIPTS]: [transformer, { ...options, ...BABEL }],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,

@@ -46,6 +46,20 @@ jest.mock('expo-crypto', () => {
     digest: async (algorithm, bytes) => new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer,
   };
 });
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open() {} },
+}));
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { version: '0.0.0', extra: { serverUrl: 'http://localhost' } } },
+}));
+jest.mock('react-native-screens', () => ({
+  ...jest.requireActual('react-native-screens'),
+  enableScreens() {},
+}));
 jest.mock('expo-print', () => ({
   printAsync: async (options) => require('./device').phone.printed.push(options),
 }));

@@ -1,4 +1,6 @@
-export const PDF = 'application/pdf';
+import { PDF, ZIP } from '../../../core/files/rules';
+
+export { PDF };
 export const JPEG = 'image/jpeg';
 export const PNG = 'image/png';
 
@@ -8,7 +10,7 @@ export const isImage = (mediaType) => Boolean(mediaType?.startsWith('image/'));
 export const FILE_TYPES = {
   attachment: [PDF, 'image/*'],
   pdf: [PDF],
-  pdfOrZip: [PDF, 'application/zip', 'application/x-zip-compressed'],
+  pdfOrZip: [PDF, ZIP, 'application/x-zip-compressed'],
   sheet: [
     'text/csv',
     'text/comma-separated-values',

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getDocumentAsync } from 'expo-document-picker';
 import { getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { LIMITS } from '../../../core/common/limits';
 import { mayUseCamera } from './camera';
 import { fileFromPicker, releaseFile } from './deviceFiles';
 import encodePhoto from './encodePhoto';
@@ -11,7 +12,6 @@ import { FILE_TYPES, isImage, PDF } from './mediaTypes';
 import PHOTO_KINDS from './photoKinds';
 
 const ASKER_KEY = 'photo-asked-by';
-const ATTACHMENT_BYTES = 20 * 1024 * 1024;
 
 async function shrinkPhoto(photo, kind) {
   try {
@@ -75,7 +75,7 @@ export async function chooseAttachmentFile() {
   const [file] = await pickDocuments({ types: FILE_TYPES.attachment });
   if (!file) return null;
   if (isImage(file.mediaType)) return shrinkPhoto(file, 'document');
-  if (file.mediaType === PDF && file.size <= ATTACHMENT_BYTES) return file;
+  if (file.mediaType === PDF && file.size <= LIMITS.attachmentBytes) return file;
   releaseFile(file);
   throw fileError(file.mediaType === PDF ? 'file_too_large' : 'file_type');
 }
