@@ -18,7 +18,7 @@ export const FRAME_PATTERN = new RegExp(`^${FRAME}$`);
 
 /** All that a report may say of an error: its class and where it arose. Its message may quote a record. */
 export function describeError(error) {
-  const trace = String(error?.stack ?? '').replace(String(error?.message ?? ''), '');
+  const trace = String(error?.stack ?? '').replace(`: ${error?.message}`, '');
   return {
     errorName: ERROR_NAMES.includes(error?.name) ? error.name : 'Error',
     frames: (trace.match(new RegExp(FRAME, 'g')) ?? []).slice(0, MAX_FRAMES),

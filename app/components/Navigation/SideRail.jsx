@@ -112,7 +112,6 @@ export default function SideRail({ state }) {
           ))}
         </Stack>
         <Touchable
-          aria-label={`Signed in as ${employee.fullName}`}
           shrink={false}
           onPress={() => open('Account')}
           style={[styles.item, { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm }]}

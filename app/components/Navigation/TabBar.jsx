@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     outlineOffset: -3,
   },
   pill: { width: 52, height: 30, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
-  badge: { position: 'absolute', top: -4, start: 30 },
+  badge: { position: 'absolute', top: SPACING.xs, start: '50%', marginStart: SPACING.xs },
 });
 
 function TabButton({ tab, active, onPress }) {
@@ -38,11 +38,11 @@ function TabButton({ tab, active, onPress }) {
     <Touchable role="tab" aria-label={label} aria-selected={active} onPress={onPress} style={styles.tab}>
       <View style={[styles.pill, active && { backgroundColor: colors.accentTint }]}>
         <Icon name={active ? tab.icon : `${tab.icon}-outline`} size={22} tone={tone} />
-        <Badge count={count} style={styles.badge} />
       </View>
       <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {tab.title}
       </Text>
+      <Badge count={count} style={styles.badge} />
     </Touchable>
   );
 }

@@ -6,7 +6,8 @@ import usePreferences from '../usePreferences';
 
 /** The server's address from what people type or paste: a bare host, or any link into the web app. */
 export function toServerUrl(text) {
-  const [, scheme = 'https://', host] = text.trim().match(/^(https?:\/\/)?([^\s/?#@]+)(?:[/?#]\S*)?$/i) ?? [];
+  const [, scheme = 'https://', host] =
+    text.trim().match(/^(https?:\/\/)?((?:[\w.-]+|\[[\da-f:]+\])(?::\d+)?)(?:[/?#]\S*)?$/i) ?? [];
   return host && (scheme + host).toLowerCase();
 }
 

@@ -16,6 +16,7 @@ export default function useSetup(setupToken) {
       adminEmail: '',
       password: '',
     },
+    validate: ({ currency }) => ({ currency: !currency && 'Choose a currency.' }),
     toBody: (values) => ({ ...values, setupToken }),
   });
 }

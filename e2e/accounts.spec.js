@@ -1,0 +1,141 @@
+import { findSetupToken } from '../core/accounts/setup.js';
+import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
+
+const NEW_PASSWORD = 'another long password';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+const tokenIn = (page) => page.evaluate(() => localStorage.getItem('leave-claims.token'));
+
+async function fill(page, values) {
+  for (const [name, value] of Object.entries(values)) await field(page, name).fill(value);
+}
+
+test("the setup link creates the company, in the device's zone", async ({ page, server }) => {
+  await page.goto(`/app/setup?token=${await findSetupToken(server.application.reading())}`);
+  await fill(page, {
+    'Company name': 'Acme',
+    'Company code': 'acme',
+    'Your name': 'Ada Lim',
+    Email: 'ada@example.com',
+    Password: NEW_PASSWORD,
+  });
+  await button(page, 'Create company').click();
+  await expect(page.getByText('Choose a currency.')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByLabel('Currency').selectOption('SGD');
+  await button(page, 'Create company').click();
+  await expect(page).not.toHaveURL(/setup/);
+  await page.goto('/app/admin/settings');
+  await expect(page.getByLabel('Time zone')).toHaveValue('America/New_York');
+  await expect(page.getByLabel('Currency')).toHaveValue('SGD');
+});
+
+test('wrong passwords are refused, and then locked out with the time left', async ({
+  page,
+  company,
+  server,
+}) => {
+  await page.goto('/app/');
+  await fill(page, { 'Company code': company.code, Email: company.admin.email, Password: 'wrong' });
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Invalid credentials')).toBeVisible();
+  await expectAccessible(page);
+
+  const now = Date.now();
+  await server.setTime(now);
+  const attempt = { companyCode: company.code, email: company.admin.email, password: 'wrong' };
+  for (let tries = 1; tries < 5; tries += 1) await server.anonymous.try.post('/auth/sign-in', attempt);
+  await server.setTime(now + 6 * 60_000);
+  await button(page, 'Sign in').click();
+  await expect(page.getByText('Try again in 9 minutes.')).toBeVisible();
+});
+
+test('a one-time link sets a new password, and the person is told so', async ({ page, company }) => {
+  const person = await company.hire();
+  const { inviteCode: code } = await company.admin.post(`/employees/${person.id}/invite`);
+  await page.goto(
+    `/app/activate?${new URLSearchParams({ companyCode: company.code, email: person.email, code })}`,
+  );
+  await field(page, 'New password').fill(NEW_PASSWORD);
+  await expectAccessible(page);
+  await button(page, 'Activate').click();
+  await expect(page).not.toHaveURL(/activate/);
+
+  await page.goto('/app/account');
+  await expect(page.getByText(/Your password was reset/).last()).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a wrong current password is a field error, and the right one changes it', async ({ page, company }) => {
+  const { admin } = company;
+  await signIn(page, admin, 'account/password');
+  await fill(page, { 'Current password': 'not my password', 'New password': NEW_PASSWORD });
+  await button(page, 'Save password').click();
+  await expect(field(page, 'Current password')).toHaveAttribute('aria-invalid', 'true');
+  await expectAccessible(page);
+
+  await field(page, 'Current password').fill(admin.password);
+  await button(page, 'Save password').click();
+  await button(page, 'Sign out').click();
+  await signIn(page, { ...admin, password: NEW_PASSWORD });
+});
+
+test('signing out ends the token and erases the cache, but keeps the theme', async ({
+  page,
+  company,
+  server,
+}) => {
+  await signIn(page, company.admin, 'account');
+  await page.getByRole('tab', { name: 'Dark' }).click();
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(stored).toContain('Ada Lim');
+  const headers = { authorization: `Bearer ${await tokenIn(page)}` };
+
+  await button(page, 'Sign out').click();
+  await expect(page).toHaveURL('/app/sign-in');
+  await expect.poll(stored).not.toMatch(/Ada Lim|leave-claims\.token/);
+  await expect
+    .poll(async () => (await server.anonymous.try.get('/session', undefined, headers)).status)
+    .toBe(401);
+
+  await signIn(page, company.admin, 'account');
+  await expect(page.getByRole('tab', { name: 'Dark' })).toHaveAttribute('aria-selected', 'true');
+});
+
+test('a refused token leads to sign-in, and then back to the same screen', async ({
+  page,
+  company,
+  server,
+}) => {
+  await signIn(page, company.admin, 'admin/settings');
+  await expect(field(page, 'Company name')).toBeVisible();
+  await server.anonymous.post('/auth/sign-out', undefined, {
+    authorization: `Bearer ${await tokenIn(page)}`,
+  });
+  await page.reload();
+  await expect(page.getByText('Your session has ended.')).toBeVisible();
+
+  await signIn(page, company.admin, page.url());
+  await expect(page).toHaveURL('/app/admin/settings');
+});
+
+test('another browser tab follows a sign-out and a sign-in', async ({ page, context, company }) => {
+  await signIn(page, company.admin, 'account');
+  const other = await context.newPage();
+  await other.goto('/app/account');
+  await button(other, 'Sign out').click();
+  await expect(field(page, 'Company code')).toBeVisible();
+
+  const person = await company.hire();
+  await signIn(other, person);
+  await expect(page.getByText(person.email).last()).toBeVisible();
+});
+
+test('the privacy statement opens before sign-in', async ({ page }) => {
+  await page.goto('/app/');
+  await button(page, 'Privacy').click();
+  await expect(page.getByText('No data is collected for tracking or third-party use')).toBeVisible();
+  await expectAccessible(page);
+});
