@@ -8,5 +8,5 @@ SplashScreen.preventAutoHideAsync();
 watchUncaughtErrors();
 watchReleases();
 
-// eslint-disable-next-line global-require -- Metro drops a require in a dead branch, and never an import.
+// Metro drops a require in a dead branch, and never an import.
 registerRootComponent(process.env.EXPO_PUBLIC_STAND_IN ? require('./services/standIn').default(App) : App);

@@ -1,3 +1,5 @@
+import './expectedNotices';
+
 export { device, pdf, phone, photo } from './device';
 export { renderApp } from './renderApp';
 export { SEED } from '../../services/standIn/seed';

@@ -7,12 +7,6 @@ import { phone } from './device';
 
 let current = null;
 
-// Hermes needs the asm build of sql.js, whose notice would otherwise head every test file's output.
-const { warn } = console;
-jest
-  .spyOn(console, 'warn')
-  .mockImplementation((...parts) => /^sql\.js: the asm/.test(parts[0]) || warn(...parts));
-
 afterEach(() => {
   current = null;
 });

@@ -2,6 +2,7 @@
 // `localId` names the copy on this device and `fileId` the one on the server. Either may be absent.
 import pLimit from 'p-limit';
 import newId from '../../utils/newId';
+import { onSignOut } from '../session';
 import { releaseFile } from './deviceFiles';
 import { fetchFileLink } from './downloads';
 import fileError from './fileError';
@@ -13,6 +14,13 @@ const inTurn = pLimit(3);
 const running = new Map();
 // A resent form must name the same file, even if its draft has not heard of the upload.
 const uploadedIds = new Map();
+
+// An upload still waiting its turn must not go out as whoever signs in next.
+let signIn = new AbortController();
+onSignOut(() => {
+  signIn.abort();
+  signIn = new AbortController();
+});
 
 /** Moves a file in hand to durable storage. Once this resolves, the attachment survives a restart. */
 export async function keepAttachment(file, ownerId) {
@@ -27,9 +35,9 @@ export async function keepAttachment(file, ownerId) {
   }
 }
 
-async function isOnServer(fileId) {
+async function isOnServer(fileId, signal) {
   try {
-    await fetchFileLink(fileId);
+    await fetchFileLink(fileId, signal);
     return true;
   } catch (error) {
     if (error.status === 404) return false;
@@ -37,14 +45,14 @@ async function isOnServer(fileId) {
   }
 }
 
-async function upload(attachment, onProgress) {
+async function upload(attachment, onProgress, signal) {
   const earlierId = uploadedIds.get(attachment.localId) ?? attachment.fileId;
-  if (earlierId && (await isOnServer(earlierId))) return earlierId;
+  if (earlierId && (await isOnServer(earlierId, signal))) return earlierId;
 
   const file = await readKeptFile(attachment);
   if (!file) throw fileError('file_missing');
   try {
-    const { fileId } = await uploadFile(file, { onProgress });
+    const { fileId } = await uploadFile(file, { onProgress, signal });
     uploadedIds.set(attachment.localId, fileId);
     return fileId;
   } finally {
@@ -59,7 +67,7 @@ export async function ensureUploaded(attachment, { onProgress } = {}) {
   if (!running.has(localId)) {
     const listeners = new Set();
     const report = (fraction) => listeners.forEach((listener) => listener(fraction));
-    const done = inTurn(upload, attachment, report).finally(() => running.delete(localId));
+    const done = inTurn(upload, attachment, report, signIn.signal).finally(() => running.delete(localId));
     running.set(localId, { listeners, done });
   }
   const { listeners, done } = running.get(localId);

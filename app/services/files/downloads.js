@@ -17,7 +17,8 @@ async function downloadFile(request, options) {
   });
 }
 
-export const fetchFileLink = async (fileId) => (await client.get(`/files/${fileId}/link`)).data;
+export const fetchFileLink = async (fileId, signal) =>
+  (await client.get(`/files/${fileId}/link`, { signal })).data;
 
 /** Downloads through a fresh signed link, and asks for one more if that ran out on the way. */
 export async function downloadLinked(fetchLink, options, urlInHand) {
