@@ -1,0 +1,58 @@
+import { openApproval, readTrail, withdrawApproval } from '../approvals/index.js';
+import { conflict, invalid } from '../common/errors.js';
+import { prepared } from '../database/prepared.js';
+import { requireRow, updateRow } from '../database/rows.js';
+import { requireInUse } from './drafts.js';
+import { describeClaim, templatesOf } from './reading.js';
+import { requireDraft, requireOwnClaim } from './records.js';
+import { findSubmissionProblems, RECEIPT_REQUIRED } from './rules/checks.js';
+
+const setItemsLive = prepared((db, p) =>
+  db.updateTable('claimItems').set({ live: p.live }).where('claimId', '=', p.id),
+);
+
+export async function submitClaim(ctx, id) {
+  const draft = requireDraft(await requireOwnClaim(ctx, id));
+  const templates = await templatesOf(ctx, draft);
+  requireInUse(templates.current);
+  const claim = await describeClaim(ctx, draft, templates);
+  const { currency } = ctx.company;
+  const problems = findSubmissionProblems(claim, templates.own, { currency, today: ctx.today });
+  if (problems)
+    throw invalid(
+      problems,
+      Object.values(problems).includes(RECEIPT_REQUIRED) ? 'receipt_required' : undefined,
+    );
+
+  const submission = { status: 'pending', submittedAt: ctx.instant };
+  await updateRow(ctx, 'claims', id, submission);
+  await setItemsLive(ctx, { id, live: true });
+  const { templateName, total, itemCount, description } = claim;
+  const flagged = claim.items.some(({ flags }) => flags.length > 0);
+  const summary = { templateName, total, currency, itemCount, description, flagged };
+  await openApproval(ctx, { itemType: 'claim', itemId: id, requesterId: ctx.caller.id, summary });
+  return { ...claim, ...submission, template: templates.own, trail: await readTrail(ctx, id) };
+}
+
+export async function withdrawClaim(ctx, id) {
+  const row = await requireOwnClaim(ctx, id);
+  if (row.status !== 'pending') throw conflict('Only a pending claim can be withdrawn.');
+  await updateRow(ctx, 'claims', id, { status: 'withdrawn' });
+  await setItemsLive(ctx, { id, live: false });
+  await withdrawApproval(ctx, id);
+  return describeClaim(ctx, { ...row, status: 'withdrawn' });
+}
+
+export const claimApproval = {
+  module: 'claim',
+  describe: async (ctx, { itemId }) => describeClaim(ctx, await requireRow(ctx, 'claims', itemId, 'claim')),
+  async finish(ctx, { itemId, decision, remark = null }) {
+    const isApproved = decision === 'approved';
+    await updateRow(ctx, 'claims', itemId, {
+      status: decision,
+      remark,
+      approvedOn: isApproved ? ctx.today : null,
+    });
+    if (!isApproved) await setItemsLive(ctx, { id: itemId, live: false });
+  },
+};

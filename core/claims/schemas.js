@@ -1,0 +1,133 @@
+import { mixed, object, ValidationError } from 'yup';
+import {
+  choice,
+  currency,
+  date,
+  flag,
+  id,
+  integer,
+  listOf,
+  name,
+  note,
+  pageQuery,
+  queryOf,
+  record,
+  satisfying,
+  text,
+} from '../common/fields.js';
+import { LIMITS } from '../common/limits.js';
+import { findAmountProblem, findFigureProblem } from '../common/money.js';
+import { CLAIM_STATUSES } from './rules/claims.js';
+import { FIELD_TYPES } from './rules/fields.js';
+import { UNIT_RATE_PLACES } from './rules/pricing.js';
+
+const MAX_OPTIONS = 500;
+const MAX_VERSION = 1_000_000_000;
+
+const money = () => text().typeError('Send money as text, such as "12.50".').nullable();
+
+/** A quantity or a rate, which is not money, and so may also be a JSON number. */
+const figure = () =>
+  mixed((value) => typeof value === 'string' || typeof value === 'number')
+    .typeError('Enter a number such as 12.50.')
+    .meta({ jsonSchema: { type: ['string', 'number', 'null'] } })
+    .nullable();
+
+const version = () => integer(1, MAX_VERSION);
+
+const isDistinct = (list) => new Set(list).size === list.length;
+
+const fieldSchema = record({
+  // JSON parsers refuse this one key, so no value could ever be sent for it.
+  key: name().notOneOf(['__proto__'], 'Choose another key.').nullable(),
+  label: name().required(),
+  type: choice(FIELD_TYPES).required(),
+  required: flag(),
+  help: note().nullable(),
+  options: satisfying(listOf(name(), MAX_OPTIONS), isDistinct, 'List each option once.')
+    .nullable()
+    .test('fits-type', (options, { parent, createError }) => {
+      const isSelect = parent.type === 'select';
+      if (isSelect === Boolean(options?.length)) return true;
+      return createError({
+        message: isSelect ? 'Add at least one option.' : 'Only a select field has options.',
+      });
+    }),
+});
+
+function haveDistinctKeys(fields, { path, createError }) {
+  const keys = (fields ?? []).slice(0, LIMITS.templateFields).map((field) => field?.key);
+  const repeats = keys.flatMap((key, index) =>
+    key && keys.indexOf(key) < index
+      ? createError({ path: `${path}.${index}.key`, message: 'Another field has this key.' })
+      : [],
+  );
+  return repeats.length === 0 || new ValidationError(repeats);
+}
+
+export const templateSchema = record({
+  name: name().required(),
+  fields: listOf(fieldSchema, LIMITS.templateFields).required().test('distinct-keys', haveDistinctKeys),
+  maxPerItem: money(),
+  receiptRequired: flag().required(),
+  active: flag(),
+  unitName: name().nullable(),
+  unitRate: figure(),
+});
+
+/** `version` is the one that the admin edited, so that a colleague's change is not overwritten unseen. */
+export const templateChangeSchema = templateSchema.shape({ version: version() });
+
+/** The part of a template's check that needs the company's currency: `{path: message}`, or null. */
+export function findTemplatePriceProblems({ maxPerItem = null, unitRate = null, unitName }, companyCurrency) {
+  const problems = Object.entries({
+    maxPerItem: maxPerItem !== null && findAmountProblem(maxPerItem, companyCurrency),
+    unitRate:
+      unitRate === null
+        ? unitName && 'Enter the rate for one unit.'
+        : findFigureProblem(String(unitRate), UNIT_RATE_PLACES),
+  }).filter(([, message]) => message);
+  return problems.length > 0 ? Object.fromEntries(problems) : null;
+}
+
+const itemSchema = record({
+  date: date().nullable(),
+  amount: money(),
+  description: note().nullable(),
+  receiptFileId: id().nullable(),
+  quantity: figure(),
+  originalAmount: money(),
+  originalCurrency: currency().nullable(),
+  rate: figure(),
+});
+
+/** The shape of a draft. What depends on its template is in rules/checks.js. */
+export const claimSchema = record({
+  templateId: id().required(),
+  templateVersion: version(),
+  versionPass: text(),
+  values: object(),
+  items: listOf(itemSchema, LIMITS.claimItems),
+});
+
+export const claimListQuery = pageQuery({ status: choice(CLAIM_STATUSES), grouped: flag() });
+
+export const templateListQuery = pageQuery({ active: flag() });
+
+const period = {
+  from: date(),
+  to: date().test(
+    'after-start',
+    'The end cannot be before the start.',
+    (to, { parent }) => !(to < parent.from),
+  ),
+  includePaid: flag(),
+};
+
+export const exportSchema = record(period);
+
+export const periodQuery = queryOf(period);
+
+export const approvedListQuery = pageQuery(period);
+
+export const paymentSchema = record({ paidOn: date().required() });

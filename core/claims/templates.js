@@ -1,0 +1,170 @@
+import { conflict, invalid, notFound } from '../common/errors.js';
+import { fromMinor, toMinor } from '../common/money.js';
+import { fixCurrency } from '../company/settings.js';
+import { DEFAULT_PAGE_SIZE, pagedList, rowLimit, toPage } from '../database/paging.js';
+import { prepared, preparedOne } from '../database/prepared.js';
+import { decoder, insertRow, updateRow } from '../database/rows.js';
+import { describeChanges } from '../runtime/context.js';
+import { withKeys } from './rules/fields.js';
+import { describeDifferences } from './rules/versions.js';
+import { findTemplatePriceProblems } from './schemas.js';
+
+const COLUMNS = [
+  'templateId as id',
+  'versions.version',
+  'name',
+  'fields',
+  'maxPerItem',
+  'receiptRequired',
+  'versions.active',
+  'unitName',
+  'unitRate',
+  'savedAt',
+];
+
+const decode = decoder({ flags: ['receiptRequired', 'active'], json: ['fields'] });
+
+const toTemplate = ({ company }, row) => ({
+  ...decode(row),
+  companyId: company.id,
+  maxPerItem: row.maxPerItem && fromMinor(row.maxPerItem, company.currency),
+});
+
+const allVersions = (db, p) =>
+  db
+    .selectFrom('claimTemplates as templates')
+    .innerJoin('claimTemplateVersions as versions', 'templateId', 'templates.id')
+    .select(COLUMNS)
+    .where('templates.companyId', '=', p.companyId);
+
+const currentVersions = (db, p) => allVersions(db, p).whereRef('versions.version', '=', 'templates.version');
+
+const selectCurrent = preparedOne((db, p) => currentVersions(db, p).where('templates.id', '=', p.id));
+
+const selectVersion = preparedOne((db, p) =>
+  allVersions(db, p).where('templates.id', '=', p.id).where('versions.version', '=', p.version),
+);
+
+const selectPage = pagedList(
+  (db, p) => currentVersions(db, p).where('versions.active', 'in', [p.active, p.orActive]),
+  { idColumn: 'templates.id' },
+);
+
+const selectHistory = prepared((db, p) =>
+  allVersions(db, p)
+    .innerJoin('employees', 'employees.id', 'savedBy')
+    .select('fullName as savedByName')
+    .where('templates.id', '=', p.id)
+    .where('versions.version', '<', p.before)
+    .orderBy('versions.version', 'desc')
+    .limit(rowLimit(p.limit)),
+);
+
+/** The template as it is now, or as it was in `version`. Undefined where there is none. */
+export async function findTemplate(ctx, id, version) {
+  const row = await (version ? selectVersion : selectCurrent)(ctx, {
+    id,
+    version,
+    companyId: ctx.company.id,
+  });
+  return row && toTemplate(ctx, row);
+}
+
+export async function requireTemplate(ctx, id) {
+  const template = await findTemplate(ctx, id);
+  if (!template) throw notFound('claim template');
+  return template;
+}
+
+// A draft begun on a phone may reach the server after its template has changed. The pass shows that this
+// person was handed that version, so nobody can pick an older, laxer one that they never had.
+const passText = (ctx, id, version) => `claim template ${ctx.caller.id} ${id} ${version}`;
+
+export const withPass = (ctx, template) => ({
+  ...template,
+  versionPass: ctx.services.crypto.sign(passText(ctx, template.id, template.version)),
+});
+
+export const hasPass = (ctx, { templateId, templateVersion, versionPass = '' }) =>
+  ctx.services.crypto.isSigned(passText(ctx, templateId, templateVersion), versionPass);
+
+/** Retired templates are listed to admins alone. */
+export async function listTemplates(ctx, { active, ...query }) {
+  const wanted = ctx.isAdmin ? active : true;
+  const page = await selectPage(ctx, {
+    ...query,
+    companyId: ctx.company.id,
+    active: wanted ?? true,
+    orActive: wanted ?? false,
+  });
+  return { ...page, items: page.items.map((row) => withPass(ctx, toTemplate(ctx, row))) };
+}
+
+export async function listVersions(ctx, id, { limit = DEFAULT_PAGE_SIZE, cursor }) {
+  const newest = (await requireTemplate(ctx, id)).version;
+  const before = /^\d{1,9}$/.test(cursor) ? Number(cursor) : newest + 1;
+  const rows = await selectHistory(ctx, { id, before, limit: limit + 1, companyId: ctx.company.id });
+  const versions = rows.map((row) => toTemplate(ctx, row));
+  const compared = versions.map((template, index) => ({
+    ...template,
+    changes: versions[index + 1]
+      ? describeDifferences(versions[index + 1], template, ctx.company.currency)
+      : [],
+  }));
+  return toPage(compared, limit, undefined, ({ version }) => String(version));
+}
+
+const toStoredField = ({ key, label, type, options, required = false, help }) => ({
+  key,
+  label,
+  type,
+  ...(type === 'select' && { options }),
+  required,
+  ...(help && { help }),
+});
+
+async function addVersion(ctx, previous, body) {
+  const { currency } = ctx.company;
+  const problems = findTemplatePriceProblems(body, currency);
+  if (problems) throw invalid(problems);
+  if (body.maxPerItem || body.unitRate) await fixCurrency(ctx);
+  const version = previous.version + 1;
+  await insertRow(ctx, 'claimTemplateVersions', {
+    templateId: previous.id,
+    version,
+    name: body.name,
+    fields: withKeys(body.fields, previous.fields, version).map(toStoredField),
+    maxPerItem: body.maxPerItem ? toMinor(body.maxPerItem, currency) : null,
+    receiptRequired: body.receiptRequired,
+    active: body.active ?? previous.active,
+    unitName: body.unitRate ? (body.unitName ?? 'unit') : null,
+    unitRate: body.unitRate ? String(body.unitRate) : null,
+    savedBy: ctx.caller.id,
+    savedAt: ctx.instant,
+  });
+  return findTemplate(ctx, previous.id, version);
+}
+
+export async function createTemplate(ctx, body) {
+  const { id } = await insertRow(ctx, 'claimTemplates', {
+    id: ctx.newId(),
+    companyId: ctx.company.id,
+    version: 1,
+  });
+  return addVersion(ctx, { id, version: 0, fields: [], active: true }, body);
+}
+
+export async function changeTemplate(ctx, id, body) {
+  const previous = await requireTemplate(ctx, id);
+  if (body.version && body.version !== previous.version) {
+    throw conflict(
+      'Someone changed this template while you were editing it. Open it again to see their version.',
+      'template_changed',
+    );
+  }
+  const template = await addVersion(ctx, previous, body);
+  await updateRow(ctx, 'claimTemplates', id, { version: template.version });
+  const { fields, savedAt, ...settings } = template;
+  ctx.audit({ changes: describeChanges(previous, settings) });
+  return template;
+}

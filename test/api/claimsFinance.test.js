@@ -1,0 +1,182 @@
+import assert from 'node:assert/strict';
+import { buffer } from 'node:stream/consumers';
+import { it } from 'node:test';
+import { promisify } from 'node:util';
+import Papa from 'papaparse';
+import yauzl from 'yauzl';
+import {
+  addTemplate,
+  approvedClaim,
+  changeTemplate,
+  claimsCompany,
+  draftClaim,
+  item,
+  PROJECT,
+  submitClaim,
+} from '../support/claims.js';
+import { assertRefused } from '../support/client.js';
+import { samplePdf } from '../support/samples.js';
+import { describeOnEachDatabase } from '../support/suite.js';
+
+const idsOf = ({ items }) => items.map(({ id }) => id);
+
+async function readCsv(admin, { id }) {
+  const text = new TextDecoder().decode(await admin.get(`/claims/exports/${id}/csv`));
+  return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
+}
+
+async function readZip(bytes) {
+  const zip = await promisify(yauzl.fromBuffer)(bytes);
+  const entries = [];
+  await new Promise((resolve, reject) => {
+    zip
+      .on('entry', (entry) => entries.push(entry))
+      .on('end', resolve)
+      .on('error', reject);
+  });
+  const open = promisify(zip.openReadStream.bind(zip));
+  return new Map(
+    await Promise.all(entries.map(async (entry) => [entry.fileName, await buffer(await open(entry))])),
+  );
+}
+
+describeOnEachDatabase('claims for finance', (server) => {
+  it("lists approved claims by the company's day of approval, a page at a time", async () => {
+    const team = await claimsCompany(server);
+    const { admin, employee, template } = team;
+    await server.setTime('2026-01-31T15:59:00Z');
+    const january = await approvedClaim(team, template, [item('0.10')]);
+    await server.setTime('2026-01-31T16:00:00Z');
+    const first = await approvedClaim(team, template, [item('0.20')]);
+    const second = await approvedClaim(team, template, [item('5'), item('6')]);
+    await submitClaim(employee, template);
+    await draftClaim(employee, template);
+
+    assert.deepEqual(idsOf(await admin.get('/claims/approved?from=2026-01-01&to=2026-01-31')), [january.id]);
+    const page = await admin.get('/claims/approved?limit=1');
+    assert.deepEqual(idsOf(page), [second.id]);
+    assert.deepEqual(idsOf(await admin.get(`/claims/approved?cursor=${page.nextCursor}`)), [
+      first.id,
+      january.id,
+    ]);
+    assert.deepEqual(await admin.get('/claims/approved/summary'), {
+      claimCount: 3,
+      itemCount: 4,
+      exportedUnpaid: 0,
+      total: '11.30',
+      currency: 'USD',
+    });
+    await assertRefused(admin.try.get('/claims/approved?from=2026-02-02&to=2026-02-01'), 422, {
+      field: 'to',
+    });
+  });
+
+  it('adds up exactly past the largest safe number', async () => {
+    const team = await claimsCompany(server);
+    const largest = Array(199).fill(item('99999999999.99'));
+    for (let count = 0; count < 5; count += 1) await approvedClaim(team, team.template, largest);
+    assert.equal((await team.admin.post('/claims/exports', {})).total, '99499999999990.05');
+  });
+
+  it('marks exactly the exported claims paid, and leaves them out of the next export', async () => {
+    const team = await claimsCompany(server);
+    const { admin, employee, template } = team;
+    const exported = await approvedClaim(team, template, [item('1')]);
+    const made = await admin.post('/claims/exports', {});
+    const later = await approvedClaim(team, template, [item('2')]);
+    await admin.post(`/claims/exports/${made.id}/payment`, { paidOn: '2026-02-25' });
+
+    const { status, paidOn } = await employee.get(`/claims/${exported.id}`);
+    assert.deepEqual({ status, paidOn }, { status: 'approved', paidOn: '2026-02-25' });
+    assert.equal((await employee.get(`/claims/${later.id}`)).paidOn, null);
+    assert.deepEqual(
+      (await readCsv(admin, made)).map((row) => row['Claim ID']),
+      [exported.id],
+    );
+    assert.deepEqual(
+      (await readCsv(admin, await admin.post('/claims/exports', {}))).map((row) => row['Claim ID']),
+      [later.id],
+    );
+    assert.equal((await admin.post('/claims/exports', { includePaid: true })).claimCount, 2);
+    await assertRefused(admin.try.post(`/claims/exports/${made.id}/payment`, { paidOn: '2026-03-01' }), 409);
+  });
+
+  it('pays a claim once when two exports hold it, and undoes only its own payment', async () => {
+    const team = await claimsCompany(server);
+    const { admin, employee, template } = team;
+    const both = await approvedClaim(team, template, [item('1')]);
+    const first = await admin.post('/claims/exports', {});
+    const secondOnly = await approvedClaim(team, template, [item('2')]);
+    assert.equal((await admin.get('/claims/approved/summary')).exportedUnpaid, 1);
+    const second = await admin.post('/claims/exports', {});
+    const paidDates = () =>
+      Promise.all([both, secondOnly].map(async ({ id }) => (await employee.get(`/claims/${id}`)).paidOn));
+
+    await admin.post(`/claims/exports/${first.id}/payment`, { paidOn: '2026-02-01' });
+    assert.equal((await admin.get(`/claims/exports/${second.id}`)).paidElsewhere, 1);
+    await admin.post(`/claims/exports/${second.id}/payment`, { paidOn: '2026-03-01' });
+    assert.deepEqual(await paidDates(), ['2026-02-01', '2026-03-01']);
+    await assertRefused(admin.try.post('/claims/exports', {}), 422, { code: 'nothing_to_export' });
+    await admin.delete(`/claims/exports/${second.id}/payment`);
+    assert.deepEqual(await paidDates(), ['2026-02-01', null]);
+  });
+
+  it('writes a row an item, custom fields as columns, and formulas as text', async () => {
+    const fields = [
+      PROJECT,
+      { key: 'constructor', label: 'Amount', type: 'number' },
+      { key: 'a.b', label: '=Note', type: 'text' },
+    ];
+    const team = await claimsCompany(server, { template: { fields } });
+    const { admin, template } = team;
+    const foreign = item(undefined, { originalAmount: '1000', originalCurrency: 'JPY', rate: '0.0067' });
+    const values = { project: 'Apollo', constructor: '-5', 'a.b': '@SUM(A1),\n"x"' };
+    await approvedClaim(team, template, [item('1.5', { description: '=1+1' }), foreign], values);
+    await changeTemplate(admin, template, { fields: [] });
+    const mileage = await addTemplate(admin, {
+      name: 'Mileage',
+      fields: [PROJECT],
+      unitName: 'km',
+      unitRate: '0.45',
+    });
+    await approvedClaim(team, mileage, [item(undefined, { quantity: 10 })], { project: 'Borealis' });
+
+    const rows = await readCsv(admin, await admin.post('/claims/exports', {}));
+    const shown = ['Amount', 'Description', 'Original amount', 'Quantity', 'Project', 'Amount (2)', "'=Note"];
+    assert.deepEqual(
+      rows.map((row) => shown.map((heading) => row[heading])),
+      [
+        ['4.50', 'Taxi', '', '10', 'Borealis', '', ''],
+        ['1.50', "'=1+1", '', '', 'Apollo', '-5', `'@SUM(A1),\n"x"`],
+        ['6.70', 'Taxi', '1000', '', 'Apollo', '-5', `'@SUM(A1),\n"x"`],
+      ],
+    );
+  });
+
+  it('zips each receipt once, under the path that the CSV names', async () => {
+    const team = await claimsCompany(server);
+    const { admin, template } = team;
+    const employee = await team.hire({
+      fullName: '../Zoë O’Neil',
+      email: 'zoe@example.com',
+      approverId: team.manager.id,
+    });
+    const pdfs = await Promise.all(Array.from({ length: 30 }, (_, index) => samplePdf(`Receipt ${index}`)));
+    for (const [index, pdf] of pdfs.entries()) {
+      const details = { description: String(index), receiptFileId: (await employee.upload(pdf)).fileId };
+      await approvedClaim({ ...team, employee }, template, [
+        item('1', details),
+        item('2', details),
+        item('3'),
+      ]);
+    }
+    const made = await admin.post('/claims/exports', {});
+    const files = await readZip(await admin.get(`/claims/exports/${made.id}/receipts`));
+    const rows = (await readCsv(admin, made)).filter(({ Receipt }) => Receipt);
+    assert.deepEqual([files.size, rows.length], [30, 60]);
+    for (const row of rows) {
+      assert.match(row.Receipt, /^Zoë O Neil\/2025-03-03 C-\w{8} item 1\.pdf$/);
+      assert.deepEqual(files.get(row.Receipt), pdfs[row.Description]);
+    }
+  });
+});
