@@ -1,30 +1,119 @@
-import { notFound } from '../common/errors.js';
+import { invalid, notFound } from '../common/errors.js';
 import { prepared } from '../database/prepared.js';
-import { decoder } from '../database/rows.js';
+import { describeChanges } from '../runtime/context.js';
+import { routeStep } from './advance.js';
+import { openDirectory, requireApprover } from './directory.js';
+import { canApprove } from './rules/routing.js';
+import { FLOW_MODULES, flowInForce } from './rules/flows.js';
+import { newStep } from './rules/steps.js';
 
-const DEFAULT_RULES = { leave: 'direct_manager', claim: 'direct_manager', profile: 'admin' };
+const RULE_NAMES = { direct_manager: 'Direct manager', admin: 'Any admin' };
 
-const toFlow = decoder({ json: ['steps'] });
+const toFlow = (row) => ({ ...row, section: row.section || null, steps: JSON.parse(row.steps) });
 
-const selectFlows = prepared((db, p) =>
-  db.selectFrom('approvalFlows').selectAll().where('companyId', '=', p.companyId),
-);
+const ofCompany = (db, p) => db.selectFrom('approvalFlows').selectAll().where('companyId', '=', p.companyId);
 
-export const listFlows = async (ctx) => (await selectFlows(ctx, { companyId: ctx.company.id })).map(toFlow);
+const selectAll = prepared((db, p) => ofCompany(db, p).orderBy('module').orderBy('section'));
 
-/** An item of no module takes one step to the manager. */
-export async function stepsFor(ctx, module) {
-  const flow = (await listFlows(ctx)).find((candidate) => candidate.module === module);
-  return flow?.steps ?? [{ approverRule: DEFAULT_RULES[module] ?? 'direct_manager' }];
+const selectOfModule = prepared((db, p) => ofCompany(db, p).where('module', '=', p.module));
+
+export async function stepsFor(ctx, module, section) {
+  const rows = module ? await selectOfModule(ctx, { companyId: ctx.company.id, module }) : [];
+  return flowInForce(rows.map(toFlow), module, section).steps;
 }
 
-export async function saveFlow(ctx, module, steps) {
-  if (!Object.hasOwn(DEFAULT_RULES, module)) throw notFound('module');
-  const row = await ctx.db
+/** A step that names a person also says who that is, and whether they can still approve. */
+async function withNames(directory, steps) {
+  const named = [];
+  for (const step of steps) {
+    const person = await directory.person(step.approverId);
+    named.push(person ? { ...step, approverName: person.fullName, canApprove: canApprove(person) } : step);
+  }
+  return named;
+}
+
+export async function listFlows(ctx) {
+  const directory = openDirectory(ctx);
+  const items = [];
+  for (const flow of (await selectAll(ctx, { companyId: ctx.company.id })).map(toFlow)) {
+    items.push({ ...flow, steps: await withNames(directory, flow.steps) });
+  }
+  return { items, nextCursor: null };
+}
+
+function requireScope(module, section) {
+  if (!Object.hasOwn(FLOW_MODULES, module)) throw notFound('module');
+  const { sections } = FLOW_MODULES[module];
+  if (section && !sections.includes(section)) {
+    throw invalid({
+      section:
+        sections.length > 0 ? `Choose one of: ${sections.join(', ')}.` : 'This module has no sections.',
+    });
+  }
+}
+
+async function changeFlow(ctx, module, section, statement) {
+  const directory = openDirectory(ctx);
+  const inWords = async () => ({
+    [`${section ?? module}Flow`]: (await withNames(directory, await stepsFor(ctx, module, section)))
+      .map((step) => step.approverName ?? RULE_NAMES[step.approverRule])
+      .join(' → '),
+  });
+  const before = await inWords();
+  const row = await statement.returningAll().executeTakeFirst();
+  if (!row) throw notFound('flow');
+  ctx.audit({ changes: describeChanges(before, await inWords()) });
+  const flow = toFlow(row);
+  return { ...flow, steps: await withNames(directory, flow.steps) };
+}
+
+export async function saveFlow(ctx, module, { section, steps }) {
+  requireScope(module, section);
+  const directory = openDirectory(ctx);
+  for (const [index, { approverId }] of steps.entries()) {
+    if (approverId) await requireApprover(directory, approverId, `steps.${index}.approverId`);
+  }
+  const upsert = ctx.db
     .insertInto('approvalFlows')
-    .values({ id: ctx.newId(), companyId: ctx.company.id, module, steps })
-    .onConflict((clash) => clash.columns(['companyId', 'module']).doUpdateSet({ steps }))
-    .returningAll()
-    .executeTakeFirst();
-  return toFlow(row);
+    .values({ id: ctx.newId(), companyId: ctx.company.id, module, section: section ?? '', steps })
+    .onConflict((clash) => clash.columns(['companyId', 'module', 'section']).doUpdateSet({ steps }));
+  return changeFlow(ctx, module, section, upsert);
+}
+
+/** The section follows its module's flow again. */
+export function removeSectionFlow(ctx, module, section) {
+  requireScope(module, section);
+  const removal = ctx.db
+    .deleteFrom('approvalFlows')
+    .where('companyId', '=', ctx.company.id)
+    .where('module', '=', module)
+    .where('section', '=', section);
+  return changeFlow(ctx, module, section, removal);
+}
+
+/** The route that these steps would give one employee today, if every step were approved. */
+export async function previewRoute(ctx, module, { section, steps }, employeeId = ctx.caller.id) {
+  requireScope(module, section);
+  const directory = openDirectory(ctx);
+  const requester = await directory.person(employeeId);
+  if (!requester) throw notFound('employee');
+
+  const earlierApproverIds = [];
+  const route = [];
+  for (const [stepIndex, step] of steps.entries()) {
+    if (step.approverId && !(await directory.person(step.approverId))) {
+      throw invalid({ [`steps.${stepIndex}.approverId`]: 'Choose someone who is on the staff.' });
+    }
+    const { deciders, passesAs, notes } = await routeStep(
+      directory,
+      newStep(step),
+      requester,
+      earlierApproverIds,
+    );
+    // Which of several admins will decide is not known, so only a certain approver is left out later.
+    if (deciders.length === 1) earlierApproverIds.push(deciders[0].id);
+    const approvers = (passesAs ? [passesAs] : deciders).map(({ id, fullName }) => ({ id, fullName }));
+    route.push({ stepIndex, approverRule: step.approverRule, approvers, passes: Boolean(passesAs), notes });
+  }
+  return { employeeId, route };
 }

@@ -1,9 +1,4 @@
 // What features may use of approvals. Each also exports `approvalKinds` from its operations.js.
-export {
-  openApproval,
-  recordAdminAction,
-  rerouteOpenSteps,
-  updateApprovalSummary,
-  withdrawApproval,
-} from './lifecycle.js';
+export { openApproval, recordAdminAction, updateApprovalSummary, withdrawApproval } from './lifecycle.js';
+export { rerouteOpenSteps } from './rerouting.js';
 export { canSeeItem, listOpenItems, readTrail } from './trail.js';

@@ -1,55 +1,61 @@
-import { pageQuery } from '../common/fields.js';
-import { pagedList } from '../database/paging.js';
-import { decoder } from '../database/rows.js';
-import { listFlows, saveFlow } from './flows.js';
-import { decide, requireOwnStep } from './lifecycle.js';
-import { decisionSchema, flowSchema } from './schemas.js';
+import { choice, flag, id, pageQuery, queryOf } from '../common/fields.js';
+import { decide, decideSeveral, lockForDecision } from './decisions.js';
+import { nameDeputy, readDeputy, removeDeputy } from './deputies.js';
+import { listFlows, previewRoute, removeSectionFlow, saveFlow } from './flows.js';
+import { listOpenSteps, listQueue, readStep } from './queue.js';
+import { reassign } from './rerouting.js';
+import { ITEM_TYPES } from './rules/flows.js';
+import {
+  decisionSchema,
+  deputySchema,
+  flowSchema,
+  reassignmentSchema,
+  severalDecisionsSchema,
+} from './schemas.js';
 
-const listQueue = pagedList(
-  (db, p) =>
-    db
-      .selectFrom('stepAssignments as queue')
-      .innerJoin('approvalSteps as steps', 'steps.id', 'queue.stepId')
-      .innerJoin('approvals', 'approvals.id', 'steps.approvalId')
-      .innerJoin('employees', 'employees.id', 'approvals.requesterId')
-      .select([
-        'steps.id',
-        'itemType',
-        'itemId',
-        'stepIndex',
-        'summary',
-        'requesterId',
-        'fullName as requesterName',
-      ])
-      .where('queue.approverId', '=', p.approverId)
-      .where('queue.open', '=', 1),
-  { idColumn: 'queue.stepId', toItem: decoder({ json: ['summary'] }) },
-);
+export { homeSection } from './home.js';
 
 export const operations = [
   {
     method: 'GET',
     path: '/approval-flows',
-    summary: 'List the approval flows',
+    summary: 'List the approval flows that were set',
     access: 'admin',
-    run: async (ctx) => ({ items: await listFlows(ctx), nextCursor: null }),
+    run: listFlows,
   },
   {
     method: 'PUT',
     path: '/approval-flows/:module',
-    summary: "Set a module's approval flow",
+    summary: "Set a module's or a section's flow; with dryRun, show its route for one employee",
     action: 'Changed an approval flow',
     access: 'admin',
+    query: queryOf({ dryRun: flag(), employeeId: id() }),
     body: flowSchema,
-    run: (ctx, { params, body }) => saveFlow(ctx, params.module, body.steps),
+    preview: (ctx, { params, query, body }) => previewRoute(ctx, params.module, body, query.employeeId),
+    run: (ctx, { params, body }) => saveFlow(ctx, params.module, body),
+  },
+  {
+    method: 'DELETE',
+    path: '/approval-flows/:module/:section',
+    summary: "Let a section follow its module's flow again",
+    action: "Removed a section's approval flow",
+    access: 'admin',
+    run: (ctx, { params }) => removeSectionFlow(ctx, params.module, params.section),
   },
   {
     method: 'GET',
     path: '/approvals',
     summary: 'Steps waiting for the caller',
     access: 'employee',
-    query: pageQuery(),
-    run: (ctx, { query }) => listQueue(ctx, { ...query, approverId: ctx.caller.id }),
+    query: pageQuery({ itemType: choice(ITEM_TYPES), order: choice(['newest', 'oldest']) }),
+    run: (ctx, { query }) => listQueue(ctx, query),
+  },
+  {
+    method: 'GET',
+    path: '/approvals/:id',
+    summary: 'A step, with its item and trail',
+    access: 'employee',
+    run: (ctx, { params }) => readStep(ctx, params.id),
   },
   {
     method: 'POST',
@@ -58,7 +64,57 @@ export const operations = [
     action: 'Decided a step',
     access: 'employee',
     body: decisionSchema,
-    lock: async (ctx, { params }) => (await requireOwnStep(ctx, params.id)).approval.requesterId,
+    lock: (ctx, { params }) => lockForDecision(ctx, params.id),
     run: (ctx, { params, body }) => decide(ctx, params.id, body),
+  },
+  {
+    method: 'POST',
+    path: '/approval-decisions',
+    summary: 'Decide several steps, with a result for each',
+    action: 'Decided several steps',
+    access: 'approver',
+    body: severalDecisionsSchema,
+    run: (ctx, { body }) => decideSeveral(ctx, body),
+  },
+  {
+    method: 'GET',
+    path: '/open-approvals',
+    summary: 'Every open step in the company, oldest first',
+    access: 'admin',
+    query: pageQuery(),
+    run: (ctx, { query }) => listOpenSteps(ctx, query),
+  },
+  {
+    method: 'POST',
+    path: '/approvals/:id/reassign',
+    summary: 'Give an open step to another approver',
+    action: 'Reassigned a step',
+    access: 'admin',
+    body: reassignmentSchema,
+    run: (ctx, { params, body }) => reassign(ctx, params.id, body),
+  },
+  {
+    method: 'GET',
+    path: '/deputy',
+    summary: "The caller's deputy",
+    access: 'approver',
+    run: readDeputy,
+  },
+  {
+    method: 'PUT',
+    path: '/deputy',
+    summary: 'Name a deputy for a range of dates',
+    action: 'Named a deputy',
+    access: 'approver',
+    body: deputySchema,
+    run: (ctx, { body }) => nameDeputy(ctx, body),
+  },
+  {
+    method: 'DELETE',
+    path: '/deputy',
+    summary: "Remove the caller's deputy",
+    action: 'Removed a deputy',
+    access: 'approver',
+    run: removeDeputy,
   },
 ];

@@ -1,16 +1,38 @@
-import { choice, listOf, note, record } from '../common/fields.js';
+import { choice, date, id, listOf, note, record, text } from '../common/fields.js';
 import { LIMITS } from '../common/limits.js';
+import { APPROVER_RULES } from './rules/flows.js';
+
+const stepSchema = record({
+  approverRule: choice(APPROVER_RULES).required(),
+  approverId: id().when('approverRule', {
+    is: 'person',
+    then: (schema) => schema.required('Choose who decides this step.'),
+    otherwise: (schema) => schema.test('absent', 'Only a person step names someone.', (value) => !value),
+  }),
+});
 
 export const flowSchema = record({
-  steps: listOf(record({ approverRule: choice(['direct_manager', 'admin']).required() }), LIMITS.flowSteps)
-    .required()
-    .min(1),
+  section: text().min(1).nullable(),
+  steps: listOf(stepSchema, LIMITS.flowSteps).required().min(1, 'A flow needs at least one step.'),
 });
 
 export const decisionSchema = record({
   decision: choice(['approved', 'rejected']).required(),
-  remark: note().when('decision', {
-    is: 'rejected',
-    then: (remark) => remark.required('Say why you reject this.'),
-  }),
+  remark: note()
+    .nullable()
+    .when('decision', { is: 'rejected', then: (remark) => remark.required('Say why you reject this.') }),
+});
+
+export const severalDecisionsSchema = decisionSchema.shape({
+  ids: listOf(id(), LIMITS.pageSize).required().min(1),
+});
+
+export const reassignmentSchema = record({ approverId: id().required('Choose who should decide it.') });
+
+export const deputySchema = record({
+  deputyId: id().required('Choose who stands in for you.'),
+  startDate: date().required(),
+  endDate: date()
+    .required()
+    .test('in-order', 'Cannot be before the first day.', (end, { parent }) => !(end < parent.startDate)),
 });

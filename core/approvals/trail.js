@@ -1,30 +1,11 @@
-import { prepared, preparedOne } from '../database/prepared.js';
+import { prepared } from '../database/prepared.js';
 import { decoder } from '../database/rows.js';
+import { openDirectory } from './directory.js';
+import { hasReached, stepIdOf } from './rules/steps.js';
+import { toApproval } from './store.js';
 
-const stepsOfItem = (db, p) =>
-  db
-    .selectFrom('approvals')
-    .innerJoin('approvalSteps as steps', 'steps.approvalId', 'approvals.id')
-    .where('approvals.itemId', '=', p.itemId);
-
-const selectTrail = prepared((db, p) =>
-  stepsOfItem(db, p)
-    .leftJoin('employees', 'employees.id', 'steps.approverId')
-    .selectAll('steps')
-    .select(['itemType', 'itemId', 'approvals.createdAt as submittedAt', 'fullName as approverName'])
-    .orderBy('approvals.id')
-    .orderBy('stepIndex'),
-);
-
-const findSubmission = preparedOne((db, p) =>
-  db.selectFrom('approvals').select('id').where('itemId', '=', p.itemId),
-);
-
-const findReach = preparedOne((db, p) =>
-  stepsOfItem(db, p)
-    .innerJoin('stepAssignments', 'stepId', 'steps.id')
-    .select('stepId')
-    .where('stepAssignments.approverId', '=', p.approverId),
+const selectOfItem = prepared((db, p) =>
+  db.selectFrom('approvals').selectAll().where('itemId', '=', p.itemId).orderBy('id'),
 );
 
 const selectOpenItems = prepared((db, p) =>
@@ -32,18 +13,51 @@ const selectOpenItems = prepared((db, p) =>
     .selectFrom('approvals')
     .select(['itemType', 'itemId', 'summary', 'createdAt'])
     .where('requesterId', '=', p.employeeId)
-    .where('status', '=', 'pending'),
+    .where('closedAt', 'is', null),
 );
 
+const approvalsOf = async (ctx, itemId) => (await selectOfItem(ctx, { itemId })).map(toApproval);
+
+/** A step as the API shows it. `approverId` is null while it is for the admins, or for a manager not yet reached. */
+export function showStep(approval, stepIndex) {
+  const step = approval.steps[stepIndex];
+  return {
+    id: stepIdOf(approval.id, stepIndex),
+    approvalId: approval.id,
+    itemType: approval.itemType,
+    itemId: approval.itemId,
+    submittedAt: approval.createdAt,
+    stepIndex,
+    approverRule: step.approverRule,
+    approverId: step.approverId ?? null,
+    decision: step.decision,
+    reachedAt: step.reachedAt ?? null,
+    decidedBy: step.decidedBy ?? null,
+    decidedAt: step.decidedAt ?? null,
+    remark: step.remark ?? null,
+    notes: step.notes,
+  };
+}
+
 /** Every step of every approval that the item has had, oldest first. */
-export const readTrail = async (ctx, itemId) =>
-  (await selectTrail(ctx, { itemId })).map(decoder({ json: ['notes'] }));
+export async function readTrail(ctx, itemId) {
+  const directory = openDirectory(ctx);
+  const trail = [];
+  for (const approval of await approvalsOf(ctx, itemId)) {
+    for (const [index, { approverId }] of approval.steps.entries()) {
+      trail.push({ ...showStep(approval, index), approverName: await directory.nameOf(approverId) });
+    }
+  }
+  return trail;
+}
 
 /** An item is seen by its owner, by approvers whom it has reached, and by admins once it is submitted. */
 export async function canSeeItem(ctx, itemId, ownerId) {
   if (ownerId === ctx.caller.id) return true;
-  return Boolean(
-    await (ctx.isAdmin ? findSubmission : findReach)(ctx, { itemId, approverId: ctx.caller.id }),
+  return (await approvalsOf(ctx, itemId)).some(
+    ({ companyId, steps }) =>
+      companyId === ctx.company.id &&
+      (ctx.isAdmin || steps.some((step) => hasReached(step, ctx.caller.id, ctx.today))),
   );
 }
 

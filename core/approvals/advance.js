@@ -1,0 +1,95 @@
+// Works out where an approval goes next. Nothing here writes.
+import { adminsFor, chooseHolders, findObstacle } from './rules/routing.js';
+import {
+  approverIdsOf,
+  close,
+  currentStep,
+  handOver,
+  settle,
+  withCurrentStep,
+  withNotes,
+} from './rules/steps.js';
+
+/** `requester` is `{id, managerId}`, and without `managerId` is looked up if the step needs it. */
+async function findCandidates(directory, step, requester) {
+  const toAdmins = async (notes) => ({
+    approverId: null,
+    candidates: adminsFor(await directory.admins(), requester.id),
+    notes,
+  });
+  if (step.approverRule === 'admin' && !step.chosenId) return toAdmins([]);
+
+  const managerId = async () =>
+    ('managerId' in requester ? requester : await directory.person(requester.id)).managerId;
+  const person = await directory.person(step.chosenId ?? (await managerId()));
+  const obstacle = findObstacle(person, requester.id);
+  if (obstacle) return toAdmins([`${obstacle}, so this goes to the admins.`]);
+  return { approverId: person.id, candidates: [person], notes: [] };
+}
+
+/** Who would decide a step now: `chooseHolders`'s answer, with `approverId` null where it is the admins. */
+export async function routeStep(directory, step, requester, earlierApproverIds) {
+  const { approverId, candidates, notes } = await findCandidates(directory, step, requester);
+  const choice = chooseHolders({ candidates, requesterId: requester.id, earlierApproverIds });
+  return { ...choice, approverId, notes: [...notes, ...choice.notes] };
+}
+
+export const nameOfHolder = async (directory, approverId) =>
+  (await directory.nameOf(approverId)) ?? 'the admins';
+
+/** What the trail should gain when a step that was already waiting is routed again. */
+async function describeRerouting(directory, step, route) {
+  if (step.approverId !== route.approverId) {
+    const from = await nameOfHolder(directory, step.approverId);
+    return [`Moved from ${from} to ${await nameOfHolder(directory, route.approverId)}.`, ...route.notes];
+  }
+  const texts = [];
+  for (const { id } of step.holders) {
+    if (!route.holders.some((holder) => holder.id === id)) {
+      texts.push(`This is no longer with ${await directory.nameOf(id)}.`);
+    }
+  }
+  const hasNewHolder = route.holders.some(({ id }) => !step.holders.some((holder) => holder.id === id));
+  const isNews = (text) => hasNewHolder || !step.notes.some((note) => note.text === text);
+  return [...texts, ...route.notes.filter(isNews)];
+}
+
+const holdBack = ({ passesAs, approverId }, refusal) => ({
+  approverId,
+  holders: [{ id: passesAs.id }],
+  notes: [`Back with ${passesAs.fullName}, since it could not be approved. ${refusal.message}`],
+});
+
+/**
+ * Hands the first undecided step to its holders, passing those that need nobody, or approves the item.
+ * Given the `refusal` that its approval met, the last step waits for a decision where it would have passed.
+ */
+export async function advance(
+  ctx,
+  directory,
+  approval,
+  { requester = { id: approval.requesterId }, refusal } = {},
+) {
+  const step = currentStep(approval);
+  const isLast = approval.stepIndex === approval.stepCount - 1;
+  const goOn = (next) => advance(ctx, directory, next, { requester, refusal });
+  if (step.decision === 'approved') {
+    return isLast
+      ? close(approval, 'approved', ctx.instant)
+      : goOn({ ...approval, stepIndex: approval.stepIndex + 1 });
+  }
+
+  const usual = await routeStep(directory, step, requester, approverIdsOf(approval.steps));
+  const route = usual.passesAs && isLast && refusal ? holdBack(usual, refusal) : usual;
+  const texts = step.reachedAt ? await describeRerouting(directory, step, route) : route.notes;
+  const routed = {
+    ...handOver(withNotes(step, ctx.instant, texts), route.holders, ctx.today),
+    approverId: route.approverId,
+    reachedAt: step.reachedAt ?? ctx.instant,
+  };
+  if (!route.passesAs) return withCurrentStep(approval, routed);
+
+  const { id } = route.passesAs;
+  const passed = settle(routed, { decision: 'approved', approverId: id, decidedBy: id }, ctx);
+  return goOn(withCurrentStep(approval, passed));
+}

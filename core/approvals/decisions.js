@@ -1,0 +1,62 @@
+import { conflict, notFound } from '../common/errors.js';
+import { advance } from './advance.js';
+import { attempt } from './attempt.js';
+import { openDirectory } from './directory.js';
+import { close, hasReached, holdsToday, settle, withCurrentStep } from './rules/steps.js';
+import { requireStep, saveApproval } from './store.js';
+import { showStep } from './trail.js';
+
+const WHY_NOT_OPEN = {
+  approved: 'This step has already been approved.',
+  rejected: 'This step has already been rejected.',
+  withdrawn: 'This request has been withdrawn.',
+  pending: 'This step is now with someone else.',
+};
+
+export const auditOn = (ctx, { itemType, itemId, requesterId }, verb, changes) =>
+  ctx.audit({
+    kind: 'approvals',
+    action: `${verb} a ${itemType.replaceAll('_', ' ')} request`,
+    subjectId: requesterId,
+    recordId: itemId,
+    changes,
+  });
+
+/** A decision holds its requester, unless the kind says that finishing touches others too. */
+export async function lockForDecision(ctx, stepId) {
+  const { approval } = await requireStep(ctx, stepId);
+  return ctx.services.approvalKinds[approval.itemType].locksCompany?.(approval) ? null : approval.requesterId;
+}
+
+export async function decide(ctx, stepId, { decision, remark }) {
+  const { approval, step, stepIndex } = await requireStep(ctx, stepId);
+  const { caller, today } = ctx;
+  if (!holdsToday(step, caller.id, today)) {
+    throw hasReached(step, caller.id, today)
+      ? conflict(WHY_NOT_OPEN[step.decision], 'step_closed')
+      : notFound('approval');
+  }
+
+  const outcome = { decision, approverId: caller.id, decidedBy: caller.id, remark: remark || undefined };
+  const decided = withCurrentStep(approval, settle(step, outcome, ctx));
+  const after =
+    decision === 'approved'
+      ? await advance(ctx, openDirectory(ctx), decided)
+      : close(decided, 'rejected', ctx.instant);
+  auditOn(ctx, approval, decision === 'approved' ? 'Approved' : 'Rejected');
+  await saveApproval(ctx, approval, after);
+  return { ...showStep(after, stepIndex), approverName: caller.fullName, status: after.status };
+}
+
+/** Each step stands or falls alone. A result has the decided `step`, or the `error` that it would have given. */
+export async function decideSeveral(ctx, { ids, ...verdict }) {
+  const items = [];
+  for (const id of new Set(ids)) {
+    const { result, refusal } = await attempt(ctx, () => decide(ctx, id, verdict));
+    items.push(
+      refusal ? { id, status: refusal.status, ...refusal.toBody() } : { id, status: 200, step: result },
+    );
+  }
+  if (items.every(({ error }) => error)) ctx.unchanged();
+  return { items };
+}

@@ -1,0 +1,54 @@
+import { DAY_MS, toInstant } from '../common/dates.js';
+import { prepared, preparedOne } from '../database/prepared.js';
+import { queueOf } from './queue.js';
+import { MOST_COUNTED } from './rules/counts.js';
+
+const ITEMS_SHOWN = 3;
+const RECENT_MS = 14 * DAY_MS;
+
+const countOf = (db, rows) =>
+  db.selectFrom(rows.limit(MOST_COUNTED).as('counted')).select(({ fn }) => fn.countAll().as('count'));
+
+const countQueue = preparedOne((db, p) => countOf(db, queueOf(db, p).select('approvalId')));
+
+const selectOwn = prepared((db, p) => {
+  const own = db.selectFrom('approvals').where('requesterId', '=', p.requesterId);
+  const pending = own.where('closedAt', 'is', null);
+  const decided = own.where('closedAt', '>', p.since).where('status', 'in', ['approved', 'rejected']);
+  const latest = (rows, name) =>
+    db
+      .selectFrom(
+        rows
+          .select(['itemType', 'itemId', 'status', 'summary', 'createdAt', 'closedAt'])
+          .orderBy('closedAt', 'desc')
+          .orderBy('id', 'desc')
+          .limit(ITEMS_SHOWN)
+          .as(name),
+      )
+      .selectAll()
+      .select(countOf(db, pending.select('id')).as('pendingCount'));
+  return latest(pending, 'pending').unionAll(latest(decided, 'decided'));
+});
+
+const toItem = ({ itemType, itemId, status, summary, createdAt, closedAt }) => ({
+  itemType,
+  itemId,
+  status,
+  summary: JSON.parse(summary),
+  submittedAt: createdAt,
+  decidedAt: closedAt,
+});
+
+export async function homeSection(ctx) {
+  const { id, role } = ctx.caller;
+  const [queue, own] = await Promise.all([
+    role === 'employee' ? null : countQueue(ctx, { approverId: id, today: ctx.today }),
+    selectOwn(ctx, { requesterId: id, since: toInstant(ctx.now - RECENT_MS) }),
+  ]);
+  return {
+    approvalsWaiting: queue?.count ?? 0,
+    pendingCount: own[0]?.pendingCount ?? 0,
+    pendingItems: own.filter(({ closedAt }) => !closedAt).map(toItem),
+    recentDecisions: own.filter(({ closedAt }) => closedAt).map(toItem),
+  };
+}

@@ -1,0 +1,109 @@
+// What waits: for the caller, and for anyone in the company.
+import { notFound } from '../common/errors.js';
+import { DEFAULT_PAGE_SIZE, pagedList, rowLimit, toPage } from '../database/paging.js';
+import { prepared } from '../database/prepared.js';
+import { openDirectory } from './directory.js';
+import { holdsToday, stepIdOf } from './rules/steps.js';
+import { requireStep } from './store.js';
+import { canSeeItem, readTrail, showStep } from './trail.js';
+
+/** `pagedList`, from the other end. */
+function oldestFirst(build, { idColumn }) {
+  const fetch = prepared((db, p) =>
+    build(db, p).where(idColumn, '>', p.cursor).orderBy(idColumn).limit(rowLimit(p.limit)),
+  );
+  return async (ctx, { limit = DEFAULT_PAGE_SIZE, cursor = '', ...values }) =>
+    toPage(await fetch(ctx, { ...values, cursor, limit: limit + 1 }), limit);
+}
+
+/** The entries in one approver's queue today. */
+export const queueOf = (db, p) =>
+  db
+    .selectFrom('queueEntries as queue')
+    .where('queue.approverId', '=', p.approverId)
+    .where(({ or, eb }) =>
+      or([
+        eb('queue.startDate', 'is', null),
+        eb('queue.startDate', '<=', p.today).and('queue.endDate', '>=', p.today),
+      ]),
+    );
+
+const withRequester = (query) =>
+  query
+    .innerJoin('employees', 'employees.id', 'approvals.requesterId')
+    .select(['approvals.id', 'approvals.itemType', 'itemId', 'stepIndex', 'stepCount', 'summary'])
+    .select(['approvals.createdAt', 'requesterId', 'fullName']);
+
+const toRow = (row, approverId) => ({
+  id: stepIdOf(row.id, row.stepIndex),
+  itemType: row.itemType,
+  itemId: row.itemId,
+  stepIndex: row.stepIndex,
+  stepCount: row.stepCount,
+  approverId,
+  decision: 'pending',
+  requesterId: row.requesterId,
+  requesterName: row.fullName,
+  submittedAt: row.createdAt,
+  summary: JSON.parse(row.summary),
+});
+
+const ofEveryKind = (db, p) =>
+  queueOf(db, p).innerJoin('approvals', 'approvals.id', 'queue.approvalId').$call(withRequester);
+
+const ofOneKind = (db, p) => ofEveryKind(db, p).where('queue.itemType', '=', p.itemType);
+
+const queuesBy = (makeList) => ({
+  all: makeList(ofEveryKind, { idColumn: 'queue.approvalId' }),
+  ofKind: makeList(ofOneKind, { idColumn: 'queue.approvalId' }),
+});
+
+const QUEUES = { newest: queuesBy(pagedList), oldest: queuesBy(oldestFirst) };
+
+export async function listQueue(ctx, { order = 'newest', ...query }) {
+  const approverId = ctx.caller.id;
+  const list = QUEUES[order][query.itemType ? 'ofKind' : 'all'];
+  const { items, nextCursor } = await list(ctx, { ...query, approverId, today: ctx.today });
+  return { items: items.map((row) => toRow(row, approverId)), nextCursor };
+}
+
+const selectOpen = oldestFirst(
+  (db, p) =>
+    db
+      .selectFrom('approvals')
+      .$call(withRequester)
+      .select('steps')
+      .where('approvals.companyId', '=', p.companyId)
+      .where('status', '=', 'pending'),
+  { idColumn: 'approvals.id' },
+);
+
+export async function listOpenSteps(ctx, query) {
+  const directory = openDirectory(ctx);
+  const page = await selectOpen(ctx, { ...query, companyId: ctx.company.id });
+  const items = [];
+  for (const row of page.items) {
+    const { approverId } = JSON.parse(row.steps)[row.stepIndex];
+    items.push({ ...toRow(row, approverId), approverName: await directory.nameOf(approverId) });
+  }
+  return { ...page, items };
+}
+
+/** All that an approver needs to decide a step, or to see how it was decided. */
+export async function readStep(ctx, stepId) {
+  const { approval, step, stepIndex } = await requireStep(ctx, stepId);
+  const { itemType, itemId, requesterId, summary, status, stepCount } = approval;
+  if (!(await canSeeItem(ctx, itemId, requesterId))) throw notFound('approval');
+  return {
+    ...showStep(approval, stepIndex),
+    stepCount,
+    status,
+    summary,
+    requesterId,
+    requesterName: await openDirectory(ctx).nameOf(requesterId),
+    canDecide: holdsToday(step, ctx.caller.id, ctx.today),
+    canReassign: ctx.isAdmin && step.holders.length > 0,
+    item: await ctx.services.approvalKinds[itemType].describe(ctx, approval),
+    trail: await readTrail(ctx, itemId),
+  };
+}

@@ -1,0 +1,100 @@
+// Open steps move when the staff changes, when a deputy is named, and when an admin says so.
+import { conflict, invalid } from '../common/errors.js';
+import { prepared } from '../database/prepared.js';
+import { isWorking } from '../people/records.js';
+import { advance, nameOfHolder } from './advance.js';
+import { attempt } from './attempt.js';
+import { auditOn } from './decisions.js';
+import { openDirectory, requireApprover } from './directory.js';
+import { approverIdsOf, handOver, withCurrentStep, withNotes } from './rules/steps.js';
+import { findApproval, requireStep, saveApproval } from './store.js';
+import { showStep } from './trail.js';
+
+const APPROVALS_BETWEEN_PAUSES = 100;
+
+const heldBy = prepared((db, p) =>
+  db.selectFrom('queueEntries').select('approvalId as id').where('approverId', '=', p.id),
+);
+
+const openApprovals = (db) => db.selectFrom('approvals').select('approvals.id').where('closedAt', 'is', null);
+
+const askedBy = prepared((db, p) => openApprovals(db).where('requesterId', '=', p.id));
+
+const askedByReportsOf = prepared((db, p) =>
+  openApprovals(db).where(
+    'requesterId',
+    'in',
+    db.selectFrom('employees').select('id').where('approverId', '=', p.id),
+  ),
+);
+
+async function reroute(ctx, directory, approval) {
+  const after = await advance(ctx, directory, approval);
+  if (after.status === 'pending') return saveApproval(ctx, approval, after);
+
+  // Its last step passed. If the item cannot be finished, that must not undo the change that moved it.
+  const { refusal } = await attempt(ctx, () => {
+    auditOn(ctx, approval, 'Passed the last step of');
+    return saveApproval(ctx, approval, after);
+  });
+  return refusal && saveApproval(ctx, approval, await advance(ctx, directory, approval, { refusal }));
+}
+
+/** `searches` are `[query, personId]`, each of which finds approvals that may have to move. */
+async function rerouteFound(ctx, directory, searches) {
+  const ids = new Set();
+  for (const [search, id] of searches) {
+    for (const found of await search(ctx, { id })) ids.add(found.id);
+  }
+  for (const [index, id] of [...ids].entries()) {
+    const approval = await findApproval(ctx, id);
+    if (approval.status === 'pending') await reroute(ctx, directory, approval);
+    if ((index + 1) % APPROVALS_BETWEEN_PAUSES === 0) await ctx.pause();
+  }
+}
+
+export const rerouteQueueOf = (ctx, approverId) =>
+  rerouteFound(ctx, openDirectory(ctx), [[heldBy, approverId]]);
+
+const RANKS = { employee: 0, approver: 1, admin: 2 };
+
+const rankOf = (employee) => (isWorking(employee) ? RANKS[employee.role] : RANKS.employee);
+
+/** Moves open steps after changes to staff, given as `[{before, after}]`; `before` is null for a new hire. */
+export async function rerouteOpenSteps(ctx, staffChanges) {
+  const directory = openDirectory(ctx);
+  const searches = [];
+  for (const { before, after } of staffChanges.filter((change) => change.before)) {
+    if (before.approverId !== after.approverId) searches.push([askedBy, after.id]);
+    if (rankOf(after) < rankOf(before)) searches.push([heldBy, after.id]);
+    if (rankOf(after) > rankOf(before)) searches.push([askedByReportsOf, after.id]);
+  }
+  if (
+    staffChanges.some(({ before, after }) => rankOf(after) === RANKS.admin && rankOf(before) < RANKS.admin)
+  ) {
+    searches.push(...(await directory.admins()).map(({ id }) => [heldBy, id]));
+  }
+  await rerouteFound(ctx, directory, searches);
+}
+
+export async function reassign(ctx, stepId, { approverId }) {
+  const { approval, step, stepIndex } = await requireStep(ctx, stepId);
+  if (step.holders.length === 0) throw conflict('This step is not waiting for a decision.', 'step_closed');
+
+  const directory = openDirectory(ctx);
+  const { fullName } = await requireApprover(directory, approverId, 'approverId');
+  if (approverId === approval.requesterId) throw invalid({ approverId: 'Nobody decides their own request.' });
+  if (approverId === step.approverId) throw invalid({ approverId: `This is already with ${fullName}.` });
+  if (approverIdsOf(approval.steps).includes(approverId)) {
+    throw invalid({ approverId: `${fullName} approved an earlier step. Choose someone else.` });
+  }
+
+  const from = await nameOfHolder(directory, step.approverId);
+  const note = `${ctx.caller.fullName} reassigned this from ${from} to ${fullName}.`;
+  const released = handOver(withNotes(step, ctx.instant, [note]), [], ctx.today);
+  const moved = withCurrentStep(approval, { ...released, chosenId: approverId, approverId });
+  const after = await advance(ctx, directory, moved);
+  await saveApproval(ctx, approval, after);
+  auditOn(ctx, approval, 'Reassigned', { approver: { from, to: fullName } });
+  return { ...showStep(after, stepIndex), approverName: fullName };
+}

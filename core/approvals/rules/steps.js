@@ -1,0 +1,71 @@
+// An approval's steps, as stored. Beside what the trail shows, a step has `holders`, who can decide it now
+// (a deputy between two dates), `reachedIds`, who could before, and `chosenId`, whom its flow or an admin named.
+
+export const stepIdOf = (approvalId, stepIndex) => `${approvalId}-${stepIndex}`;
+
+export function parseStepId(stepId) {
+  const [, approvalId = '', stepIndex] = /^(.+)-(\d\d?)$/.exec(stepId) ?? [];
+  return { approvalId, stepIndex: Number(stepIndex) };
+}
+
+export const newStep = ({ approverRule, approverId }) => ({
+  approverRule,
+  chosenId: approverId,
+  approverId,
+  decision: 'pending',
+  notes: [],
+  holders: [],
+  reachedIds: [],
+});
+
+export const currentStep = (approval) => approval.steps[approval.stepIndex];
+
+export const withCurrentStep = (approval, step) => ({
+  ...approval,
+  steps: approval.steps.map((other, index) => (index === approval.stepIndex ? step : other)),
+});
+
+export const withNotes = (step, at, texts) => ({
+  ...step,
+  notes: [...step.notes, ...texts.map((text) => ({ at, text }))],
+});
+
+export const approverIdsOf = (steps) => steps.flatMap(({ decidedBy }) => decidedBy ?? []);
+
+const hasStarted = ({ startDate }, today) => !startDate || startDate <= today;
+
+export const holdsToday = (step, personId, today) =>
+  step.holders.some(
+    (holder) => holder.id === personId && hasStarted(holder, today) && !(holder.endDate < today),
+  );
+
+const everReached = (step, today) => [
+  ...new Set([
+    ...step.reachedIds,
+    ...step.holders.filter((holder) => hasStarted(holder, today)).map(({ id }) => id),
+  ]),
+];
+
+export const hasReached = (step, personId, today) => everReached(step, today).includes(personId);
+
+export const handOver = (step, holders, today) => ({
+  ...step,
+  holders,
+  reachedIds: everReached(step, today),
+});
+
+export const settle = (step, outcome, { instant, today }) => ({
+  ...handOver(step, [], today),
+  ...outcome,
+  decidedAt: instant,
+});
+
+/** Ends an approval. Steps that it never got to are `skipped`. */
+export const close = (approval, status, instant) => ({
+  ...approval,
+  status,
+  closedAt: instant,
+  steps: approval.steps.map((step) =>
+    step.decision === 'pending' ? { ...step, decision: 'skipped' } : step,
+  ),
+});

@@ -1,0 +1,37 @@
+import { notFound } from '../common/errors.js';
+import { pagedList } from '../database/paging.js';
+import { prepared } from '../database/prepared.js';
+import { decoder, findRow } from '../database/rows.js';
+import { pickFields, SECTION_FIELDS } from './rules.js';
+
+export const toProfileChange = decoder({ json: ['before', 'after'] });
+
+const selectRelatives = prepared((db, p) =>
+  db.selectFrom('relatives').selectAll().where('employeeId', '=', p.employeeId).orderBy('id'),
+);
+
+const changesOf = (db, p) =>
+  db.selectFrom('profileChanges').selectAll().where('employeeId', '=', p.employeeId);
+
+const selectPending = prepared((db, p) => changesOf(db, p).where('status', '=', 'pending').orderBy('id'));
+
+export const listChanges = pagedList(changesOf, { toItem: toProfileChange });
+
+export const listPendingChanges = async (ctx, employeeId) =>
+  (await selectPending(ctx, { employeeId })).map(toProfileChange);
+
+export async function requireChange(ctx, id) {
+  const row = await findRow(ctx, 'profileChanges', id);
+  if (!row) throw notFound('request');
+  return toProfileChange(row);
+}
+
+/** An employee's rows of both sections: `{emergency, family}`. */
+export async function readRelatives(ctx, employeeId) {
+  const rows = await selectRelatives(ctx, { employeeId });
+  const inSection = (section) =>
+    rows
+      .filter((row) => row.section === section)
+      .map((row) => pickFields(row, ['id', 'employeeId', ...SECTION_FIELDS[section]]));
+  return { emergency: inSection('emergency'), family: inSection('family') };
+}
