@@ -1,0 +1,48 @@
+import { yearOf } from '../common/dates.js';
+import { updateRow } from '../database/rows.js';
+import { findEmployee } from '../people/records.js';
+import { readLedger } from './ledger.js';
+import { requireRequest } from './requests.js';
+import { effectOf } from './rules/assessment.js';
+import { sharedPart } from './rules/slots.js';
+import { listTeamAbsences } from './team.js';
+import { requireType } from './types.js';
+
+async function othersAwayDuring(ctx, employee, request) {
+  const asked = new Map(request.dates.map(({ date, part }) => [date, part]));
+  const coincides = ({ date, part }) => asked.has(date) && sharedPart(asked.get(date), part);
+  return (await listTeamAbsences(ctx, employee, request.startDate, request.endDate))
+    .map((person) => ({ ...person, dates: person.dates.filter(coincides) }))
+    .filter(({ employeeId, dates }) => employeeId !== employee.id && dates.length > 0);
+}
+
+/** The request, each year's balance `before` and `after` an approval, and who else is away then. */
+async function describe(ctx, { itemId, itemType }) {
+  const request = await requireRequest(ctx, itemId);
+  const employee = await findEmployee(ctx, request.employeeId);
+  const type = await requireType(ctx, request.leaveTypeId);
+  const ledger = await readLedger(ctx, employee, yearOf(request.startDate));
+  const [before, after] = itemType === 'leave' ? ['without', 'with'] : ['with', 'without'];
+  return {
+    ...request,
+    balances: effectOf(ledger, type, request, ctx.today).map((effect) => ({
+      year: effect.year,
+      days: effect.days,
+      before: effect[before],
+      after: effect[after],
+    })),
+    othersAway: await othersAwayDuring(ctx, employee, request),
+  };
+}
+
+const kindWith = (statusAfter) => ({
+  module: 'leave',
+  describe,
+  finish: (ctx, { itemId, decision, decidedBy, remark }) =>
+    updateRow(ctx, 'leaveRequests', itemId, { status: statusAfter[decision], decidedBy, remark }),
+});
+
+export const approvalKinds = {
+  leave: kindWith({ approved: 'approved', rejected: 'rejected' }),
+  leave_cancellation: kindWith({ approved: 'cancelled', rejected: 'approved' }),
+};

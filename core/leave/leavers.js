@@ -1,0 +1,51 @@
+// What people asks of leave when someone goes.
+import { yearOf } from '../common/dates.js';
+import { prepared } from '../database/prepared.js';
+import { cancelByAdmin, redateByAdmin } from './corrections.js';
+import { listLeaveTypes, readLedger, toRequest, withStatus } from './ledger.js';
+import { namedRequests } from './requests.js';
+import { balancesOf } from './rules/balance.js';
+import { countDays, HOLDING_STATUSES, narrowRequest } from './rules/slots.js';
+import { describeDate } from './rules/wording.js';
+
+const selectAfter = prepared((db, p) =>
+  namedRequests(db)
+    .where('employeeId', '=', p.employeeId)
+    .where('endDate', '>', p.endDate)
+    .$call(withStatus(HOLDING_STATUSES))
+    .orderBy('endDate'),
+);
+
+const listLeaveAfter = async (ctx, employee, endDate) =>
+  (await selectAfter(ctx, { employeeId: employee.id, endDate })).map(toRequest);
+
+const keptUntil = (request, endDate) =>
+  narrowRequest(request, { startDate: request.startDate, endDate, startHalf: 'full', endHalf: 'full' });
+
+/** The requests that run past the last day, each with its `daysAfter`, and the balances once those are given back. */
+export async function reviewLeave(ctx, employee, endDate) {
+  const year = yearOf(endDate);
+  const ledger = await readLedger(ctx, employee, year);
+  const requests = ledger.requests.map((request) => ({
+    ...request,
+    dates: keptUntil(request, endDate).dates,
+  }));
+  const asOf = endDate > ctx.today ? endDate : ctx.today;
+  return {
+    futureLeave: (await listLeaveAfter(ctx, employee, endDate)).map((request) => ({
+      ...request,
+      daysAfter: request.days - countDays(keptUntil(request, endDate).dates),
+    })),
+    balances: balancesOf({ ...ledger, requests }, await listLeaveTypes(ctx), year, asOf),
+  };
+}
+
+/** Cancels leave after the last day. A request that straddles it keeps its days up to then. */
+export async function cancelLeaveAfter(ctx, employee, endDate) {
+  const remark = `Employment ends on ${describeDate(endDate)}.`;
+  for (const request of await listLeaveAfter(ctx, employee, endDate)) {
+    const kept = keptUntil(request, endDate);
+    if (kept.dates.length === 0) await cancelByAdmin(ctx, request, remark);
+    else await redateByAdmin(ctx, request, kept, { verb: 'Shortened', remark });
+  }
+}

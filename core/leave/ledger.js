@@ -1,0 +1,102 @@
+// Reads what rules/balance.js works on: for one person by prepared queries, or for a page of the staff.
+import { sql } from 'kysely';
+import { FIRST_YEAR } from '../common/dates.js';
+import { forbidden } from '../common/errors.js';
+import { everyPage, pagedList } from '../database/paging.js';
+import { prepared } from '../database/prepared.js';
+import { decoder } from '../database/rows.js';
+import { requireEmployee, toEmployee, working } from '../people/records.js';
+import { chainStart } from './rules/balance.js';
+import { firstDayOf } from './rules/days.js';
+import { HOLDING_STATUSES } from './rules/slots.js';
+
+const PEOPLE_PER_PAGE = 100;
+
+export const ENTITLEMENT_COLUMNS = [
+  'id',
+  'entitledDays',
+  'carriedDays',
+  'adjustments',
+  'closedCapDays',
+  'closedExpiresOn',
+];
+
+export const toType = decoder({ flags: ['allowHalfDay', 'requiresAttachment', 'active', 'unlimited'] });
+export const toRequest = decoder({ json: ['dates'] });
+const toEntitlement = decoder({ json: ['adjustments'] });
+
+/** Filters by status. As an expression, it cannot draw the planner to the company-wide index. */
+export const withStatus = (statuses) => (query) =>
+  query.where(sql`("leaveRequests"."status" || '')`, 'in', statuses);
+
+const selectTypes = prepared((db, p) =>
+  db.selectFrom('leaveTypes').selectAll().where('companyId', '=', p.companyId).orderBy('id'),
+);
+
+/** All of the company's types, retired ones too, oldest first. */
+export const listLeaveTypes = async (ctx) =>
+  (await selectTypes(ctx, { companyId: ctx.company.id })).map(toType);
+
+const entitlementRows = (db) =>
+  db.selectFrom('leaveEntitlements').select(['leaveTypeId', 'year', ...ENTITLEMENT_COLUMNS]);
+
+const holdingRequests = (db, since) =>
+  db
+    .selectFrom('leaveRequests')
+    .select(['id', 'leaveTypeId', 'status', 'startDate', 'endDate', 'dates'])
+    .where('endDate', '>=', since)
+    .$call(withStatus(HOLDING_STATUSES));
+
+const selectEntitlements = prepared((db, p) => entitlementRows(db).where('employeeId', '=', p.employeeId));
+
+const selectRequests = prepared((db, p) =>
+  holdingRequests(db, p.since).where('employeeId', '=', p.employeeId),
+);
+
+const emptyLedger = ({ joinDate, endDate }) => ({ joinDate, endDate, entitlements: [], requests: [] });
+
+/** Enough of a person's ledger for the balances of `fromYear` and every later year. */
+export async function readLedger(ctx, employee, fromYear = FIRST_YEAR) {
+  const ledger = emptyLedger(employee);
+  const employeeId = employee.id;
+  ledger.entitlements = (await selectEntitlements(ctx, { employeeId })).map(toEntitlement);
+  const since = firstDayOf(chainStart(ledger, fromYear));
+  ledger.requests = (await selectRequests(ctx, { employeeId, since })).map(toRequest);
+  return ledger;
+}
+
+/** As `readLedger` for up to a few hundred people. Answers `[{employee, ledger}]` in their order. */
+export async function readLedgers(ctx, employees, fromYear) {
+  if (employees.length === 0) return [];
+  const ledgers = new Map(employees.map((employee) => [employee.id, emptyLedger(employee)]));
+  const rowsOf = (query) =>
+    query
+      .select('employeeId')
+      .where('employeeId', 'in', [...ledgers.keys()])
+      .execute();
+  for (const row of await rowsOf(entitlementRows(ctx.db))) {
+    ledgers.get(row.employeeId).entitlements.push(toEntitlement(row));
+  }
+  const since = firstDayOf(Math.min(...[...ledgers.values()].map((ledger) => chainStart(ledger, fromYear))));
+  for (const row of await rowsOf(holdingRequests(ctx.db, since))) {
+    ledgers.get(row.employeeId).requests.push(toRequest(row));
+  }
+  return employees.map((employee) => ({ employee, ledger: ledgers.get(employee.id) }));
+}
+
+const ofCompany = (db, p) => db.selectFrom('employees').selectAll().where('companyId', '=', p.companyId);
+
+const listEveryone = pagedList(ofCompany, { toItem: toEmployee });
+
+export const listStaff = pagedList((db, p) => ofCompany(db, p).$call(working), { toItem: toEmployee });
+
+/** The whole staff, a page at a time. */
+export const staffPages = (ctx, { includeLeavers = false } = {}) =>
+  everyPage(ctx, includeLeavers ? listEveryone : listStaff, { companyId: ctx.company.id }, PEOPLE_PER_PAGE);
+
+/** Whose leave a read is about: the caller's, or for an admin anyone's. */
+export function subjectOf(ctx, { employeeId }) {
+  if (!employeeId || employeeId === ctx.caller.id) return ctx.caller;
+  if (!ctx.isAdmin) throw forbidden("Only an admin can see someone else's leave.");
+  return requireEmployee(ctx, employeeId);
+}

@@ -1,0 +1,56 @@
+// Who is off, and when: what attendance asks of leave.
+import { prepared } from '../database/prepared.js';
+import { chunksOf } from '../database/rows.js';
+import { toRequest, withStatus } from './ledger.js';
+import { datesWithin, TAKEN_STATUSES } from './rules/slots.js';
+
+const IDS_PER_STATEMENT = 500;
+
+const selectHolidays = prepared((db, p) =>
+  db
+    .selectFrom('holidays')
+    .select(['date', 'name'])
+    .where('companyId', '=', p.companyId)
+    .where('date', '>=', p.from)
+    .where('date', '<=', p.to)
+    .orderBy('date'),
+);
+
+/** `[{date, name}]`, earliest first. */
+export const listHolidays = (ctx, from, to) => selectHolidays(ctx, { companyId: ctx.company.id, from, to });
+
+const takenWithin = (db, from, to) =>
+  db
+    .selectFrom('leaveRequests')
+    .select(['employeeId', 'dates'])
+    .where('endDate', '>=', from)
+    .where('startDate', '<=', to)
+    .$call(withStatus(TAKEN_STATUSES));
+
+const selectTaken = prepared((db, p) => takenWithin(db, p.from, p.to).where('employeeId', '=', p.employeeId));
+
+/** Joins the halves that share a `key`, since a morning and an afternoon can be two requests. */
+function joinHalves(rows, from, to, key) {
+  const joined = new Map();
+  for (const { employeeId, dates } of rows.map(toRequest)) {
+    for (const { date, part } of datesWithin(dates, from, to)) {
+      const value = { date, employeeId }[key];
+      const { am = false, pm = false } = joined.get(value) ?? {};
+      joined.set(value, { [key]: value, am: am || part !== 'pm', pm: pm || part !== 'am' });
+    }
+  }
+  return [...joined.values()];
+}
+
+/** `[{date, am, pm}]` for one person. */
+export const listApprovedLeave = async (ctx, employeeId, from, to) =>
+  joinHalves(await selectTaken(ctx, { employeeId, from, to }), from, to, 'date');
+
+/** `[{employeeId, am, pm}]` for those of these people who are off on the date. */
+export async function listApprovedLeaveOn(ctx, employeeIds, date) {
+  const rows = [];
+  for (const ids of chunksOf(employeeIds, IDS_PER_STATEMENT)) {
+    rows.push(...(await takenWithin(ctx.db, date, date).where('employeeId', 'in', ids).execute()));
+  }
+  return joinHalves(rows, date, date, 'employeeId');
+}

@@ -1,0 +1,105 @@
+// A request keeps the days that it was submitted with until an admin confirms a recount.
+import { yearOf } from '../common/dates.js';
+import { prepared } from '../database/prepared.js';
+import { chunksOf } from '../database/rows.js';
+import { findEmployee } from '../people/records.js';
+import { workdaysOf } from './balances.js';
+import { cancelByAdmin, redateByAdmin } from './corrections.js';
+import { listLeaveTypes, readLedger, toRequest } from './ledger.js';
+import { listHolidays } from './presence.js';
+import { namedRequests, summaryOf } from './requests.js';
+import { findConflict } from './rules/assessment.js';
+import { withRequest } from './rules/balance.js';
+import { countDays, HOLDING_STATUSES, isSameDates, listDates, workingDayTest } from './rules/slots.js';
+
+const REQUESTS_PER_PAUSE = 500;
+const REMARK = 'Holidays or working days changed.';
+
+const selectByStatus = prepared((db, p) =>
+  namedRequests(db)
+    .innerJoin('employees', 'employees.id', 'employeeId')
+    .select('employees.workdays')
+    .where('leaveRequests.companyId', '=', p.companyId)
+    .where('status', '=', p.status)
+    .where('leaveRequests.endDate', '>=', p.since),
+);
+
+/** Days of approved leave that have passed stay as they were taken. */
+function recountDates(request, isWorkingDay, today) {
+  const isPast = ({ date }) => request.status !== 'pending' && date < today;
+  return [...request.dates.filter(isPast), ...listDates(request, isWorkingDay).filter((day) => !isPast(day))];
+}
+
+async function touchedByEmployee(ctx) {
+  const { today } = ctx;
+  const holidays = await listHolidays(ctx, '0', '9');
+  const tests = new Map();
+  const touched = new Map();
+  for (const status of HOLDING_STATUSES) {
+    const since = status === 'pending' ? '0' : today;
+    const rows = await selectByStatus(ctx, { companyId: ctx.company.id, status, since });
+    for (const chunk of chunksOf(rows, REQUESTS_PER_PAUSE)) {
+      for (const { workdays: stored, ...request } of chunk.map(toRequest)) {
+        if (!tests.has(stored)) {
+          const workdays = workdaysOf(ctx, { workdays: JSON.parse(stored) });
+          tests.set(stored, workingDayTest({ workdays, holidays }));
+        }
+        const dates = recountDates(request, tests.get(stored), today);
+        if (isSameDates(dates, request.dates)) continue;
+        touched.set(request.employeeId, [...(touched.get(request.employeeId) ?? []), { request, dates }]);
+      }
+      await ctx.pause();
+    }
+  }
+  return touched;
+}
+
+const daysGained = ({ request, dates }) => countDays(dates) - request.days;
+
+/** Requests that give days back go first, since they may pay for those that grow. */
+async function planRecount(ctx, isWanted = () => true) {
+  const types = await listLeaveTypes(ctx);
+  const plans = [];
+  for (const [employeeId, touched] of await touchedByEmployee(ctx)) {
+    const employee = await findEmployee(ctx, employeeId);
+    const fromYear = Math.min(...touched.map(({ request }) => yearOf(request.startDate)));
+    let ledger = await readLedger(ctx, employee, fromYear);
+    for (const { request, dates } of touched.sort((one, other) => daysGained(one) - daysGained(other))) {
+      if (!isWanted(request.id)) continue;
+      const problem = findConflict(ledger, types, { ...request, dates })?.message ?? null;
+      if (!problem) ledger = withRequest(ledger, { ...request, dates });
+      plans.push({ employee, request, dates, problem });
+    }
+    await ctx.pause();
+  }
+  return plans;
+}
+
+const toItem = ({ employee, request, dates, problem }) => ({
+  id: request.id,
+  employeeId: employee.id,
+  employeeName: employee.fullName,
+  status: request.status,
+  ...summaryOf(request),
+  newDays: countDays(dates),
+  problem,
+});
+
+export const previewRecount = async (ctx) => ({
+  items: (await planRecount(ctx)).map(toItem),
+  nextCursor: null,
+});
+
+/** A request left with no day is cancelled. One that would overdraw or overlap stays as it is. */
+export async function runRecount(ctx, { requestIds }) {
+  const wanted = requestIds && new Set(requestIds);
+  const plans = await planRecount(ctx, wanted && ((id) => wanted.has(id)));
+  const possible = plans.filter(({ problem }) => !problem);
+  for (const { request, dates } of possible) {
+    if (dates.length === 0) await cancelByAdmin(ctx, request, `${REMARK} No working day is left in it.`);
+    else await redateByAdmin(ctx, request, { dates }, { verb: 'Recounted', remark: REMARK });
+    await ctx.pause();
+  }
+  if (possible.length === 0) ctx.unchanged();
+  return { recounted: possible.length, heldBack: plans.filter(({ problem }) => problem).map(toItem) };
+}

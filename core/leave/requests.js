@@ -1,0 +1,129 @@
+import { canSeeItem, openApproval, readTrail, withdrawApproval } from '../approvals/index.js';
+import { conflict, forbidden, invalid, notFound } from '../common/errors.js';
+import { pagedList } from '../database/paging.js';
+import { preparedOne } from '../database/prepared.js';
+import { insertRow, updateRow } from '../database/rows.js';
+import { holdFiles, requireOwnFile } from '../files/uses.js';
+import { readPlanner } from './balances.js';
+import { toRequest, withStatus } from './ledger.js';
+import { assessRequest } from './rules/assessment.js';
+import { STATUSES } from './rules/slots.js';
+
+export const namedRequests = (db) =>
+  db
+    .selectFrom('leaveRequests')
+    .innerJoin('leaveTypes', 'leaveTypes.id', 'leaveTypeId')
+    .selectAll('leaveRequests')
+    .select('leaveTypes.name as leaveTypeName');
+
+const listWith = (filter) =>
+  pagedList((db, p) => namedRequests(db).where('employeeId', '=', p.employeeId).$call(filter), {
+    idColumn: 'leaveRequests.id',
+    toItem: toRequest,
+  });
+
+const listAll = listWith((query) => query);
+const listByStatus = Object.fromEntries(STATUSES.map((status) => [status, listWith(withStatus([status]))]));
+
+export const pageOfRequests = (ctx, employee, { status, limit, cursor }) =>
+  (status ? listByStatus[status] : listAll)(ctx, { limit, cursor, employeeId: employee.id });
+
+const selectRequest = preparedOne((db, p) =>
+  namedRequests(db)
+    .innerJoin('employees', 'employees.id', 'employeeId')
+    .select('fullName as employeeName')
+    .where('leaveRequests.id', '=', p.id)
+    .where('leaveRequests.companyId', '=', p.companyId),
+);
+
+export async function requireRequest(ctx, id) {
+  const row = await selectRequest(ctx, { id, companyId: ctx.company.id });
+  if (!row) throw notFound('leave request');
+  return toRequest(row);
+}
+
+export async function requireVisibleRequest(ctx, id) {
+  const request = await requireRequest(ctx, id);
+  if (!(await canSeeItem(ctx, id, request.employeeId))) throw notFound('leave request');
+  return request;
+}
+
+export const withTrail = async (ctx, request) => ({ ...request, trail: await readTrail(ctx, request.id) });
+
+export function summaryOf({ leaveTypeName, startDate, endDate, startHalf, endHalf, days }) {
+  return { leaveTypeName, startDate, endDate, startHalf, endHalf, days };
+}
+
+export const approvalItemOf = (request, itemType = 'leave') => ({
+  itemType,
+  itemId: request.id,
+  requesterId: request.employeeId,
+  summary: summaryOf(request),
+});
+
+/** Checks a request against the person's calendar and balance, and stores it with `decision` if it has one. */
+export async function storeRequest(ctx, employee, asked, decision = null) {
+  const planner = await readPlanner(ctx, employee, asked);
+  const type = planner.types.find(({ id }) => id === asked.leaveTypeId);
+  if (!type) throw invalid({ leaveTypeId: 'Choose one of the leave types.' });
+  if (!type.active) throw invalid({ leaveTypeId: `${type.name} is no longer offered. Choose another type.` });
+
+  const { request, problem } = assessRequest(planner, type, asked);
+  if (problem) throw invalid({ [problem.field]: problem.message }, problem.code);
+
+  const { attachmentId = null } = asked;
+  if (attachmentId) await requireOwnFile(ctx, attachmentId, 'attachmentId');
+  else if (type.requiresAttachment && !decision)
+    throw invalid({ attachmentId: `${type.name} needs a photo or a PDF attached.` });
+
+  const row = await insertRow(ctx, 'leaveRequests', {
+    id: ctx.newId(),
+    companyId: ctx.company.id,
+    employeeId: employee.id,
+    ...request,
+    reason: asked.reason ?? '',
+    attachmentId,
+    decidedBy: null,
+    remark: null,
+    createdAt: ctx.instant,
+    ...decision,
+  });
+  if (attachmentId) await holdFiles(ctx, { itemId: row.id, ownerId: employee.id }, [attachmentId]);
+  return { ...row, leaveTypeName: type.name, employeeName: employee.fullName };
+}
+
+export async function applyForLeave(ctx, asked) {
+  const request = await storeRequest(ctx, ctx.caller, asked);
+  await openApproval(ctx, approvalItemOf(request));
+  return withTrail(ctx, request);
+}
+
+export async function changeRequest(ctx, request, changes) {
+  await updateRow(ctx, 'leaveRequests', request.id, changes);
+  return { ...request, ...changes };
+}
+
+const CANNOT_CANCEL = {
+  rejected: 'This request was rejected, so there is nothing to cancel.',
+  cancelled: 'This request is already cancelled.',
+  cancel_pending: 'You have already asked to cancel this leave.',
+};
+
+/** Cancels a pending request at once. Approved leave keeps its days until the cancellation is approved. */
+export async function cancelOwnRequest(ctx, id) {
+  const request = await requireVisibleRequest(ctx, id);
+  if (request.employeeId !== ctx.caller.id)
+    throw forbidden('Only the person who asked for leave can cancel it.');
+  if (CANNOT_CANCEL[request.status]) throw conflict(CANNOT_CANCEL[request.status]);
+  if (request.status === 'pending') {
+    await withdrawApproval(ctx, id);
+    return withTrail(ctx, await changeRequest(ctx, request, { status: 'cancelled' }));
+  }
+  if (request.startDate <= ctx.today) {
+    throw conflict('This leave has already started. An admin can shorten or cancel it.');
+  }
+  const changed = await changeRequest(ctx, request, { status: 'cancel_pending' });
+  await openApproval(ctx, approvalItemOf(changed, 'leave_cancellation'));
+  ctx.audit({ action: 'Asked to cancel leave' });
+  return withTrail(ctx, changed);
+}

@@ -1,0 +1,75 @@
+import { name, pageQuery, queryOf, year } from '../../common/fields.js';
+import { addHolidays, listPlaces, pageOfHolidays, removeHoliday, suggestHolidays } from '../holidays.js';
+import { previewRecount, runRecount } from '../recount.js';
+import { holidayBatchSchema, holidaySchema, recountSchema } from '../schemas.js';
+
+export default [
+  {
+    method: 'GET',
+    path: '/holidays',
+    summary: "The company's holidays",
+    access: 'employee',
+    query: pageQuery({ year: year() }),
+    run: (ctx, { query }) => pageOfHolidays(ctx, query),
+  },
+  {
+    method: 'POST',
+    path: '/holidays',
+    summary: 'Add a holiday',
+    action: 'Added a holiday',
+    access: 'admin',
+    status: 201,
+    body: holidaySchema,
+    run: async (ctx, { body }) => (await addHolidays(ctx, [body]))[0],
+  },
+  {
+    method: 'POST',
+    path: '/holidays/batch',
+    summary: 'Add several holidays',
+    action: 'Added holidays',
+    access: 'admin',
+    status: 201,
+    body: holidayBatchSchema,
+    run: async (ctx, { body }) => ({ items: await addHolidays(ctx, body.holidays), nextCursor: null }),
+  },
+  {
+    method: 'DELETE',
+    path: '/holidays/:id',
+    summary: 'Remove a holiday',
+    action: 'Removed a holiday',
+    access: 'admin',
+    run: (ctx, { params }) => removeHoliday(ctx, params.id),
+  },
+  {
+    method: 'GET',
+    path: '/holidays/places',
+    summary: "Countries with known public holidays, or one country's regions",
+    access: 'admin',
+    query: queryOf({ country: name() }),
+    run: (ctx, { query }) => listPlaces(ctx, query),
+  },
+  {
+    method: 'GET',
+    path: '/holidays/suggestions',
+    summary: "A place's public holidays, to review before adding them",
+    access: 'admin',
+    query: queryOf({ country: name().required(), region: name(), year: year().required() }),
+    run: (ctx, { query }) => suggestHolidays(ctx, query),
+  },
+  {
+    method: 'GET',
+    path: '/leave/recount',
+    summary: 'Open and future requests whose days differ under the present calendar',
+    access: 'admin',
+    run: previewRecount,
+  },
+  {
+    method: 'POST',
+    path: '/leave/recount',
+    summary: 'Recount those requests, or the named ones among them',
+    action: 'Recounted leave',
+    access: 'admin',
+    body: recountSchema,
+    run: (ctx, { body }) => runRecount(ctx, body),
+  },
+];

@@ -1,0 +1,69 @@
+// A request's `dates` are `[{date, part}]`, where a part is `full`, `am` or `pm`: the half-day slots it holds.
+import { eachDate, isoWeekday } from '../../common/dates.js';
+
+export const PARTS = ['full', 'am', 'pm'];
+
+export const STATUSES = ['pending', 'approved', 'rejected', 'cancelled', 'cancel_pending'];
+
+/** Asking to cancel frees nothing, so those days still count as taken. */
+export const TAKEN_STATUSES = ['approved', 'cancel_pending'];
+
+export const HOLDING_STATUSES = ['pending', ...TAKEN_STATUSES];
+
+export const dayShare = (part) => (part === 'full' ? 1 : 0.5);
+
+export const countDays = (dates) => dates.reduce((days, { part }) => days + dayShare(part), 0);
+
+export const datesWithin = (dates, from, to) => dates.filter(({ date }) => date >= from && date <= to);
+
+/** A one-day request has one half, so an omitted one copies the other. */
+export function toPeriod({ startDate, endDate, startHalf, endHalf }) {
+  const fallback = (startDate === endDate && (startHalf ?? endHalf)) || 'full';
+  return { startDate, endDate, startHalf: startHalf ?? fallback, endHalf: endHalf ?? fallback };
+}
+
+/** Answers `(date) => boolean` for ISO `workdays` and `holidays` of `[{date}]`. */
+export function workingDayTest({ workdays, holidays }) {
+  const closed = new Set(holidays.map(({ date }) => date));
+  return (date) => !closed.has(date) && workdays.includes(isoWeekday(date));
+}
+
+export function partOn({ startDate, endDate, startHalf, endHalf }, date) {
+  if (date === startDate) return startHalf;
+  return date === endDate ? endHalf : 'full';
+}
+
+export const listDates = (period, isWorkingDay) =>
+  eachDate(period.startDate, period.endDate)
+    .filter(isWorkingDay)
+    .map((date) => ({ date, part: partOn(period, date) }));
+
+/** The part of a day that two parts have in common, or null. */
+export function sharedPart(one, other) {
+  if (one === 'full') return other;
+  return other === 'full' || other === one ? one : null;
+}
+
+/** The first of `requests` that holds a slot of `dates`. */
+export function findClash(requests, dates) {
+  const wanted = new Map(dates.map(({ date, part }) => [date, part]));
+  const isWanted = ({ date, part }) => wanted.has(date) && sharedPart(wanted.get(date), part);
+  return requests.find((request) => request.dates.some(isWanted));
+}
+
+/** The `period` and `dates` that a request keeps when it is cut down to `wanted`. It never gains a slot. */
+export function narrowRequest(request, wanted) {
+  const dates = datesWithin(request.dates, wanted.startDate, wanted.endDate)
+    .map(({ date, part }) => ({ date, part: sharedPart(part, partOn(wanted, date)) }))
+    .filter(({ part }) => part);
+  if (dates.length === 0) return { period: wanted, dates };
+  const [first, last] = [dates[0], dates.at(-1)];
+  return {
+    period: { startDate: first.date, endDate: last.date, startHalf: first.part, endHalf: last.part },
+    dates,
+  };
+}
+
+export const isSameDates = (one, other) =>
+  one.length === other.length &&
+  one.every(({ date, part }, index) => date === other[index].date && part === other[index].part);

@@ -1,0 +1,51 @@
+import { FIRST_YEAR } from '../common/dates.js';
+import { invalid } from '../common/errors.js';
+import { pagedList } from '../database/paging.js';
+import { insertRow, requireRow, updateRow } from '../database/rows.js';
+import { describeChanges } from '../runtime/context.js';
+import { readLedgers, staffPages, toType } from './ledger.js';
+import { findOverdrawn } from './rules/balance.js';
+import { describeOverdraft } from './rules/wording.js';
+
+const BLANK_TYPE = {
+  allowHalfDay: false,
+  requiresAttachment: false,
+  active: true,
+  unlimited: false,
+  defaultDays: null,
+  carryCapDays: null,
+  carryExpiresOn: null,
+};
+
+const BALANCE_FIELDS = ['defaultDays', 'carryExpiresOn', 'unlimited'];
+
+export const pageOfTypes = pagedList(
+  (db, p) => db.selectFrom('leaveTypes').selectAll().where('companyId', '=', p.companyId),
+  { toItem: toType },
+);
+
+export const requireType = async (ctx, id) => toType(await requireRow(ctx, 'leaveTypes', id, 'leave type'));
+
+export const createType = (ctx, fields) =>
+  insertRow(ctx, 'leaveTypes', { id: ctx.newId(), companyId: ctx.company.id, ...BLANK_TYPE, ...fields });
+
+async function requireNobodyOverdrawn(ctx, type, typeAfter, field) {
+  for await (const staff of staffPages(ctx)) {
+    for (const { employee, ledger } of await readLedgers(ctx, staff, FIRST_YEAR)) {
+      const overdrawn = findOverdrawn({ before: ledger, type, typeAfter, fromYear: FIRST_YEAR });
+      if (overdrawn)
+        throw invalid({ [field]: describeOverdraft(employee.fullName, overdrawn) }, 'insufficient_balance');
+    }
+  }
+}
+
+export async function updateType(ctx, id, fields) {
+  const before = await requireType(ctx, id);
+  const after = { ...before, ...fields };
+  const changes = describeChanges(before, fields);
+  const balanceField = BALANCE_FIELDS.find((field) => changes[field]);
+  if (balanceField) await requireNobodyOverdrawn(ctx, before, after, balanceField);
+  await updateRow(ctx, 'leaveTypes', id, fields);
+  ctx.audit({ changes });
+  return after;
+}
