@@ -62,6 +62,14 @@ withStorage(program.command('invite').description('issue a new one-time code, as
   .option('--json', 'print only {"inviteCode": "…"}')
   .action(run('accounts', 'invite'));
 
+withStorage(program.command('backup').argument('<file>', 'the archive to write, such as backup.tar.gz'))
+  .description('save the database and files in one archive; a server may be running')
+  .action(run('backup', 'backup'));
+
+withStorage(program.command('restore').argument('<file>', 'an archive that backup wrote'))
+  .description('restore an archive into an empty folder and database')
+  .action(run('backup', 'restore'));
+
 const toFlag = (field) => `--${field.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`)}`;
 
 process.umask(0o077);

@@ -2,6 +2,7 @@ import { startBackgroundWork } from './background.js';
 import { describeFault } from './http/errors.js';
 import { createHttpServer } from './http/server.js';
 import { openApplication } from './services.js';
+import { startSweeper } from './sweeper.js';
 
 /** A listening server. `stop` finishes the requests in flight before it closes the database. */
 export async function runServer({ port, host, trustProxy, logStream, ...storage }) {
@@ -15,12 +16,13 @@ export async function runServer({ port, host, trustProxy, logStream, ...storage 
   }
   const reportFault = (error) => http.log.error({ fault: describeFault(error) }, 'background_work_failed');
   const stopBackgroundWork = startBackgroundWork(application, reportFault);
+  const stopSweeper = startSweeper(application, reportFault);
 
   return {
     application,
     url: http.listeningOrigin,
     async stop() {
-      await Promise.all([http.close(), stopBackgroundWork()]);
+      await Promise.all([http.close(), stopBackgroundWork(), stopSweeper()]);
       await application.close();
     },
   };

@@ -1,13 +1,10 @@
 import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
-import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import { v7 as timeOrderedId } from 'uuid';
 import { createApplication } from '../core/runtime/application.js';
 import { openDatabase } from './database/open.js';
-import { openFileStore } from './files/store.js';
+import { filesFolderIn, openFileStore } from './files/store.js';
 import { passwords } from './passwords.js';
-
-export const filesFolderIn = (data) => join(data, 'files');
 
 function createCrypto(signingKey) {
   const sign = (text) => createHmac('sha256', signingKey).update(text).digest('base64url');

@@ -20,8 +20,8 @@ export const tableBuilder = ({ dialect, db }) => ({
       ([column, definition]) => sql`${sql.id(column)} ${sql.raw(definitionFor(dialect, definition))}`,
     );
     if (primaryKey) parts.push(sql`primary key (${columnList(primaryKey)})`);
-    // Keys are text, so a hidden row number would only add a second tree to write and search.
-    const storage = sql.raw(dialect === 'sqlite' ? 'without rowid' : '');
+    // Rows with a compound key are small and read by its first part, so they are stored in its order.
+    const storage = sql.raw(dialect === 'sqlite' && primaryKey ? 'without rowid' : '');
     await sql`create table ${sql.id(table)} (${sql.join(parts)}) ${storage}`.execute(db);
   },
 

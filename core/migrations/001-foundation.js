@@ -25,6 +25,8 @@ export default async function foundation({ createTable, createIndex }) {
     createdAt: 'text not null',
   });
 
+  await createIndex('idempotencyKeysByAge', 'idempotencyKeys', ['createdAt']);
+
   await createTable('auditEntries', {
     id: 'text primary key',
     companyId: 'text not null',
@@ -76,4 +78,5 @@ export default async function foundation({ createTable, createIndex }) {
     count: 'integer not null',
     lastFailedAt: 'bigint not null',
   });
+  await createIndex('signInFailuresByAge', 'signInFailures', ['lastFailedAt']);
 }

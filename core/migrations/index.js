@@ -14,18 +14,25 @@ const MIGRATIONS = [foundation, people, approvals, leave, claims, attendance, pr
 
 export const LATEST_VERSION = MIGRATIONS.length;
 
-/** Applies what is missing, inside the caller's transaction. */
-export async function applyMigrations(connection, toVersion = LATEST_VERSION) {
-  const { db } = connection;
-  await connection.query('create table if not exists migrations (version integer primary key)');
-  const applied = await db.selectFrom('migrations').select('version').execute();
-  if (applied.some(({ version }) => version > LATEST_VERSION)) {
+/** How many migrations a database has had. One from a newer program is refused. */
+export async function readVersion({ db }) {
+  const { version } = await db
+    .selectFrom('migrations')
+    .select(db.fn.max('version').as('version'))
+    .executeTakeFirst();
+  if (version > LATEST_VERSION) {
     throw new Error(
       'This database was written by a newer Leave Claims. Upgrade the program; nothing was changed.',
     );
   }
-  for (let version = applied.length + 1; version <= toVersion; version += 1) {
+  return version ?? 0;
+}
+
+/** Applies what is missing, inside the caller's transaction. */
+export async function applyMigrations(connection, toVersion = LATEST_VERSION) {
+  await connection.query('create table if not exists migrations (version integer primary key)');
+  for (let version = (await readVersion(connection)) + 1; version <= toVersion; version += 1) {
     await MIGRATIONS[version - 1](tableBuilder(connection));
-    await db.insertInto('migrations').values({ version }).execute();
+    await connection.db.insertInto('migrations').values({ version }).execute();
   }
 }

@@ -1,12 +1,18 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { PHOTO_TYPES } from '../../core/files/rules.js';
+import { digesting } from './digesting.js';
 
 const PRIVATE_FILE = { mode: 0o600 };
 const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
+
+export const filesFolderIn = (data) => join(data, 'files');
+
+// An id starts with its time and ends at random, so the end spreads files evenly.
+export const storedPath = (folder, id) => join(folder, id.slice(-2), id);
 
 export async function flush(path) {
   const handle = await open(path);
@@ -22,8 +28,7 @@ export async function openFileStore(folder) {
   const incoming = join(folder, 'incoming');
   await mkdir(incoming, PRIVATE_FOLDER);
 
-  // An id starts with its time and ends at random, so the end spreads files evenly.
-  const pathOf = (id) => join(folder, id.slice(-2), id);
+  const pathOf = (id) => storedPath(folder, id);
   const remove = (id) => rm(pathOf(id), { force: true });
 
   async function place(id, write) {
@@ -42,6 +47,7 @@ export async function openFileStore(folder) {
 
   return {
     folder,
+    incoming,
     pathOf,
     put,
     remove,
@@ -50,20 +56,16 @@ export async function openFileStore(folder) {
     /** Lends `use` an upload as `{path, size, sha256}`, and removes what it does not `keep`. */
     async receive(stream, use) {
       const path = join(incoming, randomUUID());
-      const hash = createHash('sha256');
       const output = createWriteStream(path, PRIVATE_FILE);
+      let sha256;
       try {
         await pipeline(
-          stream,
-          async function* digesting(chunks) {
-            for await (const chunk of chunks) {
-              hash.update(chunk);
-              yield chunk;
-            }
-          },
+          digesting(stream, (digest) => {
+            sha256 = digest;
+          }),
           output,
         );
-        return await use({ path, size: output.bytesWritten, sha256: hash.digest('hex') });
+        return await use({ path, size: output.bytesWritten, sha256 });
       } finally {
         await rm(path, { force: true });
       }

@@ -1,6 +1,7 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { activate } from './company.js';
 
 export const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
 
@@ -40,3 +41,21 @@ export async function spawnServer(command, parameters, options = {}) {
 /** `leave-claims serve` as a process of its own, on a free port. */
 export const serveWithCli = (storage, ...flags) =>
   spawnServer(process.execPath, [CLI, 'serve', '--port', '0', ...storage.flags, ...flags]);
+
+/** Makes the company `acme` with the command line, and answers its admin, signed in at `url`. */
+export async function createCompanyWithCli(storage, url) {
+  const email = 'ada.lim@example.com';
+  const company = ['--code', 'acme', '--name', 'Acme', '--timezone', 'Asia/Singapore', '--currency', 'USD'];
+  const { stdout } = await runCli(
+    'company',
+    'create',
+    ...company,
+    '--admin-email',
+    email,
+    '--admin-name',
+    'Ada Lim',
+    '--json',
+    ...storage.flags,
+  );
+  return activate(url, 'acme', email, JSON.parse(stdout).inviteCode);
+}

@@ -36,3 +36,10 @@ export async function createStorage(database = 'sqlite', serverUrl = process.env
     remove: () => Promise.all([removeFolder(), administer(`drop database ${name} with (force)`, serverUrl)]),
   };
 }
+
+/** Storage that is removed when the test ends. */
+export async function storageFor(test, database) {
+  const storage = await createStorage(database);
+  test.after(storage.remove);
+  return storage;
+}
