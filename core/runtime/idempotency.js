@@ -18,7 +18,8 @@ export function repeatKeyOf(ctx, operation, key, { params, query, body, upload }
   const { digest } = ctx.services.crypto;
   return {
     id: digest(stringify([ctx.caller.id, operation.path, params, query, key])),
-    bodyDigest: digest(upload?.sha256 ?? stringify(body ?? null)),
+    // The key is not stored, so it salts this digest: a national ID in the body cannot be guessed back.
+    bodyDigest: digest(stringify([key, upload?.sha256 ?? body])),
   };
 }
 
