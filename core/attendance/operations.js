@@ -1,1 +1,145 @@
-export const operations = [];
+import { choice, date, id, pageQuery, queryOf } from '../common/fields.js';
+import { lockCaller } from '../runtime/locks.js';
+import { recordEvent } from './clocking.js';
+import { requestCorrection } from './correctionRequests.js';
+import { correctionApproval, listCorrections, readCorrection, withdrawCorrection } from './corrections.js';
+import { listEvents, readClock, readClockStatus } from './history.js';
+import { EXPORT_LAYOUTS, exportHours } from './hoursExport.js';
+import { clockEventSchema, correctionSchema, newSiteSchema, siteChangesSchema } from './schemas.js';
+import { createSite, pageOfSites, requireSite, updateSite } from './sites.js';
+import { listFlagged, listPresence } from './team.js';
+import { readTimesheet } from './timesheet.js';
+
+export const homeSection = async (ctx) => ({ clock: await readClock(ctx) });
+
+export const approvalKinds = { time_correction: correctionApproval };
+
+export const operations = [
+  {
+    method: 'GET',
+    path: '/sites',
+    summary: 'List the work sites',
+    access: 'employee',
+    query: pageQuery(),
+    run: (ctx, { query }) => pageOfSites(ctx, query),
+  },
+  {
+    method: 'POST',
+    path: '/sites',
+    summary: 'Add a site',
+    action: 'Added a site',
+    access: 'admin',
+    status: 201,
+    body: newSiteSchema,
+    run: (ctx, { body }) => createSite(ctx, body),
+  },
+  {
+    method: 'GET',
+    path: '/sites/:id',
+    summary: 'One site',
+    access: 'employee',
+    run: (ctx, { params }) => requireSite(ctx, params.id),
+  },
+  {
+    method: 'PATCH',
+    path: '/sites/:id',
+    summary: 'Change or retire a site',
+    action: 'Changed a site',
+    access: 'admin',
+    body: siteChangesSchema,
+    run: (ctx, { params, body }) => updateSite(ctx, params.id, body),
+  },
+  {
+    method: 'GET',
+    path: '/clock-status',
+    summary: 'Whether the caller is clocked in, with their sites and the settings for clocking',
+    access: 'employee',
+    run: readClockStatus,
+  },
+  {
+    method: 'POST',
+    path: '/clock-events',
+    summary: 'Clock in or out; the same id again answers the stored event',
+    action: 'Clocked',
+    access: 'employee',
+    status: 201,
+    body: clockEventSchema,
+    lock: lockCaller,
+    run: (ctx, { body }) => recordEvent(ctx, body),
+  },
+  {
+    method: 'GET',
+    path: '/clock-events',
+    summary: "The caller's clock events",
+    access: 'employee',
+    query: pageQuery(),
+    run: (ctx, { query }) => listEvents(ctx, query),
+  },
+  {
+    method: 'GET',
+    path: '/timesheet',
+    summary: "A week's pairs and hours",
+    access: 'employee',
+    query: queryOf({ week: date(), employeeId: id() }),
+    run: (ctx, { query }) => readTimesheet(ctx, query),
+  },
+  {
+    method: 'GET',
+    path: '/time-corrections',
+    summary: "The caller's time corrections",
+    access: 'employee',
+    query: pageQuery(),
+    run: (ctx, { query }) => listCorrections(ctx, query),
+  },
+  {
+    method: 'POST',
+    path: '/time-corrections',
+    summary: 'Ask for a time correction or, as an admin, enter one for someone else',
+    action: 'Asked for a time correction',
+    access: 'employee',
+    status: 201,
+    body: correctionSchema,
+    lock: (ctx, { body }) => body.employeeId ?? ctx.caller.id,
+    run: (ctx, { body }) => requestCorrection(ctx, body),
+  },
+  {
+    method: 'GET',
+    path: '/time-corrections/:id',
+    summary: 'A time correction, with what was clocked and its trail',
+    access: 'employee',
+    run: (ctx, { params }) => readCorrection(ctx, params.id),
+  },
+  {
+    method: 'POST',
+    path: '/time-corrections/:id/withdraw',
+    summary: 'Withdraw a pending time correction',
+    action: 'Withdrew a time correction',
+    access: 'employee',
+    lock: lockCaller,
+    run: (ctx, { params }) => withdrawCorrection(ctx, params.id),
+  },
+  {
+    method: 'GET',
+    path: '/attendance/team',
+    summary: "Who of the caller's people is in, out, late or on leave",
+    access: 'approver',
+    query: pageQuery({ date: date() }),
+    run: (ctx, { query }) => listPresence(ctx, query),
+  },
+  {
+    method: 'GET',
+    path: '/attendance/flagged',
+    summary: "A week's flagged events of the caller's people, paged by person",
+    access: 'approver',
+    query: pageQuery({ week: date() }),
+    run: (ctx, { query }) => listFlagged(ctx, query),
+  },
+  {
+    method: 'GET',
+    path: '/attendance/export',
+    summary: "A period's hours of the caller's people, as CSV",
+    access: 'approver',
+    query: queryOf({ from: date().required(), to: date().required(), by: choice(EXPORT_LAYOUTS) }),
+    run: (ctx, { query }) => exportHours(ctx, query),
+  },
+];

@@ -1,0 +1,101 @@
+import { toInstant } from '../common/dates.js';
+import { invalid } from '../common/errors.js';
+import { offsetMinutesAt } from '../company/zone.js';
+import { insertRow } from '../database/rows.js';
+import { holdFiles, requireOwnFile } from '../files/uses.js';
+import { sendForReview } from './corrections.js';
+import { describeClock, describeEvent } from './descriptions.js';
+import { readClock } from './history.js';
+import { dateReader, findEvent, pairUp, readShifts, withLatenessExcused } from './records.js';
+import { accuracyProblem, needsSelfie, placeAmong } from './rules/geofence.js';
+import { lateAfter } from './rules/pairs.js';
+import { reviewFor } from './rules/review.js';
+import { fitIntoSequence, phoneTimeOf, SEQUENCE_PROBLEMS } from './rules/sequence.js';
+import { shiftStartedBy } from './rules/shifts.js';
+import { listOwnSites } from './sites.js';
+
+/** The event, with the caller's `clock` after it, so that the app need ask nothing more. */
+async function answerWith(ctx, event, knownShifts) {
+  const shifts = knownShifts ?? (await readShifts(ctx, event.employeeId, event.day));
+  const pairs = pairUp(ctx, shifts);
+  const shiftId = event.inEventId ?? event.id;
+  const own = pairs.filter(({ shift, worked }) => worked && shift.id === shiftId);
+  const [pair] = await withLatenessExcused(ctx, event.employeeId, own);
+  const answer = describeEvent(ctx, event, pair);
+  answer.clock = event.day === ctx.today ? describeClock(ctx, shifts, pairs) : await readClock(ctx);
+  return answer;
+}
+
+async function judgePlace(ctx, body) {
+  const sites = await listOwnSites(ctx);
+  const place = placeAmong(sites, body);
+  if (body.photoFileId) await requireOwnFile(ctx, body.photoFileId, 'photoFileId', { photoOnly: true });
+  else if (body.type === 'in' && needsSelfie(ctx.company, sites, place)) {
+    throw invalid({ photoFileId: 'Take a selfie to clock in here.' }, 'selfie_required');
+  }
+  return place;
+}
+
+function newEvent(ctx, body, { at, clockIn }, { inside, site, distanceM }) {
+  const { caller, company } = ctx;
+  const day = clockIn?.day ?? dateReader(ctx)(at);
+  return {
+    employeeId: caller.id,
+    sortKey: `${day}_${toInstant(at)}_${ctx.newId()}`,
+    id: body.id,
+    companyId: company.id,
+    type: body.type,
+    inEventId: clockIn?.id ?? null,
+    day,
+    at,
+    // Fixed now, as the site is, so that a later change of settings does not rewrite the past.
+    lateAfter: clockIn ? null : lateAfter(caller, company, day, offsetMinutesAt(company.timezone, at)),
+    serverTime: ctx.instant,
+    deviceTime: toInstant(Date.parse(body.deviceTime)),
+    clockOffsetMs: Math.round(body.clockOffsetMs ?? 0),
+    lat: body.lat,
+    lng: body.lng,
+    accuracyM: body.accuracyM,
+    siteId: inside ? site.id : null,
+    siteName: site?.name ?? null,
+    distanceM: site && Math.round(distanceM),
+    photoFileId: body.photoFileId ?? null,
+    offline: Boolean(body.offline),
+    mocked: Boolean(body.mocked),
+  };
+}
+
+async function reviewIfNeeded(ctx, clockOut) {
+  const clockIn = await findEvent(ctx, { employeeId: clockOut.employeeId, id: clockOut.inEventId });
+  const review = reviewFor({ clockIn, clockOut }, dateReader(ctx));
+  if (review) await sendForReview(ctx, clockIn, review);
+}
+
+export async function recordEvent(ctx, body) {
+  const employeeId = ctx.caller.id;
+  const stored = await findEvent(ctx, { employeeId, id: body.id });
+  if (stored) {
+    ctx.unchanged();
+    return answerWith(ctx, stored);
+  }
+
+  const poorAccuracy = accuracyProblem(body.accuracyM);
+  if (poorAccuracy) throw invalid({ accuracyM: poorAccuracy }, 'poor_accuracy');
+
+  const dateOf = dateReader(ctx);
+  const at = body.offline ? Math.min(Math.round(phoneTimeOf(body)), ctx.now) : ctx.now;
+  const shifts = await readShifts(ctx, employeeId, dateOf(at));
+  const fit = fitIntoSequence(shifts, { type: body.type, at }, dateOf);
+  if (fit.problem) throw invalid({ type: SEQUENCE_PROBLEMS[fit.problem] }, fit.problem);
+
+  const event = await insertRow(ctx, 'clockEvents', newEvent(ctx, body, fit, await judgePlace(ctx, body)));
+  ctx.audit({ action: `Clocked ${event.type}` });
+  if (event.photoFileId) {
+    await holdFiles(ctx, { itemId: event.sortKey, ownerId: employeeId, purpose: 'selfie' }, [
+      event.photoFileId,
+    ]);
+  }
+  if (event.type === 'out') await reviewIfNeeded(ctx, event);
+  const isNewestShift = event.type === 'in' && !event.offline;
+  return answerWith(ctx, event, isNewestShift ? [...shifts, shiftStartedBy(event)] : null);
+}

@@ -1,0 +1,99 @@
+// Records as the API answers them. Each moment comes with its time on the company's clock.
+import { toInstant } from '../common/dates.js';
+import { localDate, localTime } from '../company/zone.js';
+import { eventFlags, pairFlags } from './rules/flags.js';
+import { statusOf, totalOf } from './rules/pairs.js';
+import { recordedSpan } from './rules/review.js';
+import { standingOf, unclosedClockIn } from './rules/sequence.js';
+import { lastClockedShift } from './rules/shifts.js';
+import { minutesIn, spanBetween } from './rules/spans.js';
+
+export function describeSpan({ company: { timezone } }, { from, to }) {
+  const isOpen = to === null;
+  return {
+    inAt: toInstant(from),
+    inDate: localDate(timezone, from),
+    inTime: localTime(timezone, from),
+    outAt: isOpen ? null : toInstant(to),
+    outDate: isOpen ? null : localDate(timezone, to),
+    outTime: isOpen ? null : localTime(timezone, to),
+  };
+}
+
+export function describeEvent({ company: { timezone } }, event, pair) {
+  const recordedAt = Date.parse(event.serverTime);
+  return {
+    id: event.id,
+    employeeId: event.employeeId,
+    type: event.type,
+    deviceTime: event.deviceTime,
+    clockOffsetMs: event.clockOffsetMs,
+    serverTime: event.serverTime,
+    lat: event.lat,
+    lng: event.lng,
+    accuracyM: event.accuracyM,
+    siteId: event.siteId,
+    siteName: event.siteName,
+    distanceM: event.distanceM,
+    insideGeofence: Boolean(event.siteId),
+    photoFileId: event.photoFileId,
+    syncState: 'synced',
+    flags: eventFlags(event, pair),
+    inEventId: event.inEventId,
+    date: localDate(timezone, event.at),
+    time: localTime(timezone, event.at),
+    recordedDate: localDate(timezone, recordedAt),
+    recordedTime: localTime(timezone, recordedAt),
+  };
+}
+
+export function describeCorrection(ctx, correction) {
+  const { id, employeeId, inEventId, reason, source, status, remark, createdAt } = correction;
+  const span = spanBetween(correction.inAt, correction.outAt);
+  const times = { ...describeSpan(ctx, span), minutes: minutesIn(span) };
+  return { id, employeeId, inEventId, ...times, reason, source, status, remark, createdAt };
+}
+
+export function describePair(ctx, pair) {
+  const { shift, pending, settled, proposed, worked } = pair;
+  const { clockIn, clockOut, approved, automatic } = shift;
+  const correction = pending ?? approved ?? automatic;
+  const described = describeSpan(ctx, settled ?? proposed ?? worked);
+  return Object.assign(described, {
+    id: worked ? shift.id : pending.id,
+    inEventId: clockIn?.id ?? null,
+    outEventId: clockOut?.id ?? null,
+    siteName: clockIn?.siteId ? clockIn.siteName : null,
+    status: statusOf(pair),
+    minutes: pair.minutes,
+    proposedMinutes: pair.proposedMinutes,
+    flags: pairFlags(pair),
+    recorded: clockOut && correction ? describeSpan(ctx, recordedSpan(shift)) : null,
+    correction: correction ? describeCorrection(ctx, correction) : null,
+  });
+}
+
+/** Where a person stands now, from the shifts around today and their pairs. */
+export function describeClock(ctx, shifts, pairs) {
+  const { now, today, company } = ctx;
+  const unclosed = unclosedClockIn(lastClockedShift(shifts));
+  const standing = standingOf(unclosed, { now, today });
+  const todays = pairs.filter(({ date }) => date === today);
+  const timeOf = (ms) => (ms ? localTime(company.timezone, ms) : null);
+  return {
+    asOf: ctx.instant,
+    today,
+    standing,
+    openShift: unclosed && {
+      inEventId: unclosed.id,
+      day: unclosed.day,
+      inAt: toInstant(unclosed.at),
+      inTime: timeOf(unclosed.at),
+      siteName: unclosed.siteId ? unclosed.siteName : null,
+    },
+    firstInTime: timeOf(todays[0]?.start),
+    lastOutTime: timeOf(todays.findLast(({ worked }) => worked?.to)?.worked.to),
+    minutes: totalOf(todays, 'minutes'),
+    proposedMinutes: totalOf(todays, 'proposedMinutes'),
+  };
+}

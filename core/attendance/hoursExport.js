@@ -1,0 +1,75 @@
+import { daysBetween } from '../common/dates.js';
+import { invalid } from '../common/errors.js';
+import { everyPage } from '../database/paging.js';
+import { csvDownload } from '../runtime/download.js';
+import { pairsBetween, pairUp, readShiftsOfMany, withLatenessExcused } from './records.js';
+import { totalOf } from './rules/pairs.js';
+import { isOnStaff, listTeam } from './team.js';
+
+const LONGEST_PERIOD_DAYS = 366;
+// A page of people is sized to this, so that a long period holds up other requests no more than a short one.
+const PERSON_DAYS_PER_PAGE = 1500;
+
+const FIGURES = [
+  'Settled hours',
+  'Unsettled hours',
+  'Settled minutes',
+  'Unsettled minutes',
+  'Days worked',
+  'Late days',
+  'Missing clock-outs',
+];
+
+function figuresOf(pairs) {
+  const minutes = [totalOf(pairs, 'minutes'), totalOf(pairs, 'proposedMinutes')];
+  return [
+    ...minutes.map((total) => (total / 60).toFixed(2)),
+    ...minutes,
+    new Set(pairs.map(({ date }) => date)).size,
+    totalOf(pairs, 'late'),
+    totalOf(pairs, 'missing'),
+  ];
+}
+
+const LAYOUTS = {
+  person: {
+    columns: ['From', 'To'],
+    rowsOf: (pairs, person, { from, to }) =>
+      pairs.length > 0 || isOnStaff(person, from, to) ? [[from, to, ...figuresOf(pairs)]] : [],
+  },
+  day: {
+    columns: ['Date'],
+    rowsOf: (pairs) =>
+      [...new Set(pairs.map(({ date }) => date))].map((date) => [
+        date,
+        ...figuresOf(pairsBetween(pairs, date, date)),
+      ]),
+  },
+};
+
+export const EXPORT_LAYOUTS = Object.keys(LAYOUTS);
+
+async function* rowBatches(ctx, { from, to }, layout) {
+  const pageSize = Math.ceil(PERSON_DAYS_PER_PAGE / (daysBetween(from, to) + 5));
+  for await (const people of everyPage(ctx, listTeam, {}, pageSize)) {
+    const ids = people.map(({ id }) => id);
+    const shiftsById = await readShiftsOfMany(ctx, ids, from, to);
+    const rows = [];
+    for (const person of people) {
+      const inPeriod = pairsBetween(pairUp(ctx, shiftsById.get(person.id)), from, to);
+      const pairs = await withLatenessExcused(ctx, person.id, inPeriod);
+      const who = [person.employeeNumber, person.fullName, person.email];
+      rows.push(...layout.rowsOf(pairs, person, { from, to }).map((row) => [...who, ...row]));
+    }
+    yield rows;
+  }
+}
+
+export function exportHours(ctx, { from, to, by = 'person' }) {
+  if (to < from) throw invalid({ to: 'The last day cannot be before the first.' });
+  if (daysBetween(from, to) >= LONGEST_PERIOD_DAYS) {
+    throw invalid({ to: `Export at most ${LONGEST_PERIOD_DAYS} days at a time.` });
+  }
+  const header = ['Employee number', 'Name', 'Email', ...LAYOUTS[by].columns, ...FIGURES];
+  return csvDownload(`hours-${from}-to-${to}.csv`, header, rowBatches(ctx, { from, to }, LAYOUTS[by]));
+}

@@ -1,0 +1,114 @@
+// Reads a person's events and corrections, and makes pairs of them.
+import { addDays } from '../common/dates.js';
+import { localDate } from '../company/zone.js';
+import { prepared, preparedOne } from '../database/prepared.js';
+import { listApprovedLeave, listHolidays } from '../leave/presence.js';
+import { toPairs } from './rules/pairs.js';
+import { SHIFT_REACH_DAYS } from './rules/review.js';
+import { toShifts } from './rules/shifts.js';
+
+// What hours and flags are worked out from. Reading a column costs about as much as finding its row.
+const PAIRING_COLUMNS = [
+  'id',
+  'type',
+  'inEventId',
+  'day',
+  'at',
+  'lateAfter',
+  'serverTime',
+  'siteId',
+  'siteName',
+  'offline',
+  'mocked',
+];
+
+// A sort key starts with its day, so the keys of a day all sort before the next date.
+const eventsBetween = (db, { from, before }) =>
+  db
+    .selectFrom('clockEvents')
+    .where('sortKey', '>', from)
+    .where('sortKey', '<', before)
+    .orderBy('employeeId')
+    .orderBy('sortKey');
+
+// Each branch names the person, so that each is served by its own index.
+const correctionsBetween = (db, { from, before }, isTheirs) =>
+  db
+    .selectFrom('timeCorrections')
+    .selectAll()
+    .where((eb) =>
+      eb.or(
+        ['day', 'shiftDay'].map((column) =>
+          eb.and([isTheirs(eb), eb(column, '>=', from), eb(column, '<', before)]),
+        ),
+      ),
+    )
+    .where('status', '<>', 'withdrawn')
+    .where('superseded', '=', 0);
+
+const selectEvents = prepared((db, p) =>
+  eventsBetween(db, p).select(PAIRING_COLUMNS).where('employeeId', '=', p.employeeId),
+);
+
+const selectCorrections = prepared((db, p) =>
+  correctionsBetween(db, p, (eb) => eb('employeeId', '=', p.employeeId)),
+);
+
+export const findEvent = preparedOne((db, p) =>
+  db.selectFrom('clockEvents').selectAll().where('employeeId', '=', p.employeeId).where('id', '=', p.id),
+);
+
+const withNeighbours = (from, to) => ({
+  from: addDays(from, -SHIFT_REACH_DAYS),
+  before: addDays(to, SHIFT_REACH_DAYS + 1),
+});
+
+const oldestFirst = (rows) => rows.sort((one, other) => (one.id < other.id ? -1 : 1));
+
+/** The shifts of these dates, and those on either side that could overlap them. */
+export async function readShifts(ctx, employeeId, from, to = from) {
+  const range = withNeighbours(from, to);
+  range.employeeId = employeeId;
+  const events = await selectEvents(ctx, range);
+  return toShifts({ events, corrections: oldestFirst(await selectCorrections(ctx, range)) });
+}
+
+/** `readShifts` for several people, as a map by their ids. `inFull` reads all that an event holds. */
+export async function readShiftsOfMany(ctx, employeeIds, from, to, { inFull = false } = {}) {
+  if (employeeIds.length === 0) return new Map();
+  const range = withNeighbours(from, to);
+  const isTheirs = (eb) => eb('employeeId', 'in', employeeIds);
+  const events = eventsBetween(ctx.db, range).where(isTheirs);
+  const records = new Map(employeeIds.map((id) => [id, { events: [], corrections: [] }]));
+  const selection = inFull ? events.selectAll() : events.select([...PAIRING_COLUMNS, 'employeeId']);
+  for (const event of await selection.execute()) records.get(event.employeeId).events.push(event);
+  for (const correction of oldestFirst(await correctionsBetween(ctx.db, range, isTheirs).execute())) {
+    records.get(correction.employeeId).corrections.push(correction);
+  }
+  return new Map(employeeIds.map((id) => [id, toShifts(records.get(id))]));
+}
+
+export const dateReader = (ctx) => (ms) => localDate(ctx.company.timezone, ms);
+
+export const pairUp = (ctx, shifts) => toPairs(shifts, { today: ctx.today, dateOf: dateReader(ctx) });
+
+export const pairsBetween = (pairs, from, to) => pairs.filter(({ date }) => date >= from && date <= to);
+
+/** Leave can be approved after the day, so it excuses lateness when read and not when clocked. */
+export function excuseLateness(pairs, { leave, holidays }) {
+  const isExcused = (date) =>
+    holidays.some((holiday) => holiday.date === date) || leave.some((day) => day.date === date && day.am);
+  return pairs.map((pair) => (pair.late && isExcused(pair.date) ? { ...pair, late: false } : pair));
+}
+
+export const readDaysOff = async (ctx, employeeId, from, to) => ({
+  leave: await listApprovedLeave(ctx, employeeId, from, to),
+  holidays: await listHolidays(ctx, from, to),
+});
+
+/** `excuseLateness` for callers that need leave and holidays for nothing else. */
+export async function withLatenessExcused(ctx, employeeId, pairs) {
+  const late = pairs.filter((pair) => pair.late);
+  if (late.length === 0) return pairs;
+  return excuseLateness(pairs, await readDaysOff(ctx, employeeId, late[0].date, late.at(-1).date));
+}

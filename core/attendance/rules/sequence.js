@@ -1,0 +1,53 @@
+import { HOUR_MS, MINUTE_MS } from '../../common/dates.js';
+import { isEnded, lastClockedShift } from './shifts.js';
+
+/** Two clocks that agree this closely tell the same time. */
+export const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
+export const CLOSING_WINDOW_MS = 16 * HOUR_MS;
+
+export const SEQUENCE_PROBLEMS = {
+  already_clocked_in: 'Already clocked in',
+  not_clocked_in: 'Not clocked in',
+};
+
+/** The device's clock, allowing for how far the app last found it to be from the server's. */
+export const phoneTimeOf = ({ deviceTime, clockOffsetMs }) => Date.parse(deviceTime) + (clockOffsetMs ?? 0);
+
+/**
+ * Where a person stands, given their unclosed clock-in `{day, at}`, if any. `overnight` is the window after
+ * midnight in which they may be still working or may have forgotten, so either button is right.
+ */
+export function standingOf(unclosed, { now, today }) {
+  if (!unclosed) return 'out';
+  if (unclosed.day >= today) return 'in';
+  return now - unclosed.at <= CLOSING_WINDOW_MS ? 'overnight' : 'out';
+}
+
+/** The code with which an event of this type is refused, or null. */
+export function sequenceProblem(type, standing) {
+  if (type === 'in') return standing === 'in' ? 'already_clocked_in' : null;
+  return standing === 'out' ? 'not_clocked_in' : null;
+}
+
+export const unclosedClockIn = (shift) => (shift && !isEnded(shift) ? shift.clockIn : null);
+
+function fitAt(shifts, type, at, dateOf) {
+  const shift = lastClockedShift(shifts, at);
+  if (shift?.clockOut?.at > at) return { problem: type === 'in' ? 'already_clocked_in' : 'not_clocked_in' };
+  const problem = sequenceProblem(type, standingOf(unclosedClockIn(shift), { now: at, today: dateOf(at) }));
+  return { problem, at, clockIn: type === 'out' ? shift?.clockIn : null };
+}
+
+/**
+ * Finds an event's place among the shifts around it, which for an offline event need not be the end.
+ * Answers `{problem}`, or the moment `at` which it stands and the `clockIn` that it closes.
+ */
+export function fitIntoSequence(shifts, { type, at }, dateOf) {
+  const exact = fitAt(shifts, type, at, dateOf);
+  if (type === 'out' && !exact.problem) return exact;
+  // A phone a little behind the server must not slip in before the event that it followed, or repeat it.
+  const justAfter = shifts
+    .flatMap(({ clockIn, clockOut }) => [clockIn?.at, clockOut?.at])
+    .filter((moment) => moment > at && moment - at <= CLOCK_TOLERANCE_MS);
+  return justAfter.length > 0 ? fitAt(shifts, type, Math.max(...justAfter), dateOf) : exact;
+}

@@ -1,0 +1,33 @@
+import { pagedList } from '../database/paging.js';
+import { prepared } from '../database/prepared.js';
+import { decoder, insertRow, requireRow, updateRow } from '../database/rows.js';
+import { describeChanges } from '../runtime/context.js';
+import { sitesOf } from './rules/geofence.js';
+
+const toSite = decoder({ flags: ['selfieRequired', 'active'] });
+
+const ofCompany = (db, p) => db.selectFrom('sites').selectAll().where('companyId', '=', p.companyId);
+const selectSites = prepared((db, p) => ofCompany(db, p).orderBy('id'));
+const listPage = pagedList(ofCompany, { toItem: toSite });
+
+/** Every site of the company, retired ones too. */
+export const listSites = async (ctx) => (await selectSites(ctx, { companyId: ctx.company.id })).map(toSite);
+
+export const listOwnSites = async (ctx) => sitesOf(ctx.caller, await listSites(ctx));
+
+export const pageOfSites = (ctx, query) => listPage(ctx, { ...query, companyId: ctx.company.id });
+
+export const requireSite = async (ctx, id) => toSite(await requireRow(ctx, 'sites', id, 'site'));
+
+export function createSite(ctx, { name, lat, lng, radiusM, selfieRequired = false, active = true }) {
+  const site = { name, lat, lng, radiusM, selfieRequired, active };
+  ctx.audit({ changes: describeChanges({}, site) });
+  return insertRow(ctx, 'sites', { id: ctx.newId(), companyId: ctx.company.id, ...site });
+}
+
+export async function updateSite(ctx, id, changes) {
+  const site = await requireSite(ctx, id);
+  await updateRow(ctx, 'sites', id, changes);
+  ctx.audit({ changes: describeChanges(site, changes) });
+  return { ...site, ...changes };
+}

@@ -1,0 +1,87 @@
+// What managers see of those who report to them, and admins of everyone. Each list is paged by person.
+import { addDays, startOfWeek } from '../common/dates.js';
+import { pagedList } from '../database/paging.js';
+import { listApprovedLeaveOn, listHolidays } from '../leave/presence.js';
+import { isWorking, toEmployee } from '../people/records.js';
+import { describeClock, describeEvent } from './descriptions.js';
+import { excuseLateness, pairsBetween, pairUp, readShiftsOfMany, withLatenessExcused } from './records.js';
+import { describeDay } from './timesheet.js';
+
+const COLUMNS = [
+  'id',
+  'fullName',
+  'email',
+  'employeeNumber',
+  'workdays',
+  'siteIds',
+  'joinDate',
+  'endDate',
+  'active',
+  'documentsOnly',
+];
+
+const listPeopleBy = (column) =>
+  pagedList((db, p) => db.selectFrom('employees').select(COLUMNS).where(column, '=', p.value), {
+    toItem: toEmployee,
+  });
+
+const listCompany = listPeopleBy('companyId');
+const listReports = listPeopleBy('approverId');
+
+/** Leavers too, since their hours are still owed. */
+export const listTeam = (ctx, { limit, cursor }) =>
+  ctx.isAdmin
+    ? listCompany(ctx, { limit, cursor, value: ctx.company.id })
+    : listReports(ctx, { limit, cursor, value: ctx.caller.id });
+
+export const isOnStaff = (person, from, to) =>
+  isWorking(person) && (person.joinDate ?? to) <= to && (person.endDate ?? from) >= from;
+
+const idsOf = (people) => people.map(({ id }) => id);
+const nameOf = ({ id, fullName, employeeNumber }) => ({ employeeId: id, fullName, employeeNumber });
+
+function presenceOf(day, openShift) {
+  if (openShift) return 'in';
+  if (day.pairs.length > 0) return 'out';
+  if (!day.workday || day.holiday) return 'day_off';
+  return day.leave ? 'on_leave' : 'not_in';
+}
+
+export async function listPresence(ctx, { date = ctx.today, ...query }) {
+  const { items: people, nextCursor } = await listTeam(ctx, query);
+  const shiftsById = await readShiftsOfMany(ctx, idsOf(people), date, date);
+  const holidays = await listHolidays(ctx, date, date);
+  const away = people.length > 0 ? await listApprovedLeaveOn(ctx, idsOf(people), date) : [];
+
+  const items = people.flatMap((person) => {
+    const shifts = shiftsById.get(person.id);
+    const leave = away.filter(({ employeeId }) => employeeId === person.id).map((day) => ({ ...day, date }));
+    const pairs = excuseLateness(pairUp(ctx, shifts), { leave, holidays });
+    const day = describeDay(ctx, person, date, pairs, { leave, holidays });
+    if (day.pairs.length === 0 && !isOnStaff(person, date, date)) return [];
+    const { standing, openShift } = describeClock(ctx, shifts, pairs);
+    const atWork = date === ctx.today && standing !== 'out' ? openShift : null;
+    return [{ ...nameOf(person), presence: presenceOf(day, atWork), openShift: atWork, ...day }];
+  });
+  return { items, nextCursor };
+}
+
+export async function listFlagged(ctx, { week = ctx.today, ...query }) {
+  const from = startOfWeek(week);
+  const to = addDays(from, 6);
+  const { items: people, nextCursor } = await listTeam(ctx, query);
+  const shiftsById = await readShiftsOfMany(ctx, idsOf(people), from, to, { inFull: true });
+
+  const items = [];
+  for (const person of people) {
+    const inWeek = pairsBetween(pairUp(ctx, shiftsById.get(person.id)), from, to);
+    for (const pair of await withLatenessExcused(ctx, person.id, inWeek)) {
+      const events = [pair.shift.clockIn, pair.shift.clockOut].filter(Boolean);
+      const flagged = events
+        .map((event) => describeEvent(ctx, event, pair))
+        .filter(({ flags }) => flags.length);
+      items.push(...flagged.map((event) => ({ ...event, ...nameOf(person) })));
+    }
+  }
+  return { items, nextCursor };
+}
