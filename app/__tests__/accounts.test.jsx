@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { toServerUrl } from '../hooks/account/useServerAddress';
 import { serverUrl } from '../services/api/client';
 import employeeStore from '../services/offline/employeeStore';
@@ -8,7 +8,10 @@ import tokenStore from '../services/tokenStore';
 import { renderApp } from './support';
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name) => {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+};
 const everythingStored = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 

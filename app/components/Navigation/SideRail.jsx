@@ -99,7 +99,7 @@ export default function SideRail({ state }) {
             ))}
           </Stack>
         )}
-        {rail.length > 0 && <Divider />}
+        {tabs.length > 0 && rail.length > 0 && <Divider />}
         <Stack grow gap="xxs" style={{ flexBasis: 'auto' }}>
           {rail.map((row) => (
             <RailItem

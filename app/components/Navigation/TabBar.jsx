@@ -11,7 +11,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     borderWidth: 1,
     borderBottomWidth: 0,
-    marginHorizontal: -1,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },

@@ -1,4 +1,4 @@
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { HEIGHT, SPACING } from '../../constants';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -14,33 +14,27 @@ const BUTTON = {
   paddingHorizontal: SPACING.lg,
 };
 
-// The box of a field on a phone whose value is picked, not typed.
+// The box of a field whose value is picked, not typed.
 export default function PickerButton({ field, text, placeholder, icon, disabled, onPress, onClear }) {
+  const { ref, frame } = field;
+  const shown = text || placeholder;
+  // On the web a button has no value, so its name carries it.
+  const announced =
+    Platform.OS === 'web' ? { 'aria-label': `${frame.label}: ${shown}` } : { 'aria-valuetext': shown };
   const open = () => {
     Keyboard.dismiss();
     onPress();
   };
   return (
     <View style={field.boxStyle}>
-      <Touchable
-        {...field.naming}
-        aria-valuetext={text || placeholder}
-        disabled={disabled}
-        onPress={open}
-        style={BUTTON}
-      >
+      <Touchable {...field.naming} {...announced} ref={ref} disabled={disabled} onPress={open} style={BUTTON}>
         <Text tone={text && !disabled ? undefined : 'secondary'} style={{ flex: 1, fontSize: 16 }}>
-          {text || placeholder}
+          {shown}
         </Text>
         {!onClear && <Icon name={icon} tone="secondary" />}
       </Touchable>
       {!!onClear && (
-        <IconButton
-          icon="close-circle"
-          label={`Clear ${field.frame.label}`}
-          tone="secondary"
-          onPress={onClear}
-        />
+        <IconButton icon="close-circle" label={`Clear ${frame.label}`} tone="secondary" onPress={onClear} />
       )}
     </View>
   );
