@@ -82,3 +82,14 @@ describe('the switches', () => {
     });
   });
 });
+
+test('the seed is two people, 10 Annual days, a site and a template', async () => {
+  const { admin, employee } = await startStandIn();
+  const listOf = async (person, path) => (await person.get(path)).items;
+
+  expect(await listOf(admin, '/employees')).toHaveLength(2);
+  expect(employee.approverId).toBe(admin.id);
+  expect(await listOf(employee, '/leave/balances')).toMatchObject([{ available: 10 }]);
+  expect(await listOf(employee, '/sites')).toMatchObject([{ radiusM: 100 }]);
+  expect(await listOf(employee, '/claims/templates')).toHaveLength(1);
+});
