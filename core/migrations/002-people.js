@@ -40,4 +40,5 @@ export default async function people({ createTable, createIndex }) {
     lastUsedAt: 'bigint not null',
   });
   await createIndex('sessionsByEmployee', 'sessions', ['employeeId']);
+  await createIndex('sessionsByAge', 'sessions', ['lastUsedAt']);
 }

@@ -18,7 +18,11 @@ it('serves every route without scanning a table', async (test) => {
     const example = examples[routeOf(operation)];
     await send(example?.as ?? admin, operation, example);
   }
-  const queries = new Set(prepare.mock.calls.map((call) => call.arguments[0]).filter((sql) => /^(select|update|delete|with)/i.test(sql)));
+  const queries = new Set(
+    prepare.mock.calls
+      .map((call) => call.arguments[0])
+      .filter((sql) => /^(select|update|delete|with)/i.test(sql)),
+  );
   assert.ok(queries.size > 50);
 
   const handle = new Database(sqlitePathIn(server.storage.data), { readonly: true });
@@ -26,9 +30,14 @@ it('serves every route without scanning a table', async (test) => {
   const scans = [...queries]
     .filter((sql) => !ASKS_FOR_ANY_ROW.test(sql))
     .flatMap((sql) => {
-      const plan = handle.prepare(`explain query plan ${sql}`).all(Array(sql.split('?').length - 1).fill(null));
-      const isTable = (name) => tables.includes(name) || tables.some((table) => sql.includes(`"${table}" as "${name}"`));
-      return plan.filter(({ detail }) => isTable(/^SCAN (\w+)/.exec(detail)?.[1])).map(({ detail }) => `${detail} in ${sql}`);
+      const plan = handle
+        .prepare(`explain query plan ${sql}`)
+        .all(Array(sql.split('?').length - 1).fill(null));
+      const isTable = (name) =>
+        tables.includes(name) || tables.some((table) => sql.includes(`"${table}" as "${name}"`));
+      return plan
+        .filter(({ detail }) => isTable(/^SCAN (\w+)/.exec(detail)?.[1]))
+        .map(({ detail }) => `${detail} in ${sql}`);
     });
   handle.close();
   assert.deepEqual(scans, []);

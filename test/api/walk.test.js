@@ -3,16 +3,50 @@ import { it } from 'node:test';
 import { operations } from '../../core/operations.js';
 import { createClient } from '../support/client.js';
 import { describeOnEachDatabase } from '../support/suite.js';
-import { createFullCompany, fingerprintTables, placesIn, readEveryTable, routeOf, send } from '../support/walk.js';
+import {
+  createFullCompany,
+  fingerprintTables,
+  placesIn,
+  readEveryTable,
+  routeOf,
+  send,
+} from '../support/walk.js';
 
 // Stated here, apart from the table, so that loosening an entry fails a test.
 const WITHOUT_TOKEN = ['GET /health', 'POST /setup', 'POST /auth/sign-in', 'POST /auth/activate'];
 const ADMIN_READS = /^\/(employees|approval-flows|pay-batches|audit|error-reports)/;
-const ADMIN_WRITES = /^\/(employees|approval-flows|pay-batches|settings|holidays|leave\/(types|entitlements)|claims\/templates|sites|pay-documents($|.*withdraw))/;
+const ADMIN_WRITES =
+  /^\/(employees|approval-flows|pay-batches|settings|holidays|leave\/(types|entitlements)|claims\/templates|sites|pay-documents($|.*withdraw))/;
 
 const nested = (depth) => (depth === 0 ? 1 : { a: nested(depth - 1) });
 const NEVER_VALID = ['a\0b', 'a\ud800b', nested(40), [[[]]], 'x'.repeat(100_000)];
-const SELDOM_VALID = ['', ' ', null, true, 0, -1, 0.001, 1e308, 2 ** 31, '1e308', '9'.repeat(40), '2027-02-30', '0000-01-01', '9999-12-31', '2027-13', '2027-02-30T10:00:00Z', '+275760-09-13T00:00:00Z', 'constructor', '__proto__', "'; drop table files; --", '%', [], {}, [null], [{}]];
+const SELDOM_VALID = [
+  '',
+  ' ',
+  null,
+  true,
+  0,
+  -1,
+  0.001,
+  1e308,
+  2 ** 31,
+  '1e308',
+  '9'.repeat(40),
+  '2027-02-30',
+  '0000-01-01',
+  '9999-12-31',
+  '2027-13',
+  '2027-02-30T10:00:00Z',
+  '+275760-09-13T00:00:00Z',
+  'constructor',
+  '__proto__',
+  "'; drop table files; --",
+  '%',
+  [],
+  {},
+  [null],
+  [{}],
+];
 
 const guarded = operations.filter(({ access }) => access !== 'anyone');
 // Setup succeeds only on an empty server, and a signed link is made by another route.
@@ -26,7 +60,10 @@ describeOnEachDatabase('every route', (server) => {
     for (const operation of chosen) {
       const example = { as: home.admin, ...home.examples[routeOf(operation)] };
       const expect = (isRight, answer, what) => {
-        if (!isRight) faults.push(`${routeOf(operation)}, ${what}: ${answer.status} ${JSON.stringify(answer.body).slice(0, 160)}`);
+        if (!isRight)
+          faults.push(
+            `${routeOf(operation)}, ${what}: ${answer.status} ${JSON.stringify(answer.body).slice(0, 160)}`,
+          );
       };
       await check({ operation, example, home, expect });
     }
@@ -40,12 +77,15 @@ describeOnEachDatabase('every route', (server) => {
     }));
 
   it('is closed without a token, unless it is meant to be open', () =>
-    walk(operations.filter((operation) => !WITHOUT_TOKEN.includes(routeOf(operation))), async ({ operation, example, expect }) => {
-      for (const caller of [server.anonymous, createClient(server.url, 'made-up')]) {
-        const answer = await send(caller, operation, example);
-        expect(answer.status === (operation.signedLink ? 404 : 401), answer, 'no token');
-      }
-    }));
+    walk(
+      operations.filter((operation) => !WITHOUT_TOKEN.includes(routeOf(operation))),
+      async ({ operation, example, expect }) => {
+        for (const caller of [server.anonymous, createClient(server.url, 'made-up')]) {
+          const answer = await send(caller, operation, example);
+          expect(answer.status === (operation.signedLink ? 404 : 401), answer, 'no token');
+        }
+      },
+    ));
 
   it('refuses a role that may not', async () => {
     let leaver;
@@ -55,7 +95,12 @@ describeOnEachDatabase('every route', (server) => {
         await home.admin.patch(`/employees/${leaver.id}`, { documentsOnly: true });
       }
       const isAdmins = (operation.method === 'GET' ? ADMIN_READS : ADMIN_WRITES).test(operation.path);
-      const barred = { signedIn: [], employee: [leaver], approver: [leaver, home.employee], admin: [leaver, home.employee, home.manager] };
+      const barred = {
+        signedIn: [],
+        employee: [leaver],
+        approver: [leaver, home.employee],
+        admin: [leaver, home.employee, home.manager],
+      };
       for (const caller of barred[isAdmins ? 'admin' : operation.access]) {
         const answer = await send(caller, operation, example);
         expect(answer.status === 403, answer, caller.fullName);
@@ -66,14 +111,26 @@ describeOnEachDatabase('every route', (server) => {
   it('gives another company neither a record nor a glimpse of one', async () => {
     const { admin: outsider } = await server.createCompany();
     let homeIds;
-    await walk(guarded.filter(({ path }) => !path.startsWith('/auth/')), async ({ operation, example, home, expect }) => {
-      homeIds ??= Object.values(await readEveryTable(server.db)).flat().filter(({ companyId, id }) => id && companyId === home.admin.companyId).map(({ id }) => id);
-      const namesIds = (part) => homeIds.some((id) => JSON.stringify(part ?? null).includes(id));
-      const answer = await send(outsider, operation, example);
-      if (namesIds(example.params)) expect(answer.status === 404, answer, 'by id');
-      else if (namesIds(example.body) && !answer.body.results) expect([404, 422].includes(answer.status), answer, 'by body');
-      else if (!namesIds(example.body) && !namesIds(example.query)) expect(!namesIds(Buffer.isBuffer(answer.body) ? String(answer.body) : answer.body), answer, 'by list');
-    });
+    await walk(
+      guarded.filter(({ path }) => !path.startsWith('/auth/')),
+      async ({ operation, example, home, expect }) => {
+        homeIds ??= Object.values(await readEveryTable(server.db))
+          .flat()
+          .filter(({ companyId, id }) => id && companyId === home.admin.companyId)
+          .map(({ id }) => id);
+        const namesIds = (part) => homeIds.some((id) => JSON.stringify(part ?? null).includes(id));
+        const answer = await send(outsider, operation, example);
+        if (namesIds(example.params)) expect(answer.status === 404, answer, 'by id');
+        else if (namesIds(example.body) && !answer.body.results)
+          expect([404, 422].includes(answer.status), answer, 'by body');
+        else if (!namesIds(example.body) && !namesIds(example.query))
+          expect(
+            !namesIds(Buffer.isBuffer(answer.body) ? String(answer.body) : answer.body),
+            answer,
+            'by list',
+          );
+      },
+    );
   });
 
   it('names the field of input that cannot be right, and changes nothing', async () => {
@@ -81,7 +138,9 @@ describeOnEachDatabase('every route', (server) => {
     await walk(walkable, async ({ operation, example, expect }) => {
       before ??= await fingerprintTables(server.db);
       if (!example.body) return;
-      const attempts = [...placesIn(example.body)].flatMap(({ field, replace }) => NEVER_VALID.map((value) => [field, replace(value)]));
+      const attempts = [...placesIn(example.body)].flatMap(({ field, replace }) =>
+        NEVER_VALID.map((value) => [field, replace(value)]),
+      );
       for (const [field, body] of [...attempts, ['surplus', { ...example.body, surplus: 1 }]]) {
         const answer = await send(example.as, operation, { ...example, body });
         const isNamed = Object.keys(answer.body.error?.fields ?? {}).some((named) => named.startsWith(field));
@@ -95,14 +154,24 @@ describeOnEachDatabase('every route', (server) => {
     walk(walkable, async ({ operation, example, expect }) => {
       const texts = [...SELDOM_VALID.filter((value) => typeof value === 'string'), 'a\0b'];
       const replacing = (part, names, encode = String) =>
-        names.flatMap((name) => texts.map((value) => [`${name} = ${value}`, { [part]: { ...example[part], [name]: encode(value) } }]));
+        names.flatMap((name) =>
+          texts.map((value) => [
+            `${name} = ${value}`,
+            { [part]: { ...example[part], [name]: encode(value) } },
+          ]),
+        );
       const variants = [
         ...replacing('params', Object.keys(example.params ?? {}), encodeURIComponent),
         ...replacing('query', Object.keys(operation.query?.fields ?? {})),
         ...[...placesIn(example.body ?? {})].flatMap(({ field, replace }) =>
-          [undefined, ...SELDOM_VALID].map((value) => [`${field} = ${JSON.stringify(value)}`, { body: replace(value) }]),
+          [undefined, ...SELDOM_VALID].map((value) => [
+            `${field} = ${JSON.stringify(value)}`,
+            { body: replace(value) },
+          ]),
         ),
-        ...(example.file ? [0, 3, 30].map((length) => [`cut to ${length}`, { file: example.file.subarray(0, length) }]) : []),
+        ...(example.file
+          ? [0, 3, 30].map((length) => [`cut to ${length}`, { file: example.file.subarray(0, length) }])
+          : []),
       ];
       for (const [what, variant] of variants) {
         const answer = await send(example.as, operation, { ...example, ...variant });

@@ -25,12 +25,24 @@ export function send(caller, { method, path }, { params = {}, query = {}, body, 
 
 export async function readEveryTable(db) {
   const tables = (await db.introspection.getTables()).map(({ name }) => name).sort();
-  return Object.fromEntries(await Promise.all(tables.map(async (table) => [table, await db.selectFrom(table).selectAll().execute()])));
+  return Object.fromEntries(
+    await Promise.all(tables.map(async (table) => [table, await db.selectFrom(table).selectAll().execute()])),
+  );
 }
 
 export async function fingerprintTables(db) {
-  const digest = (rows) => createHash('sha256').update(rows.map((row) => JSON.stringify(row)).sort().join()).digest('hex');
-  return Object.fromEntries(Object.entries(await readEveryTable(db)).map(([table, rows]) => [table, digest(rows)]));
+  const digest = (rows) =>
+    createHash('sha256')
+      .update(
+        rows
+          .map((row) => JSON.stringify(row))
+          .sort()
+          .join(),
+      )
+      .digest('hex');
+  return Object.fromEntries(
+    Object.entries(await readEveryTable(db)).map(([table, rows]) => [table, digest(rows)]),
+  );
 }
 
 /** Each value inside a body, with its path and a function that answers the body with that value replaced. */
