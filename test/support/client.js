@@ -63,3 +63,15 @@ export async function assertRefused(attempt, status, { code, field } = {}) {
   if (field) assert.ok(answer.body.error.fields?.[field], `${field} is not named in ${shown}`);
   return answer.body.error;
 }
+
+/** Every item of a paged list. */
+export async function readAll(client, path) {
+  const first = `${path}${path.includes('?') ? '&' : '?'}limit=200`;
+  let page = await client.get(first);
+  const items = [...page.items];
+  while (page.nextCursor) {
+    page = await client.get(`${first}&cursor=${encodeURIComponent(page.nextCursor)}`);
+    items.push(...page.items);
+  }
+  return items;
+}
