@@ -2,6 +2,7 @@ import { choice, flag, id, pageQuery, queryOf } from '../common/fields.js';
 import { decide, decideSeveral, lockForDecision } from './decisions.js';
 import { nameDeputy, readDeputy, removeDeputy } from './deputies.js';
 import { listFlows, previewRoute, removeSectionFlow, saveFlow } from './flows.js';
+import { countQueueByKind } from './overview.js';
 import { listOpenSteps, listQueue, readStep } from './queue.js';
 import { reassign } from './rerouting.js';
 import { ITEM_TYPES } from './rules/flows.js';
@@ -13,7 +14,7 @@ import {
   severalDecisionsSchema,
 } from './schemas.js';
 
-export { homeSection } from './home.js';
+export { homeSection } from './overview.js';
 
 export const operations = [
   {
@@ -49,6 +50,13 @@ export const operations = [
     access: 'employee',
     query: pageQuery({ itemType: choice(ITEM_TYPES), order: choice(['newest', 'oldest']) }),
     run: (ctx, { query }) => listQueue(ctx, query),
+  },
+  {
+    method: 'GET',
+    path: '/approval-counts',
+    summary: 'How many steps of each kind wait for the caller, counted up to 100',
+    access: 'approver',
+    run: countQueueByKind,
   },
   {
     method: 'GET',

@@ -2,6 +2,7 @@ import { DAY_MS, toInstant } from '../common/dates.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { queueOf } from './queue.js';
 import { MOST_COUNTED } from './rules/counts.js';
+import { ITEM_TYPES } from './rules/flows.js';
 
 const ITEMS_SHOWN = 3;
 const RECENT_MS = 14 * DAY_MS;
@@ -10,6 +11,16 @@ const countOf = (db, rows) =>
   db.selectFrom(rows.limit(MOST_COUNTED).as('counted')).select(({ fn }) => fn.countAll().as('count'));
 
 const countQueue = preparedOne((db, p) => countOf(db, queueOf(db, p).select('approvalId')));
+
+const countEachKind = preparedOne((db, p) =>
+  db.selectNoFrom(
+    ITEM_TYPES.map((itemType) =>
+      countOf(db, queueOf(db, p).select('approvalId').where('itemType', '=', itemType)).as(itemType),
+    ),
+  ),
+);
+
+export const countQueueByKind = (ctx) => countEachKind(ctx, { approverId: ctx.caller.id, today: ctx.today });
 
 const selectOwn = prepared((db, p) => {
   const own = db.selectFrom('approvals').where('requesterId', '=', p.requesterId);

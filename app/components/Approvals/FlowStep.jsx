@@ -1,0 +1,76 @@
+import { SPACING } from '../../constants';
+import { APPROVER_RULES, mayApprove } from '../../utils/approvals';
+import { Banner, Card, IconButton, Row, SelectField, Text } from '../common';
+import EmployeePicker from '../People/EmployeePicker';
+import ChainLink from './ChainLink';
+
+const RULE_OPTIONS = Object.entries(APPROVER_RULES).map(([value, { label }]) => ({ value, label }));
+
+const HINTS = {
+  direct_manager: 'The approver on the employee’s record.',
+  admin: 'Every admin sees it, and one of them decides.',
+};
+
+const TITLE_BAR = { marginTop: -SPACING.sm, marginBottom: -SPACING.md, marginEnd: -SPACING.sm };
+
+// One step in the flow editor. `editor` is from useFlowEditor.
+export default function FlowStep({ editor, index }) {
+  const { form, steps, namedPeople, move, remove } = editor;
+  const { approverRule, approverId } = steps[index];
+  const number = index + 1;
+  const isNamed = approverRule === 'person';
+  const unavailable = isNamed && namedPeople.find(({ id, canApprove }) => id === approverId && !canApprove);
+
+  return (
+    <ChainLink number={number} tone="accent">
+      <Card role="group" aria-label={`Step ${number}`} style={{ marginTop: -SPACING.md }}>
+        <Row gap="none" style={TITLE_BAR}>
+          <Text variant="heading" style={{ flex: 1 }}>
+            Step {number}
+          </Text>
+          <IconButton
+            icon="arrow-up"
+            label={`Move step ${number} up`}
+            disabled={index === 0}
+            onPress={() => move(index, index - 1)}
+          />
+          <IconButton
+            icon="arrow-down"
+            label={`Move step ${number} down`}
+            disabled={number === steps.length}
+            onPress={() => move(index, index + 1)}
+          />
+          <IconButton
+            icon="trash-outline"
+            label={`Remove step ${number}`}
+            disabled={steps.length === 1}
+            onPress={() => remove(index)}
+          />
+        </Row>
+        <SelectField
+          label="Decided by"
+          required
+          options={RULE_OPTIONS}
+          hint={HINTS[approverRule]}
+          {...form.field(`steps.${index}.approverRule`)}
+        />
+        {isNamed && (
+          <EmployeePicker
+            label="Person"
+            required
+            hint="Approvers and admins can be named."
+            known={namedPeople}
+            offer={mayApprove}
+            {...form.field(`steps.${index}.approverId`)}
+          />
+        )}
+        {!!unavailable && (
+          <Banner
+            tone="warning"
+            message={`${unavailable.fullName} can no longer approve, so this step goes to the admins.`}
+          />
+        )}
+      </Card>
+    </ChainLink>
+  );
+}

@@ -1,0 +1,20 @@
+import { AUDIT_KINDS, labelOf, showValue } from '../../utils/audit';
+import { ListRow, Text } from '../common';
+
+export default function AuditRow({ entry, time }) {
+  const { kind, action, actorId, actorName, subjectId, subjectName, changes } = entry;
+  const about = subjectName && subjectId !== actorId && `for ${subjectName}`;
+  return (
+    <ListRow
+      icon={AUDIT_KINDS[kind]?.icon ?? 'ellipse-outline'}
+      title={action}
+      subtitle={[time, actorName ?? 'The server', about].filter(Boolean).join(' · ')}
+    >
+      {Object.entries(changes ?? {}).map(([field, { from, to }]) => (
+        <Text key={field} selectable variant="label" tone="secondary">
+          {labelOf(field)}: {showValue(from)} → <Text variant="label">{showValue(to)}</Text>
+        </Text>
+      ))}
+    </ListRow>
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { flowInForce } from '../../../core/approvals/rules/flows';
+import { flowSchema } from '../../../core/approvals/schemas';
+import { LIMITS } from '../../../core/common/limits';
+import { useRemoveSectionFlowMutation, useSaveFlowMutation } from '../../services/api/approvals';
+import newId from '../../utils/newId';
+import { showToast } from '../../utils/toast';
+import useForm from '../useForm';
+import useUnsavedPrompt from '../useUnsavedPrompt';
+
+const toEditable = ({ approverRule, approverId = '' }) => ({ key: newId(), approverRule, approverId });
+
+const toSent = ({ approverRule, approverId }) =>
+  approverRule === 'person' && approverId ? { approverRule, approverId } : { approverRule };
+
+const nextRule = (steps) =>
+  ['direct_manager', 'admin'].find((rule) => !steps.some(({ approverRule }) => approverRule === rule)) ??
+  'person';
+
+export default function useFlowEditor(flows, module, section) {
+  const navigation = useNavigation();
+  const [saveFlow] = useSaveFlowMutation();
+  const [removeSectionFlow] = useRemoveSectionFlowMutation();
+  const inForce = flowInForce(flows, module, section);
+  const toBody = ({ steps }) => ({ section, steps: steps.map(toSent) });
+
+  const form = useForm({
+    initialValues: { steps: inForce.steps.map(toEditable) },
+    schema: flowSchema,
+    toBody,
+    async onSubmit(body, { intent }) {
+      await (
+        intent === 'inherit' ? removeSectionFlow({ module, section }) : saveFlow({ module, ...body })
+      ).unwrap();
+      showToast({ title: 'Flow saved', message: 'Requests that are already open keep their route.' });
+      navigation.goBack();
+    },
+  });
+  useUnsavedPrompt(form);
+
+  const { steps } = form.values;
+  const setSteps = (changed) => form.setValues({ steps: changed });
+  const without = (index) => steps.filter((_, other) => other !== index);
+
+  function move(from, to) {
+    const others = without(from);
+    setSteps([...others.slice(0, to), steps[from], ...others.slice(to)]);
+  }
+
+  return {
+    form,
+    steps,
+    source: inForce.source,
+    namedPeople: inForce.steps
+      .filter(({ approverId }) => approverId)
+      .map(({ approverId, approverName, canApprove }) => ({
+        id: approverId,
+        fullName: approverName,
+        canApprove,
+      })),
+    completeFlow: Object.keys(form.problems).length === 0 ? { module, ...toBody(form.values) } : null,
+    canAdd: steps.length < LIMITS.flowSteps,
+    add: () => setSteps([...steps, toEditable({ approverRule: nextRule(steps) })]),
+    remove: (index) => setSteps(without(index)),
+    move,
+  };
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { showCount } from '../../../core/approvals/rules/counts';
+import { LIMITS } from '../../../core/common/limits';
+import kinds from '../../components/Approvals/kinds';
+import {
+  useApprovalCountsQuery,
+  useApprovalQueueInfiniteQuery,
+  useDecideStepsMutation,
+} from '../../services/api/approvals';
+import useRefreshOnFocus from '../useRefreshOnFocus';
+import useInbox from './useInbox';
+
+function filtersFor(counts, chosenKind) {
+  const offered = Object.keys(kinds).filter((kind) => counts[kind] > 0 || kind === chosenKind);
+  const total = Object.values(counts).reduce((sum, count) => sum + count, 0);
+  const option = (value, label, count) => ({ value, label, count: count > 0 && showCount(count) });
+  return [option('', 'All', total), ...offered.map((kind) => option(kind, kinds[kind].label, counts[kind]))];
+}
+
+export default function useQueue() {
+  const [kind, setKind] = useState('');
+  const [checkedIds, setCheckedIds] = useState(null);
+  const [results, setResults] = useState(null);
+  const query = useApprovalQueueInfiniteQuery({ order: 'oldest', itemType: kind || undefined });
+  const counts = useApprovalCountsQuery();
+  const [decideSteps, sending] = useDecideStepsMutation();
+  const inbox = useInbox(query);
+  useRefreshOnFocus(counts);
+
+  const { steps } = inbox;
+  const checkable = steps.slice(0, LIMITS.pageSize);
+  const checked = steps.filter(({ id }) => checkedIds?.includes(id));
+  const isEveryChecked = checked.length >= checkable.length;
+
+  function filterBy(value) {
+    setKind(value);
+    setCheckedIds(checkedIds && []);
+    inbox.startOver();
+  }
+
+  function stopSelecting() {
+    setCheckedIds(null);
+    sending.reset();
+  }
+
+  async function approveChecked() {
+    const { data } = await decideSteps({ ids: checked.map(({ id }) => id), decision: 'approved' });
+    if (!data) return;
+    setResults(data.items.map((result, index) => ({ ...result, row: checked[index] })));
+    stopSelecting();
+    inbox.startOver();
+  }
+
+  function checkboxProps({ id }) {
+    const isChecked = checkedIds.includes(id);
+    const toggle = () =>
+      setCheckedIds(isChecked ? checkedIds.filter((other) => other !== id) : [...checkedIds, id]);
+    return { checked: isChecked, onPress: toggle };
+  }
+
+  return {
+    query,
+    inbox,
+    kind,
+    filters: filtersFor(counts.data ?? {}, kind),
+    filterBy,
+    rowProps: checkedIds ? checkboxProps : inbox.rowProps,
+    selection: {
+      isOn: Boolean(checkedIds),
+      count: checked.length,
+      isEveryChecked,
+      start: () => setCheckedIds([]),
+      stop: stopSelecting,
+      toggleAll: () => setCheckedIds(isEveryChecked ? [] : checkable.map(({ id }) => id)),
+      approve: approveChecked,
+      isSending: sending.isLoading,
+      error: sending.error,
+    },
+    results,
+    closeResults: () => setResults(null),
+  };
+}

@@ -1,0 +1,88 @@
+import ChainLink from '../../components/Approvals/ChainLink';
+import FlowStep from '../../components/Approvals/FlowStep';
+import RoutePreview from '../../components/Approvals/RoutePreview';
+import { Banner, Button, Columns, FormError, QueryView, Screen, Stack, Text } from '../../components/common';
+import { SPACING } from '../../constants';
+import useFlowEditor from '../../hooks/approvals/useFlowEditor';
+import useHeader from '../../hooks/useHeader';
+import { useApprovalFlowsQuery } from '../../services/api/approvals';
+import { flowTitle, isFlowScope } from '../../utils/approvals';
+import NotFound from '../Account/NotFound';
+
+function Chain({ editor }) {
+  return (
+    <Stack role="list" aria-label="Steps" gap="none">
+      <ChainLink icon="paper-plane" tone="info">
+        <Text variant="strong" style={{ paddingBottom: SPACING.md }}>
+          An employee submits
+        </Text>
+      </ChainLink>
+      {editor.steps.map(({ key }, index) => (
+        <FlowStep key={key} editor={editor} index={index} />
+      ))}
+      {editor.canAdd && (
+        <ChainLink icon="add">
+          <Button
+            title="Add a step"
+            variant="outline"
+            size="small"
+            style={{ alignSelf: 'flex-start', marginTop: -SPACING.md }}
+            onPress={editor.add}
+          />
+        </ChainLink>
+      )}
+      <ChainLink icon="checkmark" tone="success" isLast>
+        <Text variant="strong">The request is approved</Text>
+        <Text variant="label" tone="secondary">
+          A rejection at any step ends it. Nobody decides their own request, and a step with nobody to decide
+          it goes to the admins.
+        </Text>
+      </ChainLink>
+    </Stack>
+  );
+}
+
+function Editor({ flows, module, section }) {
+  const editor = useFlowEditor(flows, module, section);
+  const { form, source, completeFlow } = editor;
+  useHeader({ title: `${flowTitle(module, section)} flow` });
+  return (
+    <Screen
+      footer={
+        <>
+          <FormError error={form.error} />
+          <Button title="Save flow" loading={form.submitting} onPress={form.submit} />
+        </>
+      }
+    >
+      {!!section && source !== 'section' && (
+        <Banner message="This section follows the profile flow. Saving gives it a flow of its own." />
+      )}
+      {source === 'section' && (
+        <Banner
+          message="This section has a flow of its own."
+          action={{ title: 'Follow the profile flow instead', onPress: () => form.submit('inherit') }}
+        />
+      )}
+      <Columns weights={[3, 2]}>
+        <Chain editor={editor} />
+        <RoutePreview flow={completeFlow} />
+      </Columns>
+    </Screen>
+  );
+}
+
+export default function FlowEditor({ route, ...screen }) {
+  const { module, section } = route.params;
+  const query = useApprovalFlowsQuery();
+  if (!isFlowScope(module, section)) return <NotFound {...screen} />;
+
+  // The editor starts again if a refresh shows that the stored flows are not the ones it opened with.
+  const flows = query.data?.items.filter((flow) => flow.module === module);
+  if (flows) return <Editor key={JSON.stringify([module, section, flows])} {...{ flows, module, section }} />;
+  return (
+    <Screen>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}

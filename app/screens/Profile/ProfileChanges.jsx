@@ -1,0 +1,45 @@
+import { ListRow, QueryList, Screen, StatusPill, Text } from '../../components/common';
+import useCompanyTime from '../../hooks/useCompanyTime';
+import { useProfileChangesInfiniteQuery } from '../../services/api/profile';
+import { formatInstant } from '../../utils/format';
+import { describeChange, SECTIONS } from '../../utils/profile';
+
+export default function ProfileChanges({ navigation }) {
+  const { utcOffsetMinutes } = useCompanyTime();
+
+  const drawChange = (change) => (
+    <ListRow
+      {...describeChange(change)}
+      icon={SECTIONS[change.section].icon}
+      trailing={<StatusPill status={change.status} />}
+      onPress={() => navigation.navigate('ProfileChangeDetail', { id: change.id })}
+    >
+      <Text variant="caption" tone="secondary">
+        {formatInstant(change.createdAt, utcOffsetMinutes)}
+      </Text>
+      {!!change.remark && (
+        <Text variant="label" numberOfLines={2}>
+          “{change.remark}”
+        </Text>
+      )}
+    </ListRow>
+  );
+
+  return (
+    <Screen scroll={false} width="form">
+      <QueryList
+        query={useProfileChangesInfiniteQuery()}
+        renderItem={drawChange}
+        empty={{
+          icon: 'time-outline',
+          title: 'No change requests',
+          message: 'When you edit your particulars, contacts or family, the request appears here.',
+          action: {
+            title: 'Edit particulars',
+            onPress: () => navigation.navigate('ProfileChangeForm', { section: 'particulars' }),
+          },
+        }}
+      />
+    </Screen>
+  );
+}

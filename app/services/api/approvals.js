@@ -1,0 +1,72 @@
+import { api, pagedList } from './api';
+
+// A decision can finish an item of any kind.
+const TOUCHED_BY_DECISION = ['Approvals', 'Home', 'Leave', 'Claims', 'Attendance', 'Profile', 'Employees'];
+
+const toStep =
+  (action) =>
+  ({ id, idempotencyKey, ...body }) => ({
+    url: `/approvals/${id}/${action}`,
+    method: 'POST',
+    body,
+    idempotencyKey,
+  });
+
+const toFlow = ({ module, ...body }, params) => ({
+  url: `/approval-flows/${module}`,
+  method: 'PUT',
+  body,
+  params,
+});
+
+export const {
+  useApprovalQueueInfiniteQuery,
+  useApprovalCountsQuery,
+  useOpenApprovalsInfiniteQuery,
+  useApprovalStepQuery,
+  useDecideStepMutation,
+  useDecideStepsMutation,
+  useReassignStepMutation,
+  useDeputyQuery,
+  useNameDeputyMutation,
+  useRemoveDeputyMutation,
+  useApprovalFlowsQuery,
+  useRoutePreviewQuery,
+  useSaveFlowMutation,
+  useRemoveSectionFlowMutation,
+} = api.enhanceEndpoints({ addTagTypes: ['Flows', 'Deputy'] }).injectEndpoints({
+  endpoints: (build) => ({
+    approvalQueue: pagedList(build, '/approvals', { providesTags: ['Approvals'] }),
+    approvalCounts: build.query({ query: () => '/approval-counts', providesTags: ['Approvals'] }),
+    openApprovals: pagedList(build, '/open-approvals', { providesTags: ['Approvals'] }),
+    approvalStep: build.query({ query: (id) => `/approvals/${id}`, providesTags: ['Approvals'] }),
+    decideStep: build.mutation({ query: toStep('decision'), invalidatesTags: TOUCHED_BY_DECISION }),
+    decideSteps: build.mutation({
+      query: (body) => ({ url: '/approval-decisions', method: 'POST', body }),
+      invalidatesTags: TOUCHED_BY_DECISION,
+    }),
+    reassignStep: build.mutation({ query: toStep('reassign'), invalidatesTags: TOUCHED_BY_DECISION }),
+
+    deputy: build.query({ query: () => '/deputy', providesTags: ['Deputy'] }),
+    nameDeputy: build.mutation({
+      query: (body) => ({ url: '/deputy', method: 'PUT', body }),
+      invalidatesTags: ['Deputy', 'Approvals'],
+    }),
+    removeDeputy: build.mutation({
+      query: () => ({ url: '/deputy', method: 'DELETE' }),
+      invalidatesTags: ['Deputy', 'Approvals'],
+    }),
+
+    approvalFlows: build.query({ query: () => '/approval-flows', providesTags: ['Flows', 'Employees'] }),
+    routePreview: build.query({
+      query: ({ employeeId, ...flow }) => toFlow(flow, { dryRun: true, employeeId }),
+      keepUnusedDataFor: 0,
+      extraOptions: { memoryOnly: true },
+    }),
+    saveFlow: build.mutation({ query: (flow) => toFlow(flow), invalidatesTags: ['Flows', 'Home'] }),
+    removeSectionFlow: build.mutation({
+      query: ({ module, section }) => ({ url: `/approval-flows/${module}/${section}`, method: 'DELETE' }),
+      invalidatesTags: ['Flows'],
+    }),
+  }),
+});

@@ -1,0 +1,31 @@
+import { FLOW_MODULES } from '../../core/approvals/rules/flows';
+import { SECTIONS } from './profile';
+
+export const APPROVER_RULES = {
+  direct_manager: { label: 'Direct manager', icon: 'git-network-outline' },
+  admin: { label: 'Any admin', icon: 'shield-checkmark-outline' },
+  person: { label: 'A named person', icon: 'person-outline' },
+};
+
+export const MODULES = {
+  leave: { title: 'Leave', icon: 'calendar-outline', covers: 'Leave requests and their cancellations' },
+  claim: { title: 'Claims', icon: 'receipt-outline', covers: 'Expense claims' },
+  profile: { title: 'Profile changes', icon: 'person-outline', covers: 'Particulars, contacts and family' },
+};
+
+export const flowTitle = (module, section) => (section ? SECTIONS[section].title : MODULES[module].title);
+
+export const isFlowScope = (module, section) =>
+  Object.hasOwn(FLOW_MODULES, module) && (!section || FLOW_MODULES[module].sections.includes(section));
+
+export const mayApprove = ({ role }) => role !== 'employee';
+
+/** Whom a step of a trail is for, in words that can follow "waiting for". */
+export const holderOf = ({ approverName, approverRule, reachedAt }) =>
+  approverName ?? (approverRule === 'direct_manager' && !reachedAt ? 'the manager' : 'an admin');
+
+/** Who has an item now: 'Mei Tan', 'an admin', or null once it is closed. */
+export function currentHolder(trail) {
+  const step = trail.find(({ decision }) => decision === 'pending');
+  return step ? holderOf(step) : null;
+}

@@ -1,0 +1,48 @@
+import { actionOf, fieldsOf } from '../../core/profile/rules';
+import { formatDate } from './format';
+
+export const SECTIONS = {
+  particulars: { title: 'Personal particulars', icon: 'id-card-outline' },
+  emergency: {
+    title: 'Emergency contacts',
+    noun: 'emergency contact',
+    icon: 'call-outline',
+    key: 'emergencyContacts',
+  },
+  family: { title: 'Family members', noun: 'family member', icon: 'people-outline', key: 'familyMembers' },
+};
+
+export const FIELD_LABELS = {
+  fullName: 'Full name',
+  email: 'Email',
+  phone: 'Phone',
+  address: 'Address',
+  dateOfBirth: 'Date of birth',
+  nationalId: 'National ID',
+  name: 'Name',
+  relationship: 'Relationship',
+};
+
+export const capitalised = (text) => text.replace(/^./, (letter) => letter.toUpperCase());
+
+export function showField(section, field, value) {
+  if (!value) return '';
+  if (field === 'dateOfBirth') return formatDate(value);
+  return section === 'family' && field === 'relationship' ? capitalised(value) : value;
+}
+
+const VERBS = { add: 'Add', edit: 'Edit', remove: 'Remove' };
+
+export const actionTitle = (section, action) => `${VERBS[action]} ${SECTIONS[section].noun ?? 'particulars'}`;
+
+/** A row's words, from the summary that the server keeps with an approval. */
+export function summarizeChange({ section, action, fields, relativeName }) {
+  const changed = action === 'edit' && fields.map((field) => FIELD_LABELS[field]).join(', ');
+  return {
+    title: actionTitle(section, action),
+    subtitle: [relativeName, changed].filter(Boolean).join(' · '),
+  };
+}
+
+export const describeChange = (change) =>
+  summarizeChange({ ...change, action: actionOf(change), fields: fieldsOf(change) });
