@@ -1,1 +1,114 @@
-export const operations = [];
+import { flag, queryOf } from '../common/fields.js';
+import { lockCaller } from '../runtime/locks.js';
+import { batchOperations } from './batchOperations.js';
+import { countDeliveries, exportDeliveries, listDeliveries } from './deliveries.js';
+import { withdrawDocument } from './documents.js';
+import {
+  linkToDocument,
+  listNewDocuments,
+  listOwnDocuments,
+  openLinkedDocument,
+  readConsent,
+  setConsent,
+} from './inbox.js';
+import { checkDocument, previewDocument, publishDocument } from './publishOne.js';
+import {
+  consentSchema,
+  deliveriesQuery,
+  documentSchema,
+  ownDocumentsQuery,
+  periodQuery,
+  withdrawalSchema,
+} from './schemas.js';
+
+export const homeSection = async (ctx) => ({ newDocuments: await listNewDocuments(ctx) });
+
+export const operations = [
+  {
+    method: 'GET',
+    path: '/pay-documents',
+    summary: 'Your own pay slips and tax statements',
+    access: 'signedIn',
+    query: ownDocumentsQuery,
+    run: (ctx, { query }) => listOwnDocuments(ctx, query),
+  },
+  {
+    method: 'POST',
+    path: '/pay-documents',
+    summary: 'Publish one document',
+    action: 'Published a pay document',
+    access: 'admin',
+    status: 201,
+    query: queryOf({ dryRun: flag() }),
+    body: documentSchema,
+    preview: (ctx, { body }) => previewDocument(ctx, body),
+    prepare: (ctx, { body }) => checkDocument(ctx, body),
+    run: (ctx, { body }) => publishDocument(ctx, body),
+  },
+  {
+    method: 'GET',
+    path: '/pay-documents/:id/link',
+    summary: 'A link to one of your documents, which lives 60 seconds',
+    access: 'signedIn',
+    run: (ctx, { params }) => linkToDocument(ctx, params.id),
+  },
+  {
+    method: 'GET',
+    path: '/pay-documents/:id/content',
+    summary: 'A document, by its signed link',
+    access: 'anyone',
+    signedLink: true,
+    run: (ctx, { params }) => openLinkedDocument(ctx, params.id),
+  },
+  {
+    method: 'POST',
+    path: '/pay-documents/:id/withdraw',
+    summary: 'Withdraw a document',
+    action: 'Withdrew a pay document',
+    access: 'admin',
+    body: withdrawalSchema,
+    run: (ctx, { params, body }) => withdrawDocument(ctx, params.id, body),
+  },
+  {
+    method: 'GET',
+    path: '/pay-consent',
+    summary: 'Your consent to electronic delivery',
+    access: 'signedIn',
+    run: readConsent,
+  },
+  {
+    method: 'PUT',
+    path: '/pay-consent',
+    summary: 'Give or withdraw your consent to electronic delivery',
+    action: 'Changed their consent to electronic delivery',
+    access: 'signedIn',
+    body: consentSchema,
+    lock: lockCaller,
+    run: (ctx, { body }) => setConsent(ctx, body),
+  },
+  {
+    method: 'GET',
+    path: '/pay-deliveries',
+    summary: 'The delivery report of a period, person by person',
+    access: 'admin',
+    query: deliveriesQuery,
+    run: (ctx, { query }) => listDeliveries(ctx, query),
+  },
+  {
+    method: 'GET',
+    path: '/pay-deliveries/counts',
+    summary: 'The totals of the delivery report',
+    access: 'admin',
+    query: periodQuery,
+    run: (ctx, { query }) => countDeliveries(ctx, query),
+  },
+  {
+    method: 'GET',
+    path: '/pay-deliveries/export',
+    summary: 'The delivery report as CSV',
+    access: 'admin',
+    query: periodQuery,
+    run: (ctx, { query }) => exportDeliveries(ctx, query),
+  },
+  ...batchOperations,
+];

@@ -1,0 +1,143 @@
+import { flag, pageQuery, queryOf } from '../common/fields.js';
+import {
+  acceptSuggestions,
+  changeEntry,
+  checkSources,
+  discardBatch,
+  linkToEntry,
+  publishBatch,
+  rereadBatch,
+  startBatch,
+} from './batches.js';
+import {
+  listBatchDocuments,
+  listBatchEntries,
+  listBatches,
+  listMissing,
+  readBatch,
+  readEntry,
+} from './batchViews.js';
+import { withdrawBatch } from './documents.js';
+import { requireBatch } from './records.js';
+import {
+  batchSchema,
+  entriesQuery,
+  entrySchema,
+  publishSchema,
+  rereadSchema,
+  withdrawalSchema,
+} from './schemas.js';
+
+const announceWork = async (ctx) => (await ctx.services.loadTool('payFiles')).announceWork();
+
+/** A write to a batch that answers the batch, without its entries if asked. */
+const changingBatch = (change) => ({
+  method: 'POST',
+  query: queryOf({ entries: flag() }),
+  async run(ctx, { params, query, body }) {
+    await change(ctx, params.id, body);
+    return readBatch(ctx, params.id, query);
+  },
+});
+
+export const batchOperations = [
+  {
+    method: 'GET',
+    path: '/pay-batches',
+    summary: 'List batches of pay documents',
+    query: pageQuery(),
+    run: (ctx, { query }) => listBatches(ctx, { ...query, companyId: ctx.company.id }),
+  },
+  {
+    method: 'POST',
+    path: '/pay-batches',
+    summary: 'Start matching PDFs, ZIPs or one combined PDF to employees',
+    action: 'Uploaded a batch of pay documents',
+    status: 201,
+    body: batchSchema,
+    prepare: (ctx, { body }) => checkSources(ctx, body),
+    run: async (ctx, { body, prepared }) => readBatch(ctx, await startBatch(ctx, body, prepared)),
+    cleanUp: announceWork,
+  },
+  {
+    method: 'GET',
+    path: '/pay-batches/:id',
+    summary: 'A batch, with its progress and entries',
+    query: queryOf({ entries: flag() }),
+    run: (ctx, { params, query }) => readBatch(ctx, params.id, query),
+  },
+  {
+    method: 'DELETE',
+    path: '/pay-batches/:id',
+    summary: 'Discard a batch that is not published',
+    action: 'Discarded a batch of pay documents',
+    run: (ctx, { params }) => discardBatch(ctx, params.id),
+  },
+  {
+    method: 'GET',
+    path: '/pay-batches/:id/entries',
+    summary: 'A batch’s entries, a page at a time, with their people',
+    query: entriesQuery,
+    run: (ctx, { params, query }) => listBatchEntries(ctx, params.id, query),
+  },
+  {
+    method: 'PUT',
+    path: '/pay-batches/:id/entries/:entryId',
+    summary: 'Assign an entry to an employee, or drop it',
+    action: 'Changed a match in a batch of pay documents',
+    body: entrySchema,
+    async run(ctx, { params, body }) {
+      await changeEntry(ctx, params, body);
+      return readEntry(ctx, params);
+    },
+  },
+  {
+    method: 'GET',
+    path: '/pay-batches/:id/entries/:entryId/link',
+    summary: 'A link to an entry’s PDF, while the batch is in review',
+    run: (ctx, { params }) => linkToEntry(ctx, params),
+  },
+  {
+    method: 'GET',
+    path: '/pay-batches/:id/missing',
+    summary: 'The people whom a batch leaves without a document',
+    query: pageQuery(),
+    run: (ctx, { params, query }) => listMissing(ctx, params.id, query),
+  },
+  {
+    method: 'GET',
+    path: '/pay-batches/:id/documents',
+    summary: 'What a batch published, and who opened it',
+    query: pageQuery({ opened: flag() }),
+    run: (ctx, { params, query }) => listBatchDocuments(ctx, params.id, query),
+  },
+  {
+    path: '/pay-batches/:id/accept-suggestions',
+    summary: 'Assign every entry whose problem is "suggested" to its suggested employee',
+    action: 'Accepted the suggestions in a batch of pay documents',
+    ...changingBatch(acceptSuggestions),
+  },
+  {
+    path: '/pay-batches/:id/reread',
+    summary: 'Match a batch afresh',
+    action: 'Matched a batch of pay documents again',
+    body: rereadSchema,
+    ...changingBatch(rereadBatch),
+    cleanUp: announceWork,
+  },
+  {
+    path: '/pay-batches/:id/publish',
+    summary: 'Publish the matched entries, all or none',
+    action: 'Confirmed a batch of pay documents',
+    body: publishSchema,
+    ...changingBatch(publishBatch),
+    cleanUp: announceWork,
+  },
+  {
+    path: '/pay-batches/:id/withdraw',
+    summary: 'Withdraw every document of a batch',
+    action: 'Withdrew a batch of pay documents',
+    body: withdrawalSchema,
+    ...changingBatch(async (ctx, id, body) => withdrawBatch(ctx, await requireBatch(ctx, id), body)),
+  },
+].map((operation) => ({ ...operation, access: 'admin' }));

@@ -1,0 +1,207 @@
+// What an admin does to a batch: start it, correct its matches, and publish or discard it.
+import { conflict, invalid, notFound, tooLarge } from '../common/errors.js';
+import { inMegabytes, LIMITS } from '../common/limits.js';
+import { findRow, insertRow, updateRow } from '../database/rows.js';
+import { linkTo } from '../files/links.js';
+import { PDF, ZIP } from '../files/rules.js';
+import { findEmployee } from '../people/records.js';
+import {
+  failBatchesHolding,
+  holdForBatch,
+  NO_WORK_DUE,
+  requireUnpublishedFiles,
+  shredFiles,
+  sourceIdsOf,
+} from './batchFiles.js';
+import { currentDocuments, modeRequired, publishDocuments } from './documents.js';
+import { describeWhat, listEntries, requireBatch } from './records.js';
+import { documentsOf } from './rules/review.js';
+
+const WORK_DUE = { problem: null, done: 0, attempts: 0, leaseId: null, leaseUntil: 0 };
+
+const NOT_IN_REVIEW = {
+  reading: 'This batch is still being read.',
+  publishing: 'This batch is being published.',
+  published: 'This batch is already published.',
+  failed: 'This batch failed, so it has nothing to publish.',
+};
+
+const sourceField = (index) => `fileIds.${index}`;
+
+async function requireBatchInReview(ctx, id) {
+  const batch = await requireBatch(ctx, id);
+  if (batch.status !== 'ready') throw conflict(NOT_IN_REVIEW[batch.status]);
+  return batch;
+}
+
+/** Refuses what can be known without unpacking anything, and answers how many files there are to read. */
+export async function checkSources(ctx, { fileIds, split }) {
+  const tool = await ctx.services.loadTool('payFiles');
+  if (new Set(fileIds).size < fileIds.length) throw invalid({ fileIds: 'Name each file once.' });
+  const files = await requireUnpublishedFiles(ctx, fileIds, sourceField);
+  const stray = files.findIndex(({ mediaType }) => mediaType !== PDF && mediaType !== ZIP);
+  if (stray >= 0)
+    throw invalid({ [sourceField(stray)]: `“${files[stray].name}” is not a PDF or a ZIP.` }, 'not_pdf');
+  if (split && (files.length > 1 || files[0].mediaType !== PDF)) {
+    throw invalid({ fileIds: 'To split, give one combined PDF and nothing else.' });
+  }
+  if (split && files[0].size > LIMITS.pdfToSplitBytes) {
+    throw tooLarge(
+      `A PDF to split can be at most ${inMegabytes(LIMITS.pdfToSplitBytes)}. Export it in parts.`,
+    );
+  }
+  return { total: split ? 0 : await tool.countFiles(ctx.services.fileStore, files) };
+}
+
+export async function startBatch(ctx, body, { total }) {
+  const [first, ...more] = await requireUnpublishedFiles(ctx, body.fileIds, sourceField);
+  const batch = await insertRow(ctx, 'payBatches', {
+    id: ctx.newId(),
+    companyId: ctx.company.id,
+    ...describeWhat(body),
+    name: more.length > 0 ? `${more.length + 1} files` : first.name,
+    fileIds: body.fileIds,
+    split: body.split ?? false,
+    unnamedPagesFollow: body.unnamedPagesFollow ?? false,
+    numberLabel: body.numberLabel || null,
+    status: 'reading',
+    total,
+    ...WORK_DUE,
+    createdAt: ctx.instant,
+    createdBy: ctx.caller.id,
+  });
+  await holdForBatch(ctx, batch, body.fileIds);
+  return batch.id;
+}
+
+async function forgetEntries(ctx, batch) {
+  await shredFiles(ctx, batch, sourceIdsOf(batch));
+  await ctx.db.deleteFrom('payBatchEntries').where('batchId', '=', batch.id).execute();
+}
+
+/** Matches afresh, with other options or after the staff list has been put right. */
+export async function rereadBatch(ctx, id, options) {
+  const batch = await requireBatchInReview(ctx, id);
+  await forgetEntries(ctx, batch);
+  await holdForBatch(ctx, batch, sourceIdsOf(batch));
+  await updateRow(ctx, 'payBatches', id, { ...options, status: 'reading', ...WORK_DUE });
+}
+
+export async function discardBatch(ctx, id) {
+  const batch = await requireBatch(ctx, id);
+  if (batch.status === 'published') throw conflict('This batch is published. Withdraw it instead.');
+  await forgetEntries(ctx, batch);
+  await ctx.db.deleteFrom('payBatches').where('id', '=', id).execute();
+  return { id };
+}
+
+async function requireEntry(ctx, { id, entryId }) {
+  const entry = await findRow(ctx, 'payBatchEntries', entryId);
+  if (entry?.batchId !== id) throw notFound('entry');
+  return entry;
+}
+
+export async function changeEntry(ctx, params, { employeeId = null, dropped = false }) {
+  const entry = await requireEntry(ctx, params);
+  await requireBatchInReview(ctx, params.id);
+  if (employeeId) {
+    if (dropped) throw invalid({ dropped: 'Either assign it or drop it.' });
+    if (!entry.fileId) throw conflict(entry.problem);
+    if (!(await findEmployee(ctx, employeeId)))
+      throw invalid({ employeeId: 'Choose one of your employees.' });
+  }
+  await updateRow(ctx, 'payBatchEntries', entry.id, { employeeId, dropped });
+  ctx.audit({ subjectId: employeeId ?? entry.employeeId, recordId: params.id });
+}
+
+export async function acceptSuggestions(ctx, id) {
+  await requireBatchInReview(ctx, id);
+  await ctx.db
+    .updateTable('payBatchEntries')
+    .set(({ ref }) => ({ employeeId: ref('suggestedEmployeeId') }))
+    .where('batchId', '=', id)
+    .where('problemCode', '=', 'suggested')
+    .where('employeeId', 'is', null)
+    .where('dropped', '=', 0)
+    .execute();
+}
+
+export async function linkToEntry(ctx, params) {
+  const entry = await requireEntry(ctx, params);
+  const { status } = await requireBatch(ctx, params.id);
+  if (status !== 'ready' || !entry.fileId) throw notFound('file');
+  return linkTo(ctx, { id: entry.fileId, name: entry.name, mediaType: PDF });
+}
+
+async function requireRoomFor(ctx, batch, employeeIds) {
+  const existing = await currentDocuments(ctx, batch, employeeIds);
+  if (batch.mode) return existing;
+  if (existing.size > 0) {
+    throw modeRequired(
+      `${existing.size} of these people already have a document for this period. Choose whether to replace or add.`,
+    );
+  }
+  if (new Set(employeeIds).size < employeeIds.length) {
+    throw modeRequired(
+      'Someone has more than one document in this batch. Drop the extra ones, or choose to add them all.',
+    );
+  }
+  return existing;
+}
+
+/** The one transaction that makes a batch visible, and puts everything else of it out of reach. */
+export async function commitBatch(ctx, batch, deliveries) {
+  const { id, mode, publishedBy } = batch;
+  const existing = await requireRoomFor(
+    ctx,
+    batch,
+    deliveries.map(({ employeeId }) => employeeId),
+  );
+  const publishedIds = deliveries.map(({ fileId }) => fileId);
+  await failBatchesHolding(ctx, sourceIdsOf(batch), id);
+  await publishDocuments(ctx, { what: batch, mode, existing, batchId: id, publishedBy }, deliveries);
+  await shredFiles(ctx, batch, publishedIds);
+  const count = deliveries.length;
+  await updateRow(ctx, 'payBatches', id, {
+    status: 'published',
+    problem: null,
+    mode,
+    publishedBy,
+    publishedAt: ctx.instant,
+    done: count,
+    total: count,
+    ...NO_WORK_DUE,
+  });
+  ctx.audit({
+    kind: 'pay',
+    action: 'Published a batch of pay documents',
+    actorId: publishedBy,
+    recordId: id,
+    changes: { documents: { from: 0, to: count } },
+  });
+}
+
+/** Publishes at once, unless pages that the admin assigned must first be joined in the background. */
+export async function publishBatch(ctx, id, { mode = null }) {
+  const batch = { ...(await requireBatchInReview(ctx, id)), mode, publishedBy: ctx.caller.id };
+  const documents = documentsOf(await listEntries(ctx, id));
+  if (documents.length === 0)
+    throw conflict('Nothing in this batch is matched to an employee.', 'nothing_matched');
+  const total = documents.filter((parts) => parts.length > 1).length;
+  if (total === 0) {
+    await commitBatch(ctx, batch, documents.flat());
+    return;
+  }
+  await requireRoomFor(
+    ctx,
+    batch,
+    documents.map(([{ employeeId }]) => employeeId),
+  );
+  await updateRow(ctx, 'payBatches', id, {
+    status: 'publishing',
+    mode,
+    publishedBy: ctx.caller.id,
+    total,
+    ...WORK_DUE,
+  });
+}

@@ -1,0 +1,163 @@
+// The delivery report: for one period, who has a document, who opened it, who is missing and who needs paper.
+import { localDate, localTime } from '../company/zone.js';
+import { everyPage, pagedList } from '../database/paging.js';
+import { preparedOne } from '../database/prepared.js';
+import { csvDownload } from '../runtime/download.js';
+import { current, forIds, PERSON_COLUMNS, toAdminDocument } from './records.js';
+import { documentName, KINDS, periodBounds, taxYearLabel } from './rules/periods.js';
+import { DELIVERY_GROUPS } from './schemas.js';
+
+const documentsOfRow = (eb, p) =>
+  eb
+    .selectFrom('payDocuments')
+    .select('payDocuments.id')
+    .whereRef('employeeId', '=', 'employees.id')
+    .where('kind', '=', p.kind)
+    .where('period', '=', p.period);
+
+const hasDocument = (eb, p) => eb.exists(documentsOfRow(eb, p).$call(current));
+const hasUnopened = (eb, p) => eb.exists(documentsOfRow(eb, p).$call(current).where('openedAt', 'is', null));
+
+const hasConsented = (eb) =>
+  eb.exists(
+    eb
+      .selectFrom('payConsents')
+      .select('given')
+      .whereRef('payConsents.id', '=', 'employees.id')
+      .where('given', '=', 1),
+  );
+
+const wasEmployed = (eb, p) =>
+  eb.and([
+    eb.or([eb('joinDate', 'is', null), eb('joinDate', '<=', p.to)]),
+    eb.or([eb('endDate', '>=', p.from), eb.and([eb('endDate', 'is', null), eb('active', '=', 1)])]),
+  ]);
+
+const IS_IN_GROUP = {
+  missing: (eb, p) => eb.and([wasEmployed(eb, p), eb.not(hasDocument(eb, p))]),
+  unopened: hasUnopened,
+  opened: (eb, p) => eb.and([hasDocument(eb, p), eb.not(hasUnopened(eb, p))]),
+  // Someone who cannot sign in needs paper whatever they agreed to.
+  paper: (eb, p) =>
+    eb.or([
+      eb('active', '=', 0),
+      eb.and([eb(eb.cast(eb.val(p.needsConsent), 'integer'), '=', 1), eb.not(hasConsented(eb))]),
+    ]),
+};
+
+const staff = (db, p) => db.selectFrom('employees').where('companyId', '=', p.companyId);
+
+export const expectedIn = (db, p) => staff(db, p).where((eb) => IS_IN_GROUP.missing(eb, p));
+
+const reported = (db, p) =>
+  staff(db, p).where((eb) => eb.or([wasEmployed(eb, p), eb.exists(documentsOfRow(eb, p))]));
+
+const asFlag = (eb, condition) => eb.case().when(condition).then(1).else(0).end();
+
+const listOf = (group) =>
+  pagedList((db, p) =>
+    reported(db, p)
+      .select([...PERSON_COLUMNS, 'active'])
+      .select((eb) => [
+        asFlag(eb, hasConsented(eb)).as('consented'),
+        asFlag(eb, IS_IN_GROUP.paper(eb, p)).as('needsPaper'),
+      ])
+      .$if(Boolean(group), (query) => query.where((eb) => IS_IN_GROUP[group](eb, p))),
+  );
+
+const LISTS = {
+  everyone: listOf(),
+  ...Object.fromEntries(DELIVERY_GROUPS.map((group) => [group, listOf(group)])),
+};
+
+const slotsOf = (ctx, query) => ({
+  ...query,
+  ...periodBounds(query),
+  companyId: ctx.company.id,
+  needsConsent: ctx.company.requireDeliveryConsent,
+});
+
+export async function listDeliveries(ctx, query) {
+  const page = await LISTS[query.show ?? 'everyone'](ctx, slotsOf(ctx, query));
+  const documents = new Map(page.items.map(({ id }) => [id, []]));
+  const rows = await forIds(ctx, [...documents.keys()], (ids) =>
+    ctx.db
+      .selectFrom('payDocuments')
+      .selectAll()
+      .where('employeeId', 'in', ids)
+      .where('kind', '=', query.kind)
+      .where('period', '=', query.period)
+      .orderBy('id', 'desc'),
+  );
+  for (const row of rows) documents.get(row.employeeId).push(toAdminDocument(row));
+  const items = page.items.map(({ active, consented, needsPaper, ...person }) => ({
+    ...person,
+    canSignIn: Boolean(active),
+    consented: Boolean(consented),
+    needsPaper: Boolean(needsPaper),
+    documents: documents.get(person.id),
+  }));
+  return { ...page, items };
+}
+
+const selectCounts = preparedOne((db, p) =>
+  reported(db, p).select((eb) => [
+    eb.fn.countAll().as('everyone'),
+    ...DELIVERY_GROUPS.map((group) => eb.fn.countAll().filterWhere(IS_IN_GROUP[group](eb, p)).as(group)),
+  ]),
+);
+
+export const countDeliveries = (ctx, query) => selectCounts(ctx, slotsOf(ctx, query));
+
+const HEADER = [
+  'Employee number',
+  'Name',
+  'Email',
+  'Document',
+  'Period',
+  'Status',
+  'Published',
+  'Opened',
+  'Consent',
+  'Needs paper',
+  'Withdrawal reason',
+];
+
+function statusOf({ withdrawnAt, superseded, openedAt }) {
+  if (withdrawnAt) return 'Withdrawn';
+  if (superseded) return 'Superseded';
+  return openedAt ? 'Opened' : 'Not opened';
+}
+
+/** One line for each document, and one for each person who has none that stands. Times are the company's. */
+export function exportDeliveries(ctx, query) {
+  const { timezone } = ctx.company;
+  const shown = (at) => at && `${localDate(timezone, Date.parse(at))} ${localTime(timezone, Date.parse(at))}`;
+  const yesOrNo = (value) => (value ? 'Yes' : 'No');
+
+  function linesOf({ employeeNumber, fullName, email, consented, needsPaper, documents }) {
+    const line = (document, status) => [
+      employeeNumber,
+      fullName,
+      email,
+      documentName(document),
+      taxYearLabel(document),
+      status,
+      shown(document.publishedAt),
+      shown(document.openedAt),
+      yesOrNo(consented),
+      yesOrNo(needsPaper),
+      document.withdrawalReason,
+    ];
+    const isMissing = documents.every(({ withdrawnAt }) => withdrawnAt);
+    return [
+      ...(isMissing ? [line(query, 'Missing')] : []),
+      ...documents.map((one) => line(one, statusOf(one))),
+    ];
+  }
+
+  async function* lines() {
+    for await (const people of everyPage(ctx, listDeliveries, query)) yield people.flatMap(linesOf);
+  }
+  return csvDownload(`${KINDS[query.kind]} delivery ${query.period}.csv`, HEADER, lines());
+}

@@ -1,0 +1,108 @@
+// Whom a text or a file's name mentions. A text is rows of cells, `{text, left, right}`, as laid out on the page.
+import { fold, hasLetter } from './directory.js';
+
+const STANDARD_LABELS = String.raw`(?:employee|staff)[\s._-]*(?:number|no|id)(?:\s+(?:number|no))?(?!\p{L})|(?:employee|staff)\s*#`;
+const EMAIL = /(?<![\p{L}\p{N}._%+'-])[\p{L}\p{N}._%+'-]+@[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)*/gu;
+const AFTER_LABEL = /^[\s.:#=_()-]+/;
+const ROWS_BELOW_LABEL = 3;
+
+const distinct = (list) => [...new Set(list)];
+const idsOf = (matches) => distinct(matches.flatMap(({ ids }) => ids));
+
+export function labelPattern(typedLabel) {
+  const typed = fold(typedLabel ?? '')
+    .replace(/[\s.:]+$/, '')
+    .replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&')
+    .replace(/\s+/g, '\\s*');
+  const labels = typed ? `${typed}(?!(?<=\\p{L})\\p{L})|${STANDARD_LABELS}` : STANDARD_LABELS;
+  return new RegExp(`(?<![\\p{L}\\p{N}])(?:${labels})`, 'gu');
+}
+
+/** The number with which a text starts: `{ids}` for an employee's, `{unknown}` for anybody else's. */
+function numberAtStart(directory, given) {
+  const text = given.replace(AFTER_LABEL, '').slice(0, 250);
+  const [match] = directory.findNumbers(text);
+  // "12,500.00" and "12/04/2026" are not employee 12.
+  if (match?.start === 0 && !/^[.,:/-]\d/.test(text.slice(match.end))) {
+    return { ids: match.ids, rest: text.slice(match.end) };
+  }
+  const unknown = /^\S*\d\S*|^\p{L}{1,4} \d+$/u.exec(text)?.[0];
+  return unknown && { ids: [], unknown, rest: text.slice(unknown.length) };
+}
+
+/** Another cell is a label's value unless it is itself a numbered caption, such as "1 Wages, tips". */
+function numberInCell(directory, cell) {
+  const number = cell && numberAtStart(directory, cell.text);
+  const isCaption = number && /^\d+\p{L}?\.?\s+\p{L}/u.test(cell.text);
+  return isCaption ? undefined : number;
+}
+
+/** A label's value follows it in its cell, or in the next cell, or stands below it, as in a table. */
+function numbersAfterLabel(directory, rows, { row, column, rest }) {
+  const label = rows[row][column];
+  const beside = rest.replace(AFTER_LABEL, '')
+    ? numberAtStart(directory, rest)
+    : numberInCell(directory, rows[row][column + 1]);
+  if (beside) return [beside];
+
+  const below = rows
+    .slice(row + 1, row + 1 + ROWS_BELOW_LABEL)
+    .map((cells) => cells.find(({ left, right }) => left < label.right && right > label.left))
+    .filter(Boolean)
+    .map((cell) => numberInCell(directory, cell));
+  // In a cell that holds several headings there is no telling which value is whose.
+  const isOwnCell = !rest.replace(AFTER_LABEL, '') && label.startsWithLabel;
+  if (!below[0] || !isOwnCell) return [];
+  return [below[0], ...(below[1]?.ids.length ? [below[1]] : [])];
+}
+
+/**
+ * `numbers` (after a label) and `emails` identify people; `unknown` are labelled numbers of nobody on the staff.
+ * `names` and `codes` (unlabelled numbers with a letter in them) only ever confirm, suggest or raise doubt.
+ */
+export function findInText(directory, pageRows, labels = labelPattern()) {
+  const rows = pageRows.map((cells) =>
+    cells.map((cell) => {
+      const text = fold(cell.text);
+      return { ...cell, text, startsWithLabel: /^(\S{1,3}\s)?$/.test(text.split(labels)[0]) };
+    }),
+  );
+  const labelled = rows.flatMap((cells, row) =>
+    cells.flatMap(({ text }, column) =>
+      [...text.matchAll(labels)].flatMap((label) =>
+        numbersAfterLabel(directory, rows, { row, column, rest: text.slice(label.index + label[0].length) }),
+      ),
+    ),
+  );
+  const text = rows.map((cells) => cells.map((cell) => cell.text).join(' ')).join('\n');
+  const withoutEmails = text.replace(EMAIL, ' @ ');
+  const names = directory.findNames(withoutEmails);
+  return {
+    hasText: /[\p{L}\p{N}]/u.test(text),
+    numbers: idsOf(labelled),
+    unknown: distinct(labelled.flatMap(({ unknown }) => unknown ?? [])),
+    emails: distinct((text.match(EMAIL) ?? []).flatMap((email) => directory.ownerOfEmail(email) ?? [])),
+    // Each is the list of the people who share that name.
+    names: names.map(({ ids, phrase }) => ({ ids, isDistinctive: phrase.includes(' ') })),
+    codes: idsOf(
+      directory.findNumbers(withoutEmails).filter(({ phrase }) => hasLetter(phrase) && /\d/.test(phrase)),
+    ),
+  };
+}
+
+/** `sure` people are named beyond doubt. The `unsure` count only if the text holds their name too. */
+export function findInFileName(directory, name) {
+  const text = fold(name).replace(/\.pdf$/, '');
+  // "ann.lee@acme.com" may be somebody other than the "lee@acme.com" who is on the staff.
+  const isPartOfAddress = ({ phrase, start, end }) =>
+    phrase.includes('@') && (/\p{L}\.$/u.test(text.slice(0, start)) || /^\.\p{L}/u.test(text.slice(end)));
+  const isSure = (match) => hasLetter(match.phrase) && !isPartOfAddress(match);
+  const matches = directory.findNumbersAndEmails(text);
+  const unsure = matches.filter((match) => !isSure(match));
+  return {
+    sure: idsOf(matches.filter(isSure)),
+    unsure: idsOf(unsure),
+    // A name that opens with the number, as payroll programs write it; a year is too likely a coincidence.
+    leading: idsOf(unsure.filter(({ start, phrase }) => start === 0 && !/^(19|20)\d\d$/.test(phrase))),
+  };
+}

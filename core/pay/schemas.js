@@ -1,0 +1,76 @@
+import {
+  choice,
+  flag,
+  id,
+  listOf,
+  note,
+  pageQuery,
+  queryOf,
+  record,
+  satisfying,
+  text,
+} from '../common/fields.js';
+import { LIMITS } from '../common/limits.js';
+import { isPeriodOf, KINDS } from './rules/periods.js';
+import { REVIEW_GROUPS } from './rules/review.js';
+
+export const DELIVERY_GROUPS = ['missing', 'unopened', 'opened', 'paper'];
+
+const PERIOD_HINTS = {
+  payslip: 'Enter a month, as YYYY-MM.',
+  tax_statement: 'Enter the year in which the tax year starts.',
+};
+
+const whichPeriod = {
+  kind: choice(Object.keys(KINDS)).required(),
+  period: text()
+    .required()
+    .when('kind', ([kind], schema) =>
+      Object.hasOwn(KINDS, String(kind))
+        ? satisfying(schema, (period) => isPeriodOf(kind, period), PERIOD_HINTS[kind])
+        : schema,
+    ),
+  spansTwoYears: flag().when('kind', ([kind], schema) =>
+    kind === 'payslip' ? schema.notOneOf([true], 'Only a tax year can span two years.') : schema,
+  ),
+};
+
+const whatIsPublished = { ...whichPeriod, formName: text().nullable(), corrected: flag() };
+
+const howToRead = { numberLabel: text().nullable(), unnamedPagesFollow: flag() };
+
+const mode = choice(['replace', 'add']);
+
+export const documentSchema = record({
+  ...whatIsPublished,
+  employeeId: id().required(),
+  fileId: id().required(),
+  mode,
+  replacesId: id(),
+  despiteOtherNumber: flag(),
+});
+
+export const batchSchema = record({
+  ...whatIsPublished,
+  ...howToRead,
+  fileIds: listOf(id(), LIMITS.zipEntries).min(1, 'Add a PDF or a ZIP.').required(),
+  split: flag(),
+});
+
+export const rereadSchema = record(howToRead);
+
+export const publishSchema = record({ mode });
+
+export const entrySchema = record({ employeeId: id().nullable(), dropped: flag() });
+
+export const withdrawalSchema = record({ reason: note().required('Say why it is withdrawn.') });
+
+export const consentSchema = record({ given: flag().required() });
+
+export const ownDocumentsQuery = pageQuery({ kind: choice(Object.keys(KINDS)) });
+
+export const entriesQuery = pageQuery({ show: choice(REVIEW_GROUPS) });
+
+export const periodQuery = queryOf(whichPeriod);
+
+export const deliveriesQuery = pageQuery({ ...whichPeriod, show: choice(DELIVERY_GROUPS) });
