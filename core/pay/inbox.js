@@ -52,6 +52,12 @@ export const listNewDocuments = async (ctx) =>
 
 const findStanding = preparedOne((db, p) => standing(db).where('id', '=', p.id));
 
+export async function requireOwnDocument(ctx, id) {
+  const document = await findStanding(ctx, { id });
+  if (document?.employeeId !== ctx.caller.id) throw notFound('document');
+  return toDocument(document);
+}
+
 const markOpened = preparedOne((db, p) =>
   db
     .updateTable('payDocuments')
@@ -63,8 +69,7 @@ const markOpened = preparedOne((db, p) =>
 
 /** The first link counts as opening, so that a withdrawal never misses someone who may have read it. */
 export async function linkToDocument(ctx, id) {
-  const document = await findStanding(ctx, { id });
-  if (document?.employeeId !== ctx.caller.id) throw notFound('document');
+  const document = await requireOwnDocument(ctx, id);
   if (!document.openedAt) {
     const lock = { shared: ctx.company.id, exclusive: ctx.caller.id };
     const stillStands = await ctx.services.database.write(lock, (connection) =>

@@ -9,6 +9,7 @@ import {
   listOwnDocuments,
   openLinkedDocument,
   readConsent,
+  requireOwnDocument,
   setConsent,
 } from './inbox.js';
 import { checkDocument, previewDocument, publishDocument } from './publishOne.js';
@@ -44,6 +45,13 @@ export const operations = [
     preview: (ctx, { body }) => previewDocument(ctx, body),
     prepare: (ctx, { body }) => checkDocument(ctx, body),
     run: (ctx, { body }) => publishDocument(ctx, body),
+  },
+  {
+    method: 'GET',
+    path: '/pay-documents/:id',
+    summary: 'One of your documents',
+    access: 'signedIn',
+    run: (ctx, { params }) => requireOwnDocument(ctx, params.id),
   },
   {
     method: 'GET',

@@ -25,7 +25,7 @@ function placeText({ str: text, transform: [a, b, c, d, x, y], width }) {
 }
 
 function placeAnnotation({ fieldValue, contentsObj, rect: [left, bottom, right, top] }) {
-  const text = [fieldValue ?? [], contentsObj?.str ?? []].flat().join(' ');
+  const text = [fieldValue ?? [], contentsObj?.str ?? []].flat().join(' ').trim();
   const line = (bottom + top) / 2 - FIELD_TEXT_HEIGHT / 3;
   return { text, left, right, line, height: FIELD_TEXT_HEIGHT, turn: 0 };
 }

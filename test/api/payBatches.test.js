@@ -4,7 +4,20 @@ import { DAY_MS } from '../../core/common/dates.js';
 import { LIMITS } from '../../core/common/limits.js';
 import { workSignal } from '../../server/pay/workSignal.js';
 import { assertRefused } from '../support/client.js';
-import { documentsOf, numberedCompany, openDocument, P60, pagesOf, publishBatch, publishOne, readBatch, settledBatch, statementText, uploadAll, zipOf } from '../support/pay.js';
+import {
+  documentsOf,
+  numberedCompany,
+  openDocument,
+  P60,
+  pagesOf,
+  publishBatch,
+  publishOne,
+  readBatch,
+  settledBatch,
+  statementText,
+  uploadAll,
+  zipOf,
+} from '../support/pay.js';
 import { lockedPdf, signedPdf } from '../support/payPdfs.js';
 import { samplePdf, samplePhoto } from '../support/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
@@ -33,10 +46,25 @@ describeOnEachDatabase('pay batches', (server) => {
       }),
       'MEI.TAN@example.com.pdf': await lockedPdf('Pay', '0403'),
     });
-    assert.deepEqual(batch.entries.map(({ name }) => name), ['P60_2026_E12.pdf', 'P60 2026.PDF', 'scan (1).pdf', 'notes.txt', 'MEI.TAN@example.com.pdf']);
+    assert.deepEqual(
+      batch.entries.map(({ name }) => name),
+      ['P60_2026_E12.pdf', 'P60 2026.PDF', 'scan (1).pdf', 'notes.txt', 'MEI.TAN@example.com.pdf'],
+    );
     assert.deepEqual(verdicts(batch), [eli.id, tom.id, 'no_text', 'not_pdf', manager.id]);
-    assert.deepEqual(batch.counts, { matched: 3, unmatched: 2, doubled: 0, dropped: 0, documents: 3, missing: 2, suggested: 0, alreadyFilled: 0 });
-    assert.deepEqual((await admin.get(`/pay-batches/${batch.id}/missing`)).items.map(({ id }) => id), [noor.id, admin.id]);
+    assert.deepEqual(batch.counts, {
+      matched: 3,
+      unmatched: 2,
+      doubled: 0,
+      dropped: 0,
+      documents: 3,
+      missing: 2,
+      suggested: 0,
+      alreadyFilled: 0,
+    });
+    assert.deepEqual(
+      (await admin.get(`/pay-batches/${batch.id}/missing`)).items.map(({ id }) => id),
+      [noor.id, admin.id],
+    );
     assert.deepEqual(await documentsOf(eli), []);
     await assertRefused(admin.try.put(entryPath(batch, 3), { employeeId: noor.id }), 409);
 
@@ -48,15 +76,26 @@ describeOnEachDatabase('pay batches', (server) => {
 
   it('splits a combined PDF, and joins a page that the admin assigns to its neighbour', async () => {
     const { admin, eli, noor, tom } = await numberedCompany(server);
-    const pages = [statementText(eli), statementText(eli, '2.00'), statementText(noor), 'Notes, Box 12', `${statementText(tom)}\n${statementText(eli)}`];
+    const pages = [
+      statementText(eli),
+      statementText(eli, '2.00'),
+      statementText(noor),
+      'Notes, Box 12',
+      `${statementText(tom)}\n${statementText(eli)}`,
+    ];
     const batch = await readBatch(admin, { 'all.pdf': await samplePdf(...pages) }, { split: true });
     assert.deepEqual(verdicts(batch), [eli.id, noor.id, 'unnamed_page', 'several_people']);
-    assert.deepEqual(await pagesOf(await admin.get((await admin.get(`${entryPath(batch, 2)}/link`)).url)), [pages[3]]);
+    assert.deepEqual(await pagesOf(await admin.get((await admin.get(`${entryPath(batch, 2)}/link`)).url)), [
+      pages[3],
+    ]);
     assert.equal((await admin.put(entryPath(batch, 2), { employeeId: noor.id })).group, 'matched');
     assert.equal((await admin.put(entryPath(batch, 3), { dropped: true })).group, 'dropped');
 
     await publishBatch(admin, batch);
-    for (const [person, own] of [[eli, pages.slice(0, 2)], [noor, pages.slice(2, 4)]]) {
+    for (const [person, own] of [
+      [eli, pages.slice(0, 2)],
+      [noor, pages.slice(2, 4)],
+    ]) {
       const [document, ...more] = await documentsOf(person);
       assert.deepEqual([await pagesOf(await openDocument(person, document)), more], [own, []]);
     }
@@ -68,17 +107,37 @@ describeOnEachDatabase('pay batches', (server) => {
     const pdf = await samplePdf('Works ref. (HR): E12', 'Notes', 'Works ref. (HR): 2026');
     const batch = await readBatch(admin, { 'all.pdf': pdf }, { split: true });
     assert.deepEqual(verdicts(batch), ['suggested', 'unnamed_page', 'unnamed_page']);
-    await assertRefused(admin.try.post(`/pay-batches/${batch.id}/publish`, {}), 409, { code: 'nothing_matched' });
-    await admin.post(`/pay-batches/${batch.id}/reread`, { numberLabel: 'works ref. (HR)', unnamedPagesFollow: true });
+    await assertRefused(admin.try.post(`/pay-batches/${batch.id}/publish`, {}), 409, {
+      code: 'nothing_matched',
+    });
+    await admin.post(`/pay-batches/${batch.id}/reread`, {
+      numberLabel: 'works ref. (HR)',
+      unnamedPagesFollow: true,
+    });
     const { entries } = await settledBatch(admin, batch.id);
-    assert.deepEqual(entries.map(({ employeeId, lastPage }) => [employeeId, lastPage]), [[eli.id, 2], [tom.id, 3]]);
+    assert.deepEqual(
+      entries.map(({ employeeId, lastPage }) => [employeeId, lastPage]),
+      [
+        [eli.id, 2],
+        [tom.id, 3],
+      ],
+    );
   });
 
   it('publishes a suggestion only once it is accepted', async () => {
     const { admin, eli } = await numberedCompany(server);
-    const batch = await readBatch(admin, { 'a.pdf': await statement(eli), 'scan (2026).pdf': await samplePdf('Pay') });
-    assert.deepEqual(batch.entries.map(({ employeeId }) => employeeId), [null, null]);
-    assert.deepEqual(verdicts(await admin.post(`/pay-batches/${batch.id}/accept-suggestions`)), [eli.id, 'unnamed_file']);
+    const batch = await readBatch(admin, {
+      'a.pdf': await statement(eli),
+      'scan (2026).pdf': await samplePdf('Pay'),
+    });
+    assert.deepEqual(
+      batch.entries.map(({ employeeId }) => employeeId),
+      [null, null],
+    );
+    assert.deepEqual(verdicts(await admin.post(`/pay-batches/${batch.id}/accept-suggestions`)), [
+      eli.id,
+      'unnamed_file',
+    ]);
   });
 
   for (const source of ['ZIP', 'combined PDF', 'loose PDFs']) {
@@ -86,10 +145,17 @@ describeOnEachDatabase('pay batches', (server) => {
       const { admin, manager, eli, noor } = await numberedCompany(server);
       const stranger = (await server.createCompany()).admin;
       const loose = { 'E12.pdf': await statement(eli), 'other.pdf': await samplePdf('Totals') };
-      const files = { ZIP: { 'all.zip': await zipOf(loose) }, 'combined PDF': { 'all.pdf': await samplePdf(statementText(eli), 'Totals') }, 'loose PDFs': loose }[source];
+      const files = {
+        ZIP: { 'all.zip': await zipOf(loose) },
+        'combined PDF': { 'all.pdf': await samplePdf(statementText(eli), 'Totals') },
+        'loose PDFs': loose,
+      }[source];
       const split = source === 'combined PDF';
       const batch = await readBatch(admin, files, { split });
-      const twin = await settledBatch(admin, (await admin.post('/pay-batches', { ...P60, split, fileIds: batch.fileIds })).id);
+      const twin = await settledBatch(
+        admin,
+        (await admin.post('/pay-batches', { ...P60, split, fileIds: batch.fileIds })).id,
+      );
       const linkPaths = [
         ...batch.fileIds.map((id) => `/files/${id}/link`),
         ...[batch, twin].flatMap((one) => [0, 1].map((index) => `${entryPath(one, index)}/link`)),
@@ -98,7 +164,8 @@ describeOnEachDatabase('pay batches', (server) => {
       for (const path of linkPaths) {
         urls.push((await admin.get(path)).url);
         await server.anonymous.get(urls.at(-1));
-        for (const other of [eli, noor, manager, stranger]) assert.ok([403, 404].includes((await other.try.get(path)).status));
+        for (const other of [eli, noor, manager, stranger])
+          assert.ok([403, 404].includes((await other.try.get(path)).status));
       }
 
       await publishBatch(admin, batch);
@@ -123,24 +190,47 @@ describeOnEachDatabase('pay batches', (server) => {
   it('publishes all or none into a filled period, and withdraws a whole batch', async () => {
     const { admin, eli, noor } = await numberedCompany(server);
     const old = await publishOne(admin, noor, P60);
-    const batch = await readBatch(admin, { 'E12.pdf': await statement(eli), 'E123.pdf': await statement(noor) });
+    const batch = await readBatch(admin, {
+      'E12.pdf': await statement(eli),
+      'E123.pdf': await statement(noor),
+    });
     assert.equal(batch.counts.alreadyFilled, 1);
     await assertRefused(admin.try.post(`/pay-batches/${batch.id}/publish`, {}), 409, { field: 'mode' });
     assert.deepEqual(await documentsOf(eli), []);
     await publishBatch(admin, batch, { mode: 'replace' });
-    assert.deepEqual((await documentsOf(noor)).map(({ corrected, superseded }) => [corrected, superseded]), [[true, false], [false, true]]);
+    assert.deepEqual(
+      (await documentsOf(noor)).map(({ corrected, superseded }) => [corrected, superseded]),
+      [
+        [true, false],
+        [false, true],
+      ],
+    );
 
     const { url } = await eli.get(`/pay-documents/${(await documentsOf(eli))[0].id}/link`);
-    assert.equal((await admin.post(`/pay-batches/${batch.id}/withdraw`, { reason: 'Draft figures' })).counts.opened, 1);
-    assert.deepEqual((await admin.get(`/pay-batches/${batch.id}/documents?opened=true`)).items.map(({ fullName }) => fullName), ['Eli Novak']);
+    assert.equal(
+      (await admin.post(`/pay-batches/${batch.id}/withdraw`, { reason: 'Draft figures' })).counts.opened,
+      1,
+    );
+    assert.deepEqual(
+      (await admin.get(`/pay-batches/${batch.id}/documents?opened=true`)).items.map(
+        ({ fullName }) => fullName,
+      ),
+      ['Eli Novak'],
+    );
     await assertRefused(server.anonymous.try.get(url), 404);
     assert.deepEqual(await documentsOf(eli), []);
-    assert.deepEqual((await documentsOf(noor)).map(({ id, superseded }) => [id, superseded]), [[old.id, false]]);
+    assert.deepEqual(
+      (await documentsOf(noor)).map(({ id, superseded }) => [id, superseded]),
+      [[old.id, false]],
+    );
   });
 
   it('shows a doubled person, and publishes both only when told to', async () => {
     const { admin, eli } = await numberedCompany(server);
-    const batch = await readBatch(admin, { 'E12_A.pdf': await statement(eli), 'E12_B.pdf': await statement(eli) });
+    const batch = await readBatch(admin, {
+      'E12_A.pdf': await statement(eli),
+      'E12_B.pdf': await statement(eli),
+    });
     assert.deepEqual(verdicts(batch), ['doubled', 'doubled']);
     await assertRefused(admin.try.post(`/pay-batches/${batch.id}/publish`, {}), 409, { field: 'mode' });
     await publishBatch(admin, batch, { mode: 'add' });
@@ -169,7 +259,9 @@ describeOnEachDatabase('pay batches', (server) => {
       await assertRefused(admin.try.post(`/pay-batches/${batch.id}/publish`, {}), 409);
     }
     await assertRefused(tryStarting(admin, { 'E12.pdf': await samplePhoto() }), 422, { code: 'not_pdf' });
-    await assertRefused(tryStarting(admin, { 'all.zip': zip.subarray(0, -30) }), 422, { code: 'damaged_zip' });
+    await assertRefused(tryStarting(admin, { 'all.zip': zip.subarray(0, -30) }), 422, {
+      code: 'damaged_zip',
+    });
     await assertRefused(tryStarting(admin, { 'all.zip': zip }, { split: true }), 422, { field: 'fileIds' });
     assert.deepEqual(await documentsOf(eli), []);
   });

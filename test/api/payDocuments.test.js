@@ -1,7 +1,16 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { assertRefused } from '../support/client.js';
-import { documentsOf, numberedCompany, openDocument, P60, pagesOf, PAY_SLIP, publishOne, statementText } from '../support/pay.js';
+import {
+  documentsOf,
+  numberedCompany,
+  openDocument,
+  P60,
+  pagesOf,
+  PAY_SLIP,
+  publishOne,
+  statementText,
+} from '../support/pay.js';
 import { lockedPdf, signedPdf } from '../support/payPdfs.js';
 import { samplePdf, samplePhoto } from '../support/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
@@ -24,8 +33,13 @@ describeOnEachDatabase('pay documents', (server) => {
     assert.deepEqual(await server.anonymous.get(earlierLink), bytes);
 
     const document = await admin.post('/pay-documents', { ...P60, employeeId: eli.id, fileId });
-    assert.deepEqual((await documentsOf(eli)).map(({ id }) => id), [document.id]);
-    const { body, headers } = await server.anonymous.try.get((await eli.get(`/pay-documents/${document.id}/link`)).url);
+    assert.deepEqual(
+      (await documentsOf(eli)).map(({ id }) => id),
+      [document.id],
+    );
+    const { body, headers } = await server.anonymous.try.get(
+      (await eli.get(`/pay-documents/${document.id}/link`)).url,
+    );
     assert.deepEqual(body, bytes);
     assert.equal(headers.get('cache-control'), 'no-store');
     assert.match(headers.get('content-disposition'), /"P60 2026-27\.pdf"/);
@@ -47,16 +61,33 @@ describeOnEachDatabase('pay documents', (server) => {
     const { admin, eli } = await numberedCompany(server);
     const { id, fileId } = await publishOne(admin, eli);
     await admin.post(`/pay-documents/${id}/withdraw`, { reason: 'Wrong month' });
-    await assertRefused(admin.try.post('/pay-documents', { ...PAY_SLIP, employeeId: admin.id, fileId }), 422, { field: 'fileId' });
-    await assertRefused(admin.try.post('/pay-batches', { ...PAY_SLIP, fileIds: [fileId] }), 422, { field: 'fileIds.0' });
+    await assertRefused(
+      admin.try.post('/pay-documents', { ...PAY_SLIP, employeeId: admin.id, fileId }),
+      422,
+      { field: 'fileId' },
+    );
+    await assertRefused(admin.try.post('/pay-batches', { ...PAY_SLIP, fileIds: [fileId] }), 422, {
+      field: 'fileIds.0',
+    });
     await assertRefused(admin.try.get(`/files/${fileId}/link`), 404);
-    const type = await admin.post('/leave/types', { name: 'Unpaid', allowHalfDay: false, requiresAttachment: false, unlimited: true });
+    const type = await admin.post('/leave/types', {
+      name: 'Unpaid',
+      allowHalfDay: false,
+      requiresAttachment: false,
+      unlimited: true,
+    });
     const leave = { leaveTypeId: type.id, startDate: '2031-03-03', endDate: '2031-03-03' };
-    await assertRefused(admin.try.post('/leave/requests', { ...leave, attachmentId: fileId }), 422, { field: 'attachmentId' });
+    await assertRefused(admin.try.post('/leave/requests', { ...leave, attachmentId: fileId }), 422, {
+      field: 'attachmentId',
+    });
 
     const attachmentId = (await admin.upload(await samplePdf('Doctor’s note'))).fileId;
     await admin.post('/leave/requests', { ...leave, attachmentId });
-    await assertRefused(admin.try.post('/pay-documents', { ...PAY_SLIP, employeeId: eli.id, fileId: attachmentId }), 422, { field: 'fileId' });
+    await assertRefused(
+      admin.try.post('/pay-documents', { ...PAY_SLIP, employeeId: eli.id, fileId: attachmentId }),
+      422,
+      { field: 'fileId' },
+    );
   });
 
   it('gives a link that opens one document for 60 seconds, and dies on withdrawal', async () => {
@@ -73,7 +104,9 @@ describeOnEachDatabase('pay documents', (server) => {
     await server.setTime(start + 59_000);
     await server.anonymous.get(url);
 
-    await assertRefused(admin.try.post(`/pay-documents/${document.id}/withdraw`, { reason: ' ' }), 422, { field: 'reason' });
+    await assertRefused(admin.try.post(`/pay-documents/${document.id}/withdraw`, { reason: ' ' }), 422, {
+      field: 'reason',
+    });
     const withdrawn = await admin.post(`/pay-documents/${document.id}/withdraw`, { reason: 'Wrong person' });
     assert.equal(Date.parse(withdrawn.openedAt), start);
     await assertRefused(server.anonymous.try.get(url), 404);
@@ -84,24 +117,42 @@ describeOnEachDatabase('pay documents', (server) => {
 
   it('asks whether to replace or add, and keeps what is replaced', async () => {
     const { admin, eli } = await numberedCompany(server);
-    const marks = async () => (await documentsOf(eli)).map(({ formName, superseded, corrected }) => [formName, superseded, corrected]);
+    const marks = async () =>
+      (await documentsOf(eli)).map(({ formName, superseded, corrected }) => [
+        formName,
+        superseded,
+        corrected,
+      ]);
     const form = (formName, mode) => publishOne(admin, eli, { ...P60, formName, mode });
     const partA = await form('Part A');
     await assertRefused(tryPublishing(admin, eli, await samplePdf('B'), P60), 409, { field: 'mode' });
     await form('Part B', 'add');
     const correction = await form('part a', 'replace');
-    assert.deepEqual(await marks(), [['part a', false, true], ['Part B', false, false], ['Part A', true, false]]);
+    assert.deepEqual(await marks(), [
+      ['part a', false, true],
+      ['Part B', false, false],
+      ['Part A', true, false],
+    ]);
     assert.match((await pagesOf(await openDocument(eli, partA)))[0], /Net pay/);
 
     await admin.post(`/pay-documents/${correction.id}/withdraw`, { reason: 'Sent too early' });
-    assert.deepEqual(await marks(), [['Part B', false, false], ['Part A', false, false]]);
+    assert.deepEqual(await marks(), [
+      ['Part B', false, false],
+      ['Part A', false, false],
+    ]);
     await publishOne(admin, eli, { ...P60, mode: 'replace', replacesId: partA.id });
-    assert.deepEqual(await marks(), [['P60', false, true], ['Part B', false, false], ['Part A', true, false]]);
+    assert.deepEqual(await marks(), [
+      ['P60', false, true],
+      ['Part B', false, false],
+      ['Part A', true, false],
+    ]);
   });
 
   it('lets only one of two simultaneous publications fill a period', async () => {
     const { admin, eli } = await numberedCompany(server);
-    const answers = await Promise.all(['A', 'B'].map(async (text) => tryPublishing(admin, eli, await samplePdf(text))));
+    const answers = await Promise.all(
+      ['A', 'B'].map(async (text) => tryPublishing(admin, eli, await samplePdf(text))),
+    );
     assert.deepEqual(answers.map(({ status }) => status).sort(), [201, 409]);
   });
 
@@ -111,7 +162,11 @@ describeOnEachDatabase('pay documents', (server) => {
     await assertRefused(tryPublishing(admin, eli, await samplePhoto()), 422, { code: 'not_pdf' });
     await assertRefused(tryPublishing(admin, eli, pdf.subarray(0, -200)), 422, { code: 'cut_off' });
     await assertRefused(tryPublishing(admin, eli, '%PDF-1.7\nnothing\n%%EOF'), 422, { code: 'damaged' });
-    for (const what of [{ period: '2026' }, { period: '2026-13' }, { kind: 'tax_statement', period: '2026-27' }]) {
+    for (const what of [
+      { period: '2026' },
+      { period: '2026-13' },
+      { kind: 'tax_statement', period: '2026-27' },
+    ]) {
       await assertRefused(tryPublishing(admin, eli, pdf, what), 422, { field: 'period' });
     }
     assert.deepEqual(await documentsOf(eli), []);
@@ -121,7 +176,13 @@ describeOnEachDatabase('pay documents', (server) => {
     const { admin, eli, noor } = await numberedCompany(server);
     const combined = await samplePdf(statementText(eli), statementText(noor));
     await assertRefused(tryPublishing(admin, eli, combined), 422, { code: 'names_someone_else' });
-    const { body } = await tryPublishing(admin, eli, await samplePdf('Pay slip of Noor Haddad'), {}, '?dryRun=true');
+    const { body } = await tryPublishing(
+      admin,
+      eli,
+      await samplePdf('Pay slip of Noor Haddad'),
+      {},
+      '?dryRun=true',
+    );
     assert.deepEqual(body, { namesEmployee: false, otherPeople: ['Noor Haddad'], existing: [] });
     assert.deepEqual(await documentsOf(eli), []);
     assert.equal((await tryPublishing(admin, eli, combined, { despiteOtherNumber: true })).status, 201);
@@ -142,17 +203,28 @@ describeOnEachDatabase('pay documents', (server) => {
     for (const period of ['2026-10', '2026-12', '2026-11']) await publishOne(admin, eli, { period });
     const first = await eli.get('/pay-documents?kind=payslip&limit=2');
     const rest = await eli.get(`/pay-documents?kind=payslip&cursor=${first.nextCursor}`);
-    assert.deepEqual([...first.items, ...rest.items].map(({ period }) => period), ['2026-12', '2026-11', '2026-10']);
+    assert.deepEqual(
+      [...first.items, ...rest.items].map(({ period }) => period),
+      ['2026-12', '2026-11', '2026-10'],
+    );
     for (const slip of [...first.items, ...rest.items]) await openDocument(eli, slip);
-    assert.deepEqual((await eli.get('/home')).newDocuments.map(({ id }) => id), [statement.id]);
+    assert.deepEqual(
+      (await eli.get('/home')).newDocuments.map(({ id }) => id),
+      [statement.id],
+    );
   });
 
   it('lets a documents-only leaver open documents and nothing else', async () => {
     const { admin, eli, code } = await numberedCompany(server);
     await admin.patch(`/employees/${eli.id}`, { documentsOnly: true, endDate: '2026-06-30' });
     const document = await publishOne(admin, eli, P60);
-    const { token } = await server.anonymous.post('/auth/sign-in', { companyCode: code, email: eli.email, password: eli.password });
-    const asLeaver = (path) => server.anonymous.try.get(path, undefined, { authorization: `Bearer ${token}` });
+    const { token } = await server.anonymous.post('/auth/sign-in', {
+      companyCode: code,
+      email: eli.email,
+      password: eli.password,
+    });
+    const asLeaver = (path) =>
+      server.anonymous.try.get(path, undefined, { authorization: `Bearer ${token}` });
     assert.equal((await asLeaver('/pay-documents')).body.items[0].id, document.id);
     assert.equal((await asLeaver(`/pay-documents/${document.id}/link`)).status, 200);
     await assertRefused(asLeaver('/home'), 403);
@@ -162,10 +234,15 @@ describeOnEachDatabase('pay documents', (server) => {
     const { admin, eli, noor, tom, hire } = await numberedCompany(server);
     await hire({ fullName: 'Late Joiner', joinDate: '2028-01-03' });
     const period = 'kind=tax_statement&period=2026&spansTwoYears=true';
-    const shown = async (group) => (await admin.get(`/pay-deliveries?${period}&show=${group}`)).items.map(({ fullName }) => fullName).sort();
+    const shown = async (group) =>
+      (await admin.get(`/pay-deliveries?${period}&show=${group}`)).items
+        .map(({ fullName }) => fullName)
+        .sort();
     const document = await publishOne(admin, eli, P60);
     await publishOne(admin, noor, P60);
-    await admin.post(`/pay-documents/${(await publishOne(admin, tom, P60)).id}/withdraw`, { reason: '=Wrong' });
+    await admin.post(`/pay-documents/${(await publishOne(admin, tom, P60)).id}/withdraw`, {
+      reason: '=Wrong',
+    });
     await server.setTime('2031-05-30T17:15:00Z');
     await openDocument(eli, document);
 
@@ -179,7 +256,13 @@ describeOnEachDatabase('pay documents', (server) => {
     for (const person of [eli, noor]) await person.put('/pay-consent', { given: true });
     await noor.put('/pay-consent', { given: false });
     assert.deepEqual(await shown('paper'), ['Ada Lim', 'Mei Tan', 'Noor Haddad', 'Tom Okafor']);
-    assert.deepEqual(await admin.get(`/pay-deliveries/counts?${period}`), { everyone: 5, missing: 3, unopened: 1, opened: 1, paper: 4 });
+    assert.deepEqual(await admin.get(`/pay-deliveries/counts?${period}`), {
+      everyone: 5,
+      missing: 3,
+      unopened: 1,
+      opened: 1,
+      paper: 4,
+    });
 
     const csv = String(await admin.get(`/pay-deliveries/export?${period}`));
     assert.match(csv, /E12,Eli Novak,[^,]+,P60,2026–27,Opened,[^,]+,2031-05-31 01:15,Yes,No/);

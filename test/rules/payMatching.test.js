@@ -6,7 +6,12 @@ import { matchFiles, matchPages } from '../../core/pay/rules/matching.js';
 import { findInText, labelPattern } from '../../core/pay/rules/mentions.js';
 import { savedFileName, taxYearLabel } from '../../core/pay/rules/periods.js';
 
-const person = (id, fullName, employeeNumber, email = `${id}@acme.com`) => ({ id, fullName, employeeNumber, email });
+const person = (id, fullName, employeeNumber, email = `${id}@acme.com`) => ({
+  id,
+  fullName,
+  employeeNumber,
+  email,
+});
 
 const lettered = createDirectory([
   person('eli', 'Eli Novak', 'E12'),
@@ -17,13 +22,21 @@ const lettered = createDirectory([
   person('zoe', 'Zoë Müller', '0042'),
   person('ada', 'Ada Lim', null),
 ]);
-const numbered = createDirectory(Array.from({ length: 200 }, (_, index) => person(`p${index + 1}`, `Person ${index + 1}`, String(index + 1))));
+const numbered = createDirectory(
+  Array.from({ length: 200 }, (_, index) =>
+    person(`p${index + 1}`, `Person ${index + 1}`, String(index + 1)),
+  ),
+);
 
 /** Lines are rows, and a bar starts the next cell. */
 const read = (directory, text, label) =>
   findInText(
     directory,
-    text.split('\n').map((line) => line.split('|').map((cell, column) => ({ text: cell, left: column * 100, right: column * 100 + 80 }))),
+    text
+      .split('\n')
+      .map((line) =>
+        line.split('|').map((cell, column) => ({ text: cell, left: column * 100, right: column * 100 + 80 })),
+      ),
     labelPattern(label),
   );
 
@@ -31,12 +44,17 @@ const verdictOf = ({ employeeId, problemCode, suggestedEmployeeId }) =>
   employeeId ?? [problemCode, suggestedEmployeeId].filter(Boolean).join(' ');
 
 const files = (directory, ...pairs) =>
-  matchFiles(directory, pairs.map(([name, text, folder]) => ({ name, folder, text: read(directory, text) }))).map(verdictOf);
+  matchFiles(
+    directory,
+    pairs.map(([name, text, folder]) => ({ name, folder, text: read(directory, text) })),
+  ).map(verdictOf);
 
 const pages = (directory, texts, { label, ...options } = {}) =>
-  matchPages(directory, texts.map((text) => read(directory, text, label)), options).map(
-    (entry) => `${entry.firstPage}-${entry.lastPage} ${verdictOf(entry)}`,
-  );
+  matchPages(
+    directory,
+    texts.map((text) => read(directory, text, label)),
+    options,
+  ).map((entry) => `${entry.firstPage}-${entry.lastPage} ${verdictOf(entry)}`);
 
 describe('matching a file', () => {
   const cases = [
@@ -69,15 +87,23 @@ describe('matching a file', () => {
     [numbered, 'scan.pdf', '', 'no_text'],
   ];
   for (const [directory, name, text, verdict] of cases) {
-    it(`${name} with ${JSON.stringify(text)} is ${verdict}`, () => assert.deepEqual(files(directory, [name, text]), [verdict]));
+    it(`${name} with ${JSON.stringify(text)} is ${verdict}`, () =>
+      assert.deepEqual(files(directory, [name, text]), [verdict]));
   }
 
   it('takes a folder as a suggestion, or as a reason for doubt', () => {
-    assert.deepEqual(files(lettered, ['P60.pdf', 'Pay', '2026/E12'], ['E123.pdf', 'Pay', 'E12']), ['suggested eli', 'name_and_text_differ']);
+    assert.deepEqual(files(lettered, ['P60.pdf', 'Pay', '2026/E12'], ['E123.pdf', 'Pay', 'E12']), [
+      'suggested eli',
+      'name_and_text_differ',
+    ]);
   });
 
   it('overlooks a signatory, except where the statement may be the signatory’s own', () => {
-    const signed = [['E12.pdf', 'Eli Novak\nAda Lim'], ['E123.pdf', 'Noor Haddad\nAda Lim'], ['HR-7.pdf', 'Ada Lim']];
+    const signed = [
+      ['E12.pdf', 'Eli Novak\nAda Lim'],
+      ['E123.pdf', 'Noor Haddad\nAda Lim'],
+      ['HR-7.pdf', 'Ada Lim'],
+    ];
     assert.deepEqual(files(lettered, ...signed), ['eli', 'noor', 'name_and_text_differ']);
   });
 });
@@ -108,17 +134,32 @@ describe('matching pages', () => {
     ['', 'no_text'],
   ];
   for (const [text, verdict] of cases) {
-    it(`${JSON.stringify(text)} is ${verdict}`, () => assert.deepEqual(pages(numbered, [text]), [`1-1 ${verdict}`]));
+    it(`${JSON.stringify(text)} is ${verdict}`, () =>
+      assert.deepEqual(pages(numbered, [text]), [`1-1 ${verdict}`]));
   }
 
   it('counts a number after the admin’s own label', () => {
-    assert.deepEqual(pages(numbered, ['Pers.-Nr. 12', 'PersX-Nr 13'], { label: 'Pers.-Nr.:' }), ['1-1 p12', '2-2 unnamed_page']);
+    assert.deepEqual(pages(numbered, ['Pers.-Nr. 12', 'PersX-Nr 13'], { label: 'Pers.-Nr.:' }), [
+      '1-1 p12',
+      '2-2 unnamed_page',
+    ]);
   });
 
   it('keeps consecutive pages together, and lets unnamed ones follow only by choice', () => {
     const texts = ['Cover', 'Staff No 1', 'Staff No 1', 'Notes', 'Staff No 2', 'Staff No 1'];
-    assert.deepEqual(pages(numbered, texts), ['1-1 unnamed_page', '2-3 p1', '4-4 unnamed_page', '5-5 p2', '6-6 p1']);
-    assert.deepEqual(pages(numbered, texts, { unnamedPagesFollow: true }), ['1-1 unnamed_page', '2-4 p1', '5-5 p2', '6-6 p1']);
+    assert.deepEqual(pages(numbered, texts), [
+      '1-1 unnamed_page',
+      '2-3 p1',
+      '4-4 unnamed_page',
+      '5-5 p2',
+      '6-6 p1',
+    ]);
+    assert.deepEqual(pages(numbered, texts, { unnamedPagesFollow: true }), [
+      '1-1 unnamed_page',
+      '2-4 p1',
+      '5-5 p2',
+      '6-6 p1',
+    ]);
   });
 
   it('never lets a stranger’s page, a scan or the page after them follow', () => {
@@ -129,26 +170,40 @@ describe('matching pages', () => {
   });
 
   it('does not take the contact address at the foot of every page for its owner', () => {
-    const texts = ['Staff No 1', 'Staff No 2', 'Staff No 3', 'A leaver', 'Staff No 9'].map((text) => `${text}\nAsk p9@acme.com`);
+    const texts = ['Staff No 1', 'Staff No 2', 'Staff No 3', 'A leaver', 'Staff No 9'].map(
+      (text) => `${text}\nAsk p9@acme.com`,
+    );
     assert.deepEqual(pages(numbered, texts), ['1-1 p1', '2-2 p2', '3-3 p3', '4-4 unnamed_page', '5-5 p9']);
   });
 
   it('gives every page to one entry, and never to anyone but the one person on it', () => {
     const noise = fc.constantFrom('Box 12', 'Form 16', 'Page 1 of 2', 'Pay 17.00', 'Year|2026');
-    const page = fc.record({ numbers: fc.uniqueArray(fc.oneof(fc.integer({ min: 1, max: 5 }), fc.constant(999)), { maxLength: 2 }), noise });
+    const page = fc.record({
+      numbers: fc.uniqueArray(fc.oneof(fc.integer({ min: 1, max: 5 }), fc.constant(999)), { maxLength: 2 }),
+      noise,
+    });
     fc.assert(
-      fc.property(fc.array(page, { minLength: 1, maxLength: 30 }), fc.boolean(), (given, unnamedPagesFollow) => {
-        const texts = given.map((one) => read(numbered, [one.noise, ...one.numbers.map((number) => `Employee No: ${number}`), one.noise].join('\n')));
-        const owners = matchPages(numbered, texts, { unnamedPagesFollow }).flatMap(({ firstPage, lastPage, employeeId }) =>
-          Array(lastPage - firstPage + 1).fill(employeeId),
-        );
-        const expected = [];
-        for (const { numbers } of given) {
-          if (numbers.length === 0) expected.push(unnamedPagesFollow ? expected.at(-1) : undefined);
-          else expected.push(numbers.length === 1 && numbers[0] !== 999 ? `p${numbers[0]}` : undefined);
-        }
-        assert.deepEqual(owners, expected);
-      }),
+      fc.property(
+        fc.array(page, { minLength: 1, maxLength: 30 }),
+        fc.boolean(),
+        (given, unnamedPagesFollow) => {
+          const texts = given.map((one) =>
+            read(
+              numbered,
+              [one.noise, ...one.numbers.map((number) => `Employee No: ${number}`), one.noise].join('\n'),
+            ),
+          );
+          const owners = matchPages(numbered, texts, { unnamedPagesFollow }).flatMap(
+            ({ firstPage, lastPage, employeeId }) => Array(lastPage - firstPage + 1).fill(employeeId),
+          );
+          const expected = [];
+          for (const { numbers } of given) {
+            if (numbers.length === 0) expected.push(unnamedPagesFollow ? expected.at(-1) : undefined);
+            else expected.push(numbers.length === 1 && numbers[0] !== 999 ? `p${numbers[0]}` : undefined);
+          }
+          assert.deepEqual(owners, expected);
+        },
+      ),
       { seed: 7 },
     );
   });

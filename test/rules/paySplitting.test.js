@@ -27,7 +27,10 @@ describe('splitting a PDF', () => {
         const split = await extractPages([page]);
         assert.deepEqual(await textsOf(split), [TEXTS[index]]);
         const content = await everythingIn(split);
-        assert.deepEqual(PEOPLE.filter(({ pay }) => content.includes(pay)), [PEOPLE[index]]);
+        assert.deepEqual(
+          PEOPLE.filter(({ pay }) => content.includes(pay)),
+          [PEOPLE[index]],
+        );
       }
     });
   }
@@ -40,7 +43,12 @@ describe('splitting a PDF', () => {
   it('reads text by where it stands, not by when it was drawn, also when turned', async () => {
     const document = await PDFDocument.create();
     const page = document.addPage();
-    for (const [text, x, y] of [['Box', 80, 100], ['Employee No', 60, 100], ['12', 80, 300], ['7', 60, 300]]) {
+    for (const [text, x, y] of [
+      ['Box', 80, 100],
+      ['Employee No', 60, 100],
+      ['12', 80, 300],
+      ['7', 60, 300],
+    ]) {
       page.drawText(text, { x, y, size: 12, rotate: degrees(90) });
     }
     assert.deepEqual(await textsOf(await document.save()), ['Employee No 7\nBox 12']);

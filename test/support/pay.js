@@ -28,14 +28,18 @@ export async function pagesOf(bytes, password) {
   return (await extractText(pdf)).text;
 }
 
-const fromHex = (text) => text.replace(/<([\da-f]+)>/gi, (_, hex) => Buffer.from(hex, 'hex').toString('latin1'));
+const fromHex = (text) =>
+  text.replace(/<([\da-f]+)>/gi, (_, hex) => Buffer.from(hex, 'hex').toString('latin1'));
 
 /** Every decoded stream and string in a PDF, whether or not any page shows it. */
 export async function everythingIn(bytes) {
   const { context } = await PDFDocument.load(bytes);
   const decode = (object) => {
-    if (object instanceof PDFRawStream) return Buffer.from(decodePDFRawStream(object).decode()).toString('latin1');
-    return object instanceof PDFString || object instanceof PDFHexString ? object.decodeText() : object.toString();
+    if (object instanceof PDFRawStream)
+      return Buffer.from(decodePDFRawStream(object).decode()).toString('latin1');
+    return object instanceof PDFString || object instanceof PDFHexString
+      ? object.decodeText()
+      : object.toString();
   };
   return context
     .enumerateIndirectObjects()
@@ -45,7 +49,12 @@ export async function everythingIn(bytes) {
 
 export async function publishOne(admin, employee, { text = 'Net pay 3,200.00', bytes, ...what } = {}) {
   const { fileId } = await admin.upload(bytes ?? (await samplePdf(text)), 'document.pdf');
-  return admin.post('/pay-documents', { ...(!what.kind && PAY_SLIP), ...what, employeeId: employee.id, fileId });
+  return admin.post('/pay-documents', {
+    ...(!what.kind && PAY_SLIP),
+    ...what,
+    employeeId: employee.id,
+    fileId,
+  });
 }
 
 export async function uploadAll(admin, files) {
@@ -76,7 +85,8 @@ export async function publishBatch(admin, { id }, body = {}) {
   return batch;
 }
 
-export const openDocument = async (person, { id }) => person.get((await person.get(`/pay-documents/${id}/link`)).url);
+export const openDocument = async (person, { id }) =>
+  person.get((await person.get(`/pay-documents/${id}/link`)).url);
 
 export const documentsOf = async (person) => (await person.get('/pay-documents')).items;
 
@@ -84,7 +94,8 @@ export const documentsOf = async (person) => (await person.get('/pay-documents')
 export async function numberedCompany(server) {
   const company = await server.createCompany();
   const manager = await company.hire({ fullName: 'Mei Tan', role: 'approver' });
-  const hire = (fullName, employeeNumber) => company.hire({ fullName, employeeNumber, approverId: manager.id });
+  const hire = (fullName, employeeNumber) =>
+    company.hire({ fullName, employeeNumber, approverId: manager.id });
   return {
     ...company,
     manager,

@@ -9,7 +9,11 @@ async function build(draw) {
   return Buffer.from(await document.save());
 }
 
-const showing = (text) => `BT /F1 12 Tf 14 TL 60 760 Td ${text.split('\n').map((line) => `(${line}) '`).join(' ')} ET`;
+const showing = (text) =>
+  `BT /F1 12 Tf 14 TL 60 760 Td ${text
+    .split('\n')
+    .map((line) => `(${line}) '`)
+    .join(' ')} ET`;
 
 /** Each page's text is a form XObject inside another, and one Resources dictionary lists them all. */
 export const sharedResourcesPdf = (texts, { inherited = false } = {}) =>
@@ -51,7 +55,10 @@ export const formFieldsPdf = (people) =>
   build((document, font) => {
     for (const [index, values] of people.entries()) {
       const page = document.addPage();
-      for (const [row, [caption, value]] of Object.entries({ 'Employee No': values.number, Pay: values.pay }).entries()) {
+      for (const [row, [caption, value]] of Object.entries({
+        'Employee No': values.number,
+        Pay: values.pay,
+      }).entries()) {
         const y = 760 - row * 40;
         page.drawText(caption, { font, size: 12, x: 60, y });
         const field = document.getForm().createTextField(`statements.${index}.${row}`);
@@ -66,24 +73,33 @@ export const croppedPagesPdf = (texts) =>
   build((document, font) => {
     for (const shown of texts.keys()) {
       const page = document.addPage();
-      texts.forEach((text, index) => page.drawText(text, { font, size: 12, x: 60, y: 760 + (shown - index) * 842 }));
+      texts.forEach((text, index) =>
+        page.drawText(text, { font, size: 12, x: 60, y: 760 + (shown - index) * 842 }),
+      );
     }
   });
 
 /** Has a signature's dictionary, which is all that marks a file as signed. */
 export async function signedPdf(texts) {
   const document = await PDFDocument.load(await linkedPagesPdf(texts));
-  document.context.register(document.context.obj({ Type: 'Sig', ByteRange: [0, 1, 2, 3], Contents: PDFString.of('00') }));
+  document.context.register(
+    document.context.obj({ Type: 'Sig', ByteRange: [0, 1, 2, 3], Contents: PDFString.of('00') }),
+  );
   return Buffer.from(await document.save({ useObjectStreams: false }));
 }
 
-const PASSWORD_PADDING = Buffer.from('28bf4e5e4e758a4164004e56fffa01082e2e00b6d0683e802f0ca9fe6453697a', 'hex');
+const PASSWORD_PADDING = Buffer.from(
+  '28bf4e5e4e758a4164004e56fffa01082e2e00b6d0683e802f0ca9fe6453697a',
+  'hex',
+);
 const md5 = (...parts) => createHash('md5').update(Buffer.concat(parts)).digest();
 
 // Node's OpenSSL no longer offers RC4.
 function rc4(key, bytes) {
   const box = [...Array(256).keys()];
-  const swap = (a, b) => { [box[a], box[b]] = [box[b], box[a]]; };
+  const swap = (a, b) => {
+    [box[a], box[b]] = [box[b], box[a]];
+  };
   for (let i = 0, j = 0; i < 256; i += 1) {
     j = (j + box[i] + key[i % key.length]) % 256;
     swap(i, j);
@@ -113,8 +129,18 @@ export async function lockedPdf(text, password) {
   context.assign(contents, context.stream(rc4(objectKey, showing(text))));
   const { node } = document.addPage();
   node.set(PDFName.Contents, contents);
-  node.set(PDFName.Resources, context.obj({ Font: { F1: { Type: 'Font', Subtype: 'Type1', BaseFont: 'Helvetica' } } }));
-  const encryption = { Filter: 'Standard', V: 1, R: 2, P: -4, O: hex(owner), U: hex(rc4(key, PASSWORD_PADDING)) };
+  node.set(
+    PDFName.Resources,
+    context.obj({ Font: { F1: { Type: 'Font', Subtype: 'Type1', BaseFont: 'Helvetica' } } }),
+  );
+  const encryption = {
+    Filter: 'Standard',
+    V: 1,
+    R: 2,
+    P: -4,
+    O: hex(owner),
+    U: hex(rc4(key, PASSWORD_PADDING)),
+  };
   context.trailerInfo.Encrypt = context.register(context.obj(encryption));
   context.trailerInfo.ID = context.obj([hex(id), hex(id)]);
   return Buffer.from(await document.save({ useObjectStreams: false }));

@@ -4,6 +4,8 @@ import { fold, hasLetter } from './directory.js';
 const STANDARD_LABELS = String.raw`(?:employee|staff)[\s._-]*(?:number|no|id)(?:\s+(?:number|no))?(?!\p{L})|(?:employee|staff)\s*#`;
 const EMAIL = /(?<![\p{L}\p{N}._%+'-])[\p{L}\p{N}._%+'-]+@[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)*/gu;
 const AFTER_LABEL = /^[\s.:#=_()-]+/;
+// Nothing, or what numbers a box on a form: "d", "12a.".
+const BOX_MARK = /^((\d{1,2}\p{L}?|\p{L})[.)]?\s)?$/u;
 const ROWS_BELOW_LABEL = 3;
 
 const distinct = (list) => [...new Set(list)];
@@ -64,7 +66,7 @@ export function findInText(directory, pageRows, labels = labelPattern()) {
   const rows = pageRows.map((cells) =>
     cells.map((cell) => {
       const text = fold(cell.text);
-      return { ...cell, text, startsWithLabel: /^(\S{1,3}\s)?$/.test(text.split(labels)[0]) };
+      return { ...cell, text, startsWithLabel: BOX_MARK.test(text.split(labels)[0]) };
     }),
   );
   const labelled = rows.flatMap((cells, row) =>
