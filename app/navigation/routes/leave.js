@@ -1,1 +1,86 @@
-export default {};
+import LeaveDetail from '../../screens/Leave/LeaveDetail';
+import LeaveForm from '../../screens/Leave/LeaveForm';
+import LeaveList from '../../screens/Leave/LeaveList';
+import LeaveStatement from '../../screens/Leave/LeaveStatement';
+import TeamCalendar from '../../screens/Leave/TeamCalendar';
+
+const adminScreens = [
+  {
+    name: 'LeaveTypes',
+    path: 'admin/leave-types',
+    title: 'Leave types',
+    load: () => import('../../screens/Leave/LeaveTypes'),
+  },
+  {
+    name: 'LeaveTypeForm',
+    path: 'admin/leave-types/edit',
+    title: 'Leave type',
+    parent: 'LeaveTypes',
+    load: () => import('../../screens/Leave/LeaveTypeForm'),
+  },
+  {
+    name: 'Entitlements',
+    path: 'admin/entitlements',
+    title: 'Entitlements',
+    load: () => import('../../screens/Leave/Entitlements'),
+  },
+  {
+    name: 'EmployeeLeave',
+    path: 'admin/entitlements/:employeeId',
+    title: 'Leave',
+    parent: 'Entitlements',
+    load: () => import('../../screens/Leave/EmployeeLeave'),
+  },
+  {
+    name: 'RecordLeave',
+    path: 'admin/entitlements/:employeeId/record',
+    title: 'Record leave',
+    parent: 'Entitlements',
+    load: () => import('../../screens/Leave/RecordLeave'),
+  },
+  { name: 'YearEnd', path: 'admin/year-end', title: 'Year end', load: () => import('../../screens/Leave/YearEnd') },
+  { name: 'Holidays', path: 'admin/holidays', title: 'Holidays', load: () => import('../../screens/Leave/Holidays') },
+  {
+    name: 'PublicHolidays',
+    path: 'admin/holidays/public',
+    title: 'Load public holidays',
+    parent: 'Holidays',
+    load: () => import('../../screens/Leave/PublicHolidays'),
+  },
+  {
+    name: 'LeaveRecount',
+    path: 'admin/leave-recount',
+    title: 'Recount leave',
+    parent: 'Holidays',
+    load: () => import('../../screens/Leave/LeaveRecount'),
+  },
+  {
+    name: 'LeaveExports',
+    path: 'admin/leave-exports',
+    title: 'Leave exports',
+    load: () => import('../../screens/Leave/LeaveExports'),
+  },
+];
+
+const section = (screen, icon, description) => {
+  const { title } = adminScreens.find(({ name }) => name === screen);
+  return { title, description, icon, group: 'Leave', screen };
+};
+
+export default {
+  tab: { name: 'Leave', path: 'leave', title: 'Leave', icon: 'calendar', component: LeaveList },
+  screens: [
+    { name: 'LeaveForm', path: 'leave/apply', title: 'Apply for leave', component: LeaveForm },
+    { name: 'LeaveDetail', path: 'leave/requests/:id', title: 'Leave request', component: LeaveDetail },
+    { name: 'LeaveStatement', path: 'leave/balances/:leaveTypeId', title: 'Balance', component: LeaveStatement },
+    { name: 'TeamCalendar', path: 'leave/team', title: 'Team calendar', component: TeamCalendar },
+    ...adminScreens.map((screen) => ({ ...screen, access: 'admin' })),
+  ],
+  adminSections: [
+    section('LeaveTypes', 'pricetags-outline', 'Default days, half days and carry-over'),
+    section('Entitlements', 'grid-outline', "Everyone's days and leave, year by year"),
+    section('Holidays', 'sunny-outline', 'Days off that leave does not count'),
+    section('YearEnd', 'arrow-redo-outline', 'Carry unused days into the next year'),
+    section('LeaveExports', 'download-outline', 'Balances and leave taken, for Excel'),
+  ],
+};

@@ -1,0 +1,30 @@
+import { adjustmentSchema } from '../../../core/leave/schemas';
+import useSheetForm from '../../hooks/leave/useSheetForm';
+import { useAdjustBalanceMutation } from '../../services/api/leave';
+import { toNumber } from '../../utils/numberText';
+import { NumberField, TextField } from '../common';
+import FormSheet from './FormSheet';
+
+export default function AdjustmentSheet({ person, balance: { leaveTypeId, year, name }, onClose }) {
+  const [adjust] = useAdjustBalanceMutation();
+  const form = useSheetForm({
+    initialValues: { days: '', reason: '' },
+    schema: adjustmentSchema,
+    toBody: ({ days, reason }) => ({ employeeId: person.id, leaveTypeId, year, days: toNumber(days), reason }),
+    mutate: adjust,
+    done: () => 'Balance adjusted',
+    onClose,
+  });
+  return (
+    <FormSheet form={form} title={`Adjust ${name} ${year}`} submitTitle="Save" onClose={onClose}>
+      <NumberField label="Days" required signed hint="2 adds two days; -2 takes two away." {...form.field('days')} />
+      <TextField
+        label="Reason"
+        required
+        multiline
+        hint={`${person.fullName} sees this in the statement.`}
+        {...form.field('reason')}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,32 @@
+import { describeDays } from '../../utils/leaveText';
+import { Card, DetailRow, ListRow, Section, Stack } from '../common';
+import AbsenceRow from './AbsenceRow';
+import RequestFacts from './RequestFacts';
+
+// What an approver weighs: the request, the balance before and after, and who else is away.
+export default function ApprovalDetails({ item }) {
+  const limited = item.balances.filter(({ after }) => after !== null);
+  return (
+    <Stack gap="xl">
+      <RequestFacts request={item} />
+      {limited.map(({ year, before, after }) => (
+        <Section key={year} title={`Balance for ${year}`}>
+          <Card divided>
+            <DetailRow label="Before" value={describeDays(before)} />
+            <DetailRow label="After approval" strong value={describeDays(after)} />
+          </Card>
+        </Section>
+      ))}
+      <Section title="Also away then">
+        <Card divided>
+          {item.othersAway.length === 0 && (
+            <ListRow icon="people-outline" tone="success" title="Nobody else in the team" />
+          )}
+          {item.othersAway.map((person) => (
+            <AbsenceRow key={person.employeeId} person={person} />
+          ))}
+        </Card>
+      </Section>
+    </Stack>
+  );
+}

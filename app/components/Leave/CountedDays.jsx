@@ -1,0 +1,39 @@
+import { daysBetween } from '../../../core/common/dates';
+import { formatDay, plural } from '../../utils/format';
+import { formatRuns } from '../../utils/leaveText';
+import { Card, Icon, Row, Stack, Text } from '../common';
+
+const LINES_SHOWN = 6;
+
+function Lines({ icon, tone, title, lines }) {
+  const hidden = lines.length - LINES_SHOWN;
+  return (
+    <Row gap="sm" align="flex-start">
+      <Icon name={icon} tone={tone} />
+      <Stack grow gap="xxs">
+        <Text variant="strong">{title}</Text>
+        {[...lines.slice(0, LINES_SHOWN), ...(hidden > 0 ? [`and ${hidden} more`] : [])].map((line) => (
+          <Text key={line} variant="label" tone="secondary">
+            {line}
+          </Text>
+        ))}
+      </Stack>
+    </Row>
+  );
+}
+
+// Which of a request's dates count, and why the others do not.
+export default function CountedDays({ request: { startDate, endDate, dates }, holidays }) {
+  const within = holidays.filter(({ date }) => date >= startDate && date <= endDate);
+  const daysOff = daysBetween(startDate, endDate) + 1 - dates.length - new Set(within.map(({ date }) => date)).size;
+  const free = [
+    ...within.map(({ date, name }) => `${formatDay(date)}, ${name}`),
+    ...(daysOff > 0 ? [plural(daysOff, 'day off', 'days off')] : []),
+  ];
+  return (
+    <Card>
+      {dates.length > 0 && <Lines icon="checkmark-circle" tone="accent" title="Counted" lines={formatRuns(dates)} />}
+      {free.length > 0 && <Lines icon="sunny" tone="info" title="Not counted" lines={free} />}
+    </Card>
+  );
+}

@@ -1,0 +1,23 @@
+import { confirmDiscard } from '../../hooks/useUnsavedPrompt';
+import { Button, FormError, Sheet } from '../common';
+
+export default function FormSheet({ form, title, submitTitle, tone, onClose, children }) {
+  async function close() {
+    if (!form.dirty || (await confirmDiscard())) onClose();
+  }
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={close}
+      footer={
+        <>
+          <FormError error={form.error} />
+          <Button title={submitTitle} tone={tone} loading={form.submitting} onPress={form.submit} />
+        </>
+      }
+    >
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,75 @@
+import { isoWeekday } from '../../../core/common/dates';
+import { SPACING } from '../../constants';
+import { withPart } from '../../utils/leaveText';
+import { Card, Icon, MonthGrid, Text } from '../common';
+import DayMark from './DayMark';
+import Legend from './Legend';
+
+const HOLIDAY = <Icon name="sunny" size="xs" tone="info" />;
+const KINDS = {
+  asked: { tone: 'accent', label: 'This request' },
+  approved: { tone: 'success', label: 'Approved' },
+  pending: { tone: 'warning', label: 'Pending' },
+};
+
+// What holds each date of the month, as `{date: [{kind, part}]}`. The new request comes last, so a clash shows.
+function holdsByDate(requests, asked, month) {
+  const holds = {};
+  const add = (kind, dates) => {
+    for (const { date, part } of dates) {
+      if (date.startsWith(month)) holds[date] = [...(holds[date] ?? []), { kind, part }];
+    }
+  };
+  requests.forEach(({ status, dates }) => add(status === 'pending' ? 'pending' : 'approved', dates));
+  add('asked', asked?.dates ?? []);
+  return holds;
+}
+
+function toneOfHalf(holds, otherHalf) {
+  const holders = holds.filter(({ part }) => part !== otherHalf);
+  return holders.length > 1 ? 'danger' : (KINDS[holders[0]?.kind]?.tone ?? null);
+}
+
+export default function PlannerCalendar({ plan: { planner, request, today }, picker }) {
+  const holds = holdsByDate(planner.ledger.requests, request, picker.month);
+  const holidayOn = (date) => planner.holidays.find((holiday) => holiday.date === date);
+  const isDayOff = (date) => !planner.workdays.includes(isoWeekday(date));
+
+  const renderDay = (date) => {
+    if (holds[date]) return <DayMark am={toneOfHalf(holds[date], 'pm')} pm={toneOfHalf(holds[date], 'am')} />;
+    return holidayOn(date) && HOLIDAY;
+  };
+  const describeDay = (date) =>
+    [
+      holidayOn(date)?.name ?? (isDayOff(date) && 'day off'),
+      ...(holds[date] ?? []).map(({ kind, part }) => withPart(KINDS[kind].label.toLowerCase(), part)),
+    ]
+      .filter(Boolean)
+      .join(', ');
+
+  return (
+    <Card gap="sm" style={{ paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm }}>
+      <MonthGrid
+        month={picker.month}
+        onMonthChange={picker.setMonth}
+        today={today}
+        selected={request?.startDate}
+        selectedUntil={request?.endDate}
+        onSelect={picker.pickDay}
+        renderDay={renderDay}
+        describeDay={describeDay}
+        isMuted={(date) => isDayOff(date) || Boolean(holidayOn(date))}
+      />
+      <Legend
+        justify="center"
+        entries={[
+          ...Object.values(KINDS).map(({ tone, label }) => ({ label, mark: <DayMark am={tone} /> })),
+          { label: 'Holiday', mark: HOLIDAY },
+        ]}
+      />
+      <Text variant="caption" tone="secondary" align="center">
+        {picker.isOpen ? 'For more than one day, choose the last day.' : 'Choose the first day, then the last.'}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import useRangePicker from '../../hooks/leave/useRangePicker';
+import { offeredTypes } from '../../hooks/leave/useRequestForm';
+import { Button, ChoiceField, Columns, FormError, Screen, SelectField, Stack } from '../common';
+import { AttachmentField } from '../Files';
+import CountedDays from './CountedDays';
+import PeriodFields from './PeriodFields';
+import PlannerCalendar from './PlannerCalendar';
+import RequestTotal from './RequestTotal';
+
+const MOST_TYPES_IN_VIEW = 6;
+
+// The leave form over a `plan` from useRequestForm. Children are the fields between the dates and the attachment.
+export default function RequestEditor({ plan, submitTitle, attachmentProps, notice, children }) {
+  const { form, planner, type, request, problem, today } = plan;
+  const picker = useRangePicker(form, today);
+  const options = offeredTypes(planner).map(({ id, name }) => ({ value: id, label: name }));
+  const TypeField = options.length > MOST_TYPES_IN_VIEW ? SelectField : ChoiceField;
+  const isShownAtField = problem && form.errorOf(problem.field);
+
+  return (
+    <Screen
+      gap="lg"
+      footer={
+        <>
+          <FormError error={form.error ?? (!isShownAtField && !form.submitting && problem)} />
+          <RequestTotal plan={plan} />
+          <Button title={submitTitle} loading={form.submitting} onPress={form.submit} />
+        </>
+      }
+    >
+      {notice}
+      <Columns gap="xl">
+        <Stack>
+          <TypeField label="Leave type" required options={options} {...form.field('leaveTypeId')} />
+          <PlannerCalendar plan={plan} picker={picker} />
+        </Stack>
+        <Stack>
+          <PeriodFields form={form} allowHalfDay={!!type?.allowHalfDay} onStartChange={picker.typeStart} />
+          {!!request && <CountedDays request={request} holidays={planner.holidays} />}
+          {children}
+          <AttachmentField label="Attachment" {...attachmentProps} {...form.field('attachment')} />
+        </Stack>
+      </Columns>
+    </Screen>
+  );
+}

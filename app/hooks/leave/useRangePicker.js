@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { isDate } from '../../../core/common/dates';
+
+const monthOf = (date) => date.slice(0, 'YYYY-MM'.length);
+
+/** Picks a form's dates on a calendar: one tap chooses a day, and a second stretches it into a range. */
+export default function useRangePicker(form, today) {
+  const { startDate, endDate } = form.values;
+  const [anchor, setAnchor] = useState(null);
+  const [month, setMonth] = useState(monthOf(isDate(startDate) ? startDate : today));
+  const isOpen = anchor !== null && anchor === startDate && anchor === endDate;
+
+  function pickDay(date) {
+    const [first, last] = isOpen ? [anchor, date].sort() : [date, date];
+    form.setValues({ startDate: first, endDate: last, startHalf: 'full', endHalf: 'full' });
+    setAnchor(isOpen ? null : date);
+  }
+
+  function typeStart(date) {
+    const isComplete = isDate(date);
+    form.setValues({ startDate: date, ...(isComplete && endDate < date && { endDate: date }) });
+    if (isComplete) setMonth(monthOf(date));
+  }
+
+  return { month, setMonth, isOpen, pickDay, typeStart };
+}

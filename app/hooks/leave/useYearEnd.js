@@ -1,0 +1,37 @@
+import { addDays, yearOf } from '../../../core/common/dates';
+import { useRunYearEndMutation, useYearEndInfiniteQuery } from '../../services/api/leave';
+import { confirm } from '../../utils/confirm';
+import { plural } from '../../utils/format';
+import { showToast } from '../../utils/toast';
+import useCompanyTime from '../useCompanyTime';
+import useYearParam from './useYearParam';
+
+// The year to close is the one whose end is nearest.
+const HALF_A_YEAR = 182;
+
+function describeOutcome({ year, closed, heldBack }) {
+  return {
+    tone: heldBack ? 'warning' : 'success',
+    title: closed ? `${year} closed for ${plural(closed, 'person', 'people')}` : 'Nothing needed changing',
+    message: heldBack ? `${plural(heldBack, 'person', 'people')} kept the earlier cap. The list says why.` : undefined,
+  };
+}
+
+export default function useYearEnd() {
+  const { today } = useCompanyTime();
+  const [year, setYear] = useYearParam(yearOf(addDays(today, -HALF_A_YEAR)));
+  const query = useYearEndInfiniteQuery({ year });
+  const [send, { isLoading, error }] = useRunYearEndMutation();
+
+  async function run() {
+    const agreed = await confirm({
+      title: `Close ${year} for everyone?`,
+      message: `The days in the preview become available in ${year + 1}. It is safe to run this again.`,
+      confirmLabel: `Close ${year}`,
+    });
+    const { data } = agreed ? await send({ year }) : {};
+    if (data) showToast(describeOutcome(data));
+  }
+
+  return { year, setYear, thisYear: yearOf(today), query, error, isRunning: isLoading, run };
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { Button, FormError, Grid, IconButton, ListRow, QueryList, Screen } from '../../components/common';
+import DateTile from '../../components/Leave/DateTile';
+import HolidaySheet from '../../components/Leave/HolidaySheet';
+import RecountNotice from '../../components/Leave/RecountNotice';
+import YearPager from '../../components/Leave/YearPager';
+import useYearParam from '../../hooks/leave/useYearParam';
+import { useHolidaysQuery, useRemoveHolidayMutation } from '../../services/api/leave';
+import { confirm } from '../../utils/confirm';
+import { formatLongDate } from '../../utils/format';
+
+export default function Holidays({ navigation }) {
+  const [year, setYear] = useYearParam();
+  const [isAdding, setAdding] = useState(false);
+  const query = useHolidaysQuery({ year });
+  const [remove, { error }] = useRemoveHolidayMutation();
+  const load = () => navigation.navigate('PublicHolidays', { year });
+
+  async function askToRemove({ id, name, date }) {
+    const message = `${formatLongDate(date)} will count as leave in new requests.`;
+    if (await confirm({ title: `Remove ${name}?`, message, confirmLabel: 'Remove', tone: 'danger' })) remove({ id });
+  }
+
+  function showAdded(itsYear) {
+    setAdding(false);
+    setYear(itsYear);
+  }
+
+  return (
+    <Screen
+      width="form"
+      onRefresh={query.refetch}
+      footer={
+        <>
+          <FormError error={error} />
+          <Grid>
+            <Button title="Public holidays" variant="outline" icon="globe-outline" onPress={load} />
+            <Button title="Add holiday" icon="add" onPress={() => setAdding(true)} />
+          </Grid>
+        </>
+      }
+    >
+      <YearPager year={year} onChange={setYear} />
+      <RecountNotice />
+      <QueryList
+        query={query}
+        renderItem={(holiday) => (
+          <ListRow
+            leading={<DateTile date={holiday.date} tone="info" />}
+            title={holiday.name}
+            subtitle={formatLongDate(holiday.date)}
+            actions={
+              <IconButton icon="trash-outline" label={`Remove ${holiday.name}`} onPress={() => askToRemove(holiday)} />
+            }
+          />
+        )}
+        empty={{
+          icon: 'sunny-outline',
+          title: `No holidays in ${year}`,
+          message: 'Holidays are not counted as leave.',
+          action: { title: 'Load them for your country', onPress: load },
+        }}
+      />
+      {isAdding && <HolidaySheet onAdded={showAdded} onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { Avatar, Button, FormError, itemsOf, ListRow, QueryList, Screen, Text } from '../../components/common';
+import { useRecountQuery, useRunRecountMutation } from '../../services/api/leave';
+import { plural } from '../../utils/format';
+import { describeDays, formatPeriod } from '../../utils/leaveText';
+import { showToast } from '../../utils/toast';
+
+const drawRequest = ({ employeeName, leaveTypeName, days, newDays, problem, ...period }) => (
+  <ListRow
+    leading={<Avatar name={employeeName} />}
+    title={employeeName}
+    subtitle={`${leaveTypeName}, ${formatPeriod(period)}`}
+    value={`${days} → ${describeDays(newDays)}`}
+  >
+    {(!!problem || newDays === 0) && (
+      <Text variant="label" tone={problem ? 'danger' : 'warning'}>
+        {problem ? `Stays as it is. ${problem}` : 'No working day is left, so it will be cancelled.'}
+      </Text>
+    )}
+  </ListRow>
+);
+
+export default function LeaveRecount() {
+  const query = useRecountQuery();
+  const [send, { isLoading, error }] = useRunRecountMutation();
+  const requestIds = itemsOf(query.data)
+    .filter(({ problem }) => !problem)
+    .map(({ id }) => id);
+
+  async function recount() {
+    const { data } = await send({ requestIds });
+    if (data) showToast({ tone: 'success', title: `${plural(data.recounted, 'request')} recounted` });
+  }
+
+  return (
+    <Screen
+      scroll={false}
+      width="form"
+      footer={
+        requestIds.length > 0 && (
+          <>
+            <FormError error={error} />
+            <Button title={`Recount ${plural(requestIds.length, 'request')}`} loading={isLoading} onPress={recount} />
+          </>
+        )
+      }
+    >
+      <QueryList
+        query={query}
+        renderItem={drawRequest}
+        sectionOf={({ problem }) => (problem ? 'Cannot be recounted yet' : 'Counted differently now')}
+        select={(items) => [...items].sort((one, other) => Boolean(one.problem) - Boolean(other.problem))}
+        empty={{
+          icon: 'checkmark-circle-outline',
+          tone: 'success',
+          title: 'Nothing to recount',
+          message: 'Every open and future request matches the holidays and working days.',
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { Banner, Button, Card, DetailRow, Grid, QueryView, Screen, Section } from '../../components/common';
+import AdjustmentSheet from '../../components/Leave/AdjustmentSheet';
+import BalanceBar from '../../components/Leave/BalanceBar';
+import BalanceFigure from '../../components/Leave/BalanceFigure';
+import EntitlementSheet from '../../components/Leave/EntitlementSheet';
+import StatementLine from '../../components/Leave/StatementLine';
+import YearPager from '../../components/Leave/YearPager';
+import useYearParam from '../../hooks/leave/useYearParam';
+import useHeader from '../../hooks/useHeader';
+import { useLeaveStatementQuery } from '../../services/api/leave';
+import { describeDays, describeExpiring } from '../../utils/leaveText';
+
+const SHEETS = { entitlement: EntitlementSheet, adjustment: AdjustmentSheet };
+
+// `employeeId` is given only when an admin comes from the console, and brings the admin's actions with it.
+export default function LeaveStatement({ route }) {
+  const { leaveTypeId, employeeId } = route.params;
+  const [year, setYear] = useYearParam();
+  const [sheet, setSheet] = useState(null);
+  const query = useLeaveStatementQuery({ leaveTypeId, year, employeeId });
+  const { name, employeeName, unlimited = true } = query.currentData ?? {};
+  useHeader({ title: name && (employeeId ? `${name} · ${employeeName}` : name) });
+  const OpenSheet = SHEETS[sheet];
+
+  const adminActions = !!employeeId && !unlimited && (
+    <Grid minWidth={120}>
+      <Button title="Set entitlement" variant="outline" onPress={() => setSheet('entitlement')} />
+      <Button title="Adjust" variant="outline" onPress={() => setSheet('adjustment')} />
+    </Grid>
+  );
+
+  return (
+    <Screen width="form" onRefresh={query.refetch} footer={adminActions}>
+      <YearPager year={year} onChange={setYear} />
+      <QueryView query={query}>
+        {(statement) => (
+          <>
+            <Card>
+              <BalanceFigure balance={statement} />
+              <BalanceBar balance={statement} height={12} />
+            </Card>
+            {statement.expiring > 0 && (
+              <Banner
+                tone="warning"
+                icon="hourglass"
+                title={describeExpiring(statement)}
+                message="They were carried over. Leave taken up to that date uses them first."
+              />
+            )}
+            <Section title="How it adds up">
+              <Card divided>
+                {statement.lines.map((line, index) => (
+                  <StatementLine key={line.requestId ?? `${line.kind} ${index}`} line={line} statement={statement} />
+                ))}
+                <DetailRow
+                  strong
+                  label={unlimited ? 'Taken' : 'Remaining'}
+                  value={describeDays(unlimited ? statement.taken : statement.available)}
+                />
+              </Card>
+            </Section>
+            {!!OpenSheet && (
+              <OpenSheet
+                person={{ id: employeeId, fullName: employeeName }}
+                balance={statement}
+                onClose={() => setSheet(null)}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { useState } from 'react';
+import { QueryView, Screen, Skeleton } from '../../components/common';
+import TeamMonth from '../../components/Leave/TeamMonth';
+import useCompanyTime from '../../hooks/useCompanyTime';
+import { useLeaveTeamQuery } from '../../services/api/leave';
+
+export default function TeamCalendar({ route }) {
+  const { today } = useCompanyTime();
+  const [month, setMonth] = useState(today.slice(0, 'YYYY-MM'.length));
+  const query = useLeaveTeamQuery({ month, employeeId: route.params?.employeeId });
+  return (
+    <Screen onRefresh={query.refetch}>
+      <QueryView keepPrevious query={query} skeleton={<Skeleton height={380} />}>
+        {(team) => <TeamMonth team={team} month={team.month} onMonthChange={setMonth} today={today} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { api, pagedList } from './api';
+
+const ALL = 200;
+const CHANGES_LEAVE = ['Leave', 'Home', 'Approvals'];
+const READS_LEAVE = { providesTags: ['Leave'] };
+const NOT_KEPT = { keepUnusedDataFor: 0, extraOptions: { memoryOnly: true } };
+
+export const {
+  useLeaveTypesQuery,
+  useLeaveBalancesQuery,
+  useLeaveStatementQuery,
+  useLeavePlannerQuery,
+  useLeaveTeamQuery,
+  useLeaveRequestsInfiniteQuery,
+  useLeaveRequestQuery,
+  useApplyForLeaveMutation,
+  useCancelLeaveMutation,
+  useRecordLeaveMutation,
+  useShortenLeaveMutation,
+  useRevokeLeaveMutation,
+  useAddLeaveTypeMutation,
+  useChangeLeaveTypeMutation,
+  useEntitlementsInfiniteQuery,
+  useSetEntitlementMutation,
+  useAdjustBalanceMutation,
+  useGrantLeaveMutation,
+  useYearEndInfiniteQuery,
+  useRunYearEndMutation,
+  useHolidaysQuery,
+  useHolidayPlacesQuery,
+  useHolidaySuggestionsQuery,
+  useAddHolidaysMutation,
+  useRemoveHolidayMutation,
+  useRecountQuery,
+  useRunRecountMutation,
+} = api.injectEndpoints({
+  endpoints(build) {
+    const read = (url, options = READS_LEAVE) => build.query({ query: (params) => ({ url, params }), ...options });
+    const readAll = (url, arrange) =>
+      build.query({
+        query: (params) => ({ url, params: { ...params, limit: ALL } }),
+        transformResponse: ({ items }) => arrange(items),
+        ...READS_LEAVE,
+      });
+    const write = (method, path) =>
+      build.mutation({
+        query: ({ id, idempotencyKey, ...body }) => ({ url: path.replace(':id', id), method, body, idempotencyKey }),
+        invalidatesTags: CHANGES_LEAVE,
+      });
+
+    return {
+      leaveTypes: readAll('/leave/types', (types) => types.reverse()),
+      leaveBalances: read('/leave/balances'),
+      leaveStatement: read('/leave/statement'),
+      leavePlanner: read('/leave/planner'),
+      leaveTeam: read('/leave/team'),
+      leaveRequests: pagedList(build, '/leave/requests', READS_LEAVE),
+      leaveRequest: build.query({
+        query: (id) => ({ url: `/leave/requests/${encodeURIComponent(id)}` }),
+        providesTags: ['Leave', 'Approvals'],
+      }),
+      applyForLeave: write('POST', '/leave/requests'),
+      cancelLeave: write('POST', '/leave/requests/:id/cancel'),
+      recordLeave: write('POST', '/leave/records'),
+      shortenLeave: write('POST', '/leave/requests/:id/shorten'),
+      revokeLeave: write('POST', '/leave/requests/:id/revoke'),
+      addLeaveType: write('POST', '/leave/types'),
+      changeLeaveType: write('PATCH', '/leave/types/:id'),
+      entitlements: pagedList(build, '/leave/entitlements', { ...READS_LEAVE, ...NOT_KEPT }),
+      setEntitlement: write('PUT', '/leave/entitlements'),
+      adjustBalance: write('POST', '/leave/adjustments'),
+      grantLeave: write('POST', '/leave/grants'),
+      yearEnd: pagedList(build, '/leave/year-end', { ...READS_LEAVE, ...NOT_KEPT }),
+      runYearEnd: write('POST', '/leave/year-end'),
+      holidays: readAll('/holidays', (days) => days.sort((one, other) => one.date.localeCompare(other.date))),
+      holidayPlaces: read('/holidays/places', NOT_KEPT),
+      holidaySuggestions: read('/holidays/suggestions', NOT_KEPT),
+      addHolidays: write('POST', '/holidays/batch'),
+      removeHoliday: write('DELETE', '/holidays/:id'),
+      recount: read('/leave/recount', { providesTags: ['Leave', 'Session', 'Employees'], ...NOT_KEPT }),
+      runRecount: write('POST', '/leave/recount'),
+    };
+  },
+});
