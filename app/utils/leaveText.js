@@ -6,7 +6,8 @@ export { describeDays };
 
 export const PART_NAMES = { full: 'Full day', am: 'Morning', pm: 'Afternoon' };
 
-export const withPart = (text, part) => (part === 'full' ? text : `${text} (${PART_NAMES[part].toLowerCase()})`);
+export const withPart = (text, part) =>
+  part === 'full' ? text : `${text} (${PART_NAMES[part].toLowerCase()})`;
 
 export const signedDays = (days) => `${days > 0 ? '+' : ''}${days}`.replace('-', '−');
 

@@ -13,6 +13,7 @@ import {
   TimeField,
   WeekdaysField,
 } from '../common';
+import RecountNotice from '../Leave/RecountNotice';
 
 export default function SettingsForm({ settings }) {
   const form = useSettingsForm(settings);
@@ -25,6 +26,7 @@ export default function SettingsForm({ settings }) {
 
   return (
     <Screen width="form" gap="xxl" footer={footer}>
+      <RecountNotice />
       <Section title="Company" description={`Staff sign in with the company code ${settings.code}.`}>
         <Card gap="lg">
           <TextField label="Company name" {...form.field('name')} />

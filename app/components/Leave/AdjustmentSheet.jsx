@@ -10,14 +10,26 @@ export default function AdjustmentSheet({ person, balance: { leaveTypeId, year, 
   const form = useSheetForm({
     initialValues: { days: '', reason: '' },
     schema: adjustmentSchema,
-    toBody: ({ days, reason }) => ({ employeeId: person.id, leaveTypeId, year, days: toNumber(days), reason }),
+    toBody: ({ days, reason }) => ({
+      employeeId: person.id,
+      leaveTypeId,
+      year,
+      days: toNumber(days),
+      reason,
+    }),
     mutate: adjust,
     done: () => 'Balance adjusted',
     onClose,
   });
   return (
     <FormSheet form={form} title={`Adjust ${name} ${year}`} submitTitle="Save" onClose={onClose}>
-      <NumberField label="Days" required signed hint="2 adds two days; -2 takes two away." {...form.field('days')} />
+      <NumberField
+        label="Days"
+        required
+        signed
+        hint="2 adds two days; -2 takes two away."
+        {...form.field('days')}
+      />
       <TextField
         label="Reason"
         required

@@ -25,14 +25,17 @@ function Lines({ icon, tone, title, lines }) {
 // Which of a request's dates count, and why the others do not.
 export default function CountedDays({ request: { startDate, endDate, dates }, holidays }) {
   const within = holidays.filter(({ date }) => date >= startDate && date <= endDate);
-  const daysOff = daysBetween(startDate, endDate) + 1 - dates.length - new Set(within.map(({ date }) => date)).size;
+  const daysOff =
+    daysBetween(startDate, endDate) + 1 - dates.length - new Set(within.map(({ date }) => date)).size;
   const free = [
     ...within.map(({ date, name }) => `${formatDay(date)}, ${name}`),
     ...(daysOff > 0 ? [plural(daysOff, 'day off', 'days off')] : []),
   ];
   return (
     <Card>
-      {dates.length > 0 && <Lines icon="checkmark-circle" tone="accent" title="Counted" lines={formatRuns(dates)} />}
+      {dates.length > 0 && (
+        <Lines icon="checkmark-circle" tone="accent" title="Counted" lines={formatRuns(dates)} />
+      )}
       {free.length > 0 && <Lines icon="sunny" tone="info" title="Not counted" lines={free} />}
     </Card>
   );

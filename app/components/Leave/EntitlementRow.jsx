@@ -15,7 +15,9 @@ const CELL = {
 
 function describeFigure({ grantSource, entitled, carried }) {
   if (grantSource === 'none' && !entitled && !carried) return 'Not set';
-  return carried ? `${entitled} + ${carried} carried` : `${entitled}${grantSource === 'default' ? ' by default' : ''}`;
+  return carried
+    ? `${entitled} + ${carried} carried`
+    : `${entitled}${grantSource === 'default' ? ' by default' : ''}`;
 }
 
 // A person, who opens their leave, and a cell for each type, which opens its entitlement.

@@ -35,9 +35,16 @@ export default function EntitlementSheet({ person, balance, onClose }) {
   });
 
   return (
-    <FormSheet form={form} title={`${name} ${year} for ${person.fullName}`} submitTitle="Save" onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={`${name} ${year} for ${person.fullName}`}
+      submitTitle="Save"
+      onClose={onClose}
+    >
       <NumberField label="Entitled days" hint={emptyMeans(balance)} {...form.field('entitledDays')} />
-      {adjusted !== 0 && <Text tone="secondary">Adjustments of {signedDays(adjusted)} come on top of this.</Text>}
+      {adjusted !== 0 && (
+        <Text tone="secondary">Adjustments of {signedDays(adjusted)} come on top of this.</Text>
+      )}
       <SwitchField
         label="Type the carried figure"
         hint="Otherwise the year end works it out, and keeps it up to date."

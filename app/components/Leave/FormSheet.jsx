@@ -2,9 +2,9 @@ import { confirmDiscard } from '../../hooks/useUnsavedPrompt';
 import { Button, FormError, Sheet } from '../common';
 
 export default function FormSheet({ form, title, submitTitle, tone, onClose, children }) {
-  async function close() {
+  const close = async () => {
     if (!form.dirty || (await confirmDiscard())) onClose();
-  }
+  };
   return (
     <Sheet
       visible

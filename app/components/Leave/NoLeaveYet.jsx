@@ -16,7 +16,9 @@ export default function NoLeaveYet({ hasTypes = false, compact }) {
       compact={compact}
       icon="calendar-outline"
       title={title}
-      message={isAdmin ? 'People can apply once they have leave to take.' : 'Your admin sets up leave for you.'}
+      message={
+        isAdmin ? 'People can apply once they have leave to take.' : 'Your admin sets up leave for you.'
+      }
       action={isAdmin && { title: action, onPress: () => navigation.navigate(screen) }}
     />
   );

@@ -5,7 +5,19 @@ import useCompanyTime from '../../hooks/useCompanyTime';
 import { useLeaveBalancesQuery, useLeaveRequestsInfiniteQuery } from '../../services/api/leave';
 import { describeDays, formatPeriod } from '../../utils/leaveText';
 import { describeStatus } from '../../utils/status';
-import { Button, Chips, Columns, ListRow, QueryList, QueryView, Screen, Section, Skeleton, Stack, StatusPill } from '../common';
+import {
+  Button,
+  Chips,
+  Columns,
+  ListRow,
+  QueryList,
+  QueryView,
+  Screen,
+  Section,
+  Skeleton,
+  Stack,
+  StatusPill,
+} from '../common';
 import BalanceCards from './BalanceCards';
 import DateTile from './DateTile';
 import YearPager from './YearPager';

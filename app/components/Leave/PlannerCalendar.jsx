@@ -68,7 +68,9 @@ export default function PlannerCalendar({ plan: { planner, request, today }, pic
         ]}
       />
       <Text variant="caption" tone="secondary" align="center">
-        {picker.isOpen ? 'For more than one day, choose the last day.' : 'Choose the first day, then the last.'}
+        {picker.isOpen
+          ? 'For more than one day, choose the last day.'
+          : 'Choose the first day, then the last.'}
       </Text>
     </Card>
   );

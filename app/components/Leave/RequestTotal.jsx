@@ -15,7 +15,8 @@ function linesOf({ planner, type, effects, today }) {
     return [{ asked: 'No days chosen', left }];
   }
   return effects.map(({ year, days, with: left }) => ({
-    asked: effects.length === 1 && year === thisYear ? describeDays(days) : `${describeDays(days)} in ${year}`,
+    asked:
+      effects.length === 1 && year === thisYear ? describeDays(days) : `${describeDays(days)} in ${year}`,
     left: describeLeft(left),
     tone: left < 0 ? 'danger' : 'accent',
   }));

@@ -15,7 +15,13 @@ export default function RevokeSheet({ request, onClose }) {
     onClose,
   });
   return (
-    <FormSheet form={form} title="Cancel this leave" submitTitle="Yes, cancel it" tone="danger" onClose={onClose}>
+    <FormSheet
+      form={form}
+      title="Cancel this leave"
+      submitTitle="Yes, cancel it"
+      tone="danger"
+      onClose={onClose}
+    >
       <Text tone="secondary">
         {request.employeeName} gets {describeDays(request.days)} back at once.
       </Text>

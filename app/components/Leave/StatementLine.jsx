@@ -7,11 +7,18 @@ import { ListRow, Text } from '../common';
 function describeGrant({ grantSource, granted, defaultDays, year }) {
   if (grantSource === 'none') return `Nothing has been granted for ${year}`;
   if (grantSource === 'own') return `Entitlement for ${year}`;
-  return granted === defaultDays ? 'The yearly default' : `${describeDays(defaultDays)} a year, pro-rated by join date`;
+  return granted === defaultDays
+    ? 'The yearly default'
+    : `${describeDays(defaultDays)} a year, pro-rated by join date`;
 }
 
 const LOOKS = {
-  granted: (_, statement) => ({ icon: 'add', tone: 'accent', title: 'Granted', subtitle: describeGrant(statement) }),
+  granted: (_, statement) => ({
+    icon: 'add',
+    tone: 'accent',
+    title: 'Granted',
+    subtitle: describeGrant(statement),
+  }),
   carried: (_, { year, expiresOn }) => ({
     icon: 'arrow-redo',
     tone: 'accent',

@@ -66,7 +66,13 @@ export default function TeamMonth({ team: { people, holidays, workdays }, month,
           {holidays
             .filter(({ date }) => !day || date === day)
             .map(({ date, name }) => (
-              <ListRow key={date + name} icon="sunny" tone="info" title={name} subtitle={formatLongDate(date)} />
+              <ListRow
+                key={date + name}
+                icon="sunny"
+                tone="info"
+                title={name}
+                subtitle={formatLongDate(date)}
+              />
             ))}
         </Card>
       </Section>

@@ -1,12 +1,27 @@
 import { isDate } from '../../../core/common/dates';
 import useTypeForm from '../../hooks/leave/useTypeForm';
 import { formatMonth } from '../../utils/format';
-import { Button, Card, FormError, Grid, NumberField, Screen, Section, SelectField, SwitchField, TextField } from '../common';
+import {
+  Button,
+  Card,
+  FormError,
+  Grid,
+  NumberField,
+  Screen,
+  Section,
+  SelectField,
+  SwitchField,
+  TextField,
+} from '../common';
 
 const LEAP_YEAR = 2000;
-const twoDigitsUpTo = (last) => Array.from({ length: last }, (_, index) => String(index + 1).padStart(2, '0'));
+const twoDigitsUpTo = (last) =>
+  Array.from({ length: last }, (_, index) => String(index + 1).padStart(2, '0'));
 
-const MONTHS = twoDigitsUpTo(12).map((value) => ({ value, label: formatMonth(`${LEAP_YEAR}-${value}`).split(' ')[0] }));
+const MONTHS = twoDigitsUpTo(12).map((value) => ({
+  value,
+  label: formatMonth(`${LEAP_YEAR}-${value}`).split(' ')[0],
+}));
 
 const daysOf = (month) =>
   twoDigitsUpTo(31)
@@ -16,7 +31,8 @@ const daysOf = (month) =>
 export default function TypeEditor({ type }) {
   const form = useTypeForm(type);
   const { unlimited, expiryMonth } = form.values;
-  const chooseMonth = (month) => form.setValues({ expiryMonth: month, expiryDay: daysOf(month).at(-1)?.value ?? '' });
+  const chooseMonth = (month) =>
+    form.setValues({ expiryMonth: month, expiryDay: daysOf(month).at(-1)?.value ?? '' });
 
   return (
     <Screen
@@ -37,15 +53,27 @@ export default function TypeEditor({ type }) {
         />
       )}
       <Card divided>
-        <SwitchField label="Half days" hint="A morning or an afternoon can be taken." {...form.field('allowHalfDay')} />
+        <SwitchField
+          label="Half days"
+          hint="A morning or an afternoon can be taken."
+          {...form.field('allowHalfDay')}
+        />
         <SwitchField
           label="Needs an attachment"
           hint="Such as a medical certificate."
           {...form.field('requiresAttachment')}
         />
-        <SwitchField label="Unlimited" hint="No balance is kept, as for unpaid leave." {...form.field('unlimited')} />
+        <SwitchField
+          label="Unlimited"
+          hint="No balance is kept, as for unpaid leave."
+          {...form.field('unlimited')}
+        />
         {!!type && (
-          <SwitchField label="Offered" hint="Turn off to retire it. Past requests stay." {...form.field('active')} />
+          <SwitchField
+            label="Offered"
+            hint="Turn off to retire it. Past requests stay."
+            {...form.field('active')}
+          />
         )}
       </Card>
       {!unlimited && (
@@ -64,7 +92,12 @@ export default function TypeEditor({ type }) {
               onChange={chooseMonth}
             />
             {!!expiryMonth && (
-              <SelectField label="Last day to use them" required options={daysOf(expiryMonth)} {...form.field('expiryDay')} />
+              <SelectField
+                label="Last day to use them"
+                required
+                options={daysOf(expiryMonth)}
+                {...form.field('expiryDay')}
+              />
             )}
           </Grid>
         </Section>

@@ -29,12 +29,13 @@ const styles = StyleSheet.create({
 });
 
 // The days of `month` (YYYY-MM), Monday first. `renderDay(date)` draws under a day's number and
-// `describeDay(date)` says the same in words; `isMuted(date)` greys a day off.
+// `describeDay(date)` says the same in words; `isMuted(date)` greys a day off. `selectedUntil` makes `selected` a range.
 export default function MonthGrid({
   month,
   onMonthChange,
   today,
   selected,
+  selectedUntil = selected,
   onSelect,
   renderDay,
   describeDay,
@@ -47,7 +48,8 @@ export default function MonthGrid({
 
   const drawDay = (_, index) => {
     const date = `${month}-${String(index + 1).padStart(2, '0')}`;
-    const isSelected = date === selected;
+    const isSelected = Boolean(selected) && date >= selected && date <= selectedUntil;
+    const isEnd = date === selected || date === selectedUntil;
     const spoken = [formatLongDate(date), date === today && 'today', describeDay?.(date)];
     return (
       <Day
@@ -56,13 +58,14 @@ export default function MonthGrid({
           ? {
               selected: isSelected,
               onPress: () => onSelect(date),
-              activeStyle: { backgroundColor: colors.field },
+              activeStyle: !isSelected && { backgroundColor: colors.field },
             }
           : { accessible: true })}
         style={[
           styles.column,
           styles.day,
-          { borderColor: isSelected ? colors.accent : 'transparent' },
+          { borderColor: isEnd ? colors.accent : 'transparent' },
+          isSelected && { backgroundColor: colors.accentTint },
           index === 0 && { marginStart: `${(getISODay(first) - 1) * COLUMN_PERCENT}%` },
         ]}
       >

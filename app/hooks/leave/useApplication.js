@@ -48,13 +48,20 @@ export default function useApplication(planner, stored) {
   }, [values, hasContent, save, discard]);
 
   async function startOver() {
-    const question = { title: 'Discard this draft?', confirmLabel: 'Discard', cancelLabel: 'Keep it', tone: 'danger' };
+    const question = {
+      title: 'Discard this draft?',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep it',
+      tone: 'danger',
+    };
     if (!(await confirm(question))) return;
     await discardAttachment(values.attachment);
     reset(blank);
   }
 
-  useHeader({ actions: hasContent ? [{ icon: 'trash-outline', label: 'Discard draft', onPress: startOver }] : [] });
+  useHeader({
+    actions: hasContent ? [{ icon: 'trash-outline', label: 'Discard draft', onPress: startOver }] : [],
+  });
 
   return { plan, draftError, saveDraft: () => save(values) };
 }

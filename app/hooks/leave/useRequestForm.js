@@ -27,7 +27,15 @@ export function periodOf({ startDate, endDate, startHalf, endHalf }, allowHalfDa
 }
 
 /** The leave form, counted as it is filled in by the functions that the server uses. */
-export default function useRequestForm({ planner, initialValues, schema, extraBody, validate, send, onSent }) {
+export default function useRequestForm({
+  planner,
+  initialValues,
+  schema,
+  extraBody,
+  validate,
+  send,
+  onSent,
+}) {
   const { today } = useCompanyTime();
   const typeOf = ({ leaveTypeId }) => offeredTypes(planner).find(({ id }) => id === leaveTypeId);
 

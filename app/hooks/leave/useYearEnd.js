@@ -13,7 +13,9 @@ function describeOutcome({ year, closed, heldBack }) {
   return {
     tone: heldBack ? 'warning' : 'success',
     title: closed ? `${year} closed for ${plural(closed, 'person', 'people')}` : 'Nothing needed changing',
-    message: heldBack ? `${plural(heldBack, 'person', 'people')} kept the earlier cap. The list says why.` : undefined,
+    message: heldBack
+      ? `${plural(heldBack, 'person', 'people')} kept the earlier cap. The list says why.`
+      : undefined,
   };
 }
 

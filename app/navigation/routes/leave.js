@@ -38,8 +38,18 @@ const adminScreens = [
     parent: 'Entitlements',
     load: () => import('../../screens/Leave/RecordLeave'),
   },
-  { name: 'YearEnd', path: 'admin/year-end', title: 'Year end', load: () => import('../../screens/Leave/YearEnd') },
-  { name: 'Holidays', path: 'admin/holidays', title: 'Holidays', load: () => import('../../screens/Leave/Holidays') },
+  {
+    name: 'YearEnd',
+    path: 'admin/year-end',
+    title: 'Year end',
+    load: () => import('../../screens/Leave/YearEnd'),
+  },
+  {
+    name: 'Holidays',
+    path: 'admin/holidays',
+    title: 'Holidays',
+    load: () => import('../../screens/Leave/Holidays'),
+  },
   {
     name: 'PublicHolidays',
     path: 'admin/holidays/public',
@@ -72,7 +82,12 @@ export default {
   screens: [
     { name: 'LeaveForm', path: 'leave/apply', title: 'Apply for leave', component: LeaveForm },
     { name: 'LeaveDetail', path: 'leave/requests/:id', title: 'Leave request', component: LeaveDetail },
-    { name: 'LeaveStatement', path: 'leave/balances/:leaveTypeId', title: 'Balance', component: LeaveStatement },
+    {
+      name: 'LeaveStatement',
+      path: 'leave/balances/:leaveTypeId',
+      title: 'Balance',
+      component: LeaveStatement,
+    },
     { name: 'TeamCalendar', path: 'leave/team', title: 'Team calendar', component: TeamCalendar },
     ...adminScreens.map((screen) => ({ ...screen, access: 'admin' })),
   ],

@@ -28,7 +28,9 @@ export default function Entitlements() {
   return (
     <Screen
       scroll={false}
-      footer={grantable.length > 0 && <Button title="Grant days" icon="add" onPress={() => setGranting(true)} />}
+      footer={
+        grantable.length > 0 && <Button title="Grant days" icon="add" onPress={() => setGranting(true)} />
+      }
     >
       <Grid minWidth={260}>
         <YearPager year={year} onChange={setYear} />
@@ -37,7 +39,11 @@ export default function Entitlements() {
       <QueryList
         query={query}
         renderItem={(person) => <EntitlementRow person={person} onEdit={setEditing} />}
-        empty={{ icon: 'search-outline', title: 'Nobody matches', message: 'Try a name, email or employee number.' }}
+        empty={{
+          icon: 'search-outline',
+          title: 'Nobody matches',
+          message: 'Try a name, email or employee number.',
+        }}
       />
       {!!editing && <EntitlementSheet {...editing} onClose={() => setEditing(null)} />}
       {isGranting && <GrantSheet types={grantable} year={year} onClose={() => setGranting(false)} />}

@@ -18,13 +18,14 @@ export default function Holidays({ navigation }) {
 
   async function askToRemove({ id, name, date }) {
     const message = `${formatLongDate(date)} will count as leave in new requests.`;
-    if (await confirm({ title: `Remove ${name}?`, message, confirmLabel: 'Remove', tone: 'danger' })) remove({ id });
+    if (await confirm({ title: `Remove ${name}?`, message, confirmLabel: 'Remove', tone: 'danger' }))
+      remove({ id });
   }
 
-  function showAdded(itsYear) {
+  const showAdded = (itsYear) => {
     setAdding(false);
     setYear(itsYear);
-  }
+  };
 
   return (
     <Screen
@@ -50,7 +51,11 @@ export default function Holidays({ navigation }) {
             title={holiday.name}
             subtitle={formatLongDate(holiday.date)}
             actions={
-              <IconButton icon="trash-outline" label={`Remove ${holiday.name}`} onPress={() => askToRemove(holiday)} />
+              <IconButton
+                icon="trash-outline"
+                label={`Remove ${holiday.name}`}
+                onPress={() => askToRemove(holiday)}
+              />
             }
           />
         )}

@@ -1,5 +1,5 @@
 import Trail from '../../components/Approvals/Trail';
-import { Button, FormError, Grid, QueryView, Screen, Section, Text } from '../../components/common';
+import { Button, FormError, Grid, QueryView, Screen, Text } from '../../components/common';
 import RequestFacts from '../../components/Leave/RequestFacts';
 import RevokeSheet from '../../components/Leave/RevokeSheet';
 import ShortenSheet from '../../components/Leave/ShortenSheet';
@@ -8,7 +8,9 @@ import { useLeaveRequestQuery } from '../../services/api/leave';
 
 export default function LeaveDetail({ route }) {
   const query = useLeaveRequestQuery(route.params.id);
-  const { isOwn, hasStarted, error, cancelButton, canCorrect, sheet, setSheet } = useLeaveDetail(query.currentData);
+  const { isOwn, hasStarted, error, cancelButton, canCorrect, sheet, setSheet } = useLeaveDetail(
+    query.currentData,
+  );
   const close = () => setSheet(null);
 
   const ownActions = cancelButton && (
@@ -30,9 +32,7 @@ export default function LeaveDetail({ route }) {
         {(request) => (
           <>
             <RequestFacts request={request} showsName={!isOwn} />
-            <Section title="Approval trail">
-              <Trail trail={request.trail} />
-            </Section>
+            <Trail trail={request.trail} />
             {hasStarted && (
               <Text variant="label" tone="secondary" align="center">
                 Once leave has started, only an admin can shorten or cancel it.

@@ -17,7 +17,10 @@ export default function LeaveExports() {
           <ExportButton title="Export balances" url="/leave/exports/balances" params={{ year }} />
         </Card>
       </Section>
-      <Section title="Leave taken" description="A row for each approved request, with its days in the period.">
+      <Section
+        title="Leave taken"
+        description="A row for each approved request, with its days in the period."
+      >
         <Card>
           <Grid minWidth={160}>
             <DateField label="From" required value={from} onChange={setFrom} />

@@ -10,10 +10,21 @@ function Application({ planner, stored }) {
     <RequestEditor
       plan={plan}
       submitTitle="Submit"
-      notice={!!draftError && <Banner tone="warning" title="This draft is not saved" message={draftError.message} />}
-      attachmentProps={{ required: plan.type?.requiresAttachment, onBeforePick: saveDraft, recoveryKey: LEAVE_DRAFT }}
+      notice={
+        !!draftError && <Banner tone="warning" title="This draft is not saved" message={draftError.message} />
+      }
+      attachmentProps={{
+        required: plan.type?.requiresAttachment,
+        onBeforePick: saveDraft,
+        recoveryKey: LEAVE_DRAFT,
+      }}
     >
-      <TextField label="Reason" multiline hint="Your colleagues never see this." {...plan.form.field('reason')} />
+      <TextField
+        label="Reason"
+        multiline
+        hint="Your colleagues never see this."
+        {...plan.form.field('reason')}
+      />
     </RequestEditor>
   );
 }
@@ -21,6 +32,8 @@ function Application({ planner, stored }) {
 export default function LeaveForm() {
   const stored = useDraft(LEAVE_DRAFT);
   return (
-    <WithPlanner isWaiting={stored.isLoading}>{(planner) => <Application planner={planner} stored={stored} />}</WithPlanner>
+    <WithPlanner isWaiting={stored.isLoading}>
+      {(planner) => <Application planner={planner} stored={stored} />}
+    </WithPlanner>
   );
 }

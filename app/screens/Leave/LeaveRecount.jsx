@@ -1,4 +1,13 @@
-import { Avatar, Button, FormError, itemsOf, ListRow, QueryList, Screen, Text } from '../../components/common';
+import {
+  Avatar,
+  Button,
+  FormError,
+  itemsOf,
+  ListRow,
+  QueryList,
+  Screen,
+  Text,
+} from '../../components/common';
 import { useRecountQuery, useRunRecountMutation } from '../../services/api/leave';
 import { plural } from '../../utils/format';
 import { describeDays, formatPeriod } from '../../utils/leaveText';
@@ -26,10 +35,10 @@ export default function LeaveRecount() {
     .filter(({ problem }) => !problem)
     .map(({ id }) => id);
 
-  async function recount() {
+  const recount = async () => {
     const { data } = await send({ requestIds });
     if (data) showToast({ tone: 'success', title: `${plural(data.recounted, 'request')} recounted` });
-  }
+  };
 
   return (
     <Screen
@@ -39,7 +48,11 @@ export default function LeaveRecount() {
         requestIds.length > 0 && (
           <>
             <FormError error={error} />
-            <Button title={`Recount ${plural(requestIds.length, 'request')}`} loading={isLoading} onPress={recount} />
+            <Button
+              title={`Recount ${plural(requestIds.length, 'request')}`}
+              loading={isLoading}
+              onPress={recount}
+            />
           </>
         )
       }

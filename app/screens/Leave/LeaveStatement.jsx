@@ -51,7 +51,11 @@ export default function LeaveStatement({ route }) {
             <Section title="How it adds up">
               <Card divided>
                 {statement.lines.map((line, index) => (
-                  <StatementLine key={line.requestId ?? `${line.kind} ${index}`} line={line} statement={statement} />
+                  <StatementLine
+                    key={line.requestId ?? `${line.kind} ${index}`}
+                    line={line}
+                    statement={statement}
+                  />
                 ))}
                 <DetailRow
                   strong

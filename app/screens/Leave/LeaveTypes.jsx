@@ -6,7 +6,11 @@ export default function LeaveTypes({ navigation }) {
   const query = useLeaveTypesQuery();
   const add = () => navigation.navigate('LeaveTypeForm');
   return (
-    <Screen width="form" onRefresh={query.refetch} footer={<Button title="Add leave type" icon="add" onPress={add} />}>
+    <Screen
+      width="form"
+      onRefresh={query.refetch}
+      footer={<Button title="Add leave type" icon="add" onPress={add} />}
+    >
       <QueryList
         query={query}
         renderItem={(type) => (

@@ -1,4 +1,15 @@
-import { Button, Card, CheckField, EmptyState, FormError, Grid, QueryView, Screen, SelectField, Text } from '../../components/common';
+import {
+  Button,
+  Card,
+  CheckField,
+  EmptyState,
+  FormError,
+  Grid,
+  QueryView,
+  Screen,
+  SelectField,
+  Text,
+} from '../../components/common';
 import YearPager from '../../components/Leave/YearPager';
 import usePublicHolidays from '../../hooks/leave/usePublicHolidays';
 import { formatLongDate } from '../../utils/format';
@@ -9,7 +20,8 @@ function describeRow({ date, isAdded, suggested }) {
 }
 
 export default function PublicHolidays() {
-  const { year, setYear, countries, countryField, regionField, suggestions, rows, error, saveButton } = usePublicHolidays();
+  const { year, setYear, countries, countryField, regionField, suggestions, rows, error, saveButton } =
+    usePublicHolidays();
 
   const drawRows = () =>
     rows.length === 0 ? (
@@ -44,14 +56,16 @@ export default function PublicHolidays() {
         {() => (
           <Grid minWidth={200}>
             <SelectField label="Country" required {...countryField} />
-            {regionField.options.length > 0 && <SelectField label="Region" placeholder="Whole country" {...regionField} />}
+            {regionField.options.length > 0 && (
+              <SelectField label="Region" placeholder="Whole country" {...regionField} />
+            )}
           </Grid>
         )}
       </QueryView>
       {!!countryField.value && <QueryView query={suggestions}>{drawRows}</QueryView>}
       <Text variant="caption" tone="secondary">
-        Check these against the official list: dates that follow the moon or a decree can move. The data is from the
-        date-holidays project, under CC BY-SA 3.0.
+        Check these against the official list: dates that follow the moon or a decree can move. The data is
+        from the date-holidays project, under CC BY-SA 3.0.
       </Text>
     </Screen>
   );

@@ -28,7 +28,13 @@ function Recording({ planner, employeeId }) {
 
   return (
     <RequestEditor plan={plan} submitTitle="Record as approved">
-      <TextField label="Reason" required multiline hint="Shown in the trail." {...plan.form.field('remark')} />
+      <TextField
+        label="Reason"
+        required
+        multiline
+        hint="Shown in the trail."
+        {...plan.form.field('remark')}
+      />
     </RequestEditor>
   );
 }
@@ -36,6 +42,8 @@ function Recording({ planner, employeeId }) {
 export default function RecordLeave({ route: { params } }) {
   const { employeeId } = params;
   return (
-    <WithPlanner employeeId={employeeId}>{(planner) => <Recording planner={planner} employeeId={employeeId} />}</WithPlanner>
+    <WithPlanner employeeId={employeeId}>
+      {(planner) => <Recording planner={planner} employeeId={employeeId} />}
+    </WithPlanner>
   );
 }

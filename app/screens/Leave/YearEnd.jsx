@@ -21,8 +21,8 @@ export default function YearEnd() {
         query={query}
         header={
           <Text tone="secondary">
-            This is a preview. Unused days carry up to each type’s cap, and later changes to {year} keep the carried
-            figure right.
+            This is a preview. Unused days carry up to each type’s cap, and later changes to {year} keep the
+            carried figure right.
           </Text>
         }
         renderItem={(person) => <YearEndRow person={person} />}

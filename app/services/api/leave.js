@@ -35,7 +35,8 @@ export const {
   useRunRecountMutation,
 } = api.injectEndpoints({
   endpoints(build) {
-    const read = (url, options = READS_LEAVE) => build.query({ query: (params) => ({ url, params }), ...options });
+    const read = (url, options = READS_LEAVE) =>
+      build.query({ query: (params) => ({ url, params }), ...options });
     const readAll = (url, arrange) =>
       build.query({
         query: (params) => ({ url, params: { ...params, limit: ALL } }),
@@ -44,7 +45,12 @@ export const {
       });
     const write = (method, path) =>
       build.mutation({
-        query: ({ id, idempotencyKey, ...body }) => ({ url: path.replace(':id', id), method, body, idempotencyKey }),
+        query: ({ id, idempotencyKey, ...body }) => ({
+          url: path.replace(':id', id),
+          method,
+          body,
+          idempotencyKey,
+        }),
         invalidatesTags: CHANGES_LEAVE,
       });
 
