@@ -13,7 +13,8 @@ export async function seed({ admin, manager, employee, colleagues, today }) {
   const holidays = [];
   for (const each of [year - 1, year, year + 1]) holidays.push(...(await addHolidays(admin, each)));
 
-  const addType = (type) => admin.post('/leave/types', { allowHalfDay: true, requiresAttachment: false, ...type });
+  const addType = (type) =>
+    admin.post('/leave/types', { allowHalfDay: true, requiresAttachment: false, ...type });
   const annual = await addType({ name: 'Annual', defaultDays: 18, carryCapDays: 5, carryExpiresOn: '06-30' });
   const sick = await addType({ name: 'Sick', defaultDays: 14 });
   await addType({ name: 'Unpaid', unlimited: true, allowHalfDay: false });

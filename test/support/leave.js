@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { decideItem } from './company.js';
+
+/**
+ * A company with a manager, their report, and a type "Annual" made from `type`. The calls act for that
+ * report and type unless told otherwise. The clock stops at `now`, which is 1 February 2027 in Singapore.
+ */
+export async function leaveScene(server, { type = { defaultDays: 10 }, now = '2027-02-01T01:00:00Z' } = {}) {
+  await server.setTime(now);
+  const company = await server.createCompany();
+  const { admin } = company;
+  const { manager, employee } = await company.hireTeam();
+  const addType = (fields) =>
+    admin.post('/leave/types', { name: 'Annual', allowHalfDay: true, requiresAttachment: false, ...fields });
+  const annual = await addType(type);
+  const asking = (startDate, endDate = startDate, more = {}) => ({
+    leaveTypeId: annual.id,
+    startDate,
+    endDate,
+    ...more,
+  });
+  const own = { employeeId: employee.id, leaveTypeId: annual.id };
+
+  const scene = {
+    ...company,
+    manager,
+    employee,
+    annual,
+    own,
+    addType,
+    asking,
+    apply: (...request) => employee.post('/leave/requests', asking(...request)),
+    tryToApply: (...request) => employee.try.post('/leave/requests', asking(...request)),
+    decide: ({ id }, decision = 'approved') =>
+      decideItem(manager, id, decision, decision === 'rejected' ? 'Not then' : undefined),
+    async take(...request) {
+      const applied = await scene.apply(...request);
+      await scene.decide(applied);
+      return applied;
+    },
+    cancel: ({ id }) => employee.post(`/leave/requests/${id}/cancel`),
+    read: ({ id }) => employee.get(`/leave/requests/${id}`),
+    entitle: (year, entitledDays, carriedDays = 0) =>
+      admin.put('/leave/entitlements', { ...own, year, entitledDays, carriedDays }),
+    closeYear: (year) => admin.post('/leave/year-end', { year }),
+    balance: async (year = 2027, person = employee, { id } = annual) =>
+      (await person.get(`/leave/balances?year=${year}`)).items.find(({ leaveTypeId }) => leaveTypeId === id),
+  };
+  return scene;
+}
+
+/** Compares only the keys that `expected` names. */
+export const assertHas = (actual, expected) =>
+  assert.deepEqual(Object.fromEntries(Object.keys(expected).map((key) => [key, actual[key]])), expected);
