@@ -13,7 +13,7 @@ export const AUDIT_KINDS = {
   files: { label: 'Files', icon: 'attach' },
 };
 
-const LABELS = { ...FIELD_LABELS, nationalIdMasked: 'National ID', approverId: 'Approver', siteIds: 'Sites' };
+const LABELS = { ...FIELD_LABELS, nationalIdMasked: 'National ID', siteIds: 'Sites' };
 
 // 'showServerTime' as 'Show server time'.
 export const labelOf = (field) =>

@@ -1,5 +1,5 @@
 import { DEFAULT_PAGE_SIZE, pagedList } from '../database/paging.js';
-import { requireEmployee } from '../people/records.js';
+import { findEmployee, requireEmployee } from '../people/records.js';
 
 const entries = (db) =>
   db
@@ -41,8 +41,18 @@ async function listOfPerson(ctx, { limit = DEFAULT_PAGE_SIZE, ...query }) {
   return { items, nextCursor: hasMore ? items.at(-1).id : null };
 }
 
+/** A change of approver is stored as two ids, and read as two names. */
+async function withApproverNames(ctx, entry) {
+  if (!entry.changes?.approverId) return entry;
+  const { approverId, ...others } = entry.changes;
+  const nameOf = async (id) => id && (await findEmployee(ctx, id)).fullName;
+  const approver = { from: await nameOf(approverId.from), to: await nameOf(approverId.to) };
+  return { ...entry, changes: { ...others, approver } };
+}
+
 export async function listAuditLog(ctx, query) {
-  if (!query.personId) return listOfCompany(ctx, { ...query, companyId: ctx.company.id });
-  await requireEmployee(ctx, query.personId);
-  return listOfPerson(ctx, query);
+  if (query.personId) await requireEmployee(ctx, query.personId);
+  const list = query.personId ? listOfPerson : listOfCompany;
+  const page = await list(ctx, { ...query, companyId: ctx.company.id });
+  return { ...page, items: await Promise.all(page.items.map((entry) => withApproverNames(ctx, entry))) };
 }

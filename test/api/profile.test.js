@@ -11,20 +11,18 @@ import {
   MANAGER,
   SAMPLE_CONTACT,
   setProfileFlow,
+  staffedCompany,
+  tryToDecide,
 } from '../support/profile.js';
 import { samplePdf } from '../support/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('profile changes', (server) => {
-  async function staffed() {
-    const company = await server.createCompany();
-    return { ...company, ...(await company.hireTeam()) };
-  }
   const tryChange = (person, after, section = 'particulars') =>
     person.try.post('/profile-changes', { section, after });
 
   it('shows the old value until the final approval, and holds only what changes', async () => {
-    const { admin, employee } = await staffed();
+    const { admin, employee } = await staffedCompany(server);
     const contact = await addRelative(employee, admin);
     assert.deepEqual(contact, { id: contact.id, employeeId: employee.id, ...SAMPLE_CONTACT });
 
@@ -52,7 +50,7 @@ describeOnEachDatabase('profile changes', (server) => {
   });
 
   it('adds and removes family members, and takes names and numbers as people type them', async () => {
-    const { admin, employee } = await staffed();
+    const { admin, employee } = await staffedCompany(server);
     const child = { name: '陈 小明', relationship: 'child', dateOfBirth: '2019-02-28' };
     const { id } = await addRelative(employee, admin, child, 'family');
     for (const phone of ['(020) 7946-0958 ext. 12', '٠٥٠ ١٢٣ ٤٥٦٧', '+1.415.555.0100']) {
@@ -71,7 +69,7 @@ describeOnEachDatabase('profile changes', (server) => {
   });
 
   it('names the field at fault', async () => {
-    const { admin, manager, employee } = await staffed();
+    const { admin, manager, employee } = await staffedCompany(server);
     const refusals = [
       ['family', { name: 'Bo', relationship: 'cousin' }, 'after.relationship'],
       ['family', { name: 'Bo', relationship: 'child', dateOfBirth: '2199-01-01' }, 'after.dateOfBirth'],
@@ -92,7 +90,7 @@ describeOnEachDatabase('profile changes', (server) => {
   });
 
   it("never takes what is the admin's to set", async () => {
-    const { admin, employee } = await staffed();
+    const { admin, employee } = await staffedCompany(server);
     const reserved = {
       role: 'admin',
       approverId: admin.id,
@@ -110,7 +108,7 @@ describeOnEachDatabase('profile changes', (server) => {
   });
 
   it('keeps a pending field out of a second request until the first is withdrawn', async () => {
-    const { admin, employee } = await staffed();
+    const { admin, employee } = await staffedCompany(server);
     const first = await askToChange(employee, { phone: '1' });
     await assertRefused(tryChange(employee, { phone: '2', address: 'Elm St' }), 409, {
       field: 'after.phone',
@@ -130,7 +128,7 @@ describeOnEachDatabase('profile changes', (server) => {
 
   for (const order of ['in order', 'in reverse']) {
     it(`applies two requests on different fields ${order}`, async () => {
-      const { admin, employee } = await staffed();
+      const { admin, employee } = await staffedCompany(server);
       const changes = [
         await askToChange(employee, { phone: '1' }),
         await askToChange(employee, { address: 'Elm St' }),
@@ -142,7 +140,7 @@ describeOnEachDatabase('profile changes', (server) => {
   }
 
   it('changes nothing when step two rejects', async () => {
-    const { admin, manager, employee } = await staffed();
+    const { admin, manager, employee } = await staffedCompany(server);
     await setProfileFlow(admin, MANAGER, ADMIN, MANAGER);
     const before = await employee.get('/me');
     const { id } = await askToChange(employee, { fullName: 'Eli Berg' });
@@ -158,7 +156,7 @@ describeOnEachDatabase('profile changes', (server) => {
   });
 
   it('shows the approver the old, the current and the asked-for value', async () => {
-    const { admin, employee } = await staffed();
+    const { admin, employee } = await staffedCompany(server);
     await admin.patch(`/employees/${employee.id}`, { phone: '1', address: 'Elm St' });
     const change = await askToChange(employee, { phone: '3' });
     await admin.patch(`/employees/${employee.id}`, { phone: '2' });
@@ -170,14 +168,12 @@ describeOnEachDatabase('profile changes', (server) => {
   });
 
   it('makes a new email the sign-in, and gives it to only one of two who ask', async () => {
-    const { code, admin, manager, employee } = await staffed();
+    const { code, admin, manager, employee } = await staffedCompany(server);
     const steps = [];
     for (const person of [employee, manager]) {
       steps.push(await findInQueue(admin, await askToChange(person, { email: 'New@Example.com' })));
     }
-    const answers = await Promise.all(
-      steps.map(({ id }) => admin.try.post(`/approvals/${id}/decision`, { decision: 'approved' })),
-    );
+    const answers = await Promise.all(steps.map((step) => tryToDecide(admin, step)));
     assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 409]);
 
     const [winner, loser] = answers[0].status === 200 ? steps : steps.reverse();
@@ -187,7 +183,7 @@ describeOnEachDatabase('profile changes', (server) => {
   });
 
   it('never stores a full national ID', async () => {
-    const { admin, employee } = await staffed();
+    const { admin, employee } = await staffedCompany(server);
     const body = { section: 'particulars', after: { nationalId: 'S7654321-Q' } };
     const change = await employee.post('/profile-changes', body, { 'idempotency-key': 'once' });
     assert.deepEqual(change.after, { nationalId: '••••321Q' });
@@ -199,7 +195,7 @@ describeOnEachDatabase('profile changes', (server) => {
   });
 
   it('opens a request and its document to an approver only once it has reached them', async () => {
-    const { admin, manager, employee } = await staffed();
+    const { admin, manager, employee } = await staffedCompany(server);
     await setProfileFlow(admin, ADMIN, MANAGER);
     const { fileId } = await employee.upload(await samplePdf('Deed poll'));
     const body = { section: 'particulars', after: { fullName: 'Eli Berg' }, attachmentId: fileId };
@@ -213,7 +209,7 @@ describeOnEachDatabase('profile changes', (server) => {
   });
 
   it('limits how many people a section lists, counting those that wait', async () => {
-    const { employee } = await staffed();
+    const { employee } = await staffedCompany(server);
     for (let count = 0; count < MOST_RELATIVES_IN_SECTION; count += 1) {
       await askToChange(employee, SAMPLE_CONTACT, 'emergency');
     }

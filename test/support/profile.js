@@ -6,6 +6,15 @@ export const named = ({ id }) => ({ approverRule: 'person', approverId: id });
 
 export const SAMPLE_CONTACT = { name: 'Ana Novak', relationship: 'Sister', phone: '+65 6123 4567' };
 
+/** A new company with `admin`, `manager` and `employee`. */
+export async function staffedCompany(server) {
+  const company = await server.createCompany();
+  return { ...company, ...(await company.hireTeam()) };
+}
+
+export const tryToDecide = (person, step, body = { decision: 'approved' }) =>
+  person.try.post(`/approvals/${step.id}/decision`, body);
+
 export const setProfileFlow = (admin, ...steps) => admin.put('/approval-flows/profile', { steps });
 
 export const askToChange = (person, after, section = 'particulars') =>
