@@ -57,6 +57,7 @@ export async function decideSeveral(ctx, { ids, ...verdict }) {
       refusal ? { id, status: refusal.status, ...refusal.toBody() } : { id, status: 200, step: result },
     );
   }
+  if (items.every(({ status }) => status === 404)) throw notFound('approval');
   if (items.every(({ error }) => error)) ctx.unchanged();
   return { items };
 }
