@@ -1,4 +1,5 @@
 // A claim against its template's version. The form and the server both ask here; problems are `{path: message}`.
+import { isDate } from '../../common/dates.js';
 import { toMinor } from '../../common/money.js';
 import { findValueProblem, isBlank, valueOf } from './fields.js';
 import { priceItem } from './pricing.js';
@@ -29,15 +30,21 @@ function valueProblems(values, { fields }, isSubmission) {
   ];
 }
 
+function findDateProblem(date, today, isSubmission) {
+  if (isBlank(date)) return isSubmission && REQUIRED;
+  if (!isDate(date)) return 'Enter a real date.';
+  return isSubmission && date > today && 'The date cannot be in the future.';
+}
+
 function itemProblems(item, template, { currency, today }, isSubmission) {
   const { minor, missing, problems } = priceItem(item, template, currency);
-  if (!isSubmission) return problems;
+  const unreadable = [...problems, ['date', findDateProblem(item.date, today, isSubmission)]];
+  if (!isSubmission) return unreadable;
   const overLimit = `The limit for one item is ${template.maxPerItem} ${currency}.`;
   return [
-    ...problems,
+    ...unreadable,
     ...missing.map((part) => [part, REQUIRED]),
     ['amount', isOverLimit(minor, template, currency) && overLimit],
-    ['date', isBlank(item.date) ? REQUIRED : item.date > today && 'The date cannot be in the future.'],
     ['receiptFileId', template.receiptRequired && !item.receiptFileId && RECEIPT_REQUIRED],
   ];
 }

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import useApprovedClaims from '../../hooks/claims/useApprovedClaims';
+import { formatDate, formatMoney, plural } from '../../utils/format';
+import {
+  Banner,
+  Button,
+  Card,
+  DateField,
+  FormError,
+  Grid,
+  QueryList,
+  Row,
+  Screen,
+  SwitchField,
+  Text,
+} from '../common';
+import ClaimRow from './ClaimRow';
+
+const EXPORTED = { label: 'Exported', tone: 'info', icon: 'download' };
+
+const EMPTY = {
+  icon: 'cash-outline',
+  title: 'Nothing to pay',
+  message: 'Claims appear here once they are approved. Try a longer period, or include paid claims.',
+};
+
+export default function ApprovedClaims({ switcher }) {
+  const navigation = useNavigation();
+  const { form, query, summary } = useApprovedClaims();
+  const dateField = (name) => ({
+    ...form.field(name),
+    error: form.problems[name],
+    onSubmitEditing: undefined,
+  });
+
+  const header = (
+    <>
+      {switcher}
+      <Card gap="lg">
+        <Grid minWidth={140}>
+          <DateField label="Approved from" {...dateField('from')} />
+          <DateField label="Approved to" {...dateField('to')} />
+        </Grid>
+        <SwitchField label="Include paid claims" {...form.field('includePaid')} />
+      </Card>
+      {summary?.exportedUnpaid > 0 && (
+        <Banner
+          tone="warning"
+          title={`${plural(summary.exportedUnpaid, 'claim is', 'claims are')} in an earlier export`}
+          message="If that export has been paid, mark it as paid first, so that nobody is paid twice."
+        />
+      )}
+    </>
+  );
+  const footer = summary?.claimCount > 0 && (
+    <>
+      <FormError error={form.error ?? form.errorOf('from')} />
+      <Row justify="space-between">
+        <Text variant="strong">Total · {plural(summary.itemCount, 'item')}</Text>
+        <Text variant="title">{formatMoney(summary.total, summary.currency)}</Text>
+      </Row>
+      <Button
+        title={`Export ${plural(summary.claimCount, 'claim')}`}
+        loading={form.submitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen scroll={false} width="form" footer={footer}>
+      <QueryList
+        query={query}
+        header={header}
+        empty={EMPTY}
+        renderItem={(claim) => (
+          <ClaimRow
+            claim={claim}
+            title={claim.employeeName}
+            note={`${claim.templateName} · ${formatDate(claim.approvedOn)}`}
+            pill={claim.exported && !claim.paidOn && EXPORTED}
+            onPress={() => navigation.navigate('ClaimDetail', { id: claim.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

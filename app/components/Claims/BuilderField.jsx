@@ -1,0 +1,90 @@
+import { SPACING } from '../../constants';
+import { FIELD_KINDS } from '../../utils/claimsTemplates';
+import {
+  Button,
+  Grid,
+  IconButton,
+  ListRow,
+  Row,
+  SelectField,
+  Stack,
+  SwitchField,
+  Text,
+  TextField,
+} from '../common';
+
+const TYPES = Object.entries(FIELD_KINDS).map(([value, { label }]) => ({ value, label }));
+
+const FLUSH_WITH_EDITOR = { paddingHorizontal: 0, paddingVertical: 0 };
+
+/** One field in the builder: a row that opens into its settings. */
+export default function BuilderField({ builder, index }) {
+  const { form, openKey, setOpenKey, moveField } = builder;
+  const { fields } = form.values;
+  const { key, label, type, required } = fields[index];
+  const isOpen = key === openKey;
+  const name = label.trim() || 'Untitled field';
+  const problem = !isOpen && builder.problemOfField(index);
+  const part = (partName) => ({ ...form.field(`fields.${index}.${partName}`), onSubmitEditing: undefined });
+
+  const movers = (
+    <>
+      <IconButton
+        icon="arrow-up"
+        label={`Move ${name} up`}
+        disabled={index === 0}
+        onPress={() => moveField(index, index - 1)}
+      />
+      <IconButton
+        icon="arrow-down"
+        label={`Move ${name} down`}
+        disabled={index === fields.length - 1}
+        onPress={() => moveField(index, index + 1)}
+      />
+    </>
+  );
+
+  return (
+    <Stack gap="none">
+      <ListRow
+        title={name}
+        subtitle={`${FIELD_KINDS[type].label} · ${required ? 'Required' : 'Optional'}`}
+        icon={FIELD_KINDS[type].icon}
+        tone={isOpen ? 'accent' : undefined}
+        aria-expanded={isOpen}
+        actions={movers}
+        onPress={() => setOpenKey(isOpen ? null : key)}
+      >
+        {!!problem && (
+          <Text variant="label" tone="danger">
+            {problem}
+          </Text>
+        )}
+      </ListRow>
+      {isOpen && (
+        <Stack style={{ padding: SPACING.lg, paddingTop: SPACING.xs }}>
+          <Grid minWidth={180} gap="lg">
+            <TextField label="Label" required autoFocus={!label} {...part('label')} />
+            <SelectField label="Type" required options={TYPES} {...part('type')} />
+          </Grid>
+          {type === 'select' && (
+            <TextField label="Options" required multiline hint="One on each line." {...part('options')} />
+          )}
+          <TextField label="Help text" hint="Shown under the field." {...part('help')} />
+          <SwitchField label="Required" style={FLUSH_WITH_EDITOR} {...part('required')} />
+          <Row justify="space-between">
+            <Button
+              title="Remove field"
+              variant="plain"
+              tone="danger"
+              size="small"
+              icon="trash-outline"
+              onPress={() => builder.removeField(index)}
+            />
+            <Button title="Done" variant="outline" size="small" onPress={() => setOpenKey(null)} />
+          </Row>
+        </Stack>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,23 @@
+import { describeContents, shownStatusOf } from '../../utils/claimsText';
+import { formatMoney } from '../../utils/format';
+import { ListRow, StatusPill, Text } from '../common';
+
+/** A claim in a list. `note` is a last line, and `pill` replaces the status. */
+export default function ClaimRow({ claim, title = claim.templateName, note, pill, onPress }) {
+  return (
+    <ListRow
+      title={title}
+      value={formatMoney(claim.total, claim.currency)}
+      trailing={<StatusPill {...(pill || { status: shownStatusOf(claim) })} />}
+      chevron={false}
+      onPress={onPress}
+    >
+      <Text variant="label" tone="secondary" numberOfLines={1}>
+        {describeContents(claim)}
+      </Text>
+      <Text variant="caption" tone="secondary">
+        {note}
+      </Text>
+    </ListRow>
+  );
+}

@@ -1,0 +1,15 @@
+import { memo } from 'react';
+import { LIMITS } from '../../../core/common/limits';
+import { DateField, SelectField, TextField } from '../common';
+import FigureField from './FigureField';
+
+/** One of a template's own fields. */
+function TemplateField({ definition: { label, type, required, help, options }, ...binding }) {
+  const props = { ...binding, label, required, hint: help };
+  if (type === 'number') return <FigureField {...props} signed />;
+  if (type === 'date') return <DateField {...props} />;
+  if (type === 'text') return <TextField {...props} maxLength={LIMITS.noteLength} />;
+  return <SelectField {...props} options={options.map((option) => ({ value: option, label: option }))} />;
+}
+
+export default memo(TemplateField);

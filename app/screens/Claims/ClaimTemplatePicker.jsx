@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListRow, QueryList, Screen } from '../../components/common';
+import useSession from '../../hooks/useSession';
+import { useActiveClaimTemplates } from '../../services/api/claims';
+import { byName, describeRules, templateIcon } from '../../utils/claimsText';
+import newId from '../../utils/newId';
+
+export default function ClaimTemplatePicker() {
+  const navigation = useNavigation();
+  const { company, isAdmin } = useSession();
+  const query = useActiveClaimTemplates();
+  const empty = {
+    icon: 'receipt-outline',
+    title: 'No claim forms yet',
+    message: isAdmin
+      ? 'Add a template, and everyone can claim with it.'
+      : 'Ask your admin to add a claim template.',
+    action: isAdmin && { title: 'Add a template', onPress: () => navigation.navigate('ClaimTemplates') },
+  };
+
+  return (
+    <Screen scroll={false} width="form">
+      <QueryList
+        query={query}
+        select={(templates) => [...templates].sort(byName)}
+        sectionOf={() => 'What are you claiming for?'}
+        empty={empty}
+        renderItem={(template) => (
+          <ListRow
+            icon={templateIcon(template)}
+            title={template.name}
+            subtitle={describeRules(template, company.currency)}
+            onPress={() => navigation.replace('ClaimForm', { draftKey: newId(), templateId: template.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  Button,
+  Card,
+  Columns,
+  ListRow,
+  QueryList,
+  Screen,
+  Section,
+  StatusPill,
+} from '../../components/common';
+import useSession from '../../hooks/useSession';
+import { useClaimTemplatesInfiniteQuery } from '../../services/api/claims';
+import { STARTERS } from '../../utils/claimsTemplates';
+import { byName, describeRules, templateIcon } from '../../utils/claimsText';
+
+const inUseFirst = (templates) => [...templates].sort((a, b) => b.active - a.active || byName(a, b));
+
+export default function ClaimTemplates() {
+  const navigation = useNavigation();
+  const { currency } = useSession().company;
+  const query = useClaimTemplatesInfiniteQuery();
+  const build = (params) => navigation.navigate('TemplateBuilder', params);
+  const empty = {
+    icon: 'document-text-outline',
+    title: 'No claim templates yet',
+    message: 'A template is the form that employees fill in. Build your own, or begin from a starter.',
+    action: { title: 'Build a template', onPress: build },
+  };
+
+  return (
+    <Screen onRefresh={query.refetch} footer={<Button title="New template" icon="add" onPress={build} />}>
+      <Columns weights={[3, 2]}>
+        <Section title="Your templates" description="The forms that employees choose from.">
+          <QueryList
+            query={query}
+            select={inUseFirst}
+            empty={empty}
+            renderItem={(template) => (
+              <ListRow
+                icon={templateIcon(template)}
+                title={template.name}
+                subtitle={`Version ${template.version} · ${describeRules(template, currency)}`}
+                trailing={!template.active && <StatusPill status="inactive" label="Retired" />}
+                onPress={() => build({ id: template.id })}
+              />
+            )}
+          />
+        </Section>
+        <Section title="Starters" description="Nothing is added until you save it.">
+          <Card divided>
+            {Object.entries(STARTERS).map(([starter, { name, icon, about }]) => (
+              <ListRow
+                key={starter}
+                icon={icon}
+                title={name}
+                subtitle={about}
+                onPress={() => build({ starter })}
+              />
+            ))}
+          </Card>
+        </Section>
+      </Columns>
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+// Between a claim and the form that edits it. The form holds `fields` and `items` by name, never by position,
+// so that a field's handlers stay its own when an item above it is removed.
+import { toItemInput } from '../../core/claims/rules/claims';
+import { isBlank, valueOf } from '../../core/claims/rules/fields';
+import { priceItem } from '../../core/claims/rules/pricing';
+import { fromMinor, sumMinor } from '../../core/common/money';
+import newId from './newId';
+
+export const ITEM_PARTS = {
+  receipt: 'Receipt',
+  quantity: 'Quantity',
+  originalCurrency: 'Currency',
+  originalAmount: 'Amount',
+  rate: 'Exchange rate',
+  amount: 'Amount',
+  date: 'Date',
+  description: 'Description',
+};
+
+// A field's key may be "constructor" or "a.b", neither of which a form can use as a name.
+const slotOf = (key) => `f${[...key].map((character) => character.codePointAt(0).toString(36)).join('_')}`;
+
+export const fieldName = ({ key }) => `fields.${slotOf(key)}`;
+
+export const newItemKey = () => `i${newId()}`;
+
+export const blankItem = (date) => ({
+  date,
+  description: '',
+  amount: '',
+  quantity: '',
+  originalAmount: '',
+  originalCurrency: '',
+  rate: '',
+  receipt: null,
+});
+
+export const blankValues = (today) => ({ fields: {}, items: { [newItemKey()]: blankItem(today) } });
+
+const asText = (value) => String(value ?? '');
+
+export const toFormFields = (values) =>
+  Object.fromEntries(Object.entries(values).map(([key, value]) => [slotOf(key), asText(value)]));
+
+export function toFormItem({
+  receiptFileId,
+  receipt = receiptFileId ? { fileId: receiptFileId } : null,
+  ...parts
+}) {
+  return {
+    ...Object.fromEntries(Object.entries(parts).map(([part, value]) => [part, asText(value)])),
+    receipt,
+  };
+}
+
+export const toFormValues = ({ values, items }) => ({
+  fields: toFormFields(values),
+  items: Object.fromEntries(items.map((item) => [newItemKey(), toFormItem(toItemInput(item))])),
+});
+
+export const toClaimValues = (fields, template) =>
+  Object.fromEntries(
+    template.fields
+      .map(({ key }) => [key, valueOf(fields, slotOf(key))?.trim()])
+      .filter(([, value]) => !isBlank(value)),
+  );
+
+/** The claim that the form describes. Until it is sent, a receipt goes by its name on this device. */
+export const toClaimBody = ({ fields, items }, template) => ({
+  templateId: template.id,
+  templateVersion: template.version,
+  values: toClaimValues(fields, template),
+  items: Object.values(items).map(({ receipt, ...parts }) => ({
+    ...Object.fromEntries(Object.entries(parts).filter(([, value]) => value)),
+    receiptFileId: receipt?.localId ?? receipt?.fileId,
+  })),
+});
+
+/** Makes the function that names the form's field for a path in the claim. */
+export function fieldNamer({ items }) {
+  const itemKeys = Object.keys(items);
+  return (path) => {
+    if (path.startsWith('values.')) return fieldName({ key: path.slice('values.'.length) });
+    const [, index, part] = /^items\.(\d+)\.(\w+)$/.exec(path) ?? [];
+    return part ? `items.${itemKeys[index]}.${part === 'receiptFileId' ? 'receipt' : part}` : path;
+  };
+}
+
+export function amountOf(item, template, currency) {
+  const { minor } = priceItem(item, template, currency);
+  return minor && fromMinor(minor, currency);
+}
+
+export const totalOf = ({ items }, template, currency) =>
+  fromMinor(
+    sumMinor(Object.values(items).map((item) => priceItem(item, template, currency).minor)),
+    currency,
+  );
+
+export const receiptsOf = ({ items }) => Object.values(items).map(({ receipt }) => receipt);
+
+const PLACES_NAMED = 4;
+
+/** Where problems lie, for one sentence beside the button: "Project, item 2 and item 5". */
+export function namePlaces(paths, template) {
+  const placeOf = (path) => {
+    const [, index] = /^items\.(\d+)\./.exec(path) ?? [];
+    if (index) return `item ${Number(index) + 1}`;
+    return template.fields.find(({ key }) => path === `values.${key}`)?.label ?? 'the items';
+  };
+  const places = [...new Set(paths.map(placeOf))];
+  const named =
+    places.length > PLACES_NAMED
+      ? [...places.slice(0, PLACES_NAMED - 1), `${places.length - PLACES_NAMED + 1} more`]
+      : places;
+  return [named.slice(0, -1).join(', '), named.at(-1)].filter(Boolean).join(' and ');
+}
