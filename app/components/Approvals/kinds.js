@@ -1,7 +1,8 @@
+import claims from '../Claims/approvalKinds';
 import profile from '../Profile/approvalKinds';
 
 /**
  * How each kind of item is shown, by its `itemType`: `{label, icon, summarize(summary), Details, ownScreen(itemId)}`.
  * `summarize` answers `{title, subtitle}`, and `Details` is given the `item` that the server describes.
  */
-export default { ...profile };
+export default { ...claims, ...profile };

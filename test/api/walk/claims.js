@@ -1,0 +1,40 @@
+import { addTemplate, approvedClaim, claimBody, draftClaim, item, PROJECT, submitClaim, templateBody } from '../../support/claims.js';
+import { samplePhoto } from '../../support/samples.js';
+
+export async function createRecords({ admin, manager, employee }) {
+  const settings = { fields: [{ ...PROJECT, help: 'Who pays' }], maxPerItem: '500.00' };
+  const template = await addTemplate(admin, settings);
+  const edited = await addTemplate(admin, settings);
+  const { fileId } = await employee.upload(await samplePhoto());
+  const foreign = item(undefined, { originalAmount: '20.00', originalCurrency: 'EUR', rate: '1.1' });
+  const claim = [template, [item('12.50', { receiptFileId: fileId }), foreign], { project: 'Apollo' }];
+  const body = claimBody(...claim);
+
+  const approved = await approvedClaim({ employee, manager }, ...claim);
+  const [unpaid, paid] = [await admin.post('/claims/exports', {}), await admin.post('/claims/exports', {})];
+  await admin.post(`/claims/exports/${paid.id}/payment`, { paidOn: '2025-04-01' });
+  const withdrawn = await employee.post(`/claims/${(await submitClaim(employee, ...claim)).id}/withdraw`);
+  const own = ({ id }) => ({ as: employee, params: { id } });
+  const managed = ({ id }) => ({ as: admin, params: { id } });
+
+  return {
+    'POST /claims/templates': { as: admin, body: templateBody({ ...settings, unitName: 'km', unitRate: '0.45' }) },
+    'GET /claims/templates/:id': own(template),
+    'PUT /claims/templates/:id': { ...managed(edited), body: templateBody({ ...settings, active: true }) },
+    'GET /claims/templates/:id/versions': managed(template),
+    'POST /claims': { as: employee, body },
+    'PUT /claims/drafts/:key': { as: employee, params: { key: 'from-my-phone' }, body },
+    'GET /claims/:id': own(approved),
+    'PUT /claims/:id': { ...own(await draftClaim(employee, ...claim)), body },
+    'DELETE /claims/:id': own(await draftClaim(employee, ...claim)),
+    'POST /claims/:id/submit': own(await draftClaim(employee, ...claim)),
+    'POST /claims/:id/withdraw': own(await submitClaim(employee, ...claim)),
+    'POST /claims/:id/copy': own(withdrawn),
+    'POST /claims/exports': { as: admin, body: { from: '2020-01-01', to: '2199-12-31', includePaid: true } },
+    'GET /claims/exports/:id': managed(unpaid),
+    'GET /claims/exports/:id/csv': managed(unpaid),
+    'GET /claims/exports/:id/receipts': managed(unpaid),
+    'POST /claims/exports/:id/payment': { ...managed(unpaid), body: { paidOn: '2025-04-02' } },
+    'DELETE /claims/exports/:id/payment': managed(paid),
+  };
+}
