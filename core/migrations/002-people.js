@@ -24,6 +24,29 @@ export default async function people({ createTable, createIndex }) {
   await createIndex('employeesByEmail', 'employees', ['companyId', 'email'], { unique: true });
   await createIndex('employeesByRole', 'employees', ['companyId', 'role', 'id']);
   await createIndex('employeesByApprover', 'employees', ['approverId', 'id']);
+  await createIndex('employeesWhoLeft', 'employees', ['companyId', 'id'], {
+    where: 'active = 0 or "documentsOnly" = 1',
+  });
+
+  // Every number that was ever given, in lower case. Rows are never removed, so a number is never reused.
+  await createTable(
+    'employeeNumbers',
+    { companyId: 'text not null', number: 'text not null', employeeId: 'text not null' },
+    { primaryKey: ['companyId', 'number'] },
+  );
+
+  // core/people/search.js describes these rows.
+  await createTable(
+    'employeeWords',
+    {
+      companyId: 'text not null',
+      word: 'text not null',
+      employeeId: 'text not null',
+      sharedLength: 'integer not null',
+      allWords: 'text not null',
+    },
+    { primaryKey: ['companyId', 'word', 'employeeId'] },
+  );
 
   // Apart from employees, so that no query for a person can return a secret.
   await createTable('credentials', {

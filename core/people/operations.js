@@ -1,35 +1,35 @@
 import { issueCode } from '../accounts/credentials.js';
-import { flag, pageQuery, text } from '../common/fields.js';
-import { pagedList } from '../database/paging.js';
 import { createEmployee, updateEmployee } from './employees.js';
-import { requireEmployee, toEmployee, working } from './records.js';
+import { countInvites, invite, inviteMany } from './invites.js';
+import { reviewLeaver } from './leavers.js';
+import { listEmployees, listPeople, readEmployee } from './lists.js';
+import { requireEmployee } from './records.js';
 import { toStoredFields } from './rules.js';
-import { employeeChangesSchema, newEmployeeSchema } from './schemas.js';
-
-const ofCompany = (db, p) => db.selectFrom('employees').where('companyId', '=', p.companyId);
-
-const listEmployees = pagedList((db, p) => ofCompany(db, p).selectAll(), { toItem: toEmployee });
-
-const listPeople = pagedList((db, p) =>
-  ofCompany(db, p).select(['id', 'fullName', 'email', 'employeeNumber', 'role']).$call(working),
-);
+import {
+  employeeChangesSchema,
+  employeeListQuery,
+  invitesSchema,
+  leaverReviewQuery,
+  newEmployeeSchema,
+  peopleQuery,
+} from './schemas.js';
 
 export const operations = [
   {
     method: 'GET',
     path: '/employees',
-    summary: 'List employees',
+    summary: 'List or search employees',
     access: 'admin',
-    query: pageQuery(),
-    run: (ctx, { query }) => listEmployees(ctx, { ...query, companyId: ctx.company.id }),
+    query: employeeListQuery,
+    run: (ctx, { query }) => listEmployees(ctx, query),
   },
   {
     method: 'GET',
     path: '/people',
-    summary: 'Find colleagues by name, for a picker',
+    summary: 'Find colleagues by name, email or number, for a picker',
     access: 'approver',
-    query: pageQuery({ search: text(), includeLeavers: flag() }),
-    run: (ctx, { query }) => listPeople(ctx, { ...query, companyId: ctx.company.id }),
+    query: peopleQuery,
+    run: (ctx, { query }) => listPeople(ctx, query),
   },
   {
     method: 'POST',
@@ -45,14 +45,46 @@ export const operations = [
     },
   },
   {
+    method: 'GET',
+    path: '/employees/invites',
+    summary: 'Count the staff who have not activated their account',
+    access: 'admin',
+    run: countInvites,
+  },
+  {
+    method: 'POST',
+    path: '/employees/invites',
+    summary: 'Issue one-time codes to the staff who have not activated, as a CSV file',
+    action: 'Exported one-time codes',
+    access: 'admin',
+    carriesPassword: true,
+    body: invitesSchema,
+    run: (ctx, { body }) => inviteMany(ctx, body),
+  },
+  {
+    method: 'GET',
+    path: '/employees/:id',
+    summary: 'An employee',
+    access: 'admin',
+    run: (ctx, { params }) => readEmployee(ctx, params.id),
+  },
+  {
     method: 'PATCH',
     path: '/employees/:id',
-    summary: 'Change an employee',
+    summary: 'Change, deactivate or reactivate an employee',
     action: 'Changed an employee',
     access: 'admin',
     body: employeeChangesSchema,
     run: async (ctx, { params, body }) =>
       updateEmployee(ctx, await requireEmployee(ctx, params.id), toStoredFields(body)),
+  },
+  {
+    method: 'GET',
+    path: '/employees/:id/leaver-review',
+    summary: 'Open items, future leave and final balances, for someone about to leave',
+    access: 'admin',
+    query: leaverReviewQuery,
+    run: (ctx, { params, query }) => reviewLeaver(ctx, params.id, query),
   },
   {
     method: 'POST',
@@ -61,8 +93,6 @@ export const operations = [
     action: 'Issued a one-time code',
     access: 'admin',
     lock: (_, { params }) => params.id,
-    run: async (ctx, { params }) => ({
-      inviteCode: await issueCode(ctx, (await requireEmployee(ctx, params.id)).id),
-    }),
+    run: (ctx, { params }) => invite(ctx, params.id),
   },
 ];

@@ -2,6 +2,8 @@ import { notFound } from '../common/errors.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { decoder, findRow } from '../database/rows.js';
 
+export { isWorking } from './rules.js';
+
 export const EMPLOYEE_COLUMNS = [
   'id',
   'companyId',
@@ -24,6 +26,8 @@ export const EMPLOYEE_COLUMNS = [
   'createdAt',
 ];
 
+const NO_VALUES = Object.fromEntries(EMPLOYEE_COLUMNS.map((column) => [column, null]));
+
 const decode = decoder({ flags: ['active', 'documentsOnly'], json: ['siteIds', 'workdays'] });
 
 export function toEmployee(row) {
@@ -32,8 +36,17 @@ export function toEmployee(row) {
   return employee;
 }
 
-/** On the staff today: neither deactivated nor left with documents-only access. */
-export const isWorking = (employee) => Boolean(employee?.active && !employee.documentsOnly);
+/** What an employee is before any field is given. */
+export const blankEmployee = (ctx) => ({
+  ...NO_VALUES,
+  id: ctx.newId(),
+  companyId: ctx.company.id,
+  role: 'employee',
+  siteIds: [],
+  active: true,
+  documentsOnly: false,
+  createdAt: ctx.instant,
+});
 
 /** `isWorking` for a query over `employees`: `.$call(working)`. */
 export const working = (query) =>

@@ -3,10 +3,84 @@ export const maskNationalId = (nationalId) =>
   nationalId ? `••••${[...nationalId.replace(/[\s-]/g, '')].slice(-4).join('')}` : null;
 
 /** Turns fields as they are sent into fields as they are stored. */
-export function toStoredFields({ nationalId, email, ...rest }) {
+export function toStoredFields({ nationalId, email, siteIds, ...rest }) {
   return {
     ...rest,
     ...(email !== undefined && { email: email.toLowerCase() }),
+    ...(siteIds !== undefined && { siteIds: [...new Set(siteIds)] }),
     ...(nationalId !== undefined && { nationalIdMasked: maskNationalId(nationalId) }),
   };
 }
+
+/** On the staff today: neither deactivated nor left with documents-only access. */
+export const isWorking = (employee) => Boolean(employee?.active && !employee.documentsOnly);
+
+export const isWorkingAdmin = (employee) => isWorking(employee) && employee.role === 'admin';
+
+/** Employee numbers that differ only in case are one number. */
+export const numberKey = (employeeNumber) => employeeNumber.normalize('NFKC').toLowerCase();
+
+/** The last day of someone who leaves without one being named. */
+export const defaultEndDate = ({ endDate, joinDate }, today) =>
+  endDate ?? (joinDate > today ? joinDate : today);
+
+/** Adds what a change of access implies: a leaver has an end date, and someone who returns has none. */
+export function withImpliedChanges(before, fields, today) {
+  const changes = {
+    ...(fields.active !== undefined && { documentsOnly: false }),
+    // Otherwise ending a leaver's access to documents would give back all the rest.
+    ...(fields.documentsOnly && { active: false }),
+    ...fields,
+  };
+  const after = { ...before, ...changes };
+  if (isWorking(before) === isWorking(after)) return changes;
+  return isWorking(after) ? { endDate: null, ...changes } : { ...changes, endDate: defaultEndDate(after, today) };
+}
+
+export const LAST_ADMIN = 'This is the last active admin. Make someone else an admin first.';
+
+export const EMAIL_TAKEN = 'Someone else in the company has this email.';
+
+/** Dates that contradict each other or today, as `{field: message}`. A field that changes takes the blame. */
+export function findDateProblems(before, after, today) {
+  const { dateOfBirth, joinDate, endDate } = after;
+  const changes = (field) => after[field] !== before[field];
+  const problems = {};
+  if (joinDate && dateOfBirth && joinDate <= dateOfBirth) {
+    if (changes('joinDate')) problems.joinDate = 'Must be after the date of birth.';
+    else problems.dateOfBirth = 'Must be before the join date.';
+  }
+  if (changes('dateOfBirth') && dateOfBirth > today) problems.dateOfBirth = 'Cannot be in the future.';
+  if (joinDate && endDate && endDate < joinDate) {
+    if (changes('endDate')) problems.endDate = 'Cannot be before the join date.';
+    else problems.joinDate = 'Cannot be after the end date.';
+  }
+  if (!endDate && !isWorking(after)) problems.endDate = 'A leaver needs an end date.';
+  return problems;
+}
+
+/**
+ * What forbids turning `before` into `after`, as `{field: message}`. The form and the import each look up the
+ * `facts` in their own way: `today`, who has the email (`emailHolder`), who has or had the number
+ * (`numberHolder`), the `approver`, whether that `closesLoop`, and the company's `sites`.
+ */
+export function findEmployeeProblems(before, after, facts) {
+  const { today, emailHolder, numberHolder, approver, closesLoop, sites } = facts;
+  const isSomeoneElse = (holder) => holder && holder.id !== after.id;
+  const problems = findDateProblems(before, after, today);
+  if (isSomeoneElse(emailHolder)) problems.email = EMAIL_TAKEN;
+  if (isSomeoneElse(numberHolder)) {
+    problems.employeeNumber = `This number was given to ${numberHolder.fullName}, and is never reused.`;
+  }
+  if (after.approverId && after.approverId !== before.approverId) {
+    if (!isWorking(approver)) problems.approverId = 'Choose someone who is on the staff.';
+    else if (closesLoop) problems.approverId = 'Nobody can be their own approver, directly or round a loop.';
+  }
+  const isAllowed = (id) => before.siteIds.includes(id) || sites.some((site) => site.id === id && site.active);
+  if (!after.siteIds.every(isAllowed)) problems.siteIds = "Choose among the company's sites that are in use.";
+  return problems;
+}
+
+/** The path that opens activation with everything but the password filled in. */
+export const invitePath = ({ companyCode, email, code }) =>
+  `/app/activate?companyCode=${encodeURIComponent(companyCode)}&email=${encodeURIComponent(email)}&code=${code}`;

@@ -7,6 +7,8 @@ import {
   listOf,
   name,
   note,
+  pageQuery,
+  queryOf,
   record,
   text,
   timeOfDay,
@@ -42,4 +44,17 @@ export const employeeChangesSchema = record({
 export const newEmployeeSchema = employeeChangesSchema.shape({
   fullName: name().required(),
   email: email().required(),
+});
+
+export const employeeListQuery = pageQuery({ search: text(), status: choice(['current', 'left']) });
+
+export const peopleQuery = pageQuery({ search: text(), includeLeavers: flag() });
+
+export const leaverReviewQuery = queryOf({ endDate: date() });
+
+export const importQuery = queryOf({ dryRun: flag(), dateOrder: choice(['dmy', 'mdy']) });
+
+export const invitesSchema = record({
+  replaceOpenCodes: flag(),
+  serverUrl: text().matches(/^https?:\/\/[^\s?#]+$/, 'Enter an address such as https://hr.example.com.'),
 });

@@ -1,0 +1,58 @@
+import { issueCode } from '../accounts/credentials.js';
+import { canSignIn } from '../accounts/sessions.js';
+import { conflict } from '../common/errors.js';
+import { everyPage, pagedList } from '../database/paging.js';
+import { preparedOne } from '../database/prepared.js';
+import { csvDownload } from '../runtime/download.js';
+import { requireEmployee, working } from './records.js';
+import { invitePath } from './rules.js';
+
+const HEADER = ['Employee number', 'Full name', 'Email', 'Company code', 'One-time code', 'Link'];
+const PEOPLE_BETWEEN_PAUSES = 200;
+
+export async function invite(ctx, id) {
+  if (!canSignIn(await requireEmployee(ctx, id))) {
+    throw conflict('This person is deactivated. Reactivate them, or give them access to documents, first.');
+  }
+  return { inviteCode: await issueCode(ctx, id) };
+}
+
+const notActivated = (db, p) =>
+  db
+    .selectFrom('employees')
+    .leftJoin('credentials', 'credentials.id', 'employees.id')
+    .where('companyId', '=', p.companyId)
+    .where('passwordHash', 'is', null)
+    .$call(working);
+
+const selectCounts = preparedOne((db, p) =>
+  notActivated(db, p).select(({ fn }) => [
+    fn.countAll().as('notActivated'),
+    fn.countAll().filterWhere('codeExpiresAt', '>=', p.now).as('withOpenCode'),
+  ]),
+);
+
+export const countInvites = (ctx) => selectCounts(ctx, { companyId: ctx.company.id, now: ctx.now });
+
+const listNotActivated = pagedList(
+  (db, p) => notActivated(db, p).select(['employees.id', 'employeeNumber', 'fullName', 'email', 'codeExpiresAt']),
+  { idColumn: 'employees.id' },
+);
+
+/** Codes for those of the staff who have no password, so the file can never reset one. */
+export async function inviteMany(ctx, { replaceOpenCodes = false, serverUrl = '' }) {
+  const { id: companyId, code: companyCode } = ctx.company;
+  const batches = [];
+  for await (const people of everyPage(ctx, listNotActivated, { companyId }, PEOPLE_BETWEEN_PAUSES)) {
+    const rows = [];
+    for (const { id, employeeNumber, fullName, email, codeExpiresAt } of people) {
+      if (codeExpiresAt >= ctx.now && !replaceOpenCodes) continue;
+      const code = await issueCode(ctx, id);
+      const link = serverUrl.replace(/\/$/, '') + invitePath({ companyCode, email, code });
+      rows.unshift([employeeNumber, fullName, email, companyCode, code, link]);
+      ctx.audit({ action: 'Issued a one-time code', subjectId: id, recordId: id });
+    }
+    batches.unshift(rows);
+  }
+  return csvDownload(`invites-${ctx.today}.csv`, HEADER, batches);
+}

@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+import { notFound } from '../common/errors.js';
+import { preparedOne } from '../database/prepared.js';
+import { toEmployee, working } from './records.js';
+import { searchableList } from './search.js';
+
+const everyone = (query) => query;
+
+const leavers = (query) => query.where(sql`("employees"."active" = 0 or "employees"."documentsOnly" = 1)`);
+
+const inFull = (query) =>
+  query
+    .leftJoin('employees as approver', 'approver.id', 'employees.approverId')
+    .leftJoin('credentials', 'credentials.id', 'employees.id')
+    .selectAll('employees')
+    .select(['approver.fullName as approverName', sql`"passwordHash" is not null`.as('activated')]);
+
+function toFullRecord(row) {
+  const employee = toEmployee(row);
+  employee.activated = Boolean(row.activated);
+  return employee;
+}
+
+const fullList = (narrow) => searchableList((query) => narrow(inFull(query)), toFullRecord);
+
+const FULL_LISTS = { all: fullList(everyone), current: fullList(working), left: fullList(leavers) };
+
+export const listEmployees = (ctx, query) => FULL_LISTS[query.status ?? 'all'](ctx, query);
+
+const selectInFull = preparedOne((db, p) =>
+  inFull(db.selectFrom('employees')).where('employees.id', '=', p.id).where('employees.companyId', '=', p.companyId),
+);
+
+export async function readEmployee(ctx, id) {
+  const row = await selectInFull(ctx, { id, companyId: ctx.company.id });
+  if (!row) throw notFound('employee');
+  return toFullRecord(row);
+}
+
+const briefList = (narrow) =>
+  searchableList((query) => narrow(query.select(['employees.id', 'fullName', 'email', 'employeeNumber', 'role'])));
+
+const listColleagues = briefList(working);
+const listWithLeavers = briefList(everyone);
+
+export const listPeople = (ctx, query) =>
+  (query.includeLeavers && ctx.isAdmin ? listWithLeavers : listColleagues)(ctx, query);

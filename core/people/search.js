@@ -1,0 +1,104 @@
+// `employeeWords` has a row for each word of each person, so a search reads one range of it and stops at a page.
+import { sql } from 'kysely';
+import { DEFAULT_PAGE_SIZE, pagedList, rowLimit, toPage } from '../database/paging.js';
+import { prepared } from '../database/prepared.js';
+import { insertRows } from '../database/rows.js';
+import { termsOf, wordsOf } from './words.js';
+
+const MOST_TERMS = 6;
+const LAST_CHARACTER = '\u{10FFFF}';
+
+const deleteWord = prepared((db, p) =>
+  db
+    .deleteFrom('employeeWords')
+    .where('companyId', '=', p.companyId)
+    .where('word', '=', p.word)
+    .where('employeeId', '=', p.employeeId),
+);
+
+function sharedLength(word, previous = '') {
+  let length = 0;
+  while (length < word.length && word[length] === previous[length]) length += 1;
+  return length;
+}
+
+// A term no longer than `sharedLength` also matches the person's previous word, so they are listed there, once.
+function wordRowsOf(employee) {
+  const words = wordsOf(employee);
+  const allWords = ` ${words.join(' ')}`;
+  return words.map((word, index) => ({
+    companyId: employee.companyId,
+    word,
+    employeeId: employee.id,
+    sharedLength: sharedLength(word, words[index - 1]),
+    allWords,
+  }));
+}
+
+const changesWords = ({ before, after }) =>
+  ['fullName', 'email', 'employeeNumber'].some((field) => before?.[field] !== after[field]);
+
+/** Follows `[{before, after}]`, where `before` is null for a new hire. */
+export async function updateWords(ctx, staffChanges) {
+  const changed = staffChanges.filter(changesWords);
+  for (const row of changed.flatMap(({ before }) => (before ? wordRowsOf(before) : []))) await deleteWord(ctx, row);
+  await insertRows(
+    ctx,
+    'employeeWords',
+    changed.flatMap(({ after }) => wordRowsOf(after)),
+  );
+}
+
+const fetchMatches = (shape, otherTermCount) =>
+  prepared((db, p) => {
+    let matches = db
+      .selectFrom('employeeWords')
+      .innerJoin('employees', 'employees.id', 'employeeId')
+      .select('word')
+      .where('employeeWords.companyId', '=', p.companyId)
+      .where(sql`("word", "employeeId")`, '>', sql`(${sql.val(p.afterWord)}, ${sql.val(p.afterId)})`)
+      .where('word', '<', p.end)
+      .where('sharedLength', '<', p.length);
+    for (let index = 0; index < otherTermCount; index += 1) {
+      // "Contains", in a form that both databases know and that has no wildcards to escape.
+      matches = matches.where(sql`replace("allWords", ${sql.val(p[index])}, '')`, '<>', sql.ref('allWords'));
+    }
+    return shape(matches).orderBy('word').orderBy('employeeId').limit(rowLimit(p.limit));
+  });
+
+/**
+ * A list of the company's people, to be called with a query of `search`, `limit` and `cursor`. `shape` selects
+ * from and narrows a query over `employees`. Without a search it is newest first, and with one in word order.
+ */
+export function searchableList(shape, toItem = (row) => row) {
+  const listAll = pagedList(
+    (db, p) => shape(db.selectFrom('employees').where('employees.companyId', '=', p.companyId)),
+    { toItem, idColumn: 'employees.id' },
+  );
+  const fetchers = Array.from({ length: MOST_TERMS }, (_, count) => fetchMatches(shape, count));
+
+  return async (ctx, { search, limit = DEFAULT_PAGE_SIZE, cursor }) => {
+    const companyId = ctx.company.id;
+    if (!search) return listAll(ctx, { companyId, limit, cursor });
+    const [term, ...others] = termsOf(search).slice(0, MOST_TERMS);
+    if (!term) return toPage([], limit);
+
+    const [lastId, lastWord] = cursor?.split(' ') ?? [];
+    const [afterId, afterWord] = lastWord?.startsWith(term) ? [lastId, lastWord] : ['', term];
+    const rows = await fetchers[others.length](ctx, {
+      ...others.map((other) => ` ${other}`),
+      companyId,
+      afterWord,
+      afterId,
+      end: term + LAST_CHARACTER,
+      length: term.length,
+      limit: limit + 1,
+    });
+    return toPage(
+      rows,
+      limit,
+      ({ word, ...row }) => toItem(row),
+      ({ id, word }) => `${id} ${word}`,
+    );
+  };
+}

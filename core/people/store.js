@@ -1,0 +1,33 @@
+import { rerouteOpenSteps } from '../approvals/index.js';
+import { chunksOf, insertRows, updateRow } from '../database/rows.js';
+import { describeChanges } from '../runtime/context.js';
+import { reserveNumbers } from './numbers.js';
+import { updateWords } from './search.js';
+
+const PEOPLE_BETWEEN_PAUSES = 100;
+
+const auditOn = (ctx, { id }, entry) => ctx.audit({ kind: 'people', subjectId: id, recordId: id, ...entry });
+
+async function storeChange(ctx, { before, after }) {
+  const changes = describeChanges(before, after);
+  const columns = Object.keys(changes).map((column) => [column, after[column]]);
+  await updateRow(ctx, 'employees', after.id, Object.fromEntries(columns));
+  auditOn(ctx, after, { action: 'Changed an employee', changes });
+}
+
+/**
+ * The only writer of `employees`. It takes checked `[{before, after}]`, where `before` is null for a new hire,
+ * and a new hire comes after their approver.
+ */
+export async function storeStaffChanges(ctx, staffChanges) {
+  for (const chunk of chunksOf(staffChanges, PEOPLE_BETWEEN_PAUSES)) {
+    const hired = chunk.filter(({ before }) => !before).map(({ after }) => after);
+    await insertRows(ctx, 'employees', hired);
+    for (const employee of hired) auditOn(ctx, employee, { action: 'Added an employee' });
+    for (const change of chunk.filter(({ before }) => before)) await storeChange(ctx, change);
+    await reserveNumbers(ctx, chunk);
+    await updateWords(ctx, chunk);
+    if (staffChanges.length > PEOPLE_BETWEEN_PAUSES) await ctx.pause();
+  }
+  await rerouteOpenSteps(ctx, staffChanges);
+}
