@@ -1,1 +1,6 @@
-export default {};
+import Home from '../../screens/Home/Home';
+
+export default {
+  tab: { name: 'Home', path: '', title: 'Home', icon: 'home', component: Home, options: { headerShown: false } },
+  adminHeader: { load: () => import('../../components/Home/SetupChecklist') },
+};

@@ -1,11 +1,46 @@
+import newId from '../../utils/newId';
 import { api, pagedList } from './api';
 
-export const { useSearchPeopleInfiniteQuery } = api.injectEndpoints({
+// Other people's records are never written to the device.
+const IN_MEMORY = { providesTags: ['Employees'], keepUnusedDataFor: 0, extraOptions: { memoryOnly: true } };
+
+const TOUCHED_BY_STAFF_CHANGES = ['Employees', 'Session', 'Home', 'Approvals', 'Leave', 'Attendance', 'Profile'];
+
+export const refreshAfterStaffChanges = () => api.util.invalidateTags(TOUCHED_BY_STAFF_CHANGES);
+
+export const refreshEmployees = () => api.util.invalidateTags(['Employees']);
+
+export const {
+  useSearchPeopleInfiniteQuery,
+  useEmployeesInfiniteQuery,
+  useEmployeeQuery,
+  useLeaverReviewQuery,
+  useInviteCountsQuery,
+  useAddEmployeeMutation,
+  useUpdateEmployeeMutation,
+  useInviteEmployeeMutation,
+} = api.injectEndpoints({
   endpoints: (build) => ({
-    searchPeople: pagedList(build, '/people', {
-      providesTags: ['Employees'],
-      keepUnusedDataFor: 0,
-      extraOptions: { memoryOnly: true },
+    searchPeople: pagedList(build, '/people', IN_MEMORY),
+    employees: pagedList(build, '/employees', IN_MEMORY),
+    employee: build.query({ query: (id) => `/employees/${id}`, ...IN_MEMORY }),
+    leaverReview: build.query({
+      query: ({ id, endDate }) => ({ url: `/employees/${id}/leaver-review`, params: { endDate } }),
+      ...IN_MEMORY,
+    }),
+    inviteCounts: build.query({ query: () => '/employees/invites', ...IN_MEMORY }),
+    addEmployee: build.mutation({
+      query: ({ idempotencyKey, ...body }) => ({ url: '/employees', method: 'POST', body, idempotencyKey }),
+      invalidatesTags: TOUCHED_BY_STAFF_CHANGES,
+    }),
+    updateEmployee: build.mutation({
+      query: ({ id, ...body }) => ({ url: `/employees/${id}`, method: 'PATCH', body }),
+      invalidatesTags: TOUCHED_BY_STAFF_CHANGES,
+    }),
+    inviteEmployee: build.mutation({
+      // A repeated key would answer without the code, so each try has its own.
+      query: (id) => ({ url: `/employees/${id}/invite`, method: 'POST', idempotencyKey: newId() }),
+      invalidatesTags: ['Employees'],
     }),
   }),
 });

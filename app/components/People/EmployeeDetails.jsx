@@ -1,0 +1,38 @@
+import useSession from '../../hooks/useSession';
+import { useSitesQuery } from '../../services/api/attendance';
+import { formatDate, WEEKDAY_NAMES } from '../../utils/format';
+import { roleName } from '../../utils/peopleWording';
+import { Card, DetailRow, Section, Stack } from '../common';
+
+const listDays = (days) => days.map((day) => WEEKDAY_NAMES[day - 1].slice(0, 3)).join(', ');
+
+export default function EmployeeDetails({ employee }) {
+  const { company } = useSession();
+  const { data: sites = [] } = useSitesQuery();
+  const siteNames = sites.filter(({ id }) => employee.siteIds.includes(id)).map(({ name }) => name);
+
+  return (
+    <Stack gap="xxl">
+      <Section title="Employment">
+        <Card divided>
+          <DetailRow label="Employee number" value={employee.employeeNumber} />
+          <DetailRow label="Role" value={roleName(employee.role)} />
+          <DetailRow label="Manager" value={employee.approverName} />
+          <DetailRow label="Join date" value={formatDate(employee.joinDate)} />
+          {!!employee.endDate && <DetailRow label="End date" value={formatDate(employee.endDate)} />}
+          <DetailRow label="Working days" value={listDays(employee.workdays ?? company.workdays)} />
+          <DetailRow label="Start time" value={employee.workStart ?? company.workStart} />
+          <DetailRow label="Sites" value={employee.siteIds.length > 0 ? siteNames.join(', ') : 'All sites'} />
+        </Card>
+      </Section>
+      <Section title="Personal">
+        <Card divided>
+          <DetailRow label="Phone" value={employee.phone} />
+          <DetailRow label="Date of birth" value={formatDate(employee.dateOfBirth)} />
+          <DetailRow label="National ID" value={employee.nationalIdMasked} />
+          <DetailRow label="Address" value={employee.address} />
+        </Card>
+      </Section>
+    </Stack>
+  );
+}

@@ -1,0 +1,106 @@
+import useEmployeeForm from '../../hooks/people/useEmployeeForm';
+import useSession from '../../hooks/useSession';
+import { ROLE_OPTIONS } from '../../utils/peopleWording';
+import {
+  Button,
+  Card,
+  ChoiceField,
+  DateField,
+  FormError,
+  Grid,
+  Screen,
+  Section,
+  SwitchField,
+  TextField,
+  TimeField,
+  WeekdaysField,
+} from '../common';
+import EmployeePicker from './EmployeePicker';
+import SitesField from './SitesField';
+
+// These are someone else's details, so the device must not offer the admin's own.
+const LITERAL = { autoComplete: 'off', autoCorrect: false };
+
+export default function EmployeeFields({ employee, onAdded }) {
+  const { company } = useSession();
+  const form = useEmployeeForm(employee, onAdded);
+  const footer = (
+    <>
+      <FormError error={form.error} />
+      <Button title={employee ? 'Save changes' : 'Add employee'} loading={form.submitting} onPress={form.submit} />
+    </>
+  );
+
+  return (
+    <Screen width="form" gap="xxl" footer={footer}>
+      <Card gap="lg">
+        <TextField label="Full name" required autoCapitalize="words" {...LITERAL} {...form.field('fullName')} />
+        <TextField
+          label="Email"
+          required
+          hint="They sign in with it. No mail is sent."
+          inputMode="email"
+          autoCapitalize="none"
+          {...LITERAL}
+          {...form.field('email')}
+        />
+        <TextField
+          label="Employee number"
+          hint="Matches pay documents to them. Once given, it is never reused."
+          autoCapitalize="characters"
+          {...LITERAL}
+          {...form.field('employeeNumber')}
+        />
+      </Card>
+      <Section title="Employment">
+        <Card gap="lg">
+          <ChoiceField label="Role" options={ROLE_OPTIONS} {...form.field('role')} />
+          <EmployeePicker
+            label="Manager"
+            hint="Approves their requests. With none, the admins do."
+            known={employee && [{ id: employee.approverId, fullName: employee.approverName }]}
+            offer={({ id }) => id !== employee?.id}
+            {...form.field('approverId')}
+          />
+          <Grid minWidth={220} gap="lg">
+            <DateField label="Join date" hint="Pro-rates their first year’s leave." {...form.field('joinDate')} />
+            <DateField label="End date" hint="No leave can be booked past it." {...form.field('endDate')} />
+          </Grid>
+        </Card>
+      </Section>
+      <Section title="Hours and sites">
+        <Card gap="lg">
+          <SwitchField
+            label="Own working days"
+            hint="For someone whose week is not the company’s."
+            {...form.field('hasOwnWorkdays')}
+          />
+          {form.values.hasOwnWorkdays && <WeekdaysField label="Days worked" {...form.field('workdays')} />}
+          <TimeField
+            label="Own start time"
+            hint={`Leave empty for the company’s ${company.workStart}.`}
+            {...form.field('workStart')}
+          />
+          <SitesField {...form.field('siteIds')} />
+        </Card>
+      </Section>
+      <Section title="Personal" description="They can also fill these in themselves.">
+        <Card gap="lg">
+          <Grid minWidth={220} gap="lg">
+            <TextField label="Phone" inputMode="tel" {...LITERAL} {...form.field('phone')} />
+            <DateField label="Date of birth" {...form.field('dateOfBirth')} />
+          </Grid>
+          <TextField
+            label="National ID"
+            placeholder={employee?.nationalIdMasked ?? undefined}
+            hint="Only its last four characters are kept."
+            autoCapitalize="characters"
+            {...LITERAL}
+            {...form.field('nationalId')}
+          />
+          <TextField label="Address" multiline {...LITERAL} {...form.field('address')} />
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import useCompanyTime from '../../hooks/useCompanyTime';
+import { standingOf } from '../../utils/peopleWording';
+import { Avatar, Card, Row, Stack, StatusPill, Text } from '../common';
+
+export default function EmployeeHeading({ employee }) {
+  const standing = standingOf(employee, useCompanyTime().today);
+  return (
+    <Card>
+      <Row gap="lg">
+        <Avatar name={employee.fullName} size={56} />
+        <Stack grow gap="xs">
+          <Text variant="title" level={2}>
+            {employee.fullName}
+          </Text>
+          <Text tone="secondary" selectable>
+            {employee.email}
+          </Text>
+          {!!standing && <StatusPill {...standing} />}
+        </Stack>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import { useInviteEmployeeMutation, useUpdateEmployeeMutation } from '../../services/api/people';
+import { confirm } from '../../utils/confirm';
+import { showToast } from '../../utils/toast';
+
+const showFailure = (error) => showToast({ tone: 'danger', title: 'Nothing was changed', message: error.message });
+
+export default function useEmployeeAccess({ id, fullName, activated }) {
+  const [issue, invitation] = useInviteEmployeeMutation();
+  const [update] = useUpdateEmployeeMutation();
+
+  const change = (fields, title) =>
+    update({ id, ...fields })
+      .unwrap()
+      .then(() => showToast({ title }), showFailure);
+
+  async function invite() {
+    const question = {
+      title: 'Issue a reset code?',
+      message: `Whoever has the code can set a new password for ${fullName}. Its use is logged, and shown to them.`,
+      confirmLabel: 'Issue code',
+    };
+    if (!activated || (await confirm(question))) await issue(id).unwrap().catch(showFailure);
+  }
+
+  async function reactivate() {
+    const agreed = await confirm({
+      title: `Reactivate ${fullName}?`,
+      message: 'They get their role back, and their end date is cleared. Leave that was cancelled stays cancelled.',
+      confirmLabel: 'Reactivate',
+    });
+    if (agreed) await change({ active: true }, `${fullName} is back on the staff`);
+  }
+
+  return {
+    inviteCode: invitation.data?.inviteCode,
+    invite,
+    closeInvite: invitation.reset,
+    reactivate,
+    allowDocuments: (documentsOnly) =>
+      change({ active: false, documentsOnly }, documentsOnly ? 'Pay documents opened' : 'Access ended'),
+  };
+}

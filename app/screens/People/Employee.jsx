@@ -1,0 +1,31 @@
+import { Columns, QueryView, Screen, Stack } from '../../components/common';
+import EmployeeActions from '../../components/People/EmployeeActions';
+import EmployeeDetails from '../../components/People/EmployeeDetails';
+import EmployeeHeading from '../../components/People/EmployeeHeading';
+import useHeader from '../../hooks/useHeader';
+import { useEmployeeQuery } from '../../services/api/people';
+
+export default function Employee({ navigation, route }) {
+  const { id } = route.params;
+  const query = useEmployeeQuery(id);
+  const edit = () => navigation.navigate('EmployeeForm', { id });
+  useHeader({ actions: query.currentData && [{ icon: 'create-outline', label: 'Edit', onPress: edit }] });
+
+  return (
+    <Screen onRefresh={query.refetch}>
+      <QueryView query={query}>
+        {(employee) => (
+          <>
+            <EmployeeHeading employee={employee} />
+            <Columns weights={[2, 3]}>
+              <Stack gap="xxl">
+                <EmployeeActions employee={employee} />
+              </Stack>
+              <EmployeeDetails employee={employee} />
+            </Columns>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import {
+  Avatar,
+  Chips,
+  EmptyState,
+  ListRow,
+  QueryList,
+  Screen,
+  SearchField,
+  StatusPill,
+} from '../../components/common';
+import useEmployeeList from '../../hooks/people/useEmployeeList';
+import useCompanyTime from '../../hooks/useCompanyTime';
+import useHeader from '../../hooks/useHeader';
+import { roleName, standingOf } from '../../utils/peopleWording';
+
+const STATUSES = [
+  { value: 'current', label: 'Staff' },
+  { value: 'left', label: 'Leavers' },
+];
+
+const NO_MATCH = {
+  icon: 'search-outline',
+  title: 'Nobody found',
+  message: 'Try the start of a name, an email or an employee number.',
+};
+
+const NO_LEAVERS = {
+  icon: 'exit-outline',
+  title: 'Nobody has left',
+  message: 'To end someone’s employment, open their record.',
+};
+
+export default function Employees({ navigation }) {
+  const { text, setText, status, setStatus, search, query, isAlone } = useEmployeeList();
+  const { today } = useCompanyTime();
+  const importStaff = () => navigation.navigate('StaffImport');
+  useHeader({
+    actions: [
+      { icon: 'cloud-upload-outline', label: 'Import staff', onPress: importStaff },
+      { icon: 'add', label: 'Add employee', onPress: () => navigation.navigate('EmployeeForm') },
+    ],
+  });
+
+  const drawEmployee = (employee) => {
+    const { id, fullName, employeeNumber, role, email } = employee;
+    const standing = standingOf(employee, today);
+    return (
+      <ListRow
+        leading={<Avatar name={fullName} />}
+        title={fullName}
+        subtitle={[employeeNumber, role !== 'employee' && roleName(role), email].filter(Boolean).join(' · ')}
+        trailing={standing && <StatusPill {...standing} />}
+        onPress={() => navigation.navigate('Employee', { id })}
+      />
+    );
+  };
+
+  return (
+    <Screen scroll={false} gap="sm">
+      <SearchField label="Search employees" placeholder="Name, email or number" value={text} onChange={setText} />
+      <Chips label="Show" options={STATUSES} value={status} onChange={setStatus} />
+      <QueryList
+        query={query}
+        renderItem={drawEmployee}
+        empty={search ? NO_MATCH : NO_LEAVERS}
+        footer={
+          isAlone && (
+            <EmptyState
+              icon="people-outline"
+              title="It is only you so far"
+              message="Bring everyone in from a spreadsheet, or add people one by one with the + button."
+              action={{ title: 'Import a spreadsheet', icon: 'cloud-upload-outline', onPress: importStaff }}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

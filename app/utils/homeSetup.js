@@ -1,0 +1,50 @@
+const flowStep = (module, title) => ({
+  key: `${module}Flow`,
+  title,
+  icon: 'git-branch-outline',
+  opens: ['FlowEditor', { module }],
+});
+
+const STEPS = [
+  {
+    key: 'leaveType',
+    title: 'Add a leave type',
+    subtitle: 'Such as Annual, with its days a year',
+    icon: 'calendar-outline',
+    opens: ['LeaveTypeForm'],
+  },
+  {
+    key: 'site',
+    title: 'Add a work site',
+    subtitle: 'Where staff clock in',
+    icon: 'location-outline',
+    opens: ['SiteForm'],
+  },
+  flowStep('leave', 'Choose who approves leave'),
+  flowStep('claim', 'Choose who approves claims'),
+  flowStep('profile', 'Choose who approves profile changes'),
+  {
+    key: 'claimTemplate',
+    title: 'Add a claim template',
+    subtitle: 'Needed before anyone can claim',
+    icon: 'receipt-outline',
+    opens: ['TemplateBuilder'],
+    optional: true,
+  },
+  {
+    key: 'staff',
+    title: 'Import your staff',
+    subtitle: 'From a CSV or Excel file',
+    icon: 'people-outline',
+    opens: ['StaffImport'],
+    optional: true,
+  },
+];
+
+/** The checklist for Home's `setup`, or null once only optional steps are left. */
+export function checklistOf(setup) {
+  if (!setup) return null;
+  const steps = STEPS.map((step) => ({ ...step, done: setup[step.key] }));
+  if (steps.every(({ done, optional }) => done || optional)) return null;
+  return { steps, doneCount: steps.filter(({ done }) => done).length };
+}

@@ -1,0 +1,20 @@
+import { isWorking } from '../../core/people/rules';
+import { formatDate } from './format';
+
+export const ROLE_OPTIONS = [
+  { value: 'employee', label: 'Employee', description: 'Their own leave, claims, hours and documents' },
+  { value: 'approver', label: 'Approver', description: 'Also decides the requests that reach them' },
+  { value: 'admin', label: 'Admin', description: 'Also sets up and runs the company' },
+];
+
+export const roleName = (role) => ROLE_OPTIONS.find(({ value }) => value === role).label;
+
+/** StatusPill's props for anyone who is not simply at work, else null. */
+export function standingOf(employee, today) {
+  const { documentsOnly, endDate, activated } = employee;
+  if (documentsOnly) return { label: 'Documents only', icon: 'document-text-outline' };
+  if (!isWorking(employee)) return { label: 'Deactivated', icon: 'remove-circle-outline' };
+  if (endDate && endDate < today) return { label: 'Past end date', tone: 'danger' };
+  if (endDate) return { label: `Leaves ${formatDate(endDate)}`, tone: 'warning' };
+  return activated ? null : { label: 'Not activated', tone: 'info', icon: 'mail-outline' };
+}
