@@ -24,7 +24,8 @@ export async function requireFreeEmail(ctx, employeeId, email, field = 'email') 
 
 async function reportsTo(ctx, person, employeeId) {
   let above = person;
-  while (above && above.id !== employeeId) above = above.approverId && (await findEmployee(ctx, above.approverId));
+  while (above && above.id !== employeeId)
+    above = above.approverId && (await findEmployee(ctx, above.approverId));
   return Boolean(above);
 }
 
@@ -41,7 +42,9 @@ async function checkChange(ctx, before, after) {
     sites: isSet('siteIds') && after.siteIds.length > 0 ? await listSites(ctx) : [],
   });
   if (Object.keys(problems).length > 0) throw invalid(problems);
-  return approver?.role === 'employee' ? [{ before: approver, after: { ...approver, role: 'approver' } }] : [];
+  return approver?.role === 'employee'
+    ? [{ before: approver, after: { ...approver, role: 'approver' } }]
+    : [];
 }
 
 export async function createEmployee(ctx, fields) {

@@ -35,7 +35,8 @@ const selectCounts = preparedOne((db, p) =>
 export const countInvites = (ctx) => selectCounts(ctx, { companyId: ctx.company.id, now: ctx.now });
 
 const listNotActivated = pagedList(
-  (db, p) => notActivated(db, p).select(['employees.id', 'employeeNumber', 'fullName', 'email', 'codeExpiresAt']),
+  (db, p) =>
+    notActivated(db, p).select(['employees.id', 'employeeNumber', 'fullName', 'email', 'codeExpiresAt']),
   { idColumn: 'employees.id' },
 );
 

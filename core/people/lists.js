@@ -28,7 +28,9 @@ const FULL_LISTS = { all: fullList(everyone), current: fullList(working), left: 
 export const listEmployees = (ctx, query) => FULL_LISTS[query.status ?? 'all'](ctx, query);
 
 const selectInFull = preparedOne((db, p) =>
-  inFull(db.selectFrom('employees')).where('employees.id', '=', p.id).where('employees.companyId', '=', p.companyId),
+  inFull(db.selectFrom('employees'))
+    .where('employees.id', '=', p.id)
+    .where('employees.companyId', '=', p.companyId),
 );
 
 export async function readEmployee(ctx, id) {
@@ -38,7 +40,9 @@ export async function readEmployee(ctx, id) {
 }
 
 const briefList = (narrow) =>
-  searchableList((query) => narrow(query.select(['employees.id', 'fullName', 'email', 'employeeNumber', 'role'])));
+  searchableList((query) =>
+    narrow(query.select(['employees.id', 'fullName', 'email', 'employeeNumber', 'role'])),
+  );
 
 const listColleagues = briefList(working);
 const listWithLeavers = briefList(everyone);

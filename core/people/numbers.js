@@ -1,7 +1,8 @@
 import { prepared, preparedOne } from '../database/prepared.js';
 import { numberKey } from './rules.js';
 
-const givenNumbers = (db, p) => db.selectFrom('employeeNumbers').where('employeeNumbers.companyId', '=', p.companyId);
+const givenNumbers = (db, p) =>
+  db.selectFrom('employeeNumbers').where('employeeNumbers.companyId', '=', p.companyId);
 
 const selectHolder = preparedOne((db, p) =>
   givenNumbers(db, p)

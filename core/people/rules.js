@@ -34,7 +34,9 @@ export function withImpliedChanges(before, fields, today) {
   };
   const after = { ...before, ...changes };
   if (isWorking(before) === isWorking(after)) return changes;
-  return isWorking(after) ? { endDate: null, ...changes } : { ...changes, endDate: defaultEndDate(after, today) };
+  return isWorking(after)
+    ? { endDate: null, ...changes }
+    : { ...changes, endDate: defaultEndDate(after, today) };
 }
 
 export const LAST_ADMIN = 'This is the last active admin. Make someone else an admin first.';
@@ -76,7 +78,8 @@ export function findEmployeeProblems(before, after, facts) {
     if (!isWorking(approver)) problems.approverId = 'Choose someone who is on the staff.';
     else if (closesLoop) problems.approverId = 'Nobody can be their own approver, directly or round a loop.';
   }
-  const isAllowed = (id) => before.siteIds.includes(id) || sites.some((site) => site.id === id && site.active);
+  const isAllowed = (id) =>
+    before.siteIds.includes(id) || sites.some((site) => site.id === id && site.active);
   if (!after.siteIds.every(isAllowed)) problems.siteIds = "Choose among the company's sites that are in use.";
   return problems;
 }

@@ -41,7 +41,8 @@ const changesWords = ({ before, after }) =>
 /** Follows `[{before, after}]`, where `before` is null for a new hire. */
 export async function updateWords(ctx, staffChanges) {
   const changed = staffChanges.filter(changesWords);
-  for (const row of changed.flatMap(({ before }) => (before ? wordRowsOf(before) : []))) await deleteWord(ctx, row);
+  for (const row of changed.flatMap(({ before }) => (before ? wordRowsOf(before) : [])))
+    await deleteWord(ctx, row);
   await insertRows(
     ctx,
     'employeeWords',

@@ -18,7 +18,13 @@ export default function SetupChecklist() {
       <Card divided>
         {steps.map(({ key, title, subtitle, icon, opens, done }) =>
           done ? (
-            <ListRow key={key} icon="checkmark" tone="success" title={title} trailing={<StatusPill label="Done" tone="success" />} />
+            <ListRow
+              key={key}
+              icon="checkmark"
+              tone="success"
+              title={title}
+              trailing={<StatusPill label="Done" tone="success" />}
+            />
           ) : (
             <ListRow
               key={key}

@@ -10,7 +10,13 @@ const SHORTCUTS = [
   { title: 'My pay', icon: 'wallet-outline', screen: 'PayDocuments' },
 ];
 
-const TILE = { flexGrow: 1, alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm, borderRadius: RADIUS.md };
+const TILE = {
+  flexGrow: 1,
+  alignItems: 'center',
+  gap: SPACING.sm,
+  paddingVertical: SPACING.sm,
+  borderRadius: RADIUS.md,
+};
 
 export default function Shortcuts() {
   const navigation = useNavigation();

@@ -37,7 +37,12 @@ export default function EmployeeActions({ employee }) {
             onPress={() => navigation.navigate('LeaverReview', { id })}
           />
         ) : (
-          <ListRow icon="refresh-outline" title="Reactivate" subtitle="For someone who returns" onPress={reactivate} />
+          <ListRow
+            icon="refresh-outline"
+            title="Reactivate"
+            subtitle="For someone who returns"
+            onPress={reactivate}
+          />
         )}
         {!works && (
           <SwitchField

@@ -27,14 +27,24 @@ export default function EmployeeFields({ employee, onAdded }) {
   const footer = (
     <>
       <FormError error={form.error} />
-      <Button title={employee ? 'Save changes' : 'Add employee'} loading={form.submitting} onPress={form.submit} />
+      <Button
+        title={employee ? 'Save changes' : 'Add employee'}
+        loading={form.submitting}
+        onPress={form.submit}
+      />
     </>
   );
 
   return (
     <Screen width="form" gap="xxl" footer={footer}>
       <Card gap="lg">
-        <TextField label="Full name" required autoCapitalize="words" {...LITERAL} {...form.field('fullName')} />
+        <TextField
+          label="Full name"
+          required
+          autoCapitalize="words"
+          {...LITERAL}
+          {...form.field('fullName')}
+        />
         <TextField
           label="Email"
           required
@@ -63,7 +73,11 @@ export default function EmployeeFields({ employee, onAdded }) {
             {...form.field('approverId')}
           />
           <Grid minWidth={220} gap="lg">
-            <DateField label="Join date" hint="Pro-rates their first year’s leave." {...form.field('joinDate')} />
+            <DateField
+              label="Join date"
+              hint="Pro-rates their first year’s leave."
+              {...form.field('joinDate')}
+            />
             <DateField label="End date" hint="No leave can be booked past it." {...form.field('endDate')} />
           </Grid>
         </Card>

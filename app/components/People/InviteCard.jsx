@@ -55,7 +55,12 @@ export default function InviteCard({ person, code }) {
         {copyButton('link', link)}
         {copyButton('code', code)}
         {Platform.OS !== 'web' && (
-          <Button variant="outline" title="Share link" icon="share-outline" onPress={() => Share.share({ message: link })} />
+          <Button
+            variant="outline"
+            title="Share link"
+            icon="share-outline"
+            onPress={() => Share.share({ message: link })}
+          />
         )}
       </Grid>
     </Stack>

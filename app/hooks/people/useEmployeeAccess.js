@@ -2,7 +2,8 @@ import { useInviteEmployeeMutation, useUpdateEmployeeMutation } from '../../serv
 import { confirm } from '../../utils/confirm';
 import { showToast } from '../../utils/toast';
 
-const showFailure = (error) => showToast({ tone: 'danger', title: 'Nothing was changed', message: error.message });
+const showFailure = (error) =>
+  showToast({ tone: 'danger', title: 'Nothing was changed', message: error.message });
 
 export default function useEmployeeAccess({ id, fullName, activated }) {
   const [issue, invitation] = useInviteEmployeeMutation();
@@ -25,7 +26,8 @@ export default function useEmployeeAccess({ id, fullName, activated }) {
   async function reactivate() {
     const agreed = await confirm({
       title: `Reactivate ${fullName}?`,
-      message: 'They get their role back, and their end date is cleared. Leave that was cancelled stays cancelled.',
+      message:
+        'They get their role back, and their end date is cleared. Leave that was cancelled stays cancelled.',
       confirmLabel: 'Reactivate',
     });
     if (agreed) await change({ active: true }, `${fullName} is back on the staff`);

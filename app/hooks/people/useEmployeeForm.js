@@ -22,7 +22,8 @@ export default function useEmployeeForm(employee, onAdded) {
     navigation.goBack();
   }
 
-  const saveNew = async (body, { idempotencyKey }) => onAdded(await add({ ...body, idempotencyKey }).unwrap());
+  const saveNew = async (body, { idempotencyKey }) =>
+    onAdded(await add({ ...body, idempotencyKey }).unwrap());
 
   const form = useForm({
     initialValues,

@@ -31,15 +31,24 @@ export default function useLeaverReview(employee) {
 
   async function end() {
     const { length } = review.currentData.futureLeave;
-    const access = documentsOnly ? 'From now on they can open only their pay documents.' : 'They are signed out now.';
+    const access = documentsOnly
+      ? 'From now on they can open only their pay documents.'
+      : 'They are signed out now.';
     const agreed = await confirm({
       title: `Deactivate ${fullName}?`,
-      message: length > 0 ? `${access} ${plural(length, 'leave request')} will be cancelled or shortened.` : access,
+      message:
+        length > 0 ? `${access} ${plural(length, 'leave request')} will be cancelled or shortened.` : access,
       confirmLabel: 'Deactivate',
       tone: 'danger',
     });
     if (agreed) await form.submit();
   }
 
-  return { form, review, isReviewed: isDate(endDate) && Boolean(review.currentData), endsLater: endDate > today, end };
+  return {
+    form,
+    review,
+    isReviewed: isDate(endDate) && Boolean(review.currentData),
+    endsLater: endDate > today,
+    end,
+  };
 }

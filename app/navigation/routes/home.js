@@ -1,6 +1,13 @@
 import Home from '../../screens/Home/Home';
 
 export default {
-  tab: { name: 'Home', path: '', title: 'Home', icon: 'home', component: Home, options: { headerShown: false } },
+  tab: {
+    name: 'Home',
+    path: '',
+    title: 'Home',
+    icon: 'home',
+    component: Home,
+    options: { headerShown: false },
+  },
   adminHeader: { load: () => import('../../components/Home/SetupChecklist') },
 };

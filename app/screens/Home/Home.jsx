@@ -1,4 +1,5 @@
 import ResetNotice from '../../components/Account/ResetNotice';
+import HomeApprovals from '../../components/Approvals/HomeApprovals';
 import { Columns, QueryView, Screen, Stack } from '../../components/common';
 import Greeting from '../../components/Home/Greeting';
 import HomeSkeleton from '../../components/Home/HomeSkeleton';
@@ -19,6 +20,9 @@ export default function Home() {
             <Columns weights={[3, 2]}>
               <Stack gap="xxl">
                 <Shortcuts />
+              </Stack>
+              <Stack gap="xxl">
+                <HomeApprovals home={home} />
               </Stack>
             </Columns>
           </>

@@ -57,7 +57,12 @@ export default function Employees({ navigation }) {
 
   return (
     <Screen scroll={false} gap="sm">
-      <SearchField label="Search employees" placeholder="Name, email or number" value={text} onChange={setText} />
+      <SearchField
+        label="Search employees"
+        placeholder="Name, email or number"
+        value={text}
+        onChange={setText}
+      />
       <Chips label="Show" options={STATUSES} value={status} onChange={setStatus} />
       <QueryList
         query={query}

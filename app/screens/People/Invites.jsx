@@ -1,6 +1,15 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Banner, Card, DetailRow, EmptyState, QueryView, Screen, SwitchField, Text } from '../../components/common';
+import {
+  Banner,
+  Card,
+  DetailRow,
+  EmptyState,
+  QueryView,
+  Screen,
+  SwitchField,
+  Text,
+} from '../../components/common';
 import { ExportButton } from '../../components/Files';
 import { serverUrl } from '../../services/api/client';
 import { refreshEmployees, useInviteCountsQuery } from '../../services/api/people';
@@ -12,17 +21,17 @@ function CodesExport({ notActivated, withOpenCode }) {
   const [replaceOpenCodes, setReplaceOpenCodes] = useState(false);
   const count = replaceOpenCodes ? notActivated : notActivated - withOpenCode;
 
-  function noteSaved() {
+  const noteSaved = () => {
     setReplaceOpenCodes(false);
     dispatch(refreshEmployees());
     showToast({ title: `${plural(count, 'code')} issued` });
-  }
+  };
 
   return (
     <>
       <Text tone="secondary">
-        The file has a row for each person, with their one-time code and a link that opens activation. It suits a
-        mail merge. A code works once, for 7 days.
+        The file has a row for each person, with their one-time code and a link that opens activation. It
+        suits a mail merge. A code works once, for 7 days.
       </Text>
       <Card divided>
         <DetailRow label="Need a code" value={notActivated - withOpenCode} strong />
@@ -66,7 +75,11 @@ export default function Invites({ navigation }) {
               icon="mail-open-outline"
               title="Nobody to invite"
               message="Everyone on the staff has activated their account."
-              action={{ title: 'Add an employee', icon: 'add', onPress: () => navigation.navigate('EmployeeForm') }}
+              action={{
+                title: 'Add an employee',
+                icon: 'add',
+                onPress: () => navigation.navigate('EmployeeForm'),
+              }}
             />
           )
         }

@@ -9,7 +9,13 @@ function Review({ employee }) {
   const footer = (
     <>
       <FormError error={form.error} />
-      <Button title="End employment" tone="danger" disabled={!isReviewed} loading={form.submitting} onPress={end} />
+      <Button
+        title="End employment"
+        tone="danger"
+        disabled={!isReviewed}
+        loading={form.submitting}
+        onPress={end}
+      />
     </>
   );
   return (
@@ -19,7 +25,11 @@ function Review({ employee }) {
         <DateField
           label="Last day"
           required
-          hint={endsLater ? 'Their access ends now, not on that day. To only note the date, edit their record.' : undefined}
+          hint={
+            endsLater
+              ? 'Their access ends now, not on that day. To only note the date, edit their record.'
+              : undefined
+          }
           {...form.field('endDate')}
           onSubmitEditing={undefined}
         />

@@ -4,7 +4,15 @@ import { api, pagedList } from './api';
 // Other people's records are never written to the device.
 const IN_MEMORY = { providesTags: ['Employees'], keepUnusedDataFor: 0, extraOptions: { memoryOnly: true } };
 
-const TOUCHED_BY_STAFF_CHANGES = ['Employees', 'Session', 'Home', 'Approvals', 'Leave', 'Attendance', 'Profile'];
+const TOUCHED_BY_STAFF_CHANGES = [
+  'Employees',
+  'Session',
+  'Home',
+  'Approvals',
+  'Leave',
+  'Attendance',
+  'Profile',
+];
 
 export const refreshAfterStaffChanges = () => api.util.invalidateTags(TOUCHED_BY_STAFF_CHANGES);
 
@@ -16,6 +24,7 @@ export const {
   useEmployeeQuery,
   useLeaverReviewQuery,
   useInviteCountsQuery,
+  useSiteChoicesQuery: useSitesQuery,
   useAddEmployeeMutation,
   useUpdateEmployeeMutation,
   useInviteEmployeeMutation,
@@ -28,6 +37,7 @@ export const {
       query: ({ id, endDate }) => ({ url: `/employees/${id}/leaver-review`, params: { endDate } }),
       ...IN_MEMORY,
     }),
+    siteChoices: build.query({ query: () => '/sites?limit=200', transformResponse: ({ items }) => items }),
     inviteCounts: build.query({ query: () => '/employees/invites', ...IN_MEMORY }),
     addEmployee: build.mutation({
       query: ({ idempotencyKey, ...body }) => ({ url: '/employees', method: 'POST', body, idempotencyKey }),
