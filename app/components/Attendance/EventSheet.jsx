@@ -1,0 +1,34 @@
+import { describePlace, EVENT_TYPES, formatCoordinates, formatDistance } from '../../utils/attendance';
+import { formatDay } from '../../utils/format';
+import { Card, DetailRow, Sheet, Stack } from '../common';
+import { FileThumbnail } from '../Files';
+import Flags from './Flags';
+
+export default function EventSheet({ event, onClose }) {
+  const { type, fullName, flags, photoFileId } = event;
+  const title = [fullName, EVENT_TYPES[type].noun].filter(Boolean).join(' · ');
+  return (
+    <Sheet visible title={title} onClose={onClose}>
+      <Stack>
+        <Flags flags={flags} />
+        <Card divided>
+          {flags.includes('offline') && (
+            <DetailRow label="On the phone" value={`${formatDay(event.date)}, ${event.time}`} />
+          )}
+          <DetailRow
+            label="Recorded by the server"
+            value={`${formatDay(event.recordedDate)}, ${event.recordedTime}`}
+          />
+          <DetailRow label="Place" value={describePlace(event)} />
+          <DetailRow label="Position" value={formatCoordinates(event)} />
+          <DetailRow label="Accuracy" value={`±${formatDistance(event.accuracyM)}`} />
+          {!!photoFileId && (
+            <DetailRow label="Selfie">
+              <FileThumbnail fileId={photoFileId} label="Selfie" size={120} />
+            </DetailRow>
+          )}
+        </Card>
+      </Stack>
+    </Sheet>
+  );
+}

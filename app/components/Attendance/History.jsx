@@ -1,0 +1,34 @@
+import { addDays } from '../../../core/common/dates';
+import { formatDay } from '../../utils/format';
+import { QueryList } from '../common';
+import EventRow from './EventRow';
+import LocalEventRow from './LocalEventRow';
+
+const EMPTY = {
+  icon: 'time-outline',
+  title: 'Nothing clocked yet',
+  message: 'Tap Clock In when you start work, and it will appear here.',
+};
+
+export default function History({ query, events, today, onCorrect, onDiscard }) {
+  const nearDays = { [today]: 'Today', [addDays(today, -1)]: 'Yesterday' };
+  const drawEvent = (event) =>
+    event.entry ? (
+      <LocalEventRow
+        event={event}
+        onCorrect={() => onCorrect(event)}
+        onDiscard={() => onDiscard(event.entry)}
+      />
+    ) : (
+      <EventRow event={event} />
+    );
+  return (
+    <QueryList
+      query={query}
+      select={() => events}
+      sectionOf={({ date }) => nearDays[date] ?? formatDay(date)}
+      renderItem={drawEvent}
+      empty={EMPTY}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { formatDay, formatMinutes } from '../../utils/format';
+import { Card, Divider, Row, Skeleton, Stack, StatusPill, Text } from '../common';
+import Elapsed from './Elapsed';
+import ServerTime from './ServerTime';
+import describeStanding from './standing';
+
+function Figure({ label, value }) {
+  return (
+    <Stack grow gap="xxs">
+      <Text variant="caption" tone="secondary">
+        {label}
+      </Text>
+      <Text variant="heading">{value || '—'}</Text>
+    </Stack>
+  );
+}
+
+export default function StatusCard({ clock, week, isLoading, showServerTime, children }) {
+  const { pill, line } = describeStanding(clock);
+  return (
+    <Card gap="lg">
+      <Row justify="space-between" align="flex-start">
+        <Stack gap="xs" style={{ flexShrink: 1 }}>
+          <Text variant="caption" tone="secondary">
+            {formatDay(clock.today)}
+          </Text>
+          {isLoading ? <Skeleton width={100} height={24} /> : <StatusPill {...pill} />}
+        </Stack>
+        {showServerTime && <ServerTime />}
+      </Row>
+      {isLoading ? (
+        <Skeleton width="60%" height={73} />
+      ) : (
+        <Stack gap="xxs">
+          <Elapsed clock={clock} large />
+          <Text tone="secondary">{line}</Text>
+        </Stack>
+      )}
+      <Divider />
+      <Row align="flex-start">
+        <Figure label="First in" value={clock.firstInTime} />
+        <Figure label="Last out" value={clock.lastOutTime} />
+        <Figure label="This week" value={week && formatMinutes(week.minutes + week.proposedMinutes)} />
+      </Row>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import client from '../../services/api/client';
+import useOnline from '../useOnline';
+import useIsInView from './useIsInView';
+import useTicker from './useTicker';
+
+/**
+ * The time on the company's clock as HH:mm:ss, or null until the server has answered. It ticks on the monotonic
+ * timer, which no change of the device's clock moves. That timer stops in sleep, so each return asks again.
+ */
+export default function useServerTime() {
+  const isInView = useIsInView();
+  const isOnline = useOnline();
+  const [lead, setLead] = useState(null);
+  useTicker(500);
+
+  useEffect(() => (isInView ? () => setLead(null) : undefined), [isInView]);
+
+  useEffect(() => {
+    if (!isInView || !isOnline) return undefined;
+    const leaving = new AbortController();
+    const sentAt = performance.now();
+    client.get('/time', { signal: leaving.signal }).then(
+      ({ data }) => {
+        const wallClock = Date.parse(data.now) + data.utcOffsetMinutes * 60_000;
+        setLead(wallClock - (sentAt + performance.now()) / 2);
+      },
+      // The row goes on saying that the time is not known.
+      () => {},
+    );
+    return () => leaving.abort();
+  }, [isInView, isOnline]);
+
+  return lead === null ? null : new Date(lead + performance.now()).toISOString().slice(11, 19);
+}

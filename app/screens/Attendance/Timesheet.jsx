@@ -1,0 +1,47 @@
+import DayCard from '../../components/Attendance/DayCard';
+import WeekCard from '../../components/Attendance/WeekCard';
+import WeekPager from '../../components/Attendance/WeekPager';
+import { Card, ListRow, QueryView, Screen, Stack } from '../../components/common';
+import useTimesheet from '../../hooks/attendance/useTimesheet';
+
+export default function Timesheet({ navigation, route }) {
+  const { query, week, today, isOwn, pressOf, showWeek, addShift } = useTimesheet(route.params);
+  const actions = addShift && (
+    <Card divided>
+      <ListRow
+        icon="add"
+        title="Add a missing shift"
+        subtitle="To correct a shift that is here, tap it"
+        onPress={addShift}
+      />
+      {isOwn && (
+        <ListRow
+          icon="create-outline"
+          title="Your corrections"
+          onPress={() => navigation.navigate('TimeCorrections')}
+        />
+      )}
+    </Card>
+  );
+
+  return (
+    <Screen width="form" onRefresh={query.refetch}>
+      <WeekPager week={week} today={today} onChange={showWeek} />
+      <QueryView query={query}>
+        {(sheet) => (
+          <>
+            <WeekCard week={sheet} today={today} />
+            <Stack gap="sm">
+              {sheet.days
+                .filter((day) => day.date <= today || day.leave || day.holiday)
+                .map((day) => (
+                  <DayCard key={day.date} day={day} today={today} pressOf={pressOf} />
+                ))}
+            </Stack>
+          </>
+        )}
+      </QueryView>
+      {actions}
+    </Screen>
+  );
+}
