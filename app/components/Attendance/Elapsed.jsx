@@ -1,4 +1,4 @@
-import useTicker from '../../hooks/attendance/useTicker';
+import useTicking from '../../hooks/attendance/useTicking';
 import { formatMinutes } from '../../utils/format';
 import { Text } from '../common';
 
@@ -6,9 +6,9 @@ const LARGE = { fontSize: 44, lineHeight: 50, letterSpacing: -1 };
 
 // The time worked so far: today's finished shifts and the one that is running, whose seconds tick.
 export default function Elapsed({ clock, large = false }) {
-  const { minutes, running, now } = clock;
-  useTicker(running ? 1000 : 60_000);
-  const seconds = running ? Math.max(0, Math.floor((now() - running.at) / 1000)) : 0;
+  const { minutes, running, clockOffsetMs } = clock;
+  const sinceClockIn = () => (running ? Math.max(0, Date.now() + clockOffsetMs - running.at) : 0);
+  const seconds = useTicking(sinceClockIn, 1000) / 1000;
   const worked = formatMinutes(minutes + Math.floor(seconds / 60));
   return (
     <Text

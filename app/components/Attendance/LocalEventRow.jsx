@@ -10,7 +10,7 @@ export default function LocalEventRow({ event, onCorrect, onDiscard }) {
   const { type, time, failure, syncState } = event;
   const { noun, done, icon } = EVENT_TYPES[type];
 
-  async function discard() {
+  const discard = async () => {
     const isSure = await confirm({
       title: `Remove this ${noun.toLowerCase()}?`,
       message: 'It will not count towards your hours, and cannot be brought back.',
@@ -19,7 +19,7 @@ export default function LocalEventRow({ event, onCorrect, onDiscard }) {
     });
     if (isSure)
       await onDiscard().catch(() => showToast({ tone: 'danger', title: 'It could not be removed' }));
-  }
+  };
 
   return (
     <>

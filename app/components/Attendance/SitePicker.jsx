@@ -17,18 +17,18 @@ export default function SitePicker({ lat, lng, radius, onChange, propsOf = () =>
     onChange: (text) => change({ [key]: text }),
   });
 
-  function paste(text) {
+  const paste = (text) => {
     setPasted(text);
     const coordinates = parseCoordinates(text);
     if (coordinates) change(coordinates);
-  }
+  };
 
-  async function takeMyPosition() {
+  const takeMyPosition = async () => {
     const fix = await mine.find();
     if (!fix) return;
     setPasted('');
     change({ lat: fix.lat.toFixed(6), lng: fix.lng.toFixed(6) });
-  }
+  };
 
   return (
     <Stack>

@@ -19,6 +19,6 @@ export default function describeStanding({ isKnown, standing, running, lastOutTi
   return {
     pill: IN,
     line: `Since ${running.inTime}${isOvernight ? ' yesterday' : ''}${place}`,
-    next: isOvernight && now() - running.at > LIKELY_SHIFT_MS ? 'in' : 'out',
+    next: isOvernight && now - running.at > LIKELY_SHIFT_MS ? 'in' : 'out',
   };
 }

@@ -87,7 +87,7 @@ export default function usePunch({ clock, position, refreshStatus }) {
   }
 
   function punch(type) {
-    const problem = !isBusy.current && clock.isKnown && sequenceProblem(type, clock.current().standing);
+    const problem = !isBusy.current && clock.isKnown && sequenceProblem(type, clock.standing);
     if (!problem) return run(type);
     // Offline, what this device last heard may be out of date, and must not cost anyone a shift.
     const mayBeWrong = !isOnline() && clock.queued.length === 0;

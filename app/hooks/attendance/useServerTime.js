@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import client from '../../services/api/client';
 import useOnline from '../useOnline';
 import useIsInView from './useIsInView';
-import useTicker from './useTicker';
+import useTicking from './useTicking';
 
 /**
  * The time on the company's clock as HH:mm:ss, or null until the server has answered. It ticks on the monotonic
@@ -12,7 +12,7 @@ export default function useServerTime() {
   const isInView = useIsInView();
   const isOnline = useOnline();
   const [lead, setLead] = useState(null);
-  useTicker(500);
+  const shown = useTicking(() => (lead === null ? 0 : lead + performance.now()), 1000);
 
   useEffect(() => (isInView ? () => setLead(null) : undefined), [isInView]);
 
@@ -31,5 +31,5 @@ export default function useServerTime() {
     return () => leaving.abort();
   }, [isInView, isOnline]);
 
-  return lead === null ? null : new Date(lead + performance.now()).toISOString().slice(11, 19);
+  return lead === null ? null : new Date(shown).toISOString().slice(11, 19);
 }

@@ -1,0 +1,267 @@
+import { readFile } from 'node:fs/promises';
+import sharp from 'sharp';
+import { at, clockEvent, HEAD_OFFICE } from '../test/support/attendance.js';
+import { samplePhoto } from '../test/support/samples.js';
+import {
+  button,
+  eventRow,
+  openAttendance,
+  setUpWorkplace,
+  standAt,
+  storedEvents,
+} from './support/attendance.js';
+import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
+
+/** Sets the server's clock and the browser's, which then runs on. */
+async function travelTo({ server, page }, moment) {
+  await server.setTime(at(moment));
+  await page.clock.setSystemTime(at(moment));
+}
+
+test.beforeEach(({ server, page }) => travelTo({ server, page }, 'Mon 08:00'));
+
+test('a burst of taps is one clock-in and one request', async ({ page, company }) => {
+  const { employee } = await setUpWorkplace(company);
+  await openAttendance(page, employee);
+  await expect(page.getByText('Inside Head Office')).toBeVisible();
+  await expect(page.getByText(/^08:0\d:\d\d$/)).toBeVisible();
+  await expectAccessible(page);
+
+  const asked = [];
+  page.on('request', (request) => asked.push(`${request.method()} ${new URL(request.url()).pathname}`));
+  const before = await button(page, 'Clock In').boundingBox();
+  await button(page, 'Clock In').click();
+  await expect(eventRow(page, 'Clocked in')).toBeVisible();
+  await expect(page.getByText('Since 08:00 at Head Office')).toBeVisible();
+  await expectAccessible(page);
+  expect(asked).toEqual(['POST /clock-events']);
+
+  await button(page, 'Clock Out').click();
+  await expect(eventRow(page, 'Clocked out')).toBeVisible();
+  for (let tap = 0; tap < 6; tap += 1) await page.mouse.click(before.x + before.width - 4, before.y + 20);
+  await expect(eventRow(page, 'Clocked in')).toHaveCount(2);
+  expect((await storedEvents(employee)).map(({ type }) => type)).toEqual(['in', 'out', 'in']);
+});
+
+test('a denied or vague position blocks clocking, and says what to do', async ({
+  page,
+  context,
+  company,
+}) => {
+  const { employee } = await setUpWorkplace(company);
+  await context.grantPermissions([]);
+  await signIn(page, employee, 'attendance');
+  await expect(page.getByText('Location is not allowed')).toBeVisible();
+  await expect(page.getByText(/site settings beside your browser’s address bar/)).toBeVisible();
+  await button(page, 'Clock In').click();
+  await expect(page.getByText('Not clocked in', { exact: true })).toBeVisible();
+  await expectAccessible(page);
+
+  await context.grantPermissions(['geolocation']);
+  await standAt(page, 40, 201);
+  await button(page, 'Try again').click();
+  await expect(page.getByText('Your position is too vague')).toBeVisible();
+  await button(page, 'Clock In').click();
+  await expect(page.getByText(/accurate only to 201 m/)).toHaveCount(2, { timeout: 20_000 });
+  await expect(button(page, 'Ask for a time correction')).toBeVisible();
+  expect(await storedEvents(employee)).toEqual([]);
+
+  await standAt(page, 420, 200);
+  await expect(page.getByText('Outside, 420 m from Head Office')).toBeVisible();
+});
+
+test('a selfie taken offline is shrunk, outlasts a reload and reaches the manager', async ({
+  page,
+  context,
+  company,
+  openAs,
+}) => {
+  const { employee, manager, site } = await setUpWorkplace(company);
+  await company.admin.patch(`/sites/${site.id}`, { selfieRequired: true });
+  await openAttendance(page, employee);
+  await context.grantPermissions(['geolocation', 'camera']);
+  await expect(page.getByText('Clocking in takes a selfie.')).toBeVisible();
+
+  await page.route('**/files', (route) => route.abort());
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Clock In').click();
+  expect(await (await chooser).element().getAttribute('capture')).toBe('user');
+  const buffer = await samplePhoto({ width: 3000, height: 4000 });
+  await (await chooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(page.getByText('1 clock event queued')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Queued', { exact: true })).toBeVisible();
+  await page.unrouteAll();
+  await page.reload();
+  await expect(eventRow(page, 'Clocked in')).toBeVisible();
+
+  const [{ photoFileId }] = await storedEvents(employee);
+  const stored = await employee.get((await employee.get(`/files/${photoFileId}/link`)).url);
+  expect(await sharp(stored).metadata()).toMatchObject({ format: 'jpeg', width: 768, height: 1024 });
+
+  const managers = await openAs(manager, 'attendance/team');
+  await expect(managers.getByText('Since 08:00 · Head Office')).toBeVisible();
+  await expectAccessible(managers);
+  await managers.getByRole('tab', { name: 'Flagged' }).click();
+  await expect(managers.getByRole('button', { name: 'Open Selfie of Eli Novak' })).toBeVisible();
+  await expectAccessible(managers);
+  await eventRow(managers, 'Eli Novak').click();
+  await expect(managers.getByText('Recorded by the server')).toBeVisible();
+  await expectAccessible(managers);
+});
+
+test.describe('installed', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the app opens and clocks a whole day with no network', async ({ server, page, context, company }) => {
+    const { employee } = await setUpWorkplace(company);
+    await openAttendance(page, employee);
+    await expect(page.getByText('Inside Head Office')).toBeVisible();
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Head Office');
+
+    await context.setOffline(true);
+    await page.reload();
+    await expect(page.getByText('Inside Head Office')).toBeVisible();
+    await button(page, 'Clock In').click();
+    await expect(page.getByText('1 clock event queued')).toBeVisible();
+
+    await travelTo({ server, page }, 'Mon 17:00');
+    await page.reload();
+    await expect(page.getByRole('timer')).toContainText(/^(8h 59|9h 00)m/);
+    await button(page, 'Clock Out').click();
+    await expect(page.getByText('2 clock events queued')).toBeVisible();
+    await expectAccessible(page);
+
+    await travelTo({ server, page }, 'Mon 19:00');
+    await context.setOffline(false);
+    await expect(eventRow(page, 'Clocked out')).toContainText('Offline');
+    await page.getByRole('button', { name: /^Timesheet/ }).click();
+    await expect(page.getByText(/^(8h 59|9h 0\d)m awaiting review$/)).toBeVisible();
+    await expect(page.getByText(/Recorded 19:00 – 19:00/)).toBeVisible();
+    await expectAccessible(page);
+  });
+});
+
+test('a refused event stays on the device until it is turned into a correction', async ({
+  server,
+  page,
+  context,
+  company,
+}) => {
+  const { employee, site } = await setUpWorkplace(company);
+  await openAttendance(page, employee);
+  await expect(page.getByText('Inside Head Office')).toBeVisible();
+  await context.setOffline(true);
+  await company.admin.patch(`/sites/${site.id}`, { selfieRequired: true });
+  await button(page, 'Clock In').click();
+  await expect(page.getByText('1 clock event queued')).toBeVisible();
+  await travelTo({ server, page }, 'Mon 17:00');
+  await button(page, 'Clock Out').click();
+  await expect(page.getByText('2 clock events queued')).toBeVisible();
+
+  await travelTo({ server, page }, 'Mon 19:00');
+  await context.setOffline(false);
+  await expect(page.getByText('2 clock events not accepted')).toBeVisible();
+  await expect(page.getByText('Take a selfie to clock in here.')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Send as a correction').click();
+  await expect(page.getByLabel('Started')).toHaveValue(/^0[78]:/);
+  await expect(page.getByLabel('Ended')).toHaveValue(/^1[67]:/);
+  await page.getByLabel('Reason').fill('No signal all day');
+  await expectAccessible(page);
+  await button(page, 'Send for approval').click();
+
+  await expect(page.getByText('Nothing clocked yet')).toBeVisible();
+  expect((await employee.get('/time-corrections')).items).toMatchObject([{ status: 'pending' }]);
+});
+
+test('a forgotten clock-out is asked about, corrected, approved and exported', async ({
+  server,
+  page,
+  company,
+  openAs,
+}) => {
+  const { employee, manager } = await setUpWorkplace(company);
+  await server.setTime(at('Mon 14:00'));
+  await employee.post('/clock-events', clockEvent('in'));
+  await travelTo({ server, page }, 'Tue 05:00');
+  await openAttendance(page, employee);
+  await expect(page.getByText('Still working, or forgot to clock out?')).toBeVisible();
+
+  await travelTo({ server, page }, 'Tue 09:00');
+  await page.reload();
+  await expect(page.getByText('You did not clock out on Mon 1 Mar')).toBeVisible();
+  await button(page, 'Clock In').click();
+  await expect(page.getByText('Since 09:00 at Head Office')).toBeVisible();
+
+  await page.getByRole('button', { name: /^Timesheet/ }).click();
+  await page.getByRole('button', { name: /^From 14:00.*Missing clock-out/ }).click();
+  await page.getByLabel('Ended').fill('22:30');
+  await page.getByLabel('Reason').fill('Battery died');
+  await button(page, 'Send for approval').click();
+  await page.getByRole('button', { name: /^14:00 – 22:30/ }).click();
+  await expect(page.getByText('Waiting for Mei Tan')).toBeVisible();
+  await expectAccessible(page);
+
+  const managers = await openAs(manager, 'approvals');
+  await managers.getByRole('button', { name: /Time correction/ }).click();
+  await expect(managers.getByText('Battery died')).toBeVisible();
+  await expectAccessible(managers);
+  await button(managers, 'Approve').click();
+  await expect.poll(async () => (await employee.get('/timesheet')).minutes).toBe(510);
+
+  await page.goto('/app/attendance/corrections');
+  await expect(page.getByText('Approved')).toBeVisible();
+  await expectAccessible(page);
+
+  await managers.goto('/app/attendance/team');
+  await managers.getByRole('tab', { name: 'Export' }).click();
+  await managers.getByLabel('First day').fill('2027-03-01');
+  await managers.getByLabel('Last day').fill('2027-03-02');
+  await expectAccessible(managers);
+  const download = managers.waitForEvent('download');
+  await button(managers, 'Export hours as CSV').click();
+  expect(await readFile(await (await download).path(), 'utf8')).toContain('2027-03-02,8.50,0.00');
+});
+
+test("an admin adds and retires a site, and enters someone's shift", async ({
+  server,
+  page,
+  context,
+  company,
+}) => {
+  const { admin } = company;
+  const { employee } = await company.hireTeam();
+  await travelTo({ server, page }, 'Mon 20:00');
+  await context.grantPermissions(['geolocation']);
+  await standAt(page, 0);
+  await signIn(page, admin, 'admin/sites');
+  await expect(page.getByText('No sites yet')).toBeVisible();
+  await button(page, 'Add a site').click();
+  await page.getByLabel('Name', { exact: true }).fill('Head Office');
+  await page.getByLabel('Paste coordinates').fill('33.8688° S, 151.2093° E');
+  await expect(page.getByLabel('Latitude')).toHaveValue('-33.8688');
+  await button(page, 'Use my position').click();
+  await expect(page.getByLabel('Longitude')).toHaveValue('103.852000');
+  await expectAccessible(page);
+  await button(page, 'Save site').click();
+
+  await expect(page.getByText('100 m around 1.2903, 103.852')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /^Head Office/ }).click();
+  await page.getByRole('switch', { name: /In use/ }).click();
+  await button(page, 'Save site').click();
+  await expect(page.getByRole('heading', { name: 'Retired' })).toBeVisible();
+  expect((await admin.get('/sites')).items).toMatchObject([{ ...HEAD_OFFICE, active: false }]);
+
+  await page.goto('/app/attendance/team');
+  await eventRow(page, 'Eli Novak').click();
+  await page.getByRole('button', { name: /^Add a missing shift/ }).click();
+  await page.getByLabel('Started').fill('09:00');
+  await page.getByLabel('Ended').fill('17:00');
+  await page.getByLabel('Reason').fill('Phone lost');
+  await button(page, 'Enter correction').click();
+  await expect(page.getByText('Corrected')).toBeVisible();
+  expect((await employee.get('/timesheet')).minutes).toBe(480);
+});

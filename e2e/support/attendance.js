@@ -1,0 +1,26 @@
+import { fixNear, HEAD_OFFICE } from '../../test/support/attendance.js';
+import { signIn } from './fixtures.js';
+
+export async function standAt(page, metres, accuracyM = 10) {
+  const { lat, lng } = fixNear(HEAD_OFFICE, metres);
+  await page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy: accuracyM });
+}
+
+/** A team and Head Office. Nobody can be late, so that no test depends on the hour at which it runs. */
+export async function setUpWorkplace({ admin, hireTeam }) {
+  await admin.patch('/settings', { workStart: '23:59', graceMinutes: 720 });
+  return { ...(await hireTeam()), site: await admin.post('/sites', HEAD_OFFICE) };
+}
+
+export async function openAttendance(page, person, metres = 40) {
+  await page.context().grantPermissions(['geolocation']);
+  await standAt(page, metres);
+  await signIn(page, person, 'attendance');
+}
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+/** The history's row for an event that the server holds. */
+export const eventRow = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
+
+export const storedEvents = async (person) => (await person.get('/clock-events')).items;
