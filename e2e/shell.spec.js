@@ -50,7 +50,13 @@ test('a lost role gives the permission message, and closes its screens', async (
   const second = await company.hire({ role: 'admin' });
   await signIn(page, second, 'admin/settings');
   await selfieSwitch(page).waitFor();
-  await company.admin.patch(`/employees/${second.id}`, { role: 'employee' });
+  // The role goes while the save is on its way, so that the app cannot have heard of it earlier.
+  await page.route('/settings', async (route) => {
+    if (route.request().method() === 'PATCH') {
+      await company.admin.patch(`/employees/${second.id}`, { role: 'employee' });
+    }
+    await route.fallback();
+  });
   await button(page, 'Save settings').click();
   await expect(page.getByText('You do not have permission', { exact: true })).toBeVisible();
   await expect(selfieSwitch(page)).toBeHidden();
@@ -114,4 +120,17 @@ test.describe('with its service worker', () => {
     expect(kept).toContain('/app/index.html');
     expect(kept.filter((path) => !path.startsWith('/app/'))).toEqual([]);
   });
+});
+
+test("the browser's Back retraces a jump by the rail", async ({ openAs, company }) => {
+  const page = await openAs(company.admin, 'admin', { viewport: DESKTOP });
+  await page.getByRole('button', { name: /^Settings/ }).click();
+  await expect(page).toHaveURL('/app/admin/settings');
+  await page.getByRole('tablist', { name: 'Main' }).getByRole('tab').first().click();
+  await expect(page).not.toHaveURL(/admin/);
+
+  await page.goBack();
+  await expect(selfieSwitch(page)).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveTitle('Admin console · Leave Claims');
 });
