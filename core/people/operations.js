@@ -1,5 +1,7 @@
 import { issueCode } from '../accounts/credentials.js';
+import { LIMITS } from '../common/limits.js';
 import { createEmployee, updateEmployee } from './employees.js';
+import { commitImport, downloadTemplate, previewImport, readUpload } from './import/index.js';
 import { countInvites, invite, inviteMany } from './invites.js';
 import { reviewLeaver } from './leavers.js';
 import { listEmployees, listPeople, readEmployee } from './lists.js';
@@ -8,6 +10,7 @@ import { toStoredFields } from './rules.js';
 import {
   employeeChangesSchema,
   employeeListQuery,
+  importQuery,
   invitesSchema,
   leaverReviewQuery,
   newEmployeeSchema,
@@ -43,6 +46,26 @@ export const operations = [
       const employee = await createEmployee(ctx, body);
       return { ...employee, inviteCode: await issueCode(ctx, employee.id) };
     },
+  },
+  {
+    method: 'POST',
+    path: '/employees/import',
+    summary: 'Add and update staff from a CSV or XLSX file, all or none',
+    action: 'Imported staff',
+    access: 'admin',
+    query: importQuery,
+    rateLimit: 'upload',
+    uploadLimit: () => LIMITS.adminFileBytes,
+    preview: previewImport,
+    prepare: readUpload,
+    run: commitImport,
+  },
+  {
+    method: 'GET',
+    path: '/employees/import/template',
+    summary: "A CSV header for the import, with the company's leave types",
+    access: 'admin',
+    run: downloadTemplate,
   },
   {
     method: 'GET',

@@ -17,6 +17,13 @@ export default {
       load: () => import('../../screens/People/EmployeeForm'),
     },
     {
+      name: 'StaffImport',
+      path: 'admin/employees/import',
+      title: 'Import staff',
+      ...underEmployees,
+      load: () => import('../../screens/People/StaffImport'),
+    },
+    {
       name: 'Invites',
       path: 'admin/employees/invites',
       title: 'Invite staff',
@@ -45,6 +52,13 @@ export default {
       icon: 'people-outline',
       group: 'People',
       screen: 'Employees',
+    },
+    {
+      title: 'Import staff',
+      description: 'Add or update many people from a spreadsheet',
+      icon: 'cloud-upload-outline',
+      group: 'People',
+      screen: 'StaffImport',
     },
     {
       title: 'Invite staff',

@@ -1,0 +1,134 @@
+// What an import would do. A plan row is an entry with `before` (null for a new hire), `after` and its `errors`.
+import { listSites } from '../../attendance/sites.js';
+import { yearOf } from '../../common/dates.js';
+import { checkEntitledDays, readEntitledDays } from '../../leave/entitlements.js';
+import { blankEmployee } from '../records.js';
+import { findEmployeeProblems, isWorking, isWorkingAdmin, LAST_ADMIN, numberKey } from '../rules.js';
+import { quote } from './cells.js';
+import { ROWS_BETWEEN_PAUSES, withTitles } from './entries.js';
+import { climb } from './hierarchy.js';
+import { identify, readRoster } from './roster.js';
+
+const refuse = (row, problems) => row.errors.push(...withTitles(problems));
+
+export async function mapWithPauses(ctx, rows, toResult) {
+  const results = [];
+  for (const row of rows) {
+    if (results.push(toResult(row)) % ROWS_BETWEEN_PAUSES === 0) await ctx.pause();
+  }
+  return results;
+}
+
+/** Fields that differ only in how they are written are left as they are. */
+function changesTo(person, { employeeNumber, siteIds, ...fields }, hasHalfName) {
+  const hasSameSites = siteIds?.length === person.siteIds.length && siteIds.every((id) => person.siteIds.includes(id));
+  return {
+    ...fields,
+    ...(employeeNumber && !person.employeeNumber && { employeeNumber }),
+    ...(siteIds && !hasSameSites && { siteIds }),
+    ...(hasHalfName && person.fullName && { fullName: person.fullName }),
+  };
+}
+
+/** `claims` holds, by id, email and number, the first row that is each person. */
+function matchEntry(ctx, entry, roster, claims) {
+  const { person, problems } = identify(roster, entry.fields);
+  const base = person ?? blankEmployee(ctx);
+  const after = { ...base, ...changesTo(base, entry.fields, entry.hasHalfName) };
+  const row = { ...entry, errors: [...entry.errors], before: person ?? null, base, after };
+  refuse(row, problems);
+
+  const keys = { byId: after.id, byEmail: after.email, byNumber: after.employeeNumber && numberKey(after.employeeNumber) };
+  for (const [kind, key] of Object.entries(keys).filter(([, given]) => given)) {
+    const earlier = claims[kind].get(key);
+    if (earlier) row.errors.push(`Line ${earlier.line} has the same person, email or number.`);
+    else if (!problems) claims[kind].set(key, row);
+    if (earlier) return row;
+  }
+  for (const field of ['fullName', 'email']) {
+    if (!problems && !after[field] && !entry.faultyFields.includes(field))
+      refuse(row, { [field]: 'A new employee needs one.' });
+  }
+  return row;
+}
+
+function nameManager(row, roster, claims) {
+  const find = (kind, key) => claims[kind].get(key)?.after ?? roster[kind].get(key);
+  const manager = find('byEmail', row.manager.toLowerCase()) ?? find('byNumber', numberKey(row.manager));
+  if (manager) Object.assign(row.after, { approverId: manager.id });
+  else refuse(row, { approverId: `Nobody in the company or in this file has the email ${quote(row.manager)}.` });
+  return manager;
+}
+
+/** Named managers become approvers. Answers the changes to those of them who have no row. */
+async function nameManagers(ctx, rows, roster, claims) {
+  const promotions = new Map();
+  await mapWithPauses(ctx, rows, (row) => {
+    const manager = row.manager && nameManager(row, roster, claims);
+    if (!isWorking(manager)) return;
+    const stored = roster.byId.get(manager.id);
+    // Someone who was demoted since they were named stays so.
+    if (manager.id === row.base.approverId && stored.role === 'employee') return;
+    const own = claims.byId.get(manager.id)?.after;
+    if (own?.role === 'employee') own.role = 'approver';
+    if (!own && stored?.role === 'employee')
+      promotions.set(stored.id, { before: stored, after: { ...stored, role: 'approver' } });
+  });
+  return [...promotions.values()];
+}
+
+/** Answers the entitlements that differ from those stored, each with its `row` and its `previousDays`. */
+async function planEntitlements(ctx, rows) {
+  const year = yearOf(ctx.today);
+  const known = rows.filter(({ before, entitlements }) => before && entitlements.length > 0);
+  const given = await readEntitledDays(
+    ctx,
+    year,
+    known.map(({ before }) => before.id),
+  );
+  const stored = new Map(given.map((row) => [row.employeeId + row.leaveTypeId, row.entitledDays]));
+  const planned = await mapWithPauses(ctx, rows, (row) =>
+    row.entitlements
+      .map(({ leaveType, entitledDays }) => ({
+        row,
+        employee: row.after,
+        leaveTypeId: leaveType.id,
+        name: leaveType.name,
+        entitledDays,
+        previousDays: stored.get(row.after.id + leaveType.id) ?? null,
+      }))
+      .filter(({ entitledDays, previousDays }) => entitledDays !== previousDays),
+  );
+  const ofKnown = planned.flat().filter(({ row }) => row.before);
+  (await checkEntitledDays(ctx, year, ofKnown)).forEach((problem, index) => {
+    if (problem) ofKnown[index].row.errors.push(`${ofKnown[index].name}: ${problem}`);
+  });
+  return planned;
+}
+
+export async function planImport(ctx, entries) {
+  const roster = await readRoster(ctx);
+  const claims = { byId: new Map(), byEmail: new Map(), byNumber: new Map() };
+  const rows = await mapWithPauses(ctx, entries, (entry) => matchEntry(ctx, entry, roster, claims));
+  const promotions = await nameManagers(ctx, rows, roster, claims);
+
+  const afterOf = (id) => claims.byId.get(id)?.after ?? roster.byId.get(id);
+  const { inLoops, topDown } = climb(claims.byId.keys(), (id) => afterOf(id)?.approverId);
+  const keepsAnAdmin = topDown.concat([...roster.byId.keys()]).some((id) => isWorkingAdmin(afterOf(id)));
+  const facts = { today: ctx.today, sites: await listSites(ctx) };
+  await mapWithPauses(ctx, rows, (row) => {
+    const { base, after } = row;
+    const approver = afterOf(after.approverId) ?? after;
+    refuse(row, findEmployeeProblems(base, after, { ...facts, approver, closesLoop: inLoops.has(after.id) }));
+    if (!keepsAnAdmin && isWorkingAdmin(base)) refuse(row, { role: LAST_ADMIN });
+  });
+
+  return {
+    rows,
+    entitlementsByRow: await planEntitlements(ctx, rows),
+    promotions,
+    rowsTopDown: topDown.map((id) => claims.byId.get(id)).filter(Boolean),
+    nameOf: (id) => afterOf(id)?.fullName ?? null,
+    sites: facts.sites,
+  };
+}

@@ -1,0 +1,49 @@
+import { everyPage, pagedList } from '../../database/paging.js';
+import { listGivenNumbers } from '../numbers.js';
+import { toEmployee } from '../records.js';
+import { isWorking, numberKey } from '../rules.js';
+import { quote } from './cells.js';
+
+const listEveryone = pagedList(
+  (db, p) => db.selectFrom('employees').selectAll().where('companyId', '=', p.companyId),
+  { toItem: toEmployee },
+);
+
+/** Everyone the company has had, `byId`, `byEmail`, and `byNumber` for every number ever given. */
+export async function readRoster(ctx) {
+  const roster = { byId: new Map(), byEmail: new Map(), byNumber: new Map() };
+  for await (const people of everyPage(ctx, listEveryone, { companyId: ctx.company.id })) {
+    for (const person of people) {
+      roster.byId.set(person.id, person);
+      roster.byEmail.set(person.email, person);
+    }
+  }
+  for (const { number, employeeId } of await listGivenNumbers(ctx)) {
+    roster.byNumber.set(number, roster.byId.get(employeeId));
+  }
+  return roster;
+}
+
+/** The `person` that a row is (none for a new hire), or the `problems` that leave it in doubt. */
+export function identify({ byEmail, byNumber }, { employeeNumber, email }) {
+  const key = employeeNumber && numberKey(employeeNumber);
+  const numberHolder = byNumber.get(key);
+  const emailHolder = byEmail.get(email);
+  const person = numberHolder ?? emailHolder;
+  if (!person) return {};
+
+  const { fullName } = person;
+  const refuse = (message) => ({ problems: { [numberHolder ? 'employeeNumber' : 'email']: message } });
+  if (emailHolder && emailHolder !== person) {
+    return refuse(`This number belongs to ${fullName}, but the email belongs to ${emailHolder.fullName}.`);
+  }
+  if (!isWorking(person)) {
+    return refuse(`This belongs to ${fullName}, who has left. Reactivate them, or give a new hire their own.`);
+  }
+  if (!key || (person.employeeNumber ? numberKey(person.employeeNumber) === key : emailHolder)) return { person };
+  return refuse(
+    numberHolder
+      ? `This number was once ${fullName}'s, and is never reused.`
+      : `This belongs to ${fullName}, whose number is ${quote(person.employeeNumber)}, not ${quote(employeeNumber)}.`,
+  );
+}

@@ -1,0 +1,107 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import iconv from 'iconv-lite';
+import { LIMITS } from '../../core/common/limits.js';
+import { assertRefused } from '../support/client.js';
+import { leaveScene } from '../support/leave.js';
+import { csv, previewStaff, tryImport, xlsx } from '../support/people.js';
+import { startTestServer } from '../support/server.js';
+
+const HEADER = ['Employee number', 'Email', 'Join date', 'Annual', 'Full name'];
+const ROWS = [
+  ['00123', 'zoe@example.com', '2020-01-31', '12.5', 'Zoë Berg'],
+  ['00124', 'jose@example.com', '2021-03-04', '14', 'José'],
+];
+
+const join = (rows, separator = ',', newline = '\n') => rows.map((cells) => cells.join(separator)).join(newline);
+const CLEAN = join([HEADER, ...ROWS]);
+
+describe('sheets as people save them', async () => {
+  const server = await startTestServer();
+  after(() => server.stop());
+  const { admin } = await leaveScene(server);
+
+  const read = async (file) =>
+    (await previewStaff(admin, file)).rows.map(({ employee, entitlements, errors }) => [
+      employee.employeeNumber,
+      employee.email,
+      employee.joinDate,
+      String(entitlements[0]?.entitledDays),
+      employee.fullName,
+      ...errors,
+    ]);
+
+  const variants = {
+    'UTF-8': CLEAN,
+    'UTF-8 with a byte order mark': `\uFEFF${CLEAN}`,
+    'decomposed accents': CLEAN.normalize('NFD'),
+    'Windows-1252': iconv.encode(CLEAN, 'windows-1252'),
+    'UTF-16 with tabs': iconv.encode(join([HEADER, ...ROWS], '\t', '\r\n'), 'utf16le', { addBOM: true }),
+    'UTF-16, big-endian and unmarked': iconv.encode(CLEAN, 'utf16be'),
+    'semicolons and a decimal comma': `sep=;\r\n${join([HEADER, ...ROWS], ';').replace('12.5', '12,5')}`,
+    'a title and empty rows': `Staff list, March, by name\n\n${join([HEADER, [], ROWS[0], [' ', ''], HEADER, ROWS[1]], ';')}\n;;;;\n`,
+    'other names for the columns': join([['STAFF NO.', 'e-mail', 'Hire date (any format)', 'annual leave (days)', ' Name '], ...ROWS]),
+    'numbers guarded from a spreadsheet': CLEAN.replace('00123', '="00123"').replace('00124', "'00124"),
+    'an old Mac': CLEAN.replaceAll('\n', '\r'),
+    'XLSX behind a sheet of notes': await xlsx(
+      [['Read me']],
+      [
+        ['Staff list'],
+        [],
+        HEADER,
+        ['00123', 'zoe@example.com', { date: '2020-01-31' }, 12.500000000000002, 'Zoë Berg'],
+        [{ padded: 124 }, 'jose@example.com', '4 Mar 2021', 14, 'José'],
+      ],
+    ),
+  };
+  for (const [name, file] of Object.entries(variants)) {
+    it(`reads ${name}`, async () => assert.deepEqual(await read(file), ROWS));
+  }
+
+  it('reads one accented name in Windows-1252, in a short file and at the end of a long one', async () => {
+    const filler = `,,${' '.repeat(100)}\n`.repeat(1000);
+    for (const [name, before] of [['Søren'], ['Muñoz'], ['Siân O’Neil'], ['Noël', filler]]) {
+      for (const encoding of ['windows-1252', 'utf8']) {
+        const file = iconv.encode(`Email,Name\n${before ?? ''}a@example.com,${name}`, encoding);
+        assert.equal((await previewStaff(admin, file)).rows[0].employee.fullName, name);
+      }
+    }
+  });
+
+  it('numbers rows as a spreadsheet does, and joins first and last names', async () => {
+    const file = csv('Staff', '', 'First name,Surname,Email,Address', 'Bo,Li,b@example.com,"1 Quay\nNorth"', '', 'Cy,Eze,c@example.com');
+    const { rows } = await previewStaff(admin, file);
+    assert.deepEqual(rows.map(({ line, employee }) => [line, employee.fullName]), [[4, 'Bo Li'], [6, 'Cy Eze']]);
+  });
+
+  it('refuses a number that a spreadsheet has shortened', async () => {
+    const { rows } = await previewStaff(admin, csv('Name,Email,Phone', 'Bo,b@example.com,6.58123E+09'));
+    assert.match(rows[0].errors[0], /^Phone: A spreadsheet shortened this/);
+  });
+
+  it('says what is wrong with a file that cannot be read', async () => {
+    for (const [file, reason] of [
+      [Buffer.alloc(0), /empty/],
+      [csv('Bo,bo@example.com'), /No row names the columns/],
+      [Buffer.from('%PDF-1.7\n\0\u00ff\u00fe', 'latin1'), /No row names the columns/],
+      [csv('Name,Email'), /nobody below/],
+      [csv('Name,Email,E-mail', 'Bo,a@example.com,b@example.com'), /Two columns/],
+      [csv('Name,Email', '"Bo,a@example.com', 'Cy,c@example.com'), /Line 2 has a quotation mark/],
+      [Buffer.from('d0cf11e0a1b11ae1', 'hex'), /old or password-protected/],
+      [(await xlsx([HEADER])).subarray(0, 300), /damaged/],
+    ]) {
+      assert.match((await assertRefused(tryImport(admin, file), 422, { field: 'file' })).message, reason);
+    }
+  });
+
+  it('refuses a sheet of too many rows, and a workbook that unpacks too large', async () => {
+    for (const count of [LIMITS.sheetRows + 1, 4 * LIMITS.sheetRows]) {
+      const { message } = await assertRefused(tryImport(admin, `Name,Email\n${'a,b\n'.repeat(count)}`), 413);
+      assert.match(message, /50,000 rows/);
+    }
+    const workbook = await xlsx([HEADER, ...ROWS]);
+    // The last directory entry's unpacked size.
+    workbook.writeUInt32LE(LIMITS.adminFileBytes + 1, workbook.lastIndexOf('PK\u0001\u0002') + 24);
+    assert.match((await assertRefused(tryImport(admin, workbook), 413)).message, /200 MB/);
+  });
+});
