@@ -21,7 +21,8 @@ const tidy = (cell) =>
 
 /** Adds a row to `rows` unless it is empty, and refuses a sheet that has outgrown the limit. */
 export function addRow(rows, line, texts) {
-  if (texts.slice(MOST_COLUMNS).some(Boolean)) throw tooLarge(`This sheet is over the limit of ${MOST_COLUMNS} columns.`);
+  if (texts.slice(MOST_COLUMNS).some(Boolean))
+    throw tooLarge(`This sheet is over the limit of ${MOST_COLUMNS} columns.`);
   const cells = texts.slice(0, MOST_COLUMNS).map(tidy);
   if (cells.some(Boolean)) rows.push({ line, cells });
   if (rows.length > LIMITS.sheetRows + HEADER_SEARCH_ROWS) throw tooLarge(TOO_MANY_ROWS);

@@ -11,7 +11,9 @@ async function readRows(path) {
   const bytes = await readFile(path);
   if (bytes.length === 0) throw invalid({ file: 'This file is empty.' });
   if (startsWith(bytes, 'd0cf11e0')) {
-    throw invalid({ file: 'This is an old or password-protected Excel file. Save it as a plain XLSX or CSV.' });
+    throw invalid({
+      file: 'This is an old or password-protected Excel file. Save it as a plain XLSX or CSV.',
+    });
   }
   return startsWith(bytes, '504b0304')
     ? (await import('./xlsx.js')).readXlsx(bytes)

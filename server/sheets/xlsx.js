@@ -21,7 +21,8 @@ async function inspect(bytes) {
     if (unpackedBytes > LIMITS.adminFileBytes) {
       throw tooLarge(`Unpacked, this workbook is over the limit of ${inMegabytes(LIMITS.adminFileBytes)}.`);
     }
-    if (entry.fileName.endsWith('/styles.xml')) styles = await readAll(await zip.openReadStreamPromise(entry));
+    if (entry.fileName.endsWith('/styles.xml'))
+      styles = await readAll(await zip.openReadStreamPromise(entry));
   }
   const formats = [...styles.matchAll(/formatCode="(0{2,20})"/g)].map(([, format]) => format);
   return [...new Set(formats)].slice(0, MOST_PADDED_FORMATS);
@@ -39,9 +40,12 @@ function toText(value) {
  */
 async function withZeros(file, { sheet, data }, format) {
   const marked = await readSheet(file, sheet, { dateFormat: format });
-  const isPadded = (value, line, column) => Number.isInteger(value) && value >= 0 && marked[line][column] instanceof Date;
+  const isPadded = (value, line, column) =>
+    Number.isInteger(value) && value >= 0 && marked[line][column] instanceof Date;
   const pad = (values, line) =>
-    values.map((value, column) => (isPadded(value, line, column) ? String(value).padStart(format.length, '0') : value));
+    values.map((value, column) =>
+      isPadded(value, line, column) ? String(value).padStart(format.length, '0') : value,
+    );
   return { sheet, data: data.map(pad) };
 }
 

@@ -39,9 +39,13 @@ describeOnEachDatabase('employees', (server) => {
 
   it('keeps an email unique in its company, whatever its case, even in a race', async () => {
     const [{ admin }, other] = [await server.createCompany(), await server.createCompany()];
-    const tries = await Promise.all(['bo', 'Bo', 'BO'].map((name) => admin.try.post('/employees', person(name))));
+    const tries = await Promise.all(
+      ['bo', 'Bo', 'BO'].map((name) => admin.try.post('/employees', person(name))),
+    );
     assert.deepEqual(tries.map(({ status }) => status).sort(), [201, 422, 422]);
-    await assertRefused(admin.try.patch(`/employees/${admin.id}`, { email: ' BO@example.com' }), 422, { field: 'email' });
+    await assertRefused(admin.try.patch(`/employees/${admin.id}`, { email: ' BO@example.com' }), 422, {
+      field: 'email',
+    });
     await other.admin.post('/employees', person('bo'));
   });
 
@@ -49,25 +53,39 @@ describeOnEachDatabase('employees', (server) => {
     const [{ admin }, other] = [await server.createCompany(), await server.createCompany()];
     const { id } = await admin.post('/employees', person('bo', { employeeNumber: 'E1' }));
     const refuseReuse = () =>
-      assertRefused(admin.try.post('/employees', person('cy', { employeeNumber: 'e1' })), 422, { field: 'employeeNumber' });
+      assertRefused(admin.try.post('/employees', person('cy', { employeeNumber: 'e1' })), 422, {
+        field: 'employeeNumber',
+      });
     await refuseReuse();
-    for (const change of [{ employeeNumber: 'E2' }, { employeeNumber: null }, { employeeNumber: 'e1' }, { active: false }]) {
+    for (const change of [
+      { employeeNumber: 'E2' },
+      { employeeNumber: null },
+      { employeeNumber: 'e1' },
+      { active: false },
+    ]) {
       assertHas(await admin.patch(`/employees/${id}`, change), change);
       await refuseReuse();
     }
-    await assertRefused(admin.try.patch(`/employees/${admin.id}`, { employeeNumber: 'E2' }), 422, { field: 'employeeNumber' });
+    await assertRefused(admin.try.patch(`/employees/${admin.id}`, { employeeNumber: 'E2' }), 422, {
+      field: 'employeeNumber',
+    });
     await other.admin.post('/employees', person('bo', { employeeNumber: 'E1' }));
   });
 
   it("refuses sites that are unknown, retired or another company's", async () => {
     const [{ admin }, other] = [await server.createCompany(), await server.createCompany()];
-    const [own, foreign] = [await admin.post('/sites', HEAD_OFFICE), await other.admin.post('/sites', HEAD_OFFICE)];
+    const [own, foreign] = [
+      await admin.post('/sites', HEAD_OFFICE),
+      await other.admin.post('/sites', HEAD_OFFICE),
+    ];
     const { id, siteIds } = await admin.post('/employees', person('bo', { siteIds: [own.id, own.id] }));
     assert.deepEqual(siteIds, [own.id]);
     await admin.patch(`/sites/${own.id}`, { active: false });
     await admin.patch(`/employees/${id}`, { siteIds, phone: '1' });
     for (const siteId of ['nowhere', foreign.id, own.id]) {
-      await assertRefused(admin.try.post('/employees', person('cy', { siteIds: [siteId] })), 422, { field: 'siteIds' });
+      await assertRefused(admin.try.post('/employees', person('cy', { siteIds: [siteId] })), 422, {
+        field: 'siteIds',
+      });
     }
   });
 
@@ -83,7 +101,9 @@ describeOnEachDatabase('employees', (server) => {
     ]) {
       await assertRefused(admin.try.patch(`/employees/${id}`, { [field]: date }), 422, { field });
     }
-    await assertRefused(admin.try.post('/employees', person('cy', { dateOfBirth: '2190-01-01' })), 422, { field: 'dateOfBirth' });
+    await assertRefused(admin.try.post('/employees', person('cy', { dateOfBirth: '2190-01-01' })), 422, {
+      field: 'dateOfBirth',
+    });
   });
 
   it('makes a named approver an approver, and lets nobody be their own', async () => {
@@ -93,14 +113,18 @@ describeOnEachDatabase('employees', (server) => {
     const bottom = await hire({ approverId: middle.id });
     assert.equal((await top.get('/session')).employee.role, 'approver');
     for (const { id } of [top, middle, bottom]) {
-      await assertRefused(admin.try.patch(`/employees/${top.id}`, { approverId: id }), 422, { field: 'approverId' });
+      await assertRefused(admin.try.patch(`/employees/${top.id}`, { approverId: id }), 422, {
+        field: 'approverId',
+      });
     }
     assert.equal((await admin.get(`/employees/${bottom.id}`)).role, 'employee');
 
     await admin.patch(`/employees/${top.id}`, { approverId: admin.id });
     assert.equal((await admin.get(`/employees/${admin.id}`)).role, 'admin');
     await admin.patch(`/employees/${bottom.id}`, { active: false });
-    await assertRefused(admin.try.post('/employees', person('cy', { approverId: bottom.id })), 422, { field: 'approverId' });
+    await assertRefused(admin.try.post('/employees', person('cy', { approverId: bottom.id })), 422, {
+      field: 'approverId',
+    });
   });
 
   it('always keeps an active admin', async () => {
@@ -109,7 +133,9 @@ describeOnEachDatabase('employees', (server) => {
       await assertRefused(admin.try.patch(`/employees/${admin.id}`, change), 409, { code: 'last_admin' });
     }
     const second = await hire({ role: 'admin' });
-    const tries = await Promise.all([admin, second].map((one) => one.try.patch(`/employees/${one.id}`, { role: 'employee' })));
+    const tries = await Promise.all(
+      [admin, second].map((one) => one.try.patch(`/employees/${one.id}`, { role: 'employee' })),
+    );
     assert.deepEqual(tries.map(({ status }) => status).sort(), [200, 409]);
   });
 
@@ -129,18 +155,25 @@ describeOnEachDatabase('employees', (server) => {
     assert.deepEqual([cy['Full name'], di.Email, rest], ["'=Cy", 'di@example.com', []]);
     const link = new URL(cy.Link);
     assert.equal(link.origin + link.pathname, 'https://hr.example.com/app/activate');
-    await server.anonymous.post('/auth/activate', { ...Object.fromEntries(link.searchParams), password: PASSWORD });
+    await server.anonymous.post('/auth/activate', {
+      ...Object.fromEntries(link.searchParams),
+      password: PASSWORD,
+    });
     assert.doesNotMatch(JSON.stringify(await readEveryTable(server.db)), new RegExp(di['One-time code']));
 
     const again = await exportCodes({ replaceOpenCodes: true });
-    assert.deepEqual(again.map(({ Email }) => Email), ['bo@example.com', 'di@example.com']);
+    assert.deepEqual(
+      again.map(({ Email }) => Email),
+      ['bo@example.com', 'di@example.com'],
+    );
     await assert.rejects(activate(server.url, companyCode, 'bo@example.com', inviteCode), /401/);
     await activate(server.url, companyCode, 'bo@example.com', again[0]['One-time code']);
   });
 
   it('tells an admin, on Home, which steps of the setup are done', async () => {
     const { admin, hire } = await server.createCompany();
-    const doneSteps = async () => Object.entries((await admin.get('/home')).setup).flatMap(([step, done]) => (done ? step : []));
+    const doneSteps = async () =>
+      Object.entries((await admin.get('/home')).setup).flatMap(([step, done]) => (done ? step : []));
     assert.deepEqual(await doneSteps(), []);
     await admin.post('/sites', HEAD_OFFICE);
     await admin.put('/approval-flows/claim', { steps: [{ approverRule: 'admin' }] });

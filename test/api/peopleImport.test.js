@@ -21,7 +21,10 @@ async function assertRowErrors(admin, header, cases) {
 describeOnEachDatabase('staff import', (server) => {
   it('previews without writing, then creates everyone, and a second run changes nothing', async () => {
     const { admin, annual } = await leaveScene(server);
-    const sites = [await admin.post('/sites', { ...HEAD_OFFICE, name: 'Quay, North' }), await admin.post('/sites', { ...HEAD_OFFICE, name: 'Depot' })];
+    const sites = [
+      await admin.post('/sites', { ...HEAD_OFFICE, name: 'Quay, North' }),
+      await admin.post('/sites', { ...HEAD_OFFICE, name: 'Depot' }),
+    ];
     const file = csv(
       'Employee number,Full name,Email,Phone,Date of birth,Join date,Role,Manager email,Sites,Annual,Shoe size',
       '00123,Bo Li,BO@example.com,+65 8123 4567,1990-02-28,2020-01-06,,cy@example.com,"depot; Quay, North",12.5,40',
@@ -30,7 +33,13 @@ describeOnEachDatabase('staff import', (server) => {
     const untouched = await fingerprintTables(server.db);
     const preview = await previewStaff(admin, file);
     assert.deepEqual(await fingerprintTables(server.db), untouched);
-    assert.deepEqual(preview.rows.map(({ line, action, errors }) => [line, action, errors]), [[2, 'create', []], [3, 'create', []]]);
+    assert.deepEqual(
+      preview.rows.map(({ line, action, errors }) => [line, action, errors]),
+      [
+        [2, 'create', []],
+        [3, 'create', []],
+      ],
+    );
     assert.deepEqual(preview.ignoredColumns, ['Shoe size']);
 
     const [bo, cy] = (await importStaff(admin, file)).rows.map(({ employee }) => employee);
@@ -60,8 +69,16 @@ describeOnEachDatabase('staff import', (server) => {
       csv('Employee number,Full name,Email,Phone,Role', 'e1,,new@example.com,N/A,', 'E2,,CY@example.com,3,'),
     );
     assert.deepEqual(actionsOf(answer), ['update', 'update']);
-    assert.deepEqual(answer.rows[0].changes, [{ column: 'Email', from: 'bo@example.com', to: 'new@example.com' }]);
-    assertHas(await admin.get(`/employees/${bo.id}`), { employeeNumber: 'E1', fullName: 'Bo', email: 'new@example.com', phone: '1', role: 'admin' });
+    assert.deepEqual(answer.rows[0].changes, [
+      { column: 'Email', from: 'bo@example.com', to: 'new@example.com' },
+    ]);
+    assertHas(await admin.get(`/employees/${bo.id}`), {
+      employeeNumber: 'E1',
+      fullName: 'Bo',
+      email: 'new@example.com',
+      phone: '1',
+      role: 'admin',
+    });
     assertHas(await admin.get(`/employees/${cy.id}`), { employeeNumber: 'E2', fullName: 'Cy', phone: '3' });
     assert.equal((await admin.get('/employees?search=new@')).items[0].id, bo.id);
     await assertRefused(admin.try.patch(`/employees/${bo.id}`, { employeeNumber: 'e2' }), 422);
@@ -72,7 +89,9 @@ describeOnEachDatabase('staff import', (server) => {
     const bo = await hire({ fullName: 'Bo', employeeNumber: 'OLD' });
     await admin.patch(`/employees/${bo.id}`, { employeeNumber: 'E1' });
     await hire({ fullName: 'Cy', employeeNumber: 'E2' });
-    await admin.patch(`/employees/${(await hire({ fullName: 'Di', employeeNumber: 'E3' })).id}`, { active: false });
+    await admin.patch(`/employees/${(await hire({ fullName: 'Di', employeeNumber: 'E3' })).id}`, {
+      active: false,
+    });
     await admin.patch(`/employees/${(await hire({ fullName: 'Ed' })).id}`, { documentsOnly: true });
     await assertRowErrors(admin, 'Employee number,Full name,Email', [
       ['E1,New,cy@example.com', /belongs to Bo, but the email belongs to Cy/],
@@ -92,41 +111,53 @@ describeOnEachDatabase('staff import', (server) => {
     const scene = await leaveScene(server);
     await scene.take('2027-03-01', '2027-03-03');
     await scene.admin.post('/employees', { fullName: 'Gone', email: 'gone@example.com', active: false });
-    await assertRowErrors(scene.admin, 'Full name,Email,Role,Manager email,Date of birth,Join date,Sites,Annual leave', [
-      [',a@example.com', /^Full name: A new employee needs one\.$/],
-      ['B,not an email', /^Email: Enter an email address such as name@company\.com\.$/],
-      [`${'x'.repeat(201)},c@example.com`, /at most 200/],
-      ['D,d@example.com,boss', /Role: "boss"/],
-      ['E,e@example.com,,nobody@example.com', /Nobody in the company or in this file/],
-      ['F,f@example.com,,gone@example.com', /on the staff/],
-      ['G,g@example.com,,g@example.com', /own approver/],
-      ['H,h@example.com,,i@example.com', /round a loop/],
-      ['I,i@example.com,,h@example.com', /round a loop/],
-      ['J,j@example.com,,i@example.com', null],
-      [',mei.tan@example.com,,eli.novak@example.com', /round a loop/],
-      ['K,k@example.com,,,2030-01-01', /Date of birth: Cannot be in the future/],
-      ['L,l@example.com,,,,2021-02-30', /Join date: "2021-02-30" is not a date/],
-      ['M,m@example.com,,,,,Mars', /No site is named "Mars"/],
-      ['N,n@example.com,,,,,,-1', /Annual: Must be 0 or more/],
-      [',eli.novak@example.com,,,,,,2', /^Annual: .*Eli Novak/],
-      [',ada.lim@example.com,employee', /last active admin/],
-      ['O,o@example.com,,,,,,1,5', /more cells than the header/],
-    ]);
+    await assertRowErrors(
+      scene.admin,
+      'Full name,Email,Role,Manager email,Date of birth,Join date,Sites,Annual leave',
+      [
+        [',a@example.com', /^Full name: A new employee needs one\.$/],
+        ['B,not an email', /^Email: Enter an email address such as name@company\.com\.$/],
+        [`${'x'.repeat(201)},c@example.com`, /at most 200/],
+        ['D,d@example.com,boss', /Role: "boss"/],
+        ['E,e@example.com,,nobody@example.com', /Nobody in the company or in this file/],
+        ['F,f@example.com,,gone@example.com', /on the staff/],
+        ['G,g@example.com,,g@example.com', /own approver/],
+        ['H,h@example.com,,i@example.com', /round a loop/],
+        ['I,i@example.com,,h@example.com', /round a loop/],
+        ['J,j@example.com,,i@example.com', null],
+        [',mei.tan@example.com,,eli.novak@example.com', /round a loop/],
+        ['K,k@example.com,,,2030-01-01', /Date of birth: Cannot be in the future/],
+        ['L,l@example.com,,,,2021-02-30', /Join date: "2021-02-30" is not a date/],
+        ['M,m@example.com,,,,,Mars', /No site is named "Mars"/],
+        ['N,n@example.com,,,,,,-1', /Annual: Must be 0 or more/],
+        [',eli.novak@example.com,,,,,,2', /^Annual: .*Eli Novak/],
+        [',ada.lim@example.com,employee', /last active admin/],
+        ['O,o@example.com,,,,,,1,5', /more cells than the header/],
+      ],
+    );
   });
 
   it('writes all or nothing', async () => {
     const { admin } = await server.createCompany();
     const untouched = await fingerprintTables(server.db);
-    await assertRefused(tryImport(admin, csv('Full name,Email', 'Bo,bo@example.com', 'Cy,')), 422, { field: 'lines.3' });
+    await assertRefused(tryImport(admin, csv('Full name,Email', 'Bo,bo@example.com', 'Cy,')), 422, {
+      field: 'lines.3',
+    });
     assert.deepEqual(await fingerprintTables(server.db), untouched);
   });
 
   it('adds nobody twice when one file is sent twice at once, each manager far below their reports', async () => {
     const { admin } = await server.createCompany();
-    const lines = Array.from({ length: 250 }, (_, n) => `P${n},p${n}@example.com,${n < 249 ? `p${n + 1}@example.com` : ''}`);
+    const lines = Array.from(
+      { length: 250 },
+      (_, n) => `P${n},p${n}@example.com,${n < 249 ? `p${n + 1}@example.com` : ''}`,
+    );
     const file = csv('Full name,Email,Manager email', ...lines);
     const answers = await Promise.all([importStaff(admin, file), importStaff(admin, file)]);
-    assert.deepEqual(answers.map((answer) => [...new Set(actionsOf(answer))].join()).sort(), ['create', 'unchanged']);
+    assert.deepEqual(answers.map((answer) => [...new Set(actionsOf(answer))].join()).sort(), [
+      'create',
+      'unchanged',
+    ]);
   });
 
   it('promotes a manager who has no row, and moves open steps to them', async () => {
@@ -146,7 +177,10 @@ describeOnEachDatabase('staff import', (server) => {
     );
     const unsettled = await previewStaff(admin, file);
     assert.deepEqual([actionsOf(unsettled), unsettled.needsDateOrder], [['error', 'create'], true]);
-    assert.match(unsettled.rows[0].errors.join(), /^Join date: "01\/02\/2020" could be day first or month first/);
+    assert.match(
+      unsettled.rows[0].errors.join(),
+      /^Join date: "01\/02\/2020" could be day first or month first/,
+    );
     await assertRefused(tryImport(admin, file), 422);
     const { rows } = await importStaff(admin, file, { dateOrder: 'dmy' });
     assertHas(rows[0].employee, { dateOfBirth: '1990-03-04', joinDate: '2020-02-01' });
@@ -156,8 +190,14 @@ describeOnEachDatabase('staff import', (server) => {
     const { admin, addType } = await leaveScene(server);
     await addType({ name: 'Unpaid', unlimited: true });
     const template = await admin.get('/employees/import/template');
-    assert.match(String(template), /Employee number,Full name,Email,Phone,Date of birth,Join date,Role,Manager email,Sites,Annual\r\n$/);
+    assert.match(
+      String(template),
+      /Employee number,Full name,Email,Phone,Date of birth,Join date,Role,Manager email,Sites,Annual\r\n$/,
+    );
     const answer = await previewStaff(admin, Buffer.concat([template, csv('E1,Bo,bo@example.com,,,,,,,14')]));
-    assert.deepEqual([answer.ignoredColumns, answer.rows[0].entitlements], [[], [{ name: 'Annual', entitledDays: 14 }]]);
+    assert.deepEqual(
+      [answer.ignoredColumns, answer.rows[0].entitlements],
+      [[], [{ name: 'Annual', entitledDays: 14 }]],
+    );
   });
 });

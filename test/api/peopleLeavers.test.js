@@ -6,7 +6,11 @@ import { assertHas, leaveScene } from '../support/leave.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 async function submitClaim({ admin, employee }) {
-  const template = await admin.post('/claims/templates', { name: 'Travel', fields: [], receiptRequired: false });
+  const template = await admin.post('/claims/templates', {
+    name: 'Travel',
+    fields: [],
+    receiptRequired: false,
+  });
   const items = [{ date: '2027-01-29', amount: '12.50', description: 'Taxi' }];
   const { id } = await employee.post('/claims', { templateId: template.id, values: {}, items });
   return employee.post(`/claims/${id}/submit`);
@@ -29,7 +33,10 @@ describeOnEachDatabase('leavers', (server) => {
     assert.deepEqual(review.openItems.map(({ itemId }) => itemId).sort(), [later.id, claim.id].sort());
     assert.deepEqual(
       review.futureLeave.map(({ id, daysAfter }) => [id, daysAfter]),
-      [[straddling.id, 2], [later.id, 2]],
+      [
+        [straddling.id, 2],
+        [later.id, 2],
+      ],
     );
     assert.equal(review.balances[0].available, 7);
     assert.equal((await scene.balance()).available, 3);
@@ -40,7 +47,10 @@ describeOnEachDatabase('leavers', (server) => {
     assertHas(await read(past), { status: 'approved', days: 1 });
     assertHas(await read(straddling), { status: 'approved', days: 2, endDate: '2027-02-12' });
     assertHas(await read(later), { status: 'cancelled' });
-    assert.deepEqual((await manager.get('/approvals')).items.map(({ itemId }) => itemId), [claim.id]);
+    assert.deepEqual(
+      (await manager.get('/approvals')).items.map(({ itemId }) => itemId),
+      [claim.id],
+    );
     await decideItem(manager, claim.id);
 
     await admin.patch(path, { endDate: '2027-02-05' });
@@ -59,7 +69,10 @@ describeOnEachDatabase('leavers', (server) => {
 
     assertHas(await admin.patch(path, { active: true }), { endDate: null, active: true });
     const { companyCode, email, password } = employee;
-    await assertRefused(server.anonymous.try.post('/auth/activate', { companyCode, email, code, password }), 401);
+    await assertRefused(
+      server.anonymous.try.post('/auth/activate', { companyCode, email, code, password }),
+      401,
+    );
     await assertRefused(employee.try.get('/session'), 401);
     assert.equal((await signIn(employee)).status, 200);
   });

@@ -26,7 +26,10 @@ describeOnEachDatabase('finding people', (server) => {
       [['E12'], ['marie', 'anne-m', 'o’brien', 'obrien', 'brien', 'ob@south', 'E12', 'an mar']],
       [['X_1'], ['søren', 'SOREN strasse', 'x_']],
       [['77'], ['王', '小明']],
-      [['E12', 'X21'], ['an', 'south']],
+      [
+        ['E12', 'X21'],
+        ['an', 'south'],
+      ],
       [[], ['ose', 'jose anna', '%', 'x%1', '_', "'"]],
     ]) {
       for (const search of searches) assert.deepEqual(await find(admin, search), numbers, search);
@@ -37,7 +40,10 @@ describeOnEachDatabase('finding people', (server) => {
 
   it('pages through matches, each person once', async () => {
     const { admin } = await server.createCompany();
-    const lines = Array.from({ length: 7 }, (_, index) => `N${index},Ann${index % 2} Anand,anna${index}@x.example`);
+    const lines = Array.from(
+      { length: 7 },
+      (_, index) => `N${index},Ann${index % 2} Anand,anna${index}@x.example`,
+    );
     await importStaff(admin, csv('Employee number,Full name,Email', ...lines));
     const seen = [];
     let cursor = '';

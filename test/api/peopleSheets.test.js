@@ -13,7 +13,8 @@ const ROWS = [
   ['00124', 'jose@example.com', '2021-03-04', '14', 'José'],
 ];
 
-const join = (rows, separator = ',', newline = '\n') => rows.map((cells) => cells.join(separator)).join(newline);
+const join = (rows, separator = ',', newline = '\n') =>
+  rows.map((cells) => cells.join(separator)).join(newline);
 const CLEAN = join([HEADER, ...ROWS]);
 
 describe('sheets as people save them', async () => {
@@ -40,7 +41,10 @@ describe('sheets as people save them', async () => {
     'UTF-16, big-endian and unmarked': iconv.encode(CLEAN, 'utf16be'),
     'semicolons and a decimal comma': `sep=;\r\n${join([HEADER, ...ROWS], ';').replace('12.5', '12,5')}`,
     'a title and empty rows': `Staff list, March, by name\n\n${join([HEADER, [], ROWS[0], [' ', ''], HEADER, ROWS[1]], ';')}\n;;;;\n`,
-    'other names for the columns': join([['STAFF NO.', 'e-mail', 'Hire date (any format)', 'annual leave (days)', ' Name '], ...ROWS]),
+    'other names for the columns': join([
+      ['STAFF NO.', 'e-mail', 'Hire date (any format)', 'annual leave (days)', ' Name '],
+      ...ROWS,
+    ]),
     'numbers guarded from a spreadsheet': CLEAN.replace('00123', '="00123"').replace('00124', "'00124"),
     'an old Mac': CLEAN.replaceAll('\n', '\r'),
     'XLSX behind a sheet of notes': await xlsx(
@@ -69,9 +73,22 @@ describe('sheets as people save them', async () => {
   });
 
   it('numbers rows as a spreadsheet does, and joins first and last names', async () => {
-    const file = csv('Staff', '', 'First name,Surname,Email,Address', 'Bo,Li,b@example.com,"1 Quay\nNorth"', '', 'Cy,Eze,c@example.com');
+    const file = csv(
+      'Staff',
+      '',
+      'First name,Surname,Email,Address',
+      'Bo,Li,b@example.com,"1 Quay\nNorth"',
+      '',
+      'Cy,Eze,c@example.com',
+    );
     const { rows } = await previewStaff(admin, file);
-    assert.deepEqual(rows.map(({ line, employee }) => [line, employee.fullName]), [[4, 'Bo Li'], [6, 'Cy Eze']]);
+    assert.deepEqual(
+      rows.map(({ line, employee }) => [line, employee.fullName]),
+      [
+        [4, 'Bo Li'],
+        [6, 'Cy Eze'],
+      ],
+    );
   });
 
   it('refuses a number that a spreadsheet has shortened', async () => {

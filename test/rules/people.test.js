@@ -39,7 +39,12 @@ it('reads every spelling of a date that has one meaning', () => {
 });
 
 it('reads a column of day and month rightly or asks, and never guesses', () => {
-  const spellings = fc.constantFrom(['dd/MM/yyyy', 'dmy'], ['d.M.yy', 'dmy'], ['M/d/yyyy', 'mdy'], ['MM-dd-yy H:mm', 'mdy']);
+  const spellings = fc.constantFrom(
+    ['dd/MM/yyyy', 'dmy'],
+    ['d.M.yy', 'dmy'],
+    ['M/d/yyyy', 'mdy'],
+    ['MM-dd-yy H:mm', 'mdy'],
+  );
   fc.assert(
     fc.property(fc.array(anyDate, { minLength: 1, maxLength: 3 }), spellings, (dates, [pattern, order]) => {
       const texts = dates.map((date) => spell(date, pattern));
@@ -48,7 +53,10 @@ it('reads a column of day and month rightly or asks, and never guesses', () => {
         readColumn(texts).map(({ value, needsOrder }) => (needsOrder ? 'asks' : value)),
         dates.map((date) => (isSettled || date.slice(5, 7) === date.slice(8) ? date : 'asks')),
       );
-      assert.deepEqual(readColumn(texts, order), dates.map((value) => ({ value })));
+      assert.deepEqual(
+        readColumn(texts, order),
+        dates.map((value) => ({ value })),
+      );
     }),
     SEEDED,
   );
@@ -56,7 +64,15 @@ it('reads a column of day and month rightly or asks, and never guesses', () => {
 
 it('asks where the dates of a column disagree, and refuses what is no date', () => {
   assert.equal(readColumn(['13/01/2020', '01/13/2020', '01/02/2020'])[2].needsOrder, true);
-  for (const { problem } of readColumn(['31/02/2020', '13/13/2020', 'March 2020', '2020', 'soon', '1 Foo 2020', '1/2/202'])) {
+  for (const { problem } of readColumn([
+    '31/02/2020',
+    '13/13/2020',
+    'March 2020',
+    '2020',
+    'soon',
+    '1 Foo 2020',
+    '1/2/202',
+  ])) {
     assert.match(problem, /is not a date/);
   }
 });
@@ -68,8 +84,12 @@ it('finds exactly those in a loop of approvers, and lists the rest below their a
       const approverOf = (id) => approvers[ids.indexOf(id)];
       const above = (id, steps) => (steps === 0 ? id : above(approverOf(id), steps - 1));
       const { inLoops, topDown } = climb(ids, approverOf);
-      assert.deepEqual([...inLoops].sort(), ids.filter((id) => ids.some((_, steps) => above(id, steps + 1) === id)));
-      for (const id of ids.filter((one) => !inLoops.has(one))) assert.ok(topDown.indexOf(approverOf(id)) < topDown.indexOf(id));
+      assert.deepEqual(
+        [...inLoops].sort(),
+        ids.filter((id) => ids.some((_, steps) => above(id, steps + 1) === id)),
+      );
+      for (const id of ids.filter((one) => !inLoops.has(one)))
+        assert.ok(topDown.indexOf(approverOf(id)) < topDown.indexOf(id));
     }),
     SEEDED,
   );
@@ -80,7 +100,11 @@ it('finds anyone by their own name, typed in full', () => {
     fc.property(fc.string({ unit: 'grapheme', maxLength: 12 }), (name) => {
       const fullName = `A${name}`;
       const words = wordsOf({ fullName, email: 'a@example.com', employeeNumber: null });
-      for (const term of termsOf(fullName)) assert.ok(words.some((word) => word.startsWith(term)), term);
+      for (const term of termsOf(fullName))
+        assert.ok(
+          words.some((word) => word.startsWith(term)),
+          term,
+        );
     }),
     SEEDED,
   );

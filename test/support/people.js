@@ -20,22 +20,28 @@ export const previewStaff = (admin, file, query = {}) => importStaff(admin, file
 function cellXml(cell, place) {
   if (cell === null) return '';
   if (typeof cell === 'string') return `<c r="${place}" t="inlineStr"><is><t>${cell}</t></is></c>`;
-  if (cell.date) return `<c r="${place}" s="1"><v>${Date.parse(cell.date) / 86_400_000 + DAYS_BEFORE_1970}</v></c>`;
+  if (cell.date)
+    return `<c r="${place}" s="1"><v>${Date.parse(cell.date) / 86_400_000 + DAYS_BEFORE_1970}</v></c>`;
   return `<c r="${place}" s="${cell.padded ? 2 : 0}"><v>${cell.padded ?? cell}</v></c>`;
 }
 
 function rowXml(cells, index) {
-  const placed = cells.map((cell, column) => cellXml(cell, `${String.fromCharCode(65 + column)}${index + 1}`));
+  const placed = cells.map((cell, column) =>
+    cellXml(cell, `${String.fromCharCode(65 + column)}${index + 1}`),
+  );
   return `<row r="${index + 1}">${placed.join('')}</row>`;
 }
 
 /** A workbook of these sheets. A cell is text, a number, null, `{date}`, or `{padded}`: a number shown as 00000. */
 export function xlsx(...sheets) {
   const zip = new ZipFile();
-  const add = (path, xml) => zip.addBuffer(Buffer.from(`<?xml version="1.0" encoding="UTF-8"?>${xml}`), `xl/${path}`);
+  const add = (path, xml) =>
+    zip.addBuffer(Buffer.from(`<?xml version="1.0" encoding="UTF-8"?>${xml}`), `xl/${path}`);
   const forEachSheet = (toXml) => sheets.map((_, index) => toXml(index + 1)).join('');
   const names = forEachSheet((n) => `<sheet name="Sheet${n}" sheetId="${n}" r:id="s${n}"/>`);
-  const parts = forEachSheet((n) => `<Relationship Id="s${n}" Type="${RELATION}/worksheet" Target="worksheets/sheet${n}.xml"/>`);
+  const parts = forEachSheet(
+    (n) => `<Relationship Id="s${n}" Type="${RELATION}/worksheet" Target="worksheets/sheet${n}.xml"/>`,
+  );
   add('workbook.xml', `<workbook ${MAIN} xmlns:r="${RELATION}"><sheets>${names}</sheets></workbook>`);
   add(
     '_rels/workbook.xml.rels',
@@ -43,7 +49,10 @@ export function xlsx(...sheets) {
   );
   add('styles.xml', STYLES);
   sheets.forEach((rows, index) =>
-    add(`worksheets/sheet${index + 1}.xml`, `<worksheet ${MAIN}><sheetData>${rows.map(rowXml).join('')}</sheetData></worksheet>`),
+    add(
+      `worksheets/sheet${index + 1}.xml`,
+      `<worksheet ${MAIN}><sheetData>${rows.map(rowXml).join('')}</sheetData></worksheet>`,
+    ),
   );
   zip.end();
   return buffer(zip.outputStream);

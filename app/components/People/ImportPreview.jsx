@@ -8,7 +8,16 @@ const DATE_ORDERS = [
   { value: 'mdy', label: 'Month first: 4 March' },
 ];
 
-export default function ImportPreview({ file, dateOrder, preview, busyWith, error, chooseFile, chooseDateOrder, commit }) {
+export default function ImportPreview({
+  file,
+  dateOrder,
+  preview,
+  busyWith,
+  error,
+  chooseFile,
+  chooseDateOrder,
+  commit,
+}) {
   const { rows, counts, ignoredColumns, needsDateOrder } = preview;
   const [chosenAction, setAction] = useState('error');
   const action = counts[chosenAction] > 0 ? chosenAction : 'all';
@@ -25,7 +34,13 @@ export default function ImportPreview({ file, dateOrder, preview, busyWith, erro
           title={file.name}
           subtitle={plural(rows.length, 'row')}
           actions={
-            <Button title="Replace" label="Replace the file" variant="plain" disabled={!!busyWith} onPress={chooseFile} />
+            <Button
+              title="Replace"
+              label="Replace the file"
+              variant="plain"
+              disabled={!!busyWith}
+              onPress={chooseFile}
+            />
           }
         />
       </Card>
@@ -47,8 +62,12 @@ export default function ImportPreview({ file, dateOrder, preview, busyWith, erro
           message="It is all or nothing. Correct the file, then choose it again."
         />
       )}
-      {counts.error + changeCount === 0 && <Banner tone="success" message="Everyone in this file is up to date." />}
-      {ignoredColumns.length > 0 && <Banner message={`These columns are not read: ${ignoredColumns.join(', ')}.`} />}
+      {counts.error + changeCount === 0 && (
+        <Banner tone="success" message="Everyone in this file is up to date." />
+      )}
+      {ignoredColumns.length > 0 && (
+        <Banner message={`These columns are not read: ${ignoredColumns.join(', ')}.`} />
+      )}
       <Chips
         label="Show"
         options={[{ value: 'all', label: 'All', count: rows.length }, ...filters]}

@@ -26,7 +26,10 @@ function notesOf(row) {
   const notes = row.changes.map(({ column, from, to }) => ({ text: `${column}: ${from ?? 'none'} → ${to}` }));
   const changes = (name) => row.changes.some(({ column }) => column === name);
   if (changes('Full name') && changes('Email')) {
-    notes.push({ text: 'Check that this is the same person: they keep this record’s pay documents.', tone: 'warning' });
+    notes.push({
+      text: 'Check that this is the same person: they keep this record’s pay documents.',
+      tone: 'warning',
+    });
   }
   return notes;
 }

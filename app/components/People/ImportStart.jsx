@@ -5,7 +5,8 @@ const GUIDE = [
   {
     icon: 'person-add-outline',
     title: 'A new person needs a Full name and an Email',
-    subtitle: 'You can add Employee number, Phone, Date of birth, Join date, Role, Manager email, Sites and Address.',
+    subtitle:
+      'You can add Employee number, Phone, Date of birth, Join date, Role, Manager email, Sites and Address.',
   },
   {
     icon: 'calendar-outline',

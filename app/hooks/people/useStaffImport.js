@@ -37,7 +37,8 @@ export default function useStaffImport() {
     }
   }
 
-  const send = async (chosen, params) => withCounts(await uploadFile(chosen, { url: '/employees/import', params }));
+  const send = async (chosen, params) =>
+    withCounts(await uploadFile(chosen, { url: '/employees/import', params }));
 
   async function preview(chosen, order) {
     const answer = await send(chosen, { dryRun: true, dateOrder: order });

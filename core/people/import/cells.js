@@ -21,15 +21,21 @@ export const readText = (text) => ({ value: text.replace(/\s+/g, ' ') });
 
 export function readDigits(text) {
   if (!/^\d[.,]\d+e\+\d+$|^\de\+\d+$/i.test(text)) return readText(text);
-  return { problem: `A spreadsheet shortened this to ${quote(text)}. Format the column as text and type it again.` };
+  return {
+    problem: `A spreadsheet shortened this to ${quote(text)}. Format the column as text and type it again.`,
+  };
 }
 
 // Mail programs copy an address as "Name <address>".
-export const readEmail = (text) => ({ value: (/<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/i, '') });
+export const readEmail = (text) => ({
+  value: (/<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/i, ''),
+});
 
 export function readRole(text) {
   const role = ROLE_SYNONYMS.get(text.toLowerCase()) ?? text.toLowerCase();
-  return ROLES.includes(role) ? { value: role } : { problem: `${quote(text)} is not one of: ${ROLES.join(', ')}.` };
+  return ROLES.includes(role)
+    ? { value: role }
+    : { problem: `${quote(text)} is not one of: ${ROLES.join(', ')}.` };
 }
 
 export function readDays(text) {

@@ -27,16 +27,34 @@ const NAMES = {
   email: ['Email', 'Work email', 'Employee email', 'Email address'],
   phone: ['Phone', 'Phone number', 'Phone no', 'Mobile', 'Mobile number', 'Mobile phone', 'Telephone', 'Tel'],
   dateOfBirth: ['Date of birth', 'Birth date', 'DOB', 'Birthday'],
-  joinDate: ['Join date', 'Joining date', 'Date joined', 'Date of joining', 'Hire date', 'Date of hire', 'Start date'],
+  joinDate: [
+    'Join date',
+    'Joining date',
+    'Date joined',
+    'Date of joining',
+    'Hire date',
+    'Date of hire',
+    'Start date',
+  ],
   role: ['Role'],
-  approverId: ['Manager email', "Manager's email", 'Approver email', 'Manager', 'Line manager', 'Approver', 'Reports to'],
+  approverId: [
+    'Manager email',
+    "Manager's email",
+    'Approver email',
+    'Manager',
+    'Line manager',
+    'Approver',
+    'Reports to',
+  ],
   siteIds: ['Sites', 'Site', 'Work sites', 'Work site'],
   address: ['Address', 'Home address'],
   firstName: ['First name', 'Given name', 'Forename'],
   lastName: ['Last name', 'Family name', 'Surname'],
 };
 
-export const COLUMN_TITLES = Object.fromEntries(Object.entries(NAMES).map(([field, [title]]) => [field, title]));
+export const COLUMN_TITLES = Object.fromEntries(
+  Object.entries(NAMES).map(([field, [title]]) => [field, title]),
+);
 
 const { address, firstName, lastName, ...TEMPLATE_TITLES } = COLUMN_TITLES;
 
@@ -46,7 +64,9 @@ const keyOf = (title) => fold(title).replace(/[^\p{L}\p{N}#]/gu, '');
 const withoutAside = (title) => title.replace(/\([^()]*\)/g, '');
 
 const MEANINGS = new Map(
-  Object.entries(NAMES).flatMap(([field, names]) => names.map((name, rank) => [keyOf(name), { field, rank }])),
+  Object.entries(NAMES).flatMap(([field, names]) =>
+    names.map((name, rank) => [keyOf(name), { field, rank }]),
+  ),
 );
 
 const meaningOf = (title) => MEANINGS.get(keyOf(withoutAside(title)));
@@ -85,7 +105,8 @@ export function readHeader(cells, leaveTypes) {
   const chosen = new Map();
   for (const column of named.filter(({ field }) => field).sort((one, other) => one.rank - other.rank)) {
     const rival = chosen.get(column.field);
-    if (rival?.rank === column.rank) throw invalid({ file: `Two columns are named "${column.title}". Remove one.` });
+    if (rival?.rank === column.rank)
+      throw invalid({ file: `Two columns are named "${column.title}". Remove one.` });
     if (!rival) chosen.set(column.field, column);
   }
   // Half a name must not replace a whole one.

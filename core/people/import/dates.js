@@ -1,6 +1,8 @@
 import { addDays, isDate, yearOf } from '../../common/dates.js';
 
-const MONTHS = 'january february march april may june july august september october november december'.split(' ');
+const MONTHS = 'january february march april may june july august september october november december'.split(
+  ' ',
+);
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
 
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;

@@ -37,7 +37,9 @@ function splitAtHeader(rows) {
   }
   const [header, ...rest] = rows.slice(scores.indexOf(best));
   // Reports repeat their header on each page.
-  const body = rest.filter(({ cells }) => !header.cells.every((title, index) => title === (cells[index] ?? '')));
+  const body = rest.filter(
+    ({ cells }) => !header.cells.every((title, index) => title === (cells[index] ?? '')),
+  );
   if (body.length === 0) throw invalid({ file: 'There is nobody below the row that names the columns.' });
   if (body.length > LIMITS.sheetRows) throw tooLarge(TOO_MANY_ROWS);
   return { header, body };
@@ -55,7 +57,9 @@ function readEntry({ line, cells }, { columns, width, schema }) {
   const entry = { line, entitlements: [], errors: [], faultyFields: [] };
   const values = {};
   if (cells.slice(width).some(Boolean)) {
-    entry.errors.push('This row has more cells than the header. Put quotes around a cell that holds the separator.');
+    entry.errors.push(
+      'This row has more cells than the header. Put quotes around a cell that holds the separator.',
+    );
   }
   for (const { field, index, leaveType, read } of columns) {
     if (isBlank(cells[index])) continue;

@@ -12,11 +12,14 @@ import { mapWithPauses, planImport } from './plan.js';
 const ERRORS_NAMED = 20;
 const ENTITLEMENTS_AT_ONCE = 1000;
 
-const SHOWN_FIELDS = Object.keys(COLUMN_TITLES).filter((field) => field !== 'firstName' && field !== 'lastName');
+const SHOWN_FIELDS = Object.keys(COLUMN_TITLES).filter(
+  (field) => field !== 'firstName' && field !== 'lastName',
+);
 
 const shownFieldsOf = (employee) => Object.fromEntries(SHOWN_FIELDS.map((field) => [field, employee[field]]));
 
-const isChanged = ({ before, after }) => !before || SHOWN_FIELDS.some((field) => before[field] !== after[field]);
+const isChanged = ({ before, after }) =>
+  !before || SHOWN_FIELDS.some((field) => before[field] !== after[field]);
 
 function actionOf(row, entitlements) {
   if (row.errors.length > 0) return 'error';
@@ -34,7 +37,11 @@ function changesOf({ before, after }, entitlements, { nameOf, sites }) {
       from: from?.length ? inWords(field, from) : null,
       to: inWords(field, to),
     })),
-    ...entitlements.map(({ name, previousDays, entitledDays }) => ({ column: name, from: previousDays, to: entitledDays })),
+    ...entitlements.map(({ name, previousDays, entitledDays }) => ({
+      column: name,
+      from: previousDays,
+      to: entitledDays,
+    })),
   ];
 }
 
@@ -46,8 +53,15 @@ async function describePlan(ctx, plan, { ignoredColumns }, { isStored }) {
     return {
       line,
       action,
-      employee: { id: before || isStored ? after.id : null, ...shownFieldsOf(after), approverName: plan.nameOf(after.approverId) },
-      entitlements: row.entitlements.map(({ leaveType, entitledDays }) => ({ name: leaveType.name, entitledDays })),
+      employee: {
+        id: before || isStored ? after.id : null,
+        ...shownFieldsOf(after),
+        approverName: plan.nameOf(after.approverId),
+      },
+      entitlements: row.entitlements.map(({ leaveType, entitledDays }) => ({
+        name: leaveType.name,
+        entitledDays,
+      })),
       changes: action === 'update' ? changesOf(row, entitlements, plan) : [],
       errors,
     };
@@ -80,7 +94,13 @@ async function storeEntitlements(ctx, entitlements) {
   for (const { row, employee, leaveTypeId, name, previousDays, entitledDays } of entitlements) {
     if (!row.before) continue;
     const changes = { [`${name} ${year}`]: { from: previousDays, to: entitledDays } };
-    ctx.audit({ kind: 'leave', action: 'Imported an entitlement', subjectId: employee.id, recordId: leaveTypeId, changes });
+    ctx.audit({
+      kind: 'leave',
+      action: 'Imported an entitlement',
+      subjectId: employee.id,
+      recordId: leaveTypeId,
+      changes,
+    });
   }
 }
 

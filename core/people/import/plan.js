@@ -21,7 +21,8 @@ export async function mapWithPauses(ctx, rows, toResult) {
 
 /** Fields that differ only in how they are written are left as they are. */
 function changesTo(person, { employeeNumber, siteIds, ...fields }, hasHalfName) {
-  const hasSameSites = siteIds?.length === person.siteIds.length && siteIds.every((id) => person.siteIds.includes(id));
+  const hasSameSites =
+    siteIds?.length === person.siteIds.length && siteIds.every((id) => person.siteIds.includes(id));
   return {
     ...fields,
     ...(employeeNumber && !person.employeeNumber && { employeeNumber }),
@@ -38,7 +39,11 @@ function matchEntry(ctx, entry, roster, claims) {
   const row = { ...entry, errors: [...entry.errors], before: person ?? null, base, after };
   refuse(row, problems);
 
-  const keys = { byId: after.id, byEmail: after.email, byNumber: after.employeeNumber && numberKey(after.employeeNumber) };
+  const keys = {
+    byId: after.id,
+    byEmail: after.email,
+    byNumber: after.employeeNumber && numberKey(after.employeeNumber),
+  };
   for (const [kind, key] of Object.entries(keys).filter(([, given]) => given)) {
     const earlier = claims[kind].get(key);
     if (earlier) row.errors.push(`Line ${earlier.line} has the same person, email or number.`);
@@ -56,7 +61,8 @@ function nameManager(row, roster, claims) {
   const find = (kind, key) => claims[kind].get(key)?.after ?? roster[kind].get(key);
   const manager = find('byEmail', row.manager.toLowerCase()) ?? find('byNumber', numberKey(row.manager));
   if (manager) Object.assign(row.after, { approverId: manager.id });
-  else refuse(row, { approverId: `Nobody in the company or in this file has the email ${quote(row.manager)}.` });
+  else
+    refuse(row, { approverId: `Nobody in the company or in this file has the email ${quote(row.manager)}.` });
   return manager;
 }
 

@@ -38,9 +38,12 @@ export function identify({ byEmail, byNumber }, { employeeNumber, email }) {
     return refuse(`This number belongs to ${fullName}, but the email belongs to ${emailHolder.fullName}.`);
   }
   if (!isWorking(person)) {
-    return refuse(`This belongs to ${fullName}, who has left. Reactivate them, or give a new hire their own.`);
+    return refuse(
+      `This belongs to ${fullName}, who has left. Reactivate them, or give a new hire their own.`,
+    );
   }
-  if (!key || (person.employeeNumber ? numberKey(person.employeeNumber) === key : emailHolder)) return { person };
+  if (!key || (person.employeeNumber ? numberKey(person.employeeNumber) === key : emailHolder))
+    return { person };
   return refuse(
     numberHolder
       ? `This number was once ${fullName}'s, and is never reused.`

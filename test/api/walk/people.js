@@ -4,16 +4,35 @@ import { csv } from '../../support/people.js';
 export async function createRecords({ admin, manager, employee }) {
   const site = await admin.post('/sites', { ...HEAD_OFFICE, name: 'Annex' });
   const { id } = await admin.post('/employees', { fullName: 'Noor Aziz', email: 'noor@example.com' });
-  const fields = { role: 'employee', joinDate: '2020-01-06', approverId: manager.id, siteIds: [site.id], workdays: [1, 2, 3] };
+  const fields = {
+    role: 'employee',
+    joinDate: '2020-01-06',
+    approverId: manager.id,
+    siteIds: [site.id],
+    workdays: [1, 2, 3],
+  };
   return {
     'GET /employees': { as: admin, query: { search: 'noor aziz', status: 'current' } },
     'GET /people': { as: manager, query: { search: 'noor' } },
-    'POST /employees': { as: admin, body: { ...fields, fullName: 'Ivo Berg', email: 'ivo@example.com', employeeNumber: 'W1' } },
-    'POST /employees/import': { as: admin, file: csv('Employee number,Full name,Email', 'W2,Jia Kim,jia@example.com') },
-    'POST /employees/invites': { as: admin, body: { replaceOpenCodes: false, serverUrl: 'https://hr.example.com' } },
+    'POST /employees': {
+      as: admin,
+      body: { ...fields, fullName: 'Ivo Berg', email: 'ivo@example.com', employeeNumber: 'W1' },
+    },
+    'POST /employees/import': {
+      as: admin,
+      file: csv('Employee number,Full name,Email', 'W2,Jia Kim,jia@example.com'),
+    },
+    'POST /employees/invites': {
+      as: admin,
+      body: { replaceOpenCodes: false, serverUrl: 'https://hr.example.com' },
+    },
     'GET /employees/:id': { as: admin, params: { id } },
     'PATCH /employees/:id': { as: admin, params: { id }, body: { ...fields, fullName: 'Noor Aziz-Lee' } },
-    'GET /employees/:id/leaver-review': { as: admin, params: { id: employee.id }, query: { endDate: '2031-03-31' } },
+    'GET /employees/:id/leaver-review': {
+      as: admin,
+      params: { id: employee.id },
+      query: { endDate: '2031-03-31' },
+    },
     'POST /employees/:id/invite': { as: admin, params: { id } },
   };
 }
