@@ -4,7 +4,7 @@ import { conflict, invalid, notFound, Refusal } from '../common/errors.js';
 import { insertRow, updateRow } from '../database/rows.js';
 import { holdFiles, requireOwnFile } from '../files/uses.js';
 import { requireFreeEmail } from '../people/employees.js';
-import { toStoredFields } from '../people/rules.js';
+import { findDateProblems, toStoredFields } from '../people/rules.js';
 import { listPendingChanges, readRelatives, requireChange } from './records.js';
 import {
   actionOf,
@@ -37,6 +37,13 @@ async function changeToRelative(ctx, section, sent, pending) {
   return { ...toChange(section, current, sent), relativeName: (current ?? sent).name };
 }
 
+function requireSoundBirthDate({ caller, today }, { section, after: { dateOfBirth } }) {
+  if (!dateOfBirth) return;
+  const person = section === 'particulars' ? caller : {};
+  const problem = findDateProblems(person, { ...person, dateOfBirth }, today).dateOfBirth;
+  if (problem) throw invalid({ 'after.dateOfBirth': problem });
+}
+
 function requireFreeFields(change, pending) {
   const { section, after } = change;
   const held = fieldsOf(change).filter((field) =>
@@ -57,8 +64,7 @@ export async function requestChange(ctx, { section, after, attachmentId = null }
   const fields = fieldsOf(change);
   if (fields.length === 0)
     throw invalid({ after: 'Nothing here differs from what is on record.' }, 'no_change');
-  if (change.after.dateOfBirth > ctx.today)
-    throw invalid({ 'after.dateOfBirth': 'Cannot be in the future.' });
+  requireSoundBirthDate(ctx, change);
   requireFreeFields(change, pending);
   if (attachmentId) await requireOwnFile(ctx, attachmentId, 'attachmentId');
 

@@ -70,7 +70,9 @@ describeOnEachDatabase('profile changes', (server) => {
 
   it('names the field at fault', async () => {
     const { admin, manager, employee } = await staffedCompany(server);
+    await admin.patch(`/employees/${employee.id}`, { joinDate: '2020-01-06' });
     const refusals = [
+      ['particulars', { dateOfBirth: '2021-01-01' }, 'after.dateOfBirth'],
       ['family', { name: 'Bo', relationship: 'cousin' }, 'after.relationship'],
       ['family', { name: 'Bo', relationship: 'child', dateOfBirth: '2199-01-01' }, 'after.dateOfBirth'],
       ['family', { remove: true }, 'after.id'],

@@ -1,8 +1,7 @@
-import { useApprovalCountsQuery } from '../../services/api/approvals';
+import { useHomeQuery } from '../../services/api/home';
 import useSession from '../useSession';
 
-/** The count on the badges. */
+/** The count on the badges. It is Home's, so the two agree and cost one request. */
 export default function useApprovalsWaiting() {
-  const { data = {} } = useApprovalCountsQuery(undefined, { skip: !useSession().isApprover });
-  return Object.values(data).reduce((sum, count) => sum + count, 0);
+  return useHomeQuery(undefined, { skip: !useSession().isApprover }).data?.approvalsWaiting ?? 0;
 }

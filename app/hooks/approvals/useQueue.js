@@ -7,6 +7,7 @@ import {
   useApprovalQueueInfiniteQuery,
   useDecideStepsMutation,
 } from '../../services/api/approvals';
+import { useHomeQuery } from '../../services/api/home';
 import useRefreshOnFocus from '../useRefreshOnFocus';
 import useInbox from './useInbox';
 
@@ -26,6 +27,8 @@ export default function useQueue() {
   const [decideSteps, sending] = useDecideStepsMutation();
   const inbox = useInbox(query);
   useRefreshOnFocus(counts);
+  // The badges count from Home, and must not lag behind this list.
+  useRefreshOnFocus(useHomeQuery());
 
   const { steps } = inbox;
   const checkable = steps.slice(0, LIMITS.pageSize);
