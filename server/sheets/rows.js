@@ -13,7 +13,7 @@ const tidy = (cell) =>
     .toWellFormed()
     .normalize()
     .replace(/[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '')
-    .replaceAll('\0', '\uFFFD')
+    .replace(/(?!\s)\p{Cc}/gu, '\uFFFD')
     .trim()
     // How exports keep a spreadsheet from dropping zeros or running a cell: ="00123", '00123 and '+65.
     .replace(/^="(.*)"$/, '$1')

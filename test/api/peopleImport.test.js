@@ -115,7 +115,7 @@ describeOnEachDatabase('staff import', (server) => {
       scene.admin,
       'Full name,Email,Role,Manager email,Date of birth,Join date,Sites,Annual leave',
       [
-        [',a@example.com', /^Full name: A new employee needs one\.$/],
+        [',a@example.com', /^Full name: A new employee needs one/],
         ['B,not an email', /^Email: Enter an email address such as name@company\.com\.$/],
         [`${'x'.repeat(201)},c@example.com`, /at most 200/],
         ['D,d@example.com,boss', /Role: "boss"/],

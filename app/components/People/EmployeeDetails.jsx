@@ -1,5 +1,5 @@
 import useSession from '../../hooks/useSession';
-import { useSitesQuery } from '../../services/api/people';
+import { useSitesQuery } from '../../services/api/attendance';
 import { formatDate, WEEKDAY_NAMES } from '../../utils/format';
 import { roleName } from '../../utils/peopleWording';
 import { Card, DetailRow, Section, Stack } from '../common';

@@ -1,4 +1,4 @@
-import { useSitesQuery } from '../../services/api/people';
+import { useSitesQuery } from '../../services/api/attendance';
 import { MultiChoiceField } from '../common';
 
 export default function SitesField({ value, ...props }) {

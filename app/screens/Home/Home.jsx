@@ -1,10 +1,12 @@
 import ResetNotice from '../../components/Account/ResetNotice';
 import HomeApprovals from '../../components/Approvals/HomeApprovals';
+import HomeClock from '../../components/Attendance/HomeClock';
 import { Columns, QueryView, Screen, Stack } from '../../components/common';
 import Greeting from '../../components/Home/Greeting';
 import HomeSkeleton from '../../components/Home/HomeSkeleton';
 import SetupPrompt from '../../components/Home/SetupPrompt';
 import Shortcuts from '../../components/Home/Shortcuts';
+import HomeBalances from '../../components/Leave/HomeBalances';
 import { useHomeQuery } from '../../services/api/home';
 
 export default function Home() {
@@ -19,7 +21,9 @@ export default function Home() {
             <SetupPrompt setup={home.setup} />
             <Columns weights={[3, 2]}>
               <Stack gap="xxl">
+                <HomeClock home={home} />
                 <Shortcuts />
+                <HomeBalances home={home} />
               </Stack>
               <Stack gap="xxl">
                 <HomeApprovals home={home} />

@@ -1,4 +1,5 @@
-import { Columns, QueryView, Screen, Stack } from '../../components/common';
+import { Columns, QueryView, Screen } from '../../components/common';
+import RecountNotice from '../../components/Leave/RecountNotice';
 import EmployeeActions from '../../components/People/EmployeeActions';
 import EmployeeDetails from '../../components/People/EmployeeDetails';
 import EmployeeHeading from '../../components/People/EmployeeHeading';
@@ -17,10 +18,9 @@ export default function Employee({ navigation, route }) {
         {(employee) => (
           <>
             <EmployeeHeading employee={employee} />
+            <RecountNotice />
             <Columns weights={[2, 3]}>
-              <Stack gap="xxl">
-                <EmployeeActions employee={employee} />
-              </Stack>
+              <EmployeeActions employee={employee} />
               <EmployeeDetails employee={employee} />
             </Columns>
           </>

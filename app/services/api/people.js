@@ -24,7 +24,6 @@ export const {
   useEmployeeQuery,
   useLeaverReviewQuery,
   useInviteCountsQuery,
-  useSiteChoicesQuery: useSitesQuery,
   useAddEmployeeMutation,
   useUpdateEmployeeMutation,
   useInviteEmployeeMutation,
@@ -37,7 +36,6 @@ export const {
       query: ({ id, endDate }) => ({ url: `/employees/${id}/leaver-review`, params: { endDate } }),
       ...IN_MEMORY,
     }),
-    siteChoices: build.query({ query: () => '/sites?limit=200', transformResponse: ({ items }) => items }),
     inviteCounts: build.query({ query: () => '/employees/invites', ...IN_MEMORY }),
     addEmployee: build.mutation({
       query: ({ idempotencyKey, ...body }) => ({ url: '/employees', method: 'POST', body, idempotencyKey }),

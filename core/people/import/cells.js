@@ -39,7 +39,7 @@ export function readRole(text) {
 }
 
 export function readDays(text) {
-  const figure = /^(-?\d*[.,]?\d+) ?(d|days?)?$/i.exec(text.slice(0, 60))?.[1];
+  const figure = /^(-?\d*[.,]?\d+(e[+-]\d+)?) ?(d|days?)?$/i.exec(text.normalize('NFKC').slice(0, 60))?.[1];
   if (!figure) return { problem: `${quote(text)} is not a number of days.` };
   const value = Number(figure.replace(',', '.'));
   const problem = findProblems(daysSchema, { days: value })?.days;

@@ -52,7 +52,7 @@ function matchEntry(ctx, entry, roster, claims) {
   }
   for (const field of ['fullName', 'email']) {
     if (!problems && !after[field] && !entry.faultyFields.includes(field))
-      refuse(row, { [field]: 'A new employee needs one.' });
+      refuse(row, { [field]: 'A new employee needs one. If this row is not a person, remove it.' });
   }
   return row;
 }
