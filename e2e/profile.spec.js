@@ -58,7 +58,7 @@ test('reopens a rejected request with what was asked for', async ({ page, compan
   await decideItem(company.admin, id, 'rejected', 'Check the date of birth.');
 
   await signIn(page, employee, 'me/requests');
-  const row = page.getByRole('button', { name: /Add family member/ });
+  const row = page.getByRole('button', { name: /New family member/ });
   await expect(row).toContainText('Check the date of birth.');
   await expectAccessible(page);
   await row.click();

@@ -35,11 +35,18 @@ const VERBS = { add: 'Add', edit: 'Edit', remove: 'Remove' };
 
 export const actionTitle = (section, action) => `${VERBS[action]} ${SECTIONS[section].noun ?? 'particulars'}`;
 
+/** What a request is, such as 'New family member'. */
+export function changeTitle(section, action) {
+  const { noun } = SECTIONS[section];
+  if (!noun) return 'Change of particulars';
+  return capitalised({ add: `new ${noun}`, edit: `${noun} change`, remove: `${noun} removal` }[action]);
+}
+
 /** A row's words, from the summary that the server keeps with an approval. */
 export function summarizeChange({ section, action, fields, relativeName }) {
   const changed = action === 'edit' && fields.map((field) => FIELD_LABELS[field]).join(', ');
   return {
-    title: actionTitle(section, action),
+    title: changeTitle(section, action),
     subtitle: [relativeName, changed].filter(Boolean).join(' · '),
   };
 }

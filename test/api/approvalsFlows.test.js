@@ -139,7 +139,7 @@ describeOnEachDatabase('approval flows', (server) => {
     assert.equal((await decideItem(admin, alone.id)).status, 'approved');
     const [, passed] = await trailOf(employee, alone);
     assert.deepEqual([passed.decision, passed.decidedBy], ['approved', admin.id]);
-    assert.match(passed.notes[0].text, /^Passed as approved by Ada Lim/);
+    assert.match(passed.notes[0].text, /^Counts as approved by Ada Lim/);
 
     const other = await hire({ fullName: 'Bo Admin', role: 'admin' });
     const shared = await askToChange(employee, { phone: '2' });

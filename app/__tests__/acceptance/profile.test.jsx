@@ -26,7 +26,7 @@ async function changePhoneThrough(approvers) {
     expect(screen.getByText(`Sister · ${CONTACT.phone}`)).toBeOnTheScreen();
 
     await renderApp({ as: approver, path: '/approvals' });
-    await press(/Edit emergency contact/);
+    await press(/Emergency contact change/);
     expect(await screen.findByText(NEW_PHONE)).toBeOnTheScreen();
     await press('Approve');
     expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import attendance from '../Attendance/approvalKinds';
 import claims from '../Claims/approvalKinds';
 import leave from '../Leave/approvalKinds';
 import profile from '../Profile/approvalKinds';
@@ -6,4 +7,4 @@ import profile from '../Profile/approvalKinds';
  * How each kind of item is shown, by its `itemType`: `{label, icon, summarize(summary), Details, ownScreen(itemId)}`.
  * `summarize` answers `{title, subtitle}`, and `Details` is given the `item` that the server describes.
  */
-export default { ...leave, ...claims, ...profile };
+export default { ...leave, ...claims, ...profile, ...attendance };

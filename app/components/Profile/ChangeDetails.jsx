@@ -1,5 +1,5 @@
 import { actionOf } from '../../../core/profile/rules';
-import { actionTitle } from '../../utils/profile';
+import { changeTitle } from '../../utils/profile';
 import { Section, Stack } from '../common';
 import { FilePreview } from '../Files';
 import Comparison from './Comparison';
@@ -9,7 +9,7 @@ export default function ChangeDetails({ item, action }) {
   return (
     <Stack gap="xxl">
       <Section
-        title={actionTitle(item.section, actionOf(item))}
+        title={changeTitle(item.section, actionOf(item))}
         description={item.relativeName}
         action={action}
       >

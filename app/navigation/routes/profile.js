@@ -34,7 +34,7 @@ export default {
   menu: [
     {
       title: 'Change requests',
-      description: 'What you asked to change, and the answers',
+      description: 'What you asked for, and the answers',
       icon: 'time-outline',
       screen: 'ProfileChanges',
     },

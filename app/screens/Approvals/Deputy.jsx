@@ -46,7 +46,9 @@ function DeputyForm({ deputy }) {
 export default function Deputy() {
   return (
     <Screen width="form">
-      <QueryView query={useDeputyQuery()}>{({ deputy }) => <DeputyForm deputy={deputy} />}</QueryView>
+      <QueryView query={useDeputyQuery()}>
+        {({ deputy }) => <DeputyForm key={JSON.stringify(deputy)} deputy={deputy} />}
+      </QueryView>
     </Screen>
   );
 }

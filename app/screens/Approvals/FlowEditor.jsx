@@ -58,15 +58,18 @@ function Editor({ flows, module, section }) {
       {!!section && source !== 'section' && (
         <Banner message="This section follows the profile flow. Saving gives it a flow of its own." />
       )}
-      {source === 'section' && (
-        <Banner
-          message="This section has a flow of its own."
-          action={{ title: 'Follow the profile flow instead', onPress: () => form.submit('inherit') }}
-        />
-      )}
       <Columns weights={[3, 2]}>
         <Chain editor={editor} />
-        <RoutePreview flow={completeFlow} />
+        <Stack gap="xxl">
+          <RoutePreview flow={completeFlow} />
+          {source === 'section' && (
+            <Button
+              title="Follow the profile flow instead"
+              variant="outline"
+              onPress={() => form.submit('inherit')}
+            />
+          )}
+        </Stack>
       </Columns>
     </Screen>
   );

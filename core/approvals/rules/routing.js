@@ -45,7 +45,7 @@ export function chooseHolders({ candidates, requesterId, earlierApproverIds }) {
   const deciders = candidates.filter((person) => !approvedEarlier(person));
   if (deciders.length === 0) {
     const [passesAs] = candidates;
-    const note = `Passed as approved by ${passesAs.fullName}, who approved an earlier step and would be asked again.`;
+    const note = `Counts as approved by ${passesAs.fullName}, who approved an earlier step and would be asked again.`;
     return { deciders, holders: [], passesAs, notes: [note] };
   }
   const standIns = standInsFor(deciders, [requesterId, ...earlierApproverIds]);
