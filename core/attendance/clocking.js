@@ -6,7 +6,7 @@ import { holdFiles, requireOwnFile } from '../files/uses.js';
 import { sendForReview } from './corrections.js';
 import { describeClock, describeEvent } from './descriptions.js';
 import { readClock } from './history.js';
-import { dateReader, findEvent, pairUp, readShifts, withLatenessExcused } from './records.js';
+import { dateReader, findEvent, pairUp, readShifts, sortKeyOf, withLatenessExcused } from './records.js';
 import { accuracyProblem, needsSelfie, placeAmong } from './rules/geofence.js';
 import { lateAfter } from './rules/pairs.js';
 import { reviewFor } from './rules/review.js';
@@ -36,14 +36,13 @@ async function judgePlace(ctx, body) {
   return place;
 }
 
-function newEvent(ctx, body, { at, clockIn }, { inside, site, distanceM }) {
+function newEvent(ctx, body, { at, tied, clockIn }, { inside, site, distanceM }) {
   const { caller, company } = ctx;
   const day = clockIn?.day ?? dateReader(ctx)(at);
   return {
     employeeId: caller.id,
-    sortKey: `${day}_${toInstant(at)}_${ctx.newId()}`,
+    sortKey: sortKeyOf(day, at, tied),
     id: body.id,
-    companyId: company.id,
     type: body.type,
     inEventId: clockIn?.id ?? null,
     day,
@@ -91,7 +90,7 @@ export async function recordEvent(ctx, body) {
   const event = await insertRow(ctx, 'clockEvents', newEvent(ctx, body, fit, await judgePlace(ctx, body)));
   ctx.audit({ action: `Clocked ${event.type}` });
   if (event.photoFileId) {
-    await holdFiles(ctx, { itemId: event.sortKey, ownerId: employeeId, purpose: 'selfie' }, [
+    await holdFiles(ctx, { itemId: `${employeeId}/${event.id}`, ownerId: employeeId, purpose: 'selfie' }, [
       event.photoFileId,
     ]);
   }

@@ -1,5 +1,5 @@
 // Reads a person's events and corrections, and makes pairs of them.
-import { addDays } from '../common/dates.js';
+import { addDays, toInstant } from '../common/dates.js';
 import { localDate } from '../company/zone.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { listApprovedLeave, listHolidays } from '../leave/presence.js';
@@ -21,6 +21,9 @@ const PAIRING_COLUMNS = [
   'offline',
   'mocked',
 ];
+
+/** `tied` is how many of the person's events already stand at this very moment. */
+export const sortKeyOf = (day, at, tied = 0) => `${day}_${toInstant(at)}_${String(tied).padStart(4, '0')}`;
 
 // A sort key starts with its day, so the keys of a day all sort before the next date.
 const eventsBetween = (db, { from, before }) =>

@@ -19,7 +19,6 @@ export default async function attendance({ createTable, createIndex }) {
       employeeId: 'text not null references employees',
       sortKey: 'text not null',
       id: 'text not null',
-      companyId: 'text not null',
       type: 'text not null',
       inEventId: 'text',
       day: 'text not null',
