@@ -71,6 +71,7 @@ export default async function pay({ createTable, createIndex }) {
   });
   await createIndex('payByEmployee', 'payDocuments', ['employeeId', 'id']);
   await createIndex('payByPeriod', 'payDocuments', ['employeeId', 'kind', 'period', 'id']);
+  await createIndex('payByCompanyPeriod', 'payDocuments', ['companyId', 'kind', 'period', 'id']);
   await createIndex('payByBatch', 'payDocuments', ['batchId', 'id'], { where: '"batchId" is not null' });
   await createIndex('payUnopened', 'payDocuments', ['employeeId', 'id'], {
     where: '"openedAt" is null and "withdrawnAt" is null and "supersededById" is null',

@@ -70,15 +70,26 @@ const LISTS = {
   ...Object.fromEntries(DELIVERY_GROUPS.map((group) => [group, listOf(group)])),
 };
 
-const slotsOf = (ctx, query) => ({
-  ...query,
-  ...periodBounds(query),
-  companyId: ctx.company.id,
-  needsConsent: ctx.company.requireDeliveryConsent,
-});
+const selectLatest = preparedOne((db, p) =>
+  db
+    .selectFrom('payDocuments')
+    .select('spansTwoYears')
+    .where('companyId', '=', p.companyId)
+    .where('kind', '=', p.kind)
+    .where('period', '=', p.period)
+    .orderBy('id', 'desc')
+    .limit(1),
+);
+
+/** Who is expected depends on whether the tax year spans two years, which its latest document tells. */
+async function slotsOf(ctx, query) {
+  const asked = { ...query, companyId: ctx.company.id, needsConsent: ctx.company.requireDeliveryConsent };
+  const spansTwoYears = Boolean((await selectLatest(ctx, asked))?.spansTwoYears);
+  return { ...asked, spansTwoYears, ...periodBounds({ ...query, spansTwoYears }) };
+}
 
 export async function listDeliveries(ctx, query) {
-  const page = await LISTS[query.show ?? 'everyone'](ctx, slotsOf(ctx, query));
+  const page = await LISTS[query.show ?? 'everyone'](ctx, await slotsOf(ctx, query));
   const documents = new Map(page.items.map(({ id }) => [id, []]));
   const rows = await forIds(ctx, [...documents.keys()], (ids) =>
     ctx.db
@@ -107,7 +118,10 @@ const selectCounts = preparedOne((db, p) =>
   ]),
 );
 
-export const countDeliveries = (ctx, query) => selectCounts(ctx, slotsOf(ctx, query));
+export async function countDeliveries(ctx, query) {
+  const slots = await slotsOf(ctx, query);
+  return { ...(await selectCounts(ctx, slots)), spansTwoYears: slots.spansTwoYears };
+}
 
 const HEADER = [
   'Employee number',
@@ -130,7 +144,8 @@ function statusOf({ withdrawnAt, superseded, openedAt }) {
 }
 
 /** One line for each document, and one for each person who has none that stands. Times are the company's. */
-export function exportDeliveries(ctx, query) {
+export async function exportDeliveries(ctx, query) {
+  const what = await slotsOf(ctx, query);
   const { timezone } = ctx.company;
   const shown = (at) => at && `${localDate(timezone, Date.parse(at))} ${localTime(timezone, Date.parse(at))}`;
   const yesOrNo = (value) => (value ? 'Yes' : 'No');
@@ -151,7 +166,7 @@ export function exportDeliveries(ctx, query) {
     ];
     const isMissing = documents.every(({ withdrawnAt }) => withdrawnAt);
     return [
-      ...(isMissing ? [line(query, 'Missing')] : []),
+      ...(isMissing ? [line(what, 'Missing')] : []),
       ...documents.map((one) => line(one, statusOf(one))),
     ];
   }

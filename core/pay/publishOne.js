@@ -49,7 +49,7 @@ export async function checkDocument(ctx, body) {
 
 /** What the admin should know before confirming: whom else the PDF names, and what the period holds. */
 export async function previewDocument(ctx, body) {
-  const { id } = await requireParts(ctx, body);
+  const { id, fullName, employeeNumber } = await requireParts(ctx, body);
   const directory = createDirectory(await listStaff(ctx));
   const text = findInText(directory, await readRows(ctx, body.fileId));
   const namesEmployee = confirms(text, id);
@@ -59,6 +59,7 @@ export async function previewDocument(ctx, body) {
   ]);
   others.delete(id);
   return {
+    employee: { id, fullName, employeeNumber },
     namesEmployee,
     otherPeople: [...others].slice(0, PEOPLE_NAMED_IN_WARNING).map(directory.nameOf),
     existing: ((await currentDocuments(ctx, body, [id])).get(id) ?? []).map(toAdminDocument),

@@ -30,12 +30,16 @@ const whichPeriod = {
         ? satisfying(schema, (period) => isPeriodOf(kind, period), PERIOD_HINTS[kind])
         : schema,
     ),
+};
+
+const whatIsPublished = {
+  ...whichPeriod,
+  formName: text().nullable(),
+  corrected: flag(),
   spansTwoYears: flag().when('kind', ([kind], schema) =>
     kind === 'payslip' ? schema.notOneOf([true], 'Only a tax year can span two years.') : schema,
   ),
 };
-
-const whatIsPublished = { ...whichPeriod, formName: text().nullable(), corrected: flag() };
 
 const howToRead = { numberLabel: text().nullable(), unnamedPagesFollow: flag() };
 

@@ -36,7 +36,7 @@ export async function everythingIn(bytes) {
   const { context } = await PDFDocument.load(bytes);
   const decode = (object) => {
     if (object instanceof PDFRawStream)
-      return Buffer.from(decodePDFRawStream(object).decode()).toString('latin1');
+      return `${object.dict}${Buffer.from(decodePDFRawStream(object).decode()).toString('latin1')}`;
     return object instanceof PDFString || object instanceof PDFHexString
       ? object.decodeText()
       : object.toString();

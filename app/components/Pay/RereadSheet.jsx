@@ -1,0 +1,32 @@
+import { rereadSchema } from '../../../core/pay/schemas';
+import useForm from '../../hooks/useForm';
+import { useRereadPayBatchMutation } from '../../services/api/pay';
+import { Text } from '../common';
+import FormSheet from './FormSheet';
+import ReadingFields from './ReadingFields';
+
+export default function RereadSheet({ batch: { id, split, numberLabel, unnamedPagesFollow }, onClose }) {
+  const [reread] = useRereadPayBatchMutation();
+  const form = useForm({
+    initialValues: { numberLabel: numberLabel ?? '', unnamedPagesFollow },
+    schema: rereadSchema,
+    async onSubmit(body) {
+      await reread({ id, ...body }).unwrap();
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      holdsTyping
+      title="Match again"
+      form={form}
+      action={{ title: 'Start again' }}
+      onClose={onClose}
+    >
+      <Text tone="secondary">
+        The files are matched afresh with today’s staff list. What you assigned or dropped is undone.
+      </Text>
+      <ReadingFields form={form} isSplit={split} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { documentSchema } from '../../../core/pay/schemas';
+import { useCheckPayDocumentQuery, usePublishPayDocumentMutation } from '../../services/api/pay';
+import { useEmployeeQuery } from '../../services/api/people';
+import { FILE_TYPES } from '../../services/files';
+import { confirm } from '../../utils/confirm';
+import { documentTitle, personLabel, whatToBody, whatToPublish } from '../../utils/pay';
+import { showToast } from '../../utils/toast';
+import useCompanyTime from '../useCompanyTime';
+import useForm from '../useForm';
+import useUnsavedPrompt from '../useUnsavedPrompt';
+import usePayUploads from './usePayUploads';
+
+const UNDECIDED = { mode: '', replacesId: '', despiteOtherNumber: false, corrected: false };
+
+const toBody = (values) => ({
+  ...whatToBody(values),
+  employeeId: values.employeeId,
+  fileId: values.files[0]?.fileId,
+  mode: values.mode || undefined,
+  replacesId: (values.mode === 'replace' && values.replacesId) || undefined,
+  despiteOtherNumber: values.despiteOtherNumber,
+});
+
+function undecided(
+  { files, mode, replacesId, despiteOtherNumber },
+  { otherPeople = [], existing = [] } = {},
+) {
+  return {
+    files: files.length === 0 && 'Choose the PDF to publish.',
+    despiteOtherNumber:
+      otherPeople.length > 0 && !despiteOtherNumber && 'Confirm this, or choose another person or PDF.',
+    mode: existing.length > 0 && !mode && 'Choose whether to replace or to add.',
+    replacesId: existing.length > 1 && mode === 'replace' && !replacesId && 'Choose the one to replace.',
+  };
+}
+
+export default function usePublishOne(params) {
+  const navigation = useNavigation();
+  const { today } = useCompanyTime();
+  const [publish] = usePublishPayDocumentMutation();
+  const [subject, setSubject] = useState(skipToken);
+  const checking = useCheckPayDocumentQuery(subject);
+  const { data: given } = useEmployeeQuery(params?.employeeId ?? skipToken);
+  const check = checking.currentData;
+
+  const form = useForm({
+    initialValues: {
+      ...whatToPublish(today, params),
+      ...UNDECIDED,
+      employeeId: params?.employeeId ?? '',
+      files: [],
+    },
+    schema: documentSchema,
+    toBody,
+    fieldOf: (path) => (path === 'fileId' ? 'files' : path),
+    validate: (values) => undecided(values, check),
+    async onSubmit(body, { idempotencyKey }) {
+      const { employee } = check ?? (await checking.refetch().unwrap());
+      const isSure = await confirm({
+        title: `Publish to ${personLabel(employee)}?`,
+        message: `${documentTitle(body)} will open only for them. You can withdraw it, but not look at it again.`,
+        confirmLabel: 'Publish now',
+      });
+      if (!isSure) return;
+      await publish({ ...body, idempotencyKey }).unwrap();
+      showToast({ tone: 'success', title: `Published to ${employee.fullName}` });
+      navigation.goBack();
+    },
+  });
+  useUnsavedPrompt(form);
+
+  // What was decided about one person, file or period says nothing of the next.
+  const { employeeId, kind, period, fileId } = toBody(form.values);
+  const forgetDecisions = useEffectEvent(() => form.setValues(UNDECIDED));
+  useEffect(() => {
+    setSubject(employeeId && fileId ? { employeeId, fileId, kind, period } : skipToken);
+    forgetDecisions();
+  }, [employeeId, fileId, kind, period]);
+
+  return {
+    form,
+    known: [given],
+    fileId,
+    check: subject === skipToken ? undefined : check,
+    checkError: subject === skipToken ? undefined : checking.error,
+    isChecking: checking.isFetching && !check,
+    uploads: usePayUploads(form, { types: FILE_TYPES.pdf }),
+  };
+}

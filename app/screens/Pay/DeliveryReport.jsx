@@ -1,0 +1,57 @@
+import { Card, Chips, ProgressBar, QueryList, Row, Screen, Text } from '../../components/common';
+import { ExportButton } from '../../components/Files';
+import DeliveryRow from '../../components/Pay/DeliveryRow';
+import DeliverySheet from '../../components/Pay/DeliverySheet';
+import PeriodPager from '../../components/Pay/PeriodPager';
+import useDeliveryReport from '../../hooks/pay/useDeliveryReport';
+import { formatNumber } from '../../utils/format';
+
+const GROUPS = {
+  everyone: 'Everyone',
+  missing: 'Missing',
+  unopened: 'Not opened',
+  opened: 'Opened',
+  paper: 'Needs paper',
+};
+
+export default function DeliveryReport({ route }) {
+  const { what, changeWhat, counts, show, setShow, query, chosen, choose } = useDeliveryReport(route.params);
+  const { everyone = 0, opened = 0, unopened = 0 } = counts ?? {};
+
+  const header = (
+    <>
+      <Card>
+        <PeriodPager what={what} onChange={changeWhat} />
+        <ProgressBar tone="success" value={opened} pending={unopened} max={everyone || 1} />
+        <Row>
+          <Text tone="secondary" style={{ flex: 1 }}>
+            {!!counts &&
+              `${formatNumber(opened + unopened)} of ${formatNumber(everyone)} delivered, ${formatNumber(opened)} opened`}
+          </Text>
+          <ExportButton
+            size="small"
+            url="/pay-deliveries/export"
+            params={{ kind: what.kind, period: what.period }}
+          />
+        </Row>
+      </Card>
+      <Chips
+        options={Object.entries(GROUPS).map(([value, label]) => ({ value, label, count: counts?.[value] }))}
+        value={show}
+        onChange={setShow}
+      />
+    </>
+  );
+
+  return (
+    <Screen scroll={false} width="form">
+      <QueryList
+        query={query}
+        header={header}
+        renderItem={(person) => <DeliveryRow person={person} onPress={() => choose(person.id)} />}
+        empty={{ icon: 'people-outline', title: 'Nobody here', message: 'Choose another filter or period.' }}
+      />
+      {!!chosen && <DeliverySheet person={chosen} what={what} onClose={() => choose(null)} />}
+    </Screen>
+  );
+}

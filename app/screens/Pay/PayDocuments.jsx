@@ -1,0 +1,50 @@
+import { Columns, QueryList, Screen, Section, EmptyState, Card } from '../../components/common';
+import ConsentCard from '../../components/Pay/ConsentCard';
+import DocumentRow from '../../components/Pay/DocumentRow';
+import { usePayConsentQuery, usePayDocumentsInfiniteQuery } from '../../services/api/pay';
+import { documentTitle, KIND_ICONS, periodLabel } from '../../utils/pay';
+
+const nothingYet = (kind, title) => (
+  <Card>
+    <EmptyState
+      compact
+      icon={KIND_ICONS[kind]}
+      title={title}
+      message="They appear here when your employer publishes them."
+    />
+  </Card>
+);
+
+export default function PayDocuments() {
+  const statements = usePayDocumentsInfiniteQuery({ kind: 'tax_statement', limit: 6 });
+  const slips = usePayDocumentsInfiniteQuery({ kind: 'payslip', limit: 12 });
+  const { data: consent } = usePayConsentQuery();
+
+  return (
+    <Screen onRefresh={() => Promise.all([statements.refetch(), slips.refetch()])}>
+      {!!consent?.required && !consent.given && <ConsentCard given={false} />}
+      <Columns>
+        <Section title="Tax statements">
+          <QueryList
+            query={statements}
+            renderItem={(document) => <DocumentRow document={document} />}
+            empty={nothingYet('tax_statement', 'No tax statements yet')}
+          />
+        </Section>
+        <Section title="Pay slips">
+          <QueryList
+            query={slips}
+            renderItem={(document) => (
+              <DocumentRow
+                document={document}
+                title={document.formName ? documentTitle(document) : periodLabel(document)}
+              />
+            )}
+            empty={nothingYet('payslip', 'No pay slips yet')}
+          />
+        </Section>
+      </Columns>
+      {!!consent?.required && consent.given && <ConsentCard given />}
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { documentName, taxYearLabel } from '../../core/pay/rules/periods';
+import { formatMonth } from './format';
+
+export const KIND_OPTIONS = [
+  { value: 'tax_statement', label: 'Tax statements' },
+  { value: 'payslip', label: 'Pay slips' },
+];
+
+export const KIND_ICONS = { tax_statement: 'document-text-outline', payslip: 'wallet-outline' };
+
+/** The common forms. Those of the UK and India cover April to April. */
+export const TAX_FORMS = [
+  { name: 'W-2', spansTwoYears: false },
+  { name: 'P60', spansTwoYears: true },
+  { name: 'IR8A', spansTwoYears: false },
+  { name: 'Form 16', spansTwoYears: true },
+  { name: 'EA', spansTwoYears: false },
+];
+
+export const periodLabel = (what) =>
+  what.kind === 'payslip' ? formatMonth(what.period) : taxYearLabel(what);
+
+// 'P60 2026–27', 'Pay slip November 2026'.
+export const documentTitle = (what) => `${documentName(what)} ${periodLabel(what)}`;
+
+export function shiftPeriod({ kind, period }, steps) {
+  if (kind !== 'payslip') return String(Number(period) + steps);
+  const [year, month] = period.split('-').map(Number);
+  return new Date(Date.UTC(year, month - 1 + steps)).toISOString().slice(0, 'YYYY-MM'.length);
+}
+
+/** This month's pay slips and last year's statements are the ones most likely meant. */
+export const likelyPeriod = (kind, today) =>
+  kind === 'payslip'
+    ? today.slice(0, 'YYYY-MM'.length)
+    : shiftPeriod({ kind, period: today.slice(0, 4) }, -1);
+
+/** A form's first values for what is published. `given` may be a route's params, which are strings. */
+export function whatToPublish(today, { kind = 'tax_statement', period, formName = '', spansTwoYears } = {}) {
+  return {
+    kind,
+    period: period ?? likelyPeriod(kind, today),
+    formName,
+    spansTwoYears: String(spansTwoYears) === 'true',
+    corrected: false,
+  };
+}
+
+export const whatToBody = ({ kind, period, formName, spansTwoYears, corrected }) =>
+  kind === 'payslip'
+    ? { kind, period, corrected }
+    : { kind, period, corrected, spansTwoYears, formName: formName || undefined };
+
+export const batchPill = ({ status, withdrawnAt }) =>
+  ({
+    reading: { label: 'Reading', tone: 'info', icon: 'sync' },
+    ready: { label: 'To review', tone: 'warning', icon: 'time' },
+    publishing: { label: 'Publishing', tone: 'info', icon: 'sync' },
+  })[status] ?? { status: withdrawnAt ? 'withdrawn' : status };
+
+export function deliveryPill({ withdrawnAt, superseded, openedAt }) {
+  if (withdrawnAt) return { status: 'withdrawn' };
+  if (superseded) return { label: 'Superseded', tone: 'neutral', icon: 'archive' };
+  return openedAt
+    ? { label: 'Opened', tone: 'success', icon: 'eye' }
+    : { label: 'Not opened', tone: 'info', icon: 'mail' };
+}
+
+export const personLabel = ({ fullName, employeeNumber }) =>
+  employeeNumber ? `${fullName} (${employeeNumber})` : fullName;
+
+/** Where an entry of a batch comes from: its pages, or its file. */
+export function entrySource({ name, folder, firstPage, lastPage }) {
+  if (!firstPage) return folder ? `${folder}/${name}` : name;
+  return firstPage === lastPage ? `Page ${firstPage}` : `Pages ${firstPage}–${lastPage}`;
+}
