@@ -1,4 +1,5 @@
 // The delivery report: for one period, who has a document, who opened it, who is missing and who needs paper.
+import { canSignIn } from '../accounts/sessions.js';
 import { localDate, localTime } from '../company/zone.js';
 import { everyPage, pagedList } from '../database/paging.js';
 import { preparedOne } from '../database/prepared.js';
@@ -40,7 +41,7 @@ const IS_IN_GROUP = {
   // Someone who cannot sign in needs paper whatever they agreed to.
   paper: (eb, p) =>
     eb.or([
-      eb('active', '=', 0),
+      eb.and([eb('active', '=', 0), eb('documentsOnly', '=', 0)]),
       eb.and([eb(eb.cast(eb.val(p.needsConsent), 'integer'), '=', 1), eb.not(hasConsented(eb))]),
     ]),
 };
@@ -57,7 +58,7 @@ const asFlag = (eb, condition) => eb.case().when(condition).then(1).else(0).end(
 const listOf = (group) =>
   pagedList((db, p) =>
     reported(db, p)
-      .select([...PERSON_COLUMNS, 'active'])
+      .select([...PERSON_COLUMNS, 'active', 'documentsOnly'])
       .select((eb) => [
         asFlag(eb, hasConsented(eb)).as('consented'),
         asFlag(eb, IS_IN_GROUP.paper(eb, p)).as('needsPaper'),
@@ -101,9 +102,9 @@ export async function listDeliveries(ctx, query) {
       .orderBy('id', 'desc'),
   );
   for (const row of rows) documents.get(row.employeeId).push(toAdminDocument(row));
-  const items = page.items.map(({ active, consented, needsPaper, ...person }) => ({
+  const items = page.items.map(({ active, documentsOnly, consented, needsPaper, ...person }) => ({
     ...person,
-    canSignIn: Boolean(active),
+    canSignIn: Boolean(canSignIn({ active, documentsOnly })),
     consented: Boolean(consented),
     needsPaper: Boolean(needsPaper),
     documents: documents.get(person.id),

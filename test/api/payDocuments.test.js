@@ -215,7 +215,7 @@ describeOnEachDatabase('pay documents', (server) => {
   });
 
   it('lets a documents-only leaver open documents and nothing else', async () => {
-    const { admin, eli, code } = await numberedCompany(server);
+    const { admin, eli, noor, code } = await numberedCompany(server);
     await admin.patch(`/employees/${eli.id}`, { documentsOnly: true, endDate: '2026-06-30' });
     const document = await publishOne(admin, eli, P60);
     const { token } = await server.anonymous.post('/auth/sign-in', {
@@ -228,6 +228,13 @@ describeOnEachDatabase('pay documents', (server) => {
     assert.equal((await asLeaver('/pay-documents')).body.items[0].id, document.id);
     assert.equal((await asLeaver(`/pay-documents/${document.id}/link`)).status, 200);
     await assertRefused(asLeaver('/home'), 403);
+
+    await admin.patch(`/employees/${noor.id}`, { active: false, endDate: '2026-06-30' });
+    const { items } = await admin.get('/pay-deliveries?kind=tax_statement&period=2026&show=paper');
+    assert.deepEqual(
+      items.map(({ id }) => id),
+      [noor.id],
+    );
   });
 
   it('reports who has a statement, who opened it, who is missing and who needs paper', async () => {

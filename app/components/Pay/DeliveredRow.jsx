@@ -1,18 +1,12 @@
-import { useState } from 'react';
 import useCompanyTime from '../../hooks/useCompanyTime';
-import { useWithdrawPayDocumentMutation } from '../../services/api/pay';
 import { formatInstant } from '../../utils/format';
 import { deliveryPill, documentTitle } from '../../utils/pay';
 import { Button, ListRow, Row, StatusPill } from '../common';
-import WithdrawSheet from './WithdrawSheet';
 
 // A published document as an admin sees it: what became of it, and never its content.
-export default function DeliveredRow({ document, fullName, title = documentTitle(document) }) {
+export default function DeliveredRow({ document, title = documentTitle(document), onWithdraw }) {
   const { utcOffsetMinutes } = useCompanyTime();
-  const [withdraw] = useWithdrawPayDocumentMutation();
-  // Lists reuse their rows, so the sheet is tied to the document that it was opened for.
-  const [withdrawingId, setWithdrawingId] = useState(null);
-  const { id, publishedAt, openedAt, withdrawnAt, withdrawalReason } = document;
+  const { publishedAt, openedAt, withdrawnAt, withdrawalReason } = document;
   const at = (instant) => formatInstant(instant, utcOffsetMinutes);
   const history = [
     openedAt ? `Opened ${at(openedAt)}` : `Published ${at(publishedAt)}`,
@@ -20,35 +14,25 @@ export default function DeliveredRow({ document, fullName, title = documentTitle
   ];
 
   return (
-    <>
-      <ListRow
-        title={title}
-        subtitle={history.filter(Boolean).join('\n')}
-        actions={
-          !withdrawnAt && (
-            <Button
-              title="Withdraw"
-              label={`Withdraw ${title}`}
-              variant="plain"
-              tone="danger"
-              size="small"
-              onPress={() => setWithdrawingId(id)}
-            />
-          )
-        }
-      >
-        <Row>
-          <StatusPill {...deliveryPill(document)} />
-        </Row>
-      </ListRow>
-      {withdrawingId === id && (
-        <WithdrawSheet
-          title={`Withdraw from ${fullName}`}
-          opened={openedAt && `${fullName} opened it on ${at(openedAt)}`}
-          withdraw={(body) => withdraw({ id, ...body })}
-          onClose={() => setWithdrawingId(null)}
-        />
-      )}
-    </>
+    <ListRow
+      title={title}
+      subtitle={history.filter(Boolean).join('\n')}
+      actions={
+        !withdrawnAt && (
+          <Button
+            title="Withdraw"
+            label={`Withdraw ${title}`}
+            variant="plain"
+            tone="danger"
+            size="small"
+            onPress={() => onWithdraw(document)}
+          />
+        )
+      }
+    >
+      <Row>
+        <StatusPill {...deliveryPill(document)} />
+      </Row>
+    </ListRow>
   );
 }

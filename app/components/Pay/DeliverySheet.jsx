@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { Banner, Button, Card, Sheet, Text } from '../common';
 import DeliveredRow from './DeliveredRow';
+import WithdrawDocumentSheet from './WithdrawDocumentSheet';
 
 // One person's documents of a period, with the ways to correct them.
 export default function DeliverySheet({ person, what, onClose }) {
   const navigation = useNavigation();
   const { id, fullName, documents, needsPaper, canSignIn } = person;
+  const [withdrawing, setWithdrawing] = useState(null);
 
-  function publish() {
+  const publish = () => {
     const { kind, period, spansTwoYears, formName } = documents[0] ?? what;
     onClose();
     navigation.navigate('PublishOne', {
@@ -17,8 +20,17 @@ export default function DeliverySheet({ person, what, onClose }) {
       spansTwoYears,
       ...(formName && { formName }),
     });
-  }
+  };
 
+  if (withdrawing) {
+    return (
+      <WithdrawDocumentSheet
+        document={withdrawing}
+        fullName={fullName}
+        onClose={() => setWithdrawing(null)}
+      />
+    );
+  }
   return (
     <Sheet
       visible
@@ -44,7 +56,7 @@ export default function DeliverySheet({ person, what, onClose }) {
       ) : (
         <Card divided>
           {documents.map((document) => (
-            <DeliveredRow key={document.id} document={document} fullName={fullName} />
+            <DeliveredRow key={document.id} document={document} onWithdraw={setWithdrawing} />
           ))}
         </Card>
       )}

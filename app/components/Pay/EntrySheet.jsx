@@ -22,10 +22,10 @@ export default function EntrySheet({ batchId, entry, onClose }) {
     onSubmit: save,
   });
 
-  async function drop() {
+  const drop = async () => {
     const { error } = await change({ id: batchId, entryId: entry.id, dropped: true });
     if (!error) onClose();
-  }
+  };
 
   return (
     <Sheet

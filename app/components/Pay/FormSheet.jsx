@@ -3,9 +3,9 @@ import { Button, FormError, Sheet } from '../common';
 
 // A sheet around a useForm form. `action` is its button's props. Render it while it should be open.
 export default function FormSheet({ title, form, action, holdsTyping = false, onClose, children }) {
-  async function close() {
+  const close = async () => {
     if (!holdsTyping || !form.dirty || (await confirmDiscard())) onClose();
-  }
+  };
   return (
     <Sheet
       visible

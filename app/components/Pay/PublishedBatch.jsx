@@ -6,6 +6,7 @@ import { personLabel } from '../../utils/pay';
 import { Banner, Button, Chips, ProgressBar, QueryList, Row, Screen, Text } from '../common';
 import BatchSummary from './BatchSummary';
 import DeliveredRow from './DeliveredRow';
+import WithdrawDocumentSheet from './WithdrawDocumentSheet';
 import WithdrawSheet from './WithdrawSheet';
 
 export default function PublishedBatch({ batch }) {
@@ -13,13 +14,14 @@ export default function PublishedBatch({ batch }) {
   const { id, kind, period, counts, withdrawnAt, withdrawalReason } = batch;
   const [show, setShow] = useState(withdrawnAt ? 'opened' : 'all');
   const [isWithdrawing, setWithdrawing] = useState(false);
+  const [single, setSingle] = useState(null);
   const [withdraw] = useWithdrawPayBatchMutation();
   const query = usePayBatchDocumentsInfiniteQuery({ id, opened: show === 'opened' });
 
-  function startWithdrawing() {
+  const startWithdrawing = () => {
     setShow('opened');
     setWithdrawing(true);
-  }
+  };
 
   const header = (
     <>
@@ -62,7 +64,7 @@ export default function PublishedBatch({ batch }) {
         query={query}
         header={header}
         renderItem={(document) => (
-          <DeliveredRow document={document} fullName={document.fullName} title={personLabel(document)} />
+          <DeliveredRow document={document} onWithdraw={setSingle} title={personLabel(document)} />
         )}
         empty={{
           icon: 'mail-outline',
@@ -70,6 +72,9 @@ export default function PublishedBatch({ batch }) {
           message: 'People appear here once they open their document.',
         }}
       />
+      {!!single && (
+        <WithdrawDocumentSheet document={single} fullName={single.fullName} onClose={() => setSingle(null)} />
+      )}
       {isWithdrawing && (
         <WithdrawSheet
           title={`Withdraw ${plural(counts.documents, 'document')}`}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { documentSchema } from '../../../core/pay/schemas';
 import { useCheckPayDocumentQuery, usePublishPayDocumentMutation } from '../../services/api/pay';
 import { useEmployeeQuery } from '../../services/api/people';
@@ -72,13 +73,15 @@ export default function usePublishOne(params) {
   });
   useUnsavedPrompt(form);
 
-  // What was decided about one person, file or period says nothing of the next.
   const { employeeId, kind, period, fileId } = toBody(form.values);
+  const chosen = employeeId && fileId ? { employeeId, fileId, kind, period } : skipToken;
+  if (!shallowEqual(chosen, subject)) setSubject(chosen);
+
+  // What was decided about one person, file or period says nothing of the next.
   const forgetDecisions = useEffectEvent(() => form.setValues(UNDECIDED));
   useEffect(() => {
-    setSubject(employeeId && fileId ? { employeeId, fileId, kind, period } : skipToken);
     forgetDecisions();
-  }, [employeeId, fileId, kind, period]);
+  }, [subject]);
 
   return {
     form,
