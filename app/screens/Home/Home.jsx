@@ -7,6 +7,7 @@ import HomeSkeleton from '../../components/Home/HomeSkeleton';
 import SetupPrompt from '../../components/Home/SetupPrompt';
 import Shortcuts from '../../components/Home/Shortcuts';
 import HomeBalances from '../../components/Leave/HomeBalances';
+import HomeDocuments from '../../components/Pay/HomeDocuments';
 import { useHomeQuery } from '../../services/api/home';
 
 export default function Home() {
@@ -27,6 +28,7 @@ export default function Home() {
               </Stack>
               <Stack gap="xxl">
                 <HomeApprovals home={home} />
+                <HomeDocuments home={home} />
               </Stack>
             </Columns>
           </>
