@@ -12,7 +12,7 @@ export default function Inbox({ inbox, footer, children, ...list }) {
   return (
     <Screen scroll={false} footer={footer || decisionBar}>
       {children}
-      <MasterDetail detail={shownId && <StepDetail query={detail} />}>
+      <MasterDetail detail={shownId && <StepDetail key={shownId} query={detail} />}>
         <QueryList {...list} />
       </MasterDetail>
     </Screen>

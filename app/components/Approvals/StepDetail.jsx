@@ -17,7 +17,7 @@ function Request({ step }) {
             <Text variant="title" level={2}>
               {step.requesterName}
             </Text>
-            <StatusPill status={step.status} />
+            {step.status !== 'pending' && <StatusPill status={step.status} />}
           </Row>
           <Text variant="label" tone="secondary">
             {label} · {formatInstant(step.submittedAt, utcOffsetMinutes)}

@@ -87,5 +87,11 @@ export default {
       useBadge: useApprovalsWaiting,
       rail: true,
     },
+    {
+      title: 'Your deputy',
+      description: 'Who decides while you are away',
+      icon: 'people-outline',
+      screen: 'Deputy',
+    },
   ],
 };

@@ -43,7 +43,7 @@ export default function Approvals({ navigation }) {
   const { query, inbox, kind, filters, filterBy, rowProps, selection, results, closeResults } = useQueue();
   const deputy = useDeputyQuery().data?.deputy;
   const openDeputy = () => navigation.navigate('Deputy');
-  useHeader({ actions: [{ icon: 'airplane-outline', label: 'Deputy', onPress: openDeputy }] });
+  useHeader({ actions: [{ icon: 'people-outline', label: 'Deputy', onPress: openDeputy }] });
 
   return (
     <Inbox
@@ -57,7 +57,7 @@ export default function Approvals({ navigation }) {
         tone: 'success',
         title: 'Nothing is waiting',
         message: 'Requests appear here as soon as they reach you.',
-        action: deputy ? undefined : { title: 'Name a deputy', onPress: openDeputy },
+        action: deputy ? undefined : { title: 'Going away? Name a deputy', onPress: openDeputy },
       }}
     >
       {!!deputy && (
