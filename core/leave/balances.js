@@ -31,7 +31,7 @@ export const namedPerson = ({ id, fullName, employeeNumber }) => ({ id, fullName
 /** A page of the staff, each with their balances. */
 export async function readGrid(ctx, { year = yearOf(ctx.today), ...page }) {
   const types = await listLeaveTypes(ctx);
-  const { items, nextCursor } = await listStaff(ctx, { ...page, companyId: ctx.company.id });
+  const { items, nextCursor } = await listStaff(ctx, page);
   const rows = (await readLedgers(ctx, items, year)).map(({ employee, ledger }) => ({
     ...namedPerson(employee),
     balances: balancesOf(ledger, types, year, ctx.today),

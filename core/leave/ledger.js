@@ -2,10 +2,11 @@
 import { sql } from 'kysely';
 import { FIRST_YEAR } from '../common/dates.js';
 import { forbidden } from '../common/errors.js';
-import { everyPage, pagedList } from '../database/paging.js';
+import { everyPage } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
 import { decoder } from '../database/rows.js';
 import { requireEmployee, toEmployee, working } from '../people/records.js';
+import { searchableList } from '../people/search.js';
 import { chainStart } from './rules/balance.js';
 import { firstDayOf } from './rules/days.js';
 import { HOLDING_STATUSES } from './rules/slots.js';
@@ -84,15 +85,13 @@ export async function readLedgers(ctx, employees, fromYear) {
   return employees.map((employee) => ({ employee, ledger: ledgers.get(employee.id) }));
 }
 
-const ofCompany = (db, p) => db.selectFrom('employees').selectAll().where('companyId', '=', p.companyId);
+const listEveryone = searchableList((query) => query.selectAll('employees'), toEmployee);
 
-const listEveryone = pagedList(ofCompany, { toItem: toEmployee });
-
-export const listStaff = pagedList((db, p) => ofCompany(db, p).$call(working), { toItem: toEmployee });
+export const listStaff = searchableList((query) => query.selectAll('employees').$call(working), toEmployee);
 
 /** The whole staff, a page at a time. */
 export const staffPages = (ctx, { includeLeavers = false } = {}) =>
-  everyPage(ctx, includeLeavers ? listEveryone : listStaff, { companyId: ctx.company.id }, PEOPLE_PER_PAGE);
+  everyPage(ctx, includeLeavers ? listEveryone : listStaff, {}, PEOPLE_PER_PAGE);
 
 /** Whose leave a read is about: the caller's, or for an admin anyone's. */
 export function subjectOf(ctx, { employeeId }) {

@@ -19,7 +19,7 @@ const planPage = async (ctx, staff, types, year) =>
 
 export async function previewYearEnd(ctx, { year, ...page }) {
   const types = await typesToClose(ctx, year);
-  const { items, nextCursor } = await listStaff(ctx, { ...page, companyId: ctx.company.id });
+  const { items, nextCursor } = await listStaff(ctx, page);
   const rows = (await planPage(ctx, items, types, year)).map(({ employee, plans }) => ({
     ...namedPerson(employee),
     types: plans.map(({ figures, overdrawn }) => ({
