@@ -65,7 +65,7 @@ test('an admin reviews public holidays, edits the list and confirms the recount'
   const request = await scene.take('2027-03-22', '2027-03-26');
   await open(scene.admin, 'admin/holidays');
   await button(page, 'Load them for your country').click();
-  await page.getByLabel('Country').selectOption('DE');
+  await page.getByLabel('Country', { exact: true }).selectOption('DE');
   await page.getByLabel('Region').selectOption('BY');
   await page.getByRole('checkbox', { name: /Epiphany/ }).click();
   await expectAccessible(page);

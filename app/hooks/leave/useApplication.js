@@ -30,7 +30,8 @@ export default function useApplication(planner, stored) {
     validate: ({ attachment }, type) => ({
       attachment: type?.requiresAttachment && !attachment && `${type.name} needs a photo or a PDF attached.`,
     }),
-    send: (body) => (isOnline ? apply(body).unwrap() : Promise.reject(new Error(OFFLINE))),
+    blockedBy: !isOnline && OFFLINE,
+    send: (body) => apply(body).unwrap(),
     async onSent({ id }) {
       isSent.current = true;
       await discard().catch(setDraftError);

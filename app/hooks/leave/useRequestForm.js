@@ -26,13 +26,17 @@ export function periodOf({ startDate, endDate, startHalf, endHalf }, allowHalfDa
   return { startDate: startDate || undefined, endDate: endDate || undefined, ...(allowHalfDay && halves) };
 }
 
-/** The leave form, counted as it is filled in by the functions that the server uses. */
+/**
+ * The leave form, counted as it is filled in by the functions that the server uses.
+ * `blockedBy` says why it cannot be sent now.
+ */
 export default function useRequestForm({
   planner,
   initialValues,
   schema,
   extraBody,
   validate,
+  blockedBy,
   send,
   onSent,
 }) {
@@ -51,6 +55,7 @@ export default function useRequestForm({
     validate: (values) => validate?.(values, typeOf(values)),
     fieldOf: (path) => (path === 'attachmentId' ? 'attachment' : path),
     async onSubmit(body, { idempotencyKey, values }) {
+      if (blockedBy) throw new Error(blockedBy);
       const attachmentId = await ensureUploaded(values.attachment);
       const request = await send({ ...body, attachmentId, idempotencyKey }).catch((error) => {
         throw WHOLE_REQUEST_CODES.includes(error.code) ? new Error(error.message) : error;
