@@ -50,7 +50,7 @@ test('of 1,000 punches through every kind of fault, each that was called queued 
   let selfies = 0;
 
   for (const [index, mishap] of fc.sample(mishaps, { seed: 5, numRuns: PUNCHES, unbiased: true }).entries()) {
-    // Shifts are short and start at a fixed distance, so that only a fault could break the sequence.
+    // The punches span two months, with the server’s clock keeping pace.
     const deviceTime = new Date(began + Math.ceil(index / 2) * HOURS_APART_MS + index * 1000).toISOString();
     setNow(deviceTime);
     const event = clockEvent(promised.length % 2 ? 'out' : 'in', { deviceTime });

@@ -23,7 +23,13 @@ function Face({ file, error, size }) {
   if (!file) return <Skeleton height={size} radius={0} />;
   if (!file.uri) return <Icon name="document-text-outline" size="lg" tone="accent" />;
   return (
-    <Image source={file.uri} alt="" contentFit="cover" cachePolicy="none" style={StyleSheet.absoluteFill} />
+    <Image
+      source={file.uri}
+      accessibilityLabel=""
+      contentFit="cover"
+      cachePolicy="none"
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 
