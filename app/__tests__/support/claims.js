@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-export const press = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+export async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
 
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 

@@ -26,7 +26,7 @@ export default function Builder({ source }) {
       {
         icon: 'copy-outline',
         label: 'Duplicate',
-        onPress: () => navigation.push('TemplateBuilder', { copyOf: id }),
+        onPress: () => navigation.replace('TemplateBuilder', { copyOf: id }),
       },
       {
         icon: 'time-outline',
