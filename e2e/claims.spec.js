@@ -1,5 +1,14 @@
 import { readFile } from 'node:fs/promises';
-import { addTemplate, approvedClaim, changeTemplate, claimsCompany, draftClaim, item, PROJECT, submitClaim } from '../test/support/claims.js';
+import {
+  addTemplate,
+  approvedClaim,
+  changeTemplate,
+  claimsCompany,
+  draftClaim,
+  item,
+  PROJECT,
+  submitClaim,
+} from '../test/support/claims.js';
 import { decideItem } from '../test/support/company.js';
 import { samplePdf, samplePhoto } from '../test/support/samples.js';
 import { attachReceipt, button, field, shown, startClaim, submitForm } from './support/claims.js';
@@ -44,11 +53,16 @@ test('a claim with awkward field names, typed figures and a foreign amount', asy
   await field(page, 'Amount').fill('12,50');
   await expect(shown(page, 'USD 1,253.70')).toBeVisible();
   await submitForm(page);
+  await expect(shown(page, 'Site visit')).toBeVisible();
   await expectAccessible(page);
   expect(await onlyClaimOf(employee)).toMatchObject({
     total: '1253.70',
     values: { constructor: 'Site visit', 'a.b': '0' },
-    items: [{ amount: '12.50' }, { amount: '1234.50', receiptFileId: expect.any(String) }, { amount: '6.70', originalAmount: '1000', originalCurrency: 'JPY', rate: '0.0067' }],
+    items: [
+      { amount: '12.50' },
+      { amount: '1234.50', receiptFileId: expect.any(String) },
+      { amount: '6.70', originalAmount: '1000', originalCurrency: 'JPY', rate: '0.0067' },
+    ],
   });
   await button(page, 'Back').click();
   await expect(button(page, /^Travel.*Pending/)).toBeVisible();
@@ -81,7 +95,9 @@ test('a draft and its photo outlast going offline and a reload', async ({ page, 
 
 test('a draft is saved to the server, moved to a new version, and deleted', async ({ page, server }) => {
   const note = { key: 'note', label: 'Note', type: 'text' };
-  const { admin, employee, template } = await claimsCompany(server, { template: { fields: [PROJECT, note] } });
+  const { admin, employee, template } = await claimsCompany(server, {
+    template: { fields: [PROJECT, note] },
+  });
   await draftClaim(employee, template, [item('5.00')], { project: 'Apollo', note: 'Kept' });
   await changeTemplate(admin, template, { fields: [note, { ...PROJECT, options: ['Cygnus'] }] });
   await signIn(page, employee, 'claims');
@@ -106,12 +122,18 @@ test('a draft is saved to the server, moved to a new version, and deleted', asyn
   expect((await employee.get('/claims')).items).toEqual([]);
 });
 
-test('a rejected claim is copied, warned of as a duplicate, reviewed and withdrawn', async ({ page, server, openAs }) => {
+test('a rejected claim is copied, warned of as a duplicate, reviewed and withdrawn', async ({
+  page,
+  server,
+  openAs,
+}) => {
   const { employee, manager, template } = await claimsCompany(server);
   const { fileId } = await employee.upload(await samplePhoto());
   const rejected = await submitClaim(employee, template, [item('20.00', { receiptFileId: fileId })]);
   await decideItem(manager, rejected.id, 'rejected', 'Wrong project');
-  const earlier = await approvedClaim({ employee, manager }, template, [item('21.00', { receiptFileId: fileId })]);
+  const earlier = await approvedClaim({ employee, manager }, template, [
+    item('21.00', { receiptFileId: fileId }),
+  ]);
 
   await signIn(page, employee, `claims/${rejected.id}`);
   await expect(shown(page, 'Wrong project')).toBeVisible();
@@ -124,7 +146,9 @@ test('a rejected claim is copied, warned of as a duplicate, reviewed and withdra
 
   const approver = await openAs(manager, 'approvals');
   await button(approver, /USD 20.00/).click();
-  await expect(shown(approver, `The same receipt is in the approved claim ${earlier.reference}`)).toBeVisible();
+  await expect(
+    shown(approver, `The same receipt is in the approved claim ${earlier.reference}`),
+  ).toBeVisible();
   await expect(button(approver, 'Open receipt of item 1')).toBeVisible();
   await expectAccessible(approver);
 
@@ -134,7 +158,10 @@ test('a rejected claim is copied, warned of as a duplicate, reviewed and withdra
   expect((await manager.get('/approvals')).items).toEqual([]);
 });
 
-test('an admin builds from a starter, reorders, duplicates and reads the history', async ({ company, openAs }) => {
+test('an admin builds from a starter, reorders, duplicates and reads the history', async ({
+  company,
+  openAs,
+}) => {
   const page = await openAs(company.admin, 'admin/claim-templates', { viewport: DESKTOP });
   await expect(shown(page, 'No claim templates yet')).toBeVisible();
   await expectAccessible(page);
@@ -150,7 +177,8 @@ test('an admin builds from a starter, reorders, duplicates and reads the history
   await expectAccessible(page);
   await button(page, 'Save template').click();
   await expect(shown(page, /Version 1/)).toBeVisible();
-  const keysNow = async () => (await company.admin.get('/claims/templates')).items.at(-1).fields.map(({ key }) => key);
+  const keysNow = async () =>
+    (await company.admin.get('/claims/templates')).items.at(-1).fields.map(({ key }) => key);
   const keys = await keysNow();
 
   await button(page, /^Mileage.*Version 1/).click();
@@ -168,7 +196,11 @@ test('an admin builds from a starter, reorders, duplicates and reads the history
   await expect(button(page, /^Mileage \(copy\)/)).toBeVisible();
 });
 
-test('finance exports approved claims and marks them paid, which the employee sees', async ({ page, server, openAs }) => {
+test('finance exports approved claims and marks them paid, which the employee sees', async ({
+  page,
+  server,
+  openAs,
+}) => {
   const team = await claimsCompany(server);
   const mileage = await addTemplate(team.admin, { name: 'Mileage', unitName: 'km', unitRate: '0.50' });
   await approvedClaim(team, mileage, [item(undefined, { quantity: '30' })]);
@@ -179,7 +211,9 @@ test('finance exports approved claims and marks them paid, which the employee se
 
   const downloading = page.waitForEvent('download');
   await button(page, 'Download CSV').click();
-  expect(await readFile(await (await downloading).path(), 'utf8')).toContain('Mileage,2025-03-03,Taxi,15.00,USD,30,km');
+  expect(await readFile(await (await downloading).path(), 'utf8')).toContain(
+    'Mileage,2025-03-03,Taxi,15.00,USD,30,km',
+  );
   await expectAccessible(page);
   await field(page, 'Paid on').fill('2026-02-25');
   await button(page, 'Mark 1 claim as paid').click();

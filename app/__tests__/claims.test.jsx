@@ -64,7 +64,9 @@ describe('a claim draft', () => {
     await press('Submit');
     await screen.findByText('Withdraw claim');
     const [{ id }] = await claimsOf(app);
-    expect((await app.employee.get(`/claims/${id}`)).items).toMatchObject([{ amount: '12.50', receiptFileId: expect.any(String) }]);
+    expect((await app.employee.get(`/claims/${id}`)).items).toMatchObject([
+      { amount: '12.50', receiptFileId: expect.any(String) },
+    ]);
   });
 
   test('survives a kill while the camera is open, and on Android gets its photo', async () => {
@@ -78,7 +80,9 @@ describe('a claim draft', () => {
     await app.restart({ path: '/claims' });
     await press(new RegExp(TEMPLATE));
     expect(await screen.findByDisplayValue(/^12[.,]50$/)).toBeOnTheScreen();
-    expect(await screen.findByLabelText(Platform.OS === 'android' ? 'Remove Receipt' : 'Add receipt')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(Platform.OS === 'android' ? 'Remove Receipt' : 'Add receipt'),
+    ).toBeOnTheScreen();
   });
 
   test('uploads its photo again after a failure, also from a collapsed item', async () => {
@@ -98,7 +102,11 @@ describe('a claim draft', () => {
 
   test('begun before the template changed is submitted on its own version', async () => {
     const app = await fillClaim();
-    await app.admin.put(`/claims/templates/${app.template.id}`, { name: TEMPLATE, fields: [], receiptRequired: true });
+    await app.admin.put(`/claims/templates/${app.template.id}`, {
+      name: TEMPLATE,
+      fields: [],
+      receiptRequired: true,
+    });
     await press('Submit');
     await screen.findByText('Withdraw claim');
     expect(await claimsOf(app)).toMatchObject([{ status: 'pending', templateVersion: 1 }]);

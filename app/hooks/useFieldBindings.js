@@ -1,4 +1,9 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
+
+// A browser blurs a field as a click begins. An error shown at once would move the button from under the pointer.
+const CLICK_MS = 300;
+const afterClick = Platform.OS === 'web' ? (act) => setTimeout(act, CLICK_MS) : (act) => act();
 
 function createBindings() {
   const handlers = new Map();
@@ -7,7 +12,7 @@ function createBindings() {
 
   const createHandlers = (name) => ({
     onChange: (value) => form.setValue(name, value),
-    onBlur: () => form.leave(name),
+    onBlur: () => afterClick(() => form.leave(name)),
     onSubmitEditing: () => form.submit(),
     register: (focus) => {
       onScreen.set(name, focus);

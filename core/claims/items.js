@@ -76,7 +76,7 @@ async function findClashes(ctx, claim, rows, currentTemplate) {
   const twinOf = twinFinder(rows);
   const overLimit = {
     flag: 'over_current_limit',
-    message: `Above today’s limit of ${currentTemplate.maxPerItem} ${currency} for one item.`,
+    message: `Above today’s limit of ${currency} ${currentTemplate.maxPerItem} for one item.`,
     claimId: null,
   };
   return rows.map((row) => {

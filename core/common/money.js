@@ -44,7 +44,7 @@ export function fromMinor(minor, currency) {
 }
 
 export function findSizeProblem(minor, currency) {
-  if (minor === 0) return `This comes to less than ${fromMinor(1, currency)} ${currency}.`;
+  if (minor === 0) return `This comes to less than ${currency} ${fromMinor(1, currency)}.`;
   return minor > MAX_MINOR_UNITS ? `Must be ${fromMinor(MAX_MINOR_UNITS, currency)} or less.` : undefined;
 }
 

@@ -8,7 +8,13 @@ const TRAVEL = {
   receiptRequired: true,
   maxPerItem: '800.00',
   fields: [
-    { key: 'project', label: 'Project', type: 'select', required: true, options: ['Harbour Bank', 'Northwind', 'Internal'] },
+    {
+      key: 'project',
+      label: 'Project',
+      type: 'select',
+      required: true,
+      options: ['Harbour Bank', 'Northwind', 'Internal'],
+    },
     { key: 'purpose', label: 'Purpose of the trip', type: 'text', required: true },
   ],
 };
@@ -17,7 +23,9 @@ const MEALS = {
   name: 'Meals and entertainment',
   receiptRequired: true,
   maxPerItem: '250.00',
-  fields: [{ key: 'people', label: 'Number of people', type: 'number', required: true, help: 'Count yourself too.' }],
+  fields: [
+    { key: 'people', label: 'Number of people', type: 'number', required: true, help: 'Count yourself too.' },
+  ],
 };
 
 const MILEAGE = { name: 'Mileage', unitName: 'km', unitRate: '0.60' };
@@ -46,14 +54,21 @@ export async function seed({ admin, manager, employee, colleagues, today, server
 
   async function bought(person, shop, description, price) {
     const printed = price.amount ?? `${price.originalCurrency} ${price.originalAmount}`;
-    const { fileId } = await person.upload(await drawReceipt({ shop, description, date, price: printed }), 'Receipt.jpg');
+    const { fileId } = await person.upload(
+      await drawReceipt({ shop, description, date, price: printed }),
+      'Receipt.jpg',
+    );
     return { date, description, receiptFileId: fileId, ...price };
   }
   const drove = (description, quantity) => ({ date, description, quantity });
   const decide = async (submitting, ...decision) => decideItem(manager, (await submitting).id, ...decision);
 
   await goBack(22);
-  const [travel, meals, mileage] = [await addTemplate(admin, TRAVEL), await addTemplate(admin, MEALS), await addTemplate(admin, MILEAGE)];
+  const [travel, meals, mileage] = [
+    await addTemplate(admin, TRAVEL),
+    await addTemplate(admin, MEALS),
+    await addTemplate(admin, MILEAGE),
+  ];
   await decide(submitClaim(employee, mileage, [drove('Office to Changi and back', '42')]));
   await goBack(16);
   const { id } = await admin.post('/claims/exports', {});
@@ -61,7 +76,11 @@ export async function seed({ admin, manager, employee, colleagues, today, server
 
   await goBack(12);
   const dinner = await bought(employee, 'Lantern House', 'Dinner with Northwind', { amount: '186.40' });
-  await decide(submitClaim(employee, meals, [dinner], { people: 4 }), 'rejected', 'Please attach the itemised bill.');
+  await decide(
+    submitClaim(employee, meals, [dinner], { people: 4 }),
+    'rejected',
+    'Please attach the itemised bill.',
+  );
   const lunch = await bought(colleagues[0], 'Kopi Corner', 'Team lunch', { amount: '74.20' });
   await decide(submitClaim(colleagues[0], meals, [lunch], { people: 5 }));
 
@@ -72,12 +91,19 @@ export async function seed({ admin, manager, employee, colleagues, today, server
 
   await goBack(2);
   const trip = [
-    await bought(employee, 'Hotel Melati', 'Two nights', { originalAmount: '760.00', originalCurrency: 'MYR', rate: '0.3012' }),
+    await bought(employee, 'Hotel Melati', 'Two nights', {
+      originalAmount: '760.00',
+      originalCurrency: 'MYR',
+      rate: '0.3012',
+    }),
     await bought(employee, 'Straits Air', 'Return flight', { amount: '248.00' }),
     taxi,
   ];
   await submitClaim(employee, travel, trip, { project: 'Harbour Bank', purpose: 'Workshop in Kuala Lumpur' });
-  await submitClaim(colleagues[1], mileage, [drove('Site visit, Jurong', '38.5'), drove('Site visit, Tuas', '61')]);
+  await submitClaim(colleagues[1], mileage, [
+    drove('Site visit, Jurong', '38.5'),
+    drove('Site visit, Tuas', '61'),
+  ]);
   await goBack(1);
   await draftClaim(employee, mileage, [drove('Client visit', '18')]);
   await server.setTime(null);

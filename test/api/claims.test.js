@@ -1,6 +1,15 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { addTemplate, claimBody, claimsCompany, draftClaim, item, PROJECT, submitClaim, trySubmitting } from '../support/claims.js';
+import {
+  addTemplate,
+  claimBody,
+  claimsCompany,
+  draftClaim,
+  item,
+  PROJECT,
+  submitClaim,
+  trySubmitting,
+} from '../support/claims.js';
 import { assertRefused } from '../support/client.js';
 import { decideItem } from '../support/company.js';
 import { samplePdf, samplePhoto } from '../support/samples.js';
@@ -8,35 +17,51 @@ import { describeOnEachDatabase } from '../support/suite.js';
 
 const amountsOf = ({ items }) => items.map(({ amount }) => amount);
 
-const foreign = (originalAmount, originalCurrency, rate) => item(undefined, { originalAmount, originalCurrency, rate });
+const foreign = (originalAmount, originalCurrency, rate) =>
+  item(undefined, { originalAmount, originalCurrency, rate });
 
 describeOnEachDatabase('claim amounts', (server) => {
   it('adds 0.10 and 0.20 to 0.30, and takes no total from the caller', async () => {
     const { employee, template } = await claimsCompany(server);
     const claim = await submitClaim(employee, template, [item('0.10'), item(' 0.2 ')]);
-    assert.deepEqual([claim.status, claim.total, claim.currency, amountsOf(claim)], ['pending', '0.30', 'USD', ['0.10', '0.20']]);
-    await assertRefused(employee.try.post('/claims', { ...claimBody(template), total: '99' }), 422, { field: 'total' });
+    assert.deepEqual(
+      [claim.status, claim.total, claim.currency, amountsOf(claim)],
+      ['pending', '0.30', 'USD', ['0.10', '0.20']],
+    );
+    await assertRefused(employee.try.post('/claims', { ...claimBody(template), total: '99' }), 422, {
+      field: 'total',
+    });
   });
 
   it("refuses what is no amount at the item's field, and keeps nothing", async () => {
     const { employee, template } = await claimsCompany(server);
     for (const amount of ['3.456', '0', '0.00', '-1', '−1', '1e3', '1,234', 'ten', '100000000000', 12.5]) {
-      await assertRefused(trySubmitting(employee, template, [item('1'), item(amount)]), 422, { field: 'items.1.amount' });
+      await assertRefused(trySubmitting(employee, template, [item('1'), item(amount)]), 422, {
+        field: 'items.1.amount',
+      });
     }
     assert.deepEqual((await employee.get('/claims')).items, []);
   });
 
-  for (const [currency, fine, tooFine] of [['JPY', '1200', '1200.5'], ['KWD', '1.234', '1.2345']]) {
+  for (const [currency, fine, tooFine] of [
+    ['JPY', '1200', '1200.5'],
+    ['KWD', '1.234', '1.2345'],
+  ]) {
     it(`knows the decimals of ${currency}`, async () => {
       const { employee, template } = await claimsCompany(server, { currency });
       assert.equal((await submitClaim(employee, template, [item(fine)])).total, fine);
-      await assertRefused(trySubmitting(employee, template, [item(tooFine)]), 422, { field: 'items.0.amount' });
+      await assertRefused(trySubmitting(employee, template, [item(tooFine)]), 422, {
+        field: 'items.0.amount',
+      });
     });
   }
 
   it('passes an amount equal to the limit and refuses a cent more, also after conversion', async () => {
     const { employee, template } = await claimsCompany(server, { template: { maxPerItem: '50' } });
-    assert.equal((await submitClaim(employee, template, [item('50.00'), foreign('100', 'EUR', '0.5')])).total, '100.00');
+    assert.equal(
+      (await submitClaim(employee, template, [item('50.00'), foreign('100', 'EUR', '0.5')])).total,
+      '100.00',
+    );
     for (const over of [item('50.01'), foreign('100', 'EUR', '0.50005')]) {
       await assertRefused(trySubmitting(employee, template, [over]), 422, { field: 'items.0.amount' });
     }
@@ -44,7 +69,11 @@ describeOnEachDatabase('claim amounts', (server) => {
 
   it('keeps a foreign amount with its currency and rate, rounding half up once per item', async () => {
     const { employee, template } = await claimsCompany(server);
-    const claim = await submitClaim(employee, template, [foreign('1', 'EUR', '1.005'), foreign('1', 'EUR', 1.005), foreign('1000', 'JPY', '0.006704')]);
+    const claim = await submitClaim(employee, template, [
+      foreign('1', 'EUR', '1.005'),
+      foreign('1', 'EUR', 1.005),
+      foreign('1000', 'JPY', '0.006704'),
+    ]);
     assert.deepEqual([amountsOf(claim), claim.total], [['1.01', '1.01', '6.70'], '8.72']);
     const { originalAmount, originalCurrency, rate } = claim.items[2];
     assert.deepEqual([originalAmount, originalCurrency, rate], ['1000', 'JPY', '0.006704']);
@@ -67,10 +96,15 @@ describeOnEachDatabase('claim amounts', (server) => {
   it('prices a quantity by the rate per unit, which a typed amount cannot get round', async () => {
     const { admin, employee, template } = await claimsCompany(server);
     const mileage = await addTemplate(admin, { unitName: 'mile', unitRate: '0.655' });
-    const claim = await submitClaim(employee, mileage, [item(undefined, { quantity: 3 }), item(undefined, { quantity: '10.5' })]);
+    const claim = await submitClaim(employee, mileage, [
+      item(undefined, { quantity: 3 }),
+      item(undefined, { quantity: '10.5' }),
+    ]);
     assert.deepEqual(amountsOf(claim), ['1.97', '6.88']);
     await assertRefused(trySubmitting(employee, mileage, [item('500')]), 422, { field: 'items.0.amount' });
-    await assertRefused(trySubmitting(employee, template, [item(undefined, { quantity: 3 })]), 422, { field: 'items.0.quantity' });
+    await assertRefused(trySubmitting(employee, template, [item(undefined, { quantity: 3 })]), 422, {
+      field: 'items.0.quantity',
+    });
   });
 
   it("fixes the company's currency with the first stored amount, limit or rate", async () => {
@@ -90,13 +124,20 @@ describeOnEachDatabase('claim amounts', (server) => {
 
 describeOnEachDatabase('submitting a claim', (server) => {
   it('keeps an incomplete draft, and names all that it lacks at submission', async () => {
-    const { employee, template } = await claimsCompany(server, { template: { fields: [PROJECT], receiptRequired: true } });
+    const { employee, template } = await claimsCompany(server, {
+      template: { fields: [PROJECT], receiptRequired: true },
+    });
     const { id } = await employee.post('/claims', { templateId: template.id });
     const submit = () => employee.try.post(`/claims/${id}/submit`);
     await assertRefused(submit(), 422, { field: 'items' });
     await employee.put(`/claims/${id}`, claimBody(template, [{}]));
     const { fields } = await assertRefused(submit(), 422, { code: 'receipt_required' });
-    assert.deepEqual(Object.keys(fields).sort(), ['items.0.amount', 'items.0.date', 'items.0.receiptFileId', 'values.project']);
+    assert.deepEqual(Object.keys(fields).sort(), [
+      'items.0.amount',
+      'items.0.date',
+      'items.0.receiptFileId',
+      'values.project',
+    ]);
     assert.equal((await employee.get(`/claims/${id}`)).status, 'draft');
   });
 
@@ -112,9 +153,19 @@ describeOnEachDatabase('submitting a claim', (server) => {
     const { id } = await submitClaim(employee, template, undefined, values);
     assert.deepEqual((await employee.get(`/claims/${id}`)).values, values);
 
-    const faults = [['constructor', undefined], ['constructor', 'many'], ['a.b', '2025-02-29'], ['toString', 5], ['project', 'apollo'], ['project', ' '], ['other', 'x']];
+    const faults = [
+      ['constructor', undefined],
+      ['constructor', 'many'],
+      ['a.b', '2025-02-29'],
+      ['toString', 5],
+      ['project', 'apollo'],
+      ['project', ' '],
+      ['other', 'x'],
+    ];
     for (const [key, value] of faults) {
-      await assertRefused(trySubmitting(employee, template, undefined, { ...values, [key]: value }), 422, { field: `values.${key}` });
+      await assertRefused(trySubmitting(employee, template, undefined, { ...values, [key]: value }), 422, {
+        field: `values.${key}`,
+      });
     }
   });
 
@@ -128,9 +179,15 @@ describeOnEachDatabase('submitting a claim', (server) => {
   });
 
   it("takes the claimant's photo or PDF as a receipt, and nobody else's", async () => {
-    const { employee, manager, template } = await claimsCompany(server, { template: { receiptRequired: true } });
-    const withReceipt = async (uploader, bytes) => item('5', { receiptFileId: (await uploader.upload(bytes)).fileId });
-    const own = [await withReceipt(employee, await samplePhoto()), await withReceipt(employee, await samplePdf('Hotel'))];
+    const { employee, manager, template } = await claimsCompany(server, {
+      template: { receiptRequired: true },
+    });
+    const withReceipt = async (uploader, bytes) =>
+      item('5', { receiptFileId: (await uploader.upload(bytes)).fileId });
+    const own = [
+      await withReceipt(employee, await samplePhoto()),
+      await withReceipt(employee, await samplePdf('Hotel')),
+    ];
     assert.equal((await submitClaim(employee, template, own)).status, 'pending');
     const others = [await withReceipt(manager, await samplePhoto())];
     await assertRefused(trySubmitting(employee, template, others), 422, { field: 'items.0.receiptFileId' });
@@ -139,7 +196,9 @@ describeOnEachDatabase('submitting a claim', (server) => {
   it('takes 200 items and refuses 201', async () => {
     const { employee, template } = await claimsCompany(server);
     assert.equal((await submitClaim(employee, template, Array(200).fill(item('0.01')))).total, '2.00');
-    await assertRefused(trySubmitting(employee, template, Array(201).fill(item('0.01'))), 422, { field: 'items' });
+    await assertRefused(trySubmitting(employee, template, Array(201).fill(item('0.01'))), 422, {
+      field: 'items',
+    });
   });
 
   it('makes one claim of a draft that is sent again, also in parallel', async () => {
@@ -160,14 +219,19 @@ describeOnEachDatabase("a claim's life", (server) => {
     const bystander = await hire({ role: 'approver' });
     const { fileId } = await employee.upload(await samplePhoto());
     const { id } = await draftClaim(employee, template, [item('5', { receiptFileId: fileId })]);
-    const answersTo = (path) => Promise.all([employee, manager, admin, bystander].map(async (person) => (await person.try.get(path)).status));
+    const answersTo = (path) =>
+      Promise.all(
+        [employee, manager, admin, bystander].map(async (person) => (await person.try.get(path)).status),
+      );
 
-    for (const path of [`/claims/${id}`, `/files/${fileId}/link`]) assert.deepEqual(await answersTo(path), [200, 404, 404, 404]);
+    for (const path of [`/claims/${id}`, `/files/${fileId}/link`])
+      assert.deepEqual(await answersTo(path), [200, 404, 404, 404]);
     await assertRefused(admin.try.put(`/claims/${id}`, claimBody(template)), 404);
     await assertRefused(admin.try.post(`/claims/${id}/submit`), 404);
     await assertRefused(admin.try.delete(`/claims/${id}`), 404);
     await employee.post(`/claims/${id}/submit`);
-    for (const path of [`/claims/${id}`, `/files/${fileId}/link`]) assert.deepEqual(await answersTo(path), [200, 200, 200, 404]);
+    for (const path of [`/claims/${id}`, `/files/${fileId}/link`])
+      assert.deepEqual(await answersTo(path), [200, 200, 200, 404]);
     await assertRefused(manager.try.post(`/claims/${id}/withdraw`), 404);
     assert.deepEqual((await admin.get('/claims')).items, []);
   });
@@ -175,7 +239,9 @@ describeOnEachDatabase("a claim's life", (server) => {
   it('holds the receipts of a draft until it lets go of them', async () => {
     const { employee, template } = await claimsCompany(server);
     const { fileId } = await employee.upload(await samplePhoto());
-    const isHeld = async () => !(await server.db.selectFrom('files').select('unusedSince').where('id', '=', fileId).executeTakeFirst()).unusedSince;
+    const isHeld = async () =>
+      !(await server.db.selectFrom('files').select('unusedSince').where('id', '=', fileId).executeTakeFirst())
+        .unusedSince;
     const body = claimBody(template, [item('5', { receiptFileId: fileId })]);
     const { id } = await employee.post('/claims', body);
     await employee.put(`/claims/${id}`, body);
@@ -187,7 +253,10 @@ describeOnEachDatabase("a claim's life", (server) => {
 
   it('cannot change once submitted, and can be withdrawn only while pending', async () => {
     const { employee, manager, template } = await claimsCompany(server);
-    const [withdrawn, approved] = [await submitClaim(employee, template), await submitClaim(employee, template)];
+    const [withdrawn, approved] = [
+      await submitClaim(employee, template),
+      await submitClaim(employee, template),
+    ];
     await assertRefused(employee.try.put(`/claims/${approved.id}`, claimBody(template)), 409);
     await assertRefused(employee.try.delete(`/claims/${approved.id}`), 409);
     const step = (await manager.get('/approvals')).items.find(({ itemId }) => itemId === withdrawn.id);
@@ -204,10 +273,19 @@ describeOnEachDatabase("a claim's life", (server) => {
   it('is copied into a new draft once rejected, receipts and all', async () => {
     const { employee, manager, template } = await claimsCompany(server, { template: { fields: [PROJECT] } });
     const { fileId } = await employee.upload(await samplePhoto());
-    const original = await submitClaim(employee, template, [item('5', { receiptFileId: fileId }), foreign('10', 'EUR', '1.1')], { project: 'Apollo' });
+    const original = await submitClaim(
+      employee,
+      template,
+      [item('5', { receiptFileId: fileId }), foreign('10', 'EUR', '1.1')],
+      { project: 'Apollo' },
+    );
     await decideItem(manager, original.id, 'rejected', 'Wrong project');
     const copy = await employee.post(`/claims/${original.id}/copy`);
-    const contentsOf = ({ values, total, items }) => ({ values, total, items: items.map(({ id, claimId, ...parts }) => parts) });
+    const contentsOf = ({ values, total, items }) => ({
+      values,
+      total,
+      items: items.map(({ id, claimId, ...parts }) => parts),
+    });
     assert.deepEqual([copy.status, contentsOf(copy)], ['draft', contentsOf(original)]);
     const { status, remark } = await employee.get(`/claims/${original.id}`);
     assert.deepEqual([status, remark], ['rejected', 'Wrong project']);
@@ -216,14 +294,19 @@ describeOnEachDatabase("a claim's life", (server) => {
   it('is listed newest first, by status, or grouped across pages', async () => {
     const { employee, manager, template } = await claimsCompany(server);
     const ids = [];
-    for (const make of [draftClaim, submitClaim, submitClaim, submitClaim, draftClaim]) ids.push((await make(employee, template)).id);
+    for (const make of [draftClaim, submitClaim, submitClaim, submitClaim, draftClaim])
+      ids.push((await make(employee, template)).id);
     await decideItem(manager, ids[3]);
     async function listed(query, cursor = '') {
       const { items, nextCursor } = await employee.get(`/claims?${query}&cursor=${cursor}`);
-      return [...items.map(({ id }) => ids.indexOf(id)), ...(nextCursor ? await listed(query, nextCursor) : [])];
+      return [
+        ...items.map(({ id }) => ids.indexOf(id)),
+        ...(nextCursor ? await listed(query, nextCursor) : []),
+      ];
     }
     assert.deepEqual(await listed('limit=2'), [4, 3, 2, 1, 0]);
     assert.deepEqual(await listed('status=pending'), [2, 1]);
-    for (const limit of [1, 2, 3, 5]) assert.deepEqual(await listed(`grouped=true&limit=${limit}`), [4, 0, 2, 1, 3]);
+    for (const limit of [1, 2, 3, 5])
+      assert.deepEqual(await listed(`grouped=true&limit=${limit}`), [4, 0, 2, 1, 3]);
   });
 });

@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { approvedClaim, changeTemplate, claimsCompany, draftClaim, item, submitClaim } from '../support/claims.js';
+import {
+  approvedClaim,
+  changeTemplate,
+  claimsCompany,
+  draftClaim,
+  item,
+  submitClaim,
+} from '../support/claims.js';
 import { decideItem } from '../support/company.js';
 import { samplePhoto } from '../support/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
@@ -9,7 +16,8 @@ const DUPLICATE = ['possible_duplicate'];
 
 const flagsOf = ({ items }) => items.map(({ flags }) => flags);
 
-const withSamePhoto = async (person, amount) => item(amount, { receiptFileId: (await person.upload(await samplePhoto())).fileId });
+const withSamePhoto = async (person, amount) =>
+  item(amount, { receiptFileId: (await person.upload(await samplePhoto())).fileId });
 
 describeOnEachDatabase('flags on claim items', (server) => {
   it('flags the same bytes uploaded again, to claimant and approver, and says where they are', async () => {
@@ -20,7 +28,11 @@ describeOnEachDatabase('flags on claim items', (server) => {
     assert.deepEqual([flagsOf(first), flagsOf(second)], [[[]], [DUPLICATE, []]]);
     for (const viewer of [employee, manager]) {
       assert.deepEqual((await viewer.get(`/claims/${second.id}`)).items[0].clashes, [
-        { flag: 'possible_duplicate', claimId: first.id, message: `The same receipt is in the approved claim ${first.reference} (Travel).` },
+        {
+          flag: 'possible_duplicate',
+          claimId: first.id,
+          message: `The same receipt is in the approved claim ${first.reference} (Travel).`,
+        },
       ]);
     }
   });
@@ -29,14 +41,22 @@ describeOnEachDatabase('flags on claim items', (server) => {
     const { employee, manager, template } = await claimsCompany(server);
     await submitClaim(employee, template, [item('5')]);
     const items = [item('5.00'), item('5', { date: '2025-03-04' }), item('9'), item('9')];
-    assert.deepEqual(flagsOf(await submitClaim(employee, template, items)), [DUPLICATE, [], DUPLICATE, DUPLICATE]);
+    assert.deepEqual(flagsOf(await submitClaim(employee, template, items)), [
+      DUPLICATE,
+      [],
+      DUPLICATE,
+      DUPLICATE,
+    ]);
     assert.deepEqual(flagsOf(await submitClaim(manager, template, [item('5')])), [[]]);
   });
 
   it('lets one receipt cover several items of a claim', async () => {
     const { employee, template } = await claimsCompany(server);
     const room = await withSamePhoto(employee, '100');
-    assert.deepEqual(flagsOf(await submitClaim(employee, template, [room, { ...room, amount: '12' }])), [[], []]);
+    assert.deepEqual(flagsOf(await submitClaim(employee, template, [room, { ...room, amount: '12' }])), [
+      [],
+      [],
+    ]);
   });
 
   it("ignores drafts, rejected and withdrawn claims, and other companies' claims", async () => {
@@ -58,7 +78,9 @@ describeOnEachDatabase('flags on claim items', (server) => {
 
     for (const viewer of [employee, manager]) {
       const claim = await viewer.get(`/claims/${id}`);
-      assert.deepEqual(claim.items[0].clashes, [{ flag: 'possible_duplicate', claimId: null, message: 'The same receipt is in another claim.' }]);
+      assert.deepEqual(claim.items[0].clashes, [
+        { flag: 'possible_duplicate', claimId: null, message: 'The same receipt is in another claim.' },
+      ]);
       assert.doesNotMatch(JSON.stringify(claim), new RegExp(`${theirs.id}|${colleague.id}|Olga`));
     }
     assert.match((await admin.get(`/claims/${id}`)).items[0].clashes[0].message, /by Olga Roth\.$/);
@@ -67,13 +89,15 @@ describeOnEachDatabase('flags on claim items', (server) => {
   });
 
   it("accepts an item within its own version's limit, and flags it as above today's", async () => {
-    const { admin, employee, manager, template } = await claimsCompany(server, { template: { maxPerItem: '100' } });
+    const { admin, employee, manager, template } = await claimsCompany(server, {
+      template: { maxPerItem: '100' },
+    });
     const { id } = await draftClaim(employee, template, [item('80'), item('50')]);
     await changeTemplate(admin, template, { maxPerItem: '50' });
     await employee.post(`/claims/${id}/submit`);
     const claim = await manager.get(`/claims/${id}`);
     assert.deepEqual([claim.template.maxPerItem, flagsOf(claim)], ['100.00', [['over_current_limit'], []]]);
-    assert.equal(claim.items[0].clashes[0].message, 'Above today’s limit of 50.00 USD for one item.');
+    assert.equal(claim.items[0].clashes[0].message, 'Above today’s limit of USD 50.00 for one item.');
     assert.equal((await manager.get('/approvals')).items[0].summary.flagged, true);
   });
 });

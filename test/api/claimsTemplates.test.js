@@ -1,7 +1,17 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import fc from 'fast-check';
-import { addTemplate, changeTemplate, claimBody, claimsCompany, draftClaim, item, PROJECT, submitClaim, templateBody } from '../support/claims.js';
+import {
+  addTemplate,
+  changeTemplate,
+  claimBody,
+  claimsCompany,
+  draftClaim,
+  item,
+  PROJECT,
+  submitClaim,
+  templateBody,
+} from '../support/claims.js';
 import { assertRefused } from '../support/client.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
@@ -28,25 +38,42 @@ const anySettings = fc.record({
   unitRate: fc.constantFrom(null, '0.5', '2'),
 });
 
-const valueFor = ({ type, options, label }) => ({ text: label, number: label.length - 1, date: '2024-02-29', select: options?.at(-1) })[type];
+const valueFor = ({ type, options, label }) =>
+  ({ text: label, number: label.length - 1, date: '2024-02-29', select: options?.at(-1) })[type];
 
 describeOnEachDatabase('claim templates', (server) => {
   it('offers none unasked, keeps the id of an edited one and raises its version', async () => {
     const { admin } = await server.createCompany();
     assert.deepEqual((await admin.get('/claims/templates')).items, []);
     const first = await addTemplate(admin, { fields: [PROJECT], maxPerItem: '50' });
-    const second = await changeTemplate(admin, first, { fields: [{ ...PROJECT, label: 'Client' }, text('Note')] });
-    assert.deepEqual([first.version, first.maxPerItem, second.id, second.version, second.maxPerItem], [1, '50.00', first.id, 2, null]);
+    const second = await changeTemplate(admin, first, {
+      fields: [{ ...PROJECT, label: 'Client' }, text('Note')],
+    });
+    assert.deepEqual(
+      [first.version, first.maxPerItem, second.id, second.version, second.maxPerItem],
+      [1, '50.00', first.id, 2, null],
+    );
 
     const { items, nextCursor } = await admin.get(`/claims/templates/${first.id}/versions?limit=1`);
-    assert.deepEqual(items[0].changes, ['Changed the limit per item from 50.00 USD to none', 'Renamed “Project” to “Client”', 'Added the text field “Note”']);
-    assert.deepEqual((await admin.get(`/claims/templates/${first.id}/versions?cursor=${nextCursor}`)).items.map(({ fields }) => fields), [[PROJECT]]);
+    assert.deepEqual(items[0].changes, [
+      'Changed the limit per item from USD 50.00 to none',
+      'Renamed “Project” to “Client”',
+      'Added the text field “Note”',
+    ]);
+    assert.deepEqual(
+      (await admin.get(`/claims/templates/${first.id}/versions?cursor=${nextCursor}`)).items.map(
+        ({ fields }) => fields,
+      ),
+      [[PROJECT]],
+    );
     await assertRefused(admin.try.put(`/claims/templates/${first.id}`, templateBody({ version: 1 })), 409);
   });
 
   it("makes keys that stay with their fields and are never another field's", async () => {
     const { admin } = await server.createCompany();
-    const first = await addTemplate(admin, { fields: [text('A'), text('B'), text('C', { key: 'field_1_1' })] });
+    const first = await addTemplate(admin, {
+      fields: [text('A'), text('B'), text('C', { key: 'field_1_1' })],
+    });
     const [a, b, c] = keysOf(first);
     assert.equal(new Set([a, b, c]).size, 3);
     const [fresh, kept] = keysOf(await changeTemplate(admin, first, { fields: [text('D'), text('A')] }));
@@ -87,8 +114,12 @@ describeOnEachDatabase('claim templates', (server) => {
     await changeTemplate(admin, template, { receiptRequired: true });
     const body = { ...claimBody(template), templateVersion: 1 };
     await assertRefused(employee.try.post('/claims', body), 422, { field: 'templateVersion' });
-    await assertRefused(manager.try.post('/claims', { ...body, versionPass }), 422, { field: 'templateVersion' });
-    assert.deepEqual((await employee.post('/claims', { ...body, versionPass })).templateChanges, ['Made receipts required']);
+    await assertRefused(manager.try.post('/claims', { ...body, versionPass }), 422, {
+      field: 'templateVersion',
+    });
+    assert.deepEqual((await employee.post('/claims', { ...body, versionPass })).templateChanges, [
+      'Made receipts required',
+    ]);
   });
 
   it('retires a template: it is no longer offered, and its drafts say why they cannot be submitted', async () => {
@@ -96,10 +127,16 @@ describeOnEachDatabase('claim templates', (server) => {
     const { id } = await draftClaim(employee, template);
     await changeTemplate(admin, template, { active: false });
     assert.equal((await changeTemplate(admin, template, { name: 'Old travel' })).active, false);
-    const counts = [[employee, ''], [admin, ''], [admin, '?active=true']].map(async ([person, query]) => (await person.get(`/claims/templates${query}`)).items.length);
+    const counts = [
+      [employee, ''],
+      [admin, ''],
+      [admin, '?active=true'],
+    ].map(async ([person, query]) => (await person.get(`/claims/templates${query}`)).items.length);
     assert.deepEqual(await Promise.all(counts), [0, 1, 0]);
 
-    const { message } = await assertRefused(employee.try.post(`/claims/${id}/submit`), 422, { code: 'template_retired' });
+    const { message } = await assertRefused(employee.try.post(`/claims/${id}/submit`), 422, {
+      code: 'template_retired',
+    });
     assert.match(message, /“Old travel” has been retired/);
     await assertRefused(employee.try.post('/claims', claimBody(template)), 422, { code: 'template_retired' });
     await changeTemplate(admin, template, { active: true });
@@ -108,7 +145,10 @@ describeOnEachDatabase('claim templates', (server) => {
 
   it('shows every claim as it was submitted, however its template is edited', async () => {
     const { admin, employee, manager } = await claimsCompany(server);
-    const edits = fc.array(fc.tuple(anySettings, fc.constantFrom('no claim', 'claim', 'draft')), { minLength: 2, maxLength: 6 });
+    const edits = fc.array(fc.tuple(anySettings, fc.constantFrom('no claim', 'claim', 'draft')), {
+      minLength: 2,
+      maxLength: 6,
+    });
 
     async function holdsFor(steps) {
       const template = await addTemplate(admin);
@@ -118,8 +158,17 @@ describeOnEachDatabase('claim templates', (server) => {
         if (action === 'no claim') continue;
         const values = Object.fromEntries(settings.fields.map((field) => [field.key, valueFor(field)]));
         const items = [settings.unitRate ? item(undefined, { quantity: 10 }) : item('10')];
-        const { id } = await (action === 'draft' ? draftClaim : submitClaim)(employee, template, items, values);
-        made.push({ id, action, expected: { ...settings, values, total: (10 * (settings.unitRate ?? 1)).toFixed(2) } });
+        const { id } = await (action === 'draft' ? draftClaim : submitClaim)(
+          employee,
+          template,
+          items,
+          values,
+        );
+        made.push({
+          id,
+          action,
+          expected: { ...settings, values, total: (10 * (settings.unitRate ?? 1)).toFixed(2) },
+        });
       }
       for (const { id, action, expected } of made) {
         if (action === 'draft') await employee.post(`/claims/${id}/submit`);

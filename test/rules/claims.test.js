@@ -3,7 +3,14 @@ import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { describeDifferences, moveToVersion } from '../../core/claims/rules/versions.js';
 import { LIMITS } from '../../core/common/limits.js';
-import { findAmountProblem, fromMinor, MAX_MINOR_UNITS, multiplyToMinor, sumMinor, toMinor } from '../../core/common/money.js';
+import {
+  findAmountProblem,
+  fromMinor,
+  MAX_MINOR_UNITS,
+  multiplyToMinor,
+  sumMinor,
+  toMinor,
+} from '../../core/common/money.js';
 import { PROJECT } from '../support/claims.js';
 
 const SEEDED = { seed: 4, numRuns: 500 };
@@ -26,7 +33,10 @@ describe('money', () => {
       assert.ok(excess > -500n && excess <= 500n);
     });
     fc.assert(property, SEEDED);
-    assert.deepEqual(['1.005', '1.00499', '2.675'].map((rate) => multiplyToMinor('1', rate, 'USD')), [101, 100, 268]);
+    assert.deepEqual(
+      ['1.005', '1.00499', '2.675'].map((rate) => multiplyToMinor('1', rate, 'USD')),
+      [101, 100, 268],
+    );
   });
 
   it("keeps a full claim's total a safe number, and any sum exact", () => {
@@ -40,20 +50,43 @@ describe('money', () => {
 });
 
 describe('moving a draft to another version', () => {
-  const version = (settings) => ({ name: 'Travel', active: true, fields: [], unitName: null, unitRate: null, ...settings });
+  const version = (settings) => ({
+    name: 'Travel',
+    active: true,
+    fields: [],
+    unitName: null,
+    unitRate: null,
+    ...settings,
+  });
   const field = (key, type) => ({ key, label: key.toUpperCase(), type, required: false });
 
   it('keeps each value that still fits, and names the rest', () => {
-    const from = version({ fields: [PROJECT, field('a', 'text'), field('b', 'text'), field('c', 'text'), field('constructor', 'text')] });
-    const to = version({ fields: [{ ...PROJECT, options: ['Borealis'] }, field('a', 'number'), field('b', 'date')] });
+    const from = version({
+      fields: [
+        PROJECT,
+        field('a', 'text'),
+        field('b', 'text'),
+        field('c', 'text'),
+        field('constructor', 'text'),
+      ],
+    });
+    const to = version({
+      fields: [{ ...PROJECT, options: ['Borealis'] }, field('a', 'number'), field('b', 'date')],
+    });
     const items = [{ amount: '5' }];
-    assert.deepEqual(moveToVersion({ values: { project: 'Apollo', a: '12', b: 'soon', c: 'x' }, items }, from, to, 'USD'), { values: { a: '12' }, items, lost: ['Project', 'B', 'C'] });
+    assert.deepEqual(
+      moveToVersion({ values: { project: 'Apollo', a: '12', b: 'soon', c: 'x' }, items }, from, to, 'USD'),
+      { values: { a: '12' }, items, lost: ['Project', 'B', 'C'] },
+    );
   });
 
   it('keeps a quantity only while its unit stays', () => {
     const perKm = version({ unitName: 'km', unitRate: '0.5' });
     const move = (to) => {
-      const { items: [{ amount, quantity }], lost } = moveToVersion({ values: {}, items: [{ quantity: '10' }] }, perKm, version(to), 'USD');
+      const {
+        items: [{ amount, quantity }],
+        lost,
+      } = moveToVersion({ values: {}, items: [{ quantity: '10' }] }, perKm, version(to), 'USD');
       return [amount, quantity, lost];
     };
     assert.deepEqual(move({ unitName: 'km', unitRate: '0.6' }), [null, '10', []]);
@@ -63,7 +96,13 @@ describe('moving a draft to another version', () => {
 
   it('says what differs', () => {
     const before = version({ fields: [field('a', 'text'), PROJECT, field('gone', 'date')] });
-    const after = version({ active: false, fields: [{ ...PROJECT, options: ['Borealis', 'Cygnus'] }, { ...field('a', 'number'), required: true }] });
+    const after = version({
+      active: false,
+      fields: [
+        { ...PROJECT, options: ['Borealis', 'Cygnus'] },
+        { ...field('a', 'number'), required: true },
+      ],
+    });
     assert.deepEqual(describeDifferences(before, before, 'USD'), []);
     assert.deepEqual(describeDifferences(before, after, 'USD'), [
       'Retired',

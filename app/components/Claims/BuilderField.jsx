@@ -62,7 +62,7 @@ export default function BuilderField({ builder, index }) {
         )}
       </ListRow>
       {isOpen && (
-        <Stack style={{ padding: SPACING.lg, paddingTop: SPACING.xs }}>
+        <Stack style={{ padding: SPACING.lg, paddingTop: SPACING.sm }}>
           <Grid minWidth={180} gap="lg">
             <TextField label="Label" required autoFocus={!label} {...part('label')} />
             <SelectField label="Type" required options={TYPES} {...part('type')} />

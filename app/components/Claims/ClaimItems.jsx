@@ -19,11 +19,16 @@ export default function ClaimItems({ claim, showsReceipts = false }) {
       title={plural(numbered.length, 'item')}
       description={describeRules(claim.template, claim.currency)}
     >
-      {flagged.length > 0 && numbered.length > 2 && (
+      {flagged.length > 0 && numbered.length > 1 && (
         <Banner
           tone="warning"
-          message={`${plural(flagged.length, 'item is', 'items are')} flagged.`}
+          message={
+            flagged.length === 1
+              ? `Item ${flagged[0].number} is flagged.`
+              : `${flagged.length} items are flagged.`
+          }
           action={
+            numbered.length > STEP &&
             flagged.length < numbered.length && {
               title: isFlaggedOnly ? 'Show all items' : 'Show flagged only',
               onPress: () => setFlaggedOnly(!isFlaggedOnly),

@@ -4,8 +4,17 @@ import { fromMinor } from '../../../core/common/money';
 import { amountOf } from '../../utils/claimsForm';
 import { describeWorking } from '../../utils/claimsText';
 import { formatMoney } from '../../utils/format';
-import { DetailRow, Field, Grid, SelectField } from '../common';
+import { Field, Grid, Row, SelectField, Text } from '../common';
 import FigureField from './FigureField';
+
+// The chosen one goes by its code alone, which is all that the closed field has room for.
+const currencyOptions = (own, chosen) => [
+  { value: '', label: own },
+  ...CURRENCIES.filter(({ code }) => code !== own).map(({ code, name }) => ({
+    value: code,
+    label: code === chosen ? code : `${code} · ${name}`,
+  })),
+];
 
 /** What was typed as the amount stays when its currency changes; a rate belongs to one currency. */
 function inCurrency({ amount, originalAmount }, originalCurrency) {
@@ -23,25 +32,17 @@ export default function ItemPrice({ editor, itemKey, part }) {
   const { template, currency } = editor;
   const item = editor.form.values.items[itemKey];
   const { originalCurrency } = item;
-  const currencies = useMemo(
-    () => [
-      { value: '', label: currency },
-      ...CURRENCIES.filter(({ code }) => code !== currency).map(({ code, name }) => ({
-        value: code,
-        label: `${code} · ${name}`,
-      })),
-    ],
-    [currency],
-  );
+  const currencies = useMemo(() => currencyOptions(currency, originalCurrency), [currency, originalCurrency]);
 
   const amount = amountOf(item, template, currency);
   const outcome = (
     <Field error={part('amount').error}>
-      <DetailRow
-        strong
-        label={(amount && describeWorking(item, template, currency)) || 'Comes to'}
-        value={amount && formatMoney(amount, currency)}
-      />
+      <Row justify="space-between">
+        <Text tone="secondary">{(amount && describeWorking(item, template, currency)) || 'Comes to'}</Text>
+        <Text variant="strong" style={{ flexShrink: 0 }}>
+          {amount ? formatMoney(amount, currency) : '—'}
+        </Text>
+      </Row>
     </Field>
   );
 

@@ -27,17 +27,26 @@ function toPreviewed(values, currency) {
   };
 }
 
-/** The very form that employees fill in, over the builder's unsaved values. */
-export default function TemplatePreview({ values, currency }) {
+function TrialForm({ template }) {
   const { today } = useCompanyTime();
   const [initialValues] = useState(() => blankValues(today));
-  const editor = useClaimEditor({ template: toPreviewed(values, currency), initialValues });
+  const editor = useClaimEditor({ template, initialValues });
   return (
-    <Section title="Preview" description="What employees fill in. Try it: nothing here is saved.">
+    <>
       <ClaimEditor editor={editor} receiptProps={noUploads} />
       <Card>
         <ClaimTotal editor={editor} />
       </Card>
+    </>
+  );
+}
+
+/** The very form that employees fill in, over the builder's unsaved values. */
+export default function TemplatePreview({ values, currency }) {
+  const template = toPreviewed(values, currency);
+  return (
+    <Section title="Preview" description="What employees fill in. Try it: nothing here is saved.">
+      <TrialForm key={template.unitRate ? 'quantities' : 'amounts'} template={template} />
     </Section>
   );
 }

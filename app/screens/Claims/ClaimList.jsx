@@ -35,7 +35,7 @@ export default function ClaimList() {
     <Screen
       scroll={false}
       width="form"
-      gap="sm"
+      gap="md"
       footer={<Button title="New claim" icon="add" onPress={start} />}
     >
       <Chips label="Status" options={FILTERS} value={status} onChange={setStatus} />

@@ -32,7 +32,9 @@ export const {
       query: ({ draftKey, body }) => ({
         url: `/claims/drafts/${encodeURIComponent(draftKey)}`,
         method: 'PUT',
-        body,
+        // Axios would copy an object without its "constructor" and "prototype", which can be fields' keys.
+        body: JSON.stringify(body),
+        headers: { 'Content-Type': 'application/json' },
       }),
       invalidatesTags: ['Claims'],
     }),

@@ -40,7 +40,7 @@ function itemProblems(item, template, { currency, today }, isSubmission) {
   const { minor, missing, problems } = priceItem(item, template, currency);
   const unreadable = [...problems, ['date', findDateProblem(item.date, today, isSubmission)]];
   if (!isSubmission) return unreadable;
-  const overLimit = `The limit for one item is ${template.maxPerItem} ${currency}.`;
+  const overLimit = `The limit for one item is ${currency} ${template.maxPerItem}.`;
   return [
     ...unreadable,
     ...missing.map((part) => [part, REQUIRED]),

@@ -60,8 +60,8 @@ function describeFieldChanges(before, after) {
 export function describeDifferences(before, after, currency) {
   const keysOf = ({ fields }) => fields.map(({ key }) => key);
   const earlier = new Map(before.fields.map((field) => [field.key, field]));
-  const limitOf = ({ maxPerItem }) => (maxPerItem ? `${maxPerItem} ${currency}` : 'none');
-  const rateOf = ({ unitRate, unitName }) => (unitRate ? `${unitRate} ${currency} per ${unitName}` : 'none');
+  const limitOf = ({ maxPerItem }) => (maxPerItem ? `${currency} ${maxPerItem}` : 'none');
+  const rateOf = ({ unitRate, unitName }) => (unitRate ? `${currency} ${unitRate} per ${unitName}` : 'none');
   return [
     before.name !== after.name &&
       `Renamed the template from ${quoted([before.name])} to ${quoted([after.name])}`,

@@ -1,4 +1,13 @@
-import { addTemplate, approvedClaim, claimBody, draftClaim, item, PROJECT, submitClaim, templateBody } from '../../support/claims.js';
+import {
+  addTemplate,
+  approvedClaim,
+  claimBody,
+  draftClaim,
+  item,
+  PROJECT,
+  submitClaim,
+  templateBody,
+} from '../../support/claims.js';
 import { samplePhoto } from '../../support/samples.js';
 
 export async function createRecords({ admin, manager, employee }) {
@@ -18,7 +27,10 @@ export async function createRecords({ admin, manager, employee }) {
   const managed = ({ id }) => ({ as: admin, params: { id } });
 
   return {
-    'POST /claims/templates': { as: admin, body: templateBody({ ...settings, unitName: 'km', unitRate: '0.45' }) },
+    'POST /claims/templates': {
+      as: admin,
+      body: templateBody({ ...settings, unitName: 'km', unitRate: '0.45' }),
+    },
     'GET /claims/templates/:id': own(template),
     'PUT /claims/templates/:id': { ...managed(edited), body: templateBody({ ...settings, active: true }) },
     'GET /claims/templates/:id/versions': managed(template),
