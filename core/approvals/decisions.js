@@ -56,6 +56,7 @@ export async function decideSeveral(ctx, { ids, ...verdict }) {
     items.push(
       refusal ? { id, status: refusal.status, ...refusal.toBody() } : { id, status: 200, step: result },
     );
+    await ctx.pause();
   }
   if (items.every(({ status }) => status === 404)) throw notFound('approval');
   if (items.every(({ error }) => error)) ctx.unchanged();
