@@ -101,8 +101,10 @@ test('a selfie taken offline is shrunk, outlasts a reload and reaches the manage
 
   const managers = await openAs(manager, 'attendance/team');
   await expect(managers.getByText('Since 08:00 · Head Office')).toBeVisible();
+  await expect(managers.getByRole('button', { name: 'Open Selfie of Eli Novak' })).toBeVisible();
   await expectAccessible(managers);
   await managers.getByRole('tab', { name: 'Flagged' }).click();
+  await expect(managers.getByText(/^Clock-in at 08:00/)).toBeVisible();
   await expect(managers.getByRole('button', { name: 'Open Selfie of Eli Novak' })).toBeVisible();
   await expectAccessible(managers);
   await eventRow(managers, 'Eli Novak').click();

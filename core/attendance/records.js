@@ -83,7 +83,9 @@ export async function readShiftsOfMany(ctx, employeeIds, from, to, { inFull = fa
   const isTheirs = (eb) => eb('employeeId', 'in', employeeIds);
   const events = eventsBetween(ctx.db, range).where(isTheirs);
   const records = new Map(employeeIds.map((id) => [id, { events: [], corrections: [] }]));
-  const selection = inFull ? events.selectAll() : events.select([...PAIRING_COLUMNS, 'employeeId']);
+  const selection = inFull
+    ? events.selectAll()
+    : events.select([...PAIRING_COLUMNS, 'employeeId', 'photoFileId']);
   for (const event of await selection.execute()) records.get(event.employeeId).events.push(event);
   for (const correction of oldestFirst(await correctionsBetween(ctx.db, range, isTheirs).execute())) {
     records.get(correction.employeeId).corrections.push(correction);

@@ -61,7 +61,8 @@ export async function listPresence(ctx, { date = ctx.today, ...query }) {
     if (day.pairs.length === 0 && !isOnStaff(person, date, date)) return [];
     const { standing, openShift } = describeClock(ctx, shifts, pairs);
     const atWork = date === ctx.today && standing !== 'out' ? openShift : null;
-    return [{ ...nameOf(person), presence: presenceOf(day, atWork), openShift: atWork, ...day }];
+    const selfies = shifts.flatMap(({ clockIn }) => (clockIn?.day === date && clockIn.photoFileId) || []);
+    return [{ ...nameOf(person), presence: presenceOf(day, atWork), openShift: atWork, selfies, ...day }];
   });
   return { items, nextCursor };
 }

@@ -1,3 +1,4 @@
+import { minutesIn } from '../../../core/attendance/rules/spans';
 import { formatDay, formatMinutes } from '../../utils/format';
 import { Card, Divider, Row, Skeleton, Stack, StatusPill, Text } from '../common';
 import Elapsed from './Elapsed';
@@ -17,6 +18,7 @@ function Figure({ label, value }) {
 
 export default function StatusCard({ clock, week, isLoading, showServerTime, children }) {
   const { pill, line } = describeStanding(clock);
+  const runningMinutes = clock.running ? minutesIn({ from: clock.running.at, to: clock.now }) : 0;
   return (
     <Card gap="lg">
       <Row justify="space-between" align="flex-start">
@@ -40,7 +42,10 @@ export default function StatusCard({ clock, week, isLoading, showServerTime, chi
       <Row align="flex-start">
         <Figure label="First in" value={clock.firstInTime} />
         <Figure label="Last out" value={clock.lastOutTime} />
-        <Figure label="This week" value={week && formatMinutes(week.minutes + week.proposedMinutes)} />
+        <Figure
+          label="This week"
+          value={week && formatMinutes(week.minutes + week.proposedMinutes + runningMinutes)}
+        />
       </Row>
       {children}
     </Card>

@@ -5,6 +5,7 @@ import { useTeamAttendanceQuery } from '../../services/api/attendance';
 import { describeLeave, formatSpan } from '../../utils/attendance';
 import { formatDay, formatMinutes } from '../../utils/format';
 import { Avatar, Chips, ListRow, Pager, QueryList, SearchField } from '../common';
+import { FileThumbnail } from '../Files';
 import Flags from './Flags';
 
 const SEARCHABLE_FROM = 12;
@@ -67,13 +68,16 @@ export default function TeamDay({ today }) {
   );
 
   const drawPerson = (person) => {
-    const { employeeId, fullName, presence, flags, minutes, proposedMinutes } = person;
+    const { employeeId, fullName, presence, flags, minutes, proposedMinutes, selfies } = person;
     return (
       <ListRow
         leading={<Avatar name={fullName} tone={PRESENCES[presence].tone} />}
         title={fullName}
         subtitle={describe(person)}
         value={minutes + proposedMinutes > 0 ? formatMinutes(minutes + proposedMinutes) : null}
+        actions={
+          selfies.length > 0 && <FileThumbnail fileId={selfies.at(-1)} label={`Selfie of ${fullName}`} />
+        }
         onPress={() => navigation.navigate('Timesheet', { employeeId, week: date })}
       >
         <Flags flags={flags} lead={proposedMinutes > 0 && { status: 'pending', label: 'Awaiting review' }} />

@@ -33,7 +33,7 @@ export default function Timesheet({ navigation, route }) {
             <WeekCard week={sheet} today={today} />
             <Stack gap="sm">
               {sheet.days
-                .filter((day) => day.date <= today || day.leave || day.holiday)
+                .filter((day) => day.date <= today || day.pairs.length > 0 || day.leave || day.holiday)
                 .map((day) => (
                   <DayCard key={day.date} day={day} today={today} pressOf={pressOf} />
                 ))}
