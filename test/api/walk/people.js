@@ -3,7 +3,7 @@ import { csv } from '../../support/people.js';
 
 export async function createRecords({ admin, manager, employee }) {
   const site = await admin.post('/sites', { ...HEAD_OFFICE, name: 'Annex' });
-  const { id } = await admin.post('/employees', { fullName: 'Noor Aziz', email: 'noor@example.com' });
+  const { id } = await admin.post('/employees', { fullName: 'Hana Ito', email: 'hana.ito@example.com' });
   const fields = {
     role: 'employee',
     joinDate: '2020-01-06',
@@ -12,8 +12,8 @@ export async function createRecords({ admin, manager, employee }) {
     workdays: [1, 2, 3],
   };
   return {
-    'GET /employees': { as: admin, query: { search: 'noor aziz', status: 'current' } },
-    'GET /people': { as: manager, query: { search: 'noor' } },
+    'GET /employees': { as: admin, query: { search: 'hana ito', status: 'current' } },
+    'GET /people': { as: manager, query: { search: 'hana' } },
     'POST /employees': {
       as: admin,
       body: { ...fields, fullName: 'Ivo Berg', email: 'ivo@example.com', employeeNumber: 'W1' },
@@ -27,7 +27,7 @@ export async function createRecords({ admin, manager, employee }) {
       body: { replaceOpenCodes: false, serverUrl: 'https://hr.example.com' },
     },
     'GET /employees/:id': { as: admin, params: { id } },
-    'PATCH /employees/:id': { as: admin, params: { id }, body: { ...fields, fullName: 'Noor Aziz-Lee' } },
+    'PATCH /employees/:id': { as: admin, params: { id }, body: { ...fields, fullName: 'Hana Ito-Lee' } },
     'GET /employees/:id/leaver-review': {
       as: admin,
       params: { id: employee.id },

@@ -1,0 +1,120 @@
+import { HEAD_OFFICE } from '../test/support/attendance.js';
+import { PASSWORD } from '../test/support/company.js';
+import { leaveScene } from '../test/support/leave.js';
+import { csv, importStaff } from '../test/support/people.js';
+import { button, field, shown } from './support/claims.js';
+import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
+import { chooseSheet, downloadCsv } from './support/people.js';
+
+test('an admin adds a person, whose invite link opens activation filled in', async ({ page, context, company }) => {
+  const { admin } = company;
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  const site = await admin.post('/sites', HEAD_OFFICE);
+  await signIn(page, admin, 'admin/employees');
+  await expect(shown(page, 'It is only you so far')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Add employee').click();
+  await field(page, 'Full name').fill('Zoë Berg');
+  await field(page, 'Email').fill(admin.email);
+  await button(page, /^Manager/).click();
+  await button(page, /^Ada Lim/).click();
+  await page.getByRole('checkbox', { name: 'Head Office' }).click();
+  await page.getByRole('switch', { name: 'Own working days' }).click();
+  await page.getByRole('checkbox', { name: 'Friday' }).click();
+  await button(page, 'Add employee').click();
+  await expect(shown(page, 'Someone else in the company has this email.')).toBeVisible();
+  await expectAccessible(page);
+
+  await field(page, 'Email').fill('zoe+hr@example.com');
+  await button(page, 'Add employee').click();
+  await expect(page.getByRole('img', { name: 'QR code of the invite link' })).toBeVisible();
+  await expectAccessible(page);
+  const [stored] = (await admin.get('/employees')).items;
+  expect(stored).toMatchObject({ approverId: admin.id, siteIds: [site.id], workdays: [1, 2, 3, 4] });
+
+  await button(page, 'Copy link').click();
+  await expect(button(page, 'Copied')).toBeVisible();
+  await page.goto(await page.evaluate(() => navigator.clipboard.readText()));
+  await expect(field(page, 'Email')).toHaveValue('zoe+hr@example.com');
+  await field(page, 'New password').fill(PASSWORD);
+  await button(page, 'Activate').click();
+  await expect(page.getByRole('heading', { name: 'Zoë Berg' })).toBeVisible();
+});
+
+test('an admin finds a person, edits only what they touched, and invites them', async ({ page, company }) => {
+  const { admin } = company;
+  const others = Array.from({ length: 60 }, (_, index) => `Person ${index},p${index}@example.com`);
+  const { rows } = await importStaff(admin, csv('Full name,Email', 'José Núñez,jn@example.com', ...others));
+  const path = `/employees/${rows[0].employee.id}`;
+  await signIn(page, admin, 'admin/employees');
+  await field(page, 'Search employees').fill('nunez');
+  await button(page, /^José Núñez/).click();
+  await expect(shown(page, 'Not activated')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Edit').click();
+  await field(page, 'Employee number').fill('E7');
+  await admin.patch(path, { phone: '555 0100' });
+  await button(page, 'Save changes').click();
+  await expect(shown(page, 'E7')).toBeVisible();
+  await expect(shown(page, '555 0100')).toBeVisible();
+
+  await button(page, /^Invite/).click();
+  await expect(shown(page, /^\w{4}-\w{4}-\w{4}$/)).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('an admin reviews a leaver, deactivates them, and takes them back', async ({ page, server }) => {
+  const scene = await leaveScene(server);
+  const { admin, employee } = scene;
+  const request = await scene.apply('2027-03-01', '2027-03-02');
+  await signIn(page, admin, `admin/employees/${employee.id}`);
+  await button(page, /^End employment/).click();
+  await field(page, 'Last day').fill('2027-03-01');
+  await expect(shown(page, /^1 day$/)).toBeVisible();
+  await field(page, 'Last day').fill('2027-02-01');
+  await expect(shown(page, /^10 days$/)).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'End employment').click();
+  await expect(shown(page, /1 leave request will be cancelled/)).toBeVisible();
+  await button(page, 'Deactivate').click();
+  await expect(shown(page, 'Documents only')).toBeVisible();
+  expect((await admin.get(`/leave/requests/${request.id}`)).status).toBe('cancelled');
+  await page.getByRole('switch', { name: 'Access to pay documents' }).click();
+  await expect(shown(page, 'Deactivated')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, /^Reactivate/).click();
+  await button(page, 'Reactivate').click();
+  await expect(button(page, /^End employment/)).toBeVisible();
+  expect(await admin.get(`/employees/${employee.id}`)).toMatchObject({ active: true, endDate: null });
+});
+
+test('an import shows its errors by row, and asks how dates are meant', async ({ page, company }) => {
+  const header = 'Full name,Email,Join date,Team';
+  await signIn(page, company.admin, 'admin/employees/import');
+  expect((await downloadCsv(page, 'Download the template')).meta.fields).toContain('Manager email');
+  await chooseSheet(page, csv('Nothing here'));
+  await expect(shown(page, /No row names the columns/)).toBeVisible();
+  await expectAccessible(page);
+
+  await chooseSheet(page, csv(header, 'Bo Li,bo@example.com,03/04/2020', 'Cy Eze,cy at example'));
+  await expect(shown(page, /could be day first or month first/)).toBeVisible();
+  await expect(shown(page, 'These columns are not read: Team.')).toBeVisible();
+  await expect(button(page, 'Import')).toBeDisabled();
+  await expectAccessible(page);
+
+  await chooseSheet(page, csv(header, 'Bo Li,bo@example.com,03/04/2020'), 'Replace the file');
+  await page.getByRole('radio', { name: /^Month first/ }).click();
+  await expect(shown(page, 'Joined 4 Mar 2020')).toBeVisible();
+  await button(page, 'Import 1 person').click();
+  await expect(shown(page, /^1 added/)).toBeVisible();
+  await expectAccessible(page);
+  expect((await company.admin.get('/employees')).items[0].joinDate).toBe('2020-03-04');
+
+  await button(page, 'Invite them').click();
+  await expect(button(page, 'Export 1 code')).toBeVisible();
+  await expectAccessible(page);
+});
