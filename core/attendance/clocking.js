@@ -11,7 +11,7 @@ import { accuracyProblem, needsSelfie, placeAmong } from './rules/geofence.js';
 import { lateAfter } from './rules/pairs.js';
 import { reviewFor } from './rules/review.js';
 import { fitIntoSequence, phoneTimeOf, SEQUENCE_PROBLEMS } from './rules/sequence.js';
-import { shiftStartedBy } from './rules/shifts.js';
+import { withNewest } from './rules/shifts.js';
 import { listOwnSites } from './sites.js';
 
 /** The event, with the caller's `clock` after it, so that the app need ask nothing more. */
@@ -64,10 +64,14 @@ function newEvent(ctx, body, { at, tied, clockIn }, { inside, site, distanceM })
   };
 }
 
-async function reviewIfNeeded(ctx, clockOut) {
-  const clockIn = await findEvent(ctx, { employeeId: clockOut.employeeId, id: clockOut.inEventId });
+/** Answers whether the pair that this event closes was sent to the manager. */
+async function reviewIfNeeded(ctx, paired, clockOut) {
+  const { employeeId } = clockOut;
+  // Only an offline pair needs the phone's own times, which pairing does not read.
+  const clockIn = paired.offline ? await findEvent(ctx, { employeeId, id: paired.id }) : paired;
   const review = reviewFor({ clockIn, clockOut }, dateReader(ctx));
-  if (review) await sendForReview(ctx, clockIn, review);
+  if (review) await sendForReview(ctx, employeeId, clockIn, review);
+  return Boolean(review);
 }
 
 export async function recordEvent(ctx, body) {
@@ -94,7 +98,6 @@ export async function recordEvent(ctx, body) {
       event.photoFileId,
     ]);
   }
-  if (event.type === 'out') await reviewIfNeeded(ctx, event);
-  const isNewestShift = event.type === 'in' && !event.offline;
-  return answerWith(ctx, event, isNewestShift ? [...shifts, shiftStartedBy(event)] : null);
+  const isReviewed = fit.clockIn && (await reviewIfNeeded(ctx, fit.clockIn, event));
+  return answerWith(ctx, event, event.offline || isReviewed ? null : withNewest(shifts, event));
 }

@@ -69,7 +69,7 @@ export async function submitCorrection(ctx, request, source = 'employee') {
   return correction;
 }
 
-export function sendForReview(ctx, { id, day, employeeId }, review) {
+export function sendForReview(ctx, employeeId, { id, day }, review) {
   const shift = { shiftId: id, shiftDay: day, inEventId: id };
   return submitCorrection(ctx, { ...review, employeeId, shift }, 'automatic');
 }

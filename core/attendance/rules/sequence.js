@@ -31,14 +31,11 @@ export function sequenceProblem(type, standing) {
 
 export const unclosedClockIn = (shift) => (shift && !isEnded(shift) ? shift.clockIn : null);
 
-const momentsOf = (shifts) => shifts.flatMap(({ clockIn, clockOut }) => [clockIn?.at, clockOut?.at]);
-
 function fitAt(shifts, type, at, dateOf) {
   const shift = lastClockedShift(shifts, at);
   if (shift?.clockOut?.at > at) return { problem: type === 'in' ? 'already_clocked_in' : 'not_clocked_in' };
   const problem = sequenceProblem(type, standingOf(unclosedClockIn(shift), { now: at, today: dateOf(at) }));
-  const tied = momentsOf(shifts).filter((moment) => moment === at).length;
-  return { problem, at, tied, clockIn: type === 'out' ? shift?.clockIn : null };
+  return { problem, at, clockIn: type === 'out' ? shift?.clockIn : null };
 }
 
 /**
@@ -46,9 +43,11 @@ function fitAt(shifts, type, at, dateOf) {
  * Answers `{problem}`, or the moment `at` which it stands, how many are `tied` there, and the `clockIn` it closes.
  */
 export function fitIntoSequence(shifts, { type, at }, dateOf) {
+  const moments = shifts.flatMap(({ clockIn, clockOut }) => [clockIn?.at, clockOut?.at]);
   const exact = fitAt(shifts, type, at, dateOf);
-  if (type === 'out' && !exact.problem) return exact;
   // A phone a little behind the server must not slip in before the event that it followed, or repeat it.
-  const justAfter = momentsOf(shifts).filter((moment) => moment > at && moment - at <= CLOCK_TOLERANCE_MS);
-  return justAfter.length > 0 ? fitAt(shifts, type, Math.max(...justAfter), dateOf) : exact;
+  const justAfter = moments.filter((moment) => moment > at && moment - at <= CLOCK_TOLERANCE_MS);
+  const isExact = justAfter.length === 0 || (type === 'out' && !exact.problem);
+  const fit = isExact ? exact : fitAt(shifts, type, Math.max(...justAfter), dateOf);
+  return { ...fit, tied: moments.filter((moment) => moment === fit.at).length };
 }

@@ -7,7 +7,11 @@ const newShift = (id, clockIn = null) => ({
   automatic: null,
 });
 
-export const shiftStartedBy = (clockIn) => newShift(clockIn.id, clockIn);
+/** The shifts after an event that is newer than all of theirs. */
+export const withNewest = (shifts, event) =>
+  event.type === 'in'
+    ? [...shifts, newShift(event.id, event)]
+    : shifts.map((shift) => (shift.id === event.inEventId ? { ...shift, clockOut: event } : shift));
 
 /**
  * Joins events, given in order, and corrections, given oldest first, into shifts:
