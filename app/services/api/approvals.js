@@ -1,7 +1,16 @@
 import { api, pagedList } from './api';
 
 // A decision can finish an item of any kind.
-const TOUCHED_BY_DECISION = ['Approvals', 'Home', 'Leave', 'Claims', 'Attendance', 'Profile', 'Employees'];
+const TOUCHED_BY_DECISION = [
+  'Approvals',
+  'Home',
+  'Leave',
+  'Claims',
+  'Attendance',
+  'Profile',
+  'Employees',
+  'Session',
+];
 
 const toStep =
   (action) =>
