@@ -125,7 +125,9 @@ test('the delivery report exports, withdraws, and leads to a correction that is 
   await press(page, 'Export');
   expect(await readFile(await (await saving).path(), 'utf8')).toMatch(/Noor Haddad.*Withdrawn/);
 
-  await press(page, /Eli Novak/);
+  await choosePerson(page, /^Find a person/, 'Eli Novak');
+  await expect(page.getByText('Noor Haddad')).toHaveCount(0);
+  await press(page, /Eli Novak.*Opened/);
   await press(page, 'Replace or add');
   await upload(page, 'Choose a PDF', { 'new.pdf': await samplePdf(statementText(noor)) });
   await expect(page.getByText('The PDF names Noor Haddad.')).toBeVisible();

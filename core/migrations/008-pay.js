@@ -60,7 +60,7 @@ export default async function pay({ createTable, createIndex }) {
     companyId: 'text not null',
     employeeId: 'text not null references employees',
     ...whatIsPublished,
-    fileId: 'text not null unique references files',
+    fileId: 'text not null references files',
     batchId: 'text references payBatches',
     supersededById: 'text',
     publishedAt: 'text not null',
@@ -72,6 +72,7 @@ export default async function pay({ createTable, createIndex }) {
   await createIndex('payByEmployee', 'payDocuments', ['employeeId', 'id']);
   await createIndex('payByPeriod', 'payDocuments', ['employeeId', 'kind', 'period', 'id']);
   await createIndex('payByCompanyPeriod', 'payDocuments', ['companyId', 'kind', 'period', 'id']);
+  await createIndex('payByFile', 'payDocuments', ['fileId']);
   await createIndex('payByBatch', 'payDocuments', ['batchId', 'id'], { where: '"batchId" is not null' });
   await createIndex('payUnopened', 'payDocuments', ['employeeId', 'id'], {
     where: '"openedAt" is null and "withdrawnAt" is null and "supersededById" is null',

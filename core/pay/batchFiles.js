@@ -55,12 +55,14 @@ export async function addMadeFiles(ctx, batch, files) {
 export async function shredFiles(ctx, batch, keptIds) {
   const kept = new Set(keptIds);
   const held = await ctx.db.selectFrom('fileUses').select('fileId').where('itemId', '=', batch.id).execute();
-  await forIds(
-    ctx,
-    held.map(({ fileId }) => fileId).filter((id) => !kept.has(id)),
-    (ids) => ctx.db.updateTable('files').set({ sealed: true, unusedSince: LONG_AGO }).where('id', 'in', ids),
-  );
+  const shredded = held.map(({ fileId }) => fileId).filter((id) => !kept.has(id));
   await releaseFiles(ctx, batch.id);
+  // A file that something else has come to hold meanwhile is sealed, but is not the sweep's to delete.
+  const sealing = (eb) => ({
+    sealed: true,
+    unusedSince: eb.case().when('unusedSince', 'is not', null).then(LONG_AGO).end(),
+  });
+  await forIds(ctx, shredded, (ids) => ctx.db.updateTable('files').set(sealing).where('id', 'in', ids));
 }
 
 /** Ends a batch that published nothing. Its uploads stay the admin's, to try again with. */

@@ -55,20 +55,22 @@ const reported = (db, p) =>
 
 const asFlag = (eb, condition) => eb.case().when(condition).then(1).else(0).end();
 
-const listOf = (group) =>
+const listOf = (whom) =>
   pagedList((db, p) =>
-    reported(db, p)
+    whom(db, p)
       .select([...PERSON_COLUMNS, 'active', 'documentsOnly'])
       .select((eb) => [
         asFlag(eb, hasConsented(eb)).as('consented'),
         asFlag(eb, IS_IN_GROUP.paper(eb, p)).as('needsPaper'),
-      ])
-      .$if(Boolean(group), (query) => query.where((eb) => IS_IN_GROUP[group](eb, p))),
+      ]),
   );
 
+const listGroup = (group) => listOf((db, p) => reported(db, p).where((eb) => IS_IN_GROUP[group](eb, p)));
+
 const LISTS = {
-  everyone: listOf(),
-  ...Object.fromEntries(DELIVERY_GROUPS.map((group) => [group, listOf(group)])),
+  everyone: listOf(reported),
+  onePerson: listOf((db, p) => staff(db, p).where('id', '=', p.employeeId)),
+  ...Object.fromEntries(DELIVERY_GROUPS.map((group) => [group, listGroup(group)])),
 };
 
 const selectLatest = preparedOne((db, p) =>
@@ -90,7 +92,8 @@ async function slotsOf(ctx, query) {
 }
 
 export async function listDeliveries(ctx, query) {
-  const page = await LISTS[query.show ?? 'everyone'](ctx, await slotsOf(ctx, query));
+  const list = query.employeeId ? LISTS.onePerson : LISTS[query.show ?? 'everyone'];
+  const page = await list(ctx, await slotsOf(ctx, query));
   const documents = new Map(page.items.map(({ id }) => [id, []]));
   const rows = await forIds(ctx, [...documents.keys()], (ids) =>
     ctx.db

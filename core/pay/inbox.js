@@ -6,13 +6,14 @@ import { findRow } from '../database/rows.js';
 import { PDF } from '../files/rules.js';
 import { Download } from '../runtime/download.js';
 import { signLink } from '../runtime/signedLinks.js';
-import { current, toDocument } from './records.js';
+import { current, DOCUMENT_COLUMNS, toDocument } from './records.js';
 import { savedFileName } from './rules/periods.js';
 
 const SHOWN_ON_HOME = 3;
 const AFTER_EVERY_PERIOD = '9999';
 
-const standing = (db) => db.selectFrom('payDocuments').selectAll().where('withdrawnAt', 'is', null);
+const standing = (db) =>
+  db.selectFrom('payDocuments').select(DOCUMENT_COLUMNS).where('withdrawnAt', 'is', null);
 const own = (db, p) => standing(db).where('employeeId', '=', p.employeeId);
 
 const listByPublication = pagedList(own, { toItem: toDocument });
@@ -39,7 +40,7 @@ export async function listOwnDocuments(ctx, query) {
 const selectUnopened = prepared((db, p) =>
   db
     .selectFrom('payDocuments')
-    .selectAll()
+    .select(DOCUMENT_COLUMNS)
     .where('employeeId', '=', p.employeeId)
     .where('openedAt', 'is', null)
     .$call(current)

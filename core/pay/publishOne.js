@@ -5,7 +5,7 @@ import { failBatchesHolding, requireUnpublishedFiles } from './batchFiles.js';
 import { currentDocuments, modeRequired, publishDocuments } from './documents.js';
 import { listStaff, toAdminDocument } from './records.js';
 import { createDirectory } from './rules/directory.js';
-import { confirms, hintsBeside } from './rules/matching.js';
+import { confirms, hintsBeside } from './rules/evidence.js';
 import { findInText } from './rules/mentions.js';
 import { describeProblem } from './rules/problems.js';
 

@@ -24,6 +24,20 @@ export const describeWhat = ({ kind, period, spansTwoYears, formName, corrected 
   corrected: Boolean(corrected),
 });
 
+export const DOCUMENT_COLUMNS = [
+  'id',
+  'employeeId',
+  'kind',
+  'period',
+  'spansTwoYears',
+  'formName',
+  'corrected',
+  'fileId',
+  'supersededById',
+  'publishedAt',
+  'openedAt',
+];
+
 export const toDocument = (row) => ({
   id: row.id,
   employeeId: row.employeeId,

@@ -77,4 +77,4 @@ export const entriesQuery = pageQuery({ show: choice(REVIEW_GROUPS) });
 
 export const periodQuery = queryOf(whichPeriod);
 
-export const deliveriesQuery = pageQuery({ ...whichPeriod, show: choice(DELIVERY_GROUPS) });
+export const deliveriesQuery = pageQuery({ ...whichPeriod, show: choice(DELIVERY_GROUPS), employeeId: id() });

@@ -48,14 +48,15 @@ export async function runBatch(application, { company, batch, stopping, reportFa
   const storedIds = [];
   const progress = {};
 
-  const underLease = (work) =>
-    application.write({ company }, async (ctx) =>
+  const underLease = (work, lock = {}) =>
+    application.write({ company, ...lock }, async (ctx) =>
       (await holdsLease(ctx, batch)) ? work(ctx) : over.abort(),
     );
 
   async function keepLease() {
     while (await setTimeout(RENEW_EVERY_MS, true, { signal: over.signal }).catch(() => false)) {
-      await underLease((ctx) => renewLease(ctx, batch, progress)).catch(reportFault);
+      // It holds the batch alone, so that the company's other writes go on.
+      await underLease((ctx) => renewLease(ctx, batch, progress), { personId: batch.id }).catch(reportFault);
     }
   }
 

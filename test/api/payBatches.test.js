@@ -177,6 +177,13 @@ describeOnEachDatabase('pay batches', (server) => {
         await assertRefused(admin.try.post('/pay-documents', { ...P60, employeeId: admin.id, fileId }), 422);
         await assertRefused(admin.try.post('/pay-batches', { ...P60, fileIds: [fileId] }), 422);
       }
+      const awaitingSweep = await server.db
+        .selectFrom('files')
+        .select('id')
+        .where('companyId', '=', admin.companyId)
+        .where('unusedSince', '<', '1971')
+        .execute();
+      assert.equal(awaitingSweep.length, source === 'loose PDFs' ? 1 : 4);
       for (const { id } of [batch, twin]) {
         await assertRefused(admin.try.post(`/pay-batches/${id}/reread`, {}), 409);
         await assertRefused(admin.try.post(`/pay-batches/${id}/publish`, { mode: 'add' }), 409);

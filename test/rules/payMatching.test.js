@@ -79,6 +79,8 @@ describe('matching a file', () => {
     [lettered, 'E12.pdf', 'noor@acme.com', 'name_and_text_differ'],
     [lettered, 'E12.pdf', 'Employee No: E12\nEmployee No: E123', 'several_people'],
     [lettered, 'E12.pdf', 'Employee No: E99', 'unknown_number eli'],
+    [lettered, 'E12.pdf', 'Eli Novak\nEmployee ID 55', 'eli'],
+    [lettered, 'E12.pdf', 'Eli Novak\nEmployee ID E12\nEmployee ID 55', 'unknown_number eli'],
     [lettered, 'statement.pdf', 'Employee No: E12', 'suggested eli'],
     [numbered, 'scan (1).pdf', 'Box 12\nForm 16', 'unnamed_file p1'],
     [numbered, 'Form 16.pdf', 'Box 12', 'unnamed_file p16'],
@@ -131,6 +133,9 @@ describe('matching pages', () => {
     ['Sent to P12@ACME.com.', 'p12'],
     ['ann.p12@acme.com p12@acme.com.au', 'unnamed_page'],
     ['Person 12', 'suggested p12'],
+    ['Person 12\nEmployee No 0012', 'suggested p12'],
+    ['Person 12\nEmployee No 1200', 'unknown_number p12'],
+    ['Person 12 p12@acme.com\nEmployee No 999', 'unknown_number'],
     ['', 'no_text'],
   ];
   for (const [text, verdict] of cases) {
@@ -143,6 +148,16 @@ describe('matching pages', () => {
       '1-1 p12',
       '2-2 unnamed_page',
     ]);
+  });
+
+  it('matches by email someone whose number only payroll knows', () => {
+    assert.deepEqual(pages(lettered, ['Ada Lim ada@acme.com\nEmployee No 55']), ['1-1 ada']);
+  });
+
+  it('holds back two addresses on a page, however often one of them is paired', () => {
+    const paired = [2, 3, 4].map((other) => `p1@acme.com p${other}@acme.com`);
+    const entries = pages(numbered, [...paired, 'p5@acme.com', 'p6@acme.com']);
+    assert.deepEqual(entries.slice(0, 3), ['1-1 several_people', '2-2 several_people', '3-3 several_people']);
   });
 
   it('keeps consecutive pages together, and lets unnamed ones follow only by choice', () => {

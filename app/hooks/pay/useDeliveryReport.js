@@ -10,10 +10,16 @@ export default function useDeliveryReport(params) {
   const navigation = useNavigation();
   const { kind, period } = whatToPublish(useCompanyTime().today, params);
   const [show, setShow] = useState('everyone');
+  const [employeeId, setEmployeeId] = useState('');
   const [chosenId, choose] = useState(null);
   const totals = usePayDeliveryCountsQuery({ kind, period });
   useRefreshOnFocus(totals);
-  const query = usePayDeliveriesInfiniteQuery({ kind, period, show: show === 'everyone' ? undefined : show });
+  const query = usePayDeliveriesInfiniteQuery({
+    employeeId: employeeId || undefined,
+    kind,
+    period,
+    show: show === 'everyone' ? undefined : show,
+  });
   const counts = totals.currentData;
 
   return {
@@ -22,6 +28,8 @@ export default function useDeliveryReport(params) {
     counts,
     show,
     setShow,
+    employeeId,
+    setEmployeeId,
     query,
     chosen: itemsOf(query.currentData).find(({ id }) => id === chosenId),
     choose,

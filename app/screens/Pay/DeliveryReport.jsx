@@ -3,6 +3,7 @@ import { ExportButton } from '../../components/Files';
 import DeliveryRow from '../../components/Pay/DeliveryRow';
 import DeliverySheet from '../../components/Pay/DeliverySheet';
 import PeriodPager from '../../components/Pay/PeriodPager';
+import EmployeePicker from '../../components/People/EmployeePicker';
 import useDeliveryReport from '../../hooks/pay/useDeliveryReport';
 import { formatNumber } from '../../utils/format';
 
@@ -15,7 +16,8 @@ const GROUPS = {
 };
 
 export default function DeliveryReport({ route }) {
-  const { what, changeWhat, counts, show, setShow, query, chosen, choose } = useDeliveryReport(route.params);
+  const { what, changeWhat, counts, show, setShow, employeeId, setEmployeeId, query, chosen, choose } =
+    useDeliveryReport(route.params);
   const { everyone = 0, opened = 0, unopened = 0 } = counts ?? {};
 
   const header = (
@@ -35,11 +37,20 @@ export default function DeliveryReport({ route }) {
           />
         </Row>
       </Card>
-      <Chips
-        options={Object.entries(GROUPS).map(([value, label]) => ({ value, label, count: counts?.[value] }))}
-        value={show}
-        onChange={setShow}
+      <EmployeePicker
+        label="Find a person"
+        placeholder="Everyone"
+        includeLeavers
+        value={employeeId}
+        onChange={setEmployeeId}
       />
+      {!employeeId && (
+        <Chips
+          options={Object.entries(GROUPS).map(([value, label]) => ({ value, label, count: counts?.[value] }))}
+          value={show}
+          onChange={setShow}
+        />
+      )}
     </>
   );
 

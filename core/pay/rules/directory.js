@@ -68,6 +68,8 @@ function spellingsOf({ id, fullName }) {
   return orders.map((order) => [order.join(' '), id]);
 }
 
+const withoutPadding = (number) => number.replace(/(?<!\d)0+(?=\d)/g, '');
+
 /** `employees` are `{id, fullName, email, employeeNumber}`. Finders take folded text and answer its matches. */
 export function createDirectory(employees) {
   const numbers = employees
@@ -77,11 +79,16 @@ export function createDirectory(employees) {
   const findSpellings = phraseTable(employees.flatMap(spellingsOf));
   const names = new Map(employees.map(({ id, fullName }) => [id, fullName]));
   const owners = new Map(emails);
+  const numberOf = new Map(numbers.map(([number, id]) => [id, number]));
   return {
     findNumbers: phraseTable(numbers),
     findNumbersAndEmails: phraseTable([...numbers, ...emails]),
     findNames: (text) => findSpellings(nameWords(text).join(' ')),
     ownerOfEmail: (email) => owners.get(email),
+    hasNumber: (id) => numberOf.has(id),
+    /** Spreadsheets drop leading zeros, so "0042" in a PDF may be the "42" of the staff list. */
+    differsOnlyInZeros: (id, number) =>
+      numberOf.has(id) && withoutPadding(numberOf.get(id)) === withoutPadding(number),
     nameOf: (id) => names.get(id),
   };
 }

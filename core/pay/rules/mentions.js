@@ -1,5 +1,6 @@
 // Whom a text or a file's name mentions. A text is rows of cells, `{text, left, right}`, as laid out on the page.
 import { fold, hasLetter } from './directory.js';
+import { distinct } from './evidence.js';
 
 const STANDARD_LABELS = String.raw`(?:employee|staff)[\s._-]*(?:number|no|id)(?:\s+(?:number|no))?(?!\p{L})|(?:employee|staff)\s*#`;
 const EMAIL = /(?<![\p{L}\p{N}._%+'-])[\p{L}\p{N}._%+'-]+@[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)*/gu;
@@ -8,7 +9,6 @@ const AFTER_LABEL = /^[\s.:#=_()-]+/;
 const BOX_MARK = /^((\d{1,2}\p{L}?|\p{L})[.)]?\s)?$/u;
 const ROWS_BELOW_LABEL = 3;
 
-const distinct = (list) => [...new Set(list)];
 const idsOf = (matches) => distinct(matches.flatMap(({ ids }) => ids));
 
 export function labelPattern(typedLabel) {

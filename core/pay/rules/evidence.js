@@ -1,0 +1,63 @@
+// What the mentions in a text amount to, once the whole batch is known.
+
+// Someone whose name is on this many other people's statements is their signatory or manager.
+const SIGNED_FOR = 2;
+// An address on nearly everyone's statement is the one to write to with questions.
+const CONTACT_FOR = { least: 3, share: 0.8 };
+// More people than this on a page make it a list, whoever they are.
+const MOST_BYSTANDERS = 3;
+
+export const NO_MENTIONS = { hasText: false, numbers: [], unknown: [], emails: [], names: [], codes: [] };
+
+export const distinct = (list) => [...new Set(list)];
+export const only = (ids) => (ids.length === 1 ? ids[0] : undefined);
+export const holdsName = (text, id) => text.names.some(({ ids }) => ids.includes(id));
+
+export const confirms = (text, id) =>
+  holdsName(text, id) || [...text.numbers, ...text.emails, ...text.codes].includes(id);
+
+/** The people other than `ownerId` whom a text mentions without identifying them. A namesake is not another. */
+export const hintsBeside = (text, ownerId) =>
+  distinct([
+    ...text.names.flatMap(({ ids, isDistinctive }) => (isDistinctive && !ids.includes(ownerId) ? ids : [])),
+    ...text.codes.filter((id) => id !== ownerId),
+  ]);
+
+/** `sightings` are `[id, ownerId]`. Answers the ids seen with at least `least` different owners. */
+function recurring(sightings, least) {
+  const owners = new Map();
+  for (const [id, ownerId] of sightings) owners.set(id, (owners.get(id) ?? new Set()).add(ownerId));
+  return new Set([...owners].filter(([, seenWith]) => seenWith.size >= least).map(([id]) => id));
+}
+
+/** Gives each text its `identified` people and `hints(ownerId)`, less those who recur across the batch. */
+export function weighTexts(items) {
+  const peopleIn = ({ text, claimed = [] }) => distinct([...claimed, ...text.numbers, ...text.emails]);
+  const everyone = new Set(items.flatMap(peopleIn));
+  const contacts = recurring(
+    items.flatMap((item) => {
+      const people = peopleIn(item);
+      if (people.length !== 2) return [];
+      return item.text.emails.map((id) => [id, people.find((other) => other !== id)]);
+    }),
+    Math.max(CONTACT_FOR.least, CONTACT_FOR.share * (everyone.size - 1)),
+  );
+  const identifiedIn = (text) =>
+    distinct([...text.numbers, ...text.emails.filter((id) => !contacts.has(id))]);
+  const signatories = recurring(
+    items.flatMap(({ text, claimed = [] }) => {
+      const ownerId = only(distinct([...claimed, ...identifiedIn(text)]));
+      const hints = ownerId && confirms(text, ownerId) ? hintsBeside(text, ownerId) : [];
+      return hints.length > MOST_BYSTANDERS ? [] : hints.map((id) => [id, ownerId]);
+    }),
+    SIGNED_FOR,
+  );
+  return items.map(({ text }) => ({
+    ...text,
+    identified: identifiedIn(text),
+    hints(ownerId) {
+      const hints = hintsBeside(text, ownerId);
+      return hints.length > MOST_BYSTANDERS ? hints : hints.filter((id) => !signatories.has(id));
+    },
+  }));
+}
