@@ -57,7 +57,7 @@ export function describeCorrection(ctx, correction) {
 export function describePair(ctx, pair) {
   const { shift, pending, settled, proposed, worked } = pair;
   const { clockIn, clockOut, approved, automatic } = shift;
-  const correction = pending ?? approved ?? automatic;
+  const correction = pending ?? shift.pending ?? approved ?? automatic;
   const described = describeSpan(ctx, settled ?? proposed ?? worked);
   return Object.assign(described, {
     id: worked ? shift.id : pending.id,

@@ -15,7 +15,7 @@ const FIGURES = [
   'Unsettled hours',
   'Settled minutes',
   'Unsettled minutes',
-  'Days worked',
+  'Settled days',
   'Late days',
   'Missing clock-outs',
 ];
@@ -25,7 +25,7 @@ function figuresOf(pairs) {
   return [
     ...minutes.map((total) => (total / 60).toFixed(2)),
     ...minutes,
-    new Set(pairs.map(({ date }) => date)).size,
+    new Set(pairs.filter((pair) => pair.minutes > 0).map(({ date }) => date)).size,
     totalOf(pairs, 'late'),
     totalOf(pairs, 'missing'),
   ];

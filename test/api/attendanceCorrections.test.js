@@ -69,6 +69,7 @@ describeOnEachDatabase('time corrections', (server) => {
 
     const moved = await correct('NextTue 09:00', 'NextTue 12:00', { inEventId });
     assert.deepEqual(await totals(), [MONDAY, 480]);
+    assert.equal((await days())[0].pairs[0].status, 'awaiting_review');
     assert.deepEqual(hoursOf((await days('2027-03-08'))[1]), [0, 180]);
     await decideItem(manager, moved.id);
     assert.deepEqual(await totals(), ['2027-03-09', 180]);

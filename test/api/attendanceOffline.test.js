@@ -136,11 +136,27 @@ describeOnEachDatabase('events clocked offline', (server) => {
     assert.deepEqual(hoursOf((await days())[0]), [480, 0]);
   });
 
-  test('a phone that runs a day ahead keeps its shift, and does not block the next', async () => {
+  test('a phone that is a day ahead keeps each of its shifts, and does not block the next', async () => {
     const { clock, sync, days } = await createWorkplace(server);
-    await sync('in', 'Tue 08:00', 'Mon 19:00');
-    await sync('out', 'Tue 17:00', 'Mon 19:00');
-    assert.deepEqual(hoursOf((await days())[0]), [0, 540]);
+    for (const [index, time] of ['08:00', '12:00', '13:00', '17:00'].entries()) {
+      await sync(index % 2 ? 'out' : 'in', `Tue ${time}`, 'Mon 19:00');
+    }
+    assert.deepEqual((await days()).slice(0, 2).flatMap(hoursOf), [0, 480, 0, 0]);
     await clock('in', 'Tue 09:00');
+  });
+
+  test('a phone that is ahead is reviewed like one that is behind', async () => {
+    const { clock, sync, days } = await createWorkplace(server);
+    await clock('in', 'Mon 08:00');
+    await sync('out', 'Tue 17:00', 'Mon 22:00');
+    await sync('in', 'Wed 08:00', 'Tue 12:00');
+    await clock('out', 'Tue 17:00');
+    await clock('in', 'Wed 08:00');
+    await sync('out', 'Wed 17:10', 'Wed 17:00');
+    await sync('in', 'Thu 18:00', 'Thu 08:00');
+    await clock('out', 'Thu 17:00');
+    const week = (await days()).slice(0, 4);
+    assert.deepEqual(week.flatMap(hoursOf), [0, 540, 0, 540, 0, 550, 0, 540]);
+    assert.match(week[0].pairs[0].correction.reason, /clock was ahead/);
   });
 });

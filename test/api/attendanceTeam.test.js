@@ -96,7 +96,7 @@ describeOnEachDatabase("a team's attendance", (server) => {
         'Unsettled hours': '9.00',
         'Settled minutes': '460',
         'Unsettled minutes': '540',
-        'Days worked': '3',
+        'Settled days': '1',
         'Late days': '1',
         'Missing clock-outs': '1',
       },

@@ -95,7 +95,7 @@ export function toPairs(shifts, { today, dateOf }) {
 }
 
 export function statusOf({ shift, pending, missing, settled }) {
-  if (pending) return 'awaiting_review';
+  if (pending ?? shift.pending) return 'awaiting_review';
   if (shift.approved) return shift.approved.source === 'automatic' ? 'approved' : 'corrected';
   if (shift.automatic) return 'rejected';
   if (settled) return 'settled';

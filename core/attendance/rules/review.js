@@ -16,12 +16,21 @@ export const isOvernight = ({ from, to }, dateOf) => dateOf(from) !== dateOf(to)
 const isLongNight = (span, dateOf) =>
   minutesIn(span) > LONGEST_UNREVIEWED_NIGHT_MINUTES && isOvernight(span, dateOf);
 
-function phoneSpan({ clockIn, clockOut }) {
-  // Nothing happens after its own sync. Where a fast clock says so, the shift still keeps its length.
-  const ranAhead = clockIn.offline && clockOut.offline && phoneTimeOf(clockOut) > clockOut.at;
-  if (!ranAhead) return { from: clockIn.at, to: clockOut.at };
-  const length = Math.min(phoneTimeOf(clockOut) - phoneTimeOf(clockIn), DAY_MS);
-  return { from: Math.min(clockIn.at, clockOut.at - length), to: clockOut.at };
+const offlineEventsOf = ({ clockIn, clockOut }) => [clockIn, clockOut].filter(({ offline }) => offline);
+
+const aheadOfSync = (event) => phoneTimeOf(event) - Date.parse(event.serverTime);
+
+function phoneSpan(pair) {
+  // Nothing happens after its own sync. A phone that says so by days has the wrong date, and those are taken off.
+  const daysAhead = Math.max(
+    0,
+    ...offlineEventsOf(pair).map((event) => Math.round(aheadOfSync(event) / DAY_MS)),
+  );
+  const [from, to] = [pair.clockIn, pair.clockOut].map((event) =>
+    event.offline ? phoneTimeOf(event) - daysAhead * DAY_MS : event.at,
+  );
+  // Where the clock was reset in between, only the order of the two events is left to go by.
+  return from <= to && to - from <= DAY_MS ? { from, to } : { from: pair.clockIn.at, to: pair.clockOut.at };
 }
 
 /**
@@ -30,10 +39,13 @@ function phoneSpan({ clockIn, clockOut }) {
  */
 export function reviewFor(pair, dateOf) {
   const recorded = recordedSpan(pair);
-  const onPhone = phoneSpan(pair);
   const voidsShift = isLongNight(recorded, dateOf) || recorded.to - pair.clockIn.at > LATEST_CREDIBLE_SYNC_MS;
-  if (Math.max(recorded.from - onPhone.from, recorded.to - onPhone.to) > CLOCK_TOLERANCE_MS) {
-    return { span: onPhone, voidsShift, reason: 'Clocked offline. These are the times on the phone.' };
+  const gaps = offlineEventsOf(pair).map(aheadOfSync);
+  if (gaps.some((gap) => Math.abs(gap) > CLOCK_TOLERANCE_MS)) {
+    const reason = gaps.some((gap) => gap > CLOCK_TOLERANCE_MS)
+      ? 'Clocked offline, on a phone whose clock was ahead. Check these times.'
+      : 'Clocked offline. These are the times on the phone.';
+    return { span: phoneSpan(pair), voidsShift, reason };
   }
   return voidsShift ? { span: recorded, voidsShift, reason: 'An overnight shift of over 12 hours.' } : null;
 }
