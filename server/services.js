@@ -18,7 +18,7 @@ function createCrypto(signingKey) {
 }
 
 /** The application over Node's services. `close` ends its database connections. */
-export async function openApplication({ data, databaseUrl, clock = () => Date.now() }) {
+export async function openApplication({ data, databaseUrl, clock = () => Date.now(), newId = () => timeOrderedId() }) {
   const database = await openDatabase({ data, databaseUrl });
   try {
     const application = await createApplication({
@@ -26,7 +26,7 @@ export async function openApplication({ data, databaseUrl, clock = () => Date.no
       // Milliseconds since 1970.
       clock,
       // Lower-case hexadecimal that sorts by time of creation: lists are paged by it.
-      newId: () => timeOrderedId(),
+      newId,
       // Lets other requests in during long work.
       pause: () => setImmediate(),
       randomToken: () => randomBytes(32).toString('base64url'),

@@ -8,7 +8,7 @@ import { announceSignOut } from '../services/session';
 import tokenStore from '../services/tokenStore';
 import { preferencesChanged, selectPreferences } from './preferences';
 
-const SIGNED_OUT = { signInId: null, employee: null, company: null, passwordResetAt: null, expired: false };
+const SIGNED_OUT = { signInId: null, employee: null, company: null, codeUses: [], expired: false };
 
 // Too little of the token to be of use, but enough to tell whether the stored cache is this token's.
 const signInIdOf = (token) => token.slice(-6);

@@ -1,8 +1,11 @@
 import { DAY_MS } from '../common/dates.js';
 import { prepared, preparedOne } from '../database/prepared.js';
+import { updateRow } from '../database/rows.js';
 import { endSessionsOf } from './sessions.js';
 
 const CODE_LIFE_MS = 7 * DAY_MS;
+const RESET_NOTICE_MS = 30 * DAY_MS;
+const CODE_USES_KEPT = 5;
 
 // No 0, 1, I or O, which are misread. Twelve of these 32 are 60 bits.
 const CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -45,6 +48,22 @@ export const revokeCode = (ctx, employeeId) => saveCode(ctx, { id: employeeId })
 
 export const acceptsCode = (ctx, credentials, code) =>
   credentials.codeDigest === digestOfCode(ctx, code) && ctx.now <= credentials.codeExpiresAt;
+
+const codeUsesOf = (credentials) => JSON.parse(credentials.codeUses ?? '[]');
+
+export const noteCodeUse = (ctx, credentials) =>
+  updateRow(ctx, 'credentials', credentials.id, {
+    codeUses: [ctx.instant, ...codeUsesOf(credentials)].slice(0, CODE_USES_KEPT),
+  });
+
+/**
+ * When a password was set without the old one, newest first, for a month after a reset. The earlier ones matter most: someone whose
+ * account was taken with a code can get back in only with another.
+ */
+export function codeUsesToShow(ctx, credentials) {
+  const uses = codeUsesOf(credentials);
+  return uses.length > 1 && ctx.now - Date.parse(uses[0]) < RESET_NOTICE_MS ? uses : [];
+}
 
 /** Uses up any open code, and ends the person's other sign-ins. */
 export async function setPassword(ctx, employeeId, passwordHash) {

@@ -1,7 +1,6 @@
-import { DAY_MS } from '../common/dates.js';
 import { describeCompany } from '../company/records.js';
 import { lockCaller } from '../runtime/locks.js';
-import { findCredentials } from './credentials.js';
+import { codeUsesToShow, findCredentials } from './credentials.js';
 import { activateSchema, changePasswordSchema, setupSchema, signInSchema } from './schemas.js';
 import { endSession } from './sessions.js';
 import { prepareSetup, setUp } from './setup.js';
@@ -15,14 +14,11 @@ import {
   signIn,
 } from './signIn.js';
 
-const RESET_NOTICE_MS = 30 * DAY_MS;
-
 async function describeSession(ctx) {
-  const { passwordResetAt } = await findCredentials(ctx, ctx.caller.id);
   return {
     employee: ctx.caller,
     company: describeCompany(ctx.company, ctx.now),
-    passwordResetAt: ctx.now - Date.parse(passwordResetAt) < RESET_NOTICE_MS ? passwordResetAt : null,
+    codeUses: codeUsesToShow(ctx, await findCredentials(ctx, ctx.caller.id)),
   };
 }
 

@@ -1,7 +1,7 @@
 import { conflict, forbidden } from '../common/errors.js';
 import { createCompany } from '../company/creation.js';
 import { hasCompanies } from '../company/records.js';
-import { setPassword } from './credentials.js';
+import { noteCodeUse, setPassword } from './credentials.js';
 import { startSession } from './sessions.js';
 
 const SETUP_PURPOSE = 'first-run setup';
@@ -21,5 +21,6 @@ export async function setUp(ctx, { body, prepared }) {
   if (await hasCompanies(ctx)) throw conflict('This server is already set up. Sign in instead.');
   const admin = await createCompany(ctx, body);
   await setPassword(ctx, admin.id, prepared.passwordHash);
+  await noteCodeUse(ctx, { id: admin.id });
   return startSession(ctx, ctx.company, admin);
 }

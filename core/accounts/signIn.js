@@ -1,9 +1,8 @@
 // Hashing is slow, so each use case has two halves: `prepare…` before the transaction, and the rest in it.
 import { invalid, Refusal } from '../common/errors.js';
 import { findCompanyByCode } from '../company/records.js';
-import { updateRow } from '../database/rows.js';
 import { findEmployeeByEmail } from '../people/records.js';
-import { acceptsCode, findCredentials, setPassword } from './credentials.js';
+import { acceptsCode, findCredentials, noteCodeUse, setPassword } from './credentials.js';
 import { clearFailures, lockoutKey, requireUnlocked, settleTry } from './lockout.js';
 import { canSignIn, startSession } from './sessions.js';
 
@@ -57,10 +56,8 @@ export async function activate(ctx, { body, prepared }) {
   const { company, employee, credentials, key } = await requireCode(ctx, body);
   await setPassword(ctx, employee.id, prepared.passwordHash);
   await clearFailures(ctx, key);
-  if (credentials.passwordHash) {
-    await updateRow(ctx, 'credentials', employee.id, { passwordResetAt: ctx.instant });
-    ctx.audit({ action: 'Reset the password with a code' });
-  }
+  await noteCodeUse(ctx, credentials);
+  if (credentials.passwordHash) ctx.audit({ action: 'Reset the password with a code' });
   return startSession(ctx, company, employee);
 }
 

@@ -5,7 +5,7 @@ export const LIMITS = {
   jsonDepth: 8,
   attachmentBytes: 20 * MEGABYTE,
   adminFileBytes: 200 * MEGABYTE,
-  imagePixels: 64_000_000,
+  imagePixels: 66_000_000,
   pdfToSplitBytes: 50 * MEGABYTE,
   zipEntries: 10_000,
   zipUnpackedBytes: 1024 * MEGABYTE,

@@ -73,3 +73,12 @@ export function validateQuery(schema, query) {
     Object.fromEntries(given.map(([key, { type }]) => [key, QUERY_CASTS[type](query[key])])),
   );
 }
+
+/** A write must not go ahead as if a misspelt or empty `dryRun` had not been sent. */
+export function requireExactQuery(schema, query) {
+  for (const [key, value] of Object.entries(query)) {
+    if (value === undefined) continue;
+    if (!Object.hasOwn(schema?.fields ?? {}, key)) throw invalid({ [key]: 'Unknown parameter.' });
+    if (value === '') throw invalid({ [key]: 'Give it a value, or leave it out.' });
+  }
+}

@@ -54,7 +54,7 @@ export default async function people({ createTable, createIndex }) {
     passwordHash: 'text',
     codeDigest: 'text',
     codeExpiresAt: 'bigint',
-    passwordResetAt: 'text',
+    codeUses: 'text',
   });
 
   await createTable('sessions', {

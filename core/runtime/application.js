@@ -1,7 +1,7 @@
 import { authenticate, readIdentity } from '../accounts/sessions.js';
 import { notFound, Refusal } from '../common/errors.js';
 import { record } from '../common/fields.js';
-import { isStorable, validate, validateQuery } from '../common/validation.js';
+import { isStorable, requireExactQuery, validate, validateQuery } from '../common/validation.js';
 import { applyMigrations } from '../migrations/index.js';
 import { approvalKinds, operations } from '../operations.js';
 import { requireAccess } from './access.js';
@@ -29,6 +29,7 @@ const prepareDatabase = ({ database, randomToken }) =>
 
 function readInput(operation, { params = {}, query = {}, body, upload }) {
   if (!Object.values(params).every(isStorable)) throw notFound();
+  if (operation.method !== 'GET') requireExactQuery(operation.query, query);
   const hasBody = operation.method !== 'GET' && (operation.body || body !== undefined);
   return {
     params,

@@ -2,11 +2,20 @@ import stringify from 'safe-stable-stringify';
 import { conflict, invalid } from '../common/errors.js';
 import { LIMITS } from '../common/limits.js';
 import { preparedOne } from '../database/prepared.js';
-import { insertRow } from '../database/rows.js';
 
 const findAnswer = preparedOne((db, p) =>
   db.selectFrom('idempotencyKeys').selectAll().where('id', '=', p.id),
 );
+
+const saveAnswer = preparedOne((db, p) =>
+  db
+    .insertInto('idempotencyKeys')
+    .values({ id: p.id, bodyDigest: p.bodyDigest, status: p.status, answer: p.answer, createdAt: p.createdAt })
+    .onConflict((clash) => clash.doNothing())
+    .returning('status'),
+);
+
+const keyReused = () => conflict('This Idempotency-Key was already used with another body.', 'idempotency_key_reused');
 
 /** What identifies a repeat of this request, or null where it carries no key. Only digests are stored. */
 export function repeatKeyOf(ctx, operation, key, { params, query, body, upload }) {
@@ -26,18 +35,14 @@ export function repeatKeyOf(ctx, operation, key, { params, query, body, upload }
 export async function findEarlierAnswer(ctx, repeatKey) {
   const earlier = repeatKey && (await findAnswer(ctx, repeatKey));
   if (!earlier) return null;
-  if (earlier.bodyDigest !== repeatKey.bodyDigest) {
-    throw conflict('This Idempotency-Key was already used with another body.', 'idempotency_key_reused');
-  }
+  if (earlier.bodyDigest !== repeatKey.bodyDigest) throw keyReused();
   return { status: earlier.status, body: JSON.parse(earlier.answer) };
 }
 
 const withoutCodes = (key, value) => (key === 'inviteCode' ? null : value);
 
-export const rememberAnswer = (ctx, repeatKey, { status, body }) =>
-  insertRow(ctx, 'idempotencyKeys', {
-    ...repeatKey,
-    status,
-    answer: JSON.stringify(body, withoutCodes),
-    createdAt: ctx.instant,
-  });
+export async function rememberAnswer(ctx, repeatKey, { status, body }) {
+  const answer = JSON.stringify(body, withoutCodes);
+  // Bodies that name different people hold different locks, so another may have taken the key meanwhile.
+  if (!(await saveAnswer(ctx, { ...repeatKey, status, answer, createdAt: ctx.instant }))) throw keyReused();
+}

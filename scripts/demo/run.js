@@ -1,6 +1,6 @@
-import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { v7 as timeOrderedId } from 'uuid';
 import { runServer } from '../../server/runServer.js';
 import { createCompany, PASSWORD } from '../../test/support/company.js';
 import { ROOT } from '../support/install.js';
@@ -22,7 +22,7 @@ async function seedSampleCompany(server) {
   }
   const [employee, ...colleagues] = staff;
   const { today } = await admin.get('/time');
-  for (const feature of FEATURES.filter((name) => existsSync(new URL(`${name}.js`, import.meta.url)))) {
+  for (const feature of FEATURES) {
     await (await import(`./${feature}.js`)).seed({ admin, manager, employee, colleagues, today, server });
   }
   return { admin, manager, employee };
@@ -33,11 +33,19 @@ export async function runDemo() {
   const data = join(ROOT, 'demo-data');
   await rm(data, { recursive: true, force: true });
   let seedTime = null;
+  let idsMade = 0;
+  const clock = () => seedTime ?? Date.now();
+  // Lists are in the order of their ids, so a back-dated record needs a back-dated id.
+  const newId = () => {
+    idsMade += 1;
+    return timeOrderedId({ msecs: clock(), seq: idsMade });
+  };
   const server = await runServer({
     data,
     host: '127.0.0.1',
     port: Number(process.env.PORT ?? 8080),
-    clock: () => seedTime ?? Date.now(),
+    clock,
+    newId,
   });
   const setTime = (instant) => {
     seedTime = instant && new Date(instant).getTime();

@@ -1,8 +1,7 @@
-import { existsSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { createConnection } from '../../core/database/connection.js';
 import { applyMigrations, readVersion } from '../../core/migrations/index.js';
-import { sqlitePathIn } from '../database/open.js';
+import { requireExistingDatabase, sqlitePathIn } from '../database/open.js';
 import { openPostgres } from '../database/postgres.js';
 import { executorOf } from '../database/sqlite.js';
 import { listTables, readPostgresTable, readSqliteTable, writeTable } from './copyTables.js';
@@ -40,8 +39,7 @@ export async function takeSnapshot({ data, databaseUrl }, path) {
     return withPostgres(databaseUrl, (database) =>
       database.snapshot((source) => copyFromPostgres(source, path)),
     );
-  if (!existsSync(sqlitePathIn(data)))
-    throw new Error(`There is no database in ${data}. Check --data and --database-url.`);
+  requireExistingDatabase({ data });
   return withSqlite(sqlitePathIn(data), { fileMustExist: true }, (handle) =>
     handle.prepare('vacuum into ?').run(path),
   );

@@ -6,6 +6,7 @@ import { createCompany } from '../../core/company/creation.js';
 import { findCompanyByCode } from '../../core/company/records.js';
 import { newCompanySchema } from '../../core/company/schemas.js';
 import { findEmployeeByEmail } from '../../core/people/records.js';
+import { requireExistingDatabase } from '../database/open.js';
 import { openApplication } from '../services.js';
 
 async function printCode({ data, databaseUrl, json }, makeCode) {
@@ -34,8 +35,9 @@ export function companyCreate({ code, name, timezone, currency, adminEmail, admi
   return printCode(options, (application) => addCompany(application, details));
 }
 
-export const invite = ({ company: code, email, ...options }) =>
-  printCode(options, async (application) => {
+export function invite({ company: code, email, ...options }) {
+  requireExistingDatabase(options);
+  return printCode(options, async (application) => {
     const company = await findCompanyByCode(application.reading(), code);
     if (!company) throw notFound('company');
     return application.write({ company }, async (ctx) => {
@@ -49,3 +51,4 @@ export const invite = ({ company: code, email, ...options }) =>
       return issueCode(ctx, employee.id);
     });
   });
+}

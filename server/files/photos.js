@@ -20,9 +20,11 @@ function refuseDamaged() {
 /** Answers the photo without its metadata, where a position may be, or null if it has none. */
 export async function stripPhoto(path) {
   const photo = sharp(path, { limitInputPixels: false, failOn: 'error' });
-  const { width, height, format, exif, xmp, iptc, comments } = await photo.metadata().catch(refuseDamaged);
-  if (width * height > LIMITS.imagePixels) {
-    throw tooLarge(`This photo is over the limit of ${LIMITS.imagePixels / 1e6} megapixels.`);
+  const { width, height, channels, depth, format, exif, xmp, iptc, comments } = await photo.metadata().catch(refuseDamaged);
+  // The limit is for three bytes a pixel. Transparency or deep colour lowers it, as memory is what it guards.
+  const pixelLimit = (LIMITS.imagePixels * 3) / Math.max(3, channels * (depth === 'uchar' ? 1 : 2));
+  if (width * height > pixelLimit) {
+    throw tooLarge(`This photo is over the limit of ${Math.floor(pixelLimit / 1e6)} megapixels.`);
   }
   const inTurn = width * height > SMALL_PHOTO_PIXELS ? largePhotos : smallPhotos;
   // A PNG can keep its metadata after the pixels, where reading the header does not find it.

@@ -71,10 +71,7 @@ export async function openFileStore(folder) {
       }
     },
 
-    async mediaTypeOf(upload) {
-      const { fileTypeFromFile } = await import('file-type');
-      return (await fileTypeFromFile(upload.path))?.mime;
-    },
+    mediaTypeOf: async (upload) => (await import('./mediaType.js')).readMediaType(upload.path),
 
     /** Stores an upload, a photo without its metadata, and answers the stored size. */
     async keep(id, upload, mediaType) {

@@ -67,15 +67,28 @@ describeOnEachDatabase('accounts', (server) => {
   it('resets a password with a code once, ends other sign-ins and tells the person', async () => {
     const { admin, hire } = await server.createCompany();
     const person = await hire();
-    assert.equal((await person.get('/session')).passwordResetAt, null);
+    assert.deepEqual((await person.get('/session')).codeUses, []);
     const { inviteCode } = await admin.post(`/employees/${person.id}/invite`);
     await assertRefused(activate(person, inviteCode, 'too short'), 422, { field: 'password' });
 
     const { body } = await activate(person, inviteCode.toLowerCase().replaceAll('-', ' '));
-    assert.ok((await createClient(server.url, body.token).get('/session')).passwordResetAt);
+    assert.equal((await createClient(server.url, body.token).get('/session')).codeUses.length, 2);
     await assertRefused(person.try.get('/session'), 401);
     await assertRefused(activate(person, inviteCode), 401, WRONG);
     await assertRefused(signIn(person.companyCode, person.email), 401);
+  });
+
+  it('shows a reset by someone else after the person has reset again', async () => {
+    const days = ['2027-03-01', '2027-03-02', '2027-03-05'].map((date) => `${date}T09:00:00.000Z`);
+    await server.setTime(days[0]);
+    const { admin, hire } = await server.createCompany();
+    const person = await hire();
+    let token;
+    for (const day of days.slice(1)) {
+      await server.setTime(day);
+      ({ token } = (await activate(person, (await admin.post(`/employees/${person.id}/invite`)).inviteCode)).body);
+    }
+    assert.deepEqual((await createClient(server.url, token).get('/session')).codeUses, days.toReversed());
   });
 
   it('lets a code expire after 7 days', async () => {

@@ -89,6 +89,27 @@ describeOnEachDatabase('API conventions', (server) => {
     );
   });
 
+  it('does not write when dryRun is misspelt or empty', async () => {
+    const { admin } = await server.createCompany();
+    const sheet = 'Full name,Email\nEli Novak,eli@example.com\n';
+    for (const query of ['dryRun', 'dryrun=true', 'dryRun=1']) {
+      await assertRefused(admin.try.upload(sheet, 'staff.csv', `/employees/import?${query}`), 422);
+    }
+    await assertRefused(admin.try.post('/employees?dryRun=true', person(1)), 422, { field: 'dryRun' });
+    assert.equal((await admin.get('/employees')).items.length, 1);
+  });
+
+  it('refuses one of two parallel requests that share a key and name different people', async () => {
+    const { admin, hireTeam } = await server.createCompany();
+    const people = Object.values(await hireTeam());
+    const type = await admin.post('/leave/types', { name: 'Annual', allowHalfDay: true, requiresAttachment: false });
+    const adjustment = { leaveTypeId: type.id, year: 2040, days: 1, reason: 'Worked a holiday' };
+    for (const key of ['a', 'b', 'c', 'd']) {
+      const adjust = ({ id }) => admin.try.post('/leave/adjustments', { ...adjustment, employeeId: id }, { 'idempotency-key': key });
+      assert.deepEqual((await Promise.all(people.map(adjust))).map(({ status }) => status).sort(), [201, 409]);
+    }
+  });
+
   it('describes every operation in /openapi.json', async () => {
     const { paths } = await server.anonymous.get('/openapi.json');
     assert.equal(Object.values(paths).flatMap(Object.keys).length, server.application.operations.length);

@@ -23,6 +23,7 @@ describeOnEachDatabase('files', (server) => {
     const { body, headers } = await download(admin, fileId);
     assert.deepEqual(body, pdf);
     assert.equal(headers.get('cache-control'), 'no-store');
+    assert.equal((await admin.upload(Buffer.concat([Buffer.from('\ufeff\r\n'), pdf]))).mediaType, mediaType);
     await assertRefused(admin.try.upload('<script>alert(1)</script>', 'photo.png'), 422, { field: 'file' });
   });
 
