@@ -18,7 +18,12 @@ function createCrypto(signingKey) {
 }
 
 /** The application over Node's services. `close` ends its database connections. */
-export async function openApplication({ data, databaseUrl, clock = () => Date.now(), newId = () => timeOrderedId() }) {
+export async function openApplication({
+  data,
+  databaseUrl,
+  clock = () => Date.now(),
+  newId = () => timeOrderedId(),
+}) {
   const database = await openDatabase({ data, databaseUrl });
   try {
     const application = await createApplication({

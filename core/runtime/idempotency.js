@@ -10,12 +10,19 @@ const findAnswer = preparedOne((db, p) =>
 const saveAnswer = preparedOne((db, p) =>
   db
     .insertInto('idempotencyKeys')
-    .values({ id: p.id, bodyDigest: p.bodyDigest, status: p.status, answer: p.answer, createdAt: p.createdAt })
+    .values({
+      id: p.id,
+      bodyDigest: p.bodyDigest,
+      status: p.status,
+      answer: p.answer,
+      createdAt: p.createdAt,
+    })
     .onConflict((clash) => clash.doNothing())
     .returning('status'),
 );
 
-const keyReused = () => conflict('This Idempotency-Key was already used with another body.', 'idempotency_key_reused');
+const keyReused = () =>
+  conflict('This Idempotency-Key was already used with another body.', 'idempotency_key_reused');
 
 /** What identifies a repeat of this request, or null where it carries no key. Only digests are stored. */
 export function repeatKeyOf(ctx, operation, key, { params, query, body, upload }) {

@@ -11,4 +11,5 @@ const paddedPdf = {
   },
 };
 
-export const readMediaType = async (path) => (await fileTypeFromFile(path, { customDetectors: [paddedPdf] }))?.mime;
+export const readMediaType = async (path) =>
+  (await fileTypeFromFile(path, { customDetectors: [paddedPdf] }))?.mime;

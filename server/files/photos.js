@@ -20,7 +20,9 @@ function refuseDamaged() {
 /** Answers the photo without its metadata, where a position may be, or null if it has none. */
 export async function stripPhoto(path) {
   const photo = sharp(path, { limitInputPixels: false, failOn: 'error' });
-  const { width, height, channels, depth, format, exif, xmp, iptc, comments } = await photo.metadata().catch(refuseDamaged);
+  const { width, height, channels, depth, format, exif, xmp, iptc, comments } = await photo
+    .metadata()
+    .catch(refuseDamaged);
   // The limit is for three bytes a pixel. Transparency or deep colour lowers it, as memory is what it guards.
   const pixelLimit = (LIMITS.imagePixels * 3) / Math.max(3, channels * (depth === 'uchar' ? 1 : 2));
   if (width * height > pixelLimit) {

@@ -86,7 +86,9 @@ describeOnEachDatabase('accounts', (server) => {
     let token;
     for (const day of days.slice(1)) {
       await server.setTime(day);
-      ({ token } = (await activate(person, (await admin.post(`/employees/${person.id}/invite`)).inviteCode)).body);
+      ({ token } = (
+        await activate(person, (await admin.post(`/employees/${person.id}/invite`)).inviteCode)
+      ).body);
     }
     assert.deepEqual((await createClient(server.url, token).get('/session')).codeUses, days.toReversed());
   });

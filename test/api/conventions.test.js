@@ -102,11 +102,19 @@ describeOnEachDatabase('API conventions', (server) => {
   it('refuses one of two parallel requests that share a key and name different people', async () => {
     const { admin, hireTeam } = await server.createCompany();
     const people = Object.values(await hireTeam());
-    const type = await admin.post('/leave/types', { name: 'Annual', allowHalfDay: true, requiresAttachment: false });
+    const type = await admin.post('/leave/types', {
+      name: 'Annual',
+      allowHalfDay: true,
+      requiresAttachment: false,
+    });
     const adjustment = { leaveTypeId: type.id, year: 2040, days: 1, reason: 'Worked a holiday' };
     for (const key of ['a', 'b', 'c', 'd']) {
-      const adjust = ({ id }) => admin.try.post('/leave/adjustments', { ...adjustment, employeeId: id }, { 'idempotency-key': key });
-      assert.deepEqual((await Promise.all(people.map(adjust))).map(({ status }) => status).sort(), [201, 409]);
+      const adjust = ({ id }) =>
+        admin.try.post('/leave/adjustments', { ...adjustment, employeeId: id }, { 'idempotency-key': key });
+      assert.deepEqual(
+        (await Promise.all(people.map(adjust))).map(({ status }) => status).sort(),
+        [201, 409],
+      );
     }
   });
 

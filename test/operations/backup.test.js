@@ -89,7 +89,10 @@ describeOnEachDatabase('backup and restore', (server) => {
   it('neither backs up nor invites from a folder without a database', async (test) => {
     const { data, flags } = await storageFor(test);
     assert.match((await runCli('backup', join(data, 'backup'), ...flags)).stderr, /no database/);
-    assert.match((await runCli('invite', '--company', 'acme', '--email', 'a@b.c', ...flags)).stderr, /no database/);
+    assert.match(
+      (await runCli('invite', '--company', 'acme', '--email', 'a@b.c', ...flags)).stderr,
+      /no database/,
+    );
     assert.deepEqual(await readdir(data), []);
   });
 
