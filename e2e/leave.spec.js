@@ -5,7 +5,12 @@ import { button, fill, shown, test } from './support/leave.js';
 
 test('the statement explains a balance, and leads to its requests', async ({ page, scene, open }) => {
   await scene.closeYear(2026);
-  await scene.admin.post('/leave/adjustments', { ...scene.own, year: 2027, days: 1.25, reason: 'Weekend work' });
+  await scene.admin.post('/leave/adjustments', {
+    ...scene.own,
+    year: 2027,
+    days: 1.25,
+    reason: 'Weekend work',
+  });
   await scene.take('2027-02-08', '2027-02-10');
   await scene.apply('2027-06-07');
   await open(scene.employee, 'leave');
@@ -16,13 +21,19 @@ test('the statement explains a balance, and leads to its requests', async ({ pag
   await expect(shown(page, '7 Jun 2027')).toBeVisible();
 
   await page.getByRole('button', { name: /12.25 remaining/ }).click();
-  for (const text of ['Carried from 2026', '+1.25', '−3', '12.25 days']) await expect(shown(page, text)).toBeVisible();
+  for (const text of ['Carried from 2026', '+1.25', '−3', '12.25 days'])
+    await expect(shown(page, text)).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: /8 – 10 Feb 2027/ }).click();
   await expect(shown(page, 'Approved by Mei Tan')).toBeVisible();
 });
 
-test('the form counts days and names a clash without asking the server', async ({ page, context, scene, open }) => {
+test('the form counts days and names a clash without asking the server', async ({
+  page,
+  context,
+  scene,
+  open,
+}) => {
   await scene.admin.post('/holidays', { date: '2027-02-08', name: 'Lunar New Year' });
   await scene.take('2027-02-11');
   await open(scene.employee, 'leave/apply');
@@ -32,7 +43,13 @@ test('the form counts days and names a clash without asking the server', async (
 
   await fill(page, { 'Start date': '2027-02-05', 'End date': '2027-02-10' });
   await page.getByLabel('On the first day').selectOption('pm');
-  for (const text of ['2.5 days', '6.5 remaining', 'Fri 5 Feb (afternoon)', 'Mon 8 Feb, Lunar New Year', '2 days off'])
+  for (const text of [
+    '2.5 days',
+    '6.5 remaining',
+    'Fri 5 Feb (afternoon)',
+    'Mon 8 Feb, Lunar New Year',
+    '2 days off',
+  ])
     await expect(shown(page, text)).toBeVisible();
   await fill(page, { 'End date': '2027-02-11' });
   await expect(page.getByRole('alert')).toHaveText(/overlaps the approved Annual request for 11 Feb 2027/);
@@ -42,7 +59,12 @@ test('the form counts days and names a clash without asking the server', async (
     await expect(shown(page, text)).toBeVisible();
 });
 
-test('a draft with its attachment outlasts going offline and a restart', async ({ page, context, scene, open }) => {
+test('a draft with its attachment outlasts going offline and a restart', async ({
+  page,
+  context,
+  scene,
+  open,
+}) => {
   await scene.addType({ name: 'Sick', defaultDays: 14, requiresAttachment: true });
   await open(scene.employee, 'leave/apply');
   await page.getByRole('radio', { name: 'Sick' }).click();
@@ -55,7 +77,9 @@ test('a draft with its attachment outlasts going offline and a restart', async (
   await button(page, 'Add attachment').click();
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /Choose a file/ }).click();
-  await (await chooser).setFiles({ name: 'note.pdf', mimeType: 'application/pdf', buffer: await samplePdf('Note') });
+  await (
+    await chooser
+  ).setFiles({ name: 'note.pdf', mimeType: 'application/pdf', buffer: await samplePdf('Note') });
   await expect(shown(page, 'note.pdf')).toBeVisible();
   await button(page, 'Submit').click();
   await expect(page.getByText(/You are offline.*draft is saved/)).toBeVisible();
@@ -91,13 +115,17 @@ test('pending leave is cancelled at once, and approved leave on request', async 
 
 test('the approver and the team see who is away, but not why', async ({ page, scene, open, openAs }) => {
   const colleague = await scene.hire({ fullName: 'Priya Raman', approverId: scene.manager.id });
-  const away = await colleague.post('/leave/requests', scene.asking('2027-02-10', '2027-02-12', { reason: 'Surgery' }));
+  const away = await colleague.post(
+    '/leave/requests',
+    scene.asking('2027-02-10', '2027-02-12', { reason: 'Surgery' }),
+  );
   await decideItem(scene.manager, away.id);
   await scene.apply('2027-02-08', '2027-02-10');
 
   const manager = await openAs(scene.manager, 'approvals');
   await manager.getByRole('button', { name: /Eli Novak/ }).click();
-  for (const text of ['10 days', '7 days', 'Priya Raman', 'Wed 10 Feb']) await expect(shown(manager, text)).toBeVisible();
+  for (const text of ['10 days', '7 days', 'Priya Raman', 'Wed 10 Feb'])
+    await expect(shown(manager, text)).toBeVisible();
   await expectAccessible(manager);
 
   await open(scene.employee, 'leave/team');

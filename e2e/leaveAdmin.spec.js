@@ -61,7 +61,11 @@ test('an admin previews the year end and runs it, twice', async ({ page, scene, 
   expect((await scene.balance()).carried).toBe(3);
 });
 
-test('an admin reviews public holidays, edits the list and confirms the recount', async ({ page, scene, open }) => {
+test('an admin reviews public holidays, edits the list and confirms the recount', async ({
+  page,
+  scene,
+  open,
+}) => {
   const request = await scene.take('2027-03-22', '2027-03-26');
   await open(scene.admin, 'admin/holidays');
   await button(page, 'Load them for your country').click();
@@ -107,7 +111,8 @@ test("an admin records, shortens and cancels someone's leave", async ({ page, sc
   await button(page, 'Cancel leave').click();
   await fill(page, { Reason: 'Wrong person' });
   await button(page, 'Yes, cancel it').click();
-  for (const text of ['Cancelled', 'Phoned in', 'Back early', 'Wrong person']) await expect(shown(page, text)).toBeVisible();
+  for (const text of ['Cancelled', 'Phoned in', 'Back early', 'Wrong person'])
+    await expect(shown(page, text)).toBeVisible();
   await button(page, 'Back').click();
   await expect(shown(page, '10 remaining')).toBeVisible();
 });

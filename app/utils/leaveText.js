@@ -32,7 +32,7 @@ export function formatRuns(dates) {
   );
 }
 
-export const formatMonthDay = (monthDay) => formatDate(`2000-${monthDay}`).replace(' 2000', '');
+export const formatMonthDay = (monthDay) => formatDate(`2000-${monthDay}`).split(' ', 2).join('\u00A0');
 
 export const describeExpiring = ({ expiring, expiresOn }) =>
   `${describeDays(expiring)} ${expiring === 1 ? 'expires' : 'expire'} after ${formatMonthDay(expiresOn.slice(5))}`;

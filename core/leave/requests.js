@@ -9,17 +9,35 @@ import { toRequest, withStatus } from './ledger.js';
 import { assessRequest } from './rules/assessment.js';
 import { STATUSES } from './rules/slots.js';
 
-export const namedRequests = (db) =>
+// A list leaves out `dates`, which is most of a request's size.
+const LISTED_COLUMNS = [
+  'id',
+  'employeeId',
+  'leaveTypeId',
+  'status',
+  'startDate',
+  'endDate',
+  'startHalf',
+  'endHalf',
+  'days',
+  'reason',
+  'attachmentId',
+  'decidedBy',
+  'remark',
+  'createdAt',
+].map((column) => `leaveRequests.${column}`);
+
+const listedRequests = (db) =>
   db
     .selectFrom('leaveRequests')
     .innerJoin('leaveTypes', 'leaveTypes.id', 'leaveTypeId')
-    .selectAll('leaveRequests')
-    .select('leaveTypes.name as leaveTypeName');
+    .select([...LISTED_COLUMNS, 'leaveTypes.name as leaveTypeName']);
+
+export const namedRequests = (db) => listedRequests(db).select('dates');
 
 const listWith = (filter) =>
-  pagedList((db, p) => namedRequests(db).where('employeeId', '=', p.employeeId).$call(filter), {
+  pagedList((db, p) => listedRequests(db).where('employeeId', '=', p.employeeId).$call(filter), {
     idColumn: 'leaveRequests.id',
-    toItem: toRequest,
   });
 
 const listAll = listWith((query) => query);

@@ -16,7 +16,12 @@ export async function fill(page, values) {
 /** Adds `scene`, a `leaveScene`, and `open(person, path)`, which signs in with the browser's date set alike. */
 export const test = base.extend({
   scene: async ({ server }, use) =>
-    use(await leaveScene(server, { now: NOW, type: { defaultDays: 10, carryCapDays: 5, carryExpiresOn: '03-31' } })),
+    use(
+      await leaveScene(server, {
+        now: NOW,
+        type: { defaultDays: 10, carryCapDays: 5, carryExpiresOn: '03-31' },
+      }),
+    ),
   async open({ page }, use) {
     await page.clock.setSystemTime(NOW);
     await use((person, path) => signIn(page, person, path));

@@ -130,8 +130,7 @@ async function assertAgrees({ employee, annual, balance }, model, today) {
       figures.available,
     );
   }
-  const held = (await employee.get('/leave/requests')).items
-    .filter(isHolding)
+  const held = (await employee.get('/leave/planner')).ledger.requests
     .flatMap(({ dates }) => dates)
     .flatMap((day) => (day.part === 'full' ? ['am', 'pm'] : [day.part]).map((half) => `${day.date} ${half}`));
   assert.equal(new Set(held).size, held.length);

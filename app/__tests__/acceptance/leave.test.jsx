@@ -39,7 +39,11 @@ test('acceptance 2: Leave over balance refused', async () => {
 
 test('acceptance 3: Leave approval', async () => {
   const { employee, leaveType } = await start();
-  await employee.post('/leave/requests', { leaveTypeId: leaveType.id, startDate: MONDAY, endDate: '2031-03-12' });
+  await employee.post('/leave/requests', {
+    leaveTypeId: leaveType.id,
+    startDate: MONDAY,
+    endDate: '2031-03-12',
+  });
   await renderApp({ path: '/leave' });
   expect(await screen.findByText('10 before pending')).toBeOnTheScreen();
 

@@ -1,10 +1,10 @@
 import { Row, Text } from '../common';
 
-// `entries` are `{mark, label}`; false ones are left out.
-export default function Legend({ entries, ...rest }) {
+// `entries` are `{mark, label}`.
+export default function Legend({ entries, justify }) {
   return (
-    <Row wrap style={{ rowGap: 2 }} {...rest}>
-      {entries.filter(Boolean).map(({ mark, label }) => (
+    <Row wrap justify={justify} style={{ rowGap: 2, flexShrink: 1 }}>
+      {entries.map(({ mark, label }) => (
         <Row key={label} gap={6}>
           {mark}
           <Text variant="caption" tone="secondary">

@@ -18,7 +18,7 @@ import {
   Stack,
   StatusPill,
 } from '../common';
-import BalanceCards from './BalanceCards';
+import Balances from './Balances';
 import DateTile from './DateTile';
 import YearPager from './YearPager';
 
@@ -60,7 +60,7 @@ export default function Overview({ employeeId, mainAction, notice }) {
       footer={<Button icon="add" {...mainAction} />}
     >
       {notice}
-      <Columns>
+      <Columns weights={[2, 3]}>
         <Section
           title="Balances"
           action={
@@ -70,7 +70,7 @@ export default function Overview({ employeeId, mainAction, notice }) {
           }
         >
           <QueryView query={balances} skeleton={<Skeleton height={140} />}>
-            {({ items }) => <BalanceCards balances={items} employeeId={employeeId} />}
+            {({ items }) => <Balances balances={items} employeeId={employeeId} />}
           </QueryView>
         </Section>
         <Section

@@ -7,7 +7,7 @@ import Legend from './Legend';
 
 const HOLIDAY = <Icon name="sunny" size="xs" tone="info" />;
 const KINDS = {
-  asked: { tone: 'accent', label: 'This request' },
+  asked: { tone: 'accent', label: 'Chosen' },
   approved: { tone: 'success', label: 'Approved' },
   pending: { tone: 'warning', label: 'Pending' },
 };

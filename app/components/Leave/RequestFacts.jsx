@@ -16,7 +16,9 @@ export default function RequestFacts({ request, showsName = false }) {
       <DetailRow label="Length" strong value={describeDays(request.days)} />
       <DetailRow label="Days counted">
         {formatRuns(request.dates).map((run) => (
-          <Text key={run}>{run}</Text>
+          <Text key={run} style={{ alignSelf: 'flex-end' }}>
+            {run}
+          </Text>
         ))}
       </DetailRow>
       {!!request.reason && <DetailRow label="Reason" value={request.reason} />}

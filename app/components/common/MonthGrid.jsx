@@ -24,6 +24,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     borderWidth: 1,
   },
+  joinsEarlier: { borderTopStartRadius: 0, borderBottomStartRadius: 0 },
+  joinsLater: { borderTopEndRadius: 0, borderBottomEndRadius: 0 },
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', color: 'transparent' },
   number: { minWidth: 26, paddingVertical: SPACING.xs, borderRadius: RADIUS.pill, overflow: 'hidden' },
 });
@@ -49,7 +51,7 @@ export default function MonthGrid({
   const drawDay = (_, index) => {
     const date = `${month}-${String(index + 1).padStart(2, '0')}`;
     const isSelected = Boolean(selected) && date >= selected && date <= selectedUntil;
-    const isEnd = date === selected || date === selectedUntil;
+    const isAlone = isSelected && selected === selectedUntil;
     const spoken = [formatLongDate(date), date === today && 'today', describeDay?.(date)];
     return (
       <Day
@@ -64,8 +66,10 @@ export default function MonthGrid({
         style={[
           styles.column,
           styles.day,
-          { borderColor: isEnd ? colors.accent : 'transparent' },
+          { borderColor: isAlone ? colors.accent : 'transparent' },
           isSelected && { backgroundColor: colors.accentTint },
+          isSelected && date !== selected && styles.joinsEarlier,
+          isSelected && date !== selectedUntil && styles.joinsLater,
           index === 0 && { marginStart: `${(getISODay(first) - 1) * COLUMN_PERCENT}%` },
         ]}
       >
@@ -98,7 +102,7 @@ export default function MonthGrid({
           </Text>
         ))}
       </Row>
-      <Row wrap gap="none" align="stretch">
+      <Row wrap gap="none" align="stretch" style={{ rowGap: SPACING.xxs }}>
         {Array.from({ length: getDaysInMonth(first) }, drawDay)}
       </Row>
     </Stack>

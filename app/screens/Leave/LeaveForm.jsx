@@ -22,7 +22,7 @@ function Application({ planner, stored }) {
       <TextField
         label="Reason"
         multiline
-        hint="Your colleagues never see this."
+        hint="Only your approvers and admins see this."
         {...plan.form.field('reason')}
       />
     </RequestEditor>

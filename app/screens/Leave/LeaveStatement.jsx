@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { Banner, Button, Card, DetailRow, Grid, QueryView, Screen, Section } from '../../components/common';
 import AdjustmentSheet from '../../components/Leave/AdjustmentSheet';
-import BalanceBar from '../../components/Leave/BalanceBar';
-import BalanceFigure from '../../components/Leave/BalanceFigure';
+import BalanceSummary from '../../components/Leave/BalanceSummary';
 import EntitlementSheet from '../../components/Leave/EntitlementSheet';
 import StatementLine from '../../components/Leave/StatementLine';
 import YearPager from '../../components/Leave/YearPager';
@@ -19,8 +18,8 @@ export default function LeaveStatement({ route }) {
   const [year, setYear] = useYearParam();
   const [sheet, setSheet] = useState(null);
   const query = useLeaveStatementQuery({ leaveTypeId, year, employeeId });
-  const { name, employeeName, unlimited = true } = query.currentData ?? {};
-  useHeader({ title: name && (employeeId ? `${name} · ${employeeName}` : name) });
+  const { employeeName, unlimited = true } = query.currentData ?? {};
+  useHeader({ title: employeeId && employeeName });
   const OpenSheet = SHEETS[sheet];
 
   const adminActions = !!employeeId && !unlimited && (
@@ -37,8 +36,7 @@ export default function LeaveStatement({ route }) {
         {(statement) => (
           <>
             <Card>
-              <BalanceFigure balance={statement} />
-              <BalanceBar balance={statement} height={12} />
+              <BalanceSummary balance={statement} />
             </Card>
             {statement.expiring > 0 && (
               <Banner
