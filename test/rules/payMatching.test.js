@@ -100,6 +100,18 @@ describe('matching a file', () => {
     ]);
   });
 
+  it('does not let a signatory’s name confirm a stray digit', () => {
+    const scans = [1, 2].map((count) => [`scan (${count}).pdf`, 'Mr E Novak\nPerson 1, Director']);
+    assert.deepEqual(files(numbered, ...scans), ['unnamed_file p1', 'unnamed_file p2']);
+    assert.deepEqual(files(numbered, ['scan (1).pdf', 'Mr E Novak\nSigned: Person 1']), ['unnamed_file p1']);
+    const dated = [12, 7, 1].map((number) => [
+      `${number}_2026-1.pdf`,
+      `Person ${number}\nStaff No ${number}\nPerson 1, Director`,
+    ]);
+    assert.deepEqual(files(numbered, ...dated), ['p12', 'p7', 'p1']);
+    assert.deepEqual(files(numbered, ['7_A.pdf', 'Person 7'], ['7_B.pdf', 'Person 7']), ['p7', 'p7']);
+  });
+
   it('overlooks a signatory, except where the statement may be the signatory’s own', () => {
     const signed = [
       ['E12.pdf', 'Eli Novak\nAda Lim'],
@@ -133,6 +145,12 @@ describe('matching pages', () => {
     ['Sent to P12@ACME.com.', 'p12'],
     ['ann.p12@acme.com p12@acme.com.au', 'unnamed_page'],
     ['Person 12', 'suggested p12'],
+    ['Employee ID|:|16', 'p16'],
+    ['Mr A Leaver\nQueries: p12@acme.com', 'unnamed_page'],
+    ['Mr A Leaver\nSigned: Person 12', 'unnamed_page'],
+    ['Employee No|Pay\n12|9.00\n999|8.00', 'unknown_number'],
+    ['Employee No|Pay\n7|9.00\n7|8.00\n|7.00\n|6.00\nSubtotal|30.00\n16|5.00', 'several_people'],
+    ['Employee No|Year\n7|2026\nBox|Pay\n12|5.00', 'p7'],
     ['Person 12\nEmployee No 0012', 'suggested p12'],
     ['Person 12\nEmployee No 1200', 'unknown_number p12'],
     ['Person 12 p12@acme.com\nEmployee No 999', 'unknown_number'],
@@ -158,6 +176,11 @@ describe('matching pages', () => {
     const paired = [2, 3, 4].map((other) => `p1@acme.com p${other}@acme.com`);
     const entries = pages(numbered, [...paired, 'p5@acme.com', 'p6@acme.com']);
     assert.deepEqual(entries.slice(0, 3), ['1-1 several_people', '2-2 several_people', '3-3 several_people']);
+  });
+
+  it('gives nothing to someone who is on every page, when the real numbers are not understood', () => {
+    const texts = [1, 2, 3].map((number) => `Personalnummer ${number}\nRückfragen an Person 9, p9@acme.com`);
+    assert.deepEqual(pages(numbered, texts), ['1-1 unnamed_page', '2-2 unnamed_page', '3-3 unnamed_page']);
   });
 
   it('keeps consecutive pages together, and lets unnamed ones follow only by choice', () => {

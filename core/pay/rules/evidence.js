@@ -7,14 +7,25 @@ const CONTACT_FOR = { least: 3, share: 0.8 };
 // More people than this on a page make it a list, whoever they are.
 const MOST_BYSTANDERS = 3;
 
-export const NO_MENTIONS = { hasText: false, numbers: [], unknown: [], emails: [], names: [], codes: [] };
+export const NO_MENTIONS = {
+  hasText: false,
+  numbers: [],
+  unknown: [],
+  emails: [],
+  issuers: [],
+  names: [],
+  codes: [],
+};
 
 export const distinct = (list) => [...new Set(list)];
 export const only = (ids) => (ids.length === 1 ? ids[0] : undefined);
-export const holdsName = (text, id) => text.names.some(({ ids }) => ids.includes(id));
+export const holdsName = (text, id) =>
+  !text.issuers.includes(id) && text.names.some(({ ids }) => ids.includes(id));
 
 export const confirms = (text, id) =>
-  holdsName(text, id) || [...text.numbers, ...text.emails, ...text.codes].includes(id);
+  holdsName(text, id) ||
+  [...text.numbers, ...text.codes].includes(id) ||
+  (text.emails.includes(id) && !text.issuers.includes(id));
 
 /** The people other than `ownerId` whom a text mentions without identifying them. A namesake is not another. */
 export const hintsBeside = (text, ownerId) =>
@@ -30,6 +41,24 @@ function recurring(sightings, least) {
   return new Set([...owners].filter(([, seenWith]) => seenWith.size >= least).map(([id]) => id));
 }
 
+/**
+ * Whoever is mentioned on every statement that mentions anyone cannot be told from its issuer. They become one
+ * of its `issuers`, except where a labelled number, or an item's `vouchedFor`, says that it is their own.
+ */
+export function markIssuers(items) {
+  const mentionedIn = ({ emails, names }) => distinct([...emails, ...names.flatMap(({ ids }) => ids)]);
+  const [first, ...rest] = items
+    .map(({ text }) => [...mentionedIn(text), ...text.numbers])
+    .filter((ids) => ids.length > 0);
+  const everywhere = rest.length > 0 ? first.filter((id) => rest.every((ids) => ids.includes(id))) : [];
+  return items.map(({ text, vouchedFor = [] }) => ({
+    ...text,
+    issuers: distinct([...text.issuers, ...everywhere.filter((id) => !vouchedFor.includes(id))]).filter(
+      (id) => !text.numbers.includes(id),
+    ),
+  }));
+}
+
 /** Gives each text its `identified` people and `hints(ownerId)`, less those who recur across the batch. */
 export function weighTexts(items) {
   const peopleIn = ({ text, claimed = [] }) => distinct([...claimed, ...text.numbers, ...text.emails]);
@@ -42,8 +71,10 @@ export function weighTexts(items) {
     }),
     Math.max(CONTACT_FOR.least, CONTACT_FOR.share * (everyone.size - 1)),
   );
-  const identifiedIn = (text) =>
-    distinct([...text.numbers, ...text.emails.filter((id) => !contacts.has(id))]);
+  function identifiedIn(text) {
+    const ids = distinct([...text.numbers, ...text.emails.filter((id) => !contacts.has(id))]);
+    return ids.every((id) => text.issuers.includes(id)) ? [] : ids;
+  }
   const signatories = recurring(
     items.flatMap(({ text, claimed = [] }) => {
       const ownerId = only(distinct([...claimed, ...identifiedIn(text)]));
@@ -56,7 +87,8 @@ export function weighTexts(items) {
     ...text,
     identified: identifiedIn(text),
     hints(ownerId) {
-      const hints = hintsBeside(text, ownerId);
+      // An issuer is never suggested, though beside an owner they still raise doubt.
+      const hints = hintsBeside(text, ownerId).filter((id) => ownerId || !text.issuers.includes(id));
       return hints.length > MOST_BYSTANDERS ? hints : hints.filter((id) => !signatories.has(id));
     },
   }));

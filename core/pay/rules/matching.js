@@ -1,5 +1,14 @@
 // Decides whose each file or page is. Any doubt holds it back: a wrong guess gives one person another's pay.
-import { confirms, distinct, hintsBeside, holdsName, NO_MENTIONS, only, weighTexts } from './evidence.js';
+import {
+  confirms,
+  distinct,
+  hintsBeside,
+  holdsName,
+  markIssuers,
+  NO_MENTIONS,
+  only,
+  weighTexts,
+} from './evidence.js';
 import { findInFileName } from './mentions.js';
 import { heldBack } from './problems.js';
 
@@ -46,7 +55,8 @@ function judgePage(text, directory) {
 /** `texts` holds what each page of one PDF mentions. Answers entries with `firstPage` and `lastPage`. */
 export function matchPages(directory, texts, { unnamedPagesFollow = false } = {}) {
   const entries = [];
-  for (const [index, text] of weighTexts(texts.map((page) => ({ text: page }))).entries()) {
+  const asItems = (pages) => pages.map((text) => ({ text }));
+  for (const [index, text] of weighTexts(asItems(markIssuers(asItems(texts)))).entries()) {
     const verdict = judgePage(text, directory);
     const before = entries.at(-1)?.employeeId;
     // Even a signatory's name stops a page from following: the page may be the signatory's own statement.
@@ -103,8 +113,15 @@ function judgeFile(file, directory) {
 
 /** `files` are `{name, folder, text, isLocked}`. Answers one verdict for each, in order. */
 export function matchFiles(directory, files) {
-  const items = files.map(({ name, folder, text = NO_MENTIONS, isLocked }) => {
-    const inName = findInFileName(directory, name);
+  const inNames = files.map(({ name }) => findInFileName(directory, name));
+  const texts = markIssuers(
+    files.map(({ text = NO_MENTIONS }, index) => ({
+      text,
+      vouchedFor: [...inNames[index].sure, ...inNames[index].leading],
+    })),
+  );
+  const items = files.map(({ folder, isLocked }, index) => {
+    const [text, inName] = [texts[index], inNames[index]];
     const claimed = distinct([...inName.sure, ...inName.unsure.filter((id) => holdsName(text, id))]);
     return { text, isLocked, inName, claimed, inFolder: findInFileName(directory, folder ?? '') };
   });

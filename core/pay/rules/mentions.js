@@ -7,7 +7,10 @@ const EMAIL = /(?<![\p{L}\p{N}._%+'-])[\p{L}\p{N}._%+'-]+@[\p{L}\p{N}-]+(?:\.[\p
 const AFTER_LABEL = /^[\s.:#=_()-]+/;
 // Nothing, or what numbers a box on a form: "d", "12a.".
 const BOX_MARK = /^((\d{1,2}\p{L}?|\p{L})[.)]?\s)?$/u;
-const ROWS_BELOW_LABEL = 3;
+const ROWS_TO_FIRST_VALUE = 3;
+// What follows these words in a cell is about whoever issued the statement, not about its owner.
+const ASIDE =
+  /\b(quer(y|ies)|questions?|[ei]nquir(y|ies)|please contact|contact us|signed|signatory|signature|(prepared|issued|approved|authori[sz]ed) by|manager:).*/;
 
 const idsOf = (matches) => distinct(matches.flatMap(({ ids }) => ids));
 
@@ -26,10 +29,10 @@ function numberAtStart(directory, given) {
   const [match] = directory.findNumbers(text);
   // "12,500.00" and "12/04/2026" are not employee 12.
   if (match?.start === 0 && !/^[.,:/-]\d/.test(text.slice(match.end))) {
-    return { ids: match.ids, rest: text.slice(match.end) };
+    return { ids: match.ids };
   }
   const unknown = /^\S*\d\S*|^\p{L}{1,4} \d+$/u.exec(text)?.[0];
-  return unknown && { ids: [], unknown, rest: text.slice(unknown.length) };
+  return unknown && { ids: [], unknown };
 }
 
 /** Another cell is a label's value unless it is itself a numbered caption, such as "1 Wages, tips". */
@@ -39,51 +42,75 @@ function numberInCell(directory, cell) {
   return isCaption ? undefined : number;
 }
 
-/** A label's value follows it in its cell, or in the next cell, or stands below it, as in a table. */
-function numbersAfterLabel(directory, rows, { row, column, rest }) {
-  const label = rows[row][column];
-  const beside = rest.replace(AFTER_LABEL, '')
-    ? numberAtStart(directory, rest)
-    : numberInCell(directory, rows[row][column + 1]);
-  if (beside) return [beside];
+/** Every number in the column under a label, down to the next caption: a list of staff has many. */
+function numbersBelow(directory, rowsBelow, label) {
+  const numbers = [];
+  for (const [distance, cells] of rowsBelow.entries()) {
+    if (numbers.length === 0 && distance >= ROWS_TO_FIRST_VALUE) break;
+    const cell = cells.find(({ left, right }) => left < label.right && right > label.left);
+    if (!cell || (numbers.length > 0 && cell.text.includes('total'))) continue;
+    const number = numberInCell(directory, cell);
+    const isAmountOrDate = numbers.length > 0 && /\d[.,/]\d/.test(number?.unknown);
+    if (!number || isAmountOrDate) break;
+    numbers.push(number);
+  }
+  return numbers;
+}
 
-  const below = rows
-    .slice(row + 1, row + 1 + ROWS_BELOW_LABEL)
-    .map((cells) => cells.find(({ left, right }) => left < label.right && right > label.left))
-    .filter(Boolean)
-    .map((cell) => numberInCell(directory, cell));
-  // In a cell that holds several headings there is no telling which value is whose.
-  const isOwnCell = !rest.replace(AFTER_LABEL, '') && label.startsWithLabel;
-  if (!below[0] || !isOwnCell) return [];
-  return [below[0], ...(below[1]?.ids.length ? [below[1]] : [])];
+/** A label's value follows it in its cell, or in the next cell, or stands below it, as in a table. */
+function numbersAfterLabel(directory, rows, { row, column, start, rest }) {
+  const label = rows[row][column];
+  if (rest.replace(AFTER_LABEL, '')) return numberAtStart(directory, rest) ?? [];
+  // In a cell that holds several headings there is no telling which value below is whose.
+  const isOwnCell = BOX_MARK.test(label.text.slice(0, start));
+  return (
+    numberInCell(directory, rows[row][column + 1]) ??
+    (isOwnCell ? numbersBelow(directory, rows.slice(row + 1), label) : [])
+  );
 }
 
 /**
  * `numbers` (after a label) and `emails` identify people; `unknown` are labelled numbers of nobody on the staff.
  * `names` and `codes` (unlabelled numbers with a letter in them) only ever confirm, suggest or raise doubt.
+ * `issuers` are mentioned only as whom to ask, or as who signed.
  */
 export function findInText(directory, pageRows, labels = labelPattern()) {
   const rows = pageRows.map((cells) =>
-    cells.map((cell) => {
-      const text = fold(cell.text);
-      return { ...cell, text, startsWithLabel: BOX_MARK.test(text.split(labels)[0]) };
-    }),
+    cells
+      .map((cell) => ({ ...cell, text: fold(cell.text) }))
+      .filter(({ text }) => text.replace(AFTER_LABEL, '')),
   );
   const labelled = rows.flatMap((cells, row) =>
     cells.flatMap(({ text }, column) =>
       [...text.matchAll(labels)].flatMap((label) =>
-        numbersAfterLabel(directory, rows, { row, column, rest: text.slice(label.index + label[0].length) }),
+        numbersAfterLabel(directory, rows, {
+          row,
+          column,
+          start: label.index,
+          rest: text.slice(label.index + label[0].length),
+        }),
       ),
     ),
   );
-  const text = rows.map((cells) => cells.map((cell) => cell.text).join(' ')).join('\n');
+  const joined = (partOf) => rows.map((cells) => cells.map((cell) => partOf(cell.text)).join(' ')).join('\n');
+  const emailsIn = (some) =>
+    distinct((some.match(EMAIL) ?? []).flatMap((email) => directory.ownerOfEmail(email) ?? []));
+  const text = joined((cell) => cell);
   const withoutEmails = text.replace(EMAIL, ' @ ');
   const names = directory.findNames(withoutEmails);
+  const emails = emailsIn(text);
+  const body = joined((cell) => cell.replace(ASIDE, ''));
+  const mentioned = distinct([...emails, ...idsOf(names)]);
+  const inBody =
+    body === text
+      ? mentioned
+      : [...emailsIn(body), ...idsOf(directory.findNames(body.replace(EMAIL, ' @ ')))];
   return {
     hasText: /[\p{L}\p{N}]/u.test(text),
     numbers: idsOf(labelled),
     unknown: distinct(labelled.flatMap(({ unknown }) => unknown ?? [])),
-    emails: distinct((text.match(EMAIL) ?? []).flatMap((email) => directory.ownerOfEmail(email) ?? [])),
+    emails,
+    issuers: mentioned.filter((id) => !inBody.includes(id)),
     // Each is the list of the people who share that name.
     names: names.map(({ ids, phrase }) => ({ ids, isDistinctive: phrase.includes(' ') })),
     codes: idsOf(
