@@ -23,7 +23,10 @@ async function fill(page, values) {
 
 const goHome = (page) => page.goto('/app/');
 
-test('from an empty server to an employee’s first leave request, claim and clock-in', async ({ page, server }) => {
+test('from an empty server to an employee’s first leave request, claim and clock-in', async ({
+  page,
+  server,
+}) => {
   await server.setTime(NOW);
   await page.clock.setSystemTime(NOW);
 

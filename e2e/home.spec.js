@@ -14,7 +14,7 @@ test('Home refreshes when it is returned to, and opens on what it last knew', as
   await publishOne(scene.admin, scene.employee);
   await page.getByRole('tab', { name: 'Home' }).click();
   await expect(shown(page, 'Recent decisions')).toBeVisible();
-  await expect(shown(page, /New documents?/)).toBeVisible();
+  await expect(shown(page, 'New pay documents')).toBeVisible();
   await expectAccessible(page);
 
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('approved');

@@ -6,7 +6,11 @@ import { button, field, shown } from './support/claims.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
 import { chooseSheet, downloadCsv } from './support/people.js';
 
-test('an admin adds a person, whose invite link opens activation filled in', async ({ page, context, company }) => {
+test('an admin adds a person, whose invite link opens activation filled in', async ({
+  page,
+  context,
+  company,
+}) => {
   const { admin } = company;
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   const site = await admin.post('/sites', HEAD_OFFICE);

@@ -80,6 +80,7 @@ export const operations = [
     summary: 'Issue one-time codes to the staff who have not activated, as a CSV file',
     action: 'Exported one-time codes',
     access: 'admin',
+    // The answer is nothing but codes, so it is never stored for a repeat.
     carriesPassword: true,
     body: invitesSchema,
     run: (ctx, { body }) => inviteMany(ctx, body),

@@ -27,7 +27,11 @@ export async function storeStaffChanges(ctx, staffChanges) {
     for (const change of chunk.filter(({ before }) => before)) await storeChange(ctx, change);
     await reserveNumbers(ctx, chunk);
     await updateWords(ctx, chunk);
-    if (staffChanges.length > PEOPLE_BETWEEN_PAUSES) await ctx.pause();
+    if (staffChanges.length > PEOPLE_BETWEEN_PAUSES) {
+      // Left for the end, the audit rows of a large import would be one long stretch of work.
+      await ctx.saveAudit({});
+      await ctx.pause();
+    }
   }
   await rerouteOpenSteps(ctx, staffChanges);
 }

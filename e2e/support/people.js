@@ -12,5 +12,8 @@ export async function chooseSheet(page, buffer, buttonName = 'Choose a file') {
 export async function downloadCsv(page, buttonName) {
   const downloading = page.waitForEvent('download');
   await button(page, buttonName).click();
-  return Papa.parse(await readFile(await (await downloading).path(), 'utf8'), { header: true, skipEmptyLines: true });
+  return Papa.parse(await readFile(await (await downloading).path(), 'utf8'), {
+    header: true,
+    skipEmptyLines: true,
+  });
 }

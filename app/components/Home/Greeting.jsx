@@ -1,20 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { SPACING } from '../../constants';
 import useCompanyTime from '../../hooks/useCompanyTime';
 import useSession from '../../hooks/useSession';
 import { formatDay } from '../../utils/format';
-import { Avatar, Card, IconButton, Row, Stack, Text } from '../common';
+import { Avatar, Badge, Card, IconButton, Row, Stack, Text } from '../common';
+
+const CORNER = { position: 'absolute', top: -SPACING.xs, end: -SPACING.xxs, pointerEvents: 'none' };
 
 function greetingAt(hour) {
   if (hour >= 5 && hour < 12) return 'Good morning';
   return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
 }
 
-export default function Greeting() {
+export default function Greeting({ approvalsWaiting }) {
   const navigation = useNavigation();
   const { employee, company, isAdmin } = useSession();
   const { today } = useCompanyTime();
   return (
-    <Card>
+    <Card style={{ marginTop: SPACING.sm }}>
       <Row>
         <Avatar name={employee.fullName} size={48} />
         <Stack grow gap="xxs">
@@ -28,14 +32,29 @@ export default function Greeting() {
             {`${formatDay(today)} · ${company.name}`}
           </Text>
         </Stack>
-        {isAdmin && (
-          <IconButton
-            icon="options-outline"
-            label="Manage the company"
-            variant="outline"
-            onPress={() => navigation.navigate('AdminConsole')}
-          />
-        )}
+        <Row gap="none">
+          {approvalsWaiting > 0 && (
+            <View>
+              <IconButton
+                icon="notifications-outline"
+                label={`Decide what waits for you: ${approvalsWaiting}`}
+                variant="outline"
+                onPress={() => navigation.navigate('Approvals')}
+              />
+              <View aria-hidden style={CORNER}>
+                <Badge count={approvalsWaiting} />
+              </View>
+            </View>
+          )}
+          {isAdmin && (
+            <IconButton
+              icon="options-outline"
+              label="Manage the company"
+              variant="outline"
+              onPress={() => navigation.navigate('AdminConsole')}
+            />
+          )}
+        </Row>
       </Row>
     </Card>
   );

@@ -8,25 +8,31 @@ import SetupPrompt from '../../components/Home/SetupPrompt';
 import Shortcuts from '../../components/Home/Shortcuts';
 import HomeBalances from '../../components/Leave/HomeBalances';
 import HomeDocuments from '../../components/Pay/HomeDocuments';
+import { SPACING } from '../../constants';
+import useLayout from '../../hooks/useLayout';
 import { useHomeQuery } from '../../services/api/home';
 
 export default function Home() {
   const query = useHomeQuery();
+  const { isWide } = useLayout();
   return (
     <Screen gap="lg" onRefresh={query.refetch}>
-      <Greeting />
+      <Greeting approvalsWaiting={query.data?.approvalsWaiting} />
       <ResetNotice />
       <QueryView query={query} skeleton={<HomeSkeleton />}>
         {(home) => (
           <>
             <SetupPrompt setup={home.setup} />
             <Columns weights={[3, 2]}>
-              <Stack gap="xxl">
+              <Stack gap="lg">
                 <HomeClock home={home} />
-                <Shortcuts />
-                <HomeBalances home={home} />
+                {!isWide && <Shortcuts />}
+                <Stack style={{ paddingTop: SPACING.sm }}>
+                  <HomeBalances home={home} />
+                </Stack>
               </Stack>
               <Stack gap="xxl">
+                {isWide && <Shortcuts />}
                 <HomeApprovals home={home} />
                 <HomeDocuments home={home} />
               </Stack>

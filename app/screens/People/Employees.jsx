@@ -11,6 +11,7 @@ import {
 import useEmployeeList from '../../hooks/people/useEmployeeList';
 import useCompanyTime from '../../hooks/useCompanyTime';
 import useHeader from '../../hooks/useHeader';
+import useLayout from '../../hooks/useLayout';
 import { roleName, standingOf } from '../../utils/peopleWording';
 
 const STATUSES = [
@@ -33,6 +34,7 @@ const NO_LEAVERS = {
 export default function Employees({ navigation }) {
   const { text, setText, status, setStatus, search, query, isAlone } = useEmployeeList();
   const { today } = useCompanyTime();
+  const { isWide } = useLayout();
   const importStaff = () => navigation.navigate('StaffImport');
   useHeader({
     actions: [
@@ -44,14 +46,17 @@ export default function Employees({ navigation }) {
   const drawEmployee = (employee) => {
     const { id, fullName, employeeNumber, role, email } = employee;
     const standing = standingOf(employee, today);
+    const pill = standing && <StatusPill {...standing} />;
     return (
       <ListRow
         leading={<Avatar name={fullName} />}
         title={fullName}
         subtitle={[employeeNumber, role !== 'employee' && roleName(role), email].filter(Boolean).join(' · ')}
-        trailing={standing && <StatusPill {...standing} />}
+        trailing={isWide && pill}
         onPress={() => navigation.navigate('Employee', { id })}
-      />
+      >
+        {!isWide && pill}
+      </ListRow>
     );
   };
 

@@ -8,7 +8,6 @@ import { fold } from '../words.js';
 const ROLE_SYNONYMS = new Map([
   ['staff', 'employee'],
   ['manager', 'approver'],
-  ['administrator', 'admin'],
 ]);
 
 const daysSchema = record({ days: days() });
