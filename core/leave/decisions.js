@@ -11,7 +11,7 @@ import { requireType } from './types.js';
 async function othersAwayDuring(ctx, employee, request) {
   const asked = new Map(request.dates.map(({ date, part }) => [date, part]));
   const coincides = ({ date, part }) => asked.has(date) && sharedPart(asked.get(date), part);
-  return (await listTeamAbsences(ctx, employee, request.startDate, request.endDate))
+  return (await listTeamAbsences(ctx, employee, { from: request.startDate, to: request.endDate }))
     .map((person) => ({ ...person, dates: person.dates.filter(coincides) }))
     .filter(({ employeeId, dates }) => employeeId !== employee.id && dates.length > 0);
 }

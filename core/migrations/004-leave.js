@@ -60,7 +60,7 @@ export default async function leave({ createTable, createIndex }) {
   });
   await createIndex('leaveByEmployee', 'leaveRequests', ['employeeId', 'id']);
   await createIndex('leaveByEnd', 'leaveRequests', ['employeeId', 'endDate']);
-  await createIndex('leaveByStatus', 'leaveRequests', ['companyId', 'status', 'endDate']);
+  await createIndex('leaveByStatus', 'leaveRequests', ['companyId', 'status', 'endDate', 'id']);
 
   // Those with no manager are one team in the calendar.
   await createIndex('employeesWithoutApprover', 'employees', ['companyId', 'approverId'], {

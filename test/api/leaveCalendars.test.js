@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { addDays } from '../../core/common/dates.js';
 import { assertRefused } from '../support/client.js';
 import { assertHas, leaveScene } from '../support/leave.js';
 import { describeOnEachDatabase } from '../support/suite.js';
@@ -71,6 +72,18 @@ describeOnEachDatabase('holidays and the recount', (server) => {
     assert.equal((await read(emptied)).status, 'cancelled');
     assert.match((await read(running)).trail.at(-1).notes[0].text, /Recounted from 4 days/);
     assert.deepEqual((await admin.get('/leave/recount')).items, []);
+  });
+
+  it('finds every touched request, past one page and for one person', async () => {
+    const { admin, employee, manager, apply } = await leaveScene(server, { type: { unlimited: true } });
+    for (let week = 0; week < 260; week += 1)
+      await apply(addDays('2027-02-04', 7 * week), addDays('2027-02-05', 7 * week));
+    await admin.patch('/settings', { workdays: [1, 2, 3, 4] });
+    const countFor = async (id) => (await admin.get(`/leave/recount?employeeId=${id}`)).items.length;
+    assert.deepEqual(
+      [await countFor(''), await countFor(employee.id), await countFor(manager.id)],
+      [260, 260, 0],
+    );
   });
 
   it('holds back a recount that would overdraw', async () => {

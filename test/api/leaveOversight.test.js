@@ -47,6 +47,34 @@ describeOnEachDatabase('leave seen by others', (server) => {
     assert.doesNotMatch(JSON.stringify(seen), new RegExp(`Surgery|Annual|${annual.id}`));
   });
 
+  it("leaves a crowd of peers out of a manager's calendar", async () => {
+    const { admin, manager, hire, asking, take } = await leaveScene(server);
+    await admin.patch(`/employees/${manager.id}`, { approverId: admin.id });
+    const peer = await hire({ fullName: 'Noor Aziz', approverId: admin.id });
+    await admin.post('/leave/records', { ...asking('2027-02-08'), employeeId: peer.id, remark: 'Agreed' });
+    await take('2027-02-09');
+    const namesAway = async () => (await manager.get('/leave/team')).people.map(({ fullName }) => fullName);
+    assert.deepEqual(await namesAway(), ['Eli Novak', 'Noor Aziz']);
+    for (let index = 0; index < 50; index += 1)
+      await admin.post('/employees', {
+        fullName: 'Peer',
+        email: `${index}@example.com`,
+        approverId: admin.id,
+      });
+    assert.deepEqual(await namesAway(), ['Eli Novak']);
+  });
+
+  it("gives back a leaver's days after their last, and keeps those before", async () => {
+    const { admin, employee, manager, take, apply } = await leaveScene(server);
+    await take('2027-01-28', '2027-02-03', { startHalf: 'pm' });
+    await apply('2027-03-01');
+    await admin.patch(`/employees/${employee.id}`, { active: false, endDate: '2027-02-01' });
+    const [later, straddling] = (await admin.get(`/leave/requests?employeeId=${employee.id}`)).items;
+    assertHas(straddling, { status: 'approved', startHalf: 'pm', endDate: '2027-02-01', days: 2.5 });
+    assert.equal(later.status, 'cancelled');
+    assert.deepEqual((await manager.get('/approvals')).items, []);
+  });
+
   it('lets an admin record, shorten and cancel leave, each with a reason in the trail', async () => {
     const { admin, employee, asking, read, apply, balance } = await leaveScene(server);
     const record = { ...asking('2027-01-11', '2027-01-15'), employeeId: employee.id, remark: 'Phoned in' };

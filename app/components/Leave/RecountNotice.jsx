@@ -5,9 +5,10 @@ import { plural } from '../../utils/format';
 import { Banner, itemsOf } from '../common';
 
 // For admins, wherever holidays or working days are changed. It draws nothing while no request is touched.
-export default function RecountNotice() {
+// `employeeId` narrows it to one person.
+export default function RecountNotice({ employeeId }) {
   const navigation = useNavigation();
-  const query = useRecountQuery();
+  const query = useRecountQuery({ employeeId });
   useRefreshOnFocus(query);
   const { length } = itemsOf(query.data);
   if (length === 0) return null;
@@ -16,7 +17,10 @@ export default function RecountNotice() {
       tone="warning"
       title={`The calendar has changed under ${plural(length, 'leave request')}`}
       message="Requests keep their days until you confirm a recount."
-      action={{ title: 'Review the recount', onPress: () => navigation.navigate('LeaveRecount') }}
+      action={{
+        title: 'Review the recount',
+        onPress: () => navigation.navigate('LeaveRecount', { employeeId }),
+      }}
     />
   );
 }

@@ -28,7 +28,12 @@ function Faces({ people }) {
   );
 }
 
-export default function TeamMonth({ team: { people, holidays, workdays }, month, onMonthChange, today }) {
+export default function TeamMonth({
+  team: { people, holidays, workdays, withoutPeers },
+  month,
+  onMonthChange,
+  today,
+}) {
   const [picked, setPicked] = useState(null);
   const day = picked?.startsWith(month) ? picked : null;
   const holidayOn = (date) => holidays.find((holiday) => holiday.date === date);
@@ -56,6 +61,7 @@ export default function TeamMonth({ team: { people, holidays, workdays }, month,
       </Card>
       <Section
         title={day ? formatLongDate(day) : `Away in ${formatMonth(month)}`}
+        description={withoutPeers && 'You, your manager and those who report to you'}
         action={day ? { title: 'Whole month', onPress: () => setPicked(null) } : undefined}
       >
         <Card divided>

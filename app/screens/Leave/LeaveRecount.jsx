@@ -28,8 +28,8 @@ const drawRequest = ({ employeeName, leaveTypeName, days, newDays, problem, ...p
   </ListRow>
 );
 
-export default function LeaveRecount() {
-  const query = useRecountQuery();
+export default function LeaveRecount({ route }) {
+  const query = useRecountQuery({ employeeId: route.params?.employeeId });
   const [send, { isLoading, error }] = useRunRecountMutation();
   const requestIds = itemsOf(query.data)
     .filter(({ problem }) => !problem)

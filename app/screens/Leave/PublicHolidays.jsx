@@ -65,7 +65,7 @@ export default function PublicHolidays() {
       {!!countryField.value && <QueryView query={suggestions}>{drawRows}</QueryView>}
       <Text variant="caption" tone="secondary">
         Check these against the official list: dates that follow the moon or a decree can move. The data is
-        from the date-holidays project, under CC BY-SA 3.0.
+        from the date-holidays project, under CC BY-SA 4.0.
       </Text>
     </Screen>
   );

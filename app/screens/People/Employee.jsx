@@ -18,7 +18,7 @@ export default function Employee({ navigation, route }) {
         {(employee) => (
           <>
             <EmployeeHeading employee={employee} />
-            <RecountNotice />
+            <RecountNotice employeeId={id} />
             <Columns weights={[2, 3]}>
               <EmployeeActions employee={employee} />
               <EmployeeDetails employee={employee} />

@@ -1,4 +1,4 @@
-import { name, pageQuery, queryOf, year } from '../../common/fields.js';
+import { id, name, pageQuery, queryOf, year } from '../../common/fields.js';
 import { addHolidays, listPlaces, pageOfHolidays, removeHoliday, suggestHolidays } from '../holidays.js';
 import { previewRecount, runRecount } from '../recount.js';
 import { holidayBatchSchema, holidaySchema, recountSchema } from '../schemas.js';
@@ -61,7 +61,8 @@ export default [
     path: '/leave/recount',
     summary: 'Open and future requests whose days differ under the present calendar',
     access: 'admin',
-    run: previewRecount,
+    query: queryOf({ employeeId: id() }),
+    run: (ctx, { query }) => previewRecount(ctx, query),
   },
   {
     method: 'POST',
