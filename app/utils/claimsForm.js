@@ -22,6 +22,11 @@ const slotOf = (key) => `f${[...key].map((character) => character.codePointAt(0)
 
 export const fieldName = ({ key }) => `fields.${slotOf(key)}`;
 
+export const itemFieldName = (key, part) => `items.${key}.${part === 'receiptFileId' ? 'receipt' : part}`;
+
+/** The keys of the items that these fields belong to. */
+export const itemKeysOf = (names) => names.flatMap((name) => /^items\.([^.]+)\./.exec(name)?.[1] ?? []);
+
 export const newItemKey = () => `i${newId()}`;
 
 export const blankItem = (date) => ({
@@ -65,25 +70,24 @@ export const toClaimValues = (fields, template) =>
       .filter(([, value]) => !isBlank(value)),
   );
 
-/** The claim that the form describes. Until it is sent, a receipt goes by its name on this device. */
+/** Until it is sent, a receipt goes by its name on this device. */
+export const toItemBody = ({ receipt, ...parts }) => ({
+  ...Object.fromEntries(Object.entries(parts).filter(([, value]) => value)),
+  receiptFileId: receipt?.localId ?? receipt?.fileId,
+});
+
 export const toClaimBody = ({ fields, items }, template) => ({
   templateId: template.id,
   templateVersion: template.version,
   values: toClaimValues(fields, template),
-  items: Object.values(items).map(({ receipt, ...parts }) => ({
-    ...Object.fromEntries(Object.entries(parts).filter(([, value]) => value)),
-    receiptFileId: receipt?.localId ?? receipt?.fileId,
-  })),
+  items: Object.values(items).map(toItemBody),
 });
 
-/** Makes the function that names the form's field for a path in the claim. */
-export function fieldNamer({ items }) {
-  const itemKeys = Object.keys(items);
-  return (path) => {
-    if (path.startsWith('values.')) return fieldName({ key: path.slice('values.'.length) });
-    const [, index, part] = /^items\.(\d+)\.(\w+)$/.exec(path) ?? [];
-    return part ? `items.${itemKeys[index]}.${part === 'receiptFileId' ? 'receipt' : part}` : path;
-  };
+/** The form's field for a path in the claim that it sent. */
+export function fieldAt(path, { items }) {
+  if (path.startsWith('values.')) return fieldName({ key: path.slice('values.'.length) });
+  const [, index, part] = /^items\.(\d+)\.(\w+)$/.exec(path) ?? [];
+  return part ? itemFieldName(Object.keys(items)[index], part) : path;
 }
 
 export function amountOf(item, template, currency) {
@@ -101,14 +105,13 @@ export const receiptsOf = ({ items }) => Object.values(items).map(({ receipt }) 
 
 const PLACES_NAMED = 4;
 
-/** Where problems lie, for one sentence beside the button: "Project, item 2 and item 5". */
-export function namePlaces(paths, template) {
-  const placeOf = (path) => {
-    const [, index] = /^items\.(\d+)\./.exec(path) ?? [];
-    if (index) return `item ${Number(index) + 1}`;
-    return template.fields.find(({ key }) => path === `values.${key}`)?.label ?? 'the items';
-  };
-  const places = [...new Set(paths.map(placeOf))];
+/** Where these fields lie, for one sentence beside the button: "Project, item 2 and item 5". */
+export function namePlaces(names, { items }, template) {
+  const [atFault, faultyItems] = [new Set(names), new Set(itemKeysOf(names))];
+  const places = [
+    ...template.fields.filter((field) => atFault.has(fieldName(field))).map(({ label }) => label),
+    ...Object.keys(items).flatMap((key, index) => (faultyItems.has(key) ? `item ${index + 1}` : [])),
+  ];
   const named =
     places.length > PLACES_NAMED
       ? [...places.slice(0, PLACES_NAMED - 1), `${places.length - PLACES_NAMED + 1} more`]

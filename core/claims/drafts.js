@@ -8,7 +8,7 @@ import { holdFiles, releaseFiles, requireOwnFile } from '../files/uses.js';
 import { selectItems } from './items.js';
 import { describeClaim, templatesOf } from './reading.js';
 import { requireDraft, requireOwnClaim, toClaim, toItem } from './records.js';
-import { findDraftProblems, retiredMessage } from './rules/checks.js';
+import { findClaimProblems, retiredMessage } from './rules/checks.js';
 import { isClosed, toItemInput } from './rules/claims.js';
 import { isBlank } from './rules/fields.js';
 import { priceItem } from './rules/pricing.js';
@@ -99,7 +99,7 @@ function newDraft(ctx, draftKey) {
 /** Stores the body as a new draft, or over `draft`. */
 export async function saveDraft(ctx, body, { draft, draftKey } = {}) {
   const templates = await chooseTemplates(ctx, body, draft);
-  const problems = findDraftProblems(body, templates.own, ctx.company);
+  const problems = findClaimProblems(body, templates.own, { currency: ctx.company.currency, isDraft: true });
   if (problems) throw invalid(problems);
 
   const claim = draft ?? newDraft(ctx, draftKey);

@@ -5,7 +5,7 @@ import { requireRow, updateRow } from '../database/rows.js';
 import { requireInUse } from './drafts.js';
 import { describeClaim, templatesOf } from './reading.js';
 import { requireDraft, requireOwnClaim } from './records.js';
-import { findSubmissionProblems, RECEIPT_REQUIRED } from './rules/checks.js';
+import { findClaimProblems, RECEIPT_REQUIRED } from './rules/checks.js';
 
 const setItemsLive = prepared((db, p) =>
   db.updateTable('claimItems').set({ live: p.live }).where('claimId', '=', p.id),
@@ -17,7 +17,7 @@ export async function submitClaim(ctx, id) {
   requireInUse(templates.current);
   const claim = await describeClaim(ctx, draft, templates);
   const { currency } = ctx.company;
-  const problems = findSubmissionProblems(claim, templates.own, { currency, today: ctx.today });
+  const problems = findClaimProblems(claim, templates.own, { currency, today: ctx.today });
   if (problems)
     throw invalid(
       problems,

@@ -9,12 +9,14 @@ export async function* zipStoredFiles(fileStore, entries) {
   const zip = new ZipFile();
   const fail = (error) => zip.outputStream.destroy(error);
   let open;
+  // yazl keeps whatever it is given for an entry until the end, so it is not given the stream itself.
+  const handOver = (receive) => receive(null, open);
 
   async function addEntries() {
     for await (const { fileId, path } of entries) {
       open = await fileStore.read(fileId);
       if (zip.outputStream.destroyed) open.destroy();
-      else zip.addReadStream(open, path, { compress: false });
+      else zip.addReadStreamLazy(path, { compress: false }, handOver);
       await finished(open);
     }
     zip.end();

@@ -48,7 +48,7 @@ export default function ClaimEditor({ editor, receiptProps }) {
                   problem={editor.problemOfItem(key)}
                   hasThumbnail={items.length <= MOST_THUMBNAILS}
                   onOpen={editor.setOpenKey}
-                  onUploaded={form.field(`items.${key}.receipt`).onChange}
+                  onUploaded={editor.setReceipt}
                 />
               ),
             )}

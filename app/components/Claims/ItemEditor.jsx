@@ -1,11 +1,12 @@
 import { LIMITS } from '../../../core/common/limits';
 import { SPACING } from '../../constants';
+import { itemFieldName } from '../../utils/claimsForm';
 import { DateField, IconButton, Row, Stack, Text, TextField } from '../common';
 import { AttachmentField } from '../Files';
 import ItemPrice from './ItemPrice';
 
 export default function ItemEditor({ editor, itemKey, number, receiptProps }) {
-  const part = (name) => editor.field(`items.${itemKey}.${name}`);
+  const part = (name) => editor.field(itemFieldName(itemKey, name));
   return (
     <Stack role="group" aria-label={`Item ${number}`} style={{ padding: SPACING.lg, paddingTop: SPACING.sm }}>
       <Row gap="none" style={{ marginEnd: -SPACING.sm, marginBottom: -SPACING.sm }}>

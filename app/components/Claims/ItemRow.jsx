@@ -10,7 +10,9 @@ import { FileThumbnail } from '../Files';
 /** An item of the form while another is open. Its receipt goes on uploading. */
 function ItemRow({ itemKey, number, item, template, currency, problem, hasThumbnail, onOpen, onUploaded }) {
   const { receipt, date, description } = item;
-  const { status, progress, retry } = useAttachmentUpload(receipt, onUploaded);
+  const { status, progress, retry } = useAttachmentUpload(receipt, (uploaded) =>
+    onUploaded(itemKey, uploaded),
+  );
   const amount = amountOf(item, template, currency);
   const label = `receipt of item ${number}`;
   const warning = problem ?? (status === 'failed' && 'The receipt is not uploaded yet.');

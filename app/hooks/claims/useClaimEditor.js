@@ -1,12 +1,19 @@
 import { useState } from 'react';
-import { findSubmissionProblems } from '../../../core/claims/rules/checks';
 import { LIMITS } from '../../../core/common/limits';
 import { discardAttachment } from '../../services/files';
-import { blankItem, fieldNamer, ITEM_PARTS, newItemKey, toClaimBody, totalOf } from '../../utils/claimsForm';
+import {
+  blankItem,
+  fieldAt,
+  ITEM_PARTS,
+  itemFieldName,
+  itemKeysOf,
+  newItemKey,
+} from '../../utils/claimsForm';
 import { confirm } from '../../utils/confirm';
 import useCompanyTime from '../useCompanyTime';
 import useForm from '../useForm';
 import useSession from '../useSession';
+import useClaimChecks from './useClaimChecks';
 
 const hasEntries = ({ date, ...parts }) => Object.values(parts).some(Boolean);
 
@@ -15,36 +22,34 @@ export default function useClaimEditor({ template, initialValues, initialOpenKey
   const { currency } = useSession().company;
   const { today } = useCompanyTime();
   const [openKey, setOpenKey] = useState(initialOpenKey ?? Object.keys(initialValues.items).at(-1));
+  const [refusedKeys, setRefusedKeys] = useState([]);
+  const checks = useClaimChecks(template, currency, today);
 
-  const findProblems = (values) =>
-    findSubmissionProblems(toClaimBody(values, template), template, { currency, today }) ?? {};
-  const byName = (problems, values) => {
-    const nameOf = fieldNamer(values);
-    return Object.fromEntries(Object.entries(problems).map(([path, message]) => [nameOf(path), message]));
-  };
-
-  /** Opens the first item that these paths of the claim point at. */
-  function reveal(paths, values) {
-    const [, index] = paths.map((path) => /^items\.(\d+)\./.exec(path)).find(Boolean) ?? [];
-    if (index) setOpenKey(Object.keys(values.items)[index]);
-  }
+  /** Opens the first item among these fields. */
+  const reveal = (names) => setOpenKey((open) => itemKeysOf(names)[0] ?? open);
 
   const form = useForm({
     initialValues,
-    validate: (values) => byName(findProblems(values), values),
+    validate: checks.problemsByField,
     async onSubmit(values) {
       try {
         await onSubmit(values);
-      } catch (error) {
-        reveal(Object.keys(error.fields ?? {}), values);
-        throw Object.assign(new Error(error.message), {
-          code: error.code,
-          fields: byName(error.fields ?? {}, values),
-        });
+      } catch ({ code, message, fields: byPath = {} }) {
+        const fields = Object.fromEntries(
+          Object.entries(byPath).map(([path, text]) => [fieldAt(path, values), text]),
+        );
+        setRefusedKeys(itemKeysOf(Object.keys(fields)));
+        reveal(Object.keys(fields));
+        throw Object.assign(new Error(message), { code, fields });
       }
     },
   });
   const { items } = form.values;
+
+  // A field's handlers never change, so this need not either, and closed rows are not drawn again.
+  const [setReceipt] = useState(
+    () => (key, receipt) => form.field(itemFieldName(key, 'receipt')).onChange(receipt),
+  );
 
   return {
     form,
@@ -54,16 +59,18 @@ export default function useClaimEditor({ template, initialValues, initialOpenKey
     openKey,
     setOpenKey,
     reveal,
-    findProblems,
-    total: totalOf(form.values, template, currency),
+    setReceipt,
+    total: checks.totalOf(form.values),
     isFull: Object.keys(items).length >= LIMITS.claimItems,
 
     // A claim is long, so Enter in one of its fields must not send it.
     field: (name) => ({ ...form.field(name), onSubmitEditing: undefined }),
 
     problemOfItem(key) {
-      const part = Object.keys(ITEM_PARTS).find((name) => form.errorOf(`items.${key}.${name}`));
-      return part && `${ITEM_PARTS[part]}: ${form.errorOf(`items.${key}.${part}`)}`;
+      if (!checks.isFaulty(items[key]) && !refusedKeys.includes(key)) return undefined;
+      const errorOf = (part) => form.errorOf(itemFieldName(key, part));
+      const part = Object.keys(ITEM_PARTS).find(errorOf);
+      return part && `${ITEM_PARTS[part]}: ${errorOf(part)}`;
     },
 
     changeItem: (key, change) => form.setValues({ items: { ...items, [key]: { ...items[key], ...change } } }),

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useRef, useState } from 'react';
-import { findDraftProblems } from '../../../core/claims/rules/checks';
+import { findClaimProblems } from '../../../core/claims/rules/checks';
 import { useDeleteClaimDraftMutation } from '../../services/api/claims';
-import { namePlaces, toClaimBody } from '../../utils/claimsForm';
+import { fieldAt, namePlaces, toClaimBody } from '../../utils/claimsForm';
 import { confirm } from '../../utils/confirm';
 import { showToast } from '../../utils/toast';
 import useOnline from '../useOnline';
@@ -71,14 +71,16 @@ export default function useClaimForm({ draftKey, start, stored }) {
   const leave = () => navigation.isFocused() && navigation.navigate('Claims');
 
   async function saveDraft() {
-    const unreadable = Object.keys(
-      findDraftProblems(toClaimBody(form.values, template), template, editor) ?? {},
-    );
+    const problems = findClaimProblems(toClaimBody(form.values, template), template, {
+      currency: editor.currency,
+      isDraft: true,
+    });
+    const unreadable = Object.keys(problems ?? {}).map((path) => fieldAt(path, form.values));
     const deviceOnly = (message) => showToast({ tone: 'info', title: 'Draft saved on this device', message });
     await kept.saveNow();
     if (unreadable.length > 0) {
-      editor.reveal(unreadable, form.values);
-      deviceOnly(`Correct ${namePlaces(unreadable, template)} to store it on the server too.`);
+      editor.reveal(unreadable);
+      deviceOnly(`Correct ${namePlaces(unreadable, form.values, template)} to store it on the server too.`);
       return;
     }
     if (isOnline) {
@@ -107,18 +109,17 @@ export default function useClaimForm({ draftKey, start, stored }) {
   }
 
   const reporting = (title) => (error) => showToast({ tone: 'danger', title, message: error.message });
-  const faultyPaths = () => Object.keys(editor.findProblems(form.values));
-  const faulty = hasTried ? faultyPaths() : [];
+  const places = hasTried && namePlaces(Object.keys(form.problems), form.values, template);
 
   return {
     editor,
     versions,
     kept,
     isSaving,
-    error: faulty.length > 0 ? `Check ${namePlaces(faulty, template)}.` : form.error,
+    error: places ? `Check ${places}.` : form.error,
     submit() {
       setTried(true);
-      editor.reveal(faultyPaths(), form.values);
+      editor.reveal(Object.keys(form.problems));
       return form.submit();
     },
     async saveDraft() {
