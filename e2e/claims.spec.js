@@ -203,10 +203,14 @@ test('finance exports approved claims and marks them paid, which the employee se
 }) => {
   const team = await claimsCompany(server);
   const mileage = await addTemplate(team.admin, { name: 'Mileage', unitName: 'km', unitRate: '0.50' });
-  await approvedClaim(team, mileage, [item(undefined, { quantity: '30' })]);
+  const { fileId } = await team.employee.upload(await samplePhoto());
+  await approvedClaim(team, mileage, [item(undefined, { quantity: '30', receiptFileId: fileId })]);
   await signIn(page, team.admin, 'admin/claim-payments');
   await expect(shown(page, 'Eli Novak')).toBeVisible();
   await expectAccessible(page);
+  await button(page, 'Last month').click();
+  await expect(shown(page, 'Nothing to pay')).toBeVisible();
+  await button(page, 'Any time').click();
   await button(page, 'Export 1 claim').click();
 
   const downloading = page.waitForEvent('download');
@@ -215,6 +219,11 @@ test('finance exports approved claims and marks them paid, which the employee se
     'Mileage,2025-03-03,Taxi,15.00,USD,30,km',
   );
   await expectAccessible(page);
+  const zipping = page.waitForEvent('download');
+  await button(page, 'Download receipts').click();
+  expect(await readFile(await (await zipping).path(), 'latin1')).toMatch(
+    /^PK.*Eli Novak\/2025-03-03 C-\w+ item 1\.jpg/s,
+  );
   await field(page, 'Paid on').fill('2026-02-25');
   await button(page, 'Mark 1 claim as paid').click();
   await expect(button(page, 'Undo')).toBeVisible();

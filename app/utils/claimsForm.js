@@ -42,6 +42,13 @@ export const blankItem = (date) => ({
 
 export const blankValues = (today) => ({ fields: {}, items: { [newItemKey()]: blankItem(today) } });
 
+/** What was typed as the amount stays when its currency changes; a rate belongs to one currency. */
+export function inCurrency(item, originalCurrency) {
+  const typed = item.amount || item.originalAmount;
+  const [amount, originalAmount] = originalCurrency ? ['', typed] : [typed, ''];
+  return { ...item, amount, originalAmount, originalCurrency, rate: '' };
+}
+
 const asText = (value) => String(value ?? '');
 
 export const toFormFields = (values) =>

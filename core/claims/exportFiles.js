@@ -1,10 +1,12 @@
 // An export's two files. Both are streamed, a few claims at a time.
+import { findCompanyById } from '../company/records.js';
 import { localDate } from '../company/zone.js';
 import { everyPage, pagedList } from '../database/paging.js';
-import { prepared } from '../database/prepared.js';
+import { prepared, preparedOne } from '../database/prepared.js';
 import { chunksOf } from '../database/rows.js';
 import { ZIP } from '../files/rules.js';
 import { csvDownload, Download } from '../runtime/download.js';
+import { signLink } from '../runtime/signedLinks.js';
 import { requireExport } from './finance.js';
 import { toItem } from './records.js';
 import { referenceOf } from './rules/claims.js';
@@ -44,6 +46,10 @@ const COLUMNS = {
   'Paid on': ({ claim }) => claim.paidOn,
   'Claim ID': ({ claim }) => claim.id,
 };
+
+const findOwner = preparedOne((db, p) =>
+  db.selectFrom('claimExports').select('companyId').where('id', '=', p.id),
+);
 
 const entriesOf = (db, p) => db.selectFrom('exportedClaims as entry').where('entry.exportId', '=', p.id);
 
@@ -168,7 +174,17 @@ export async function downloadCsv(ctx, id) {
   );
 }
 
-export async function downloadReceipts(ctx, id) {
+/** A month's receipts can fill gigabytes, so they go by a link that a browser saves straight to disk. */
+export async function linkToReceipts(ctx, id) {
+  await requireExport(ctx, id);
+  // Where no ZIP can be made, say so now, and not in a browser's tab.
+  await ctx.services.loadTool('zipWriter');
+  return signLink(ctx, `/claims/exports/${id}/receipts`);
+}
+
+export async function downloadLinkedReceipts(ctx, id) {
+  const { companyId } = await findOwner(ctx, { id });
+  ctx.actAs({ company: await findCompanyById(ctx, companyId) });
   const stem = await fileStemOf(ctx, id);
   const { zipStoredFiles } = await ctx.services.loadTool('zipWriter');
   return new Download({

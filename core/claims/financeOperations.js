@@ -1,5 +1,5 @@
 import { pageQuery } from '../common/fields.js';
-import { downloadCsv, downloadReceipts } from './exportFiles.js';
+import { downloadCsv, downloadLinkedReceipts, linkToReceipts } from './exportFiles.js';
 import {
   createExport,
   describeExport,
@@ -63,10 +63,18 @@ export const financeOperations = [
   },
   {
     method: 'GET',
-    path: '/claims/exports/:id/receipts',
-    summary: "An export's receipts as a ZIP",
+    path: '/claims/exports/:id/receipts/link',
+    summary: "A link to an export's receipts, which lives 60 seconds",
     access: 'admin',
-    run: (ctx, { params }) => downloadReceipts(ctx, params.id),
+    run: (ctx, { params }) => linkToReceipts(ctx, params.id),
+  },
+  {
+    method: 'GET',
+    path: '/claims/exports/:id/receipts',
+    summary: "An export's receipts as a ZIP, by its signed link",
+    access: 'anyone',
+    signedLink: true,
+    run: (ctx, { params }) => downloadLinkedReceipts(ctx, params.id),
   },
   {
     method: 'POST',

@@ -171,7 +171,9 @@ describeOnEachDatabase('claims for finance', (server) => {
       ]);
     }
     const made = await admin.post('/claims/exports', {});
-    const files = await readZip(await admin.get(`/claims/exports/${made.id}/receipts`));
+    const { url } = await admin.get(`/claims/exports/${made.id}/receipts/link`);
+    const files = await readZip(await server.anonymous.get(url));
+    await assertRefused(admin.try.get(`/claims/exports/${made.id}/receipts`), 404);
     const rows = (await readCsv(admin, made)).filter(({ Receipt }) => Receipt);
     assert.deepEqual([files.size, rows.length], [30, 60]);
     for (const row of rows) {

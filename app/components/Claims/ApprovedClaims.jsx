@@ -15,6 +15,7 @@ import {
   Text,
 } from '../common';
 import ClaimRow from './ClaimRow';
+import PeriodChips from './PeriodChips';
 
 const EXPORTED = { label: 'Exported', tone: 'info', icon: 'download' };
 
@@ -36,6 +37,7 @@ export default function ApprovedClaims({ switcher }) {
   const header = (
     <>
       {switcher}
+      <PeriodChips form={form} />
       <Card gap="lg">
         <Grid minWidth={140}>
           <DateField label="Approved from" {...dateField('from')} />

@@ -1,38 +1,16 @@
-import { useMemo } from 'react';
-import { CURRENCIES } from '../../../core/common/currencies';
 import { fromMinor } from '../../../core/common/money';
 import { amountOf } from '../../utils/claimsForm';
 import { describeWorking } from '../../utils/claimsText';
 import { formatMoney } from '../../utils/format';
-import { Field, Grid, Row, SelectField, Text } from '../common';
+import { Field, Grid, Row, Text } from '../common';
+import CurrencyField from './CurrencyField';
 import FigureField from './FigureField';
-
-// The chosen one goes by its code alone, which is all that the closed field has room for.
-const currencyOptions = (own, chosen) => [
-  { value: '', label: own },
-  ...CURRENCIES.filter(({ code }) => code !== own).map(({ code, name }) => ({
-    value: code,
-    label: code === chosen ? code : `${code} · ${name}`,
-  })),
-];
-
-/** What was typed as the amount stays when its currency changes; a rate belongs to one currency. */
-function inCurrency({ amount, originalAmount }, originalCurrency) {
-  const typed = amount || originalAmount;
-  return {
-    originalCurrency,
-    rate: '',
-    amount: originalCurrency ? '' : typed,
-    originalAmount: originalCurrency ? typed : '',
-  };
-}
 
 /** An item's price: an amount, an amount in another currency with its rate, or a quantity. */
 export default function ItemPrice({ editor, itemKey, part }) {
   const { template, currency } = editor;
   const item = editor.form.values.items[itemKey];
   const { originalCurrency } = item;
-  const currencies = useMemo(() => currencyOptions(currency, originalCurrency), [currency, originalCurrency]);
 
   const amount = amountOf(item, template, currency);
   const outcome = (
@@ -63,11 +41,12 @@ export default function ItemPrice({ editor, itemKey, part }) {
           placeholder={fromMinor(0, originalCurrency || currency)}
           {...part(originalCurrency ? 'originalAmount' : 'amount')}
         />
-        <SelectField
-          label="Currency"
-          options={currencies}
-          {...part('originalCurrency')}
-          onChange={(code) => editor.changeItem(itemKey, inCurrency(item, code))}
+        <CurrencyField
+          own={currency}
+          value={originalCurrency}
+          error={part('originalCurrency').error}
+          itemKey={itemKey}
+          onChange={editor.setCurrency}
         />
       </Grid>
       {!!originalCurrency && (

@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { LIMITS } from '../../../core/common/limits';
 import { discardAttachment } from '../../services/files';
 import {
   blankItem,
   fieldAt,
+  inCurrency,
   ITEM_PARTS,
   itemFieldName,
   itemKeysOf,
@@ -46,12 +47,21 @@ export default function useClaimEditor({ template, initialValues, initialOpenKey
   });
   const { items } = form.values;
 
-  // A field's handlers never change, so this need not either, and closed rows are not drawn again.
-  const [setReceipt] = useState(
-    () => (key, receipt) => form.field(itemFieldName(key, 'receipt')).onChange(receipt),
-  );
+  // Its handlers never change, so that closed rows and the list of currencies are not drawn again on every key.
+  const latestForm = useRef();
+  useLayoutEffect(() => {
+    latestForm.current = form;
+  });
+  const [handlers] = useState(() => ({
+    setReceipt: (key, receipt) => latestForm.current.setValue(itemFieldName(key, 'receipt'), receipt),
+    setCurrency(key, code) {
+      const { values, setValue } = latestForm.current;
+      setValue(`items.${key}`, inCurrency(values.items[key], code));
+    },
+  }));
 
   return {
+    ...handlers,
     form,
     template,
     currency,
@@ -59,7 +69,6 @@ export default function useClaimEditor({ template, initialValues, initialOpenKey
     openKey,
     setOpenKey,
     reveal,
-    setReceipt,
     total: checks.totalOf(form.values),
     isFull: Object.keys(items).length >= LIMITS.claimItems,
 
@@ -72,8 +81,6 @@ export default function useClaimEditor({ template, initialValues, initialOpenKey
       const part = Object.keys(ITEM_PARTS).find(errorOf);
       return part && `${ITEM_PARTS[part]}: ${errorOf(part)}`;
     },
-
-    changeItem: (key, change) => form.setValues({ items: { ...items, [key]: { ...items[key], ...change } } }),
 
     /** The next receipt of a trip is mostly of the same day and currency. */
     addItem() {

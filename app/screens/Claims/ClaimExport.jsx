@@ -1,4 +1,5 @@
 import ExportPayment from '../../components/Claims/ExportPayment';
+import ReceiptsButton from '../../components/Claims/ReceiptsButton';
 import {
   Banner,
   Card,
@@ -58,7 +59,7 @@ export default function ClaimExport({ route }) {
             >
               <Grid minWidth={200}>
                 <ExportButton title="Download CSV" url={`/claims/exports/${made.id}/csv`} />
-                <ExportButton title="Download receipts" url={`/claims/exports/${made.id}/receipts`} />
+                <ReceiptsButton exportId={made.id} />
               </Grid>
             </Section>
             <ExportPayment made={made} />

@@ -21,6 +21,7 @@ export const {
   useApprovedClaimsSummaryQuery,
   useClaimExportsInfiniteQuery,
   useClaimExportQuery,
+  useLazyClaimReceiptsLinkQuery,
   useExportClaimsMutation,
   useMarkClaimsPaidMutation,
   useUnmarkClaimsPaidMutation,
@@ -75,6 +76,11 @@ export const {
     }),
     claimExports: pagedList(build, '/claims/exports', { providesTags: ['ClaimExports'] }),
     claimExport: build.query({ query: (id) => `/claims/exports/${id}`, providesTags: ['ClaimExports'] }),
+    claimReceiptsLink: build.query({
+      query: (id) => `/claims/exports/${id}/receipts/link`,
+      keepUnusedDataFor: 0,
+      extraOptions: { memoryOnly: true },
+    }),
     exportClaims: build.mutation({
       query: (body) => ({ ...post('/claims/exports'), body }),
       invalidatesTags: ['ClaimExports'],

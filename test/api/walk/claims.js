@@ -45,6 +45,7 @@ export async function createRecords({ admin, manager, employee }) {
     'POST /claims/exports': { as: admin, body: { from: '2020-01-01', to: '2199-12-31', includePaid: true } },
     'GET /claims/exports/:id': managed(unpaid),
     'GET /claims/exports/:id/csv': managed(unpaid),
+    'GET /claims/exports/:id/receipts/link': managed(unpaid),
     'GET /claims/exports/:id/receipts': managed(unpaid),
     'POST /claims/exports/:id/payment': { ...managed(unpaid), body: { paidOn: '2025-04-02' } },
     'DELETE /claims/exports/:id/payment': managed(paid),
