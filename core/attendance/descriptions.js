@@ -1,6 +1,6 @@
 // Records as the API answers them. Each moment comes with its time on the company's clock.
-import { toInstant } from '../common/dates.js';
-import { localDate, localTime } from '../company/zone.js';
+import { MINUTE_MS, toInstant } from '../common/dates.js';
+import { localTime, offsetMinutesAt } from '../company/zone.js';
 import { eventFlags, pairFlags } from './rules/flags.js';
 import { statusOf, totalOf } from './rules/pairs.js';
 import { recordedSpan } from './rules/review.js';
@@ -8,20 +8,28 @@ import { standingOf, unclosedClockIn } from './rules/sequence.js';
 import { lastClockedShift } from './rules/shifts.js';
 import { minutesIn, spanBetween } from './rules/spans.js';
 
-export function describeSpan({ company: { timezone } }, { from, to }) {
-  const isOpen = to === null;
+// Writing an instant is the costliest step of a timesheet, so one writing gives both the date and the time.
+function onCompanyClock({ company }, ms) {
+  const written = toInstant(ms + offsetMinutesAt(company.timezone, ms) * MINUTE_MS);
+  return { date: written.slice(0, 10), time: written.slice(11, 16) };
+}
+
+export function describeSpan(ctx, { from, to }) {
+  const start = onCompanyClock(ctx, from);
+  const end = to === null ? null : onCompanyClock(ctx, to);
   return {
     inAt: toInstant(from),
-    inDate: localDate(timezone, from),
-    inTime: localTime(timezone, from),
-    outAt: isOpen ? null : toInstant(to),
-    outDate: isOpen ? null : localDate(timezone, to),
-    outTime: isOpen ? null : localTime(timezone, to),
+    inDate: start.date,
+    inTime: start.time,
+    outAt: end && toInstant(to),
+    outDate: end && end.date,
+    outTime: end && end.time,
   };
 }
 
-export function describeEvent({ company: { timezone } }, event, pair) {
-  const recordedAt = Date.parse(event.serverTime);
+export function describeEvent(ctx, event, pair) {
+  const happened = onCompanyClock(ctx, event.at);
+  const recorded = event.offline ? onCompanyClock(ctx, Date.parse(event.serverTime)) : happened;
   return {
     id: event.id,
     employeeId: event.employeeId,
@@ -40,10 +48,10 @@ export function describeEvent({ company: { timezone } }, event, pair) {
     syncState: 'synced',
     flags: eventFlags(event, pair),
     inEventId: event.inEventId,
-    date: localDate(timezone, event.at),
-    time: localTime(timezone, event.at),
-    recordedDate: localDate(timezone, recordedAt),
-    recordedTime: localTime(timezone, recordedAt),
+    date: happened.date,
+    time: happened.time,
+    recordedDate: recorded.date,
+    recordedTime: recorded.time,
   };
 }
 

@@ -21,7 +21,7 @@ const selectPage = prepared((db, p) =>
 export async function listEvents(ctx, { limit = DEFAULT_PAGE_SIZE, cursor = AFTER_NEWEST }) {
   const employeeId = ctx.caller.id;
   const rows = await selectPage(ctx, { employeeId, cursor, limit: limit + 1 });
-  const shifts = rows.length > 0 ? await readShifts(ctx, employeeId, rows.at(-1).day, rows[0].day) : [];
+  const shifts = rows.length > 0 ? await readShifts(ctx, employeeId, rows.at(-1).day, rows[0].day, 0) : [];
   const pairs = await withLatenessExcused(ctx, employeeId, pairUp(ctx, shifts));
   const byShift = new Map(pairs.filter(({ worked }) => worked).map((pair) => [pair.shift.id, pair]));
   const toItem = (event) => describeEvent(ctx, event, byShift.get(event.inEventId ?? event.id));

@@ -61,25 +61,22 @@ export const findEvent = preparedOne((db, p) =>
   db.selectFrom('clockEvents').selectAll().where('employeeId', '=', p.employeeId).where('id', '=', p.id),
 );
 
-const withNeighbours = (from, to) => ({
-  from: addDays(from, -SHIFT_REACH_DAYS),
-  before: addDays(to, SHIFT_REACH_DAYS + 1),
-});
+const rangeOf = (from, to, reach) => ({ from: addDays(from, -reach), before: addDays(to, reach + 1) });
 
 const oldestFirst = (rows) => rows.sort((one, other) => (one.id < other.id ? -1 : 1));
 
-/** The shifts of these dates, and those on either side that could overlap them. */
-export async function readShifts(ctx, employeeId, from, to = from) {
-  const range = withNeighbours(from, to);
+/** The shifts of these dates, and of `reach` days on either side. Hours need those, which could overlap; flags do not. */
+export async function readShifts(ctx, employeeId, from, to = from, reach = SHIFT_REACH_DAYS) {
+  const range = rangeOf(from, to, reach);
   range.employeeId = employeeId;
   const events = await selectEvents(ctx, range);
   return toShifts({ events, corrections: oldestFirst(await selectCorrections(ctx, range)) });
 }
 
-/** `readShifts` for several people, as a map by their ids. `inFull` reads all that an event holds. */
+/** `readShifts` for several people, as a map by their ids. `inFull` is for showing events, not hours. */
 export async function readShiftsOfMany(ctx, employeeIds, from, to, { inFull = false } = {}) {
   if (employeeIds.length === 0) return new Map();
-  const range = withNeighbours(from, to);
+  const range = rangeOf(from, to, inFull ? 0 : SHIFT_REACH_DAYS);
   const isTheirs = (eb) => eb('employeeId', 'in', employeeIds);
   const events = eventsBetween(ctx.db, range).where(isTheirs);
   const records = new Map(employeeIds.map((id) => [id, { events: [], corrections: [] }]));

@@ -4,7 +4,7 @@ import { pagedList } from '../database/paging.js';
 import { listApprovedLeaveOn, listHolidays } from '../leave/presence.js';
 import { isWorking, toEmployee } from '../people/records.js';
 import { describeClock, describeEvent } from './descriptions.js';
-import { excuseLateness, pairsBetween, pairUp, readShiftsOfMany, withLatenessExcused } from './records.js';
+import { excuseLateness, pairUp, readShiftsOfMany, withLatenessExcused } from './records.js';
 import { describeDay } from './timesheet.js';
 
 const COLUMNS = [
@@ -75,8 +75,7 @@ export async function listFlagged(ctx, { week = ctx.today, ...query }) {
 
   const items = [];
   for (const person of people) {
-    const inWeek = pairsBetween(pairUp(ctx, shiftsById.get(person.id)), from, to);
-    for (const pair of await withLatenessExcused(ctx, person.id, inWeek)) {
+    for (const pair of await withLatenessExcused(ctx, person.id, pairUp(ctx, shiftsById.get(person.id)))) {
       const events = [pair.shift.clockIn, pair.shift.clockOut].filter(Boolean);
       const flagged = events
         .map((event) => describeEvent(ctx, event, pair))

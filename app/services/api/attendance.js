@@ -4,7 +4,7 @@ import { api, pagedList } from './api';
 const LONGEST_MEASURING_MS = 5000;
 
 /** An endpoint whose answer is every item of a paged list, for screens that sort or count them. */
-const wholeList = (build, url, providesTags) =>
+const wholeList = (build, url, options) =>
   build.query({
     async queryFn(params, _api, _options, ask) {
       const items = [];
@@ -17,12 +17,15 @@ const wholeList = (build, url, providesTags) =>
       } while (cursor);
       return { data: items };
     },
-    providesTags,
+    ...options,
   });
+
+// A whole company's day is too large to store, and soon out of date.
+const TEAM_VIEW = { providesTags: ['Attendance'], keepUnusedDataFor: 60, extraOptions: { memoryOnly: true } };
 
 const attendanceApi = api.enhanceEndpoints({ addTagTypes: ['Sites'] }).injectEndpoints({
   endpoints: (build) => ({
-    sites: wholeList(build, '/sites', ['Sites']),
+    sites: wholeList(build, '/sites', { providesTags: ['Sites'] }),
     // Never from the cache: a form built on an old copy would save its old values back.
     site: build.query({
       query: (id) => `/sites/${id}`,
@@ -72,8 +75,8 @@ const attendanceApi = api.enhanceEndpoints({ addTagTypes: ['Sites'] }).injectEnd
       query: (id) => ({ url: `/time-corrections/${id}/withdraw`, method: 'POST' }),
       invalidatesTags: ['Attendance', 'Home', 'Approvals'],
     }),
-    teamAttendance: wholeList(build, '/attendance/team', ['Attendance']),
-    flaggedEvents: wholeList(build, '/attendance/flagged', ['Attendance']),
+    teamAttendance: wholeList(build, '/attendance/team', TEAM_VIEW),
+    flaggedEvents: wholeList(build, '/attendance/flagged', TEAM_VIEW),
   }),
 });
 
