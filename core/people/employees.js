@@ -1,16 +1,25 @@
 import { revokeCode } from '../accounts/credentials.js';
 import { canSignIn, endSessionsOf } from '../accounts/sessions.js';
 import { listSites } from '../attendance/sites.js';
-import { conflict, invalid } from '../common/errors.js';
+import { conflict, forbidden, invalid } from '../common/errors.js';
 import { cancelLeaveAfter } from '../leave/leavers.js';
+import { findOverdrafts } from './joinDates.js';
 import { findNumberHolder } from './numbers.js';
-import { blankEmployee, findEmployee, findEmployeeByEmail, listAdminIds } from './records.js';
 import {
+  blankEmployee,
+  findEmployee,
+  findEmployeeByEmail,
+  listAdminIds,
+  requireEmployee,
+} from './records.js';
+import {
+  changesParticulars,
   EMAIL_TAKEN,
   findEmployeeProblems,
   isWorking,
   isWorkingAdmin,
   LAST_ADMIN,
+  OWN_PARTICULARS,
   toStoredFields,
   withImpliedChanges,
 } from './rules.js';
@@ -29,10 +38,10 @@ async function reportsTo(ctx, person, employeeId) {
   return Boolean(above);
 }
 
-/** Refuses a change that breaks a rule. Answers the change that it brings to a newly named approver, if any. */
-async function checkChange(ctx, before, after) {
+/** Refuses a change that breaks a rule. Answers the change that it brings to a named approver, if any. */
+async function checkChange(ctx, before, after, { approverId, overdraft }) {
   const isSet = (field) => after[field] && after[field] !== before[field];
-  const approver = isSet('approverId') && (await findEmployee(ctx, after.approverId));
+  const approver = approverId && (await findEmployee(ctx, approverId));
   const problems = findEmployeeProblems(before, after, {
     today: ctx.today,
     emailHolder: isSet('email') && (await findEmployeeByEmail(ctx, ctx.company.id, after.email)),
@@ -40,9 +49,10 @@ async function checkChange(ctx, before, after) {
     approver,
     closesLoop: await reportsTo(ctx, approver, after.id),
     sites: isSet('siteIds') && after.siteIds.length > 0 ? await listSites(ctx) : [],
+    overdraft,
   });
   if (Object.keys(problems).length > 0) throw invalid(problems);
-  return approver?.role === 'employee'
+  return isWorking(approver) && approver.role === 'employee'
     ? [{ before: approver, after: { ...approver, role: 'approver' } }]
     : [];
 }
@@ -50,7 +60,7 @@ async function checkChange(ctx, before, after) {
 export async function createEmployee(ctx, fields) {
   const blank = blankEmployee(ctx);
   const employee = { ...blank, ...withImpliedChanges(blank, toStoredFields(fields), ctx.today) };
-  const promotion = await checkChange(ctx, blank, employee);
+  const promotion = await checkChange(ctx, blank, employee, { approverId: fields.approverId });
   await storeStaffChanges(ctx, [...promotion, { before: null, after: employee }]);
   return { ...employee, authUserId: employee.id };
 }
@@ -58,7 +68,8 @@ export async function createEmployee(ctx, fields) {
 /** `fields` are as stored: see `toStoredFields`. */
 export async function updateEmployee(ctx, before, fields) {
   const after = { ...before, ...withImpliedChanges(before, fields, ctx.today) };
-  const promotion = await checkChange(ctx, before, after);
+  const overdraft = (await findOverdrafts(ctx, [{ before, after }])).get(after.id);
+  const promotion = await checkChange(ctx, before, after, { approverId: fields.approverId, overdraft });
   if (isWorkingAdmin(before) && !isWorkingAdmin(after) && (await listAdminIds(ctx)).length === 1) {
     throw conflict(LAST_ADMIN, 'last_admin');
   }
@@ -72,4 +83,13 @@ export async function updateEmployee(ctx, before, fields) {
     await revokeCode(ctx, after.id);
   }
   return after;
+}
+
+/** An admin's own edit. Only a sole admin, whom nobody could check, may change their own particulars by it. */
+export async function editEmployee(ctx, id, body) {
+  const before = await requireEmployee(ctx, id);
+  const fields = toStoredFields(body);
+  const isOwn = id === ctx.caller.id && changesParticulars(before, { ...before, ...fields });
+  if (isOwn && (await listAdminIds(ctx)).length > 1) throw forbidden(OWN_PARTICULARS);
+  return updateEmployee(ctx, before, fields);
 }

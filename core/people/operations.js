@@ -1,12 +1,10 @@
 import { issueCode } from '../accounts/credentials.js';
 import { LIMITS } from '../common/limits.js';
-import { createEmployee, updateEmployee } from './employees.js';
+import { createEmployee, editEmployee } from './employees.js';
 import { commitImport, downloadTemplate, previewImport, readUpload } from './import/index.js';
 import { countInvites, invite, inviteMany } from './invites.js';
 import { reviewLeaver } from './leavers.js';
 import { listEmployees, listPeople, readEmployee } from './lists.js';
-import { requireEmployee } from './records.js';
-import { toStoredFields } from './rules.js';
 import {
   employeeChangesSchema,
   employeeListQuery,
@@ -99,8 +97,7 @@ export const operations = [
     action: 'Changed an employee',
     access: 'admin',
     body: employeeChangesSchema,
-    run: async (ctx, { params, body }) =>
-      updateEmployee(ctx, await requireEmployee(ctx, params.id), toStoredFields(body)),
+    run: (ctx, { params, body }) => editEmployee(ctx, params.id, body),
   },
   {
     method: 'GET',

@@ -41,6 +41,14 @@ export function withImpliedChanges(before, fields, today) {
 
 export const LAST_ADMIN = 'This is the last active admin. Make someone else an admin first.';
 
+export const OWN_PARTICULARS =
+  "Changes to your own particulars go through approval like anyone's. Use the Me tab, or ask another admin.";
+
+const PARTICULARS = ['fullName', 'email', 'phone', 'address', 'dateOfBirth', 'nationalIdMasked'];
+
+export const changesParticulars = (before, after) =>
+  PARTICULARS.some((field) => before[field] !== after[field]);
+
 export const EMAIL_TAKEN = 'Someone else in the company has this email.';
 
 /** Dates that contradict each other or today, as `{field: message}`. A field that changes takes the blame. */
@@ -64,12 +72,13 @@ export function findDateProblems(before, after, today) {
 /**
  * What forbids turning `before` into `after`, as `{field: message}`. The form and the import each look up the
  * `facts` in their own way: `today`, who has the email (`emailHolder`), who has or had the number
- * (`numberHolder`), the `approver`, whether that `closesLoop`, and the company's `sites`.
+ * (`numberHolder`), the `approver`, whether that `closesLoop`, the company's `sites`, and any `overdraft`.
  */
 export function findEmployeeProblems(before, after, facts) {
-  const { today, emailHolder, numberHolder, approver, closesLoop, sites } = facts;
+  const { today, emailHolder, numberHolder, approver, closesLoop, sites, overdraft } = facts;
   const isSomeoneElse = (holder) => holder && holder.id !== after.id;
   const problems = findDateProblems(before, after, today);
+  if (overdraft) problems.joinDate ??= overdraft;
   if (isSomeoneElse(emailHolder)) problems.email = EMAIL_TAKEN;
   if (isSomeoneElse(numberHolder)) {
     problems.employeeNumber = `This number was given to ${numberHolder.fullName}, and is never reused.`;

@@ -4,8 +4,8 @@ import Papa from 'papaparse';
 import { HEAD_OFFICE } from '../support/attendance.js';
 import { assertRefused } from '../support/client.js';
 import { activate, PASSWORD } from '../support/company.js';
-import { assertHas } from '../support/leave.js';
-import { csv, importStaff } from '../support/people.js';
+import { assertHas, leaveScene } from '../support/leave.js';
+import { csv, importStaff, tryImport } from '../support/people.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 import { readEveryTable } from '../support/walk.js';
 
@@ -125,6 +125,38 @@ describeOnEachDatabase('employees', (server) => {
     await assertRefused(admin.try.post('/employees', person('cy', { approverId: bottom.id })), 422, {
       field: 'approverId',
     });
+  });
+
+  it('makes a demoted approver an approver when they are named again', async () => {
+    const { admin, hireTeam } = await server.createCompany();
+    const { manager, employee } = await hireTeam();
+    await admin.patch(`/employees/${manager.id}`, { role: 'employee' });
+    await admin.patch(`/employees/${employee.id}`, { approverId: manager.id });
+    assert.equal((await admin.get(`/employees/${manager.id}`)).role, 'approver');
+  });
+
+  it('refuses a join date that would pro-rate leave to less than is held', async () => {
+    const scene = await leaveScene(server);
+    const { admin, employee } = scene;
+    await scene.take('2027-08-02', '2027-08-11');
+    await assertRefused(admin.try.patch(`/employees/${employee.id}`, { joinDate: '2027-07-01' }), 422, {
+      field: 'joinDate',
+    });
+    const withDays = (days) => csv('Email,Join date,Annual', `${employee.email},2027-07-01,${days}`);
+    await assertRefused(tryImport(admin, withDays('')), 422, { field: 'lines.2' });
+    await importStaff(admin, withDays(8));
+    assert.equal((await scene.balance()).available, 0);
+  });
+
+  it('lets an admin change their own particulars only while nobody else could approve them', async () => {
+    const { admin, hire } = await server.createCompany();
+    const path = `/employees/${admin.id}`;
+    await admin.patch(path, { phone: '1' });
+    const second = await hire({ role: 'admin' });
+    await assertRefused(admin.try.patch(path, { phone: '2' }), 403);
+    await assertRefused(tryImport(admin, csv('Email,Phone', `${admin.email},2`)), 422, { field: 'lines.2' });
+    await admin.patch(path, { phone: '1', employeeNumber: 'A1' });
+    assert.equal((await second.patch(path, { phone: '2' })).phone, '2');
   });
 
   it('always keeps an active admin', async () => {

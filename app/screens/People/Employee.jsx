@@ -1,8 +1,9 @@
-import { Columns, QueryView, Screen } from '../../components/common';
+import { Columns, QueryView, Screen, Stack } from '../../components/common';
 import RecountNotice from '../../components/Leave/RecountNotice';
 import EmployeeActions from '../../components/People/EmployeeActions';
 import EmployeeDetails from '../../components/People/EmployeeDetails';
 import EmployeeHeading from '../../components/People/EmployeeHeading';
+import EmployeeRelatives from '../../components/Profile/EmployeeRelatives';
 import useHeader from '../../hooks/useHeader';
 import { useEmployeeQuery } from '../../services/api/people';
 
@@ -21,7 +22,10 @@ export default function Employee({ navigation, route }) {
             <RecountNotice employeeId={id} />
             <Columns weights={[2, 3]}>
               <EmployeeActions employee={employee} />
-              <EmployeeDetails employee={employee} />
+              <Stack gap="xxl">
+                <EmployeeDetails employee={employee} />
+                <EmployeeRelatives employeeId={id} />
+              </Stack>
             </Columns>
           </>
         )}

@@ -2,8 +2,17 @@
 import { listSites } from '../../attendance/sites.js';
 import { yearOf } from '../../common/dates.js';
 import { checkEntitledDays, readEntitledDays } from '../../leave/entitlements.js';
-import { blankEmployee } from '../records.js';
-import { findEmployeeProblems, isWorking, isWorkingAdmin, LAST_ADMIN, numberKey } from '../rules.js';
+import { findOverdrafts } from '../joinDates.js';
+import { blankEmployee, listAdminIds } from '../records.js';
+import {
+  changesParticulars,
+  findEmployeeProblems,
+  isWorking,
+  isWorkingAdmin,
+  LAST_ADMIN,
+  numberKey,
+  OWN_PARTICULARS,
+} from '../rules.js';
 import { quote } from './cells.js';
 import { ROWS_BETWEEN_PAUSES, withTitles } from './entries.js';
 import { climb } from './hierarchy.js';
@@ -121,13 +130,26 @@ export async function planImport(ctx, entries) {
   const afterOf = (id) => claims.byId.get(id)?.after ?? roster.byId.get(id);
   const { inLoops, topDown } = climb(claims.byId.keys(), (id) => afterOf(id)?.approverId);
   const keepsAnAdmin = topDown.concat([...roster.byId.keys()]).some((id) => isWorkingAdmin(afterOf(id)));
+  const overdrafts = await findOverdrafts(ctx, rows);
   const facts = { today: ctx.today, sites: await listSites(ctx) };
   await mapWithPauses(ctx, rows, (row) => {
     const { base, after } = row;
     const approver = afterOf(after.approverId) ?? after;
-    refuse(row, findEmployeeProblems(base, after, { ...facts, approver, closesLoop: inLoops.has(after.id) }));
+    refuse(
+      row,
+      findEmployeeProblems(base, after, {
+        ...facts,
+        approver,
+        closesLoop: inLoops.has(after.id),
+        overdraft: overdrafts.get(after.id),
+      }),
+    );
     if (!keepsAnAdmin && isWorkingAdmin(base)) refuse(row, { role: LAST_ADMIN });
   });
+  const own = claims.byId.get(ctx.caller.id);
+  if (own && changesParticulars(own.before, own.after) && (await listAdminIds(ctx)).length > 1) {
+    own.errors.push(OWN_PARTICULARS);
+  }
 
   return {
     rows,
