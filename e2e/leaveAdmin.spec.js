@@ -53,7 +53,7 @@ test('an admin previews the year end and runs it, twice', async ({ page, scene, 
   await open(scene.admin, 'admin/year-end');
   await expect(shown(page, 'Annual: 3 unused, carries 3 until 31 Mar 2027')).toBeVisible();
   await expectAccessible(page);
-  for (const outcome of ['2026 closed for 3 people', 'Nothing needed changing']) {
+  for (const outcome of ['2026 closed for 1 person', 'Nothing needed changing']) {
     await button(page, 'Carry over into 2027').click();
     await button(page, 'Close 2026').click();
     await expect(shown(page, outcome)).toBeVisible();

@@ -5,15 +5,17 @@ import { readLedger } from './ledger.js';
 import { requireRequest } from './requests.js';
 import { effectOf } from './rules/assessment.js';
 import { sharedPart } from './rules/slots.js';
-import { listTeamAbsences } from './team.js';
+import { readAbsences } from './team.js';
 import { requireType } from './types.js';
 
 async function othersAwayDuring(ctx, employee, request) {
   const asked = new Map(request.dates.map(({ date, part }) => [date, part]));
   const coincides = ({ date, part }) => asked.has(date) && sharedPart(asked.get(date), part);
-  return (await listTeamAbsences(ctx, employee, { from: request.startDate, to: request.endDate }))
+  const { people, withoutPeers } = await readAbsences(ctx, employee, request.startDate, request.endDate);
+  const othersAway = people
     .map((person) => ({ ...person, dates: person.dates.filter(coincides) }))
     .filter(({ employeeId, dates }) => employeeId !== employee.id && dates.length > 0);
+  return { othersAway, withoutPeers };
 }
 
 /** The request, each year's balance `before` and `after` an approval, and who else is away then. */
@@ -31,7 +33,7 @@ async function describe(ctx, { itemId, itemType }) {
       before: effect[before],
       after: effect[after],
     })),
-    othersAway: await othersAwayDuring(ctx, employee, request),
+    ...(await othersAwayDuring(ctx, employee, request)),
   };
 }
 

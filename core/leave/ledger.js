@@ -22,7 +22,10 @@ export const ENTITLEMENT_COLUMNS = [
   'closedExpiresOn',
 ];
 
-export const toType = decoder({ flags: ['allowHalfDay', 'requiresAttachment', 'active', 'unlimited'] });
+export const toType = decoder({
+  flags: ['allowHalfDay', 'requiresAttachment', 'active', 'unlimited'],
+  json: ['earlierTerms'],
+});
 export const toRequest = decoder({ json: ['dates'] });
 const toEntitlement = decoder({ json: ['adjustments'] });
 

@@ -22,34 +22,46 @@ const absencesOf = (choosePeople) =>
       .$call(withStatus(HOLDING_STATUSES)),
   );
 
-const ofManagedTeam = absencesOf((where, p) =>
-  where.or([where('approverId', 'in', [p.id, p.approverId]), where('employees.id', '=', p.approverId)]),
-);
-
 const ofOwnLine = absencesOf((where, p) =>
   where.or([where('approverId', '=', p.id), where('employees.id', 'in', [p.id, p.approverId])]),
 );
 
-const findPeerPastLimit = preparedOne((db, p) =>
-  db.selectFrom('employees').select('id').where('approverId', '=', p.approverId).limit(1).offset(MOST_PEERS),
-);
+function peersBy(isPeer) {
+  const findPastLimit = preparedOne((db, p) =>
+    db
+      .selectFrom('employees')
+      .select('id')
+      .where((where) => isPeer(where, p))
+      .limit(1)
+      .offset(MOST_PEERS),
+  );
+  return {
+    areMany: async (ctx, values) => Boolean(await findPastLimit(ctx, values)),
+    absences: absencesOf((where, p) => where.and([isPeer(where, p), where('employees.id', '<>', p.id)])),
+  };
+}
 
-const ofReports = absencesOf((where, p) => where('approverId', '=', p.id));
+const MANAGED_PEERS = peersBy((where, p) => where('approverId', '=', p.approverId));
 
-const ofUnmanaged = absencesOf((where, p) =>
+const UNMANAGED_PEERS = peersBy((where, p) =>
   where.and([where('employees.companyId', '=', p.companyId), where('approverId', 'is', null)]),
 );
 
 /**
- * The absences in a person's team: their manager, those who share that manager, and their own reports.
- * Answers `[{employeeId, fullName, dates: [{date, part, pending}]}]` by name. Leave that is not yet approved
- * shows only to the person, their manager and admins.
+ * The absences in a person's team: their own, their manager's, their reports' and their peers'. Answers `people`,
+ * `[{employeeId, fullName, dates: [{date, part, pending}]}]` by name. Leave that is not yet approved shows
+ * only to the person, their manager and admins.
+ *
+ * A crowd of fellow managers, or of people with no manager, is no team: it is left out, and `withoutPeers` says so.
  */
-export async function listTeamAbsences(ctx, { id, approverId }, { from, to, withoutPeers = false }) {
+export async function readAbsences(ctx, { id, approverId, role }, from, to) {
   const values = { id, approverId, companyId: ctx.company.id, from, to };
-  const rows = approverId
-    ? await (withoutPeers ? ofOwnLine : ofManagedTeam)(ctx, values)
-    : [...(await ofUnmanaged(ctx, values)), ...(await ofReports(ctx, values))];
+  const peers = approverId ? MANAGED_PEERS : UNMANAGED_PEERS;
+  const withoutPeers = (role !== 'employee' || !approverId) && (await peers.areMany(ctx, values));
+  const rows = [
+    ...(await ofOwnLine(ctx, values)),
+    ...(withoutPeers ? [] : await peers.absences(ctx, values)),
+  ];
 
   const people = new Map();
   for (const row of rows.map(toRequest)) {
@@ -62,19 +74,17 @@ export async function listTeamAbsences(ctx, { id, approverId }, { from, to, with
     }
   }
   for (const { dates } of people.values()) dates.sort((one, other) => one.date.localeCompare(other.date));
-  return [...people.values()].sort((one, other) => one.fullName.localeCompare(other.fullName));
+  const byName = (one, other) => one.fullName.localeCompare(other.fullName);
+  return { people: [...people.values()].sort(byName), withoutPeers };
 }
 
 export async function readTeamMonth(ctx, employee, month = ctx.today.slice(0, 7)) {
   const from = `${month}-01`;
   const to = addDays(`${addDays(from, 31).slice(0, 7)}-01`, -1);
-  // Hundreds of fellow managers are no team, and would bury a manager's own.
-  const withoutPeers = employee.role !== 'employee' && Boolean(await findPeerPastLimit(ctx, employee));
   return {
     month,
-    withoutPeers,
     workdays: workdaysOf(ctx, employee),
     holidays: await listHolidays(ctx, from, to),
-    people: await listTeamAbsences(ctx, employee, { from, to, withoutPeers }),
+    ...(await readAbsences(ctx, employee, from, to)),
   };
 }

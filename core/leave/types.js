@@ -1,4 +1,4 @@
-import { FIRST_YEAR } from '../common/dates.js';
+import { FIRST_YEAR, yearOf } from '../common/dates.js';
 import { invalid } from '../common/errors.js';
 import { pagedList } from '../database/paging.js';
 import { insertRow, requireRow, updateRow } from '../database/rows.js';
@@ -15,6 +15,7 @@ const BLANK_TYPE = {
   defaultDays: null,
   carryCapDays: null,
   carryExpiresOn: null,
+  earlierTerms: [],
 };
 
 const BALANCE_FIELDS = ['defaultDays', 'carryExpiresOn', 'unlimited'];
@@ -27,7 +28,13 @@ export const pageOfTypes = pagedList(
 export const requireType = async (ctx, id) => toType(await requireRow(ctx, 'leaveTypes', id, 'leave type'));
 
 export const createType = (ctx, fields) =>
-  insertRow(ctx, 'leaveTypes', { id: ctx.newId(), companyId: ctx.company.id, ...BLANK_TYPE, ...fields });
+  insertRow(ctx, 'leaveTypes', {
+    id: ctx.newId(),
+    companyId: ctx.company.id,
+    termsSince: yearOf(ctx.today),
+    ...BLANK_TYPE,
+    ...fields,
+  });
 
 async function requireNobodyOverdrawn(ctx, type, typeAfter, field) {
   for await (const staff of staffPages(ctx)) {
@@ -39,13 +46,23 @@ async function requireNobodyOverdrawn(ctx, type, typeAfter, field) {
   }
 }
 
+/** Terms that were set before this year stay in force for the years that have passed. */
+function keepPastTerms({ termsSince, earlierTerms, defaultDays, carryExpiresOn }, thisYear) {
+  if (termsSince >= thisYear) return {};
+  return {
+    termsSince: thisYear,
+    earlierTerms: [...earlierTerms, { until: thisYear - 1, defaultDays, carryExpiresOn }],
+  };
+}
+
 export async function updateType(ctx, id, fields) {
   const before = await requireType(ctx, id);
-  const after = { ...before, ...fields };
   const changes = describeChanges(before, fields);
   const balanceField = BALANCE_FIELDS.find((field) => changes[field]);
+  const stored = { ...fields, ...(balanceField && keepPastTerms(before, yearOf(ctx.today))) };
+  const after = { ...before, ...stored };
   if (balanceField) await requireNobodyOverdrawn(ctx, before, after, balanceField);
-  await updateRow(ctx, 'leaveTypes', id, fields);
+  await updateRow(ctx, 'leaveTypes', id, stored);
   ctx.audit({ changes });
   return after;
 }

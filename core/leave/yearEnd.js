@@ -1,5 +1,6 @@
 import { yearOf } from '../common/dates.js';
 import { invalid } from '../common/errors.js';
+import { localDate } from '../company/zone.js';
 import { namedPerson } from './balances.js';
 import { saveEntitlements } from './entitlements.js';
 import { listLeaveTypes, listStaff, readLedgers, staffPages } from './ledger.js';
@@ -11,10 +12,12 @@ async function typesToClose(ctx, year) {
   return (await listLeaveTypes(ctx)).filter((type) => type.active && !type.unlimited);
 }
 
+const yearAdded = ({ company }, { createdAt }) => yearOf(localDate(company.timezone, Date.parse(createdAt)));
+
 const planPage = async (ctx, staff, types, year) =>
   (await readLedgers(ctx, staff, year)).map(({ employee, ledger }) => ({
     employee,
-    plans: types.map((type) => planYearEnd(ledger, type, year)).filter(Boolean),
+    plans: types.map((type) => planYearEnd(ledger, type, year, yearAdded(ctx, employee))).filter(Boolean),
   }));
 
 export async function previewYearEnd(ctx, { year, ...page }) {

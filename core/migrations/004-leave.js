@@ -19,6 +19,8 @@ export default async function leave({ createTable, createIndex }) {
     defaultDays: 'double precision',
     carryCapDays: 'double precision',
     carryExpiresOn: 'text',
+    termsSince: 'integer not null',
+    earlierTerms: 'text not null',
   });
   await createIndex('leaveTypesByCompany', 'leaveTypes', ['companyId', 'id']);
 

@@ -64,6 +64,16 @@ describeOnEachDatabase('leave seen by others', (server) => {
     assert.deepEqual(await namesAway(), ['Eli Novak']);
   });
 
+  it('takes a few people with no manager for a team, but not a crowd', async () => {
+    const { admin, manager, hire, asking } = await leaveScene(server);
+    const person = await hire();
+    await admin.post('/leave/records', { ...asking('2027-02-08'), employeeId: manager.id, remark: 'Agreed' });
+    assert.equal((await person.get('/leave/team')).people[0].fullName, 'Mei Tan');
+    for (let index = 0; index < 50; index += 1)
+      await admin.post('/employees', { fullName: 'Peer', email: `${index}@example.com` });
+    assertHas(await person.get('/leave/team'), { people: [], withoutPeers: true });
+  });
+
   it("gives back a leaver's days after their last, and keeps those before", async () => {
     const { admin, employee, manager, take, apply } = await leaveScene(server);
     await take('2027-01-28', '2027-02-03', { startHalf: 'pm' });

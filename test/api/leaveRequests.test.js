@@ -49,7 +49,8 @@ describeOnEachDatabase('leave requests', (server) => {
     await assertRefused(tryToApply('2027-03-01', '2027-03-01', { leaveTypeId }), 422, {
       field: 'leaveTypeId',
     });
-    await admin.patch(`/employees/${employee.id}`, { endDate: '2027-03-31' });
+    await admin.patch(`/employees/${employee.id}`, { joinDate: '2027-01-12', endDate: '2027-03-31' });
+    await assertRefused(tryToApply('2027-01-11', '2027-01-12'), 422, { field: 'startDate' });
     await assertRefused(tryToApply('2027-03-31', '2027-04-01'), 422, { field: 'endDate' });
   });
 

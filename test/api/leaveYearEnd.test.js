@@ -39,6 +39,25 @@ describeOnEachDatabase('the leave year end', (server) => {
     await assertRefused(admin.try.post('/leave/year-end', { year: 2027 }), 422, { field: 'year' });
   });
 
+  it('does not raise or lower last year with a default changed in January', async () => {
+    const { admin, annual, take, closeYear, balance } = await inDecember();
+    await take('2026-12-07', '2026-12-18');
+    await server.setTime('2027-01-04T01:00:00Z');
+    for (const defaultDays of [8, 14]) await admin.patch(`/leave/types/${annual.id}`, { defaultDays });
+    await closeYear(2026);
+    assertHas(await balance(2026), { entitled: 10, available: 0 });
+    assertHas(await balance(), { carried: 0, available: 14 });
+  });
+
+  it('carries nothing for someone added after the year with no join date', async () => {
+    const { hire, closeYear, balance } = await inDecember();
+    await server.setTime('2026-12-31T17:00:00Z');
+    const [newHire, oldHand] = [await hire(), await hire({ joinDate: '2026-01-01' })];
+    await closeYear(2026);
+    assert.equal((await balance(2027, newHire)).carried, 0);
+    assert.equal((await balance(2027, oldHand)).carried, 5);
+  });
+
   it('carries nothing for a type without a cap', async () => {
     const { closeYear, balance } = await inDecember({ carryCapDays: null });
     await closeYear(2026);

@@ -6,7 +6,14 @@ import { assessRequest, effectOf } from '../../core/leave/rules/assessment.js';
 import { balanceOf, withEntitlement } from '../../core/leave/rules/balance.js';
 import { prorate, total } from '../../core/leave/rules/days.js';
 
-const type = { id: 'annual', name: 'Annual', unlimited: false, defaultDays: 10, carryExpiresOn: '03-31' };
+const type = {
+  id: 'annual',
+  name: 'Annual',
+  unlimited: false,
+  defaultDays: 10,
+  carryExpiresOn: '03-31',
+  earlierTerms: [],
+};
 const ledger = withEntitlement({ entitlements: [], requests: [] }, type.id, 2027, { carriedDays: 5 });
 
 it('adds days without drift', () => {

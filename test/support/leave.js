@@ -10,6 +10,7 @@ export async function leaveScene(server, { type = { defaultDays: 10 }, now = '20
   const company = await server.createCompany();
   const { admin } = company;
   const { manager, employee } = await company.hireTeam();
+  await admin.patch(`/employees/${employee.id}`, { joinDate: '2020-01-06' });
   const addType = (fields) =>
     admin.post('/leave/types', { name: 'Annual', allowHalfDay: true, requiresAttachment: false, ...fields });
   const annual = await addType(type);

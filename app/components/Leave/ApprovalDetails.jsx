@@ -17,7 +17,10 @@ export default function ApprovalDetails({ item }) {
           </Card>
         </Section>
       ))}
-      <Section title="Also away then">
+      <Section
+        title="Also away then"
+        description={item.withoutPeers && 'Among their manager and their own reports'}
+      >
         <Card divided>
           {item.othersAway.length === 0 && (
             <ListRow icon="people-outline" tone="success" title="Nobody else in the team" />

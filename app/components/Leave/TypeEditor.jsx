@@ -48,7 +48,7 @@ export default function TypeEditor({ type }) {
       {!unlimited && (
         <NumberField
           label="Default days a year"
-          hint="For everyone without a figure of their own, pro-rated by join date. Leave empty to set days per person."
+          hint="For everyone without a figure of their own, pro-rated by join date. A change applies from this year. Leave empty to set days per person."
           {...form.field('defaultDays')}
         />
       )}

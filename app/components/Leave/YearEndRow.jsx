@@ -14,7 +14,7 @@ export default function YearEndRow({ person: { fullName, types } }) {
     <ListRow
       leading={<Avatar name={fullName} />}
       title={fullName}
-      subtitle={types.length === 0 && 'No entitlement in this year'}
+      subtitle={types.length === 0 && 'No entitlement in this year, or added after it with no join date'}
       trailing={isClosed && <StatusPill tone="success" label="Closed" />}
     >
       {types.map((plan) => (

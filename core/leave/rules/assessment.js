@@ -46,7 +46,7 @@ export function findConflict(ledger, types, request) {
   };
 }
 
-function findFault(ledger, type, { startDate, endDate, dates }) {
+function findFault(type, { startDate, dates }) {
   if (dates.length === 0) {
     return { code: 'no_working_days', field: 'endDate', message: 'These dates hold no working day.' };
   }
@@ -55,8 +55,16 @@ function findFault(ledger, type, { startDate, endDate, dates }) {
     const field = half.date === startDate ? 'startHalf' : 'endHalf';
     return { code: 'invalid', field, message: `${type.name} is taken in whole days.` };
   }
-  if (ledger.endDate && endDate > ledger.endDate) {
-    const message = `Leave cannot run past the last day of employment, ${describeDate(ledger.endDate)}.`;
+  return null;
+}
+
+function findOutsideEmployment({ joinDate, endDate }, request) {
+  if (joinDate && request.startDate < joinDate) {
+    const message = `Leave cannot start before the join date, ${describeDate(joinDate)}.`;
+    return { code: 'invalid', field: 'startDate', message };
+  }
+  if (endDate && request.endDate > endDate) {
+    const message = `Leave cannot run past the last day of employment, ${describeDate(endDate)}.`;
     return { code: 'invalid', field: 'endDate', message };
   }
   return null;
@@ -71,5 +79,9 @@ export function assessRequest(planner, type, asked) {
   const period = toPeriod(asked);
   const dates = listDates(period, workingDayTest(planner));
   const request = { leaveTypeId: type.id, status: 'pending', ...period, days: countDays(dates), dates };
-  return { request, problem: findFault(ledger, type, request) ?? findConflict(ledger, types, request) };
+  const problem =
+    findFault(type, request) ??
+    findConflict(ledger, types, request) ??
+    findOutsideEmployment(ledger, request);
+  return { request, problem };
 }

@@ -25,8 +25,11 @@ export function chainStart(ledger, year) {
   return earliest;
 }
 
+/** A type's `defaultDays` and `carryExpiresOn` as they stood in a year: an edit leaves past years alone. */
+export const termsOf = (type, year) => type.earlierTerms.find(({ until }) => year <= until) ?? type;
+
 function expiryDate(type, entitlement, year) {
-  const monthDay = isClosed(entitlement) ? entitlement.closedExpiresOn : type.carryExpiresOn;
+  const monthDay = isClosed(entitlement) ? entitlement.closedExpiresOn : termsOf(type, year).carryExpiresOn;
   if (!monthDay) return null;
   return monthDay === '02-29' && !isDate(`${year}-02-29`) ? `${year}-02-28` : `${year}-${monthDay}`;
 }
@@ -49,8 +52,9 @@ function grantOf(ledger, type, entitlement, year) {
   if (type.unlimited) return { grantSource: 'unlimited', granted: 0 };
   if ((entitlement?.entitledDays ?? null) !== null)
     return { grantSource: 'own', granted: entitlement.entitledDays };
-  if (type.defaultDays === null) return { grantSource: 'none', granted: 0 };
-  return { grantSource: 'default', granted: prorate(type.defaultDays, ledger.joinDate, year) };
+  const { defaultDays } = termsOf(type, year);
+  if (defaultDays === null) return { grantSource: 'none', granted: 0 };
+  return { grantSource: 'default', granted: prorate(defaultDays, ledger.joinDate, year) };
 }
 
 /**

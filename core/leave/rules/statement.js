@@ -1,4 +1,4 @@
-import { balanceOf, findEntitlement } from './balance.js';
+import { balanceOf, findEntitlement, termsOf } from './balance.js';
 import { firstDayOf, lastDayOf, total } from './days.js';
 import { countDays, datesWithin } from './slots.js';
 
@@ -40,5 +40,5 @@ export function statementOf(ledger, type, year, today) {
     sum = total(sum, line.days);
     return { ...line, balance: type.unlimited ? null : sum };
   });
-  return { ...balance, defaultDays: type.defaultDays, lines };
+  return { ...balance, defaultDays: termsOf(type, year).defaultDays, lines };
 }
