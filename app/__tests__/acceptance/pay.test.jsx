@@ -2,14 +2,16 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { pdf, renderApp, startStandIn } from '../support';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 const filesIn = (folder) => folder.list().flatMap((item) => (item instanceof File ? item : filesIn(item)));
 const filesOnPhone = () => filesIn(new Directory(Paths.cache));
 
 test('acceptance 12: Pay slip access', async () => {
   const { employee: a, addPerson } = await startStandIn({ now: '2031-03-03T08:00:00Z' });
-  const b = await addPerson({ fullName: 'Noor Rahman' });
+  const b = await addPerson({ fullName: 'Noor Rahman', email: 'noor@example.com' });
 
   const app = await renderApp({ as: 'admin', path: '/admin/documents/one' });
   await press(/^Employee/);

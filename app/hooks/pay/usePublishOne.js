@@ -65,7 +65,8 @@ export default function usePublishOne(params) {
         message: `${documentTitle(body)} will open only for them. You can withdraw it, but not look at it again.`,
         confirmLabel: 'Publish now',
       });
-      if (!isSure) return;
+      // A refusal with nothing to say: the form stays as it is, still unsaved.
+      if (!isSure) throw new Error('');
       await publish({ ...body, idempotencyKey }).unwrap();
       showToast({ tone: 'success', title: `Published to ${employee.fullName}` });
       navigation.goBack();
