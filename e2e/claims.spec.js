@@ -70,6 +70,23 @@ test('a claim with awkward field names, typed figures and a foreign amount', asy
   await expectAccessible(page);
 });
 
+test('a long claim folds its earlier items away, and opens the one at fault', async ({ page, server }) => {
+  const { employee, template } = await claimsCompany(server);
+  const items = Array.from({ length: 200 }, (_, index) => item(index === 1 ? undefined : `${index + 1}`));
+  await draftClaim(employee, template, items);
+  await signIn(page, employee, 'claims');
+  await button(page, /^Travel/).click();
+  await expect(shown(page, /at most 200 items/)).toBeVisible();
+  await button(page, 'Submit').click();
+  await expect(page.getByRole('group', { name: 'Item 2', exact: true })).toContainText('This is required.');
+  await field(page, 'Amount').fill('2');
+  await expect(button(page, /Item 3 ·/)).toHaveCount(0);
+  await button(page, 'Show all 200 items').click();
+  await expect(button(page, /Item 3 ·/)).toBeVisible();
+  await submitForm(page);
+  expect((await onlyClaimOf(employee)).total).toBe('20100.00');
+});
+
 test('a draft and its photo outlast going offline and a reload', async ({ page, context, server }) => {
   const { employee } = await claimsCompany(server, { template: { receiptRequired: true } });
   await signIn(page, employee, 'claims');

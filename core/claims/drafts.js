@@ -7,7 +7,7 @@ import { insertRow, insertRows, updateRow } from '../database/rows.js';
 import { holdFiles, releaseFiles, requireOwnFile } from '../files/uses.js';
 import { selectItems } from './items.js';
 import { describeClaim, templatesOf } from './reading.js';
-import { requireDraft, requireOwnClaim, toClaim, toItem } from './records.js';
+import { inStatus, requireDraft, requireOwnClaim, toClaim, toItem } from './records.js';
 import { findClaimProblems, retiredMessage } from './rules/checks.js';
 import { isClosed, toItemInput } from './rules/claims.js';
 import { isBlank } from './rules/fields.js';
@@ -91,7 +91,7 @@ function newDraft(ctx, draftKey) {
     companyId: ctx.company.id,
     employeeId: ctx.caller.id,
     draftKey: draftKey ?? id,
-    status: 'draft',
+    ...inStatus('draft'),
     ...undecided,
   };
 }

@@ -66,10 +66,22 @@ const payClaims = prepared((db, p) =>
     .where('paidOn', 'is', null),
 );
 
+const otherPayment = (eb, p, column) =>
+  eb
+    .selectFrom('exportedClaims as entry')
+    .innerJoin('claimExports as other', 'other.id', 'entry.exportId')
+    .select(`other.${column}`)
+    .whereRef('entry.claimId', '=', 'claims.id')
+    .where('other.id', '<>', p.id)
+    .where('other.paidOn', 'is not', null)
+    .orderBy('entry.exportId')
+    .limit(1);
+
+// A claim that another paid export also holds stays paid, now by that one.
 const unpayClaims = prepared((db, p) =>
   db
     .updateTable('claims')
-    .set({ paidOn: null, paidByExportId: null })
+    .set((eb) => ({ paidOn: otherPayment(eb, p, 'paidOn'), paidByExportId: otherPayment(eb, p, 'id') }))
     .where('id', 'in', inExport(db, p))
     .where('paidByExportId', '=', p.id),
 );

@@ -4,7 +4,7 @@ import { prepared } from '../database/prepared.js';
 import { requireRow, updateRow } from '../database/rows.js';
 import { requireInUse } from './drafts.js';
 import { describeClaim, templatesOf } from './reading.js';
-import { requireDraft, requireOwnClaim } from './records.js';
+import { inStatus, requireDraft, requireOwnClaim } from './records.js';
 import { findClaimProblems, RECEIPT_REQUIRED } from './rules/checks.js';
 
 const setItemsLive = prepared((db, p) =>
@@ -25,7 +25,7 @@ export async function submitClaim(ctx, id) {
     );
 
   const submission = { status: 'pending', submittedAt: ctx.instant };
-  await updateRow(ctx, 'claims', id, submission);
+  await updateRow(ctx, 'claims', id, { ...submission, ...inStatus('pending') });
   await setItemsLive(ctx, { id, live: true });
   const { templateName, total, itemCount, description } = claim;
   const flagged = claim.items.some(({ flags }) => flags.length > 0);
@@ -37,7 +37,7 @@ export async function submitClaim(ctx, id) {
 export async function withdrawClaim(ctx, id) {
   const row = await requireOwnClaim(ctx, id);
   if (row.status !== 'pending') throw conflict('Only a pending claim can be withdrawn.');
-  await updateRow(ctx, 'claims', id, { status: 'withdrawn' });
+  await updateRow(ctx, 'claims', id, inStatus('withdrawn'));
   await setItemsLive(ctx, { id, live: false });
   await withdrawApproval(ctx, id);
   return describeClaim(ctx, { ...row, status: 'withdrawn' });
@@ -49,7 +49,7 @@ export const claimApproval = {
   async finish(ctx, { itemId, decision, remark = null }) {
     const isApproved = decision === 'approved';
     await updateRow(ctx, 'claims', itemId, {
-      status: decision,
+      ...inStatus(decision),
       remark,
       approvedOn: isApproved ? ctx.today : null,
     });

@@ -1,8 +1,9 @@
+import { sql } from 'kysely';
 import { readTrail } from '../approvals/index.js';
-import { DEFAULT_PAGE_SIZE, pagedList, toPage } from '../database/paging.js';
+import { DEFAULT_PAGE_SIZE, pagedList, rowLimit, toPage } from '../database/paging.js';
+import { prepared } from '../database/prepared.js';
 import { describeItems } from './items.js';
-import { toClaim } from './records.js';
-import { CLAIM_STATUSES } from './rules/claims.js';
+import { inStatus, toClaim } from './records.js';
 import { describeDifferences } from './rules/versions.js';
 import { findTemplate, withPass } from './templates.js';
 
@@ -10,29 +11,30 @@ const ofEmployee = (db, p) => db.selectFrom('claims').selectAll().where('employe
 
 const selectAll = pagedList(ofEmployee);
 
-const selectByStatus = pagedList((db, p) => ofEmployee(db, p).where('status', '=', p.status));
+const selectByStatus = pagedList((db, p) => ofEmployee(db, p).where('statusRank', '=', p.statusRank));
 
-/** One status after another, newest first within each. The cursor is `status:id`. */
+const selectRanked = prepared((db, p) =>
+  ofEmployee(db, p)
+    .where(sql`("statusRank", id) < (${p.beforeRank}, ${p.beforeId})`)
+    .orderBy('statusRank', 'desc')
+    .orderBy('id', 'desc')
+    .limit(rowLimit(p.limit)),
+);
+
+/** One status after another, newest first within each. The cursor is `status:id`; no status outranks all. */
 async function selectGrouped(ctx, { employeeId, limit = DEFAULT_PAGE_SIZE, cursor = '' }) {
-  const [resumedStatus, resumedId] = cursor.split(':');
-  const rows = [];
-  for (const status of CLAIM_STATUSES.slice(Math.max(CLAIM_STATUSES.indexOf(resumedStatus), 0))) {
-    if (rows.length > limit) break;
-    const after = status === resumedStatus ? resumedId : undefined;
-    rows.push(
-      ...(await selectByStatus(ctx, { employeeId, status, cursor: after, limit: limit + 1 - rows.length }))
-        .items,
-    );
-  }
+  const [lastStatus, beforeId = ''] = cursor.split(':');
+  const beforeRank = inStatus(lastStatus).statusRank;
+  const rows = await selectRanked(ctx, { employeeId, beforeRank, beforeId, limit: limit + 1 });
   return toPage(rows, limit, undefined, ({ status, id }) => `${status}:${id}`);
 }
 
-export async function listOwnClaims(ctx, query) {
-  const unfiltered = query.grouped ? selectGrouped : selectAll;
-  const page = await (query.status ? selectByStatus : unfiltered)(ctx, {
-    ...query,
-    employeeId: ctx.caller.id,
-  });
+export async function listOwnClaims(ctx, { status, grouped, limit, cursor }) {
+  const query = { employeeId: ctx.caller.id, limit, cursor };
+  const unfiltered = grouped ? selectGrouped : selectAll;
+  const page = await (status
+    ? selectByStatus(ctx, { ...query, ...inStatus(status) })
+    : unfiltered(ctx, query));
   return { ...page, items: page.items.map((row) => toClaim(row, ctx.company.currency)) };
 }
 

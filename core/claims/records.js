@@ -2,7 +2,13 @@ import { canSeeItem } from '../approvals/index.js';
 import { conflict, notFound } from '../common/errors.js';
 import { fromMinor } from '../common/money.js';
 import { requireRow } from '../database/rows.js';
-import { referenceOf } from './rules/claims.js';
+import { CLAIM_STATUSES, referenceOf } from './rules/claims.js';
+
+/** The columns of a status. Its rank lets one index serve the grouped list, highest first. */
+export const inStatus = (status) => ({
+  status,
+  statusRank: CLAIM_STATUSES.length - CLAIM_STATUSES.indexOf(status),
+});
 
 export const toClaim = (row, currency) => ({
   id: row.id,

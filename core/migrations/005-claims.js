@@ -34,6 +34,7 @@ export default async function claims({ createTable, createIndex }) {
     templateVersion: 'integer not null',
     templateName: 'text not null',
     status: 'text not null',
+    statusRank: 'integer not null',
     total: 'bigint not null',
     itemCount: 'integer not null',
     description: 'text',
@@ -46,7 +47,7 @@ export default async function claims({ createTable, createIndex }) {
     values: 'text not null',
   });
   await createIndex('claimsByEmployee', 'claims', ['employeeId', 'id']);
-  await createIndex('claimsByStatus', 'claims', ['employeeId', 'status', 'id']);
+  await createIndex('claimsByStatus', 'claims', ['employeeId', 'statusRank', 'id']);
   await createIndex('claimsByDraftKey', 'claims', ['employeeId', 'draftKey'], { unique: true });
   await createIndex('approvedClaims', 'claims', ['companyId', 'approvedOn', 'id'], {
     where: "status = 'approved'",

@@ -119,6 +119,12 @@ describeOnEachDatabase('claims for finance', (server) => {
     await assertRefused(admin.try.post('/claims/exports', {}), 422, { code: 'nothing_to_export' });
     await admin.delete(`/claims/exports/${second.id}/payment`);
     assert.deepEqual(await paidDates(), ['2026-02-01', null]);
+
+    await admin.post(`/claims/exports/${second.id}/payment`, { paidOn: '2026-03-01' });
+    await admin.delete(`/claims/exports/${first.id}/payment`);
+    assert.deepEqual(await paidDates(), ['2026-03-01', '2026-03-01']);
+    await admin.delete(`/claims/exports/${second.id}/payment`);
+    assert.deepEqual(await paidDates(), [null, null]);
   });
 
   it('writes a row an item, custom fields as columns, and formulas as text', async () => {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { LIMITS } from '../../../core/common/limits';
 import { fieldName } from '../../utils/claimsForm';
 import { describeRules } from '../../utils/claimsText';
@@ -6,13 +7,16 @@ import ItemEditor from './ItemEditor';
 import ItemRow from './ItemRow';
 import TemplateField from './TemplateField';
 
-// Past this, rows show a paper clip: each thumbnail holds a whole photo in memory.
-const MOST_THUMBNAILS = 20;
+// A long claim shows its newest items and folds the rest away. Those get no thumbnail, which holds a whole photo.
+const NEWEST_SHOWN = 20;
 
 /** What an employee fills in. `receiptProps(itemKey)` adds to each receipt field's props. */
 export default function ClaimEditor({ editor, receiptProps }) {
   const { form, template, currency, openKey } = editor;
-  const items = Object.entries(form.values.items);
+  const [isUnfolded, setUnfolded] = useState(false);
+  const items = Object.entries(form.values.items).map(([key, item], index) => ({ key, item, index }));
+  const firstNewest = items.length - NEWEST_SHOWN;
+  const shown = items.filter(({ key, index }) => isUnfolded || index >= firstNewest || key === openKey);
 
   return (
     <Stack gap="xxl">
@@ -30,7 +34,14 @@ export default function ClaimEditor({ editor, receiptProps }) {
       <Section title="Items" description={describeRules(template, currency)}>
         {items.length > 0 && (
           <Card divided>
-            {items.map(([key, item], index) =>
+            {shown.length < items.length && (
+              <Button
+                title={`Show all ${items.length} items`}
+                variant="plain"
+                onPress={() => setUnfolded(true)}
+              />
+            )}
+            {shown.map(({ key, item, index }) =>
               key === openKey ? (
                 <ItemEditor
                   key={key}
@@ -46,7 +57,7 @@ export default function ClaimEditor({ editor, receiptProps }) {
                   number={index + 1}
                   {...{ item, template, currency }}
                   problem={editor.problemOfItem(key)}
-                  hasThumbnail={items.length <= MOST_THUMBNAILS}
+                  hasThumbnail={index >= firstNewest}
                   onOpen={editor.setOpenKey}
                   onUploaded={editor.setReceipt}
                 />

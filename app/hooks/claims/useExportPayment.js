@@ -21,7 +21,7 @@ export default function useExportPayment(id) {
   async function undo() {
     const question = {
       title: 'Mark these claims as not paid?',
-      message: 'They will be in the next export again.',
+      message: 'They will be in the next export again, unless another paid export holds them.',
       confirmLabel: 'Mark as not paid',
       tone: 'danger',
     };
