@@ -6,7 +6,7 @@ import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
 
 const press = (page, name) => page.getByRole('button', { name }).click();
 
-test('an employee finds a corrected statement from Home, and pages, zooms and saves it', async ({
+test('an employee finds a corrected statement from Home, and pages, zooms, saves and prints it', async ({
   page,
   server,
 }) => {
@@ -38,6 +38,14 @@ test('an employee finds a corrected statement from Home, and pages, zooms and sa
   const download = await saving;
   expect(download.suggestedFilename()).toBe('P60 2026-27.pdf');
   expect(await readFile(await download.path())).toEqual(bytes);
+
+  await page.evaluate(() => {
+    window.print = () => {
+      window.printedPages = document.querySelectorAll('#printout canvas').length;
+    };
+  });
+  await press(page, 'Print');
+  await expect.poll(() => page.evaluate(() => window.printedPages)).toBe(2);
 
   await page.goBack();
   await expect(page.getByRole('button', { name: /P60 2026–27.*Corrected/ })).not.toContainText('New');
