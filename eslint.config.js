@@ -18,6 +18,32 @@ const impureCode = {
   message: 'The app imports this file, so it may not reach the database or named time zones.',
 };
 
+// Airbnb also bans for…of, for old browsers; queries in one transaction must run in order.
+const BANNED_SYNTAX = ['ForInStatement', 'LabeledStatement', 'WithStatement'];
+
+// Node and browsers have these, so no test would notice. A phone's engine, Hermes, cannot be relied on for them.
+const NOT_ON_HERMES = [
+  'CallExpression > MemberExpression.callee[property.name=/^(toSorted|toSpliced|toReversed|formatToParts|formatRange|union|intersection|difference|isSubsetOf|isWellFormed|toWellFormed|throwIfAborted)$/]',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'MemberExpression[object.name=/^(Array|Promise|RegExp)$/][property.name=/^(fromAsync|try|escape)$/]',
+  'MemberExpression[object.name="Intl"][property.name=/^(DisplayNames|DurationFormat|ListFormat|Locale|PluralRules|RelativeTimeFormat|Segmenter)$/]',
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.type="Identifier"][object.callee.object.name!="Object"][property.name=/^(map|filter|flatMap|reduce|some|every|find|forEach|take|drop|toArray)$/]',
+  'Literal[regex.flags=/v/]',
+].map((selector) => ({ selector, message: 'This also runs on phones, where Hermes may lack it.' }));
+
+const BARE_TEXT = {
+  selector: String.raw`JSXElement[openingElement.name.name!="Text"] > :matches(JSXText[value=/\S/], JSXExpressionContainer[expression.type="TemplateLiteral"])`,
+  message: 'A phone draws words only inside <Text>.',
+};
+
+const PHONE_GLOBALS = Object.fromEntries(
+  [
+    ...['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'queueMicrotask', 'performance'],
+    ...['requestAnimationFrame', 'cancelAnimationFrame', 'console', 'process', '__DEV__', 'structuredClone'],
+    ...['AbortController', 'TextDecoder', 'TextEncoder', 'URL', 'URLSearchParams'],
+  ].map((name) => [name, 'readonly']),
+);
+
 export default [
   { ignores: ['app/dist/', 'app/.expo/', 'app/ios/', 'app/android/', '.cache/', 'test-results/'] },
   plugins.stylistic,
@@ -32,8 +58,7 @@ export default [
     files: ['**/*.{js,jsx,cjs,mjs}'],
     languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
     rules: {
-      // Airbnb bans these for old browsers; queries in one transaction must run in order.
-      'no-restricted-syntax': ['error', 'ForInStatement', 'LabeledStatement', 'WithStatement'],
+      'no-restricted-syntax': ['error', ...BANNED_SYNTAX],
       'no-await-in-loop': 'off',
       'no-continue': 'off',
       'import-x/prefer-default-export': 'off',
@@ -43,7 +68,10 @@ export default [
       'import-x/extensions': ['error', 'ignorePackages'],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-extraneous-dependencies': ['error', { devDependencies: true }],
-      'no-param-reassign': ['error', { props: true, ignorePropertyModificationsFor: ['state', 'draft', 'request'] }],
+      'no-param-reassign': [
+        'error',
+        { props: true, ignorePropertyModificationsFor: ['state', 'draft', 'request'] },
+      ],
     },
   },
   {
@@ -68,7 +96,7 @@ export default [
   {
     files: ['app/**/*.{js,jsx}'],
     languageOptions: {
-      globals: { ...globals.browser, ...globals.commonjs, process: 'readonly', __DEV__: 'readonly' },
+      globals: { ...PHONE_GLOBALS, ...globals.commonjs },
     },
     settings: { 'import-x/ignore': ['node_modules'] },
     rules: {
@@ -85,6 +113,23 @@ export default [
       'react/require-default-props': 'off',
       'react/jsx-props-no-spreading': 'off',
     },
+  },
+  {
+    files: ['core/**/*.js', 'app/**/*.{js,jsx}'],
+    // Sheets are imported on the server only.
+    ignores: ['**/*.web.*', 'app/__tests__/**', 'core/people/import/**'],
+    rules: { 'no-restricted-syntax': ['error', ...BANNED_SYNTAX, ...NOT_ON_HERMES, BARE_TEXT] },
+  },
+  {
+    files: [
+      'app/**/*.web.*',
+      // These ask for the platform first.
+      'app/components/ErrorBoundary.jsx',
+      'app/hooks/attendance/useSelfie.js',
+      'app/hooks/useUnsavedPrompt.js',
+      'app/services/api/client.js',
+    ],
+    languageOptions: { globals: globals.browser },
   },
   { files: ['app/services/standIn/**'], rules: forbidImports(hostCode) },
   {

@@ -1,1 +1,3 @@
-export { default } from './components/Root';
+import Root from './components/Root';
+
+export default Root;

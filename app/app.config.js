@@ -50,6 +50,12 @@ module.exports = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    infoPlist: {
+      // The share sheet's "Save Image" needs this text, or iOS ends the app.
+      NSPhotoLibraryAddUsageDescription:
+        'A picture is added to your photos when you choose to save it there.',
+      NSLocalNetworkUsageDescription: 'Your company’s server may be on the same network as this device.',
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],

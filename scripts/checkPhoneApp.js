@@ -8,7 +8,9 @@ import { runExpo } from './expo.js';
 
 const IOS_PERMISSIONS = [
   'NSCameraUsageDescription',
+  'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 const ANDROID_PERMISSIONS = [
@@ -20,6 +22,7 @@ const ANDROID_PERMISSIONS = [
   'INTERNET',
   'VIBRATE',
 ].map((name) => `android.permission.${name}`);
+const MAX_ANDROID_BYTECODE_MB = 6.6;
 const STAND_IN_SOURCE = /\/services\/standIn\/|\/node_modules\/(sql\.js|kysely)\//;
 
 const readJson = async (file) => JSON.parse(await readFile(file, 'utf8'));
@@ -80,8 +83,13 @@ async function checkBundles(folder) {
       [],
       `The ${platform} bundle holds the stand-in.`,
     );
-    const megabytes = ((await stat(bundle)).size / 1e6).toFixed(2);
-    console.log(`${platform}: ${megabytes} MB (${path.extname(bundle)}), without the stand-in.`);
+    const megabytes = (await stat(bundle)).size / 1e6;
+    const isBytecode = bundle.endsWith('.hbc');
+    const kind = isBytecode ? 'Hermes bytecode' : 'JavaScript (bytecode cannot be measured here)';
+    console.log(`${platform}: ${megabytes.toFixed(2)} MB of ${kind}, without the stand-in.`);
+    if (platform === 'android' && isBytecode) {
+      assert.ok(megabytes < MAX_ANDROID_BYTECODE_MB, `The limit is ${MAX_ANDROID_BYTECODE_MB} MB.`);
+    }
   }
 }
 

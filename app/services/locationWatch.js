@@ -2,8 +2,14 @@ import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 
 const OLDEST_FIX_MS = 10_000;
-// The default accuracy is about 100 m, which is more than a fence forgives.
-const OPTIONS = { accuracy: Location.Accuracy.High, timeInterval: 2000, distanceInterval: 0 };
+const OPTIONS = {
+  // The default is about 100 m, which is more than a fence forgives.
+  accuracy: Location.Accuracy.High,
+  timeInterval: 2000,
+  distanceInterval: 0,
+  // Declining Android's offer of network location returns to the app, which would watch, and so offer, again.
+  mayShowUserSettingsDialog: false,
+};
 
 const openSettings = { title: 'Open Settings', onPress: () => Linking.openSettings() };
 
@@ -23,13 +29,17 @@ export const LOCATION_REMEDIES = {
   },
 };
 
-async function findBlock(mayAsk) {
-  if (!(await Location.hasServicesEnabledAsync())) return 'off';
-  const { granted, ios, android } = await (mayAsk
-    ? Location.requestForegroundPermissionsAsync()
-    : Location.getForegroundPermissionsAsync());
+function blockOf({ granted, ios, android }) {
   if (!granted) return 'denied';
   return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : null;
+}
+
+async function findBlock(mayAsk) {
+  if (!(await Location.hasServicesEnabledAsync())) return 'off';
+  let permission = await Location.getForegroundPermissionsAsync();
+  // Asking can pause an Android app even when no prompt appears, and that would stop the watch.
+  if (mayAsk && blockOf(permission)) permission = await Location.requestForegroundPermissionsAsync();
+  return blockOf(permission);
 }
 
 /** Reports fixes to `onFix`, or a key of LOCATION_REMEDIES to `onBlocked`. Returns the function that stops it. */
@@ -41,7 +51,6 @@ export function watchPosition({ mayAsk, onFix, onBlocked }) {
   };
   const watching = findBlock(mayAsk)
     .then((block) => (block ? onBlocked(block) : Location.watchPositionAsync(OPTIONS, report)))
-    // Android rejects when the person declines to switch its location service on.
     .catch(() => onBlocked('off'));
   return () => watching.then((subscription) => subscription?.remove());
 }

@@ -73,6 +73,7 @@ test('a question is asked once above an open sheet, and outlives it', async () =
   expect(screen.getAllByText('Remove it?')).toHaveLength(1);
 
   screen.rerender(page(false));
+  await screen.findByText('Remove it?');
   await press('Remove');
   expect(await answer).toBe(true);
 });

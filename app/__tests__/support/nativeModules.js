@@ -22,6 +22,7 @@ jest.mock('@react-native-community/netinfo', () => {
   const { networkChanged, phone } = require('./device');
   return {
     configure() {},
+    refresh: async () => networkChanged.emit(),
     addEventListener(listener) {
       const report = () => listener({ isConnected: phone.online });
       report();

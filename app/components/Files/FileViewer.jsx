@@ -1,10 +1,11 @@
 // A DocumentViewer over the whole screen. Render it while it should be open.
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants';
 import useTheme from '../../hooks/useTheme';
 import { IconButton, Row, Text } from '../common';
 import { FlushRowsContext } from '../common/contexts';
+import Layer from '../common/Layer';
 import DocumentViewer from './DocumentViewer';
 
 const styles = StyleSheet.create({
@@ -18,13 +19,16 @@ const styles = StyleSheet.create({
 
 export default function FileViewer({ title, onClose, ...source }) {
   const { colors } = useTheme();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Layer aria-label={title} onRequestClose={onClose}>
       <View
         onAccessibilityEscape={onClose}
-        style={{ flex: 1, paddingTop: top, paddingBottom: bottom, backgroundColor: colors.card }}
+        style={[
+          { flex: 1, backgroundColor: colors.card },
+          { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+        ]}
       >
         <Row style={[styles.header, { borderColor: colors.border }]}>
           <Text variant="heading" level={2} numberOfLines={1} style={{ flex: 1 }}>
@@ -36,6 +40,6 @@ export default function FileViewer({ title, onClose, ...source }) {
           <DocumentViewer {...source} />
         </FlushRowsContext>
       </View>
-    </Modal>
+    </Layer>
   );
 }

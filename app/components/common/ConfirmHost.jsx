@@ -5,7 +5,7 @@ import Grid from './Grid';
 import SheetFrame from './SheetFrame';
 import Text from './Text';
 
-export default function ConfirmHost() {
+export default function ConfirmHost({ coversParent }) {
   const host = useId();
   const subscribe = useCallback((listener) => watchQuestions(host, listener), [host]);
   const question = useSyncExternalStore(subscribe, () => questionFor(host));
@@ -15,6 +15,7 @@ export default function ConfirmHost() {
   return (
     <SheetFrame
       title={title}
+      coversParent={coversParent}
       onClose={() => answer(false)}
       footer={
         <Grid>

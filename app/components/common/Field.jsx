@@ -3,10 +3,10 @@ import Row from './Row';
 import Stack from './Stack';
 import Text from './Text';
 
-// A label above a control, and its error or hint below. `noteId` comes from useField.
-export default function Field({ label, required, error, hint, noteId, style, children }) {
+// A label above a control, and its error or hint below. `noteId` and `frameRef` come from useField.
+export default function Field({ label, required, error, hint, noteId, frameRef, style, children }) {
   return (
-    <Stack gap={6} style={style}>
+    <Stack ref={frameRef} gap={6} style={style}>
       {!!label && (
         <Row gap="xxs" align="flex-start">
           <Text variant="label" tone="secondary">

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext, HeaderShownContext } from '@react-navigation/elements';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, WIDTH } from '../../constants';
 import useLayout from '../../hooks/useLayout';
@@ -9,7 +9,7 @@ import useOnline from '../../hooks/useOnline';
 import useTheme from '../../hooks/useTheme';
 import { ScrollingContext } from './contexts';
 import OfflineBanner from './OfflineBanner';
-import { SCROLL_PROPS } from './scrolling';
+import ScrollArea from './ScrollArea';
 import Stack from './Stack';
 import useRefreshControl from './useRefreshControl';
 
@@ -60,8 +60,7 @@ export default function Screen({
         <View style={column}>{!isOnline && <OfflineBanner />}</View>
         <ScrollingContext value={scroll}>
           {scroll ? (
-            <ScrollView
-              {...SCROLL_PROPS}
+            <ScrollArea
               refreshControl={refreshControl}
               style={{ outlineOffset: -2 }}
               contentContainerStyle={{ flexGrow: 1, justifyContent: centered ? 'center' : 'flex-start' }}
@@ -69,7 +68,7 @@ export default function Screen({
               <Stack gap={gap} style={[content, { paddingBottom: SPACING.xxxl }]}>
                 {children}
               </Stack>
-            </ScrollView>
+            </ScrollArea>
           ) : (
             <Stack grow gap={gap} style={content}>
               {children}

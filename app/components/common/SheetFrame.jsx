@@ -1,13 +1,14 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING, WIDTH } from '../../constants';
 import useLayout from '../../hooks/useLayout';
 import useTheme from '../../hooks/useTheme';
 import { FlushRowsContext, ScrollingContext } from './contexts';
 import IconButton from './IconButton';
+import Layer from './Layer';
 import { MOTION, MotionView, useReducedMotion } from './motion';
 import Row from './Row';
-import { SCROLL_PROPS } from './scrolling';
+import ScrollArea from './ScrollArea';
 import Stack from './Stack';
 import Text from './Text';
 import useDragDown from './useDragDown';
@@ -28,7 +29,7 @@ const styles = StyleSheet.create({
 });
 
 // What Sheet and the confirmation share. `above` is drawn inside the modal, for a modal on top of this one.
-export default function SheetFrame({ title, onClose, scroll = true, footer, above, children }) {
+export default function SheetFrame({ title, onClose, scroll = true, footer, above, coversParent, children }) {
   const { colors, shadows, tone } = useTheme();
   const { isWide } = useLayout();
   const insets = useSafeAreaInsets();
@@ -36,13 +37,7 @@ export default function SheetFrame({ title, onClose, scroll = true, footer, abov
   const drag = useDragDown(onClose);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer transparent coversParent={coversParent} aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
         <Stack grow gap="none" align="center" justify={isWide ? 'center' : 'flex-end'}>
           <MotionView
@@ -68,9 +63,9 @@ export default function SheetFrame({ title, onClose, scroll = true, footer, abov
             <FlushRowsContext value={false}>
               <ScrollingContext value={scroll}>
                 {scroll ? (
-                  <ScrollView {...SCROLL_PROPS} style={{ flexGrow: 0 }}>
+                  <ScrollArea style={{ flexGrow: 0 }}>
                     <Stack style={styles.body}>{children}</Stack>
-                  </ScrollView>
+                  </ScrollArea>
                 ) : (
                   <Stack grow style={styles.body}>
                     {children}
@@ -88,6 +83,6 @@ export default function SheetFrame({ title, onClose, scroll = true, footer, abov
         </Stack>
       </KeyboardAvoidingView>
       {above}
-    </Modal>
+    </Layer>
   );
 }

@@ -5,3 +5,6 @@ export const FlushRowsContext = createContext(false);
 
 // True inside something that already scrolls, where a list must not scroll by itself.
 export const ScrollingContext = createContext(false);
+
+// Scrolls a view into sight, on a phone.
+export const RevealContext = createContext(() => {});

@@ -1,7 +1,8 @@
-import { useEffect, useId, useRef, useState } from 'react';
+import { useContext, useEffect, useId, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { HEIGHT, RADIUS, SPACING, TYPE } from '../../constants';
 import useTheme from '../../hooks/useTheme';
+import { RevealContext } from './contexts';
 
 const BOX = {
   flexDirection: 'row',
@@ -32,9 +33,18 @@ export default function useField({ label, error, hint, required, disabled, style
   const { colors, tone } = useTheme();
   const noteId = useId();
   const ref = useRef(null);
+  const frameRef = useRef(null);
+  const reveal = useContext(RevealContext);
   const [focused, setFocused] = useState(false);
 
-  useEffect(() => register?.(() => ref.current?.focus?.()), [register]);
+  useEffect(
+    () =>
+      register?.(() => {
+        ref.current?.focus?.();
+        reveal(frameRef.current);
+      }),
+    [register, reveal],
+  );
 
   const calmBorder = focused ? colors.text : tone('neutral').border;
   const borderColor = error ? tone('danger').text : calmBorder;
@@ -48,7 +58,7 @@ export default function useField({ label, error, hint, required, disabled, style
   };
 
   return {
-    frame: { label, required, error, hint, noteId, style },
+    frame: { label, required, error, hint, noteId, frameRef, style },
     ref,
     naming,
     control: {

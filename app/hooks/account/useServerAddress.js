@@ -25,7 +25,8 @@ export default function useServerAddress() {
       // Asked apart from the client, so that a wrong address does not put the app offline.
       const { timeout, adapter } = client.defaults;
       await axios.get(`${url}/health`, { timeout, adapter }).catch(() => {
-        throw new Error(`No server answered at ${url}. Check the address with your admin.`);
+        const caution = url.startsWith('http:') ? ' Phones may refuse an address without https.' : '';
+        throw new Error(`No server answered at ${url}.${caution} Check the address with your admin.`);
       });
       setServerUrl(url);
       changePreferences({ serverUrl: url });

@@ -4,9 +4,12 @@ import newId from '../../utils/newId';
 
 const temporaryFolder = () => new Directory(Paths.cache, 'temporary-files');
 
+// Android's file API throws on [ ] | ^, and the PDF viewer misreads : there and % on iOS.
+const UNSAFE_IN_NAME = /[/\\"[\]|^:%\p{Cc}]|^\.+$/gu;
+
 /** Uploads and the share sheet show the name on disk, so each file has its own folder and keeps its name. */
 export function fileIn(folder, name) {
-  return new File(folder, name.replace(/[/\\"\r\n]|^\.+$/g, '_'));
+  return new File(folder, name.replace(UNSAFE_IN_NAME, '_'));
 }
 
 function newTemporaryFile(name) {

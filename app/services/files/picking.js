@@ -12,6 +12,7 @@ import { FILE_TYPES, isImage, PDF } from './mediaTypes';
 import PHOTO_KINDS from './photoKinds';
 
 const ASKER_KEY = 'photo-asked-by';
+const SLIDE_AWAY_MS = 700;
 
 async function shrinkPhoto(photo, kind) {
   try {
@@ -30,9 +31,20 @@ async function photoFrom(result, kind) {
   return shrinkPhoto(await fileFromPicker(asset, { name, mediaType: asset.mimeType }), kind);
 }
 
+// iOS answers while its picker is still sliding away. A sheet that closed then would stay, unseen, over the app.
+async function untilPickerHasLeft(picking) {
+  const result = await picking;
+  if (Platform.OS === 'ios' && !result.canceled) {
+    await new Promise((resolve) => {
+      setTimeout(resolve, SLIDE_AWAY_MS);
+    });
+  }
+  return result;
+}
+
 // Android may kill the app while the camera is in front. The note says whose photo comes back.
 async function remembering(askedBy, launch) {
-  if (Platform.OS !== 'android') return launch();
+  if (Platform.OS !== 'android') return untilPickerHasLeft(launch());
   await AsyncStorage.setItem(ASKER_KEY, askedBy ?? '');
   try {
     return await launch();
@@ -64,7 +76,7 @@ export async function recoverPhoto({ kind = 'document', askedBy }) {
 
 /** Resolves to a list of files, unchanged. `types` is one of FILE_TYPES. */
 export async function pickDocuments({ types, multiple = false }) {
-  const { assets } = await getDocumentAsync({ type: types, multiple, base64: false });
+  const { assets } = await untilPickerHasLeft(getDocumentAsync({ type: types, multiple, base64: false }));
   return Promise.all(
     (assets ?? []).map((asset) => fileFromPicker(asset, { name: asset.name, mediaType: asset.mimeType })),
   );
