@@ -87,15 +87,21 @@ describeOnEachDatabase('leave balances', (server) => {
     assert.equal((await balance()).available, 0);
   });
 
-  it('lets an overdrawn year improve, but not worsen', async () => {
-    const { admin, employee, entitle, apply, tryToApply, balance } = await leaveScene(server);
-    await apply('2027-11-01', '2027-11-05');
-    await admin.patch(`/employees/${employee.id}`, { joinDate: '2027-10-01' });
-    assert.equal((await balance()).available, -2.5);
-    await assertRefused(tryToApply('2027-11-08'), 422, SHORT);
-    await apply('2028-01-03');
+  it('lets a year that a returning leaver has overdrawn improve, but not worsen', async () => {
+    const { admin, employee, annual, asking, entitle, take } = await leaveScene(server);
+    await take('2027-01-11', '2027-01-15');
+    await admin.patch(`/employees/${employee.id}`, { active: false });
+    await admin.patch(`/leave/types/${annual.id}`, { defaultDays: 2.5 });
+    await admin.patch(`/employees/${employee.id}`, { active: true });
+    const available = async () =>
+      (await admin.get(`/leave/balances?employeeId=${employee.id}`)).items[0].available;
+    const record = (date) =>
+      admin.try.post('/leave/records', { ...asking(date), employeeId: employee.id, remark: 'Agreed' });
+    assert.equal(await available(), -2.5);
+    await assertRefused(record('2027-11-08'), 422, SHORT);
+    assert.equal((await record('2028-01-03')).status, 201);
     await entitle(2027, 4);
-    assert.equal((await balance()).available, -1);
+    assert.equal(await available(), -1);
   });
 
   it('grants days to many, keeping their own figures unless told', async () => {

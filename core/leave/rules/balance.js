@@ -124,7 +124,7 @@ function yearsInUse({ entitlements, requests }, leaveTypeId) {
 
 /**
  * The balance of the first year, from `fromYear` on, that a change to the ledger or the type overdraws.
- * A year that was already overdrawn, as a corrected join date can leave it, only may not get worse.
+ * A year that was already overdrawn, as a returning leaver's can be, only may not get worse.
  */
 export function findOverdrawn({ before, after = before, type, typeAfter = type, fromYear }) {
   if (typeAfter.unlimited) return undefined;
