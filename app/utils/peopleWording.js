@@ -1,4 +1,4 @@
-import { isWorking } from '../../core/people/rules';
+import { isWorking } from '../../core/people/rules.js';
 import { formatDate } from './format';
 
 export const ROLE_OPTIONS = [

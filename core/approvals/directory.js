@@ -1,6 +1,7 @@
 import { invalid } from '../common/errors.js';
 import { prepared, preparedOne } from '../database/prepared.js';
-import { isWorking, working } from '../people/records.js';
+import { working } from '../people/records.js';
+import { isWorking } from '../people/rules.js';
 import { canApprove } from './rules/routing.js';
 
 const withDeputies = (db, p) =>

@@ -1,4 +1,5 @@
 import { invalid, notFound } from '../common/errors.js';
+import { onlyPage } from '../common/lists.js';
 import { prepared } from '../database/prepared.js';
 import { describeChanges } from '../runtime/context.js';
 import { routeStep } from './advance.js';
@@ -38,7 +39,7 @@ export async function listFlows(ctx) {
   for (const flow of (await selectAll(ctx, { companyId: ctx.company.id })).map(toFlow)) {
     items.push({ ...flow, steps: await withNames(directory, flow.steps) });
   }
-  return { items, nextCursor: null };
+  return onlyPage(items);
 }
 
 function requireScope(module, section) {

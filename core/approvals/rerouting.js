@@ -1,7 +1,7 @@
 // Open steps move when the staff changes, when a deputy is named, and when an admin says so.
 import { conflict, invalid } from '../common/errors.js';
 import { prepared } from '../database/prepared.js';
-import { isWorking } from '../people/records.js';
+import { isWorking } from '../people/rules.js';
 import { advance, nameOfHolder } from './advance.js';
 import { attempt } from './attempt.js';
 import { auditOn } from './decisions.js';

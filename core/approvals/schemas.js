@@ -1,4 +1,4 @@
-import { choice, date, id, listOf, note, record, text } from '../common/fields.js';
+import { choice, date, id, lastDate, listOf, note, record, text } from '../common/fields.js';
 import { LIMITS } from '../common/limits.js';
 import { APPROVER_RULES } from './rules/flows.js';
 
@@ -32,7 +32,5 @@ export const reassignmentSchema = record({ approverId: id().required('Choose who
 export const deputySchema = record({
   deputyId: id().required('Choose who stands in for you.'),
   startDate: date().required(),
-  endDate: date()
-    .required()
-    .test('in-order', 'Cannot be before the first day.', (end, { parent }) => !(end < parent.startDate)),
+  endDate: lastDate('startDate').required(),
 });

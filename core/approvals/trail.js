@@ -1,3 +1,4 @@
+import { notFound } from '../common/errors.js';
 import { prepared } from '../database/prepared.js';
 import { decoder } from '../database/rows.js';
 import { openDirectory } from './directory.js';
@@ -51,6 +52,8 @@ export async function readTrail(ctx, itemId) {
   return trail;
 }
 
+export const withTrail = async (ctx, item) => ({ ...item, trail: await readTrail(ctx, item.id) });
+
 /** An item is seen by its owner, by approvers whom it has reached, and by admins once it is submitted. */
 export async function canSeeItem(ctx, itemId, ownerId) {
   if (ownerId === ctx.caller.id) return true;
@@ -59,6 +62,12 @@ export async function canSeeItem(ctx, itemId, ownerId) {
       companyId === ctx.company.id &&
       (ctx.isAdmin || steps.some((step) => hasReached(step, ctx.caller.id, ctx.today))),
   );
+}
+
+/** Answers the item. To anyone who may not see it, there is no such `what`. */
+export async function requireVisible(ctx, item, what) {
+  if (!(await canSeeItem(ctx, item.id, item.employeeId))) throw notFound(what);
+  return item;
 }
 
 export const listOpenItems = async (ctx, employeeId) =>

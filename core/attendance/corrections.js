@@ -1,10 +1,10 @@
 // A correction's life: submitted or entered, then decided or withdrawn.
 import {
-  canSeeItem,
   openApproval,
-  readTrail,
   recordAdminAction,
+  requireVisible,
   withdrawApproval,
+  withTrail,
 } from '../approvals/index.js';
 import { toInstant } from '../common/dates.js';
 import { conflict, notFound } from '../common/errors.js';
@@ -12,8 +12,9 @@ import { pagedList } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
 import { insertRow, requireRow, updateRow } from '../database/rows.js';
 import { describeCorrection, describeEvent, describeSpan } from './descriptions.js';
-import { dateReader, pairUp, readShiftsOfMany, withLatenessExcused } from './records.js';
+import { dateReader, findPairOfShift, pairUp, readShiftsOfMany } from './records.js';
 import { settledSpan } from './rules/pairs.js';
+import { eventsOf } from './rules/shifts.js';
 import { minutesIn } from './rules/spans.js';
 
 const requireCorrection = (ctx, id) => requireRow(ctx, 'timeCorrections', id, 'time correction');
@@ -113,11 +114,8 @@ export async function withdrawCorrection(ctx, id) {
 async function describeInFull(ctx, correction) {
   const { employeeId, shiftId, shiftDay, status, source } = correction;
   const shifts = await readShiftsOfMany(ctx, [employeeId], shiftDay, shiftDay, { inFull: true });
-  const own = pairUp(ctx, shifts.get(employeeId)).filter(
-    ({ shift, worked }) => worked && shift.id === shiftId,
-  );
-  const [pair] = await withLatenessExcused(ctx, employeeId, own);
-  const events = [pair?.shift.clockIn, pair?.shift.clockOut].filter(Boolean);
+  const pair = await findPairOfShift(ctx, employeeId, pairUp(ctx, shifts.get(employeeId)), shiftId);
+  const events = pair ? eventsOf(pair.shift) : [];
   const asRejected = source === 'automatic' && { automatic: { ...correction, status: 'rejected' } };
   const otherwise = status === 'pending' && pair && settledSpan({ ...pair.shift, ...asRejected });
   return {
@@ -129,9 +127,8 @@ async function describeInFull(ctx, correction) {
 }
 
 export async function readCorrection(ctx, id) {
-  const correction = await requireCorrection(ctx, id);
-  if (!(await canSeeItem(ctx, id, correction.employeeId))) throw notFound('time correction');
-  return { ...(await describeInFull(ctx, correction)), trail: await readTrail(ctx, id) };
+  const correction = await requireVisible(ctx, await requireCorrection(ctx, id), 'time correction');
+  return withTrail(ctx, await describeInFull(ctx, correction));
 }
 
 export async function listCorrections(ctx, query) {

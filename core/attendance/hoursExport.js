@@ -1,8 +1,9 @@
-import { daysBetween } from '../common/dates.js';
+import { datesWithin, daysBetween } from '../common/dates.js';
 import { invalid } from '../common/errors.js';
 import { everyPage } from '../database/paging.js';
+import { PERSON_HEADER, personCells } from '../people/rules.js';
 import { csvDownload } from '../runtime/download.js';
-import { pairsBetween, pairUp, readShiftsOfMany, withLatenessExcused } from './records.js';
+import { pairUp, readShiftsOfMany, withLatenessExcused } from './records.js';
 import { totalOf } from './rules/pairs.js';
 import { isOnStaff, listTeam } from './team.js';
 
@@ -42,7 +43,7 @@ const LAYOUTS = {
     rowsOf: (pairs) =>
       [...new Set(pairs.map(({ date }) => date))].map((date) => [
         date,
-        ...figuresOf(pairsBetween(pairs, date, date)),
+        ...figuresOf(datesWithin(pairs, date, date)),
       ]),
   },
 };
@@ -56,20 +57,19 @@ async function* rowBatches(ctx, { from, to }, layout) {
     const shiftsById = await readShiftsOfMany(ctx, ids, from, to);
     const rows = [];
     for (const person of people) {
-      const inPeriod = pairsBetween(pairUp(ctx, shiftsById.get(person.id)), from, to);
+      const inPeriod = datesWithin(pairUp(ctx, shiftsById.get(person.id)), from, to);
       const pairs = await withLatenessExcused(ctx, person.id, inPeriod);
-      const who = [person.employeeNumber, person.fullName, person.email];
-      rows.push(...layout.rowsOf(pairs, person, { from, to }).map((row) => [...who, ...row]));
+
+      rows.push(...layout.rowsOf(pairs, person, { from, to }).map((row) => [...personCells(person), ...row]));
     }
     yield rows;
   }
 }
 
 export function exportHours(ctx, { from, to, by = 'person' }) {
-  if (to < from) throw invalid({ to: 'The last day cannot be before the first.' });
   if (daysBetween(from, to) >= LONGEST_PERIOD_DAYS) {
     throw invalid({ to: `Export at most ${LONGEST_PERIOD_DAYS} days at a time.` });
   }
-  const header = ['Employee number', 'Name', 'Email', ...LAYOUTS[by].columns, ...FIGURES];
+  const header = [...PERSON_HEADER, ...LAYOUTS[by].columns, ...FIGURES];
   return csvDownload(`hours-${from}-to-${to}.csv`, header, rowBatches(ctx, { from, to }, LAYOUTS[by]));
 }

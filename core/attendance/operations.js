@@ -1,4 +1,4 @@
-import { choice, date, id, pageQuery, queryOf } from '../common/fields.js';
+import { choice, date, id, lastDate, pageQuery, queryOf } from '../common/fields.js';
 import { lockCaller } from '../runtime/locks.js';
 import { recordEvent } from './clocking.js';
 import { requestCorrection } from './correctionRequests.js';
@@ -139,7 +139,7 @@ export const operations = [
     path: '/attendance/export',
     summary: "A period's hours of the caller's people, as CSV",
     access: 'approver',
-    query: queryOf({ from: date().required(), to: date().required(), by: choice(EXPORT_LAYOUTS) }),
+    query: queryOf({ from: date().required(), to: lastDate('from').required(), by: choice(EXPORT_LAYOUTS) }),
     run: (ctx, { query }) => exportHours(ctx, query),
   },
 ];

@@ -94,8 +94,6 @@ export const dateReader = (ctx) => (ms) => localDate(ctx.company.timezone, ms);
 
 export const pairUp = (ctx, shifts) => toPairs(shifts, { today: ctx.today, dateOf: dateReader(ctx) });
 
-export const pairsBetween = (pairs, from, to) => pairs.filter(({ date }) => date >= from && date <= to);
-
 /** Leave can be approved after the day, so it excuses lateness when read and not when clocked. */
 export function excuseLateness(pairs, { leave, holidays }) {
   const isExcused = (date) =>
@@ -113,4 +111,10 @@ export async function withLatenessExcused(ctx, employeeId, pairs) {
   const late = pairs.filter((pair) => pair.late);
   if (late.length === 0) return pairs;
   return excuseLateness(pairs, await readDaysOff(ctx, employeeId, late[0].date, late.at(-1).date));
+}
+
+/** The pair that shows a shift's own times, with its lateness excused, if it has one. */
+export async function findPairOfShift(ctx, employeeId, pairs, shiftId) {
+  const own = pairs.filter(({ shift, worked }) => worked && shift.id === shiftId);
+  return (await withLatenessExcused(ctx, employeeId, own))[0];
 }

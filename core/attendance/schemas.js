@@ -12,8 +12,8 @@ import {
   timeOfDay,
 } from '../common/fields.js';
 
-export const SMALLEST_RADIUS_M = 1;
-export const LARGEST_RADIUS_M = 100_000;
+const SMALLEST_RADIUS_M = 1;
+const LARGEST_RADIUS_M = 100_000;
 const CENTURY_MS = 3.2e12;
 
 const latitude = () => decimal(-90, 90);

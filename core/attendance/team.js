@@ -2,9 +2,11 @@
 import { addDays, startOfWeek } from '../common/dates.js';
 import { pagedList } from '../database/paging.js';
 import { listApprovedLeaveOn, listHolidays } from '../leave/presence.js';
-import { isWorking, toEmployee } from '../people/records.js';
+import { toEmployee } from '../people/records.js';
+import { isWorking } from '../people/rules.js';
 import { describeClock, describeEvent } from './descriptions.js';
 import { excuseLateness, pairUp, readShiftsOfMany, withLatenessExcused } from './records.js';
+import { eventsOf } from './rules/shifts.js';
 import { describeDay } from './timesheet.js';
 
 const COLUMNS = [
@@ -51,7 +53,7 @@ export async function listPresence(ctx, { date = ctx.today, ...query }) {
   const { items: people, nextCursor } = await listTeam(ctx, query);
   const shiftsById = await readShiftsOfMany(ctx, idsOf(people), date, date);
   const holidays = await listHolidays(ctx, date, date);
-  const away = people.length > 0 ? await listApprovedLeaveOn(ctx, idsOf(people), date) : [];
+  const away = await listApprovedLeaveOn(ctx, idsOf(people), date);
 
   const items = people.flatMap((person) => {
     const shifts = shiftsById.get(person.id);
@@ -76,8 +78,7 @@ export async function listFlagged(ctx, { week = ctx.today, ...query }) {
   const items = [];
   for (const person of people) {
     for (const pair of await withLatenessExcused(ctx, person.id, pairUp(ctx, shiftsById.get(person.id)))) {
-      const events = [pair.shift.clockIn, pair.shift.clockOut].filter(Boolean);
-      const flagged = events
+      const flagged = eventsOf(pair.shift)
         .map((event) => describeEvent(ctx, event, pair))
         .filter(({ flags }) => flags.length);
       items.push(...flagged.map((event) => ({ ...event, ...nameOf(person) })));

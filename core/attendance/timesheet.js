@@ -1,6 +1,7 @@
 import { addDays, eachDate, startOfWeek } from '../common/dates.js';
 import { notFound } from '../common/errors.js';
 import { requireEmployee } from '../people/records.js';
+import { isManagerOf } from '../people/rules.js';
 import { describePair } from './descriptions.js';
 import { excuseLateness, pairUp, readDaysOff, readShifts } from './records.js';
 import { isWorkday, totalOf } from './rules/pairs.js';
@@ -25,8 +26,8 @@ async function requireVisibleEmployee(ctx, employeeId) {
   const { caller } = ctx;
   if (employeeId === caller.id) return caller;
   const employee = await requireEmployee(ctx, employeeId);
-  const isManager = caller.role === 'approver' && employee.approverId === caller.id;
-  if (!ctx.isAdmin && !isManager) throw notFound('employee');
+
+  if (!ctx.isAdmin && !isManagerOf(caller, employee)) throw notFound('employee');
   return employee;
 }
 

@@ -1,10 +1,10 @@
 import { openApproval, readTrail, withdrawApproval } from '../approvals/index.js';
 import { conflict, invalid } from '../common/errors.js';
 import { prepared } from '../database/prepared.js';
-import { requireRow, updateRow } from '../database/rows.js';
+import { updateRow } from '../database/rows.js';
 import { requireInUse } from './drafts.js';
 import { describeClaim, templatesOf } from './reading.js';
-import { inStatus, requireDraft, requireOwnClaim } from './records.js';
+import { inStatus, requireClaim, requireDraft, requireOwnClaim } from './records.js';
 import { findClaimProblems, RECEIPT_REQUIRED } from './rules/checks.js';
 
 const setItemsLive = prepared((db, p) =>
@@ -45,7 +45,7 @@ export async function withdrawClaim(ctx, id) {
 
 export const claimApproval = {
   module: 'claim',
-  describe: async (ctx, { itemId }) => describeClaim(ctx, await requireRow(ctx, 'claims', itemId, 'claim')),
+  describe: async (ctx, { itemId }) => describeClaim(ctx, await requireClaim(ctx, itemId)),
   async finish(ctx, { itemId, decision, remark = null }) {
     const isApproved = decision === 'approved';
     await updateRow(ctx, 'claims', itemId, {

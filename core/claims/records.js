@@ -1,4 +1,4 @@
-import { canSeeItem } from '../approvals/index.js';
+import { requireVisible } from '../approvals/index.js';
 import { conflict, notFound } from '../common/errors.js';
 import { fromMinor } from '../common/money.js';
 import { requireRow } from '../database/rows.js';
@@ -44,15 +44,14 @@ export const toItem = (row, currency) => ({
   rate: row.rate,
 });
 
+export const requireClaim = (ctx, id) => requireRow(ctx, 'claims', id, 'claim');
+
 /** A draft has reached nobody, so it is its owner's alone. */
-export async function requireVisibleClaim(ctx, id) {
-  const row = await requireRow(ctx, 'claims', id, 'claim');
-  if (!(await canSeeItem(ctx, id, row.employeeId))) throw notFound('claim');
-  return row;
-}
+export const requireVisibleClaim = async (ctx, id) =>
+  requireVisible(ctx, await requireClaim(ctx, id), 'claim');
 
 export async function requireOwnClaim(ctx, id) {
-  const row = await requireRow(ctx, 'claims', id, 'claim');
+  const row = await requireClaim(ctx, id);
   if (row.employeeId !== ctx.caller.id) throw notFound('claim');
   return row;
 }

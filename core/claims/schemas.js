@@ -6,6 +6,7 @@ import {
   flag,
   id,
   integer,
+  lastDate,
   listOf,
   name,
   note,
@@ -116,11 +117,7 @@ export const templateListQuery = pageQuery({ active: flag() });
 
 const period = {
   from: date(),
-  to: date().test(
-    'after-start',
-    'The end cannot be before the start.',
-    (to, { parent }) => !(to < parent.from),
-  ),
+  to: lastDate('from'),
   includePaid: flag(),
 };
 

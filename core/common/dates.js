@@ -1,4 +1,5 @@
 // A calendar date is a YYYY-MM-DD string. The arithmetic runs in UTC, where every day is equally long.
+// date-fns reckons in the device's zone, which can skip a day, and takes three times as long.
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -15,6 +16,16 @@ export const timeAtOffset = (ms, offsetMinutes) => toInstant(ms + offsetMinutes 
 
 export const yearOf = (date) => Number(date.slice(0, 4));
 
+export const monthOf = (date) => date.slice(0, 7);
+
+export const startOfMonth = (date) => `${monthOf(date)}-01`;
+
+/** A month is YYYY-MM. */
+export function addMonths(month, months) {
+  const [year, number] = month.split('-').map(Number);
+  return monthOf(toInstant(Date.UTC(year, number - 1 + months)));
+}
+
 export const addDays = (date, days) => dateAtOffset(Date.parse(date) + days * DAY_MS, 0);
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
@@ -26,6 +37,17 @@ export const startOfWeek = (date) => addDays(date, 1 - isoWeekday(date));
 
 export const eachDate = (from, to) =>
   Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+
+/** Those of `[{date}]` from one date to another, both included. */
+export const datesWithin = (entries, from, to) => entries.filter(({ date }) => date >= from && date <= to);
+
+const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+
+/** '4 Jan 2027', for the server's own sentences. */
+export function describeDate(date) {
+  const [year, month, day] = date.split('-').map(Number);
+  return `${day} ${MONTH_NAMES[month - 1]} ${year}`;
+}
 
 export function isDate(text) {
   if (!/^\d{4}-\d\d-\d\d$/.test(text) || yearOf(text) < FIRST_YEAR || yearOf(text) > LAST_YEAR) return false;

@@ -5,8 +5,8 @@ import { isCurrency } from './currencies.js';
 import { FIRST_YEAR, isDate, isInstant, LAST_YEAR } from './dates.js';
 import { LIMITS } from './limits.js';
 
-const REQUIRED = 'This is required.';
-const UNKNOWN_KEYS_NAMED = 20;
+export const REQUIRED = 'This is required.';
+export const UNKNOWN_KEYS_NAMED = 20;
 const TYPE_NAMES = {
   string: 'text',
   number: 'a number',
@@ -79,6 +79,14 @@ export const integer = (min, max) => decimal(min, max).integer();
 export const year = () => integer(FIRST_YEAR, LAST_YEAR);
 
 export const date = () => satisfying(string(), isDate, 'Enter a real date, as YYYY-MM-DD.');
+
+/** The last date of a range, whose first is the field `startKey`. */
+export const lastDate = (startKey) =>
+  date().test(
+    'in-order',
+    'The end date cannot be before the start date.',
+    (end, { parent }) => !(end < parent[startKey]),
+  );
 
 export const instant = () => satisfying(string(), isInstant, 'Enter a time such as 2027-04-09T08:30:00Z.');
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../common/dates.js';
 import { tooMany } from '../common/errors.js';
 import { pagedList } from '../database/paging.js';
 import { insertRow } from '../database/rows.js';
@@ -17,7 +18,7 @@ const nthNewest = (ctx, n) =>
 
 export async function storeReport(ctx, report) {
   const recent = await nthNewest(ctx, REPORTS_A_MINUTE);
-  if (recent && ctx.now - Date.parse(recent.createdAt) < 60_000) {
+  if (recent && ctx.now - Date.parse(recent.createdAt) < MINUTE_MS) {
     throw tooMany(`A company can send ${REPORTS_A_MINUTE} error reports a minute.`, 60);
   }
 

@@ -1,11 +1,10 @@
 // A file is unused (and swept after a week), held by one or more items, or sealed as a pay document.
 import { invalid } from '../common/errors.js';
 import { inMegabytes, LIMITS } from '../common/limits.js';
+import { forIds } from '../database/idLists.js';
 import { prepared } from '../database/prepared.js';
-import { chunksOf, findRow, insertRows, updateRow } from '../database/rows.js';
+import { findRow, insertRows, updateRow } from '../database/rows.js';
 import { ATTACHMENT_TYPES, PHOTO_TYPES } from './rules.js';
-
-const IDS_PER_STATEMENT = 500;
 
 export const selectUses = prepared((db, p) =>
   db.selectFrom('fileUses').selectAll().where('fileId', '=', p.fileId),
@@ -43,13 +42,10 @@ export async function requireOwnFile(ctx, fileId, field, { photoOnly = false } =
   return file;
 }
 
-async function updateFiles(ctx, fileIds, changes) {
-  if (fileIds.length === 1) return updateRow(ctx, 'files', fileIds[0], changes);
-  for (const ids of chunksOf(fileIds, IDS_PER_STATEMENT)) {
-    await ctx.db.updateTable('files').set(changes).where('id', 'in', ids).execute();
-  }
-  return undefined;
-}
+const updateFiles = (ctx, fileIds, changes) =>
+  fileIds.length === 1
+    ? updateRow(ctx, 'files', fileIds[0], changes)
+    : forIds(ctx, fileIds, (ids) => ctx.db.updateTable('files').set(changes).where('id', 'in', ids));
 
 /**
  * Records that an item holds these files. The purpose settles who can open them beside `ownerId`:
@@ -68,18 +64,25 @@ export async function holdFiles(ctx, { itemId, ownerId, purpose = 'attachment' }
 /** Lets go of all that an item holds. A file that nothing else holds starts its week until the sweep. */
 export async function releaseFiles(ctx, itemId) {
   const released = (await deleteUses(ctx, { itemId })).map(({ fileId }) => fileId);
-  for (const ids of chunksOf(released, IDS_PER_STATEMENT)) {
-    await ctx.db
+  await forIds(ctx, released, (ids) =>
+    ctx.db
       .updateTable('files')
       .set({ unusedSince: ctx.instant })
       .where('id', 'in', ids)
       .where('sealed', '=', 0)
       .where(({ not, exists, selectFrom }) =>
         not(exists(selectFrom('fileUses').select('fileId').whereRef('fileId', '=', 'files.id'))),
-      )
-      .execute();
-  }
+      ),
+  );
 }
 
 /** Uses files up for good: they cannot be linked, attached or published again. */
 export const sealFiles = (ctx, fileIds) => updateFiles(ctx, fileIds, { sealed: true, unusedSince: null });
+
+/** The rows of these files, by id. */
+export async function readFilesById(ctx, fileIds) {
+  const rows = await forIds(ctx, fileIds, (ids) =>
+    ctx.db.selectFrom('files').selectAll().where('id', 'in', ids),
+  );
+  return new Map(rows.map((file) => [file.id, file]));
+}

@@ -1,4 +1,5 @@
 import { yearOf } from '../common/dates.js';
+import { workdaysOf } from '../people/rules.js';
 import { listLeaveTypes, listStaff, readLedger, readLedgers } from './ledger.js';
 import { listHolidays } from './presence.js';
 import { balancesOf } from './rules/balance.js';
@@ -16,13 +17,11 @@ export async function readStatement(ctx, employee, { leaveTypeId, year = yearOf(
   return { employeeId: employee.id, employeeName: employee.fullName, ...statement };
 }
 
-export const workdaysOf = (ctx, employee) => employee.workdays ?? ctx.company.workdays;
-
 /** All that `assessRequest` needs: for any dates, or only for those of one request. */
 export const readPlanner = async (ctx, employee, { startDate, endDate } = {}) => ({
   types: await listLeaveTypes(ctx),
   ledger: await readLedger(ctx, employee, startDate && yearOf(startDate)),
-  workdays: workdaysOf(ctx, employee),
+  workdays: workdaysOf(employee, ctx.company),
   holidays: await listHolidays(ctx, startDate ?? '0', endDate ?? '9'),
 });
 

@@ -1,16 +1,9 @@
 // What an admin does to someone else's leave. Each act goes in the request's trail, with its reason.
-import { recordAdminAction, updateApprovalSummary, withdrawApproval } from '../approvals/index.js';
+import { recordAdminAction, updateApprovalSummary, withdrawApproval, withTrail } from '../approvals/index.js';
 import { conflict, forbidden, invalid } from '../common/errors.js';
 import { requireEmployee } from '../people/records.js';
 import { describeChanges } from '../runtime/context.js';
-import {
-  approvalItemOf,
-  changeRequest,
-  requireRequest,
-  storeRequest,
-  summaryOf,
-  withTrail,
-} from './requests.js';
+import { approvalItemOf, changeRequest, requireRequest, storeRequest, summaryOf } from './requests.js';
 import { describeDays } from './rules/days.js';
 import { countDays, HOLDING_STATUSES, isSameDates, narrowRequest, toPeriod } from './rules/slots.js';
 import { describePeriod } from './rules/wording.js';

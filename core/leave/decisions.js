@@ -4,13 +4,12 @@ import { findEmployee } from '../people/records.js';
 import { readLedger } from './ledger.js';
 import { requireRequest } from './requests.js';
 import { effectOf } from './rules/assessment.js';
-import { sharedPart } from './rules/slots.js';
+import { overlapTest } from './rules/slots.js';
 import { readAbsences } from './team.js';
 import { requireType } from './types.js';
 
 async function othersAwayDuring(ctx, employee, request) {
-  const asked = new Map(request.dates.map(({ date, part }) => [date, part]));
-  const coincides = ({ date, part }) => asked.has(date) && sharedPart(asked.get(date), part);
+  const coincides = overlapTest(request.dates);
   const { people, withoutPeers } = await readAbsences(ctx, employee, request.startDate, request.endDate);
   const othersAway = people
     .map((person) => ({ ...person, dates: person.dates.filter(coincides) }))

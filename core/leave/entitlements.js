@@ -1,5 +1,6 @@
 // Entitlements for many people at once: grants, the year end and the staff import.
 import { invalid } from '../common/errors.js';
+import { forIds } from '../database/idLists.js';
 import { chunksOf } from '../database/rows.js';
 import { requireEmployee } from '../people/records.js';
 import { ENTITLEMENT_COLUMNS, listLeaveTypes, readLedgers, staffPages } from './ledger.js';
@@ -7,8 +8,6 @@ import { findEntitlement, findOverdrawn, withEntitlement } from './rules/balance
 import { prorate } from './rules/days.js';
 import { describeOverdraft } from './rules/wording.js';
 import { requireType } from './types.js';
-
-export { listLeaveTypes };
 
 const ROWS_PER_STATEMENT = 200;
 
@@ -69,20 +68,15 @@ async function planEntitledDays(ctx, year, entries) {
 }
 
 /** The days that these people were given for the year: `[{employeeId, leaveTypeId, entitledDays}]`. */
-export async function readEntitledDays(ctx, year, employeeIds) {
-  const rows = [];
-  for (const ids of chunksOf(employeeIds, ROWS_PER_STATEMENT)) {
-    const found = await ctx.db
+export const readEntitledDays = (ctx, year, employeeIds) =>
+  forIds(ctx, employeeIds, (ids) =>
+    ctx.db
       .selectFrom('leaveEntitlements')
       .select(['employeeId', 'leaveTypeId', 'entitledDays'])
       .where('employeeId', 'in', ids)
       .where('year', '=', year)
-      .where('entitledDays', 'is not', null)
-      .execute();
-    rows.push(...found);
-  }
-  return rows;
-}
+      .where('entitledDays', 'is not', null),
+  );
 
 /** For each of `[{employee, leaveTypeId, entitledDays}]`, why it would be refused, or null. */
 export const checkEntitledDays = async (ctx, year, entries) =>

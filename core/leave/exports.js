@@ -1,22 +1,15 @@
-import { yearOf } from '../common/dates.js';
-import { invalid } from '../common/errors.js';
+import { datesWithin, yearOf } from '../common/dates.js';
+import { PERSON_HEADER, personCells } from '../people/rules.js';
 import { csvDownload } from '../runtime/download.js';
 import { listLeaveTypes, readLedgers, staffPages } from './ledger.js';
 import { balancesOf, hasFigures } from './rules/balance.js';
-import { countDays, datesWithin, TAKEN_STATUSES } from './rules/slots.js';
-
-const PERSON_HEADER = ['Employee number', 'Name', 'Email'];
+import { countDays, TAKEN_STATUSES } from './rules/slots.js';
 
 async function* rowsByPerson(ctx, fromYear, rowsOf) {
   const types = await listLeaveTypes(ctx);
   for await (const people of staffPages(ctx, { includeLeavers: true })) {
     yield (await readLedgers(ctx, people, fromYear)).flatMap(({ employee, ledger }) =>
-      rowsOf(ledger, types, employee).map((row) => [
-        employee.employeeNumber,
-        employee.fullName,
-        employee.email,
-        ...row,
-      ]),
+      rowsOf(ledger, types, employee).map((row) => [...personCells(employee), ...row]),
     );
   }
 }
@@ -45,7 +38,6 @@ export function exportBalances(ctx, { year = yearOf(ctx.today) }) {
 
 /** A row for each approved request, holding only its days within the period. */
 export function exportTaken(ctx, { from, to }) {
-  if (to < from) throw invalid({ to: 'The end date cannot be before the start date.' });
   const rowsOf = ({ requests }, types) =>
     requests
       .filter(({ status }) => TAKEN_STATUSES.includes(status))

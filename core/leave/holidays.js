@@ -1,4 +1,5 @@
 import { invalid } from '../common/errors.js';
+import { onlyPage } from '../common/lists.js';
 import { pagedList } from '../database/paging.js';
 import { requireRow } from '../database/rows.js';
 import { firstDayOf, lastDayOf } from './rules/days.js';
@@ -42,8 +43,6 @@ export async function removeHoliday(ctx, id) {
   return holiday;
 }
 
-const asList = (items) => ({ items, nextCursor: null });
-
 async function publicCalendar(ctx, { country, region }) {
   const tool = await ctx.services.loadTool('publicHolidays');
   const isListed = (places, wanted) => !wanted || places.some(({ code }) => code === wanted);
@@ -56,8 +55,8 @@ async function publicCalendar(ctx, { country, region }) {
 /** The countries that have a calendar or, given a country, its regions. */
 export async function listPlaces(ctx, { country }) {
   const tool = await publicCalendar(ctx, { country });
-  return asList(country ? tool.listRegions(country) : tool.listCountries());
+  return onlyPage(country ? tool.listRegions(country) : tool.listCountries());
 }
 
 export const suggestHolidays = async (ctx, place) =>
-  asList((await publicCalendar(ctx, place)).listPublicHolidays(place));
+  onlyPage((await publicCalendar(ctx, place)).listPublicHolidays(place));

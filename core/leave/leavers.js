@@ -1,12 +1,11 @@
 // What people asks of leave when someone goes.
-import { yearOf } from '../common/dates.js';
+import { describeDate, yearOf } from '../common/dates.js';
 import { prepared } from '../database/prepared.js';
 import { cancelByAdmin, redateByAdmin } from './corrections.js';
 import { listLeaveTypes, readLedger, toRequest, withStatus } from './ledger.js';
 import { namedRequests } from './requests.js';
 import { balancesOf } from './rules/balance.js';
 import { countDays, HOLDING_STATUSES, narrowRequest } from './rules/slots.js';
-import { describeDate } from './rules/wording.js';
 
 const selectAfter = prepared((db, p) =>
   namedRequests(db)

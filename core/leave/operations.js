@@ -1,10 +1,10 @@
 import { readBalances } from './balances.js';
-import calendars from './routes/calendars.js';
-import entitlements from './routes/entitlements.js';
-import requests from './routes/requests.js';
+import { calendarOperations } from './calendarOperations.js';
+import { entitlementOperations } from './entitlementOperations.js';
+import { requestOperations } from './requestOperations.js';
 
 export { approvalKinds } from './decisions.js';
 
-export const operations = [...calendars, ...entitlements, ...requests];
+export const operations = [...calendarOperations, ...entitlementOperations, ...requestOperations];
 
 export const homeSection = async (ctx) => ({ balances: await readBalances(ctx, ctx.caller) });

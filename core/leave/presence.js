@@ -1,10 +1,9 @@
 // Who is off, and when: what attendance asks of leave.
+import { datesWithin } from '../common/dates.js';
+import { forIds } from '../database/idLists.js';
 import { prepared } from '../database/prepared.js';
-import { chunksOf } from '../database/rows.js';
 import { toRequest, withStatus } from './ledger.js';
-import { datesWithin, TAKEN_STATUSES } from './rules/slots.js';
-
-const IDS_PER_STATEMENT = 500;
+import { TAKEN_STATUSES } from './rules/slots.js';
 
 const selectHolidays = prepared((db, p) =>
   db
@@ -48,9 +47,8 @@ export const listApprovedLeave = async (ctx, employeeId, from, to) =>
 
 /** `[{employeeId, am, pm}]` for those of these people who are off on the date. */
 export async function listApprovedLeaveOn(ctx, employeeIds, date) {
-  const rows = [];
-  for (const ids of chunksOf(employeeIds, IDS_PER_STATEMENT)) {
-    rows.push(...(await takenWithin(ctx.db, date, date).where('employeeId', 'in', ids).execute()));
-  }
+  const rows = await forIds(ctx, employeeIds, (ids) =>
+    takenWithin(ctx.db, date, date).where('employeeId', 'in', ids),
+  );
   return joinHalves(rows, date, date, 'employeeId');
 }

@@ -1,9 +1,10 @@
 // A request keeps the days that it was submitted with until an admin confirms a recount.
 import { sql } from 'kysely';
 import { yearOf } from '../common/dates.js';
+import { groupBy, onlyPage } from '../common/lists.js';
 import { prepared } from '../database/prepared.js';
 import { findEmployee, requireEmployee } from '../people/records.js';
-import { workdaysOf } from './balances.js';
+import { workdaysOf } from '../people/rules.js';
 import { cancelByAdmin, redateByAdmin } from './corrections.js';
 import { listLeaveTypes, readLedger, toRequest, withStatus } from './ledger.js';
 import { listHolidays } from './presence.js';
@@ -62,19 +63,18 @@ async function touchedByEmployee(ctx, employeeId) {
   const { today } = ctx;
   const holidays = await listHolidays(ctx, '0', '9');
   const tests = new Map();
-  const touched = new Map();
+  const touched = [];
   for await (const page of openAndFutureRequests(ctx, employeeId)) {
     for (const { workdays: stored, ...request } of page) {
       if (!tests.has(stored)) {
-        const workdays = workdaysOf(ctx, { workdays: JSON.parse(stored) });
+        const workdays = workdaysOf({ workdays: JSON.parse(stored) }, ctx.company);
         tests.set(stored, workingDayTest({ workdays, holidays }));
       }
       const dates = recountDates(request, tests.get(stored), today);
-      if (isSameDates(dates, request.dates)) continue;
-      touched.set(request.employeeId, [...(touched.get(request.employeeId) ?? []), { request, dates }]);
+      if (!isSameDates(dates, request.dates)) touched.push({ request, dates });
     }
   }
-  return touched;
+  return groupBy(touched, ({ request }) => request.employeeId);
 }
 
 const daysGained = ({ request, dates }) => countDays(dates) - request.days;
@@ -111,7 +111,7 @@ const toItem = ({ employee, request, dates, problem }) => ({
 
 export async function previewRecount(ctx, { employeeId }) {
   const onlyEmployeeId = employeeId && (await requireEmployee(ctx, employeeId)).id;
-  return { items: (await planRecount(ctx, { onlyEmployeeId })).map(toItem), nextCursor: null };
+  return onlyPage((await planRecount(ctx, { onlyEmployeeId })).map(toItem));
 }
 
 /** A request left with no day is cancelled. One that would overdraw or overlap stays as it is. */

@@ -1,4 +1,4 @@
-import { canSeeItem, openApproval, readTrail, withdrawApproval } from '../approvals/index.js';
+import { openApproval, requireVisible, withdrawApproval, withTrail } from '../approvals/index.js';
 import { conflict, forbidden, invalid, notFound } from '../common/errors.js';
 import { pagedList } from '../database/paging.js';
 import { preparedOne } from '../database/prepared.js';
@@ -60,13 +60,8 @@ export async function requireRequest(ctx, id) {
   return toRequest(row);
 }
 
-export async function requireVisibleRequest(ctx, id) {
-  const request = await requireRequest(ctx, id);
-  if (!(await canSeeItem(ctx, id, request.employeeId))) throw notFound('leave request');
-  return request;
-}
-
-export const withTrail = async (ctx, request) => ({ ...request, trail: await readTrail(ctx, request.id) });
+export const requireVisibleRequest = async (ctx, id) =>
+  requireVisible(ctx, await requireRequest(ctx, id), 'leave request');
 
 export function summaryOf({ leaveTypeName, startDate, endDate, startHalf, endHalf, days }) {
   return { leaveTypeName, startDate, endDate, startHalf, endHalf, days };

@@ -5,6 +5,7 @@ import {
   decimal,
   flag,
   id,
+  lastDate,
   listOf,
   name,
   note,
@@ -17,7 +18,7 @@ import { LIMITS } from '../common/limits.js';
 import { isExact } from './rules/days.js';
 import { PARTS } from './rules/slots.js';
 
-export const MOST_DAYS = 1000;
+const MOST_DAYS = 1000;
 const MOST_HOLIDAYS_AT_ONCE = 366;
 
 export const days = (least = 0) =>
@@ -78,21 +79,18 @@ export const yearEndSchema = record({ year: year().required() });
 
 export const recountSchema = record({ requestIds: listOf(id(), 20_000) });
 
-function checkEndDate(endDate, { parent: { startDate }, createError }) {
-  if (![startDate, endDate].every((value) => typeof value === 'string' && isDate(value))) return true;
-  if (endDate < startDate) return createError({ message: 'The end date cannot be before the start date.' });
-  return (
-    daysBetween(startDate, endDate) < LIMITS.leaveRequestDays ||
-    createError({ message: `One request can span at most ${LIMITS.leaveRequestDays} calendar days.` })
-  );
-}
+const isWithinSpan = (endDate, { parent: { startDate } }) =>
+  ![startDate, endDate].every((value) => typeof value === 'string' && isDate(value)) ||
+  daysBetween(startDate, endDate) < LIMITS.leaveRequestDays;
 
 const hasOneHalf = (endHalf, { parent: { startDate, endDate, startHalf } }) =>
   startDate !== endDate || !startHalf || !endHalf || startHalf === endHalf;
 
 export const periodSchema = record({
   startDate: date().required(),
-  endDate: date().required().test('after-start', checkEndDate),
+  endDate: lastDate('startDate')
+    .required()
+    .test('span', `One request can span at most ${LIMITS.leaveRequestDays} calendar days.`, isWithinSpan),
   startHalf: choice(PARTS),
   endHalf: choice(PARTS).test('one-half', 'A one-day request takes one part of the day.', hasOneHalf),
 });

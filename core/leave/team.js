@@ -1,11 +1,12 @@
 // Who is away. Nothing here reads a leave type or a reason, so neither can reach a colleague.
-import { addDays } from '../common/dates.js';
+import { addDays, addMonths, datesWithin, monthOf } from '../common/dates.js';
+import { byText } from '../common/lists.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { working } from '../people/records.js';
-import { workdaysOf } from './balances.js';
+import { workdaysOf } from '../people/rules.js';
 import { toRequest, withStatus } from './ledger.js';
 import { listHolidays } from './presence.js';
-import { datesWithin, HOLDING_STATUSES } from './rules/slots.js';
+import { HOLDING_STATUSES } from './rules/slots.js';
 
 const MOST_PEERS = 50;
 
@@ -73,17 +74,17 @@ export async function readAbsences(ctx, { id, approverId, role }, from, to) {
       people.get(employeeId).dates.push({ ...day, pending });
     }
   }
-  for (const { dates } of people.values()) dates.sort((one, other) => one.date.localeCompare(other.date));
-  const byName = (one, other) => one.fullName.localeCompare(other.fullName);
-  return { people: [...people.values()].sort(byName), withoutPeers };
+  for (const { dates } of people.values()) dates.sort(byText('date'));
+
+  return { people: [...people.values()].sort(byText('fullName')), withoutPeers };
 }
 
-export async function readTeamMonth(ctx, employee, month = ctx.today.slice(0, 7)) {
+export async function readTeamMonth(ctx, employee, month = monthOf(ctx.today)) {
   const from = `${month}-01`;
-  const to = addDays(`${addDays(from, 31).slice(0, 7)}-01`, -1);
+  const to = addDays(`${addMonths(month, 1)}-01`, -1);
   return {
     month,
-    workdays: workdaysOf(ctx, employee),
+    workdays: workdaysOf(employee, ctx.company),
     holidays: await listHolidays(ctx, from, to),
     ...(await readAbsences(ctx, employee, from, to)),
   };

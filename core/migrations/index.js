@@ -12,7 +12,7 @@ import errorReports from './009-errorReports.js';
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [foundation, people, approvals, leave, claims, attendance, profile, pay, errorReports];
 
-export const LATEST_VERSION = MIGRATIONS.length;
+const LATEST_VERSION = MIGRATIONS.length;
 
 /** How many migrations a database has had. One from a newer program is refused. */
 export async function readVersion({ db }) {

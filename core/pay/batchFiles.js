@@ -1,9 +1,9 @@
 // A batch holds its uploads and the files made from them, until it is published, fails or is discarded.
 import { invalid } from '../common/errors.js';
+import { forIds } from '../database/idLists.js';
 import { insertRows, updateRow } from '../database/rows.js';
-import { holdFiles, newFileRow, releaseFiles } from '../files/uses.js';
+import { holdFiles, newFileRow, readFilesById, releaseFiles } from '../files/uses.js';
 import { PDF } from '../files/rules.js';
-import { forIds } from './records.js';
 
 const LONG_AGO = new Date(0).toISOString();
 
@@ -16,10 +16,7 @@ const usesOf = (ctx, fileIds) =>
 
 /** The caller's uploads in the order given. One that is published, or attached to something, is a 422. */
 export async function requireUnpublishedFiles(ctx, fileIds, fieldOf) {
-  const rows = await forIds(ctx, fileIds, (ids) =>
-    ctx.db.selectFrom('files').selectAll().where('id', 'in', ids),
-  );
-  const files = new Map(rows.map((file) => [file.id, file]));
+  const files = await readFilesById(ctx, fileIds);
   const uses = await usesOf(ctx, fileIds);
   const attached = new Set(uses.filter(({ purpose }) => purpose !== 'private').map(({ fileId }) => fileId));
   return fileIds.map((id, index) => {

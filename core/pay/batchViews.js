@@ -1,15 +1,9 @@
+import { forIds } from '../database/idLists.js';
 import { DEFAULT_PAGE_SIZE, pagedList, toPage } from '../database/paging.js';
 import { preparedOne } from '../database/prepared.js';
 import { expectedIn } from './deliveries.js';
 import { currentDocuments } from './documents.js';
-import {
-  describeWhat,
-  forIds,
-  listEntries,
-  PERSON_COLUMNS,
-  requireBatch,
-  toAdminDocument,
-} from './records.js';
+import { describeWhat, listEntries, PERSON_COLUMNS, requireBatch, toAdminDocument } from './records.js';
 import { periodBounds } from './rules/periods.js';
 import { documentsOf, REVIEW_GROUPS, reviewEntries } from './rules/review.js';
 

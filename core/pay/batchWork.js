@@ -6,7 +6,7 @@ import { findRow, insertRows, updateRow } from '../database/rows.js';
 import { commitBatch } from './batches.js';
 import { addMadeFiles, failBatch, NO_WORK_DUE } from './batchFiles.js';
 
-export const LEASE_MS = 10_000;
+const LEASE_MS = 10_000;
 const MOST_ATTEMPTS = 5;
 const DAYS_IN_REVIEW = 7;
 

@@ -1,11 +1,10 @@
 // The delivery report: for one period, who has a document, who opened it, who is missing and who needs paper.
 import { canSignIn } from '../accounts/sessions.js';
-import { localDate, localTime } from '../company/zone.js';
-import { everyPage, pagedList } from '../database/paging.js';
+import { forIds } from '../database/idLists.js';
+import { pagedList } from '../database/paging.js';
 import { preparedOne } from '../database/prepared.js';
-import { csvDownload } from '../runtime/download.js';
-import { current, forIds, PERSON_COLUMNS, toAdminDocument } from './records.js';
-import { documentName, KINDS, periodBounds, taxYearLabel } from './rules/periods.js';
+import { current, PERSON_COLUMNS, toAdminDocument } from './records.js';
+import { periodBounds } from './rules/periods.js';
 import { DELIVERY_GROUPS } from './schemas.js';
 
 const documentsOfRow = (eb, p) =>
@@ -85,7 +84,7 @@ const selectLatest = preparedOne((db, p) =>
 );
 
 /** Who is expected depends on whether the tax year spans two years, which its latest document tells. */
-async function slotsOf(ctx, query) {
+export async function slotsOf(ctx, query) {
   const asked = { ...query, companyId: ctx.company.id, needsConsent: ctx.company.requireDeliveryConsent };
   const spansTwoYears = Boolean((await selectLatest(ctx, asked))?.spansTwoYears);
   return { ...asked, spansTwoYears, ...periodBounds({ ...query, spansTwoYears }) };
@@ -125,58 +124,4 @@ const selectCounts = preparedOne((db, p) =>
 export async function countDeliveries(ctx, query) {
   const slots = await slotsOf(ctx, query);
   return { ...(await selectCounts(ctx, slots)), spansTwoYears: slots.spansTwoYears };
-}
-
-const HEADER = [
-  'Employee number',
-  'Name',
-  'Email',
-  'Document',
-  'Period',
-  'Status',
-  'Published',
-  'Opened',
-  'Consent',
-  'Needs paper',
-  'Withdrawal reason',
-];
-
-function statusOf({ withdrawnAt, superseded, openedAt }) {
-  if (withdrawnAt) return 'Withdrawn';
-  if (superseded) return 'Superseded';
-  return openedAt ? 'Opened' : 'Not opened';
-}
-
-/** One line for each document, and one for each person who has none that stands. Times are the company's. */
-export async function exportDeliveries(ctx, query) {
-  const what = await slotsOf(ctx, query);
-  const { timezone } = ctx.company;
-  const shown = (at) => at && `${localDate(timezone, Date.parse(at))} ${localTime(timezone, Date.parse(at))}`;
-  const yesOrNo = (value) => (value ? 'Yes' : 'No');
-
-  function linesOf({ employeeNumber, fullName, email, consented, needsPaper, documents }) {
-    const line = (document, status) => [
-      employeeNumber,
-      fullName,
-      email,
-      documentName(document),
-      taxYearLabel(document),
-      status,
-      shown(document.publishedAt),
-      shown(document.openedAt),
-      yesOrNo(consented),
-      yesOrNo(needsPaper),
-      document.withdrawalReason,
-    ];
-    const isMissing = documents.every(({ withdrawnAt }) => withdrawnAt);
-    return [
-      ...(isMissing ? [line(what, 'Missing')] : []),
-      ...documents.map((one) => line(one, statusOf(one))),
-    ];
-  }
-
-  async function* lines() {
-    for await (const people of everyPage(ctx, listDeliveries, query)) yield people.flatMap(linesOf);
-  }
-  return csvDownload(`${KINDS[query.kind]} delivery ${query.period}.csv`, HEADER, lines());
 }

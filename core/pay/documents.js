@@ -1,9 +1,11 @@
 // Publishing and withdrawing, for one document and for a batch alike.
 import { conflict, Refusal } from '../common/errors.js';
+import { distinct, groupBy } from '../common/lists.js';
+import { forIds } from '../database/idLists.js';
 import { prepared } from '../database/prepared.js';
 import { insertRows, requireRow, updateRow } from '../database/rows.js';
 import { sealFiles } from '../files/uses.js';
-import { current, describeWhat, forIds, toAdminDocument } from './records.js';
+import { current, describeWhat, toAdminDocument } from './records.js';
 import { replacedBy } from './rules/review.js';
 
 export const modeRequired = (message) =>
@@ -11,7 +13,7 @@ export const modeRequired = (message) =>
 
 /** The documents that these people already have for a period, by employee id. */
 export async function currentDocuments(ctx, { kind, period }, employeeIds) {
-  const rows = await forIds(ctx, [...new Set(employeeIds)], (ids) =>
+  const rows = await forIds(ctx, distinct(employeeIds), (ids) =>
     ctx.db
       .selectFrom('payDocuments')
       .selectAll()
@@ -20,9 +22,7 @@ export async function currentDocuments(ctx, { kind, period }, employeeIds) {
       .where('period', '=', period)
       .$call(current),
   );
-  const byEmployee = new Map();
-  for (const row of rows) byEmployee.set(row.employeeId, [...(byEmployee.get(row.employeeId) ?? []), row]);
-  return byEmployee;
+  return groupBy(rows, ({ employeeId }) => employeeId);
 }
 
 /** Publishes `deliveries`, each `{employeeId, fileId}`. With `mode: 'replace'` they supersede the `existing`. */

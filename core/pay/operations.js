@@ -1,7 +1,8 @@
 import { flag, queryOf } from '../common/fields.js';
 import { lockCaller } from '../runtime/locks.js';
 import { batchOperations } from './batchOperations.js';
-import { countDeliveries, exportDeliveries, listDeliveries } from './deliveries.js';
+import { countDeliveries, listDeliveries } from './deliveries.js';
+import { exportDeliveries } from './deliveryExport.js';
 import { withdrawDocument } from './documents.js';
 import {
   linkToDocument,

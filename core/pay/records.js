@@ -1,20 +1,7 @@
 import { prepared } from '../database/prepared.js';
-import { chunksOf, requireRow } from '../database/rows.js';
-
-const IDS_PER_STATEMENT = 500;
+import { requireRow } from '../database/rows.js';
 
 export const PERSON_COLUMNS = ['id', 'fullName', 'email', 'employeeNumber'];
-
-/** Runs the query that `build` makes for each slice of a long list of ids, and answers all their rows. */
-export async function forIds(ctx, ids, build) {
-  const rows = [];
-  const chunks = chunksOf(ids, IDS_PER_STATEMENT);
-  for (const chunk of chunks) {
-    rows.push(...(await build(chunk).execute()));
-    if (chunks.length > 1) await ctx.pause();
-  }
-  return rows;
-}
 
 export const describeWhat = ({ kind, period, spansTwoYears, formName, corrected }) => ({
   kind,

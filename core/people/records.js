@@ -2,8 +2,6 @@ import { notFound } from '../common/errors.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { decoder, findRow } from '../database/rows.js';
 
-export { isWorking } from './rules.js';
-
 export const EMPLOYEE_COLUMNS = [
   'id',
   'companyId',

@@ -1,5 +1,5 @@
 /** Only the last four characters of a national ID are ever stored. */
-export const maskNationalId = (nationalId) =>
+const maskNationalId = (nationalId) =>
   nationalId ? `••••${[...nationalId.replace(/[\s-]/g, '')].slice(-4).join('')}` : null;
 
 /** Turns fields as they are sent into fields as they are stored. */
@@ -16,6 +16,17 @@ export function toStoredFields({ nationalId, email, siteIds, ...rest }) {
 export const isWorking = (employee) => Boolean(employee?.active && !employee.documentsOnly);
 
 export const isWorkingAdmin = (employee) => isWorking(employee) && employee.role === 'admin';
+
+/** An approver sees the hours and selfies of those who report to them. */
+export const isManagerOf = (person, employee) =>
+  person.role === 'approver' && employee.approverId === person.id;
+
+export const workdaysOf = (employee, company) => employee.workdays ?? company.workdays;
+
+/** How a report's CSV file starts each row about a person. */
+export const PERSON_HEADER = ['Employee number', 'Name', 'Email'];
+
+export const personCells = ({ employeeNumber, fullName, email }) => [employeeNumber, fullName, email];
 
 /** Employee numbers that differ only in case are one number. */
 export const numberKey = (employeeNumber) => employeeNumber.normalize('NFKC').toLowerCase();

@@ -1,10 +1,9 @@
-import { notFound } from '../common/errors.js';
 import { pagedList } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
-import { decoder, findRow } from '../database/rows.js';
+import { decoder, requireRow } from '../database/rows.js';
 import { pickFields, SECTION_FIELDS } from './rules.js';
 
-export const toProfileChange = decoder({ json: ['before', 'after'] });
+const toProfileChange = decoder({ json: ['before', 'after'] });
 
 const selectRelatives = prepared((db, p) =>
   db.selectFrom('relatives').selectAll().where('employeeId', '=', p.employeeId).orderBy('id'),
@@ -20,11 +19,8 @@ export const listChanges = pagedList(changesOf, { toItem: toProfileChange });
 export const listPendingChanges = async (ctx, employeeId) =>
   (await selectPending(ctx, { employeeId })).map(toProfileChange);
 
-export async function requireChange(ctx, id) {
-  const row = await findRow(ctx, 'profileChanges', id);
-  if (!row) throw notFound('request');
-  return toProfileChange(row);
-}
+export const requireChange = async (ctx, id) =>
+  toProfileChange(await requireRow(ctx, 'profileChanges', id, 'request'));
 
 /** An employee's rows of both sections: `{emergency, family}`. */
 export async function readRelatives(ctx, employeeId) {

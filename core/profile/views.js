@@ -1,11 +1,8 @@
-import { canSeeItem, readTrail } from '../approvals/index.js';
-import { notFound } from '../common/errors.js';
+import { requireVisible, withTrail } from '../approvals/index.js';
 import { findRow } from '../database/rows.js';
 import { findEmployee } from '../people/records.js';
 import { listPendingChanges, readRelatives, requireChange } from './records.js';
 import { actionOf, fieldsOf, particularsOf, pickFields } from './rules.js';
-
-const withTrail = async (ctx, change) => ({ ...change, trail: await readTrail(ctx, change.id) });
 
 export async function listRelatives(ctx, employeeId) {
   const { emergency, family } = await readRelatives(ctx, employeeId);
@@ -33,7 +30,6 @@ export async function withCurrent(ctx, change) {
 }
 
 export async function readChange(ctx, id) {
-  const change = await requireChange(ctx, id);
-  if (!(await canSeeItem(ctx, id, change.employeeId))) throw notFound('request');
+  const change = await requireVisible(ctx, await requireChange(ctx, id), 'request');
   return withTrail(ctx, await withCurrent(ctx, change));
 }

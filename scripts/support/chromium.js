@@ -6,7 +6,7 @@ import { run } from './install.js';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
 /** The browser named by CHROMIUM_PATH, or one on the PATH, or Playwright's own. */
-export const findChromium = () =>
+const findChromium = () =>
   process.env.CHROMIUM_PATH ??
   [...NAMES.map((name) => which.sync(name, { nothrow: true })), chromium.executablePath()].find(
     (path) => path && existsSync(path),

@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { Refusal } from '../../core/common/errors.js';
 import { findRow } from '../../core/database/rows.js';
+import { readFilesById } from '../../core/files/uses.js';
 import { sourceIdsOf } from '../../core/pay/batchFiles.js';
 import {
   finishPublishing,
@@ -10,7 +11,7 @@ import {
   releaseLease,
   renewLease,
 } from '../../core/pay/batchWork.js';
-import { forIds, listEntries, listStaff } from '../../core/pay/records.js';
+import { listEntries, listStaff } from '../../core/pay/records.js';
 import { documentsOf } from '../../core/pay/rules/review.js';
 import { createThread } from './thread.js';
 
@@ -27,10 +28,7 @@ async function planWork(ctx, batch) {
     return { job: 'joinPages', input: { documents }, finish: finishPublishing };
   }
   const sourceIds = sourceIdsOf(batch);
-  const rows = await forIds(ctx, sourceIds, (ids) =>
-    ctx.db.selectFrom('files').select(['id', 'name', 'mediaType']).where('id', 'in', ids),
-  );
-  const files = new Map(rows.map((file) => [file.id, file]));
+  const files = await readFilesById(ctx, sourceIds);
   const input = {
     sources: sourceIds.map((id) => files.get(id)),
     staff: await listStaff(ctx),

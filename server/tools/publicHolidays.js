@@ -1,5 +1,6 @@
 import Holidays from 'date-holidays';
 import { addDays, DAY_MS, yearOf } from '../../core/common/dates.js';
+import { byText } from '../../core/common/lists.js';
 
 const LANGUAGE = 'en';
 const catalogue = new Holidays();
@@ -30,7 +31,5 @@ export function listPublicHolidays({ country, region, year }) {
   // A holiday of several days can begin in the year before.
   const days = [year - 1, year].flatMap((each) => calendar.getHolidays(each, LANGUAGE)).flatMap(daysOf);
   const distinct = new Map(days.map((day) => [`${day.date} ${day.name}`, day]));
-  return [...distinct.values()]
-    .filter(({ date }) => yearOf(date) === year)
-    .sort((one, other) => one.date.localeCompare(other.date));
+  return [...distinct.values()].filter(({ date }) => yearOf(date) === year).sort(byText('date'));
 }

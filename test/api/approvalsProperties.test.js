@@ -9,7 +9,8 @@ import { reassign } from '../../core/approvals/rerouting.js';
 import { Refusal } from '../../core/common/errors.js';
 import { createCompany } from '../../core/company/creation.js';
 import { createEmployee, updateEmployee } from '../../core/people/employees.js';
-import { findEmployee, isWorking } from '../../core/people/records.js';
+import { findEmployee } from '../../core/people/records.js';
+import { isWorking } from '../../core/people/rules.js';
 import { requestChange } from '../../core/profile/requests.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 

@@ -2,16 +2,8 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { REPORTS_A_MINUTE, REPORTS_KEPT } from '../../core/errorReports/reports.js';
 import { assertRefused } from '../support/client.js';
+import { SAMPLE_ERROR_REPORT as REPORT } from '../support/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
-
-const REPORT = {
-  kind: 'render',
-  errorName: 'TypeError',
-  platform: 'ios',
-  appVersion: '1.0.0',
-  screen: 'Leave',
-  frames: ['main.jsbundle:1:2'],
-};
 
 describeOnEachDatabase('error reports', (server) => {
   it("shows a report to the company's admins, and keeps no trace of who sent it", async () => {

@@ -14,3 +14,12 @@ export async function samplePdf(...pageTexts) {
   for (const text of pageTexts) document.addPage().drawText(text, { font, size: 14, x: 60, y: 760 });
   return Buffer.from(await document.save());
 }
+
+export const SAMPLE_ERROR_REPORT = {
+  kind: 'render',
+  errorName: 'TypeError',
+  platform: 'ios',
+  appVersion: '1.0.0',
+  screen: 'Leave',
+  frames: ['main.jsbundle:1:2'],
+};

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isWorking } from '../../../core/people/rules';
+import { isWorking } from '../../../core/people/rules.js';
 import useEmployeeAccess from '../../hooks/people/useEmployeeAccess';
 import { Card, ListRow, Section, Sheet, SwitchField } from '../common';
 import InviteCard from './InviteCard';

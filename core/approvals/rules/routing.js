@@ -1,7 +1,6 @@
 // Who decides a step. A person here is `{id, fullName, role, isWorking, deputy}`, and a deputy
 // `{id, fullName, startDate, endDate}`.
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { describeDate } from '../../common/dates.js';
 
 export const canApprove = (person) => Boolean(person?.isWorking) && person.role !== 'employee';
 
@@ -19,8 +18,6 @@ export function adminsFor(admins, requesterId) {
   return others.length > 0 ? others : admins;
 }
 
-const inWords = (date) => format(parseISO(date), 'd MMM yyyy');
-
 function standInsFor(deciders, barredIds) {
   const taken = new Set([...barredIds, ...deciders.map(({ id }) => id)]);
   const standIns = [];
@@ -30,7 +27,7 @@ function standInsFor(deciders, barredIds) {
     const { id, startDate, endDate } = deputy;
     standIns.push({
       holder: { id, startDate, endDate },
-      note: `${deputy.fullName} stands in for ${fullName} from ${inWords(startDate)} to ${inWords(endDate)}.`,
+      note: `${deputy.fullName} stands in for ${fullName} from ${describeDate(startDate)} to ${describeDate(endDate)}.`,
     });
   }
   return standIns;

@@ -1,3 +1,5 @@
+import { eventsOf } from './shifts.js';
+
 const raised = (conditions) => Object.keys(conditions).filter((flag) => conditions[flag]);
 
 function flagsOf(events, { late, missing, overnight }) {
@@ -11,7 +13,7 @@ function flagsOf(events, { late, missing, overnight }) {
   });
 }
 
-export const pairFlags = (pair) => flagsOf([pair.shift.clockIn, pair.shift.clockOut].filter(Boolean), pair);
+export const pairFlags = (pair) => flagsOf(eventsOf(pair.shift), pair);
 
 export const eventFlags = (event, pair) =>
   flagsOf([event], event.type === 'in' ? pair : { overnight: pair.overnight });

@@ -1,6 +1,6 @@
 const EARTH_RADIUS_M = 6_371_000;
-export const MOST_FORGIVEN_M = 50;
-export const WORST_ACCURACY_M = 200;
+const MOST_FORGIVEN_M = 50;
+const WORST_ACCURACY_M = 200;
 
 const radians = (degrees) => (degrees * Math.PI) / 180;
 const haversine = (degrees) => Math.sin(radians(degrees) / 2) ** 2;

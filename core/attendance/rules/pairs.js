@@ -1,5 +1,6 @@
 // A pair is a shift as the timesheet shows it: on one date, with the time that counts and the time asked for.
 import { isoWeekday, MINUTE_MS } from '../../common/dates.js';
+import { workdaysOf } from '../../people/rules.js';
 import { isOvernight, recordedSpan } from './review.js';
 import { lastClockedShift } from './shifts.js';
 import { minutesOutside, spanBetween } from './spans.js';
@@ -7,7 +8,7 @@ import { minutesOutside, spanBetween } from './spans.js';
 const REST_OF_SECOND_MS = 999;
 
 export const isWorkday = (employee, company, date) =>
-  (employee.workdays ?? company.workdays).includes(isoWeekday(date));
+  workdaysOf(employee, company).includes(isoWeekday(date));
 
 /** The last moment of a date at which a clock-in is on time, or null on a day off. */
 export function lateAfter(employee, company, date, utcOffsetMinutes) {

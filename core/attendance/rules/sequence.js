@@ -3,7 +3,7 @@ import { isEnded, lastClockedShift } from './shifts.js';
 
 /** Two clocks that agree this closely tell the same time. */
 export const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
-export const CLOSING_WINDOW_MS = 16 * HOUR_MS;
+const CLOSING_WINDOW_MS = 16 * HOUR_MS;
 
 export const SEQUENCE_PROBLEMS = {
   already_clocked_in: 'Already clocked in',

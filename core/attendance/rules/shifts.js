@@ -40,3 +40,5 @@ export const isEnded = (shift) => Boolean(shift.clockOut ?? shift.approved ?? sh
 
 export const lastClockedShift = (shifts, until = Infinity) =>
   shifts.findLast(({ clockIn }) => clockIn && clockIn.at <= until);
+
+export const eventsOf = ({ clockIn, clockOut }) => [clockIn, clockOut].filter(Boolean);

@@ -1,11 +1,9 @@
 // A claim against its template's version. The form and the server both ask here.
 import { isDate } from '../../common/dates.js';
+import { REQUIRED, UNKNOWN_KEYS_NAMED } from '../../common/fields.js';
 import { toMinor } from '../../common/money.js';
 import { findValueProblem, isBlank, valueOf } from './fields.js';
 import { priceItem } from './pricing.js';
-
-const REQUIRED = 'This is required.';
-const UNKNOWN_KEYS_NAMED = 20;
 
 export const NO_ITEMS = 'Add at least one item.';
 export const RECEIPT_REQUIRED = 'Attach a receipt for this item.';

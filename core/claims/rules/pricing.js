@@ -15,7 +15,7 @@ const FOREIGN_PARTS = ['originalAmount', 'originalCurrency', 'rate'];
 
 const given = (item, parts) => parts.filter((part) => !isBlank(item[part]));
 
-export const isForeign = (item) => given(item, FOREIGN_PARTS).length > 0;
+const isForeign = (item) => given(item, FOREIGN_PARTS).length > 0;
 
 // Each way of pricing says which parts it `needs`, what is wrong with each, and its two `factors`.
 

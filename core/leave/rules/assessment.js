@@ -1,8 +1,8 @@
-import { yearOf } from '../../common/dates.js';
+import { datesWithin, describeDate, yearOf } from '../../common/dates.js';
 import { balanceOf, findOverdrawn, withoutRequest, withRequest } from './balance.js';
 import { firstDayOf, lastDayOf } from './days.js';
-import { countDays, datesWithin, findClash, listDates, toPeriod, workingDayTest } from './slots.js';
-import { describeClash, describeDate, describeShortfall } from './wording.js';
+import { countDays, findClash, listDates, toPeriod, workingDayTest } from './slots.js';
+import { describeClash, describeShortfall } from './wording.js';
 
 /**
  * For each year that a request draws on, its `days` there and what remains `without` and `with` it.

@@ -1,5 +1,5 @@
 // A request's `dates` are `[{date, part}]`, where a part is `full`, `am` or `pm`: the half-day slots it holds.
-import { eachDate, isoWeekday } from '../../common/dates.js';
+import { datesWithin, eachDate, isoWeekday } from '../../common/dates.js';
 
 export const PARTS = ['full', 'am', 'pm'];
 
@@ -14,8 +14,6 @@ export const dayShare = (part) => (part === 'full' ? 1 : 0.5);
 
 export const countDays = (dates) => dates.reduce((days, { part }) => days + dayShare(part), 0);
 
-export const datesWithin = (dates, from, to) => dates.filter(({ date }) => date >= from && date <= to);
-
 /** A one-day request has one half, so an omitted one copies the other. */
 export function toPeriod({ startDate, endDate, startHalf, endHalf }) {
   const fallback = (startDate === endDate && (startHalf ?? endHalf)) || 'full';
@@ -28,7 +26,7 @@ export function workingDayTest({ workdays, holidays }) {
   return (date) => !closed.has(date) && workdays.includes(isoWeekday(date));
 }
 
-export function partOn({ startDate, endDate, startHalf, endHalf }, date) {
+function partOn({ startDate, endDate, startHalf, endHalf }, date) {
   if (date === startDate) return startHalf;
   return date === endDate ? endHalf : 'full';
 }
@@ -39,16 +37,21 @@ export const listDates = (period, isWorkingDay) =>
     .map((date) => ({ date, part: partOn(period, date) }));
 
 /** The part of a day that two parts have in common, or null. */
-export function sharedPart(one, other) {
+function sharedPart(one, other) {
   if (one === 'full') return other;
   return other === 'full' || other === one ? one : null;
 }
 
+/** Answers the test of whether a `{date, part}` shares a slot with these `dates`. */
+export function overlapTest(dates) {
+  const parts = new Map(dates.map(({ date, part }) => [date, part]));
+  return ({ date, part }) => parts.has(date) && sharedPart(parts.get(date), part);
+}
+
 /** The first of `requests` that holds a slot of `dates`. */
 export function findClash(requests, dates) {
-  const wanted = new Map(dates.map(({ date, part }) => [date, part]));
-  const isWanted = ({ date, part }) => wanted.has(date) && sharedPart(wanted.get(date), part);
-  return requests.find((request) => request.dates.some(isWanted));
+  const overlaps = overlapTest(dates);
+  return requests.find((request) => request.dates.some(overlaps));
 }
 
 /** The `period` and `dates` that a request keeps when it is cut down to `wanted`. It never gains a slot. */

@@ -1,6 +1,8 @@
+import { datesWithin } from '../../common/dates.js';
+import { byText } from '../../common/lists.js';
 import { balanceOf, findEntitlement, termsOf } from './balance.js';
 import { firstDayOf, lastDayOf, total } from './days.js';
-import { countDays, datesWithin } from './slots.js';
+import { countDays } from './slots.js';
 
 function requestLines({ requests }, leaveTypeId, year) {
   return requests
@@ -28,7 +30,7 @@ export function statementOf(ledger, type, year, today) {
   const spent = [
     ...requestLines(ledger, type.id, year),
     ...(balance.expired ? [{ kind: 'expired', days: -balance.expired, date: balance.expiresOn }] : []),
-  ].sort((one, other) => one.date.localeCompare(other.date));
+  ].sort(byText('date'));
 
   let sum = 0;
   const lines = [

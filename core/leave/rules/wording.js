@@ -1,11 +1,5 @@
+import { describeDate } from '../../common/dates.js';
 import { describeDays } from './days.js';
-
-const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
-
-export function describeDate(date) {
-  const [year, month, day] = date.split('-').map(Number);
-  return `${day} ${MONTHS[month - 1]} ${year}`;
-}
 
 export const describePeriod = ({ startDate, endDate }) =>
   startDate === endDate ? describeDate(startDate) : `${describeDate(startDate)} to ${describeDate(endDate)}`;

@@ -1,4 +1,5 @@
 // What the mentions in a text amount to, once the whole batch is known.
+import { distinct } from '../../common/lists.js';
 
 // Someone whose name is on this many other people's statements is their signatory or manager.
 const SIGNED_FOR = 2;
@@ -17,7 +18,6 @@ export const NO_MENTIONS = {
   codes: [],
 };
 
-export const distinct = (list) => [...new Set(list)];
 export const only = (ids) => (ids.length === 1 ? ids[0] : undefined);
 export const holdsName = (text, id) =>
   !text.issuers.includes(id) && text.names.some(({ ids }) => ids.includes(id));

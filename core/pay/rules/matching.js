@@ -1,14 +1,6 @@
 // Decides whose each file or page is. Any doubt holds it back: a wrong guess gives one person another's pay.
-import {
-  confirms,
-  distinct,
-  hintsBeside,
-  holdsName,
-  markIssuers,
-  NO_MENTIONS,
-  only,
-  weighTexts,
-} from './evidence.js';
+import { distinct } from '../../common/lists.js';
+import { confirms, hintsBeside, holdsName, markIssuers, NO_MENTIONS, only, weighTexts } from './evidence.js';
 import { findInFileName } from './mentions.js';
 import { heldBack } from './problems.js';
 

@@ -1,6 +1,6 @@
 // Whom a text or a file's name mentions. A text is rows of cells, `{text, left, right}`, as laid out on the page.
+import { distinct } from '../../common/lists.js';
 import { fold, hasLetter } from './directory.js';
-import { distinct } from './evidence.js';
 
 const STANDARD_LABELS = String.raw`(?:employee|staff)[\s._-]*(?:number|no|id)(?:\s+(?:number|no))?(?!\p{L})|(?:employee|staff)\s*#`;
 const EMAIL = /(?<![\p{L}\p{N}._%+'-])[\p{L}\p{N}._%+'-]+@[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)*/gu;

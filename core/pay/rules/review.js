@@ -1,3 +1,4 @@
+import { groupBy } from '../../common/lists.js';
 import { heldBack } from './problems.js';
 
 export const REVIEW_GROUPS = ['unmatched', 'doubled', 'matched', 'dropped'];
@@ -16,13 +17,10 @@ export function documentsOf(entries) {
 
 /** Puts each entry in one of the review's groups. An entry that has found its person has no problem left. */
 export function reviewEntries(entries) {
-  const documentCounts = new Map();
-  for (const [{ employeeId }] of documentsOf(entries)) {
-    documentCounts.set(employeeId, (documentCounts.get(employeeId) ?? 0) + 1);
-  }
+  const documents = groupBy(documentsOf(entries), ([{ employeeId }]) => employeeId);
   return entries.map((entry) => {
     if (!entry.employeeId) return { ...entry, group: entry.dropped ? 'dropped' : 'unmatched' };
-    if (documentCounts.get(entry.employeeId) > 1)
+    if (documents.get(entry.employeeId).length > 1)
       return { ...entry, ...heldBack('doubled'), group: 'doubled' };
     return { ...entry, problemCode: null, problem: null, group: 'matched' };
   });

@@ -1,4 +1,5 @@
 // A reader turns the text of a cell that is not empty into `{value}` or `{problem}`.
+import { groupBy } from '../../common/lists.js';
 import { findProblems } from '../../common/validation.js';
 import { record } from '../../common/fields.js';
 import { days } from '../../leave/schemas.js';
@@ -47,8 +48,7 @@ export function readDays(text) {
 
 export function sitesReader(sites) {
   const keyOf = (name) => fold(name).trim().replace(/\s+/g, ' ');
-  const byName = new Map();
-  for (const site of sites) byName.set(keyOf(site.name), [...(byName.get(keyOf(site.name)) ?? []), site]);
+  const byName = groupBy(sites, ({ name }) => keyOf(name));
 
   function sitesNamed(name) {
     const all = byName.get(keyOf(name)) ?? [];

@@ -3,15 +3,13 @@ import { listSites } from '../../attendance/sites.js';
 import { invalid, tooLarge } from '../../common/errors.js';
 import { LIMITS } from '../../common/limits.js';
 import { findProblems } from '../../common/validation.js';
-import { chunksOf } from '../../database/rows.js';
-import { listLeaveTypes } from '../../leave/entitlements.js';
+import { listLeaveTypes } from '../../leave/ledger.js';
 import { toStoredFields } from '../rules.js';
 import { employeeChangesSchema } from '../schemas.js';
 import { isBlank, readDays, readDigits, readEmail, readRole, readText, sitesReader } from './cells.js';
 import { COLUMN_TITLES, HEADER_SEARCH_ROWS, headerScore, readHeader, TOO_MANY_ROWS } from './columns.js';
 import { dateReader } from './dates.js';
-
-export const ROWS_BETWEEN_PAUSES = 200;
+import { mapWithPauses } from './pauses.js';
 
 const READERS = {
   employeeNumber: readDigits,
@@ -94,10 +92,6 @@ export async function readEntries(ctx, rows, dateOrder) {
     width: header.cells.length,
     schema: employeeChangesSchema.pick(['fullName', ...columns.map(({ field }) => field)]),
   };
-  const entries = [];
-  for (const chunk of chunksOf(body, ROWS_BETWEEN_PAUSES)) {
-    entries.push(...chunk.map((row) => readEntry(row, layout)));
-    await ctx.pause();
-  }
+  const entries = await mapWithPauses(ctx, body, (row) => readEntry(row, layout));
   return { entries, ignoredColumns: ignored };
 }

@@ -1,13 +1,15 @@
 import { yearOf } from '../../common/dates.js';
 import { Refusal } from '../../common/errors.js';
 import { chunksOf } from '../../database/rows.js';
-import { listLeaveTypes, setEntitledDays } from '../../leave/entitlements.js';
+import { setEntitledDays } from '../../leave/entitlements.js';
+import { listLeaveTypes } from '../../leave/ledger.js';
 import { describeChanges } from '../../runtime/context.js';
 import { csvDownload } from '../../runtime/download.js';
 import { storeStaffChanges } from '../store.js';
 import { COLUMN_TITLES, templateHeader } from './columns.js';
 import { readEntries } from './entries.js';
-import { mapWithPauses, planImport } from './plan.js';
+import { mapWithPauses } from './pauses.js';
+import { planImport } from './plan.js';
 
 const ERRORS_NAMED = 20;
 const ENTITLEMENTS_AT_ONCE = 1000;

@@ -14,19 +14,12 @@ import {
   OWN_PARTICULARS,
 } from '../rules.js';
 import { quote } from './cells.js';
-import { ROWS_BETWEEN_PAUSES, withTitles } from './entries.js';
+import { withTitles } from './entries.js';
 import { climb } from './hierarchy.js';
+import { mapWithPauses } from './pauses.js';
 import { identify, readRoster } from './roster.js';
 
 const refuse = (row, problems) => row.errors.push(...withTitles(problems));
-
-export async function mapWithPauses(ctx, rows, toResult) {
-  const results = [];
-  for (const row of rows) {
-    if (results.push(toResult(row)) % ROWS_BETWEEN_PAUSES === 0) await ctx.pause();
-  }
-  return results;
-}
 
 /** Fields that differ only in how they are written are left as they are. */
 function changesTo(person, { employeeNumber, siteIds, ...fields }, hasHalfName) {

@@ -1,5 +1,5 @@
 import { PASSWORD } from '../../support/company.js';
-import { samplePdf } from '../../support/samples.js';
+import { SAMPLE_ERROR_REPORT, samplePdf } from '../../support/samples.js';
 
 export async function createRecords({ admin, employee, company, server }) {
   const pdf = await samplePdf('A page');
@@ -30,6 +30,7 @@ export async function createRecords({ admin, employee, company, server }) {
         graceMinutes: 10,
       },
     },
+    'POST /error-reports': { as: employee, body: SAMPLE_ERROR_REPORT },
     'POST /files': { as: employee, file: pdf },
     'GET /files/:id/link': { as: employee, params: { id: fileId } },
   };

@@ -1,20 +1,21 @@
-import { isDate } from '../../common/dates.js';
-import { choice, id, pageQuery, queryOf, satisfying, text, year } from '../../common/fields.js';
-import { lockCaller } from '../../runtime/locks.js';
-import { readBalances, readPlanner, readStatement } from '../balances.js';
-import { recordLeave, revokeLeave, shortenLeave } from '../corrections.js';
-import { subjectOf } from '../ledger.js';
+import { withTrail } from '../approvals/index.js';
+import { isDate } from '../common/dates.js';
+import { choice, id, pageQuery, queryOf, satisfying, text, year } from '../common/fields.js';
+import { onlyPage } from '../common/lists.js';
+import { lockCaller } from '../runtime/locks.js';
+import { readBalances, readPlanner, readStatement } from './balances.js';
+import { recordLeave, revokeLeave, shortenLeave } from './corrections.js';
+import { subjectOf } from './ledger.js';
 import {
   applyForLeave,
   cancelOwnRequest,
   pageOfRequests,
   requireRequest,
   requireVisibleRequest,
-  withTrail,
-} from '../requests.js';
-import { STATUSES } from '../rules/slots.js';
-import { recordedLeaveSchema, requestSchema, revokeSchema, shortenSchema } from '../schemas.js';
-import { readTeamMonth } from '../team.js';
+} from './requests.js';
+import { STATUSES } from './rules/slots.js';
+import { recordedLeaveSchema, requestSchema, revokeSchema, shortenSchema } from './schemas.js';
+import { readTeamMonth } from './team.js';
 
 const month = () => satisfying(text(), (value) => isDate(`${value}-01`), 'Enter a month, as YYYY-MM.');
 
@@ -30,15 +31,12 @@ const personalRead = (path, summary, query, read) => ({
   run: async (ctx, input) => read(ctx, await subjectOf(ctx, input.query), input.query),
 });
 
-export default [
+export const requestOperations = [
   personalRead(
     '/leave/balances',
     'Balances as of today',
     queryOf({ year: year() }),
-    async (ctx, employee, query) => ({
-      items: await readBalances(ctx, employee, query.year),
-      nextCursor: null,
-    }),
+    async (ctx, employee, query) => onlyPage(await readBalances(ctx, employee, query.year)),
   ),
   personalRead(
     '/leave/statement',

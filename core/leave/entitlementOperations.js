@@ -1,8 +1,8 @@
-import { date, pageQuery, queryOf, text, year } from '../../common/fields.js';
-import { adjustEntitlement, setEntitlement } from '../adjustments.js';
-import { readGrid } from '../balances.js';
-import { grantDays } from '../entitlements.js';
-import { exportBalances, exportTaken } from '../exports.js';
+import { date, lastDate, pageQuery, queryOf, text, year } from '../common/fields.js';
+import { adjustEntitlement, setEntitlement } from './adjustments.js';
+import { readGrid } from './balances.js';
+import { grantDays } from './entitlements.js';
+import { exportBalances, exportTaken } from './exports.js';
 import {
   adjustmentSchema,
   entitlementSchema,
@@ -10,13 +10,13 @@ import {
   newTypeSchema,
   typeChangesSchema,
   yearEndSchema,
-} from '../schemas.js';
-import { createType, pageOfTypes, updateType } from '../types.js';
-import { previewYearEnd, runYearEnd } from '../yearEnd.js';
+} from './schemas.js';
+import { createType, pageOfTypes, updateType } from './types.js';
+import { previewYearEnd, runYearEnd } from './yearEnd.js';
 
 const lockEmployee = (_, { body }) => body.employeeId;
 
-export default [
+export const entitlementOperations = [
   {
     method: 'GET',
     path: '/leave/types',
@@ -112,7 +112,7 @@ export default [
     path: '/leave/exports/taken',
     summary: 'Leave taken in a period, as CSV',
     access: 'admin',
-    query: queryOf({ from: date().required(), to: date().required() }),
+    query: queryOf({ from: date().required(), to: lastDate('from').required() }),
     run: (ctx, { query }) => exportTaken(ctx, query),
   },
 ];

@@ -1,9 +1,10 @@
-import { id, name, pageQuery, queryOf, year } from '../../common/fields.js';
-import { addHolidays, listPlaces, pageOfHolidays, removeHoliday, suggestHolidays } from '../holidays.js';
-import { previewRecount, runRecount } from '../recount.js';
-import { holidayBatchSchema, holidaySchema, recountSchema } from '../schemas.js';
+import { id, name, pageQuery, queryOf, year } from '../common/fields.js';
+import { onlyPage } from '../common/lists.js';
+import { addHolidays, listPlaces, pageOfHolidays, removeHoliday, suggestHolidays } from './holidays.js';
+import { previewRecount, runRecount } from './recount.js';
+import { holidayBatchSchema, holidaySchema, recountSchema } from './schemas.js';
 
-export default [
+export const calendarOperations = [
   {
     method: 'GET',
     path: '/holidays',
@@ -30,7 +31,7 @@ export default [
     access: 'admin',
     status: 201,
     body: holidayBatchSchema,
-    run: async (ctx, { body }) => ({ items: await addHolidays(ctx, body.holidays), nextCursor: null }),
+    run: async (ctx, { body }) => onlyPage(await addHolidays(ctx, body.holidays)),
   },
   {
     method: 'DELETE',

@@ -1,0 +1,18 @@
+export const distinct = (list) => [...new Set(list)];
+
+/** A map from each key to its items, in their order. `Map.groupBy` is in neither Node 20 nor Hermes. */
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** A comparison for `sort`, by the text under `key`. */
+export const byText = (key) => (one, other) => one[key].localeCompare(other[key]);
+
+/** A list of the API that is always answered whole. */
+export const onlyPage = (items) => ({ items, nextCursor: null });
