@@ -36,6 +36,8 @@ const BARE_TEXT = {
   message: 'A phone draws words only inside <Text>.',
 };
 
+// Airbnb's React rules declare every browser global.
+const NO_BROWSER = Object.fromEntries(Object.keys(globals.browser).map((name) => [name, 'off']));
 const PHONE_GLOBALS = Object.fromEntries(
   [
     ...['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'queueMicrotask', 'performance'],
@@ -96,7 +98,7 @@ export default [
   {
     files: ['app/**/*.{js,jsx}'],
     languageOptions: {
-      globals: { ...PHONE_GLOBALS, ...globals.commonjs },
+      globals: { ...NO_BROWSER, ...PHONE_GLOBALS, ...globals.commonjs },
     },
     settings: { 'import-x/ignore': ['node_modules'] },
     rules: {
