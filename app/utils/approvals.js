@@ -18,8 +18,6 @@ export const flowTitle = (module, section) => (section ? SECTIONS[section].title
 export const isFlowScope = (module, section) =>
   Object.hasOwn(FLOW_MODULES, module) && (!section || FLOW_MODULES[module].sections.includes(section));
 
-export const mayApprove = ({ role }) => role !== 'employee';
-
 /** Whom a step of a trail is for, in words that can follow "waiting for". */
 export const holderOf = ({ approverName, approverRule, reachedAt }) =>
   approverName ?? (approverRule === 'direct_manager' && !reachedAt ? 'the manager' : 'an admin');

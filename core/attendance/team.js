@@ -4,6 +4,7 @@ import { pagedList } from '../database/paging.js';
 import { listApprovedLeaveOn, listHolidays } from '../leave/presence.js';
 import { toEmployee } from '../people/records.js';
 import { isWorking } from '../people/rules.js';
+import { searchableList } from '../people/search.js';
 import { describeClock, describeEvent } from './descriptions.js';
 import { excuseLateness, pairUp, readShiftsOfMany, withLatenessExcused } from './records.js';
 import { eventsOf } from './rules/shifts.js';
@@ -22,19 +23,20 @@ const COLUMNS = [
   'documentsOnly',
 ];
 
-const listPeopleBy = (column) =>
-  pagedList((db, p) => db.selectFrom('employees').select(COLUMNS).where(column, '=', p.value), {
-    toItem: toEmployee,
-  });
+const listCompany = searchableList((query) => query.select(COLUMNS), toEmployee);
 
-const listCompany = listPeopleBy('companyId');
-const listReports = listPeopleBy('approverId');
+const listReports = pagedList(
+  (db, p) => db.selectFrom('employees').select(COLUMNS).where('approverId', '=', p.approverId),
+  {
+    toItem: toEmployee,
+  },
+);
 
 /** Leavers too, since their hours are still owed. */
 export const listTeam = (ctx, { limit, cursor }) =>
   ctx.isAdmin
-    ? listCompany(ctx, { limit, cursor, value: ctx.company.id })
-    : listReports(ctx, { limit, cursor, value: ctx.caller.id });
+    ? listCompany(ctx, { limit, cursor })
+    : listReports(ctx, { limit, cursor, approverId: ctx.caller.id });
 
 export const isOnStaff = (person, from, to) =>
   isWorking(person) && (person.joinDate ?? to) <= to && (person.endDate ?? from) >= from;

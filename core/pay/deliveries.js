@@ -1,8 +1,8 @@
 // The delivery report: for one period, who has a document, who opened it, who is missing and who needs paper.
 import { canSignIn } from '../accounts/sessions.js';
 import { forIds } from '../database/idLists.js';
-import { pagedList } from '../database/paging.js';
 import { preparedOne } from '../database/prepared.js';
+import { searchableList } from '../people/search.js';
 import { current, PERSON_COLUMNS, toAdminDocument } from './records.js';
 import { periodBounds } from './rules/periods.js';
 import { DELIVERY_GROUPS } from './schemas.js';
@@ -49,26 +49,31 @@ const staff = (db, p) => db.selectFrom('employees').where('companyId', '=', p.co
 
 export const expectedIn = (db, p) => staff(db, p).where((eb) => IS_IN_GROUP.missing(eb, p));
 
-const reported = (db, p) =>
-  staff(db, p).where((eb) => eb.or([wasEmployed(eb, p), eb.exists(documentsOfRow(eb, p))]));
+const isReported = (eb, p) => eb.or([wasEmployed(eb, p), eb.exists(documentsOfRow(eb, p))]);
+
+const reported = (db, p) => staff(db, p).where((eb) => isReported(eb, p));
 
 const asFlag = (eb, condition) => eb.case().when(condition).then(1).else(0).end();
 
-const listOf = (whom) =>
-  pagedList((db, p) =>
-    whom(db, p)
-      .select([...PERSON_COLUMNS, 'active', 'documentsOnly'])
-      .select((eb) => [
-        asFlag(eb, hasConsented(eb)).as('consented'),
-        asFlag(eb, IS_IN_GROUP.paper(eb, p)).as('needsPaper'),
-      ]),
+const listOf = (isListed, order) =>
+  searchableList(
+    (query, p) =>
+      query
+        .where((eb) => isListed(eb, p))
+        .select([...PERSON_COLUMNS, 'active', 'documentsOnly'])
+        .select((eb) => [
+          asFlag(eb, hasConsented(eb)).as('consented'),
+          asFlag(eb, IS_IN_GROUP.paper(eb, p)).as('needsPaper'),
+        ]),
+    undefined,
+    order,
   );
 
-const listGroup = (group) => listOf((db, p) => reported(db, p).where((eb) => IS_IN_GROUP[group](eb, p)));
+const listGroup = (group) => listOf((eb, p) => eb.and([isReported(eb, p), IS_IN_GROUP[group](eb, p)]));
 
 const LISTS = {
-  everyone: listOf(reported),
-  onePerson: listOf((db, p) => staff(db, p).where('id', '=', p.employeeId)),
+  everyone: listOf(isReported),
+  onePerson: listOf((eb, p) => eb('id', '=', p.employeeId), { newestFirst: true }),
   ...Object.fromEntries(DELIVERY_GROUPS.map((group) => [group, listGroup(group)])),
 };
 

@@ -21,9 +21,13 @@ function toFullRecord(row) {
   return employee;
 }
 
-const fullList = (narrow) => searchableList((query) => narrow(inFull(query)), toFullRecord);
+const fullList = (narrow, order) => searchableList((query) => narrow(inFull(query)), toFullRecord, order);
 
-const FULL_LISTS = { all: fullList(everyone), current: fullList(working), left: fullList(leavers) };
+const FULL_LISTS = {
+  all: fullList(everyone),
+  current: fullList(working),
+  left: fullList(leavers, { newestFirst: true }),
+};
 
 export const listEmployees = (ctx, query) => FULL_LISTS[query.status ?? 'all'](ctx, query);
 
@@ -46,6 +50,9 @@ const briefList = (narrow) =>
 
 const listColleagues = briefList(working);
 const listWithLeavers = briefList(everyone);
+const listApprovers = briefList((query) => working(query).where('role', '<>', 'employee'));
 
-export const listPeople = (ctx, query) =>
-  (query.includeLeavers && ctx.isAdmin ? listWithLeavers : listColleagues)(ctx, query);
+export function listPeople(ctx, query) {
+  if (query.approversOnly) return listApprovers(ctx, query);
+  return (query.includeLeavers && ctx.isAdmin ? listWithLeavers : listColleagues)(ctx, query);
+}

@@ -48,7 +48,7 @@ export const newEmployeeSchema = employeeChangesSchema.shape({
 
 export const employeeListQuery = pageQuery({ search: text(), status: choice(['current', 'left']) });
 
-export const peopleQuery = pageQuery({ search: text(), includeLeavers: flag() });
+export const peopleQuery = pageQuery({ search: text(), includeLeavers: flag(), approversOnly: flag() });
 
 export const leaverReviewQuery = queryOf({ endDate: date() });
 

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { DEFAULT_PAGE_SIZE, pagedList, rowLimit, toPage } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
 import { insertRows } from '../database/rows.js';
-import { termsOf, wordsOf } from './words.js';
+import { NAME_MARK, nameWordOf, termsOf, wordsOf } from './words.js';
 
 const MOST_TERMS = 6;
 const LAST_CHARACTER = '\u{10FFFF}';
@@ -24,7 +24,7 @@ function sharedLength(word, previous = '') {
 
 // A term no longer than `sharedLength` also matches the person's previous word, so they are listed there, once.
 function wordRowsOf(employee) {
-  const words = wordsOf(employee);
+  const words = [nameWordOf(employee), ...wordsOf(employee)];
   const allWords = ` ${words.join(' ')}`;
   return words.map((word, index) => ({
     companyId: employee.companyId,
@@ -64,29 +64,32 @@ const fetchMatches = (shape, otherTermCount) =>
       // "Contains", in a form that both databases know and that has no wildcards to escape.
       matches = matches.where(sql`replace("allWords", ${sql.val(p[index])}, '')`, '<>', sql.ref('allWords'));
     }
-    return shape(matches).orderBy('word').orderBy('employeeId').limit(rowLimit(p.limit));
+    return shape(matches, p).orderBy('word').orderBy('employeeId').limit(rowLimit(p.limit));
   });
 
 /**
- * A list of the company's people, to be called with a query of `search`, `limit` and `cursor`. `shape` selects
- * from and narrows a query over `employees`. Without a search it is newest first, and with one in word order.
+ * A list of the company's people, to be called with a query of `search`, `limit`, `cursor` and any slots.
+ * `shape(query, slots)` selects from and narrows a query over `employees`.
+ * Without a search it is in name order, and with one in word order.
+ * A list of few people among many is `newestFirst` instead, so that its own index serves it.
  */
-export function searchableList(shape, toItem = (row) => row) {
-  const listAll = pagedList(
-    (db, p) => shape(db.selectFrom('employees').where('employees.companyId', '=', p.companyId)),
+export function searchableList(shape, toItem = (row) => row, { newestFirst = false } = {}) {
+  const listNewest = pagedList(
+    (db, p) => shape(db.selectFrom('employees').where('employees.companyId', '=', p.companyId), p),
     { toItem, idColumn: 'employees.id' },
   );
   const fetchers = Array.from({ length: MOST_TERMS }, (_, count) => fetchMatches(shape, count));
 
-  return async (ctx, { search, limit = DEFAULT_PAGE_SIZE, cursor }) => {
+  return async (ctx, { search, limit = DEFAULT_PAGE_SIZE, cursor, ...slots }) => {
     const companyId = ctx.company.id;
-    if (!search) return listAll(ctx, { companyId, limit, cursor });
-    const [term, ...others] = termsOf(search).slice(0, MOST_TERMS);
+    if (!search && newestFirst) return listNewest(ctx, { ...slots, companyId, limit, cursor });
+    const [term, ...others] = search ? termsOf(search).slice(0, MOST_TERMS) : [NAME_MARK];
     if (!term) return toPage([], limit);
 
     const [lastId, lastWord] = cursor?.split(' ') ?? [];
     const [afterId, afterWord] = lastWord?.startsWith(term) ? [lastId, lastWord] : ['', term];
     const rows = await fetchers[others.length](ctx, {
+      ...slots,
       ...others.map((other) => ` ${other}`),
       companyId,
       afterWord,

@@ -36,6 +36,11 @@ export function wordsOf({ fullName, email, employeeNumber }) {
   return [...new Set(words)].sort();
 }
 
+/** No search term starts with this, so the words that do are a range of their own: one a person, in name order. */
+export const NAME_MARK = '!';
+
+export const nameWordOf = ({ fullName }) => toWord(NAME_MARK + tokensOf(fullName).join(NAME_MARK));
+
 /** The words of a search, longest first, since that one usually matches the fewest people. */
 export const termsOf = (search) =>
   tokensOf(search)

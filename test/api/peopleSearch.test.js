@@ -38,6 +38,19 @@ describeOnEachDatabase('finding people', (server) => {
     assert.deepEqual(await find(other.admin, 'nunez'), []);
   });
 
+  it('lists people in name order across pages, and approvers alone for a picker', async () => {
+    const { admin, hire } = await server.createCompany();
+    for (const fullName of ['Zoe Ray', 'élan Roy', 'Eli Novak', 'Al Bo', 'Alba Li']) await hire({ fullName });
+    const { id } = await hire({ fullName: 'Bo Chen', role: 'approver' });
+    await admin.patch(`/employees/${id}`, { fullName: 'Wen Chen' });
+    const namesOf = ({ items }) => items.map(({ fullName }) => fullName);
+    const first = await admin.get('/employees?limit=3');
+    const rest = await admin.get(`/employees?${new URLSearchParams({ cursor: first.nextCursor })}`);
+    assert.deepEqual(namesOf(first), ['Ada Lim', 'Al Bo', 'Alba Li']);
+    assert.deepEqual(namesOf(rest), ['élan Roy', 'Eli Novak', 'Wen Chen', 'Zoe Ray']);
+    assert.deepEqual(namesOf(await admin.get('/people?approversOnly=true')), ['Ada Lim', 'Wen Chen']);
+  });
+
   it('pages through matches, each person once', async () => {
     const { admin } = await server.createCompany();
     const lines = Array.from(

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { fold } from '../../core/people/words.js';
 import { addCompany } from '../../server/commands/accounts.js';
 import { createClient } from './client.js';
 
 export const PASSWORD = 'correct horse battery';
 
-const emailOf = (fullName) => `${fullName.toLowerCase().replace(/\W+/g, '.')}@example.com`;
+const emailOf = (fullName) => `${fold(fullName).replace(/\W+/g, '.')}@example.com`;
 
 /** Activates an account. A person is their employee record and an API client in one. */
 export async function activate(url, companyCode, email, code) {

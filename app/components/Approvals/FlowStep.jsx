@@ -1,5 +1,5 @@
 import { SPACING } from '../../constants';
-import { APPROVER_RULES, mayApprove } from '../../utils/approvals';
+import { APPROVER_RULES } from '../../utils/approvals';
 import { Banner, Card, IconButton, Row, SelectField, Text } from '../common';
 import EmployeePicker from '../People/EmployeePicker';
 import ChainLink from './ChainLink';
@@ -60,7 +60,7 @@ export default function FlowStep({ editor, index }) {
             required
             hint="Approvers and admins can be named."
             known={namedPeople}
-            offer={mayApprove}
+            approversOnly
             {...form.field(`steps.${index}.approverId`)}
           />
         )}

@@ -1,5 +1,4 @@
 import { useReassignStepMutation } from '../../services/api/approvals';
-import { mayApprove } from '../../utils/approvals';
 import { showToast } from '../../utils/toast';
 import { FormError, Sheet } from '../common';
 import PeopleSearch from '../People/PeopleSearch';
@@ -16,11 +15,7 @@ export default function ReassignSheet({ step, onClose }) {
   return (
     <Sheet visible scroll={false} title="Reassign to" onClose={onClose}>
       <FormError error={error} />
-      <PeopleSearch
-        chosenIds={[step.approverId]}
-        offer={(person) => mayApprove(person) && person.id !== step.requesterId}
-        onPick={pick}
-      />
+      <PeopleSearch chosenIds={[step.approverId]} approversOnly exceptId={step.requesterId} onPick={pick} />
     </Sheet>
   );
 }

@@ -69,7 +69,7 @@ export default function EmployeeFields({ employee, onAdded }) {
             label="Manager"
             hint="Approves their requests. With none, the admins do."
             known={employee && [{ id: employee.approverId, fullName: employee.approverName }]}
-            offer={({ id }) => id !== employee?.id}
+            exceptId={employee?.id}
             {...form.field('approverId')}
           />
           <Grid minWidth={220} gap="lg">

@@ -11,13 +11,14 @@ function summary(names) {
 }
 
 // `value` is an employee's id ('' for none), or with `multiple` a list of ids; `onChange(value, person)`.
-// `known` lists `{id, fullName}` for the ids it starts with, and `offer(person)` narrows who is listed.
+// `known` lists `{id, fullName}` for the ids it starts with, and `exceptId` and `approversOnly` narrow who is listed.
 export default function EmployeePicker({
   value,
   onChange,
   multiple = false,
   known = [],
-  offer,
+  exceptId,
+  approversOnly,
   includeLeavers,
   placeholder = multiple ? 'Choose people…' : 'Choose a person…',
   ...props
@@ -59,7 +60,13 @@ export default function EmployeePicker({
         onClose={close}
         footer={multiple && <Button title={ids.length ? `Done (${ids.length})` : 'Done'} onPress={close} />}
       >
-        <PeopleSearch chosenIds={ids} offer={offer} includeLeavers={includeLeavers} onPick={pick} />
+        <PeopleSearch
+          chosenIds={ids}
+          exceptId={exceptId}
+          approversOnly={approversOnly}
+          includeLeavers={includeLeavers}
+          onPick={pick}
+        />
       </Sheet>
     </Field>
   );

@@ -3,10 +3,10 @@ import useDebounced from '../../hooks/useDebounced';
 import { useSearchPeopleInfiniteQuery } from '../../services/api/people';
 import { Avatar, Icon, ListRow, QueryList, SearchField } from '../common';
 
-export default function PeopleSearch({ chosenIds, offer = () => true, includeLeavers, onPick }) {
+export default function PeopleSearch({ chosenIds, exceptId, approversOnly, includeLeavers, onPick }) {
   const [text, setText] = useState('');
   const search = useDebounced(text.trim()) || undefined;
-  const query = useSearchPeopleInfiniteQuery({ search, includeLeavers: includeLeavers || undefined });
+  const query = useSearchPeopleInfiniteQuery({ search, approversOnly, includeLeavers });
 
   const drawPerson = (person) => {
     const chosen = chosenIds.includes(person.id);
@@ -33,12 +33,14 @@ export default function PeopleSearch({ chosenIds, offer = () => true, includeLea
       />
       <QueryList
         query={query}
-        select={(people) => people.filter(offer)}
+        select={(people) => people.filter(({ id }) => id !== exceptId)}
         renderItem={drawPerson}
         empty={{
           icon: 'people-outline',
           title: 'Nobody found',
-          message: 'Try the start of a name, an email or an employee number.',
+          message: approversOnly
+            ? 'Only approvers and admins are listed. An admin sets the role on a person’s record.'
+            : 'Try the start of a name, an email or an employee number.',
         }}
       />
     </>

@@ -3,7 +3,6 @@ import EmployeePicker from '../../components/People/EmployeePicker';
 import useDeputyForm from '../../hooks/approvals/useDeputyForm';
 import useSession from '../../hooks/useSession';
 import { useDeputyQuery } from '../../services/api/approvals';
-import { mayApprove } from '../../utils/approvals';
 
 function DeputyForm({ deputy }) {
   const { employee } = useSession();
@@ -20,7 +19,8 @@ function DeputyForm({ deputy }) {
           required
           hint="Another approver or an admin."
           known={deputy ? [{ id: deputy.deputyId, fullName: deputy.deputyName }] : []}
-          offer={(person) => mayApprove(person) && person.id !== employee.id}
+          approversOnly
+          exceptId={employee.id}
           {...form.field('deputyId')}
         />
         <Grid>
