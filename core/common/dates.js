@@ -10,9 +10,20 @@ export const LAST_YEAR = 2199;
 
 export const toInstant = (ms) => new Date(ms).toISOString();
 
-export const dateAtOffset = (ms, offsetMinutes) => toInstant(ms + offsetMinutes * MINUTE_MS).slice(0, 10);
+/** Writing out an instant costs as much as reading a row, and the same few days and minutes recur. */
+function remembering(describe) {
+  const known = new Map();
+  return (key) => known.get(key) ?? known.set(key, describe(key)).get(key);
+}
 
-export const timeAtOffset = (ms, offsetMinutes) => toInstant(ms + offsetMinutes * MINUTE_MS).slice(11, 16);
+const dateOfDay = remembering((day) => toInstant(day * DAY_MS).slice(0, 10));
+const timeOfMinute = remembering((minute) => toInstant(minute * MINUTE_MS).slice(11, 16));
+
+export const dateAtOffset = (ms, offsetMinutes) =>
+  dateOfDay(Math.floor((ms + offsetMinutes * MINUTE_MS) / DAY_MS));
+
+export const timeAtOffset = (ms, offsetMinutes) =>
+  timeOfMinute(Math.floor(((ms + offsetMinutes * MINUTE_MS) % DAY_MS) / MINUTE_MS));
 
 export const yearOf = (date) => Number(date.slice(0, 4));
 

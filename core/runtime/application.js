@@ -62,8 +62,6 @@ export async function createApplication(host) {
     });
 
   async function runInTransaction(ctx, operation, input, { repeatKey, personId }) {
-    const earlier = await findEarlierAnswer(ctx, repeatKey);
-    if (earlier) return earlier;
     const body = await operation.run(ctx, input);
     if (body instanceof Refusal) return body;
 
@@ -95,6 +93,11 @@ export async function createApplication(host) {
       });
       if (answer instanceof Refusal) throw answer;
       return answer;
+    } catch (error) {
+      // A repeat is rare, so it is not looked for first: it fails, at the latest on its key, and is undone.
+      const first = await findEarlierAnswer(outside, repeatKey);
+      if (!first) throw error;
+      return first;
     } finally {
       await operation.cleanUp?.(outside, input);
     }

@@ -48,8 +48,8 @@ export async function findEarlierAnswer(ctx, repeatKey) {
 
 const withoutCodes = (key, value) => (key === 'inviteCode' ? null : value);
 
+/** Throws if the key is taken, which undoes the write. */
 export async function rememberAnswer(ctx, repeatKey, { status, body }) {
   const answer = JSON.stringify(body, withoutCodes);
-  // Bodies that name different people hold different locks, so another may have taken the key meanwhile.
   if (!(await saveAnswer(ctx, { ...repeatKey, status, answer, createdAt: ctx.instant }))) throw keyReused();
 }

@@ -7,13 +7,33 @@ import { createSqliteDatabase } from '../../core/database/sqlite.js';
 const LOCK_WAIT_MS = 30_000;
 const LOCK_RETRY_MS = 5;
 
-export function executorOf(handle) {
-  const statements = new LRUCache({ max: 1000, memoMethod: (sql) => handle.prepare(sql) });
-  return (sql, parameters) => {
-    const statement = statements.memo(sql);
-    if (!statement.reader) return { rows: [], changed: statement.run(parameters).changes };
-    const rows = statement.all(parameters);
+/** The driver builds a row one property at a time, across the native border. One literal is far quicker. */
+function rowBuilderFor(statement) {
+  const properties = statement
+    .columns()
+    .map(({ name }, index) => `${JSON.stringify(name)}: values[${index}]`);
+  // eslint-disable-next-line no-new-func -- the names are the query's own columns, and are quoted.
+  return new Function('values', `return { ${properties.join(', ')} };`);
+}
+
+function compile(statement, isReused) {
+  if (!statement.reader) return (parameters) => ({ rows: [], changed: statement.run(parameters).changes });
+  const toRow = isReused && rowBuilderFor(statement.raw());
+  return (parameters) => {
+    const rows = toRow ? statement.all(parameters).map(toRow) : statement.all(parameters);
     return { rows, changed: rows.length };
+  };
+}
+
+export function executorOf(handle) {
+  const statements = new LRUCache({ max: 1000 });
+  return (sql, parameters, isReused) => {
+    let run = statements.get(sql);
+    if (!run) {
+      run = compile(handle.prepare(sql), isReused);
+      statements.set(sql, run);
+    }
+    return run(parameters);
   };
 }
 
