@@ -7,6 +7,7 @@ import { IconButton, Row, Text } from '../common';
 import { FlushRowsContext } from '../common/contexts';
 import Layer from '../common/Layer';
 import DocumentViewer from './DocumentViewer';
+import useCloseOnBack from './useCloseOnBack';
 
 const styles = StyleSheet.create({
   header: {
@@ -20,6 +21,7 @@ const styles = StyleSheet.create({
 export default function FileViewer({ title, onClose, ...source }) {
   const { colors } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  useCloseOnBack(onClose);
 
   return (
     <Layer aria-label={title} onRequestClose={onClose}>

@@ -1,11 +1,12 @@
 import { Children } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Row from './Row';
+import TEXT_SCALE from './textScale';
 
 // As many children to a line as fit at `minWidth`, which grows with the text size: tiles, or paired fields.
 export default function Grid({ minWidth = 150, gap = 'md', children }) {
   const { fontScale } = useWindowDimensions();
-  const cell = { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * Math.max(fontScale, 1) };
+  const cell = { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * Math.max(fontScale, TEXT_SCALE) };
   return (
     <Row wrap gap={gap} align="stretch">
       {Children.toArray(children).map((child) => (

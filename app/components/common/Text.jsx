@@ -1,8 +1,16 @@
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { TYPE } from '../../constants';
+import TEXT_SCALE from './textScale';
 import useInk from './useInk';
 
 const BASE = { flexShrink: 1, fontVariant: ['tabular-nums'] };
+
+function enlarged(style, { allowFontScaling = true, maxFontSizeMultiplier = Infinity }) {
+  if (TEXT_SCALE === 1 || !allowFontScaling) return style;
+  const scale = Math.min(TEXT_SCALE, maxFontSizeMultiplier);
+  const { fontSize, lineHeight } = StyleSheet.flatten(style);
+  return [style, { fontSize: fontSize * scale, lineHeight: lineHeight * scale }];
+}
 
 // `variant` is a key of TYPE, `tone` is 'secondary' or a tone, and `level` makes it a heading.
 export default function Text({ variant = 'body', tone, align, level, style, ...rest }) {
@@ -10,7 +18,7 @@ export default function Text({ variant = 'body', tone, align, level, style, ...r
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[BASE, TYPE[variant], { color, textAlign: align }, style]}
+      style={enlarged([BASE, TYPE[variant], { color, textAlign: align }, style], rest)}
       {...rest}
     />
   );

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { HEIGHT, RADIUS, SPACING } from '../../constants';
+import { HEIGHT, RADIUS } from '../../constants';
 import useLayout from '../../hooks/useLayout';
 import useTheme from '../../hooks/useTheme';
 import { WEEKDAY_NAMES } from '../../utils/format';
@@ -11,12 +11,10 @@ import useField from './useField';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const DAY = {
-  flexGrow: 1,
-  minWidth: HEIGHT.target,
+  flex: 1,
   maxWidth: 56,
   minHeight: HEIGHT.button,
   justifyContent: 'center',
-  paddingHorizontal: SPACING.xs,
   borderRadius: RADIUS.md,
   borderWidth: 1,
 };
@@ -33,7 +31,7 @@ function WeekdaysField({ value, onChange, ...props }) {
 
   return (
     <Field {...field.frame}>
-      <Row wrap gap={isWide ? 'sm' : 'xxs'} role="group" {...field.naming}>
+      <Row gap={isWide ? 'sm' : 'xxs'} role="group" {...field.naming}>
         {WEEKDAYS.map((day) => (
           <Touchable
             key={day}
@@ -48,6 +46,7 @@ function WeekdaysField({ value, onChange, ...props }) {
             <Text
               variant="label"
               align="center"
+              maxFontSizeMultiplier={1.2}
               style={{ color: isOn(day) ? colors.onAccent : colors.secondary }}
             >
               {WEEKDAY_NAMES[day - 1].slice(0, 3)}

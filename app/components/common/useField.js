@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { HEIGHT, RADIUS, SPACING, TYPE } from '../../constants';
 import useTheme from '../../hooks/useTheme';
 import { RevealContext } from './contexts';
+import TEXT_SCALE from './textScale';
 
 const BOX = {
   flexDirection: 'row',
@@ -18,7 +19,7 @@ const INPUT = {
   minWidth: 0,
   minHeight: HEIGHT.field - 2,
   paddingHorizontal: SPACING.lg,
-  fontSize: 16,
+  fontSize: 16 * TEXT_SCALE,
   fontWeight: TYPE.body.fontWeight,
   outlineStyle: 'solid',
   outlineWidth: 0,

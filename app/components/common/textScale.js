@@ -1,0 +1,2 @@
+// A phone enlarges text by itself.
+export default 1;
