@@ -1,3 +1,4 @@
+import { showCount } from '../../core/approvals/rules/counts';
 import { FLOW_MODULES } from '../../core/approvals/rules/flows';
 import { SECTIONS } from './profile';
 
@@ -27,3 +28,5 @@ export function currentHolder(trail) {
   const step = trail.find(({ decision }) => decision === 'pending');
   return step ? holderOf(step) : null;
 }
+
+export const countRequests = (count) => `${showCount(count)} ${count === 1 ? 'request' : 'requests'}`;

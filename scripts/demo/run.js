@@ -13,7 +13,7 @@ const numbered = (index) => ({
   joinDate: `${2019 + (index % 5)}-0${1 + index}-01`,
 });
 
-async function seedSampleCompany(server) {
+export async function seedSampleCompany(server) {
   const { admin, hire } = await createCompany(server, { code: 'demo', currency: 'SGD' });
   const manager = await hire({ fullName: 'Mei Tan', role: 'approver', approverId: admin.id, ...numbered(0) });
   const staff = [];

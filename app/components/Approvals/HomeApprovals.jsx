@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { showCount } from '../../../core/approvals/rules/counts';
+import { countRequests } from '../../utils/approvals';
 import { Card, ListRow, Section, StatusPill } from '../common';
 import kinds from './kinds';
-
-const requests = (count) => `${showCount(count)} ${count === 1 ? 'request' : 'requests'}`;
 
 function OwnItems({ items }) {
   const navigation = useNavigation();
@@ -25,25 +23,16 @@ function OwnItems({ items }) {
   );
 }
 
-// Up to three siblings, each only if it has something to show, for Home's column to space out.
+// Up to two siblings, each only if it has something to show, for Home's column to space out.
 export default function HomeApprovals({ home }) {
-  const navigation = useNavigation();
-  const { approvalsWaiting, pendingCount, pendingItems, recentDecisions } = home;
+  const { pendingCount, pendingItems, recentDecisions } = home;
   return (
     <>
-      {approvalsWaiting > 0 && (
-        <Card divided>
-          <ListRow
-            icon="checkmark-done"
-            tone="accent"
-            title={`${requests(approvalsWaiting)} to approve`}
-            subtitle="Waiting for your decision"
-            onPress={() => navigation.navigate('Approvals')}
-          />
-        </Card>
-      )}
       {pendingCount > 0 && (
-        <Section title="Your pending requests" description={`${requests(pendingCount)} awaiting a decision`}>
+        <Section
+          title="Your pending requests"
+          description={`${countRequests(pendingCount)} awaiting a decision`}
+        >
           <OwnItems items={pendingItems} />
         </Section>
       )}

@@ -1,18 +1,21 @@
+import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { SPACING } from '../../constants';
+import { resumeToast } from '../../utils/toast';
 import ConfirmHost from './ConfirmHost';
 import ToastCard from './ToastCard';
 
 // The library only slides a finished toast out of sight, where a keyboard or screen reader would still find it.
 const TOASTS = { notice: ({ isVisible, props }) => (isVisible ? <ToastCard {...props} /> : null) };
 
-// Draws `showToast` and `confirm`. Mount it once, after the navigator.
-export default function Overlays() {
+// Draws `showToast` and `confirm`. One is mounted after the navigator and one in each Sheet; the newest draws.
+export default function Overlays({ coversParent }) {
   const insets = useSafeAreaInsets();
+  useEffect(() => resumeToast, []);
   return (
     <>
-      <ConfirmHost />
+      <ConfirmHost coversParent={coversParent} />
       <Toast type="notice" config={TOASTS} topOffset={insets.top + SPACING.sm} />
     </>
   );

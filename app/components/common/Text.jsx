@@ -3,7 +3,7 @@ import { TYPE } from '../../constants';
 import TEXT_SCALE from './textScale';
 import useInk from './useInk';
 
-const BASE = { flexShrink: 1, fontVariant: ['tabular-nums'] };
+const BASE = { flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] };
 
 function enlarged(style, { allowFontScaling = true, maxFontSizeMultiplier = Infinity }) {
   if (TEXT_SCALE === 1 || !allowFontScaling) return style;

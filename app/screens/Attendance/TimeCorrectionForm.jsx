@@ -40,16 +40,17 @@ export default function TimeCorrectionForm({ route }) {
         />
       )}
       <Card gap="lg">
-        <DateField label="Day" max={today} {...form.field('date')} />
+        <DateField label="Day" required max={today} {...form.field('date')} />
         <Grid minWidth={130} gap="lg">
-          <TimeField label="Started" {...form.field('inTime')} />
+          <TimeField label="Started" required {...form.field('inTime')} />
           <TimeField
             label="Ended"
+            required
             hint={!!outTime && outTime < inTime && 'On the next day'}
             {...form.field('outTime')}
           />
         </Grid>
-        <TextField label="Reason" multiline {...form.field('reason')} />
+        <TextField label="Reason" required multiline {...form.field('reason')} />
       </Card>
     </Screen>
   );

@@ -25,7 +25,12 @@ export default function Activate({ route }) {
           autoComplete="one-time-code"
           {...form.field('code')}
         />
-        <TextField label="New password" {...NEW_PASSWORD} {...form.field('password')} />
+        <TextField
+          label="New password"
+          autoFocus={!!route.params?.code}
+          {...NEW_PASSWORD}
+          {...form.field('password')}
+        />
         <FormError error={form.error} />
         <Button title="Activate" size="large" loading={form.submitting} onPress={form.submit} />
       </Card>

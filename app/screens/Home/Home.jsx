@@ -1,5 +1,6 @@
 import ResetNotice from '../../components/Account/ResetNotice';
 import HomeApprovals from '../../components/Approvals/HomeApprovals';
+import HomeWaiting from '../../components/Approvals/HomeWaiting';
 import HomeClock from '../../components/Attendance/HomeClock';
 import { Columns, QueryView, Screen, Stack } from '../../components/common';
 import Greeting from '../../components/Home/Greeting';
@@ -26,6 +27,7 @@ export default function Home() {
             <Columns weights={[3, 2]}>
               <Stack gap="lg">
                 <HomeClock home={home} />
+                {!isWide && <HomeWaiting home={home} />}
                 {!isWide && <Shortcuts />}
                 <Stack style={{ paddingTop: SPACING.sm }}>
                   <HomeBalances home={home} />
@@ -33,8 +35,9 @@ export default function Home() {
               </Stack>
               <Stack gap="xxl">
                 {isWide && <Shortcuts />}
-                <HomeApprovals home={home} />
+                {isWide && <HomeWaiting home={home} />}
                 <HomeDocuments home={home} />
+                <HomeApprovals home={home} />
               </Stack>
             </Columns>
           </>

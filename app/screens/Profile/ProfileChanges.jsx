@@ -12,6 +12,7 @@ export default function ProfileChanges({ navigation }) {
       {...describeChange(change)}
       icon={SECTIONS[change.section].icon}
       trailing={<StatusPill status={change.status} />}
+      chevron={false}
       onPress={() => navigation.navigate('ProfileChangeDetail', { id: change.id })}
     >
       <Text variant="caption" tone="secondary">
