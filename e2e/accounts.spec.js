@@ -121,6 +121,20 @@ test('a refused token leads to sign-in, and then back to the same screen', async
   await expect(page).toHaveURL('/app/admin/settings');
 });
 
+test('someone else who signs in after a lapsed session starts at Home', async ({ page, company, server }) => {
+  const { employee, manager } = await company.hireTeam();
+  await signIn(page, employee, 'me/requests');
+  await server.anonymous.post('/auth/sign-out', undefined, {
+    authorization: `Bearer ${await tokenIn(page)}`,
+  });
+  await page.reload();
+  await field(page, 'Email').fill(manager.email);
+  await field(page, 'Password').fill(manager.password);
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('heading', { name: 'Mei Tan' })).toBeVisible();
+  await expect(page).toHaveURL(/\/app\/?$/);
+});
+
 test('another browser tab follows a sign-out and a sign-in', async ({ page, context, company }) => {
   await signIn(page, company.admin, 'account');
   const other = await context.newPage();

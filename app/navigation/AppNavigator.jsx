@@ -34,7 +34,7 @@ export default function AppNavigator() {
   const dispatch = useDispatch();
   const theme = useNavigationTheme();
   const { isWide } = useLayout();
-  const { employee, documentsOnly, isApprover, isAdmin, expired } = useSession();
+  const { employee, documentsOnly, isApprover, isAdmin, expired, lastEmployeeId } = useSession();
   const signedIn = Boolean(employee);
   useGetSessionQuery(undefined, { skip: !signedIn, selectFromResult: () => ({}) });
 
@@ -46,7 +46,10 @@ export default function AppNavigator() {
   // While this first renders, the ref still points at the navigator that it replaces.
   const [initialState] = useState(() =>
     navigationRef.isReady()
-      ? stateAfterSessionChange(directory, navigationRef.getRootState(), { expired })
+      ? stateAfterSessionChange(directory, navigationRef.getRootState(), {
+          expired,
+          isSomeoneElse: signedIn && !!lastEmployeeId && lastEmployeeId !== employee.id,
+        })
       : undefined,
   );
   const [state, setState] = useState(null);

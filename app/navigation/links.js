@@ -42,8 +42,9 @@ export function stateForLink(directory, link) {
   return stackOf(stackTo(directory, { name: 'NotFound' }));
 }
 
-/** Where to go when someone signs in or out. A session that expired resumes at the screen it was on. */
-export function stateAfterSessionChange(directory, lastState, { expired }) {
+/** Where to go when someone signs in or out. A session that expired resumes on its screen, for its owner. */
+export function stateAfterSessionChange(directory, lastState, { expired, isSomeoneElse }) {
+  if (isSomeoneElse) return stateForLink(directory, '');
   const lastLink = expired
     ? getPathFromState(lastState, configFor(directory))
     : lastState.routes.find(({ name }) => name === 'SignIn')?.params?.next;

@@ -8,7 +8,14 @@ import { announceSignOut } from '../services/session';
 import tokenStore from '../services/tokenStore';
 import { preferencesChanged, selectPreferences } from './preferences';
 
-const SIGNED_OUT = { signInId: null, employee: null, company: null, codeUses: [], expired: false };
+const SIGNED_OUT = {
+  signInId: null,
+  employee: null,
+  company: null,
+  codeUses: [],
+  expired: false,
+  lastEmployeeId: null,
+};
 
 // Too little of the token to be of use, but enough to tell whether the stored cache is this token's.
 const signInIdOf = (token) => token.slice(-6);
@@ -17,8 +24,13 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState: SIGNED_OUT,
   reducers: {
-    started: (state, { payload }) => ({ ...SIGNED_OUT, ...payload }),
-    ended: (state, { payload }) => ({ ...SIGNED_OUT, ...payload }),
+    started: ({ lastEmployeeId }, { payload }) => ({ ...SIGNED_OUT, ...payload, lastEmployeeId }),
+    // Who was cut off is remembered, since only they should resume at their screen.
+    ended: ({ employee, lastEmployeeId }, { payload }) => ({
+      ...SIGNED_OUT,
+      ...payload,
+      lastEmployeeId: payload?.expired ? (employee?.id ?? lastEmployeeId) : null,
+    }),
   },
   extraReducers: (builder) =>
     builder.addMatcher(sessionApi.endpoints.getSession.matchFulfilled, (state, { payload }) => {

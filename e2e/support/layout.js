@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-/** Runs in the page. Names each text that runs off the side, is cut off, or lies on another. */
+/** Runs in the page. Names each text that is cut off, breaks inside a word or lies on another. */
 function findLayoutFaults() {
   const SLACK = 2;
   const root = [...document.querySelectorAll('[aria-modal="true"]')].at(-1) ?? document.body;
@@ -39,6 +39,12 @@ function findLayoutFaults() {
       };
       if (!ancestors.some(scrolls('overflowX')) && frames.some(isOutside)) faults.add(`"${data}" is cut off`);
       lines.push({ line, element, pane, data });
+    }
+    for (const { 0: word, index } of data.matchAll(/(?<!\S)\p{L}{2,10}(?!\S)/gu)) {
+      range.setStart(walker.currentNode, index);
+      range.setEnd(walker.currentNode, index + word.length);
+      const pieces = [...range.getClientRects()].filter(({ width }) => width > 0);
+      if (pieces.length > 1) faults.add(`"${word}" is broken across lines`);
     }
   }
 

@@ -1,7 +1,7 @@
 import { Suspense } from 'react';
 import useCompanyTime from '../../hooks/useCompanyTime';
 import { formatInstant } from '../../utils/format';
-import { Avatar, QueryView, Row, SkeletonRows, Stack, StatusPill, Text } from '../common';
+import { Avatar, NameTitle, QueryView, Row, SkeletonRows, Stack, StatusPill, Text } from '../common';
 import kinds from './kinds';
 import Trail from './Trail';
 
@@ -14,9 +14,7 @@ function Request({ step }) {
         <Avatar name={step.requesterName} size={52} />
         <Stack grow gap="xxs">
           <Row wrap justify="space-between" style={{ rowGap: 2 }}>
-            <Text variant="title" level={2}>
-              {step.requesterName}
-            </Text>
+            <NameTitle name={step.requesterName} level={2} />
             {step.status !== 'pending' && <StatusPill status={step.status} />}
           </Row>
           <Text variant="label" tone="secondary">

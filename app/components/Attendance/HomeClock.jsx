@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import useClock from '../../hooks/attendance/useClock';
-import { EVENT_TYPES } from '../../utils/attendance';
+import { EVENT_TYPES, FLAGS } from '../../utils/attendance';
 import { Button, Card, Row, Stack, StatusPill, Text } from '../common';
 import Elapsed from './Elapsed';
 import describeStanding from './standing';
@@ -17,7 +17,7 @@ export default function HomeClock({ home }) {
         <StatusPill {...pill} />
         {clock.queued.length > 0 && <StatusPill status="queued" />}
         {clock.failed.length > 0 && <StatusPill status="failed" label="Not accepted" />}
-        {!!clock.forgotten && <StatusPill tone="warning" label="Missing clock-out" />}
+        {!!clock.forgotten && <StatusPill {...FLAGS.missing_clock_out} />}
       </Row>
       <Stack gap="xxs">
         <Elapsed clock={clock} />

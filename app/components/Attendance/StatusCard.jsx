@@ -1,13 +1,13 @@
 import { minutesIn } from '../../../core/attendance/rules/spans';
 import { formatDay, formatMinutes } from '../../utils/format';
-import { Card, Divider, Row, Skeleton, Stack, StatusPill, Text } from '../common';
+import { Card, Divider, Grid, Row, Skeleton, Stack, StatusPill, Text } from '../common';
 import Elapsed from './Elapsed';
 import ServerTime from './ServerTime';
 import describeStanding from './standing';
 
 function Figure({ label, value }) {
   return (
-    <Stack grow gap="xxs">
+    <Stack gap="xxs">
       <Text variant="caption" tone="secondary">
         {label}
       </Text>
@@ -39,14 +39,14 @@ export default function StatusCard({ clock, week, isLoading, showServerTime, chi
         </Stack>
       )}
       <Divider />
-      <Row align="flex-start">
+      <Grid minWidth={70}>
         <Figure label="First in" value={clock.firstInTime} />
         <Figure label="Last out" value={clock.lastOutTime} />
         <Figure
           label="This week"
           value={week && formatMinutes(week.minutes + week.proposedMinutes + runningMinutes)}
         />
-      </Row>
+      </Grid>
       {children}
     </Card>
   );

@@ -4,7 +4,7 @@ import { SPACING } from '../../constants';
 import useCompanyTime from '../../hooks/useCompanyTime';
 import useSession from '../../hooks/useSession';
 import { formatDay } from '../../utils/format';
-import { Avatar, Badge, Card, IconButton, Row, Stack, Text } from '../common';
+import { Avatar, Badge, Card, IconButton, NameTitle, Row, Stack, Text } from '../common';
 
 const CORNER = { position: 'absolute', top: -SPACING.xs, end: -SPACING.xxs, pointerEvents: 'none' };
 
@@ -25,9 +25,7 @@ export default function Greeting({ approvalsWaiting }) {
           <Text variant="label" tone="secondary">
             {greetingAt(new Date().getHours())}
           </Text>
-          <Text variant="title" level={1}>
-            {employee.fullName}
-          </Text>
+          <NameTitle name={employee.fullName} level={1} />
           <Text variant="caption" tone="secondary">
             {`${formatDay(today)} · ${company.name}`}
           </Text>

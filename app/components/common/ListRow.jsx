@@ -9,6 +9,9 @@ import Row from './Row';
 import Stack from './Stack';
 import Text from './Text';
 import Touchable from './Touchable';
+import useTextScale from './useTextScale';
+
+const WORDS_WIDTH = 110;
 
 const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: HEIGHT.target },
@@ -20,7 +23,7 @@ const styles = StyleSheet.create({
   },
   // What trails drops below the words when they would be squeezed.
   content: { flex: 1, rowGap: SPACING.xs },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  words: { flexGrow: 1, flexShrink: 1 },
   end: { maxWidth: '100%' },
 });
 
@@ -43,6 +46,7 @@ export default function ListRow({
 }) {
   const { colors } = useTheme();
   const flush = useContext(FlushRowsContext);
+  const textScale = useTextScale();
   const Body = onPress ? Touchable : View;
   const pressProps = onPress && {
     onPress: () => onPress(),
@@ -56,7 +60,7 @@ export default function ListRow({
       <Body style={[styles.body, flush && styles.flush]} {...pressProps} {...rest}>
         {icon ? <IconTile icon={icon} tone={tone} /> : leading}
         <Row wrap style={styles.content}>
-          <Stack gap="xxs" style={styles.words}>
+          <Stack gap="xxs" style={[styles.words, { flexBasis: WORDS_WIDTH * textScale }]}>
             <Text variant="strong">{title}</Text>
             {!!subtitle && (
               <Text variant="label" tone="secondary">

@@ -16,5 +16,5 @@ function explain({ status, message }) {
 
 export default function QueryError({ query }) {
   const retry = { title: 'Try again', icon: 'refresh', loading: query.isFetching, onPress: query.refetch };
-  return <EmptyState {...explain(query.error)} action={retry} />;
+  return <EmptyState {...explain(query.error)} action={query.error.status === 404 ? undefined : retry} />;
 }

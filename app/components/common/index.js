@@ -21,6 +21,7 @@ export { default as ListRow } from './ListRow';
 export { default as MasterDetail } from './MasterDetail';
 export { default as MonthGrid } from './MonthGrid';
 export { default as MultiChoiceField } from './MultiChoiceField';
+export { default as NameTitle } from './NameTitle';
 export { default as NumberField } from './NumberField';
 export { default as OfflineBanner } from './OfflineBanner';
 export { default as Overlays } from './Overlays';

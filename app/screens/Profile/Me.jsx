@@ -1,4 +1,4 @@
-import { Avatar, Columns, QueryView, Row, Screen, Stack, Text } from '../../components/common';
+import { Avatar, Columns, NameTitle, QueryView, Row, Screen, Stack, Text } from '../../components/common';
 import MeMenu from '../../components/Navigation/MeMenu';
 import Particulars from '../../components/Profile/Particulars';
 import Relatives from '../../components/Profile/Relatives';
@@ -18,7 +18,7 @@ export default function Me({ navigation }) {
           <Row gap="lg">
             <Avatar name={fullName} size={64} />
             <Stack grow gap="xxs">
-              <Text variant="title">{fullName}</Text>
+              <NameTitle name={fullName} />
               <Text tone="secondary">{[company.name, employeeNumber].filter(Boolean).join(' · ')}</Text>
             </Stack>
           </Row>
