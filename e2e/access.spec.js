@@ -81,7 +81,7 @@ sampled.describe('every screen', () => {
 sampled.describe('a record', () => {
   const RECORDS = [
     ['a balance', 'leave', /^Annual.*remaining/],
-    ['a leave request', 'leave', /^.+Annual.*Pending/],
+    ['a leave request', 'leave', /Annual.*Pending$/],
     ['a claim', 'claims', /^Travel.*Pending/],
     ['a claim form', 'claims/new', /^Travel/],
     ['a time correction', 'attendance/corrections', /Approved/],

@@ -22,6 +22,8 @@ export async function expectTabReachesAll(page) {
   const controls = await ['button', 'tab', 'checkbox', 'switch', 'textbox', 'combobox', 'link']
     .map((role) => page.getByRole(role, { disabled: false }))
     .reduce((all, some) => all.or(some))
+    // Tabbing to the end of a list loads more by itself, and this button is disabled meanwhile.
+    .filter({ hasNotText: 'Show more' })
     .elementHandles();
   await page.evaluate(() => {
     window.reached = new Set();
