@@ -163,12 +163,12 @@ test('an admin reads the audit log by person and kind', async ({ page, company }
   await askToChange(employee, { address: 'Elm St' });
 
   await signIn(page, admin, 'admin/audit-log');
-  await expect(page.getByText('Phone: Empty → 555 0104')).toBeVisible();
+  await expect(page.getByText('Phone: 555 0104')).toBeVisible();
   await expectAccessible(page);
   await choosePerson(page, page.getByRole('button', { name: /^Person/ }), 'Eli Novak');
-  await expect(page.getByText('Phone: Empty → 555 0103')).toBeVisible();
-  await expect(page.getByText('Phone: Empty → 555 0104')).toBeHidden();
+  await expect(page.getByText('Phone: 555 0103')).toBeVisible();
+  await expect(page.getByText('Phone: 555 0104')).toBeHidden();
   await page.getByLabel('Kind').selectOption({ label: 'Profile' });
   await expect(page.getByText('Asked for a profile change')).toBeVisible();
-  await expect(page.getByText('Phone: Empty → 555 0103')).toBeHidden();
+  await expect(page.getByText('Phone: 555 0103')).toBeHidden();
 });

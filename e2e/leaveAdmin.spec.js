@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { leaveScene } from '../test/support/leave.js';
 import { expect, expectAccessible } from './support/fixtures.js';
 import { button, fill, shown, test } from './support/leave.js';
 
@@ -59,6 +60,27 @@ test('an admin previews the year end and runs it, twice', async ({ page, scene, 
     await expect(shown(page, outcome)).toBeVisible();
   }
   expect((await scene.balance()).carried).toBe(3);
+});
+
+test('after New Year the console asks for the year end, until it has been run', async ({
+  page,
+  server,
+  open,
+}) => {
+  const { admin } = await leaveScene(server, {
+    now: '2026-11-02T01:00:00Z',
+    type: { defaultDays: 10, carryCapDays: 5 },
+  });
+  await server.setTime('2027-02-01T01:00:00Z');
+  await open(admin, 'admin');
+  await button(page, 'Preview the year end').click();
+  await expect(shown(page, 'You started here in November 2026')).toBeVisible();
+  await button(page, 'Carry over into 2027').click();
+  await button(page, 'Close 2026').click();
+  await expect(page.getByText(/^2026 is closed/)).toBeVisible();
+  await page.goBack();
+  await expect(shown(page, 'Default days, half days and carry-over')).toBeVisible();
+  await expect(page.getByText(/has not been carried over/)).toHaveCount(0);
 });
 
 test('an admin reviews public holidays, edits the list and confirms the recount', async ({

@@ -1,3 +1,5 @@
+import { isDate } from '../../core/common/dates';
+import { formatDate, formatWeekdays } from './format';
 import { capitalised, FIELD_LABELS } from './profile';
 
 export const AUDIT_KINDS = {
@@ -13,15 +15,38 @@ export const AUDIT_KINDS = {
   files: { label: 'Files', icon: 'attach' },
 };
 
-const LABELS = { ...FIELD_LABELS, nationalIdMasked: 'National ID', siteIds: 'Sites' };
+const LABELS = {
+  ...FIELD_LABELS,
+  nationalIdMasked: 'National ID',
+  approver: 'Manager',
+  workdays: 'Working days',
+  workStart: 'Start time',
+  graceMinutes: 'Grace in minutes',
+  timezone: 'Time zone',
+  lat: 'Latitude',
+  lng: 'Longitude',
+  radiusM: 'Radius in metres',
+  allowHalfDay: 'Half days',
+  carryCapDays: 'Most days carried',
+  carryExpiresOn: 'Carried days expire',
+  maxPerItem: 'Limit per item',
+  unitName: 'Unit',
+  unitRate: 'Rate',
+};
 
-// 'showServerTime' as 'Show server time'.
-export const labelOf = (field) =>
-  LABELS[field] ?? capitalised(field.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`));
+// 'showServerTime' as 'show server time'. One such as 'Annual 2027' is already in words.
+const spacedOut = (field) =>
+  field.includes(' ') ? field : field.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
 
-export function showValue(value) {
+export const labelOf = (field) => LABELS[field] ?? capitalised(spacedOut(field));
+
+export function showValue(field, value) {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  if (Array.isArray(value)) return value.map(showValue).join(', ') || 'None';
+  if (field === 'workdays') return value ? formatWeekdays(value) : 'The company’s';
+  if (field === 'sites') return value.join(', ') || 'All sites';
+  if (Array.isArray(value)) return value.join(', ') || 'None';
   if ((value ?? '') === '') return 'Empty';
-  return typeof value === 'object' ? JSON.stringify(value) : String(value);
+  if (field === 'role' || field === 'status') return capitalised(value.replaceAll('_', ' '));
+  if (typeof value === 'object') return JSON.stringify(value);
+  return isDate(String(value)) ? formatDate(value) : String(value);
 }

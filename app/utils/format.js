@@ -67,3 +67,5 @@ export function formatMinutes(minutes) {
 
 // ('1234.50', 'USD') as 'USD 1,234.50'. The digits are never turned into a float.
 export const formatMoney = (amount, currency) => [currency, groupThousands(amount)].filter(Boolean).join(' ');
+
+export const formatWeekdays = (days) => days.map((day) => WEEKDAY_NAMES[day - 1].slice(0, 3)).join(', ');

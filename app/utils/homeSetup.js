@@ -5,6 +5,7 @@ const flowStep = (module, title) => ({
   opens: ['FlowEditor', { module }],
 });
 
+// The flows come last: they can then name people, and the list does not go before its optional steps are seen.
 const STEPS = [
   {
     key: 'leaveType',
@@ -20,9 +21,6 @@ const STEPS = [
     icon: 'location-outline',
     opens: ['SiteForm'],
   },
-  flowStep('leave', 'Choose who approves leave'),
-  flowStep('claim', 'Choose who approves claims'),
-  flowStep('profile', 'Choose who approves profile changes'),
   {
     key: 'claimTemplate',
     title: 'Add a claim template',
@@ -39,6 +37,9 @@ const STEPS = [
     opens: ['StaffImport'],
     optional: true,
   },
+  flowStep('leave', 'Choose who approves leave'),
+  flowStep('claim', 'Choose who approves claims'),
+  flowStep('profile', 'Choose who approves profile changes'),
 ];
 
 /** The checklist for Home's `setup`, or null once only optional steps are left. */

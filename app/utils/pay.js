@@ -1,3 +1,4 @@
+import { addDays } from '../../core/common/dates';
 import { documentName, taxYearLabel } from '../../core/pay/rules/periods';
 import { formatMonth } from './format';
 
@@ -29,10 +30,12 @@ export function shiftPeriod({ kind, period }, steps) {
   return new Date(Date.UTC(year, month - 1 + steps)).toISOString().slice(0, 'YYYY-MM'.length);
 }
 
-/** This month's pay slips and last year's statements are the ones most likely meant. */
+const PAYROLL_LAG_DAYS = 14;
+
+/** Most likely meant: last year's statements, and last month's pay slips until the middle of this one. */
 export const likelyPeriod = (kind, today) =>
   kind === 'payslip'
-    ? today.slice(0, 'YYYY-MM'.length)
+    ? addDays(today, -PAYROLL_LAG_DAYS).slice(0, 'YYYY-MM'.length)
     : shiftPeriod({ kind, period: today.slice(0, 4) }, -1);
 
 /** A form's first values for what is published. `given` may be a route's params, which are strings. */

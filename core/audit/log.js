@@ -1,3 +1,4 @@
+import { listSites } from '../attendance/sites.js';
 import { DEFAULT_PAGE_SIZE, pagedList } from '../database/paging.js';
 import { findEmployee, requireEmployee } from '../people/records.js';
 
@@ -41,18 +42,22 @@ async function listOfPerson(ctx, { limit = DEFAULT_PAGE_SIZE, ...query }) {
   return { items, nextCursor: hasMore ? items.at(-1).id : null };
 }
 
-/** A change of approver is stored as two ids, and read as two names. */
-async function withApproverNames(ctx, entry) {
-  if (!entry.changes?.approverId) return entry;
-  const { approverId, ...others } = entry.changes;
-  const nameOf = async (id) => id && (await findEmployee(ctx, id)).fullName;
-  const approver = { from: await nameOf(approverId.from), to: await nameOf(approverId.to) };
-  return { ...entry, changes: { ...others, approver } };
+/** An approver and sites are stored as ids, and read as names. */
+async function withNames(ctx, entry, sites) {
+  if (!entry.changes) return entry;
+  const { approverId, siteIds, ...changes } = entry.changes;
+  const named = async ({ from, to }, nameOf) => ({ from: await nameOf(from), to: await nameOf(to) });
+  if (approverId)
+    changes.approver = await named(approverId, async (id) => id && (await findEmployee(ctx, id)).fullName);
+  if (siteIds) changes.sites = await named(siteIds, (ids) => ids.map((id) => sites.get(id)));
+  return { ...entry, changes };
 }
 
 export async function listAuditLog(ctx, query) {
   if (query.personId) await requireEmployee(ctx, query.personId);
   const list = query.personId ? listOfPerson : listOfCompany;
   const page = await list(ctx, { ...query, companyId: ctx.company.id });
-  return { ...page, items: await Promise.all(page.items.map((entry) => withApproverNames(ctx, entry))) };
+  const needsSites = page.items.some(({ changes }) => changes?.siteIds);
+  const sites = new Map(needsSites ? (await listSites(ctx)).map(({ id, name }) => [id, name]) : []);
+  return { ...page, items: await Promise.all(page.items.map((entry) => withNames(ctx, entry, sites))) };
 }

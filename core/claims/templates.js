@@ -151,6 +151,7 @@ export async function createTemplate(ctx, body) {
     companyId: ctx.company.id,
     version: 1,
   });
+  ctx.audit({ action: `Added the claim template ${body.name}` });
   return addVersion(ctx, { id, version: 0, fields: [], active: true }, body);
 }
 
@@ -165,6 +166,9 @@ export async function changeTemplate(ctx, id, body) {
   const template = await addVersion(ctx, previous, body);
   await updateRow(ctx, 'claimTemplates', id, { version: template.version });
   const { fields, savedAt, ...settings } = template;
-  ctx.audit({ changes: describeChanges(previous, settings) });
+  ctx.audit({
+    action: `Changed the claim template ${previous.name}`,
+    changes: describeChanges(previous, settings),
+  });
   return template;
 }

@@ -27,14 +27,16 @@ export const pageOfTypes = pagedList(
 
 export const requireType = async (ctx, id) => toType(await requireRow(ctx, 'leaveTypes', id, 'leave type'));
 
-export const createType = (ctx, fields) =>
-  insertRow(ctx, 'leaveTypes', {
+export function createType(ctx, fields) {
+  ctx.audit({ action: `Added the leave type ${fields.name}` });
+  return insertRow(ctx, 'leaveTypes', {
     id: ctx.newId(),
     companyId: ctx.company.id,
     termsSince: yearOf(ctx.today),
     ...BLANK_TYPE,
     ...fields,
   });
+}
 
 async function requireNobodyOverdrawn(ctx, type, typeAfter, field) {
   for await (const staff of staffPages(ctx)) {
@@ -63,6 +65,6 @@ export async function updateType(ctx, id, fields) {
   const after = { ...before, ...stored };
   if (balanceField) await requireNobodyOverdrawn(ctx, before, after, balanceField);
   await updateRow(ctx, 'leaveTypes', id, stored);
-  ctx.audit({ changes });
+  ctx.audit({ action: `Changed the leave type ${before.name}`, changes });
   return after;
 }

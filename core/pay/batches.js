@@ -177,7 +177,7 @@ export async function commitBatch(ctx, batch, deliveries) {
     action: 'Published a batch of pay documents',
     actorId: publishedBy,
     recordId: id,
-    changes: { documents: { from: 0, to: count } },
+    changes: { documents: { from: null, to: count } },
   });
 }
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { operations } from '../../core/operations.js';
+import { HEAD_OFFICE } from '../support/attendance.js';
 import { assertRefused } from '../support/client.js';
 import { decideItem } from '../support/company.js';
 import { addRelative, askToChange, MANAGER, setProfileFlow, staffedCompany } from '../support/profile.js';
@@ -31,6 +32,15 @@ describeOnEachDatabase('the audit log', (server) => {
     assert.equal(items[0].at, '2031-02-03T04:05:06.000Z');
     const flowEntry = (await admin.get('/audit-log?kind=approvals')).items.at(-1);
     assert.deepEqual(flowEntry.changes, { profileFlow: { from: 'Any admin', to: 'Direct manager' } });
+  });
+
+  it('names sites, rather than giving their ids', async () => {
+    const { admin, employee } = await staffedCompany(server);
+    const site = await admin.post('/sites', HEAD_OFFICE);
+    await admin.patch(`/employees/${employee.id}`, { siteIds: [site.id] });
+    const [assigned, added] = (await admin.get('/audit-log')).items;
+    assert.deepEqual(assigned.changes, { sites: { from: [], to: ['Head Office'] } });
+    assert.equal(added.action, 'Added the site Head Office');
   });
 
   it('pages through what a person did and what was done to them, each once', async () => {

@@ -26,7 +26,7 @@ test('acceptance 12: Pay slip access', async () => {
   expect(await screen.findByText(`Published to ${a.fullName}`)).toBeOnTheScreen();
 
   const appOfA = await renderApp({ as: a, path: '/pay' });
-  await press(/March 2031/);
+  await press(/February 2031/);
   expect(await screen.findByText('Net pay 3,200.00')).toBeOnTheScreen();
   expect(filesOnPhone()).toHaveLength(1);
   await appOfA.navigate('Home');
@@ -34,5 +34,5 @@ test('acceptance 12: Pay slip access', async () => {
 
   await renderApp({ as: b, path: '/pay' });
   expect(await screen.findByText('No pay slips yet')).toBeOnTheScreen();
-  expect(screen.queryByText('March 2031')).toBeNull();
+  expect(screen.queryByText('February 2031')).toBeNull();
 });

@@ -12,7 +12,8 @@ export default function AuditRow({ entry, time }) {
     >
       {Object.entries(changes ?? {}).map(([field, { from, to }]) => (
         <Text key={field} selectable variant="label" tone="secondary">
-          {labelOf(field)}: {showValue(from)} → <Text variant="label">{showValue(to)}</Text>
+          {labelOf(field)}: {from !== null && `${showValue(field, from)} → `}
+          <Text variant="label">{showValue(field, to)}</Text>
         </Text>
       ))}
     </ListRow>

@@ -44,14 +44,16 @@ export default function TypeEditor({ type }) {
         </>
       }
     >
-      <TextField label="Name" required placeholder="Annual" {...form.field('name')} />
-      {!unlimited && (
-        <NumberField
-          label="Default days a year"
-          hint="For everyone without a figure of their own, pro-rated by join date. A change applies from this year. Leave empty to set days per person."
-          {...form.field('defaultDays')}
-        />
-      )}
+      <Card>
+        <TextField label="Name" required placeholder="Annual" {...form.field('name')} />
+        {!unlimited && (
+          <NumberField
+            label="Default days a year"
+            hint="For everyone without a figure of their own, pro-rated by join date. A change applies from this year. Leave empty to set days per person."
+            {...form.field('defaultDays')}
+          />
+        )}
+      </Card>
       <Card divided>
         <SwitchField
           label="Half days"
@@ -78,28 +80,30 @@ export default function TypeEditor({ type }) {
       </Card>
       {!unlimited && (
         <Section title="Carry-over" description="Applied when you run the year end.">
-          <NumberField
-            label="Most days carried"
-            hint="Leave empty if unused days are lost."
-            {...form.field('carryCapDays')}
-          />
-          <Grid>
-            <SelectField
-              label="Carried days expire in"
-              placeholder="Never"
-              options={MONTHS}
-              {...form.field('expiryMonth')}
-              onChange={chooseMonth}
+          <Card>
+            <NumberField
+              label="Most days carried"
+              hint="Leave empty if unused days are lost."
+              {...form.field('carryCapDays')}
             />
-            {!!expiryMonth && (
+            <Grid>
               <SelectField
-                label="Last day to use them"
-                required
-                options={daysOf(expiryMonth)}
-                {...form.field('expiryDay')}
+                label="Carried days expire in"
+                placeholder="Never"
+                options={MONTHS}
+                {...form.field('expiryMonth')}
+                onChange={chooseMonth}
               />
-            )}
-          </Grid>
+              {!!expiryMonth && (
+                <SelectField
+                  label="Last day to use them"
+                  required
+                  options={daysOf(expiryMonth)}
+                  {...form.field('expiryDay')}
+                />
+              )}
+            </Grid>
+          </Card>
         </Section>
       )}
     </Screen>

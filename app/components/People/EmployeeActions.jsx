@@ -28,6 +28,11 @@ export default function EmployeeActions({ employee }) {
           title="Leave and balances"
           onPress={() => navigation.navigate('EmployeeLeave', { employeeId: id })}
         />
+        <ListRow
+          icon="time-outline"
+          title="Timesheet"
+          onPress={() => navigation.navigate('Timesheet', { employeeId: id })}
+        />
         {works ? (
           <ListRow
             icon="exit-outline"

@@ -1,10 +1,8 @@
 import useSession from '../../hooks/useSession';
 import { useSitesQuery } from '../../services/api/attendance';
-import { formatDate, WEEKDAY_NAMES } from '../../utils/format';
+import { formatDate, formatWeekdays } from '../../utils/format';
 import { roleName } from '../../utils/peopleWording';
 import { Card, DetailRow, Section, Stack } from '../common';
-
-const listDays = (days) => days.map((day) => WEEKDAY_NAMES[day - 1].slice(0, 3)).join(', ');
 
 export default function EmployeeDetails({ employee }) {
   const { company } = useSession();
@@ -20,7 +18,7 @@ export default function EmployeeDetails({ employee }) {
           <DetailRow label="Manager" value={employee.approverName} />
           <DetailRow label="Join date" value={formatDate(employee.joinDate)} />
           {!!employee.endDate && <DetailRow label="End date" value={formatDate(employee.endDate)} />}
-          <DetailRow label="Working days" value={listDays(employee.workdays ?? company.workdays)} />
+          <DetailRow label="Working days" value={formatWeekdays(employee.workdays ?? company.workdays)} />
           <DetailRow label="Start time" value={employee.workStart ?? company.workStart} />
           <DetailRow label="Sites" value={employee.siteIds.length > 0 ? siteNames.join(', ') : 'All sites'} />
         </Card>

@@ -8,6 +8,7 @@ import useYearParam from './useYearParam';
 
 // The year to close is the one whose end is nearest.
 const HALF_A_YEAR = 182;
+export const yearToClose = (today) => yearOf(addDays(today, -HALF_A_YEAR));
 
 function describeOutcome({ year, closed, heldBack }) {
   return {
@@ -21,7 +22,7 @@ function describeOutcome({ year, closed, heldBack }) {
 
 export default function useYearEnd() {
   const { today } = useCompanyTime();
-  const [year, setYear] = useYearParam(yearOf(addDays(today, -HALF_A_YEAR)));
+  const [year, setYear] = useYearParam(yearToClose(today));
   const query = useYearEndInfiniteQuery({ year });
   const [send, { isLoading, error }] = useRunYearEndMutation();
 

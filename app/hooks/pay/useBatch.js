@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useDiscardPayBatchMutation, usePayBatchQuery } from '../../services/api/pay';
 import { confirm } from '../../utils/confirm';
 import { showToast } from '../../utils/toast';
@@ -11,12 +10,9 @@ export default function useBatch(id) {
   const query = usePayBatchQuery(id);
   const [remove] = useDiscardPayBatchMutation();
 
-  const { currentData, isFetching, error, refetch } = query;
+  const { currentData, error } = query;
   const isAtWork = ['reading', 'publishing'].includes(currentData?.status) && error?.status !== 404;
-  useEffect(() => {
-    const timer = isAtWork && !isFetching ? setTimeout(refetch, POLL_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [isAtWork, isFetching, refetch]);
+  usePayBatchQuery(id, { skip: !isAtWork, pollingInterval: POLL_MS });
 
   async function discard() {
     const isSure = await confirm({

@@ -16,13 +16,13 @@ const toBody = ({ files, source, numberLabel, unnamedPagesFollow, ...what }) => 
   unnamedPagesFollow,
 });
 
-export default function useBatchForm() {
+export default function useBatchForm(params) {
   const navigation = useNavigation();
   const { today } = useCompanyTime();
   const [start] = useStartPayBatchMutation();
   const form = useForm({
     initialValues: {
-      ...whatToPublish(today),
+      ...whatToPublish(today, params),
       source: 'separate',
       files: [],
       numberLabel: '',

@@ -3,6 +3,7 @@ import {
   Button,
   Card,
   Columns,
+  itemsOf,
   ListRow,
   QueryList,
   Screen,
@@ -21,15 +22,16 @@ export default function ClaimTemplates() {
   const { currency } = useSession().company;
   const query = useClaimTemplatesInfiniteQuery();
   const build = (params) => navigation.navigate('TemplateBuilder', params);
+  const add = { title: 'New template', icon: 'add', onPress: () => build() };
   const empty = {
     icon: 'document-text-outline',
     title: 'No claim templates yet',
     message: 'A template is the form that employees fill in. Build your own, or begin from a starter.',
-    action: { title: 'Build a template', onPress: build },
+    action: add,
   };
 
   return (
-    <Screen onRefresh={query.refetch} footer={<Button title="New template" icon="add" onPress={build} />}>
+    <Screen onRefresh={query.refetch} footer={itemsOf(query.data).length > 0 && <Button {...add} />}>
       <Columns weights={[3, 2]}>
         <Section title="Your templates" description="The forms that employees choose from.">
           <QueryList

@@ -4,13 +4,9 @@ import { describeType } from '../../utils/leaveText';
 
 export default function LeaveTypes({ navigation }) {
   const query = useLeaveTypesQuery();
-  const add = () => navigation.navigate('LeaveTypeForm');
+  const add = { title: 'Add leave type', icon: 'add', onPress: () => navigation.navigate('LeaveTypeForm') };
   return (
-    <Screen
-      width="form"
-      onRefresh={query.refetch}
-      footer={<Button title="Add leave type" icon="add" onPress={add} />}
-    >
+    <Screen width="form" onRefresh={query.refetch} footer={query.data?.length > 0 && <Button {...add} />}>
       <QueryList
         query={query}
         renderItem={(type) => (
@@ -26,7 +22,7 @@ export default function LeaveTypes({ navigation }) {
           icon: 'pricetags-outline',
           title: 'No leave types yet',
           message: 'Most companies start with Annual, Sick and Unpaid.',
-          action: { title: 'Add the first one', onPress: add },
+          action: add,
         }}
       />
     </Screen>

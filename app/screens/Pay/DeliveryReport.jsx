@@ -1,4 +1,4 @@
-import { Card, Chips, ProgressBar, QueryList, Row, Screen, Text } from '../../components/common';
+import { Banner, Card, Chips, ProgressBar, QueryList, Row, Screen, Text } from '../../components/common';
 import { ExportButton } from '../../components/Files';
 import DeliveryRow from '../../components/Pay/DeliveryRow';
 import DeliverySheet from '../../components/Pay/DeliverySheet';
@@ -15,7 +15,7 @@ const GROUPS = {
   paper: 'Needs paper',
 };
 
-export default function DeliveryReport({ route }) {
+export default function DeliveryReport({ navigation, route }) {
   const { what, changeWhat, counts, show, setShow, employeeId, setEmployeeId, query, chosen, choose } =
     useDeliveryReport(route.params);
   const { everyone = 0, opened = 0, unopened = 0 } = counts ?? {};
@@ -37,6 +37,15 @@ export default function DeliveryReport({ route }) {
           />
         </Row>
       </Card>
+      {!!counts && opened + unopened === 0 && (
+        <Banner
+          message="Nobody has a document for this period yet."
+          action={{
+            title: 'Publish for everyone',
+            onPress: () => navigation.navigate('PayBatchForm', { kind: what.kind, period: what.period }),
+          }}
+        />
+      )}
       <EmployeePicker
         label="Find a person"
         placeholder="Everyone"

@@ -17,8 +17,8 @@ const SOURCES = [
   },
 ];
 
-export default function PayBatchForm() {
-  const { form, isSplit, uploads } = useBatchForm();
+export default function PayBatchForm({ route }) {
+  const { form, isSplit, uploads } = useBatchForm(route.params);
   return (
     <Screen
       width="form"

@@ -1,5 +1,6 @@
 import {
   Avatar,
+  Button,
   Chips,
   EmptyState,
   ListRow,
@@ -37,10 +38,7 @@ export default function Employees({ navigation }) {
   const { isWide } = useLayout();
   const importStaff = () => navigation.navigate('StaffImport');
   useHeader({
-    actions: [
-      { icon: 'cloud-upload-outline', label: 'Import staff', onPress: importStaff },
-      { icon: 'add', label: 'Add employee', onPress: () => navigation.navigate('EmployeeForm') },
-    ],
+    actions: [{ icon: 'cloud-upload-outline', label: 'Import staff', onPress: importStaff }],
   });
 
   const drawEmployee = (employee) => {
@@ -61,7 +59,11 @@ export default function Employees({ navigation }) {
   };
 
   return (
-    <Screen scroll={false} gap="sm">
+    <Screen
+      scroll={false}
+      gap="sm"
+      footer={<Button title="Add employee" icon="add" onPress={() => navigation.navigate('EmployeeForm')} />}
+    >
       <SearchField
         label="Search employees"
         placeholder="Name, email or number"
@@ -78,7 +80,7 @@ export default function Employees({ navigation }) {
             <EmptyState
               icon="people-outline"
               title="It is only you so far"
-              message="Bring everyone in from a spreadsheet, or add people one by one with the + button."
+              message="Bring everyone in from a spreadsheet, or add people one by one."
               action={{ title: 'Import a spreadsheet', icon: 'cloud-upload-outline', onPress: importStaff }}
             />
           )
