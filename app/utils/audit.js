@@ -1,6 +1,6 @@
 import { isDate } from '../../core/common/dates';
-import { formatDate, formatWeekdays } from './format';
-import { capitalised, FIELD_LABELS } from './profile';
+import { capitalised, formatDate, formatWeekdays } from './format';
+import { FIELD_LABELS } from './profile';
 
 export const AUDIT_KINDS = {
   people: { label: 'Employees', icon: 'people-outline' },

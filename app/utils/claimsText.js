@@ -1,15 +1,13 @@
-import { formatMoney, plural } from './format';
-
-const joined = (parts) => parts.filter(Boolean).join(' · ');
+import { dotted, formatMoney, plural } from './format';
 
 /** Being paid is a date on an approved claim, but reads as a status. */
 export const shownStatusOf = ({ status, paidOn }) => (paidOn ? 'paid' : status);
 
 export const describeContents = ({ description, itemCount }) =>
-  description && itemCount === 1 ? description : joined([plural(itemCount, 'item'), description]);
+  description && itemCount === 1 ? description : dotted([plural(itemCount, 'item'), description]);
 
 export const describeRules = ({ unitRate, unitName, maxPerItem, receiptRequired }, currency) =>
-  joined([
+  dotted([
     unitRate && `${formatMoney(unitRate, currency)} per ${unitName}`,
     maxPerItem && `Up to ${formatMoney(maxPerItem, currency)} an item`,
     receiptRequired ? 'Receipt required' : 'Receipt optional',
@@ -29,5 +27,3 @@ export const templateIcon = ({ unitRate }) => (unitRate ? 'speedometer-outline' 
 
 export const paymentPillOf = ({ paidOn }) =>
   paidOn ? { status: 'paid' } : { status: 'pending', label: 'Not paid' };
-
-export const byName = (a, b) => a.name.localeCompare(b.name);

@@ -1,17 +1,19 @@
+import createSignal from './createSignal';
+
 // iOS presents a modal only from the topmost one, so each open sheet is a host and the last one asks.
 let state = { question: null, hosts: [] };
-const listeners = new Set();
+const changed = createSignal();
 
 function update(change) {
   state = { ...state, ...change };
-  listeners.forEach((listener) => listener());
+  changed.emit();
 }
 
 export function watchQuestions(host, listener) {
-  listeners.add(listener);
+  const stopListening = changed.listen(listener);
   update({ hosts: [...state.hosts, host] });
   return () => {
-    listeners.delete(listener);
+    stopListening();
     update({ hosts: state.hosts.filter((other) => other !== host) });
   };
 }

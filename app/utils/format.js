@@ -1,7 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-
-const MINUTE_MS = 60_000;
+import { dateAtOffset, MINUTE_MS, timeAtOffset } from '../../core/common/dates';
 
 export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
@@ -27,8 +26,7 @@ export function formatDateRange(start, end) {
 function wallClock(instant, offsetMinutes) {
   const moment = new Date(instant);
   const offset = offsetMinutes ?? -moment.getTimezoneOffset();
-  const [date, time] = new Date(moment.getTime() + offset * MINUTE_MS).toISOString().split('T');
-  return { date, time: time.slice(0, 'HH:mm'.length) };
+  return { date: dateAtOffset(moment.getTime(), offset), time: timeAtOffset(moment.getTime(), offset) };
 }
 
 // '09:05' and '4 Jan 2027, 09:05', at the given UTC offset or else in the device's zone.
@@ -69,3 +67,8 @@ export function formatMinutes(minutes) {
 export const formatMoney = (amount, currency) => [currency, groupThousands(amount)].filter(Boolean).join(' ');
 
 export const formatWeekdays = (days) => days.map((day) => WEEKDAY_NAMES[day - 1].slice(0, 3)).join(', ');
+
+export const capitalised = (text) => text.replace(/^./, (letter) => letter.toUpperCase());
+
+// One line of facts, without those that are absent: 'E101 · Approver'.
+export const dotted = (parts) => parts.filter(Boolean).join(' · ');

@@ -1,8 +1,6 @@
 import { addDays } from '../../core/common/dates';
 import { describeDays } from '../../core/leave/rules/days';
-import { formatDate, formatDateRange, formatDay } from './format';
-
-export { describeDays };
+import { dotted, formatDate, formatDateRange, formatDay } from './format';
 
 export const PART_NAMES = { full: 'Full day', am: 'Morning', pm: 'Afternoon' };
 
@@ -32,7 +30,7 @@ export function formatRuns(dates) {
   );
 }
 
-export const formatMonthDay = (monthDay) => formatDate(`2000-${monthDay}`).split(' ', 2).join('\u00A0');
+const formatMonthDay = (monthDay) => formatDate(`2000-${monthDay}`).split(' ', 2).join('\u00A0');
 
 export const describeExpiring = ({ expiring, expiresOn }) =>
   `${describeDays(expiring)} ${expiring === 1 ? 'expires' : 'expire'} after ${formatMonthDay(expiresOn.slice(5))}`;
@@ -41,12 +39,10 @@ export function describeType(type) {
   const { unlimited, defaultDays, carryCapDays, carryExpiresOn } = type;
   const allowance = defaultDays === null ? 'Days set per person' : `${describeDays(defaultDays)} a year`;
   const until = carryExpiresOn ? ` until ${formatMonthDay(carryExpiresOn)}` : '';
-  return [
+  return dotted([
     unlimited ? 'Unlimited' : allowance,
     !unlimited && carryCapDays > 0 && `carries up to ${carryCapDays}${until}`,
     type.allowHalfDay && 'half days',
     type.requiresAttachment && 'needs an attachment',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }

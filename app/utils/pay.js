@@ -1,4 +1,4 @@
-import { addDays } from '../../core/common/dates';
+import { addDays, addMonths, monthOf, yearOf } from '../../core/common/dates';
 import { documentName, taxYearLabel } from '../../core/pay/rules/periods';
 import { formatMonth } from './format';
 
@@ -24,19 +24,14 @@ export const periodLabel = (what) =>
 // 'P60 2026–27', 'Pay slip November 2026'.
 export const documentTitle = (what) => `${documentName(what)} ${periodLabel(what)}`;
 
-export function shiftPeriod({ kind, period }, steps) {
-  if (kind !== 'payslip') return String(Number(period) + steps);
-  const [year, month] = period.split('-').map(Number);
-  return new Date(Date.UTC(year, month - 1 + steps)).toISOString().slice(0, 'YYYY-MM'.length);
-}
+export const shiftPeriod = ({ kind, period }, steps) =>
+  kind === 'payslip' ? addMonths(period, steps) : String(Number(period) + steps);
 
 const PAYROLL_LAG_DAYS = 14;
 
 /** Most likely meant: last year's statements, and last month's pay slips until the middle of this one. */
 export const likelyPeriod = (kind, today) =>
-  kind === 'payslip'
-    ? addDays(today, -PAYROLL_LAG_DAYS).slice(0, 'YYYY-MM'.length)
-    : shiftPeriod({ kind, period: today.slice(0, 4) }, -1);
+  kind === 'payslip' ? monthOf(addDays(today, -PAYROLL_LAG_DAYS)) : String(yearOf(today) - 1);
 
 /** A form's first values for what is published. `given` may be a route's params, which are strings. */
 export function whatToPublish(today, { kind = 'tax_statement', period, formName = '', spansTwoYears } = {}) {

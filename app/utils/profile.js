@@ -1,5 +1,5 @@
 import { actionOf, fieldsOf } from '../../core/profile/rules';
-import { formatDate } from './format';
+import { capitalised, dotted, formatDate } from './format';
 
 export const SECTIONS = {
   particulars: { title: 'Personal particulars', icon: 'id-card-outline' },
@@ -23,8 +23,6 @@ export const FIELD_LABELS = {
   relationship: 'Relationship',
 };
 
-export const capitalised = (text) => text.replace(/^./, (letter) => letter.toUpperCase());
-
 export function showField(section, field, value) {
   if (!value) return '';
   if (field === 'dateOfBirth') return formatDate(value);
@@ -47,7 +45,7 @@ export function summarizeChange({ section, action, fields, relativeName }) {
   const changed = action === 'edit' && fields.map((field) => FIELD_LABELS[field]).join(', ');
   return {
     title: changeTitle(section, action),
-    subtitle: [relativeName, changed].filter(Boolean).join(' · '),
+    subtitle: dotted([relativeName, changed]),
   };
 }
 

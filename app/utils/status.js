@@ -1,3 +1,5 @@
+import { capitalised } from './format';
+
 const STATUSES = {
   draft: { label: 'Draft', tone: 'neutral', icon: 'create-outline' },
   pending: { label: 'Pending', tone: 'warning', icon: 'time' },
@@ -29,6 +31,6 @@ export const TONE_ICONS = {
 // A status that a newer server adds still reads as words.
 export function describeStatus(status) {
   if (Object.hasOwn(STATUSES, status)) return STATUSES[status];
-  const label = status.replace(/_/g, ' ').replace(/^./, (letter) => letter.toUpperCase());
+  const label = capitalised(status.replace(/_/g, ' '));
   return { label, tone: 'neutral', icon: 'ellipse-outline' };
 }

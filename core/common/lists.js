@@ -14,5 +14,8 @@ export function groupBy(items, keyOf) {
 /** A comparison for `sort`, by the text under `key`. */
 export const byText = (key) => (one, other) => one[key].localeCompare(other[key]);
 
+/** A comparison for `sort` of `{active, name}`: by name, with retired ones last. */
+export const inUseFirst = (one, other) => other.active - one.active || one.name.localeCompare(other.name);
+
 /** A list of the API that is always answered whole. */
 export const onlyPage = (items) => ({ items, nextCursor: null });

@@ -1,6 +1,6 @@
 import { SPACING } from '../../constants';
 import { APPROVER_RULES } from '../../utils/approvals';
-import { Banner, Card, IconButton, Row, SelectField, Text } from '../common';
+import { Banner, Card, IconButton, MoveButtons, Row, SelectField, Text } from '../common';
 import EmployeePicker from '../People/EmployeePicker';
 import ChainLink from './ChainLink';
 
@@ -28,18 +28,7 @@ export default function FlowStep({ editor, index }) {
           <Text variant="heading" style={{ flex: 1 }}>
             Step {number}
           </Text>
-          <IconButton
-            icon="arrow-up"
-            label={`Move step ${number} up`}
-            disabled={index === 0}
-            onPress={() => move(index, index - 1)}
-          />
-          <IconButton
-            icon="arrow-down"
-            label={`Move step ${number} down`}
-            disabled={number === steps.length}
-            onPress={() => move(index, index + 1)}
-          />
+          <MoveButtons name={`step ${number}`} index={index} count={steps.length} onMove={move} />
           <IconButton
             icon="trash-outline"
             label={`Remove step ${number}`}

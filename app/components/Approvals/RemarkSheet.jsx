@@ -1,7 +1,6 @@
 import { decisionSchema } from '../../../core/approvals/schemas';
 import useForm from '../../hooks/useForm';
-import { confirmDiscard } from '../../hooks/useUnsavedPrompt';
-import { Button, FormError, Sheet, TextField } from '../common';
+import { FormSheet, TextField } from '../common';
 
 const WORDS = {
   approved: { title: 'Approve with a remark', button: 'Approve request' },
@@ -15,15 +14,9 @@ export default function RemarkSheet({ decision, requesterName, onDecide, onClose
     schema: decisionSchema,
     onSubmit: (body, { idempotencyKey }) => onDecide({ ...body, idempotencyKey }),
   });
-  const close = async () => (!form.dirty || (await confirmDiscard())) && onClose();
 
   return (
-    <Sheet
-      visible
-      title={title}
-      onClose={close}
-      footer={<Button title={button} tone={tone} loading={form.submitting} onPress={form.submit} />}
-    >
+    <FormSheet form={form} title={title} submitTitle={button} tone={tone} onClose={onClose}>
       <TextField
         label="Remark"
         hint={`${requesterName} will read this.`}
@@ -32,7 +25,6 @@ export default function RemarkSheet({ decision, requesterName, onDecide, onClose
         autoFocus
         {...form.field('remark')}
       />
-      <FormError error={form.error} />
-    </Sheet>
+    </FormSheet>
   );
 }

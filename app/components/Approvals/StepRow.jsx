@@ -1,3 +1,4 @@
+import { dotted } from '../../utils/format';
 import { Avatar, Icon, ListRow, Row, Stack, Text } from '../common';
 import Mark from '../common/Mark';
 import Age from './Age';
@@ -11,7 +12,7 @@ export default function StepRow({ step, checked, note, ...rest }) {
   const { title, subtitle } = summarize(step.summary);
   const isCheckbox = checked !== undefined;
   const place = step.stepCount > 1 && `Step ${step.stepIndex + 1} of ${step.stepCount}`;
-  const aside = [place, note].filter(Boolean).join(' · ');
+  const aside = dotted([place, note]);
 
   return (
     <ListRow

@@ -1,6 +1,6 @@
 import { SPACING } from '../../constants';
 import { describeLeave, formatSpan } from '../../utils/attendance';
-import { formatDay, formatMinutes } from '../../utils/format';
+import { dotted, formatDay, formatMinutes } from '../../utils/format';
 import { Card, ListRow, Row, StatusPill, Text } from '../common';
 import Flags from './Flags';
 
@@ -32,7 +32,7 @@ function PairRow({ pair, onPress }) {
   return (
     <ListRow
       title={formatSpan(pair)}
-      subtitle={explain(pair).filter(Boolean).join(' · ')}
+      subtitle={dotted(explain(pair))}
       value={outAt && formatMinutes(minutes || proposedMinutes)}
       onPress={onPress}
     >

@@ -1,12 +1,12 @@
 import { describePlace, EVENT_TYPES, formatCoordinates, formatDistance } from '../../utils/attendance';
-import { formatDay } from '../../utils/format';
+import { dotted, formatDay } from '../../utils/format';
 import { Card, DetailRow, Sheet, Stack } from '../common';
 import { FileThumbnail } from '../Files';
 import Flags from './Flags';
 
 export default function EventSheet({ event, onClose }) {
   const { type, fullName, flags, photoFileId } = event;
-  const title = [fullName, EVENT_TYPES[type].noun].filter(Boolean).join(' · ');
+  const title = dotted([fullName, EVENT_TYPES[type].noun]);
   return (
     <Sheet visible title={title} onClose={onClose}>
       <Stack>

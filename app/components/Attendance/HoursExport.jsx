@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { addDays, startOfWeek } from '../../../core/common/dates';
-import { Card, Chips, ChoiceField, DateField, Grid, Text } from '../common';
+import { startOfMonth } from '../../../core/common/dates';
+import { Card, ChoiceField, DateField, Grid, PeriodChips, Text } from '../common';
 import { ExportButton } from '../Files';
 
 const LAYOUTS = [
@@ -8,32 +8,19 @@ const LAYOUTS = [
   { value: 'day', label: 'Day by day', description: 'One row for each day that someone worked' },
 ];
 
-const startOfMonth = (date) => `${date.slice(0, 7)}-01`;
-
-function periodsAround(today) {
-  const endOfLastMonth = addDays(startOfMonth(today), -1);
-  const lastSunday = addDays(startOfWeek(today), -1);
-  return {
-    'This month': { from: startOfMonth(today), to: today },
-    'Last month': { from: startOfMonth(endOfLastMonth), to: endOfLastMonth },
-    'Last week': { from: startOfWeek(lastSunday), to: lastSunday },
-  };
-}
-
 export default function HoursExport({ today }) {
-  const periods = periodsAround(today);
-  const [period, setPeriod] = useState(periods['This month']);
+  const [period, setPeriod] = useState({ from: startOfMonth(today), to: today });
   const [by, setBy] = useState('person');
-  const names = Object.keys(periods);
+
   const { from, to } = period;
 
   return (
     <>
-      <Chips
-        label="Period"
-        options={names.map((name) => ({ value: name, label: name }))}
-        value={names.find((name) => periods[name].from === from && periods[name].to === to)}
-        onChange={(name) => setPeriod(periods[name])}
+      <PeriodChips
+        names={['This month', 'Last month', 'Last week']}
+        today={today}
+        value={period}
+        onChange={setPeriod}
       />
       <Card gap="lg">
         <Grid gap="lg">

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { addDays } from '../../../core/common/dates';
 import { useTeamAttendanceQuery } from '../../services/api/attendance';
 import { describeLeave, formatSpan } from '../../utils/attendance';
-import { formatDay, formatMinutes } from '../../utils/format';
+import { dotted, formatDay, formatMinutes } from '../../utils/format';
 import { Avatar, Chips, ListRow, Pager, QueryList, SearchField } from '../common';
 import { FileThumbnail } from '../Files';
 import Flags from './Flags';
@@ -34,7 +34,7 @@ const inOrder = (one, other) =>
 function describe({ openShift, pairs, leave, holiday, date }) {
   const since = openShift && `Since ${openShift.inTime}${openShift.day === date ? '' : ' yesterday'}`;
   const times = since ? [since, openShift.siteName] : pairs.map((pair) => formatSpan(pair));
-  return [...times, leave && describeLeave(leave), holiday].filter(Boolean).join(' · ');
+  return dotted([...times, leave && describeLeave(leave), holiday]);
 }
 
 export default function TeamDay({ today }) {

@@ -1,4 +1,5 @@
 import { AUDIT_KINDS, labelOf, showValue } from '../../utils/audit';
+import { dotted } from '../../utils/format';
 import { ListRow, Text } from '../common';
 
 export default function AuditRow({ entry, time }) {
@@ -8,7 +9,7 @@ export default function AuditRow({ entry, time }) {
     <ListRow
       icon={AUDIT_KINDS[kind]?.icon ?? 'ellipse-outline'}
       title={action}
-      subtitle={[time, actorName ?? 'The server', about].filter(Boolean).join(' · ')}
+      subtitle={dotted([time, actorName ?? 'The server', about])}
     >
       {Object.entries(changes ?? {}).map(([field, { from, to }]) => (
         <Text key={field} selectable variant="label" tone="secondary">

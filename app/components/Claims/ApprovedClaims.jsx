@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import useApprovedClaims from '../../hooks/claims/useApprovedClaims';
+import useCompanyTime from '../../hooks/useCompanyTime';
 import { formatDate, formatMoney, plural } from '../../utils/format';
 import {
   Banner,
@@ -8,6 +9,7 @@ import {
   DateField,
   FormError,
   Grid,
+  PeriodChips,
   QueryList,
   Row,
   Screen,
@@ -15,7 +17,6 @@ import {
   Text,
 } from '../common';
 import ClaimRow from './ClaimRow';
-import PeriodChips from './PeriodChips';
 
 const EXPORTED = { label: 'Exported', tone: 'info', icon: 'download' };
 
@@ -26,6 +27,7 @@ const EMPTY = {
 };
 
 export default function ApprovedClaims({ switcher }) {
+  const { today } = useCompanyTime();
   const navigation = useNavigation();
   const { form, query, summary } = useApprovedClaims();
   const dateField = (name) => ({
@@ -37,7 +39,12 @@ export default function ApprovedClaims({ switcher }) {
   const header = (
     <>
       {switcher}
-      <PeriodChips form={form} />
+      <PeriodChips
+        names={['Any time', 'This month', 'Last month']}
+        today={today}
+        value={form.values}
+        onChange={form.setValues}
+      />
       <Card gap="lg">
         <Grid minWidth={140}>
           <DateField label="Approved from" {...dateField('from')} />

@@ -3,8 +3,8 @@ import { FIELD_KINDS } from '../../utils/claimsTemplates';
 import {
   Button,
   Grid,
-  IconButton,
   ListRow,
+  MoveButtons,
   Row,
   SelectField,
   Stack,
@@ -27,23 +27,6 @@ export default function BuilderField({ builder, index }) {
   const problem = !isOpen && builder.problemOfField(index);
   const part = (partName) => ({ ...form.field(`fields.${index}.${partName}`), onSubmitEditing: undefined });
 
-  const movers = (
-    <>
-      <IconButton
-        icon="arrow-up"
-        label={`Move ${name} up`}
-        disabled={index === 0}
-        onPress={() => moveField(index, index - 1)}
-      />
-      <IconButton
-        icon="arrow-down"
-        label={`Move ${name} down`}
-        disabled={index === fields.length - 1}
-        onPress={() => moveField(index, index + 1)}
-      />
-    </>
-  );
-
   return (
     <Stack gap="none">
       <ListRow
@@ -52,7 +35,7 @@ export default function BuilderField({ builder, index }) {
         icon={FIELD_KINDS[type].icon}
         tone={isOpen ? 'accent' : undefined}
         aria-expanded={isOpen}
-        actions={movers}
+        actions={<MoveButtons name={name} index={index} count={fields.length} onMove={moveField} />}
         onPress={() => setOpenKey(isOpen ? null : key)}
       >
         {!!problem && (

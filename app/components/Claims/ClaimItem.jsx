@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { describeWorking } from '../../utils/claimsText';
-import { formatDate, formatMoney } from '../../utils/format';
+import { dotted, formatDate, formatMoney } from '../../utils/format';
 import { Banner, Card, Grid, Row, Stack, Text } from '../common';
 import { FilePreview, FileThumbnail } from '../Files';
 
@@ -24,7 +24,7 @@ export default function ClaimItem({ item, number, claim, showsReceipt }) {
           <Row align="flex-start">
             <Stack grow gap="xxs">
               <Text variant="caption" tone="secondary">
-                {notes.filter(Boolean).join(' · ')}
+                {dotted(notes)}
               </Text>
               <Text variant="heading">
                 {item.amount ? formatMoney(item.amount, claim.currency) : 'No amount'}

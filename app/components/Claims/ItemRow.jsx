@@ -3,7 +3,7 @@ import { isDate } from '../../../core/common/dates';
 import { HEIGHT, SPACING } from '../../constants';
 import useAttachmentUpload from '../../hooks/files/useAttachmentUpload';
 import { amountOf } from '../../utils/claimsForm';
-import { formatDate, formatMoney } from '../../utils/format';
+import { dotted, formatDate, formatMoney } from '../../utils/format';
 import { IconButton, IconTile, ListRow, ProgressBar, Row, Stack, Text } from '../common';
 import { FileThumbnail } from '../Files';
 
@@ -31,9 +31,7 @@ function ItemRow({ itemKey, number, item, template, currency, problem, hasThumbn
       <Stack grow>
         <ListRow
           title={description || `Item ${number}`}
-          subtitle={[description && `Item ${number}`, isDate(date) && formatDate(date)]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={dotted([description && `Item ${number}`, isDate(date) && formatDate(date)])}
           value={amount ? formatMoney(amount, currency) : '—'}
           chevron={false}
           aria-expanded={false}

@@ -1,5 +1,5 @@
 import { describeContents } from '../../utils/claimsText';
-import { formatMoney } from '../../utils/format';
+import { dotted, formatMoney } from '../../utils/format';
 import ClaimReview from './ClaimReview';
 
 export default {
@@ -8,7 +8,7 @@ export default {
     icon: 'receipt-outline',
     summarize: (summary) => ({
       title: `${summary.templateName} · ${formatMoney(summary.total, summary.currency)}`,
-      subtitle: [summary.flagged && 'Flagged', describeContents(summary)].filter(Boolean).join(' · '),
+      subtitle: dotted([summary.flagged && 'Flagged', describeContents(summary)]),
     }),
     Details: ClaimReview,
     ownScreen: (id) => ['ClaimDetail', { id }],

@@ -2,8 +2,7 @@ import { adjustmentSchema } from '../../../core/leave/schemas';
 import useSheetForm from '../../hooks/leave/useSheetForm';
 import { useAdjustBalanceMutation } from '../../services/api/leave';
 import { toNumber } from '../../utils/numberText';
-import { NumberField, TextField } from '../common';
-import FormSheet from './FormSheet';
+import { FormSheet, NumberField, TextField } from '../common';
 
 export default function AdjustmentSheet({ person, balance: { leaveTypeId, year, name }, onClose }) {
   const [adjust] = useAdjustBalanceMutation();

@@ -1,4 +1,4 @@
-import { describeDays } from '../../utils/leaveText';
+import { describeDays } from '../../../core/leave/rules/days';
 import { Card, DetailRow, ListRow, Section, Stack } from '../common';
 import AbsenceRow from './AbsenceRow';
 import RequestFacts from './RequestFacts';

@@ -1,10 +1,10 @@
+import { describeDays } from '../../../core/leave/rules/days';
 import { entitlementSchema } from '../../../core/leave/schemas';
 import useSheetForm from '../../hooks/leave/useSheetForm';
 import { useSetEntitlementMutation } from '../../services/api/leave';
-import { describeDays, signedDays } from '../../utils/leaveText';
+import { signedDays } from '../../utils/leaveText';
 import { toNumber } from '../../utils/numberText';
-import { NumberField, SwitchField, Text } from '../common';
-import FormSheet from './FormSheet';
+import { FormSheet, NumberField, SwitchField, Text } from '../common';
 
 function emptyMeans({ grantSource, granted }) {
   if (grantSource === 'default') return `Left empty, it is the type's default: ${describeDays(granted)}.`;

@@ -3,9 +3,8 @@ import useSheetForm from '../../hooks/leave/useSheetForm';
 import { useGrantLeaveMutation } from '../../services/api/leave';
 import { plural } from '../../utils/format';
 import { toNumber } from '../../utils/numberText';
-import { ChoiceField, NumberField, SelectField, SwitchField } from '../common';
+import { ChoiceField, FormSheet, NumberField, SelectField, SwitchField } from '../common';
 import EmployeePicker from '../People/EmployeePicker';
-import FormSheet from './FormSheet';
 
 const AUDIENCES = [
   { value: 'everyone', label: 'Everyone' },

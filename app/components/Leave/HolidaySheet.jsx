@@ -2,8 +2,7 @@ import { yearOf } from '../../../core/common/dates';
 import { holidaySchema } from '../../../core/leave/schemas';
 import useSheetForm from '../../hooks/leave/useSheetForm';
 import { useAddHolidaysMutation } from '../../services/api/leave';
-import { DateField, TextField } from '../common';
-import FormSheet from './FormSheet';
+import { DateField, FormSheet, TextField } from '../common';
 
 // `onAdded(year)` lets the list turn to the year that the holiday is in.
 export default function HolidaySheet({ onAdded, onClose }) {

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { describeDays } from '../../../core/leave/rules/days';
 import useThisYear from '../../hooks/leave/useThisYear';
 import useCompanyTime from '../../hooks/useCompanyTime';
 import { useLeaveBalancesQuery, useLeaveRequestsInfiniteQuery } from '../../services/api/leave';
-import { describeDays, formatPeriod } from '../../utils/leaveText';
+import { formatPeriod } from '../../utils/leaveText';
 import { describeStatus } from '../../utils/status';
 import {
   Button,

@@ -1,4 +1,5 @@
-import { describeDays, formatPeriod, formatRuns } from '../../utils/leaveText';
+import { describeDays } from '../../../core/leave/rules/days';
+import { formatPeriod, formatRuns } from '../../utils/leaveText';
 import { Card, DetailRow, ListRow, StatusPill, Text } from '../common';
 import { FileThumbnail } from '../Files';
 import DateTile from './DateTile';

@@ -1,6 +1,6 @@
 import { yearOf } from '../../../core/common/dates';
 import { balanceOf } from '../../../core/leave/rules/balance';
-import { describeDays } from '../../utils/leaveText';
+import { describeDays } from '../../../core/leave/rules/days';
 import { Row, Text } from '../common';
 
 function describeLeft(left) {

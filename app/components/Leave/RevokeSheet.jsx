@@ -1,9 +1,8 @@
+import { describeDays } from '../../../core/leave/rules/days';
 import { revokeSchema } from '../../../core/leave/schemas';
 import useSheetForm from '../../hooks/leave/useSheetForm';
 import { useRevokeLeaveMutation } from '../../services/api/leave';
-import { describeDays } from '../../utils/leaveText';
-import { Text, TextField } from '../common';
-import FormSheet from './FormSheet';
+import { FormSheet, Text, TextField } from '../common';
 
 export default function RevokeSheet({ request, onClose }) {
   const [revoke] = useRevokeLeaveMutation();

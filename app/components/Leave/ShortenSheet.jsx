@@ -1,11 +1,10 @@
+import { describeDays } from '../../../core/leave/rules/days';
 import { countDays, narrowRequest, toPeriod } from '../../../core/leave/rules/slots';
 import { shortenSchema } from '../../../core/leave/schemas';
 import { periodOf } from '../../hooks/leave/useRequestForm';
 import useSheetForm from '../../hooks/leave/useSheetForm';
 import { useShortenLeaveMutation } from '../../services/api/leave';
-import { describeDays } from '../../utils/leaveText';
-import { DetailRow, TextField } from '../common';
-import FormSheet from './FormSheet';
+import { DetailRow, FormSheet, TextField } from '../common';
 import PeriodFields from './PeriodFields';
 
 export default function ShortenSheet({ request, onClose }) {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { describeDays } from '../../../core/leave/rules/days';
 import { formatDate, formatDateRange } from '../../utils/format';
-import { describeDays, signedDays } from '../../utils/leaveText';
+import { signedDays } from '../../utils/leaveText';
 import { describeStatus } from '../../utils/status';
 import { ListRow, Text } from '../common';
 

@@ -1,4 +1,5 @@
-import { describeDays, formatPeriod } from '../../utils/leaveText';
+import { describeDays } from '../../../core/leave/rules/days';
+import { formatPeriod } from '../../utils/leaveText';
 import ApprovalDetails from './ApprovalDetails';
 
 const kind = (label, icon, titlePrefix = '') => ({

@@ -1,7 +1,7 @@
 import { deliveryPill } from '../../utils/pay';
 import { Avatar, ListRow, Row, StatusPill } from '../common';
 import useCompanyTime from '../../hooks/useCompanyTime';
-import { formatInstant } from '../../utils/format';
+import { dotted, formatInstant } from '../../utils/format';
 
 export default function DeliveryRow({ person, onPress }) {
   const { utcOffsetMinutes } = useCompanyTime();
@@ -17,7 +17,7 @@ export default function DeliveryRow({ person, onPress }) {
     <ListRow
       leading={<Avatar name={person.fullName} />}
       title={person.fullName}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={dotted(details)}
       onPress={onPress}
     >
       <Row wrap gap="xs">

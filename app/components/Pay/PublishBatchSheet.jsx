@@ -2,8 +2,7 @@ import useForm from '../../hooks/useForm';
 import { usePublishPayBatchMutation } from '../../services/api/pay';
 import { plural } from '../../utils/format';
 import { documentTitle } from '../../utils/pay';
-import { Card, CheckField, DetailRow, Text } from '../common';
-import FormSheet from './FormSheet';
+import { Card, CheckField, DetailRow, FormSheet, Text } from '../common';
 import ModeField from './ModeField';
 
 export default function PublishBatchSheet({ batch, onClose }) {
@@ -26,7 +25,8 @@ export default function PublishBatchSheet({ batch, onClose }) {
     <FormSheet
       title={`Publish ${documentTitle(batch)}?`}
       form={form}
-      action={{ title: 'Publish now' }}
+      submitTitle="Publish now"
+      holdsTyping={false}
       onClose={onClose}
     >
       <Card divided>

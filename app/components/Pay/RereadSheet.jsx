@@ -1,8 +1,7 @@
 import { rereadSchema } from '../../../core/pay/schemas';
 import useForm from '../../hooks/useForm';
 import { useRereadPayBatchMutation } from '../../services/api/pay';
-import { Text } from '../common';
-import FormSheet from './FormSheet';
+import { FormSheet, Text } from '../common';
 import ReadingFields from './ReadingFields';
 
 export default function RereadSheet({ batch: { id, split, numberLabel, unnamedPagesFollow }, onClose }) {
@@ -16,13 +15,7 @@ export default function RereadSheet({ batch: { id, split, numberLabel, unnamedPa
     },
   });
   return (
-    <FormSheet
-      holdsTyping
-      title="Match again"
-      form={form}
-      action={{ title: 'Start again' }}
-      onClose={onClose}
-    >
+    <FormSheet title="Match again" form={form} submitTitle="Start again" onClose={onClose}>
       <Text tone="secondary">
         The files are matched afresh with today’s staff list. What you assigned or dropped is undone.
       </Text>

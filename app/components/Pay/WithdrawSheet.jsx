@@ -1,8 +1,7 @@
 import { withdrawalSchema } from '../../../core/pay/schemas';
 import useForm from '../../hooks/useForm';
 import { showToast } from '../../utils/toast';
-import { Banner, TextField } from '../common';
-import FormSheet from './FormSheet';
+import { Banner, FormSheet, TextField } from '../common';
 
 // `opened` says who has already read what is withdrawn, if anyone has.
 export default function WithdrawSheet({ title, opened, withdraw, onClose }) {
@@ -16,13 +15,7 @@ export default function WithdrawSheet({ title, opened, withdraw, onClose }) {
     },
   });
   return (
-    <FormSheet
-      holdsTyping
-      title={title}
-      form={form}
-      action={{ title: 'Withdraw now', tone: 'danger' }}
-      onClose={onClose}
-    >
+    <FormSheet title={title} form={form} submitTitle="Withdraw now" tone="danger" onClose={onClose}>
       {opened ? (
         <Banner
           tone="warning"

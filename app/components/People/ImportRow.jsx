@@ -1,4 +1,4 @@
-import { formatDate, formatDays } from '../../utils/format';
+import { dotted, formatDate, formatDays } from '../../utils/format';
 import { roleName } from '../../utils/peopleWording';
 import { ListRow, StatusPill, Text } from '../common';
 
@@ -10,15 +10,13 @@ export const IMPORT_ACTIONS = {
 };
 
 const factsOf = ({ employee: { role, approverName, dateOfBirth, joinDate }, entitlements }) =>
-  [
+  dotted([
     role !== 'employee' && roleName(role),
     approverName && `Reports to ${approverName}`,
     dateOfBirth && `Born ${formatDate(dateOfBirth)}`,
     joinDate && `Joined ${formatDate(joinDate)}`,
     ...entitlements.map(({ name, entitledDays }) => `${name} ${formatDays(entitledDays)}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
 function notesOf(row) {
   if (row.action === 'error') return row.errors.map((text) => ({ text, tone: 'danger' }));
@@ -39,7 +37,7 @@ export default function ImportRow({ row }) {
   return (
     <ListRow
       title={fullName ?? 'No name'}
-      subtitle={[`Line ${row.line}`, employeeNumber, email].filter(Boolean).join(' · ')}
+      subtitle={dotted([`Line ${row.line}`, employeeNumber, email])}
       trailing={<StatusPill {...IMPORT_ACTIONS[row.action]} />}
     >
       {notesOf(row).map(({ text, tone }) => (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import useDebounced from '../../hooks/useDebounced';
 import { useSearchPeopleInfiniteQuery } from '../../services/api/people';
+import { dotted } from '../../utils/format';
 import { Avatar, Icon, ListRow, QueryList, SearchField } from '../common';
 
 export default function PeopleSearch({ chosenIds, exceptId, approversOnly, includeLeavers, onPick }) {
@@ -14,7 +15,7 @@ export default function PeopleSearch({ chosenIds, exceptId, approversOnly, inclu
       <ListRow
         leading={<Avatar name={person.fullName} />}
         title={person.fullName}
-        subtitle={[person.employeeNumber, person.email].filter(Boolean).join(' · ')}
+        subtitle={dotted([person.employeeNumber, person.email])}
         trailing={chosen && <Icon name="checkmark-circle" tone="accent" />}
         selected={chosen}
         chevron={false}

@@ -1,9 +1,8 @@
-import { addMonths } from 'date-fns/addMonths';
-import { format } from 'date-fns/format';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 import { StyleSheet, View } from 'react-native';
+import { addMonths } from '../../../core/common/dates';
 import { HEIGHT, RADIUS, SPACING } from '../../constants';
 import useTheme from '../../hooks/useTheme';
 import { formatLongDate, formatMonth, WEEKDAY_NAMES } from '../../utils/format';
@@ -45,7 +44,7 @@ export default function MonthGrid({
 }) {
   const { colors } = useTheme();
   const first = parseISO(month);
-  const stepBy = (months) => () => onMonthChange(format(addMonths(first, months), 'yyyy-MM'));
+  const stepBy = (months) => () => onMonthChange(addMonths(month, months));
   const Day = onSelect ? Touchable : View;
 
   const drawDay = (_, index) => {

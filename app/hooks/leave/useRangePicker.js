@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { isDate } from '../../../core/common/dates';
-
-const monthOf = (date) => date.slice(0, 'YYYY-MM'.length);
+import { isDate, monthOf } from '../../../core/common/dates';
 
 /** Picks a form's dates on a calendar: one tap chooses a day, and a second stretches it into a range. */
 export default function useRangePicker(form, today) {

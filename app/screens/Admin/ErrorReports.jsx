@@ -1,7 +1,7 @@
 import { ListRow, QueryList, Screen, Text } from '../../components/common';
 import useCompanyTime from '../../hooks/useCompanyTime';
 import { useErrorReportsInfiniteQuery } from '../../services/api/errorReports';
-import { formatInstant } from '../../utils/format';
+import { dotted, formatInstant } from '../../utils/format';
 
 const KINDS = { render: 'While drawing', uncaught: 'Uncaught', rejection: 'In the background' };
 const PLATFORMS = { web: 'Web', ios: 'iOS', android: 'Android' };
@@ -13,9 +13,12 @@ export default function ErrorReports() {
   const drawReport = ({ errorName, screen, kind, platform, appVersion, frames, createdAt }) => (
     <ListRow
       title={screen ? `${errorName} on ${screen}` : errorName}
-      subtitle={[formatInstant(createdAt, utcOffsetMinutes), KINDS[kind], PLATFORMS[platform], appVersion]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={dotted([
+        formatInstant(createdAt, utcOffsetMinutes),
+        KINDS[kind],
+        PLATFORMS[platform],
+        appVersion,
+      ])}
     >
       {frames.length > 0 && (
         <Text selectable variant="caption" tone="secondary">

@@ -1,16 +1,14 @@
+import { inUseFirst } from '../../../core/common/lists';
 import { Button, ListRow, QueryList, Screen, Text } from '../../components/common';
 import { useSitesQuery } from '../../services/api/attendance';
 import { formatCoordinates, formatDistance } from '../../utils/attendance';
-
-const inUseFirst = (one, other) => other.active - one.active || one.name.localeCompare(other.name);
+import { dotted } from '../../utils/format';
 
 const describe = (site) =>
-  [
+  dotted([
     `${formatDistance(site.radiusM)} around ${formatCoordinates(site)}`,
     site.selfieRequired && 'Selfie required',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
 export default function Sites({ navigation }) {
   const query = useSitesQuery();

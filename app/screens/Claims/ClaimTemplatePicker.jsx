@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { byText } from '../../../core/common/lists';
 import { ListRow, QueryList, Screen } from '../../components/common';
 import useSession from '../../hooks/useSession';
 import { useActiveClaimTemplates } from '../../services/api/claims';
-import { byName, describeRules, templateIcon } from '../../utils/claimsText';
+import { describeRules, templateIcon } from '../../utils/claimsText';
 import newId from '../../utils/newId';
 
 export default function ClaimTemplatePicker() {
@@ -22,7 +23,7 @@ export default function ClaimTemplatePicker() {
     <Screen scroll={false} width="form">
       <QueryList
         query={query}
-        select={(templates) => [...templates].sort(byName)}
+        select={(templates) => [...templates].sort(byText('name'))}
         sectionOf={() => 'What are you claiming for?'}
         empty={empty}
         renderItem={(template) => (

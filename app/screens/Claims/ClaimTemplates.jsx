@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { inUseFirst } from '../../../core/common/lists';
 import {
   Button,
   Card,
@@ -13,9 +14,7 @@ import {
 import useSession from '../../hooks/useSession';
 import { useClaimTemplatesInfiniteQuery } from '../../services/api/claims';
 import { STARTERS } from '../../utils/claimsTemplates';
-import { byName, describeRules, templateIcon } from '../../utils/claimsText';
-
-const inUseFirst = (templates) => [...templates].sort((a, b) => b.active - a.active || byName(a, b));
+import { describeRules, templateIcon } from '../../utils/claimsText';
 
 export default function ClaimTemplates() {
   const navigation = useNavigation();
@@ -36,7 +35,7 @@ export default function ClaimTemplates() {
         <Section title="Your templates" description="The forms that employees choose from.">
           <QueryList
             query={query}
-            select={inUseFirst}
+            select={(templates) => [...templates].sort(inUseFirst)}
             empty={empty}
             renderItem={(template) => (
               <ListRow

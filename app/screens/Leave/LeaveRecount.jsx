@@ -1,3 +1,4 @@
+import { describeDays } from '../../../core/leave/rules/days';
 import {
   Avatar,
   Button,
@@ -10,7 +11,7 @@ import {
 } from '../../components/common';
 import { useRecountQuery, useRunRecountMutation } from '../../services/api/leave';
 import { plural } from '../../utils/format';
-import { describeDays, formatPeriod } from '../../utils/leaveText';
+import { formatPeriod } from '../../utils/leaveText';
 import { showToast } from '../../utils/toast';
 
 const drawRequest = ({ employeeName, leaveTypeName, days, newDays, problem, ...period }) => (

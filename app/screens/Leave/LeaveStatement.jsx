@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { describeDays } from '../../../core/leave/rules/days';
 import { Banner, Button, Card, DetailRow, Grid, QueryView, Screen, Section } from '../../components/common';
 import AdjustmentSheet from '../../components/Leave/AdjustmentSheet';
 import BalanceSummary from '../../components/Leave/BalanceSummary';
@@ -8,7 +9,7 @@ import YearPager from '../../components/Leave/YearPager';
 import useYearParam from '../../hooks/leave/useYearParam';
 import useHeader from '../../hooks/useHeader';
 import { useLeaveStatementQuery } from '../../services/api/leave';
-import { describeDays, describeExpiring } from '../../utils/leaveText';
+import { describeExpiring } from '../../utils/leaveText';
 
 const SHEETS = { entitlement: EntitlementSheet, adjustment: AdjustmentSheet };
 

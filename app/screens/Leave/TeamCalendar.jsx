@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { monthOf } from '../../../core/common/dates';
 import { QueryView, Screen, Skeleton } from '../../components/common';
 import TeamMonth from '../../components/Leave/TeamMonth';
 import useCompanyTime from '../../hooks/useCompanyTime';
@@ -6,7 +7,7 @@ import { useLeaveTeamQuery } from '../../services/api/leave';
 
 export default function TeamCalendar({ route }) {
   const { today } = useCompanyTime();
-  const [month, setMonth] = useState(today.slice(0, 'YYYY-MM'.length));
+  const [month, setMonth] = useState(monthOf(today));
   const query = useLeaveTeamQuery({ month, employeeId: route.params?.employeeId });
   return (
     <Screen onRefresh={query.refetch}>

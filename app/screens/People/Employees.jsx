@@ -13,6 +13,7 @@ import useEmployeeList from '../../hooks/people/useEmployeeList';
 import useCompanyTime from '../../hooks/useCompanyTime';
 import useHeader from '../../hooks/useHeader';
 import useLayout from '../../hooks/useLayout';
+import { dotted } from '../../utils/format';
 import { roleName, standingOf } from '../../utils/peopleWording';
 
 const STATUSES = [
@@ -49,7 +50,7 @@ export default function Employees({ navigation }) {
       <ListRow
         leading={<Avatar name={fullName} />}
         title={fullName}
-        subtitle={[employeeNumber, role !== 'employee' && roleName(role), email].filter(Boolean).join(' · ')}
+        subtitle={dotted([employeeNumber, role !== 'employee' && roleName(role), email])}
         trailing={isWide && pill}
         onPress={() => navigation.navigate('Employee', { id })}
       >

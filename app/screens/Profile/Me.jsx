@@ -4,6 +4,7 @@ import Particulars from '../../components/Profile/Particulars';
 import Relatives from '../../components/Profile/Relatives';
 import useSession from '../../hooks/useSession';
 import { useMeQuery } from '../../services/api/profile';
+import { dotted } from '../../utils/format';
 
 export default function Me({ navigation }) {
   const { employee, company } = useSession();
@@ -19,7 +20,7 @@ export default function Me({ navigation }) {
             <Avatar name={fullName} size={64} />
             <Stack grow gap="xxs">
               <NameTitle name={fullName} />
-              <Text tone="secondary">{[company.name, employeeNumber].filter(Boolean).join(' · ')}</Text>
+              <Text tone="secondary">{dotted([company.name, employeeNumber])}</Text>
             </Stack>
           </Row>
           <MeMenu />

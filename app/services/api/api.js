@@ -1,5 +1,6 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { REHYDRATE } from 'redux-persist';
+import { LIMITS } from '../../../core/common/limits';
 import baseQuery from './baseQuery';
 
 /** Features add their endpoints with `api.enhanceEndpoints({ addTagTypes }).injectEndpoints(…)`. */
@@ -29,3 +30,34 @@ export function pagedList(build, url, options) {
     ...options,
   });
 }
+
+/** An endpoint whose answer is every item of a paged list, for screens that sort or count them. */
+export const wholeList = (build, url, { arrange = (items) => items, ...options }) =>
+  build.query({
+    async queryFn(params, _api, _options, ask) {
+      const items = [];
+      let cursor;
+      do {
+        const { data, error } = await ask({ url, params: { ...params, cursor, limit: LIMITS.pageSize } });
+        if (error) return { error };
+        items.push(...data.items);
+        cursor = data.nextCursor;
+      } while (cursor);
+      return { data: arrange(items) };
+    },
+    ...options,
+  });
+
+/** The `query` of a write. Its argument holds the path's `id`, any `idempotencyKey`, and the body's fields. */
+export const sending =
+  (method, path, params = undefined) =>
+  ({ id, idempotencyKey, ...body }) => ({
+    url: path.replace(':id', id),
+    method,
+    params,
+    body,
+    idempotencyKey,
+  });
+
+/** Options for an answer that is never written to the device, and is dropped when its screen closes. */
+export const NOT_KEPT = { keepUnusedDataFor: 0, extraOptions: { memoryOnly: true } };

@@ -1,4 +1,4 @@
-import { api, pagedList } from './api';
+import { api, NOT_KEPT, pagedList, sending } from './api';
 
 // A decision can finish an item of any kind.
 const TOUCHED_BY_DECISION = [
@@ -11,15 +11,6 @@ const TOUCHED_BY_DECISION = [
   'Employees',
   'Session',
 ];
-
-const toStep =
-  (action) =>
-  ({ id, idempotencyKey, ...body }) => ({
-    url: `/approvals/${id}/${action}`,
-    method: 'POST',
-    body,
-    idempotencyKey,
-  });
 
 const toFlow = ({ module, ...body }, params) => ({
   url: `/approval-flows/${module}`,
@@ -49,16 +40,22 @@ export const {
     approvalCounts: build.query({ query: () => '/approval-counts', providesTags: ['Approvals'] }),
     openApprovals: pagedList(build, '/open-approvals', { providesTags: ['Approvals'] }),
     approvalStep: build.query({ query: (id) => `/approvals/${id}`, providesTags: ['Approvals'] }),
-    decideStep: build.mutation({ query: toStep('decision'), invalidatesTags: TOUCHED_BY_DECISION }),
-    decideSteps: build.mutation({
-      query: (body) => ({ url: '/approval-decisions', method: 'POST', body }),
+    decideStep: build.mutation({
+      query: sending('POST', '/approvals/:id/decision'),
       invalidatesTags: TOUCHED_BY_DECISION,
     }),
-    reassignStep: build.mutation({ query: toStep('reassign'), invalidatesTags: TOUCHED_BY_DECISION }),
+    decideSteps: build.mutation({
+      query: sending('POST', '/approval-decisions'),
+      invalidatesTags: TOUCHED_BY_DECISION,
+    }),
+    reassignStep: build.mutation({
+      query: sending('POST', '/approvals/:id/reassign'),
+      invalidatesTags: TOUCHED_BY_DECISION,
+    }),
 
     deputy: build.query({ query: () => '/deputy', providesTags: ['Deputy'] }),
     nameDeputy: build.mutation({
-      query: (body) => ({ url: '/deputy', method: 'PUT', body }),
+      query: sending('PUT', '/deputy'),
       invalidatesTags: ['Deputy', 'Approvals'],
     }),
     removeDeputy: build.mutation({
@@ -69,8 +66,7 @@ export const {
     approvalFlows: build.query({ query: () => '/approval-flows', providesTags: ['Flows', 'Employees'] }),
     routePreview: build.query({
       query: ({ employeeId, ...flow }) => toFlow(flow, { dryRun: true, employeeId }),
-      keepUnusedDataFor: 0,
-      extraOptions: { memoryOnly: true },
+      ...NOT_KEPT,
     }),
     saveFlow: build.mutation({ query: (flow) => toFlow(flow), invalidatesTags: ['Flows', 'Home'] }),
     removeSectionFlow: build.mutation({

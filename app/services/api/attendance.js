@@ -1,24 +1,7 @@
-import { api, pagedList } from './api';
+import { api, NOT_KEPT, pagedList, sending, wholeList } from './api';
 
 // A slower answer may have lain waiting while the app slept, and says nothing of the device's clock.
 const LONGEST_MEASURING_MS = 5000;
-
-/** An endpoint whose answer is every item of a paged list, for screens that sort or count them. */
-const wholeList = (build, url, options) =>
-  build.query({
-    async queryFn(params, _api, _options, ask) {
-      const items = [];
-      let cursor;
-      do {
-        const { data, error } = await ask({ url, params: { ...params, cursor, limit: 200 } });
-        if (error) return { error };
-        items.push(...data.items);
-        cursor = data.nextCursor;
-      } while (cursor);
-      return { data: items };
-    },
-    ...options,
-  });
 
 // A whole company's day is too large to store, and soon out of date.
 const TEAM_VIEW = { providesTags: ['Attendance'], keepUnusedDataFor: 60, extraOptions: { memoryOnly: true } };
@@ -29,8 +12,7 @@ const attendanceApi = api.enhanceEndpoints({ addTagTypes: ['Sites'] }).injectEnd
     // Never from the cache: a form built on an old copy would save its old values back.
     site: build.query({
       query: (id) => `/sites/${id}`,
-      keepUnusedDataFor: 0,
-      extraOptions: { memoryOnly: true },
+      ...NOT_KEPT,
     }),
     saveSite: build.mutation({
       query: ({ id, idempotencyKey, ...body }) =>
@@ -63,12 +45,7 @@ const attendanceApi = api.enhanceEndpoints({ addTagTypes: ['Sites'] }).injectEnd
     timeCorrections: pagedList(build, '/time-corrections', { providesTags: ['Attendance'] }),
     timeCorrection: build.query({ query: (id) => `/time-corrections/${id}`, providesTags: ['Attendance'] }),
     correctTime: build.mutation({
-      query: ({ idempotencyKey, ...body }) => ({
-        url: '/time-corrections',
-        method: 'POST',
-        body,
-        idempotencyKey,
-      }),
+      query: sending('POST', '/time-corrections'),
       invalidatesTags: (correction) => (correction ? ['Attendance', 'Home', 'Approvals'] : []),
     }),
     withdrawTimeCorrection: build.mutation({

@@ -1,7 +1,7 @@
-import { api, pagedList } from './api';
+import { api, NOT_KEPT, pagedList } from './api';
 
 export const { useAuditLogInfiniteQuery } = api.injectEndpoints({
   endpoints: (build) => ({
-    auditLog: pagedList(build, '/audit-log', { keepUnusedDataFor: 0, extraOptions: { memoryOnly: true } }),
+    auditLog: pagedList(build, '/audit-log', NOT_KEPT),
   }),
 });

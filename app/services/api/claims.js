@@ -1,4 +1,4 @@
-import { api, pagedList } from './api';
+import { api, NOT_KEPT, pagedList } from './api';
 
 const CHANGES_CLAIMS = ['Claims', 'Home', 'Approvals'];
 const CHANGES_PAYMENT = ['Claims', 'ClaimExports'];
@@ -78,8 +78,7 @@ export const {
     claimExport: build.query({ query: (id) => `/claims/exports/${id}`, providesTags: ['ClaimExports'] }),
     claimReceiptsLink: build.query({
       query: (id) => `/claims/exports/${id}/receipts/link`,
-      keepUnusedDataFor: 0,
-      extraOptions: { memoryOnly: true },
+      ...NOT_KEPT,
     }),
     exportClaims: build.mutation({
       query: (body) => ({ ...post('/claims/exports'), body }),

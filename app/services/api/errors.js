@@ -4,7 +4,7 @@ const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 const apiError = ({ message, ...details }) => Object.assign(new Error(message), details);
 
 /** The error for an answer that is not a success: `{status, code, message, fields}`. */
-export function errorFromAnswer(status, body) {
+function errorFromAnswer(status, body) {
   if (body?.error?.code) return apiError({ ...body.error, status });
   // A proxy answers in its own words while the server behind it is down.
   if (!status || GATEWAY_STATUSES.includes(status)) {

@@ -1,9 +1,8 @@
-import { api, pagedList } from './api';
+import { byText } from '../../../core/common/lists';
+import { api, NOT_KEPT, pagedList, sending, wholeList } from './api';
 
-const ALL = 200;
 const CHANGES_LEAVE = ['Leave', 'Home', 'Approvals'];
 const READS_LEAVE = { providesTags: ['Leave'] };
-const NOT_KEPT = { keepUnusedDataFor: 0, extraOptions: { memoryOnly: true } };
 
 export const {
   useLeaveTypesQuery,
@@ -37,20 +36,10 @@ export const {
   endpoints(build) {
     const read = (url, options = READS_LEAVE) =>
       build.query({ query: (params) => ({ url, params }), ...options });
-    const readAll = (url, arrange) =>
-      build.query({
-        query: (params) => ({ url, params: { ...params, limit: ALL } }),
-        transformResponse: ({ items }) => arrange(items),
-        ...READS_LEAVE,
-      });
+    const readAll = (url, arrange) => wholeList(build, url, { arrange, ...READS_LEAVE });
     const write = (method, path) =>
       build.mutation({
-        query: ({ id, idempotencyKey, ...body }) => ({
-          url: path.replace(':id', id),
-          method,
-          body,
-          idempotencyKey,
-        }),
+        query: sending(method, path),
         invalidatesTags: CHANGES_LEAVE,
       });
 
@@ -78,7 +67,7 @@ export const {
       grantLeave: write('POST', '/leave/grants'),
       yearEnd: pagedList(build, '/leave/year-end', { ...READS_LEAVE, ...NOT_KEPT }),
       runYearEnd: write('POST', '/leave/year-end'),
-      holidays: readAll('/holidays', (days) => days.sort((one, other) => one.date.localeCompare(other.date))),
+      holidays: readAll('/holidays', (days) => days.sort(byText('date'))),
       holidayPlaces: read('/holidays/places', NOT_KEPT),
       holidaySuggestions: read('/holidays/suggestions', NOT_KEPT),
       addHolidays: write('POST', '/holidays/batch'),

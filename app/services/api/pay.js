@@ -1,8 +1,8 @@
-import { api, pagedList } from './api';
+import { api, NOT_KEPT, pagedList, sending } from './api';
 import client from './client';
 
 // What admins see names files and people by the thousand, and none of it is needed offline.
-const ADMIN_DATA = { keepUnusedDataFor: 0, extraOptions: { memoryOnly: true }, providesTags: ['PayAdmin'] };
+const ADMIN_DATA = { ...NOT_KEPT, providesTags: ['PayAdmin'] };
 const AFTER_PUBLISHING = ['Pay', 'PayAdmin', 'Home'];
 const WITHOUT_ENTRIES = { entries: false };
 
@@ -12,18 +12,13 @@ const inBatch =
 
 const batchAction = (build, action, invalidatesTags = ['PayAdmin']) =>
   build.mutation({
-    query: ({ id, ...body }) => ({
-      url: `/pay-batches/${id}/${action}`,
-      method: 'POST',
-      params: WITHOUT_ENTRIES,
-      body,
-    }),
+    query: sending('POST', `/pay-batches/:id/${action}`, WITHOUT_ENTRIES),
     invalidatesTags,
   });
 
 const creation = (build, url, invalidatesTags) =>
   build.mutation({
-    query: ({ idempotencyKey, ...body }) => ({ url, method: 'POST', body, idempotencyKey }),
+    query: sending('POST', url),
     invalidatesTags,
   });
 
@@ -54,12 +49,11 @@ export const {
     payDocuments: pagedList(build, '/pay-documents', { providesTags: ['Pay'] }),
     payDocument: build.query({
       query: (id) => `/pay-documents/${id}`,
-      keepUnusedDataFor: 0,
-      extraOptions: { memoryOnly: true },
+      ...NOT_KEPT,
     }),
     payConsent: build.query({ query: () => '/pay-consent', providesTags: ['PayConsent'] }),
     setPayConsent: build.mutation({
-      query: (body) => ({ url: '/pay-consent', method: 'PUT', body }),
+      query: sending('PUT', '/pay-consent'),
       invalidatesTags: ['PayConsent'],
     }),
 
@@ -70,7 +64,7 @@ export const {
     }),
     publishPayDocument: creation(build, '/pay-documents', AFTER_PUBLISHING),
     withdrawPayDocument: build.mutation({
-      query: ({ id, ...body }) => ({ url: `/pay-documents/${id}/withdraw`, method: 'POST', body }),
+      query: sending('POST', '/pay-documents/:id/withdraw'),
       invalidatesTags: AFTER_PUBLISHING,
     }),
 

@@ -1,8 +1,8 @@
 import newId from '../../utils/newId';
-import { api, pagedList } from './api';
+import { api, NOT_KEPT, pagedList, sending } from './api';
 
 // Other people's records are never written to the device.
-const IN_MEMORY = { providesTags: ['Employees'], keepUnusedDataFor: 0, extraOptions: { memoryOnly: true } };
+const IN_MEMORY = { providesTags: ['Employees'], ...NOT_KEPT };
 
 const TOUCHED_BY_STAFF_CHANGES = [
   'Employees',
@@ -38,11 +38,11 @@ export const {
     }),
     inviteCounts: build.query({ query: () => '/employees/invites', ...IN_MEMORY }),
     addEmployee: build.mutation({
-      query: ({ idempotencyKey, ...body }) => ({ url: '/employees', method: 'POST', body, idempotencyKey }),
+      query: sending('POST', '/employees'),
       invalidatesTags: TOUCHED_BY_STAFF_CHANGES,
     }),
     updateEmployee: build.mutation({
-      query: ({ id, ...body }) => ({ url: `/employees/${id}`, method: 'PATCH', body }),
+      query: sending('PATCH', '/employees/:id'),
       invalidatesTags: TOUCHED_BY_STAFF_CHANGES,
     }),
     inviteEmployee: build.mutation({

@@ -1,4 +1,4 @@
-import { api, pagedList } from './api';
+import { api, pagedList, sending } from './api';
 
 const TOUCHED_BY_REQUEST = ['Profile', 'Home', 'Approvals'];
 
@@ -16,12 +16,7 @@ export const {
     profileChanges: pagedList(build, '/profile-changes', { providesTags: ['Profile'] }),
     profileChange: build.query({ query: (id) => `/profile-changes/${id}`, providesTags: ['Profile'] }),
     requestProfileChange: build.mutation({
-      query: ({ idempotencyKey, ...body }) => ({
-        url: '/profile-changes',
-        method: 'POST',
-        body,
-        idempotencyKey,
-      }),
+      query: sending('POST', '/profile-changes'),
       invalidatesTags: TOUCHED_BY_REQUEST,
     }),
     withdrawProfileChange: build.mutation({

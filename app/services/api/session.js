@@ -1,6 +1,4 @@
-import { api } from './api';
-
-const post = (url) => (body) => ({ url, method: 'POST', body });
+import { api, sending } from './api';
 
 export const sessionApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -9,13 +7,13 @@ export const sessionApi = api.injectEndpoints({
       providesTags: ['Session'],
       extraOptions: { memoryOnly: true },
     }),
-    signIn: build.mutation({ query: post('/auth/sign-in') }),
-    activate: build.mutation({ query: post('/auth/activate') }),
-    setUpCompany: build.mutation({ query: post('/setup') }),
-    changePassword: build.mutation({ query: post('/auth/change-password') }),
+    signIn: build.mutation({ query: sending('POST', '/auth/sign-in') }),
+    activate: build.mutation({ query: sending('POST', '/auth/activate') }),
+    setUpCompany: build.mutation({ query: sending('POST', '/setup') }),
+    changePassword: build.mutation({ query: sending('POST', '/auth/change-password') }),
     getSettings: build.query({ query: () => '/settings', providesTags: ['Session'] }),
     updateSettings: build.mutation({
-      query: (body) => ({ url: '/settings', method: 'PATCH', body }),
+      query: sending('PATCH', '/settings'),
       invalidatesTags: ['Session', 'Home', 'Leave', 'Claims', 'Attendance'],
     }),
   }),

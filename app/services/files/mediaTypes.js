@@ -1,6 +1,5 @@
 import { PDF, ZIP } from '../../../core/files/rules';
 
-export { PDF };
 export const JPEG = 'image/jpeg';
 export const PNG = 'image/png';
 

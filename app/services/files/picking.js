@@ -4,11 +4,12 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { LIMITS } from '../../../core/common/limits';
+import { PDF } from '../../../core/files/rules';
 import { mayUseCamera } from './camera';
 import { fileFromPicker, releaseFile } from './deviceFiles';
 import encodePhoto from './encodePhoto';
 import fileError from './fileError';
-import { FILE_TYPES, isImage, PDF } from './mediaTypes';
+import { FILE_TYPES, isImage } from './mediaTypes';
 import PHOTO_KINDS from './photoKinds';
 
 const ASKER_KEY = 'photo-asked-by';

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { printAsync } from 'expo-print';
+import { PDF } from '../../../core/files/rules';
 import fileError from './fileError';
-import { PDF } from './mediaTypes';
 
 async function pictureAsPage({ uri }) {
   const source = `data:image/*;base64,${await new File(uri).base64()}`;

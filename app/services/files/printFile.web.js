@@ -1,5 +1,5 @@
 // Pages are printed as pictures: phone browsers cannot print an embedded PDF, and none takes its password.
-import { PDF } from './mediaTypes';
+import { PDF } from '../../../core/files/rules';
 import { openPdf } from './pdfJs.web';
 
 const DOTS_PER_POINT = 200 / 72;
