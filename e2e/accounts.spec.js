@@ -1,25 +1,16 @@
 import { findSetupToken } from '../core/accounts/setup.js';
+import { button, fill } from './support/controls.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
+import { fillSetupForm } from './support/people.js';
 
 const NEW_PASSWORD = 'another long password';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const tokenIn = (page) => page.evaluate(() => localStorage.getItem('leave-claims.token'));
 
-async function fill(page, values) {
-  for (const [name, value] of Object.entries(values)) await field(page, name).fill(value);
-}
-
 test("the setup link creates the company, in the device's zone", async ({ page, server }) => {
   await page.goto(`/app/setup?token=${await findSetupToken(server.application.reading())}`);
-  await fill(page, {
-    'Company name': 'Acme',
-    'Company code': 'acme',
-    'Your name': 'Ada Lim',
-    Email: 'ada@example.com',
-    Password: NEW_PASSWORD,
-  });
+  await fillSetupForm(page, NEW_PASSWORD);
   await button(page, 'Create company').click();
   await expect(page.getByText('Choose a currency.')).toBeVisible();
   await expectAccessible(page);

@@ -7,9 +7,8 @@ import {
   setProfileFlow,
   whoHolds,
 } from '../test/support/profile.js';
+import { press } from './support/controls.js';
 import { DESKTOP, expect, expectAccessible, signIn, test } from './support/fixtures.js';
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function choosePerson(page, picker, fullName) {
   await picker.click();

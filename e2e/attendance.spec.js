@@ -2,14 +2,8 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { at, clockEvent, HEAD_OFFICE } from '../test/support/attendance.js';
 import { samplePhoto } from '../test/support/samples.js';
-import {
-  button,
-  eventRow,
-  openAttendance,
-  setUpWorkplace,
-  standAt,
-  storedEvents,
-} from './support/attendance.js';
+import { eventRow, openAttendance, setUpWorkplace, standAt, storedEvents } from './support/attendance.js';
+import { button } from './support/controls.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
 
 /** Sets the server's clock and the browser's, which then runs on. */

@@ -11,7 +11,8 @@ import {
 } from '../test/support/claims.js';
 import { decideItem } from '../test/support/company.js';
 import { samplePdf, samplePhoto } from '../test/support/samples.js';
-import { attachReceipt, button, field, shown, startClaim, submitForm } from './support/claims.js';
+import { attachReceipt, startClaim, submitForm } from './support/claims.js';
+import { button, field, shown } from './support/controls.js';
 import { DESKTOP, expect, expectAccessible, signIn, test } from './support/fixtures.js';
 
 const onlyClaimOf = async (person) => {

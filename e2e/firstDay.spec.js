@@ -4,9 +4,10 @@ import { PASSWORD } from '../test/support/company.js';
 import { csv } from '../test/support/people.js';
 import { samplePhoto } from '../test/support/samples.js';
 import { standAt } from './support/attendance.js';
-import { attachReceipt, button, field, shown, submitForm } from './support/claims.js';
+import { attachReceipt, submitForm } from './support/claims.js';
+import { button, field, fill, shown } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { chooseSheet, downloadCsv } from './support/people.js';
+import { chooseSheet, downloadCsv, fillSetupForm } from './support/people.js';
 
 // A Monday, before work starts in New York, which the company takes from the browser.
 const NOW = '2027-02-01T13:30:00Z';
@@ -16,10 +17,6 @@ const STAFF = csv(
   '00123;Eli Novak;eli@example.com;15/03/2021;mei@example.com;Head Office;14',
   '00124;Mei Tan;mei@example.com;01/02/2019;ada@example.com;;20',
 );
-
-async function fill(page, values) {
-  for (const [label, value] of Object.entries(values)) await field(page, label).fill(String(value));
-}
 
 const goHome = (page) => page.goto('/app/');
 
@@ -32,13 +29,7 @@ test('from an empty server to an employee’s first leave request, claim and clo
 
   await test.step('create the company', async () => {
     await page.goto(`/app/setup?token=${await findSetupToken(server.application.reading())}`);
-    await fill(page, {
-      'Company name': 'Acme',
-      'Company code': 'acme',
-      'Your name': 'Ada Lim',
-      Email: 'ada@example.com',
-      Password: PASSWORD,
-    });
+    await fillSetupForm(page);
     await page.getByLabel('Currency').selectOption('USD');
     await button(page, 'Create company').click();
     await expect(shown(page, '0 of 7 steps done')).toBeVisible();

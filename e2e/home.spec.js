@@ -1,6 +1,6 @@
 import { leaveScene } from '../test/support/leave.js';
 import { publishOne } from '../test/support/pay.js';
-import { shown } from './support/claims.js';
+import { shown } from './support/controls.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
 
 test('Home refreshes when it is returned to, and opens on what it last knew', async ({ page, server }) => {

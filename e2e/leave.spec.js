@@ -1,7 +1,8 @@
 import { decideItem } from '../test/support/company.js';
 import { samplePdf } from '../test/support/samples.js';
+import { fill } from './support/controls.js';
 import { expect, expectAccessible } from './support/fixtures.js';
-import { button, fill, shown, test } from './support/leave.js';
+import { button, shown, test } from './support/leave.js';
 
 test('the statement explains a balance, and leads to its requests', async ({ page, scene, open }) => {
   await scene.closeYear(2026);

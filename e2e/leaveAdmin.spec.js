@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { leaveScene } from '../test/support/leave.js';
+import { fill } from './support/controls.js';
 import { expect, expectAccessible } from './support/fixtures.js';
-import { button, fill, shown, test } from './support/leave.js';
+import { button, shown, test } from './support/leave.js';
 
 test('an admin adds a leave type and retires it', async ({ page, scene, open }) => {
   await open(scene.admin, 'admin/leave-types');

@@ -2,7 +2,7 @@ import { HEAD_OFFICE } from '../test/support/attendance.js';
 import { PASSWORD } from '../test/support/company.js';
 import { leaveScene } from '../test/support/leave.js';
 import { csv, importStaff } from '../test/support/people.js';
-import { button, field, shown } from './support/claims.js';
+import { button, field, shown } from './support/controls.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
 import { chooseSheet, downloadCsv } from './support/people.js';
 

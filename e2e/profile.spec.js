@@ -1,9 +1,8 @@
 import { decideItem } from '../test/support/company.js';
 import { addRelative, askToChange } from '../test/support/profile.js';
 import { samplePdf } from '../test/support/samples.js';
+import { press } from './support/controls.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('asks for new particulars with a document, and withdraws the request', async ({ page, company }) => {
   const { manager, employee } = await company.hireTeam();

@@ -1,6 +1,6 @@
+import { button } from './support/controls.js';
 import { DESKTOP, expect, expectAccessible, signIn, test } from './support/fixtures.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const selfieSwitch = (page) => page.getByRole('switch', { name: 'Require a selfie' });
 
 test('a deep link survives sign-in and a reload, and has a way back', async ({ page, company }) => {

@@ -5,8 +5,8 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import { APP_DIR, runExpo } from './expo.js';
-import { copyPdfAssets } from './pdfAssets.js';
+import { APP_DIR, runExpo } from './support/expo.js';
+import { copyPdfAssets } from './support/pdfAssets.js';
 
 const ROOT = path.dirname(APP_DIR);
 const THIS_FILE = fileURLToPath(import.meta.url);
@@ -35,7 +35,7 @@ async function hashSources(env) {
   for (const file of [
     ...sources.flat(),
     THIS_FILE,
-    path.join(ROOT, 'scripts/pdfAssets.js'),
+    path.join(ROOT, 'scripts/support/pdfAssets.js'),
     path.join(ROOT, 'package-lock.json'),
   ]) {
     hash.update(path.relative(ROOT, file)).update(await readFile(file));

@@ -4,7 +4,7 @@ import { existsSync } from 'node:fs';
 import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { runExpo } from './expo.js';
+import { runExpo } from './support/expo.js';
 
 const IOS_PERMISSIONS = [
   'NSCameraUsageDescription',

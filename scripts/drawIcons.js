@@ -1,7 +1,7 @@
 // Draws every icon from one shape. Run it after changing the drawing, and commit the pictures.
 import path from 'node:path';
 import sharp from 'sharp';
-import { APP_DIR } from './expo.js';
+import { APP_DIR } from './support/expo.js';
 
 const MULBERRY = '#7A1F63';
 

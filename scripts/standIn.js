@@ -3,7 +3,7 @@ import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
 import { buildWebApp } from './build.js';
-import { APP_DIR } from './expo.js';
+import { APP_DIR } from './support/expo.js';
 
 const root = await buildWebApp({
   outDir: path.join(APP_DIR, '.expo', 'stand-in'),

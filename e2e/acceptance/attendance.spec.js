@@ -1,4 +1,5 @@
-import { button, eventRow, openAttendance, setUpWorkplace, storedEvents } from '../support/attendance.js';
+import { eventRow, openAttendance, setUpWorkplace, storedEvents } from '../support/attendance.js';
+import { button } from '../support/controls.js';
 import { expect, test } from '../support/fixtures.js';
 
 // Noon in the company's zone, so that no check straddles its midnight.

@@ -1,6 +1,7 @@
 import { addTemplate } from '../../test/support/claims.js';
 import { samplePhoto } from '../../test/support/samples.js';
-import { attachReceipt, button, field, shown, startClaim, submitForm } from '../support/claims.js';
+import { attachReceipt, startClaim, submitForm } from '../support/claims.js';
+import { button, field, shown } from '../support/controls.js';
 import { expect, signIn, test } from '../support/fixtures.js';
 
 test('acceptance 9: Claim template versions', async ({ page, company, openAs }) => {

@@ -1,5 +1,6 @@
+import { fill } from '../support/controls.js';
 import { expect, expectAccessible } from '../support/fixtures.js';
-import { button, fill, shown, test } from '../support/leave.js';
+import { button, shown, test } from '../support/leave.js';
 
 test('acceptance 1: Leave balance shown', async ({ page, scene, open }) => {
   await scene.entitle(2027, 10);

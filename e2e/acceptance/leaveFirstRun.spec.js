@@ -2,8 +2,10 @@ import { addDays, startOfWeek, yearOf } from '../../core/common/dates.js';
 import { serveWithCli } from '../../test/support/cli.js';
 import { PASSWORD } from '../../test/support/company.js';
 import { createStorage } from '../../test/support/storage.js';
+import { fill } from '../support/controls.js';
 import { expect, test as base } from '../support/fixtures.js';
-import { button, fill, shown } from '../support/leave.js';
+import { button, shown } from '../support/leave.js';
+import { fillSetupForm } from '../support/people.js';
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -21,13 +23,7 @@ const EMPLOYEE = { name: 'Eli Novak', email: 'eli@example.com' };
 
 async function createCompany(page, setupLink) {
   await page.goto(setupLink);
-  await fill(page, {
-    'Company name': 'Acme',
-    'Company code': 'acme',
-    'Your name': 'Ada Lim',
-    Email: 'ada@example.com',
-    Password: PASSWORD,
-  });
+  await fillSetupForm(page);
   await page.getByLabel('Currency').selectOption('USD');
   await button(page, 'Create company').click();
   await expect(page).not.toHaveURL(/setup/);

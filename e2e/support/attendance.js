@@ -18,8 +18,6 @@ export async function openAttendance(page, person, metres = 40) {
   await signIn(page, person, 'attendance');
 }
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-
 /** The history's row for an event that the server holds. */
 export const eventRow = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
 

@@ -1,10 +1,5 @@
 import { expect } from '@playwright/test';
-
-export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-
-export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
-
-export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
+import { button, chooseFiles } from './controls.js';
 
 export async function startClaim(page, templateName) {
   await button(page, 'New claim').click();
@@ -15,9 +10,8 @@ export async function startClaim(page, templateName) {
 export async function attachReceipt(page, buffer, name = 'taxi.jpg') {
   const isPdf = name.endsWith('.pdf');
   await button(page, 'Add receipt').click();
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, isPdf ? /^Choose a file/ : /^Choose a photo/).click();
-  await (await choosing).setFiles({ name, buffer, mimeType: isPdf ? 'application/pdf' : 'image/jpeg' });
+  const source = button(page, isPdf ? /^Choose a file/ : /^Choose a photo/);
+  await chooseFiles(page, source, { name, buffer, mimeType: isPdf ? 'application/pdf' : 'image/jpeg' });
   await expect(button(page, 'Remove Receipt')).toBeVisible();
 }
 

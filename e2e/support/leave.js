@@ -8,11 +8,6 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 // Screens underneath the top one stay in the page, hidden.
 export const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true }).last();
 
-export async function fill(page, values) {
-  for (const [label, value] of Object.entries(values))
-    await page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(value);
-}
-
 /** Adds `scene`, a `leaveScene`, and `open(person, path)`, which signs in with the browser's date set alike. */
 export const test = base.extend({
   scene: async ({ server }, use) =>

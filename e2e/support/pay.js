@@ -1,11 +1,13 @@
+import { chooseFiles } from './controls.js';
+
 /** Presses the button that opens the file picker, and picks `files`, by name. */
 export async function upload(page, buttonName, files) {
-  const choosing = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName }).click();
   const mimeTypeOf = (name) => `application/${name.split('.').at(-1)}`;
-  await (
-    await choosing
-  ).setFiles(Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: mimeTypeOf(name) })));
+  await chooseFiles(
+    page,
+    page.getByRole('button', { name: buttonName }),
+    Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: mimeTypeOf(name) })),
+  );
 }
 
 export async function choosePerson(page, pickerName, fullName) {

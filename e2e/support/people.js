@@ -1,12 +1,20 @@
 import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
-import { button } from './claims.js';
+import { PASSWORD } from '../../test/support/company.js';
+import { button, chooseFiles, fill } from './controls.js';
 
-export async function chooseSheet(page, buffer, buttonName = 'Choose a file') {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, buttonName).click();
-  await (await choosing).setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer });
-}
+/** The first-run form, but for its currency. */
+export const fillSetupForm = (page, password = PASSWORD) =>
+  fill(page, {
+    'Company name': 'Acme',
+    'Company code': 'acme',
+    'Your name': 'Ada Lim',
+    Email: 'ada@example.com',
+    Password: password,
+  });
+
+export const chooseSheet = (page, buffer, buttonName = 'Choose a file') =>
+  chooseFiles(page, button(page, buttonName), { name: 'staff.csv', mimeType: 'text/csv', buffer });
 
 /** Presses a button that saves a CSV file, and answers it as Papa Parse does. */
 export async function downloadCsv(page, buttonName) {

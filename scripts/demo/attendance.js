@@ -1,4 +1,4 @@
-import { addDays, eachDate, isoWeekday, MINUTE_MS } from '../../core/common/dates.js';
+import { addDays, eachDate, isoWeekday, MINUTE_MS, toInstant } from '../../core/common/dates.js';
 import { clockEvent, fixNear, HEAD_OFFICE } from '../../test/support/attendance.js';
 import { decideItem } from '../../test/support/company.js';
 
@@ -23,7 +23,7 @@ function eventsOf(date, site, variation, mishap) {
   const departure = momentOf(date, '17:20', (variation * 3) % 45);
   const here = fixNear(site, 12 + (variation % 50), 6 + (variation % 14));
   const synced = momentOf(date, '19:05');
-  const onPhone = (ms) => ({ ...here, offline: true, deviceTime: new Date(ms).toISOString() });
+  const onPhone = (ms) => ({ ...here, offline: true, deviceTime: toInstant(ms) });
   if (mishap === 'forgot') return [['in', arrival, here]];
   if (mishap === 'offline') {
     return [
@@ -58,10 +58,7 @@ export async function seed({ admin, manager, employee, colleagues, today, server
       const events = eventsOf(date, sites[index === 4 ? 1 : 0], index * 7 + dayIndex * 11, mishap);
       for (const [type, received, fields] of events.filter((event) => event[1] < now)) {
         server.setTime(received);
-        await person.post(
-          '/clock-events',
-          clockEvent(type, { deviceTime: new Date(received).toISOString(), ...fields }),
-        );
+        await person.post('/clock-events', clockEvent(type, { deviceTime: toInstant(received), ...fields }));
       }
       if (person === employee && mishap === 'forgot') {
         server.setTime(momentOf(addDays(date, 1), '08:00'));

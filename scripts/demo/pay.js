@@ -1,5 +1,5 @@
 import { PDFDocument, rgb, StandardFonts } from 'pdf-lib';
-import { addDays } from '../../core/common/dates.js';
+import { addMonths, monthOf, yearOf } from '../../core/common/dates.js';
 import {
   documentsOf,
   openDocument,
@@ -47,8 +47,6 @@ const pageFor = (person, title, gross) => ({
   ],
 });
 
-const monthBefore = (month) => addDays(`${month}-01`, -1).slice(0, 7);
-
 export async function seed({ admin, manager, employee, colleagues, today }) {
   const staff = [manager, employee, ...colleagues];
   const slips = (period) => staff.map((person) => pageFor(person, `Pay slip ${period}`, salaryOf(person)));
@@ -59,12 +57,11 @@ export async function seed({ admin, manager, employee, colleagues, today }) {
       { kind: 'payslip', period, split: true },
     );
 
-  const months = [today.slice(0, 7)];
-  while (months.length <= MONTHS) months.unshift(monthBefore(months[0]));
-  const thisMonth = months.pop();
+  const thisMonth = monthOf(today);
+  const months = Array.from({ length: MONTHS }, (_, index) => addMonths(thisMonth, index - MONTHS));
   for (const period of months) await publishBatch(admin, await readSlips(period, slips(period)));
 
-  const year = { kind: 'tax_statement', period: String(Number(today.slice(0, 4)) - 1), formName: 'IR8A' };
+  const year = { kind: 'tax_statement', period: String(yearOf(today) - 1), formName: 'IR8A' };
   const statement = (person, monthsPaid) =>
     drawPages([pageFor(person, `Form IR8A ${year.period}`, salaryOf(person) * monthsPaid)]);
   const files = {};

@@ -1,15 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { assertRefused } from '../support/client.js';
-import { decideItem } from '../support/company.js';
-import {
-  askToChange,
-  findInQueue,
-  MANAGER,
-  setProfileFlow,
-  staffedCompany,
-  tryToDecide,
-} from '../support/profile.js';
+import { decideItem, findInQueue, staffedCompany } from '../support/company.js';
+import { askToChange, MANAGER, setProfileFlow, tryToDecide } from '../support/profile.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('the queue and its decisions', (server) => {

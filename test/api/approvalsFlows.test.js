@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { assertRefused } from '../support/client.js';
-import { decideItem } from '../support/company.js';
+import { decideItem, staffedCompany } from '../support/company.js';
 import {
   ADMIN,
   askToChange,
@@ -10,7 +10,6 @@ import {
   notesOf,
   SAMPLE_CONTACT,
   setProfileFlow,
-  staffedCompany,
   trailOf,
   whoHolds,
 } from '../support/profile.js';

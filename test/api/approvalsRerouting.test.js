@@ -1,15 +1,13 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { assertRefused } from '../support/client.js';
-import { decideItem } from '../support/company.js';
+import { decideItem, findInQueue, staffedCompany } from '../support/company.js';
 import {
   ADMIN,
   askToChange,
-  findInQueue,
   MANAGER,
   notesOf,
   setProfileFlow,
-  staffedCompany,
   trailOf,
   tryToDecide,
   whoHolds,

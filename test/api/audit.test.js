@@ -3,8 +3,8 @@ import { it } from 'node:test';
 import { operations } from '../../core/operations.js';
 import { HEAD_OFFICE } from '../support/attendance.js';
 import { assertRefused } from '../support/client.js';
-import { decideItem } from '../support/company.js';
-import { addRelative, askToChange, MANAGER, setProfileFlow, staffedCompany } from '../support/profile.js';
+import { decideItem, staffedCompany } from '../support/company.js';
+import { addRelative, askToChange, MANAGER, setProfileFlow } from '../support/profile.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('the audit log', (server) => {

@@ -2,16 +2,14 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { MOST_RELATIVES_IN_SECTION } from '../../core/profile/rules.js';
 import { assertRefused } from '../support/client.js';
-import { decideItem, PASSWORD } from '../support/company.js';
+import { decideItem, findInQueue, PASSWORD, staffedCompany } from '../support/company.js';
 import {
   addRelative,
   ADMIN,
   askToChange,
-  findInQueue,
   MANAGER,
   SAMPLE_CONTACT,
   setProfileFlow,
-  staffedCompany,
   tryToDecide,
 } from '../support/profile.js';
 import { samplePdf } from '../support/samples.js';

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { staffedCompany } from './company.js';
 
 const METRES_PER_DEGREE = (6_371_000 * Math.PI) / 180;
 
@@ -30,8 +31,8 @@ export const MONDAY = '2027-03-01';
 
 /** A company with a team and Head Office, and ways for its employee to clock at a moment of `at`'s week. */
 export async function createWorkplace(server, settings) {
-  const company = await server.createCompany(settings);
-  const { manager, employee } = await company.hireTeam();
+  const company = await staffedCompany(server, settings);
+  const { employee } = company;
   const site = await company.admin.post('/sites', HEAD_OFFICE);
   const setTime = (moment) => server.setTime(moment.includes(' ') ? at(moment) : moment);
 
@@ -47,8 +48,6 @@ export async function createWorkplace(server, settings) {
 
   return {
     ...company,
-    manager,
-    employee,
     site,
     setTime,
     tryClock,

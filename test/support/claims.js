@@ -1,4 +1,4 @@
-import { decideItem } from './company.js';
+import { decideItem, staffedCompany } from './company.js';
 
 export const PROJECT = {
   key: 'project',
@@ -47,6 +47,6 @@ export async function approvedClaim({ employee, manager }, ...claim) {
 
 /** A company with a manager, their report and one template. */
 export async function claimsCompany(server, { template, ...settings } = {}) {
-  const company = await server.createCompany(settings);
-  return { ...company, ...(await company.hireTeam()), template: await addTemplate(company.admin, template) };
+  const company = await staffedCompany(server, settings);
+  return { ...company, template: await addTemplate(company.admin, template) };
 }

@@ -43,10 +43,19 @@ export async function createCompany(
   return { code, admin, hire, hireTeam };
 }
 
+/** A new company with `admin`, `manager` and `employee`. */
+export async function staffedCompany(server, settings) {
+  const company = await server.createCompany(settings);
+  return { ...company, ...(await company.hireTeam()) };
+}
+
+/** The step of an item that waits in this person's queue, if any. */
+export const findInQueue = async (person, item) =>
+  (await person.get('/approvals?limit=200')).items.find(({ itemId }) => itemId === item.id);
+
 /** Decides the step of an item that waits in this person's queue. */
 export async function decideItem(approver, itemId, decision = 'approved', remark = undefined) {
-  const { items } = await approver.get('/approvals?limit=200');
-  const step = items.find((item) => item.itemId === itemId);
+  const step = await findInQueue(approver, { id: itemId });
   if (!step) throw new Error(`The item is not in the queue of ${approver.fullName}.`);
   return approver.post(`/approvals/${step.id}/decision`, { decision, remark });
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { addDays } from '../../core/common/dates.js';
 import { openApplication } from '../../server/services.js';
+import { clockEvent } from './attendance.js';
 import { createCompanyWithCli, serveWithCli } from './cli.js';
 import { readAll } from './client.js';
 import { activate } from './company.js';
@@ -46,14 +47,7 @@ async function workOneRound({ person, noted }, { admin, leaveTypeId, templateId 
   await post(admin, `/approvals/${step.id}/decision`, { decision, remark: 'Seen' });
   noted.leave.push({ id: leave.id, status: decision, date });
 
-  const punch = {
-    id: randomUUID(),
-    type: round % 2 ? 'out' : 'in',
-    deviceTime: new Date().toISOString(),
-    lat: 1,
-    lng: 103,
-    accuracyM: 5,
-  };
+  const punch = clockEvent(round % 2 ? 'out' : 'in');
   noted.punches.push((await post(person, '/clock-events', punch)).id);
 }
 

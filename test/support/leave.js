@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { decideItem } from './company.js';
+import { decideItem, staffedCompany } from './company.js';
 
 /**
  * A company with a manager, their report, and a type "Annual" made from `type`. The calls act for that
@@ -7,9 +7,8 @@ import { decideItem } from './company.js';
  */
 export async function leaveScene(server, { type = { defaultDays: 10 }, now = '2027-02-01T01:00:00Z' } = {}) {
   await server.setTime(now);
-  const company = await server.createCompany();
-  const { admin } = company;
-  const { manager, employee } = await company.hireTeam();
+  const company = await staffedCompany(server);
+  const { admin, manager, employee } = company;
   await admin.patch(`/employees/${employee.id}`, { joinDate: '2020-01-06' });
   const addType = (fields) =>
     admin.post('/leave/types', { name: 'Annual', allowHalfDay: true, requiresAttachment: false, ...fields });
@@ -24,8 +23,6 @@ export async function leaveScene(server, { type = { defaultDays: 10 }, now = '20
 
   const scene = {
     ...company,
-    manager,
-    employee,
     annual,
     own,
     addType,

@@ -1,16 +1,10 @@
-import { decideItem } from './company.js';
+import { decideItem, findInQueue } from './company.js';
 
 export const MANAGER = { approverRule: 'direct_manager' };
 export const ADMIN = { approverRule: 'admin' };
 export const named = ({ id }) => ({ approverRule: 'person', approverId: id });
 
 export const SAMPLE_CONTACT = { name: 'Ana Novak', relationship: 'Sister', phone: '+65 6123 4567' };
-
-/** A new company with `admin`, `manager` and `employee`. */
-export async function staffedCompany(server) {
-  const company = await server.createCompany();
-  return { ...company, ...(await company.hireTeam()) };
-}
 
 export const tryToDecide = (person, step, body = { decision: 'approved' }) =>
   person.try.post(`/approvals/${step.id}/decision`, body);
@@ -26,10 +20,6 @@ export async function addRelative(person, approver, after = SAMPLE_CONTACT, sect
   const me = await person.get('/me');
   return (section === 'family' ? me.familyMembers : me.emergencyContacts).at(-1);
 }
-
-/** The step of an item that waits in this person's queue, if any. */
-export const findInQueue = async (person, item) =>
-  (await person.get('/approvals?limit=200')).items.find(({ itemId }) => itemId === item.id);
 
 /** The names of those among `people` who have the item in their queue. */
 export async function whoHolds(item, ...people) {

@@ -1,4 +1,4 @@
-// pdf.js is fetched from our own server when the first PDF opens. scripts/pdfAssets.js puts it there.
+// pdf.js is fetched from our own server when the first PDF opens. scripts/support/pdfAssets.js puts it there.
 import { version } from 'pdfjs-dist/package.json';
 import { readBytes } from './deviceFiles';
 

@@ -1,4 +1,5 @@
-import { ADMIN, askToChange, findInQueue, MANAGER, named, SAMPLE_CONTACT } from '../../support/profile.js';
+import { findInQueue } from '../../support/company.js';
+import { ADMIN, askToChange, MANAGER, named, SAMPLE_CONTACT } from '../../support/profile.js';
 
 export async function createRecords({ admin, manager, employee }) {
   await admin.put('/approval-flows/profile', { section: 'emergency', steps: [MANAGER] });

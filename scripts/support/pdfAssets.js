@@ -17,7 +17,7 @@ const ASSETS = [
 
 /** Puts pdf.js beside the web app, which loads it from there when a PDF is opened. */
 export async function copyPdfAssets(webAppDir) {
-  const manifest = createRequire(new URL('../app/', import.meta.url)).resolve('pdfjs-dist/package.json');
+  const manifest = createRequire(new URL('../../app/', import.meta.url)).resolve('pdfjs-dist/package.json');
   const source = path.dirname(manifest);
   const { version } = JSON.parse(await readFile(manifest, 'utf8'));
   const target = path.join(webAppDir, 'pdfjs', version);

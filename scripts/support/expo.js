@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
-export const APP_DIR = fileURLToPath(new URL('../app', import.meta.url));
+export const APP_DIR = fileURLToPath(new URL('../../app', import.meta.url));
 
 /** Runs Expo's command line in app/, offline, and resolves to what it printed. */
 export async function runExpo(args, env = {}) {
