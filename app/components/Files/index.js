@@ -3,5 +3,4 @@ export { default as DocumentViewer } from './DocumentViewer';
 export { default as ExportButton } from './ExportButton';
 export { default as FilePreview } from './FilePreview';
 export { default as FileThumbnail } from './FileThumbnail';
-export { default as FileViewer } from './FileViewer';
 export { default as PickingError } from './PickingError';

@@ -25,7 +25,6 @@ export { default as MoveButtons } from './MoveButtons';
 export { default as MultiChoiceField } from './MultiChoiceField';
 export { default as NameTitle } from './NameTitle';
 export { default as NumberField } from './NumberField';
-export { default as OfflineBanner } from './OfflineBanner';
 export { default as Overlays } from './Overlays';
 export { default as Pager } from './Pager';
 export { default as PeriodChips } from './PeriodChips';
