@@ -4,12 +4,13 @@ import { localDate } from '../company/zone.js';
 import { namedPerson } from './balances.js';
 import { saveEntitlements } from './entitlements.js';
 import { listLeaveTypes, listStaff, readLedgers, staffPages } from './ledger.js';
+import { takesDays } from './rules/days.js';
 import { describeOverdraft } from './rules/wording.js';
 import { planYearEnd } from './rules/yearEnd.js';
 
 async function typesToClose(ctx, year) {
   if (year > yearOf(ctx.today)) throw invalid({ year: `${year} has not begun, so it cannot be closed.` });
-  return (await listLeaveTypes(ctx)).filter((type) => type.active && !type.unlimited);
+  return (await listLeaveTypes(ctx)).filter(takesDays);
 }
 
 const yearAdded = ({ company }, { createdAt }) => yearOf(localDate(company.timezone, Date.parse(createdAt)));

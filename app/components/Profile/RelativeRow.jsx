@@ -1,12 +1,10 @@
 import { SECTION_FIELDS } from '../../../core/profile/rules';
+import { dotted } from '../../utils/format';
 import { showField } from '../../utils/profile';
 import { Avatar, ListRow } from '../common';
 
 export const describeRelative = (section, row) =>
-  SECTION_FIELDS[section]
-    .filter((field) => field !== 'name' && row[field])
-    .map((field) => showField(section, field, row[field]))
-    .join(' · ');
+  dotted(SECTION_FIELDS[section].map((field) => field !== 'name' && showField(section, field, row[field])));
 
 export default function RelativeRow({ section, row, ...rest }) {
   return (

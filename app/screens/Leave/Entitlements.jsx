@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { takesDays } from '../../../core/leave/rules/days';
 import { Button, Grid, itemsOf, QueryList, Screen, SearchField } from '../../components/common';
 import EntitlementRow from '../../components/Leave/EntitlementRow';
 import EntitlementSheet from '../../components/Leave/EntitlementSheet';
@@ -16,7 +17,7 @@ export default function Entitlements() {
   const [isGranting, setGranting] = useState(false);
   const query = useEntitlementsInfiniteQuery({ year, search: useDebounced(search) });
   const { data: types } = useLeaveTypesQuery();
-  const grantable = itemsOf(types).filter(({ active, unlimited }) => active && !unlimited);
+  const grantable = itemsOf(types).filter(takesDays);
 
   if (types?.length === 0) {
     return (

@@ -21,3 +21,6 @@ export function prorate(days, joinDate, year) {
   const daysFrom = (date) => daysBetween(date, lastDayOf(year)) + 1;
   return Math.min(days, Math.round((2 * days * daysFrom(joinDate)) / daysFrom(firstDayOf(year))) / 2);
 }
+
+/** Whether days can be granted in a type, or carried over. */
+export const takesDays = ({ active, unlimited }) => active && !unlimited;

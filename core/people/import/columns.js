@@ -1,5 +1,6 @@
 import { invalid } from '../../common/errors.js';
 import { LIMITS } from '../../common/limits.js';
+import { takesDays } from '../../leave/rules/days.js';
 import { fold } from '../words.js';
 
 /** A header is looked for among this many rows that are not empty. */
@@ -88,8 +89,6 @@ function leaveMeaningOf(title, leaveTypes) {
   if (matches.length > 1) throw invalid({ file: `The column "${title}" fits more than one leave type.` });
   return matches[0] && { field: matches[0].id, leaveType: matches[0], rank: exact.length > 0 ? 0 : 1 };
 }
-
-const takesDays = ({ active, unlimited }) => active && !unlimited;
 
 export const templateHeader = (leaveTypes) => [
   ...Object.values(TEMPLATE_TITLES),
