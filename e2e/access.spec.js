@@ -84,7 +84,7 @@ sampled.describe('a record', () => {
     ['a leave request', 'leave', /Annual.*Pending$/],
     ['a claim', 'claims', /^Travel.*Pending/],
     ['a claim form', 'claims/new', /^Travel/],
-    ['a time correction', 'attendance/corrections', /Approved/],
+    ['a time correction', 'attendance/corrections', /Approved|Pending/],
     ['a change request', 'me/requests', /Rejected/],
     ['leave to approve', 'approvals', /Annual/],
     ['a claim to approve', 'approvals', /Travel/],

@@ -171,3 +171,23 @@ test('an admin reads the audit log by person and kind', async ({ page, company }
   await expect(page.getByText('Asked for a profile change')).toBeVisible();
   await expect(page.getByText('Phone: 555 0103')).toBeHidden();
 });
+
+test('a toast shows above an open sheet, and outlasts it', async ({ page, company }) => {
+  const { employee } = await company.hireTeam();
+  await employee.post('/profile-changes', { section: 'particulars', after: { phone: '+65 5550 0100' } });
+  await signIn(page, company.admin, 'approvals');
+  await page.getByRole('button', { name: /Eli Novak/ }).click();
+  await page.getByRole('button', { name: 'Reject', exact: true }).click();
+  await page.getByLabel('Remark', { exact: true }).fill('Not your number');
+  await page.route('**/decision', () => {});
+  await page.getByRole('button', { name: 'Reject request' }).click();
+  const retry = { name: /^(Retry|Try again)$/ };
+  await expect(page.getByRole('dialog').getByRole('alert').getByRole('button', retry)).toBeVisible({
+    timeout: 40_000,
+  });
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.getByRole('button', { name: 'Reject request' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('alert')).toContainText('Rejected');
+});

@@ -12,7 +12,9 @@ export default function ClaimTotal({ editor: { form, total, currency }, note }) 
           </Text>
         )}
       </Stack>
-      <Text variant="title">{formatMoney(total, currency)}</Text>
+      <Text variant="title" maxFontSizeMultiplier={1.5} style={{ flexShrink: 0 }}>
+        {formatMoney(total, currency)}
+      </Text>
     </Row>
   );
 }

@@ -6,12 +6,15 @@ import useTheme from '../../hooks/useTheme';
 import { TABS, useDirectory } from '../../navigation/directory';
 import navigationRef from '../../navigation/navigationRef';
 import { visitTab } from '../../navigation/tabAwareRouter';
-import { Avatar, Badge, Divider, Icon, Row, Stack, Text, Touchable } from '../common';
+import { Avatar, Badge, Divider, Icon, Row, Stack, Text, Touchable, useTextScale } from '../common';
 import Logo from '../Logo';
 import useWaiting from './useWaiting';
 
+const RAIL_WIDTH = 240;
+const MOST_GROWTH = 1.25;
+
 const styles = StyleSheet.create({
-  rail: { width: 240, borderEndWidth: 1 },
+  rail: { borderEndWidth: 1 },
   content: { flexGrow: 1, padding: SPACING.md, gap: SPACING.md },
   item: {
     flexDirection: 'row',
@@ -57,6 +60,7 @@ function RailItem({ entry, active, onPress, ...aria }) {
 }
 
 export default function SideRail({ state }) {
+  const width = RAIL_WIDTH * Math.min(useTextScale(), MOST_GROWTH);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { employee, company } = useSession();
@@ -69,6 +73,7 @@ export default function SideRail({ state }) {
       role="navigation"
       style={[
         styles.rail,
+        { width },
         {
           backgroundColor: colors.card,
           borderColor: colors.border,

@@ -1,15 +1,18 @@
 import { actionOf, compareFields } from '../../../core/profile/rules';
 import { RADIUS, SPACING } from '../../constants';
+import useLayout from '../../hooks/useLayout';
 import useTheme from '../../hooks/useTheme';
 import { FIELD_LABELS, showField } from '../../utils/profile';
-import { Card, DetailRow, Icon, Row, Stack, Text } from '../common';
+import { Card, DetailRow, Icon, Row, Stack, Text, useTextScale } from '../common';
 
-const BOX = { flex: 1, borderRadius: RADIUS.md, borderWidth: 1, padding: SPACING.md };
+// On a narrower screen, or with larger text, words would break inside two boxes side by side.
+const SIDE_BY_SIDE_WIDTH = 300;
+const BOX = { borderRadius: RADIUS.md, borderWidth: 1, padding: SPACING.md };
 
-function Value({ caption, tone, children }) {
+function Value({ caption, tone, grow, children }) {
   const { tint, border } = useTheme().tone(tone);
   return (
-    <Stack gap="xxs" style={[BOX, { backgroundColor: tint, borderColor: border }]}>
+    <Stack grow={grow} gap="xxs" style={[BOX, { backgroundColor: tint, borderColor: border }]}>
       <Text variant="caption" tone={tone}>
         {caption}
       </Text>
@@ -26,6 +29,8 @@ function Value({ caption, tone, children }) {
 
 // The fields that a request changes: before and after side by side, or the whole row that it adds or removes.
 export default function Comparison({ change }) {
+  const isSideBySide = useLayout().width / useTextScale() >= SIDE_BY_SIDE_WIDTH;
+  const Pair = isSideBySide ? Row : Stack;
   const action = actionOf(change);
   const lines = compareFields(change);
   const show = (field, value) => showField(change.section, field, value);
@@ -48,21 +53,24 @@ export default function Comparison({ change }) {
       {lines.map(({ field, before, current, after, hasMoved }) => (
         <Stack key={field} gap="sm">
           <Text variant="strong">{FIELD_LABELS[field]}</Text>
-          <Row gap="xs" align="stretch">
-            <Value caption="Before" tone="neutral">
+          <Pair gap="xs" align="stretch">
+            <Value caption="Before" tone="neutral" grow={isSideBySide}>
               {show(field, before)}
             </Value>
-            <Icon name="arrow-forward" size="sm" tone="secondary" style={{ alignSelf: 'center' }} />
-            <Value caption="Asked for" tone="info">
+            <Icon
+              name={isSideBySide ? 'arrow-forward' : 'arrow-down'}
+              size="sm"
+              tone="secondary"
+              style={{ alignSelf: 'center' }}
+            />
+            <Value caption="Asked for" tone="info" grow={isSideBySide}>
               {show(field, after)}
             </Value>
-          </Row>
+          </Pair>
           {hasMoved && (
-            <Row>
-              <Value caption="On record now, changed since this was asked" tone="warning">
-                {show(field, current)}
-              </Value>
-            </Row>
+            <Value caption="On record now, changed since this was asked" tone="warning">
+              {show(field, current)}
+            </Value>
           )}
         </Stack>
       ))}

@@ -12,7 +12,12 @@ export default function Badge({ count, tone = 'accent', style }) {
   if (!count) return null;
   return (
     <View style={[BUBBLE, { backgroundColor: theme.tone(tone).text }, style]}>
-      <Text variant="caption" align="center" style={{ color: theme.colors.onButton, fontWeight: '700' }}>
+      <Text
+        variant="caption"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+        style={{ color: theme.colors.onButton, fontWeight: '700' }}
+      >
         {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
       </Text>
     </View>

@@ -51,3 +51,4 @@ export { default as Touchable } from './Touchable';
 export { default as WeekdaysField } from './WeekdaysField';
 export { itemsOf } from './queryData';
 export { default as useField } from './useField';
+export { default as useTextScale } from './useTextScale';
