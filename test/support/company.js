@@ -26,6 +26,11 @@ export async function createCompany(
   const adminEmail = emailOf('Ada Lim');
   const details = { code, name: 'Acme', timezone, currency, adminName: 'Ada Lim', adminEmail };
   const admin = await activate(url, code, adminEmail, await addCompany(application, details));
+  return companyOf(url, admin);
+}
+
+export function companyOf(url, admin) {
+  const code = admin.companyCode;
   let hired = 0;
 
   async function hire(fields = {}) {
