@@ -21,15 +21,13 @@ function toFullRecord(row) {
   return employee;
 }
 
-const fullList = (narrow, order) => searchableList((query) => narrow(inFull(query)), toFullRecord, order);
+const fullList = (narrow) => searchableList((query) => narrow(inFull(query)), toFullRecord);
 
-const FULL_LISTS = {
-  all: fullList(everyone),
-  current: fullList(working),
-  left: fullList(leavers, { newestFirst: true }),
-};
+const FULL_LISTS = { all: fullList(everyone), current: fullList(working), left: fullList(leavers) };
 
-export const listEmployees = (ctx, query) => FULL_LISTS[query.status ?? 'all'](ctx, query);
+// Leavers are few among many, and only their own index, which is by age, finds them quickly.
+export const listEmployees = (ctx, { status = 'all', order, ...query }) =>
+  FULL_LISTS[status](ctx, { ...query, newestFirst: order !== 'name' || status === 'left' });
 
 const selectInFull = preparedOne((db, p) =>
   inFull(db.selectFrom('employees'))

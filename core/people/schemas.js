@@ -46,7 +46,11 @@ export const newEmployeeSchema = employeeChangesSchema.shape({
   email: email().required(),
 });
 
-export const employeeListQuery = pageQuery({ search: text(), status: choice(['current', 'left']) });
+export const employeeListQuery = pageQuery({
+  search: text(),
+  status: choice(['current', 'left']),
+  order: choice(['name']),
+});
 
 export const peopleQuery = pageQuery({ search: text(), includeLeavers: flag(), approversOnly: flag() });
 

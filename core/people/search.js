@@ -70,17 +70,16 @@ const fetchMatches = (shape, otherTermCount) =>
 /**
  * A list of the company's people, to be called with a query of `search`, `limit`, `cursor` and any slots.
  * `shape(query, slots)` selects from and narrows a query over `employees`.
- * Without a search it is in name order, and with one in word order.
- * A list of few people among many is `newestFirst` instead, so that its own index serves it.
+ * With a search it is in word order. Without one it is in name order, unless the query says `newestFirst`.
  */
-export function searchableList(shape, toItem = (row) => row, { newestFirst = false } = {}) {
+export function searchableList(shape, toItem = (row) => row) {
   const listNewest = pagedList(
     (db, p) => shape(db.selectFrom('employees').where('employees.companyId', '=', p.companyId), p),
     { toItem, idColumn: 'employees.id' },
   );
   const fetchers = Array.from({ length: MOST_TERMS }, (_, count) => fetchMatches(shape, count));
 
-  return async (ctx, { search, limit = DEFAULT_PAGE_SIZE, cursor, ...slots }) => {
+  return async (ctx, { search, limit = DEFAULT_PAGE_SIZE, cursor, newestFirst, ...slots }) => {
     const companyId = ctx.company.id;
     if (!search && newestFirst) return listNewest(ctx, { ...slots, companyId, limit, cursor });
     const [term, ...others] = search ? termsOf(search).slice(0, MOST_TERMS) : [NAME_MARK];

@@ -50,10 +50,10 @@ describeOnEachDatabase('API conventions', (server) => {
     assert.equal(await auditRows(), before + 1);
   });
 
-  it('pages a list', async () => {
+  it('pages a list, newest first', async () => {
     const { admin } = await server.createCompany();
     const ids = [admin.id];
-    for (const number of [1, 2, 3]) ids.push((await admin.post('/employees', person(number))).id);
+    for (const number of [1, 2, 3]) ids.unshift((await admin.post('/employees', person(number))).id);
     const first = await admin.get('/employees?limit=2');
     const second = await admin.get(`/employees?limit=2&cursor=${encodeURIComponent(first.nextCursor)}`);
     assert.deepEqual(

@@ -44,8 +44,10 @@ describeOnEachDatabase('finding people', (server) => {
     const { id } = await hire({ fullName: 'Bo Chen', role: 'approver' });
     await admin.patch(`/employees/${id}`, { fullName: 'Wen Chen' });
     const namesOf = ({ items }) => items.map(({ fullName }) => fullName);
-    const first = await admin.get('/employees?limit=3');
-    const rest = await admin.get(`/employees?${new URLSearchParams({ cursor: first.nextCursor })}`);
+    const first = await admin.get('/employees?order=name&limit=3');
+    const rest = await admin.get(
+      `/employees?${new URLSearchParams({ order: 'name', cursor: first.nextCursor })}`,
+    );
     assert.deepEqual(namesOf(first), ['Ada Lim', 'Al Bo', 'Alba Li']);
     assert.deepEqual(namesOf(rest), ['élan Roy', 'Eli Novak', 'Wen Chen', 'Zoe Ray']);
     assert.deepEqual(namesOf(await admin.get('/people?approversOnly=true')), ['Ada Lim', 'Wen Chen']);

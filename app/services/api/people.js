@@ -30,7 +30,11 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     searchPeople: pagedList(build, '/people', IN_MEMORY),
-    employees: pagedList(build, '/employees', IN_MEMORY),
+    employees: pagedList(
+      build,
+      (query) => ({ url: '/employees', params: { ...query, order: 'name' } }),
+      IN_MEMORY,
+    ),
     employee: build.query({ query: (id) => `/employees/${id}`, ...IN_MEMORY }),
     leaverReview: build.query({
       query: ({ id, endDate }) => ({ url: `/employees/${id}/leaver-review`, params: { endDate } }),
