@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { seedSampleCompany } from '../scripts/demo/run.js';
 import { startTestServer } from '../test/support/server.js';
+import { button } from './support/controls.js';
 import { DESKTOP, expect, expectAccessible, PHONE, signIn, test } from './support/fixtures.js';
 import { expectTabReachesAll, tabTo } from './support/keyboard.js';
 import { doubleTextSize, expectNothingClipped } from './support/layout.js';
@@ -15,8 +16,6 @@ const PATHS = readdirSync(ROUTES)
   .flatMap((file) => [...readFileSync(new URL(file, ROUTES), 'utf8').matchAll(/\bpath: '(.*?)'/g)])
   .map(([, path]) => path.replace(':section', 'particulars').replace(':module', 'profile'))
   .filter((path) => !NEEDS_ID.test(path));
-
-const button = (page, name) => page.getByRole('button', { name }).last();
 
 async function expectLoaded(page) {
   await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
@@ -93,7 +92,7 @@ sampled.describe('a record', () => {
   for (const [title, list, row] of RECORDS) {
     sampled(title, async ({ page, sample }) => {
       await signIn(page, visitorOf(list, sample), list);
-      await button(page, row).click();
+      await button(page, row).last().click();
       await expect(page).not.toHaveURL(`/app/${list}`);
       const address = page.url();
       await checkScreen(page, () => page.goto(address));
@@ -138,7 +137,7 @@ test('leave is asked for and rejected by keyboard alone', async ({ page, company
   await typeSignIn(employee);
   await press(button(page, 'Take leave'));
   await press(button(page, 'Next month'));
-  const monday = page.getByRole('button', { name: /^Monday/ }).first();
+  const monday = button(page, /^Monday/).first();
   await press(monday, 'Space');
   await press(button(page, 'Submit'));
   await expect(page.getByText('Waiting for Mei Tan')).toBeVisible();
@@ -150,7 +149,7 @@ test('leave is asked for and rejected by keyboard alone', async ({ page, company
   await typeSignIn(manager);
   await press(button(page, /^1 request to approve/));
   await press(button(page, /Eli Novak/));
-  const reject = page.getByRole('button', { name: 'Reject', exact: true });
+  const reject = button(page, 'Reject');
   await press(reject);
   await expect(page.getByLabel('Remark', { exact: true })).toBeFocused();
   await page.keyboard.press('Escape');
@@ -166,7 +165,9 @@ sampled("the browser's Back closes the file viewer, and then leaves the screen",
   await signIn(page, sample.employee, 'claims');
   await button(page, /^Travel.*Pending/).click();
   for (const close of [() => page.goBack(), () => button(page, 'Close').click()]) {
-    await button(page, /^Open Receipt/i).click();
+    await button(page, /^Open Receipt/i)
+      .first()
+      .click();
     await expect(page.getByRole('dialog')).toBeVisible();
     await close();
     await expect(page.getByRole('dialog')).toHaveCount(0);
