@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { operations } from '../../core/operations.js';
+import { clockEvent } from '../../test/support/attendance.js';
+import { createClient } from '../../test/support/client.js';
+import { createCompany, decideItem } from '../../test/support/company.js';
+import { eventually } from '../../test/support/eventually.js';
+import { addRelative, SAMPLE_CONTACT } from '../../test/support/profile.js';
+import { samplePhoto } from '../../test/support/samples.js';
+import { createFullCompany, readEveryTable, routeOf, send } from '../../test/support/walk.js';
+
+/** What the walk's examples leave out. */
+async function addTheRest({ admin, manager, employee, code }, anonymous) {
+  const particulars = { address: '12 Rue d’Été\n東京', dateOfBirth: '1991-08-14', nationalId: 'S0000417D' };
+  await admin.patch(`/employees/${employee.id}`, { ...particulars, employeeNumber: 'E1' });
+  await admin.patch(`/employees/${employee.id}`, { employeeNumber: 'E101' });
+  await addRelative(employee, manager, SAMPLE_CONTACT);
+  await decideItem(manager, (await employee.get('/leave/requests?status=pending')).items[0].id);
+  const { fileId } = await manager.upload(await samplePhoto());
+  await manager.post('/clock-events', clockEvent('in', { photoFileId: fileId }));
+  await admin.post(
+    '/holidays',
+    { date: '2030-01-01', name: 'New Year' },
+    { 'idempotency-key': randomUUID() },
+  );
+  await anonymous.try.post('/auth/sign-in', {
+    companyCode: code,
+    email: 'nobody@example.com',
+    password: 'wrong',
+  });
+}
+
+/** Writes through the API until every table has a row. Answers the company, with the walk's examples. */
+export async function fillEveryTable(running) {
+  const anonymous = createClient(running.url);
+  const company = await createFullCompany({
+    anonymous,
+    createCompany: () => createCompany(running, { code: 'acme' }),
+  });
+  for (const operation of operations.filter(({ method }) => !['GET', 'DELETE'].includes(method))) {
+    const example = company.examples[routeOf(operation)];
+    if (!example) continue;
+    const { status } = await send(example.as, operation, example);
+    if (status >= 300) throw new Error(`${routeOf(operation)} gave ${status}.`);
+  }
+  await addTheRest(company, anonymous);
+  await eventually(async () =>
+    assert.ok((await company.admin.get('/pay-batches')).items.every(({ status }) => status !== 'reading')),
+  );
+
+  const tables = await readEveryTable(running.application.reading().db);
+  const empty = Object.keys(tables).filter((table) => tables[table].length === 0);
+  if (empty.length > 0)
+    throw new Error(`Add a row to these tables in scripts/formats/fill.js: ${empty.join(', ')}.`);
+  return { ...company, fileIds: tables.files.map(({ id }) => id) };
+}

@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { after, before, describe, it } from 'node:test';
+import { gunzipSync } from 'node:zlib';
+import { restoreBackup } from '../../server/backup/restore.js';
+import { createClient } from '../support/client.js';
+import { createStorage, DATABASES } from '../support/storage.js';
+import {
+  digestOfLinked,
+  digestOfStored,
+  FIXTURES,
+  partsIn,
+  serveAt,
+  unpackFolder,
+} from '../support/storedFormats.js';
+
+const isObject = (value) => value !== null && typeof value === 'object';
+
+/** An answer without the keys that later releases have added. Lists keep their length. */
+function asRecorded(answer, recorded) {
+  if (!isObject(answer) || !isObject(recorded)) return answer;
+  if (Array.isArray(answer)) return answer.map((item, index) => asRecorded(item, recorded[index]));
+  return Object.fromEntries(
+    Object.keys(recorded).map((key) => [key, asRecorded(answer[key], recorded[key])]),
+  );
+}
+
+/** The tests run in the order of the recording, since the later ones write. */
+function describeOpening(title, { moment, people, answers, downloads, files }, database, load) {
+  describe(title, () => {
+    let storage;
+    let running;
+    const as = (role) => createClient(running.url, people[role].token);
+
+    before(async () => {
+      storage = await createStorage(database);
+      await load(storage);
+      running = await serveAt(moment, storage);
+    });
+    after(async () => {
+      await running?.stop();
+      await storage.remove();
+    });
+
+    it('answers every recorded value to the people who were signed in', async () => {
+      for (const { role, path, body } of answers) {
+        const answer = asRecorded(await as(role).get(path), body);
+        assert.deepEqual({ role, path, body: answer }, { role, path, body });
+      }
+    });
+
+    it('has the bytes of every file', async () => {
+      for (const [id, sha256] of Object.entries(files))
+        assert.equal(await digestOfStored(running, id), sha256, id);
+      for (const { role, path, sha256 } of downloads)
+        assert.equal(await digestOfLinked(as(role), path), sha256, path);
+    });
+
+    it('takes the stored passwords', async () => {
+      for (const { account } of Object.values(people)) {
+        const { employee } = await createClient(running.url).post('/auth/sign-in', account);
+        assert.equal(employee.email, account.email);
+      }
+    });
+
+    it('lets each kind of waiting item be decided', async () => {
+      const manager = as('manager');
+      const waiting = async () => (await manager.get('/approvals?limit=200')).items;
+      const steps = new Map((await waiting()).map(({ itemType, id }) => [itemType, id]));
+      assert.ok(steps.size >= 4, `Only these wait: ${[...steps.keys()]}`);
+      for (const id of steps.values()) {
+        await manager.post(`/approvals/${id}/decision`, { decision: 'approved' });
+        assert.ok((await waiting()).every((step) => step.id !== id));
+      }
+    });
+  });
+}
+
+for (const format of readdirSync(FIXTURES).filter((name) => name.startsWith('format-'))) {
+  const parts = partsIn(join(FIXTURES, format));
+  const record = JSON.parse(gunzipSync(readFileSync(parts.record)));
+  describeOpening(`a data folder of ${format}`, record, 'sqlite', ({ data }) =>
+    unpackFolder(parts.folder, data),
+  );
+  for (const database of DATABASES) {
+    describeOpening(`a backup of ${format} (${database})`, record, database, (storage) =>
+      restoreBackup(parts.backup, storage),
+    );
+  }
+}
