@@ -5,7 +5,7 @@ import { after, before, describe, it } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import { restoreBackup } from '../../server/backup/restore.js';
 import { createClient } from '../support/client.js';
-import { createStorage, DATABASES } from '../support/storage.js';
+import { createStorage, DATABASES, storageFor } from '../support/storage.js';
 import {
   digestOfLinked,
   digestOfStored,
@@ -26,6 +26,13 @@ function asRecorded(answer, recorded) {
   );
 }
 
+async function columnsOf({ application }) {
+  const tables = await application.reading().db.introspection.getTables();
+  return tables
+    .flatMap((table) => table.columns.map(({ name, dataType }) => `${table.name}.${name} ${dataType}`))
+    .sort();
+}
+
 /** The tests run in the order of the recording, since the later ones write. */
 function describeOpening(title, { moment, people, answers, downloads, files }, database, load) {
   describe(title, () => {
@@ -41,6 +48,11 @@ function describeOpening(title, { moment, people, answers, downloads, files }, d
     after(async () => {
       await running?.stop();
       await storage.remove();
+    });
+
+    it('ends with the columns of a new installation', async (test) => {
+      const fresh = await serveAt(moment, await storageFor(test, database));
+      assert.deepEqual(await columnsOf(running), await columnsOf(fresh).finally(fresh.stop));
     });
 
     it('answers every recorded value to the people who were signed in', async () => {
