@@ -55,25 +55,22 @@ const reported = (db, p) => staff(db, p).where((eb) => isReported(eb, p));
 
 const asFlag = (eb, condition) => eb.case().when(condition).then(1).else(0).end();
 
-const listOf = (isListed, order) =>
-  searchableList(
-    (query, p) =>
-      query
-        .where((eb) => isListed(eb, p))
-        .select([...PERSON_COLUMNS, 'active', 'documentsOnly'])
-        .select((eb) => [
-          asFlag(eb, hasConsented(eb)).as('consented'),
-          asFlag(eb, IS_IN_GROUP.paper(eb, p)).as('needsPaper'),
-        ]),
-    undefined,
-    order,
+const listOf = (isListed) =>
+  searchableList((query, p) =>
+    query
+      .where((eb) => isListed(eb, p))
+      .select([...PERSON_COLUMNS, 'active', 'documentsOnly'])
+      .select((eb) => [
+        asFlag(eb, hasConsented(eb)).as('consented'),
+        asFlag(eb, IS_IN_GROUP.paper(eb, p)).as('needsPaper'),
+      ]),
   );
 
 const listGroup = (group) => listOf((eb, p) => eb.and([isReported(eb, p), IS_IN_GROUP[group](eb, p)]));
 
 const LISTS = {
   everyone: listOf(isReported),
-  onePerson: listOf((eb, p) => eb('id', '=', p.employeeId), { newestFirst: true }),
+  onePerson: listOf((eb, p) => eb('id', '=', p.employeeId)),
   ...Object.fromEntries(DELIVERY_GROUPS.map((group) => [group, listGroup(group)])),
 };
 
@@ -97,7 +94,8 @@ export async function slotsOf(ctx, query) {
 
 export async function listDeliveries(ctx, query) {
   const list = query.employeeId ? LISTS.onePerson : LISTS[query.show ?? 'everyone'];
-  const page = await list(ctx, await slotsOf(ctx, query));
+  // One person is found by their id, not by walking the names.
+  const page = await list(ctx, { ...(await slotsOf(ctx, query)), newestFirst: Boolean(query.employeeId) });
   const documents = new Map(page.items.map(({ id }) => [id, []]));
   const rows = await forIds(ctx, [...documents.keys()], (ids) =>
     ctx.db

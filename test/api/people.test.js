@@ -32,8 +32,8 @@ describeOnEachDatabase('employees', (server) => {
     const expected = { ...fields, nationalIdMasked: '••••543Z', approverName: 'Ada Lim', activated: false };
     assertHas(await admin.get(`/employees/${id}`), expected);
     const { items } = await admin.get('/employees');
-    assertHas(items[1], expected);
-    assertHas(items[0], { id: admin.id, activated: true, approverName: null });
+    assertHas(items[0], expected);
+    assertHas(items[1], { id: admin.id, activated: true, approverName: null });
     assert.doesNotMatch(JSON.stringify(await readEveryTable(server.db)), /9876543/);
   });
 

@@ -7,6 +7,7 @@ import { clockEvent } from './attendance.js';
 import { createCompanyWithCli, serveWithCli } from './cli.js';
 import { readAll } from './client.js';
 import { activate } from './company.js';
+import { eventually } from './eventually.js';
 import { createStorage } from './storage.js';
 
 const WORKERS = 6;
@@ -130,6 +131,7 @@ export async function runCrashDrill({ kills, database, postgresUrl }) {
   let server = await serveWithCli(storage);
   try {
     const company = await setUp(storage, server.url);
+    const roundsBegun = () => company.workers.reduce((sum, { noted }) => sum + noted.files.length, 0);
     let isRunning = true;
     const working = Promise.allSettled(
       company.workers.map(async (worker) => {
@@ -137,7 +139,10 @@ export async function runCrashDrill({ kills, database, postgresUrl }) {
       }),
     );
     for (let kill = 0; kill < kills; kill += 1) {
-      await setTimeout(100 + ((kill * 37) % 200));
+      // Each kill falls at another moment, on a server that is warm and busy however slow the machine.
+      const before = roundsBegun();
+      await eventually(() => assert.ok(roundsBegun() > before + WORKERS));
+      await setTimeout((kill * 37) % 100);
       await server.stop('SIGKILL');
       server = await serveWithCli(storage, '--port', new URL(server.url).port);
     }
@@ -147,7 +152,7 @@ export async function runCrashDrill({ kills, database, postgresUrl }) {
       [],
     );
 
-    const rounds = company.workers.reduce((sum, { noted }) => sum + noted.files.length, 0);
+    const rounds = roundsBegun();
     const waitingIds = new Set((await readAll(company.admin, '/approvals')).map(({ itemId }) => itemId));
     assert.equal(waitingIds.size, rounds);
     for (const worker of company.workers) await verifyWorker(worker, waitingIds);
