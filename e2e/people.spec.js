@@ -34,7 +34,7 @@ test('an admin adds a person, whose invite link opens activation filled in', asy
   await button(page, 'Add employee').click();
   await expect(page.getByRole('img', { name: 'QR code of the invite link' })).toBeVisible();
   await expectAccessible(page);
-  const [, stored] = (await admin.get('/employees')).items;
+  const [stored] = (await admin.get('/employees')).items;
   expect(stored).toMatchObject({ approverId: admin.id, siteIds: [site.id], workdays: [1, 2, 3, 4] });
 
   await button(page, 'Copy link').click();
@@ -116,7 +116,7 @@ test('an import shows its errors by row, and asks how dates are meant', async ({
   await button(page, 'Import 1 person').click();
   await expect(shown(page, /^1 added/)).toBeVisible();
   await expectAccessible(page);
-  expect((await company.admin.get('/employees')).items[1].joinDate).toBe('2020-03-04');
+  expect((await company.admin.get('/employees')).items[0].joinDate).toBe('2020-03-04');
 
   await button(page, 'Invite them').click();
   await expect(button(page, 'Export 1 code')).toBeVisible();

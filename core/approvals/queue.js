@@ -1,20 +1,12 @@
 // What waits: for the caller, and for anyone in the company.
 import { notFound } from '../common/errors.js';
-import { DEFAULT_PAGE_SIZE, pagedList, rowLimit, toPage } from '../database/paging.js';
-import { prepared } from '../database/prepared.js';
+import { pagedList } from '../database/paging.js';
 import { openDirectory } from './directory.js';
 import { holdsToday, stepIdOf } from './rules/steps.js';
 import { requireStep } from './store.js';
 import { canSeeItem, readTrail, showStep } from './trail.js';
 
-/** `pagedList`, from the other end. */
-function oldestFirst(build, { idColumn }) {
-  const fetch = prepared((db, p) =>
-    build(db, p).where(idColumn, '>', p.cursor).orderBy(idColumn).limit(rowLimit(p.limit)),
-  );
-  return async (ctx, { limit = DEFAULT_PAGE_SIZE, cursor = '', ...values }) =>
-    toPage(await fetch(ctx, { ...values, cursor, limit: limit + 1 }), limit);
-}
+const oldestFirst = (build, options) => pagedList(build, { ...options, oldestFirst: true });
 
 /** The entries in one approver's queue today. */
 export const queueOf = (db, p) =>

@@ -18,15 +18,19 @@ export function toPage(rows, limit, toItem = (row) => row, cursorOf = (row) => r
   };
 }
 
+const NEWEST_FIRST = { comparison: '<', direction: 'desc', start: BEFORE_NEWEST };
+const OLDEST_FIRST = { comparison: '>', direction: 'asc', start: '' };
+
 /**
- * A prepared list, newest first. Call it as `list(ctx, { ...query, ...slots })`.
+ * A prepared list, newest first unless told otherwise. Call it as `list(ctx, { ...query, ...slots })`.
  * `idColumn` must be selected as `id`, and come last in the index that serves the filter.
  */
-export function pagedList(build, { toItem, idColumn = 'id' } = {}) {
+export function pagedList(build, { toItem, idColumn = 'id', oldestFirst = false } = {}) {
+  const { comparison, direction, start } = oldestFirst ? OLDEST_FIRST : NEWEST_FIRST;
   const fetch = prepared((db, p) =>
-    build(db, p).where(idColumn, '<', p.cursor).orderBy(idColumn, 'desc').limit(rowLimit(p.limit)),
+    build(db, p).where(idColumn, comparison, p.cursor).orderBy(idColumn, direction).limit(rowLimit(p.limit)),
   );
-  return async (ctx, { limit = DEFAULT_PAGE_SIZE, cursor = BEFORE_NEWEST, ...values }) =>
+  return async (ctx, { limit = DEFAULT_PAGE_SIZE, cursor = start, ...values }) =>
     toPage(await fetch(ctx, { ...values, cursor, limit: limit + 1 }), limit, toItem);
 }
 

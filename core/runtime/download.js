@@ -13,7 +13,7 @@ const FORMULA_START = /^[=+\-@\t\r]/;
 const toLines = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA_START })}\r\n`;
 
 /** CSV that Excel reads as UTF-8. `batches` yields lists of rows; give figures that can be negative as numbers. */
-export async function* csvContent(header, batches) {
+async function* csvContent(header, batches) {
   yield Papa.BYTE_ORDER_MARK + toLines([header]);
   for await (const rows of batches) {
     if (rows.length > 0) yield toLines(rows);

@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { startTestServer } from '../../test/support/server.js';
 
 export { expect };
-export { DESKTOP, expectAccessible, PHONE, saveScreenshots } from './screens.js';
+export { DESKTOP, expectAccessible, PHONE } from './screens.js';
 
 /** Collects what must never happen in a page: a request to another host, a blocked resource, a crash. */
 function watch(context, faults) {

@@ -1,5 +1,3 @@
-import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
 
@@ -36,20 +34,6 @@ async function inSize(page, size, work) {
   await work();
   await page.setViewportSize(original);
   await settled(page);
-}
-
-/** Saves the screen at both widths, light and dark, as NAME-WIDTH-SCHEME.png. */
-export async function saveScreenshots(page, folder, name) {
-  await mkdir(folder, { recursive: true });
-  for (const size of [PHONE, DESKTOP]) {
-    await inSize(page, size, async () => {
-      for (const colorScheme of ['dark', 'light']) {
-        await page.emulateMedia({ colorScheme });
-        await settled(page);
-        await page.screenshot({ path: join(folder, `${name}-${size.width}-${colorScheme}.png`) });
-      }
-    });
-  }
 }
 
 /** No serious axe violation, light or dark, and on a phone no sideways scrolling at 320 px. */

@@ -24,7 +24,7 @@ function rethrow(error) {
   throw Object.assign(unavailable('The database cannot be reached. Try again shortly.'), { cause: error });
 }
 
-export const connectionOver = (client) =>
+const connectionOver = (client) =>
   createConnection('postgres', async (text, values, isReused) => {
     const { rows, rowCount } = await client
       .query({ text, values, name: isReused ? nameOf(text) : undefined })
