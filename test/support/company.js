@@ -18,17 +18,7 @@ export async function activate(url, companyCode, email, code) {
   return { ...employee, companyCode, password: PASSWORD, ...createClient(url, token) };
 }
 
-/** A new company with `admin`. `hire(fields)` adds a person, and `hireTeam()` a manager and their report. */
-export async function createCompany(
-  { application, url },
-  { timezone = 'Asia/Singapore', currency = 'USD', code = randomUUID().slice(0, 8) } = {},
-) {
-  const adminEmail = emailOf('Ada Lim');
-  const details = { code, name: 'Acme', timezone, currency, adminName: 'Ada Lim', adminEmail };
-  const admin = await activate(url, code, adminEmail, await addCompany(application, details));
-  return companyOf(url, admin);
-}
-
+/** The company of `admin`. `hire(fields)` adds a person, and `hireTeam()` a manager and their report. */
 export function companyOf(url, admin) {
   const code = admin.companyCode;
   let hired = 0;
@@ -46,6 +36,16 @@ export function companyOf(url, admin) {
   }
 
   return { code, admin, hire, hireTeam };
+}
+
+export async function createCompany(
+  { application, url },
+  { timezone = 'Asia/Singapore', currency = 'USD', code = randomUUID().slice(0, 8) } = {},
+) {
+  const adminEmail = emailOf('Ada Lim');
+  const details = { code, name: 'Acme', timezone, currency, adminName: 'Ada Lim', adminEmail };
+  const admin = await activate(url, code, adminEmail, await addCompany(application, details));
+  return companyOf(url, admin);
 }
 
 /** A new company with `admin`, `manager` and `employee`. */
