@@ -4,7 +4,11 @@ import { hasAmbiguousComma, toDecimalText } from '../../utils/numberText';
 import TextField from './TextField';
 
 // The number pads of iOS and of phone browsers have no minus sign.
-export const SIGNED_KEYPAD = Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric', web: 'default' });
+export const SIGNED_KEYPAD = Platform.select({
+  ios: 'numbers-and-punctuation',
+  android: 'numeric',
+  web: 'default',
+});
 
 // Shows what was typed and reports a decimal string, so '12,5' arrives as '12.5'. Money is sent as it is; for a
 // number use `toNumber` from utils/numberText. `integer` and `signed` choose the keypad.
