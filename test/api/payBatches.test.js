@@ -102,6 +102,27 @@ describeOnEachDatabase('pay batches', (server) => {
     assert.deepEqual(await documentsOf(tom), []);
   });
 
+  it('holds back a page or file that also holds the signatory’s own statement, and no other that they sign', async () => {
+    const { admin, manager, eli, noor, tom } = await numberedCompany(server);
+    const signed = (text) => `${text}\nCertified correct\n${manager.fullName}, Director`;
+    const own = `End of year certificate\n${manager.fullName}\nPay 98,000.00`;
+    const pages = [eli, noor, tom].map((person) => signed(statementText(person)));
+    pages[2] += `\n${signed(own)}`;
+
+    const split = await readBatch(admin, { 'all.pdf': await samplePdf(...pages) }, { split: true });
+    const loose = await readBatch(admin, {
+      'E12.pdf': await samplePdf(pages[0]),
+      'E123.pdf': await samplePdf(pages[1]),
+      '2026.pdf': await samplePdf(pages[2]),
+    });
+    for (const batch of [split, loose]) {
+      assert.deepEqual(verdicts(batch), [eli.id, noor.id, 'several_people']);
+      assert.match(batch.entries[2].problem, /Tom Okafor and Mei Tan/);
+      await publishBatch(admin, batch, { mode: 'add' });
+    }
+    assert.deepEqual(await documentsOf(tom), []);
+  });
+
   it('reads again with the admin’s own label, and with unnamed pages following', async () => {
     const { admin, eli, tom } = await numberedCompany(server);
     const pdf = await samplePdf('Works ref. (HR): E12', 'Notes', 'Works ref. (HR): 2026');

@@ -214,6 +214,79 @@ describe('matching pages', () => {
     assert.deepEqual(pages(numbered, texts), ['1-1 p1', '2-2 p2', '3-3 p3', '4-4 unnamed_page', '5-5 p9']);
   });
 
+  describe('a signatory’s own statement on someone else’s page', () => {
+    const staff = ['Eli', 'Noor', 'Tom', 'Zoe'].flatMap((first) =>
+      ['Novak', 'Berg', 'Rao'].map((last) => `${first} ${last}`),
+    );
+    const directory = createDirectory([
+      ...staff.map((name, index) => person(`p${index}`, name, `${index + 1}`)),
+      person('ada', 'Ada Lim', 'D1'),
+      person('sari', 'Sari', null),
+    ]);
+    const body = (name) => `Pay statement\nName|${name}\nGross pay|900.00`;
+    const numberedBody = (index) => `${body(staff[index])}\nStaff No|${index + 1}`;
+    const held = (texts, options) =>
+      pages(directory, texts, options).filter((entry) => !/ (p\d+|ada)$/.test(entry));
+
+    const footers = {
+      'a signature': () => 'Certified correct\nAda Lim, Director',
+      'a bare name': () => 'Ada Lim',
+      'a name printed twice': () => 'I, Ada Lim, certify this\nFull name|Ada Lim',
+      'a contact': () => 'Queries: Ada Lim, ada@acme.com',
+      'a signature after details that vary': (index) => `Paid in ${'abcdefghijkl'[index]}\nAda Lim\nDirector`,
+      'the manager of some': (index) => (index < 3 ? 'Manager|Ada Lim' : 'Manager|None'),
+    };
+    for (const [kind, footer] of Object.entries(footers)) {
+      const ordinary = staff.map((_, index) => `${numberedBody(index)}\n${footer(index)}`);
+
+      it(`is not seen in ${kind}`, () =>
+        assert.deepEqual(held([...ordinary, `${body('Ada Lim')}\nStaff No|D1\n${footer(0)}`]), []));
+
+      it(`is held back beside ${kind}, wherever it stands and however many pages it shares`, () => {
+        const layouts = [
+          (index, own) => `${ordinary[index]}\n${own}\n${footer(index)}`,
+          (index, own) => `${own}\n${ordinary[index]}`,
+          (index, own) => `${numberedBody(index)}\n${own}`,
+        ];
+        for (const layout of layouts) {
+          for (const [own, shared] of [
+            [body('Ada Lim'), [4]],
+            [body('LIM, Ada'), [4, 5]],
+            [body('Sari'), [5]],
+            ['Fees of Ada Lim|9,000.00|for the year', [5]],
+            ['Fees of D1|9,000.00|for the year', [5]],
+          ]) {
+            const texts = ordinary.map((text, index) => (shared.includes(index) ? layout(index, own) : text));
+            assert.deepEqual(
+              held(texts),
+              shared.map((index) => `${index + 1}-${index + 1} several_people`),
+              texts[5],
+            );
+          }
+        }
+      });
+    }
+
+    it('is not suggested for the other person, in a batch with no numbers', () => {
+      const texts = staff.slice(0, 3).map((name) => `${body(name)}\nSigned: Ada Lim`);
+      assert.deepEqual(pages(directory, texts.with(2, `${texts[2]}\n${body('Ada Lim')}`)), [
+        '1-1 suggested p0',
+        '2-2 suggested p1',
+        '3-3 several_people',
+      ]);
+    });
+
+    it('is held back, and does not follow, where a contact is known by their email alone', () => {
+      const byEmail = (id) => `Statement for ${id}@acme.com\nGross pay|900.00\nAsk ada@acme.com`;
+      const texts = staff.slice(0, 6).map((_, index) => byEmail(`p${index}`));
+      assert.deepEqual(held(texts.with(5, `${texts[5]}\n${byEmail('ada')}`)), ['6-6 several_people']);
+      assert.deepEqual(
+        held([...texts, 'Notes\nWrite to ada@acme.com', byEmail('ada')], { unnamedPagesFollow: true }),
+        ['8-8 unnamed_page'],
+      );
+    });
+  });
+
   it('gives every page to one entry, and never to anyone but the one person on it', () => {
     const noise = fc.constantFrom('Box 12', 'Form 16', 'Page 1 of 2', 'Pay 17.00', 'Year|2026');
     const page = fc.record({

@@ -24,6 +24,18 @@ export const hasLetter = (text) => /\p{L}/u.test(text);
 
 const wordsOf = (text) => [...text.matchAll(WORD)].map((word) => [word.index, word.index + word[0].length]);
 
+// Far enough to pass a row of figures.
+const CONTEXT_LENGTH = 200;
+const CONTEXT_WORDS = 2;
+
+const plainWords = (text) => (text.match(WORD) ?? []).filter((word) => !/\d/.test(word));
+
+/** The nearest words `before` and `after` a part of a text, leaving out the figures, which vary. */
+export const wordsAround = (text, { start, end }) => ({
+  before: plainWords(text.slice(Math.max(start - CONTEXT_LENGTH, 0), start)).slice(-CONTEXT_WORDS),
+  after: plainWords(text.slice(end, end + CONTEXT_LENGTH)).slice(0, CONTEXT_WORDS),
+});
+
 /** A table of phrases that are found only whole: no letter or digit may touch them. */
 function phraseTable(entries) {
   const people = new Map();
@@ -83,7 +95,10 @@ export function createDirectory(employees) {
   return {
     findNumbers: phraseTable(numbers),
     findNumbersAndEmails: phraseTable([...numbers, ...emails]),
-    findNames: (text) => findSpellings(nameWords(text).join(' ')),
+    findNames(text) {
+      const words = nameWords(text).join(' ');
+      return findSpellings(words).map((match) => ({ ...match, ...wordsAround(words, match) }));
+    },
     ownerOfEmail: (email) => owners.get(email),
     hasNumber: (id) => numberOf.has(id),
     /** Spreadsheets drop leading zeros, so "0042" in a PDF may be the "42" of the staff list. */

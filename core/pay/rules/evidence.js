@@ -1,8 +1,7 @@
 // What the mentions in a text amount to, once the whole batch is known.
 import { distinct } from '../../common/lists.js';
+import { countOwners, findOutOfPlace, SIGNED_FOR } from './placement.js';
 
-// Someone whose name is on this many other people's statements is their signatory or manager.
-const SIGNED_FOR = 2;
 // An address on nearly everyone's statement is the one to write to with questions.
 const CONTACT_FOR = { least: 3, share: 0.8 };
 // More people than this on a page make it a list, whoever they are.
@@ -16,6 +15,7 @@ export const NO_MENTIONS = {
   issuers: [],
   names: [],
   codes: [],
+  mentions: [],
 };
 
 export const only = (ids) => (ids.length === 1 ? ids[0] : undefined);
@@ -33,13 +33,6 @@ export const hintsBeside = (text, ownerId) =>
     ...text.names.flatMap(({ ids, isDistinctive }) => (isDistinctive && !ids.includes(ownerId) ? ids : [])),
     ...text.codes.filter((id) => id !== ownerId),
   ]);
-
-/** `sightings` are `[id, ownerId]`. Answers the ids seen with at least `least` different owners. */
-function recurring(sightings, least) {
-  const owners = new Map();
-  for (const [id, ownerId] of sightings) owners.set(id, (owners.get(id) ?? new Set()).add(ownerId));
-  return new Set([...owners].filter(([, seenWith]) => seenWith.size >= least).map(([id]) => id));
-}
 
 /**
  * Whoever is mentioned on every statement that mentions anyone cannot be told from its issuer. They become one
@@ -59,37 +52,53 @@ export function markIssuers(items) {
   }));
 }
 
-/** Gives each text its `identified` people and `hints(ownerId)`, less those who recur across the batch. */
+/**
+ * Gives each text its `identified` people and `hints(ownerId)`, less those who recur across the batch, and those of
+ * them who stand `outOfPlace` here.
+ */
 export function weighTexts(items) {
   const peopleIn = ({ text, claimed = [] }) => distinct([...claimed, ...text.numbers, ...text.emails]);
   const everyone = new Set(items.flatMap(peopleIn));
-  const contacts = recurring(
+  const contactFor = countOwners(
     items.flatMap((item) => {
       const people = peopleIn(item);
       if (people.length !== 2) return [];
       return item.text.emails.map((id) => [id, people.find((other) => other !== id)]);
     }),
-    Math.max(CONTACT_FOR.least, CONTACT_FOR.share * (everyone.size - 1)),
   );
+  const isContact = (id) =>
+    contactFor(id) >= Math.max(CONTACT_FOR.least, CONTACT_FOR.share * (everyone.size - 1));
   function identifiedIn(text) {
-    const ids = distinct([...text.numbers, ...text.emails.filter((id) => !contacts.has(id))]);
+    const ids = distinct([...text.numbers, ...text.emails.filter((id) => !isContact(id))]);
     return ids.every((id) => text.issuers.includes(id)) ? [] : ids;
   }
-  const signatories = recurring(
-    items.flatMap(({ text, claimed = [] }) => {
-      const ownerId = only(distinct([...claimed, ...identifiedIn(text)]));
-      const hints = ownerId && confirms(text, ownerId) ? hintsBeside(text, ownerId) : [];
+  const ownerOf = ({ text, claimed = [] }) => only(distinct([...claimed, ...identifiedIn(text)]));
+  const signedFor = countOwners(
+    items.flatMap((item) => {
+      const ownerId = ownerOf(item);
+      const hints = ownerId && confirms(item.text, ownerId) ? hintsBeside(item.text, ownerId) : [];
       return hints.length > MOST_BYSTANDERS ? [] : hints.map((id) => [id, ownerId]);
     }),
-    SIGNED_FOR,
   );
-  return items.map(({ text }) => ({
+  function hintsIn(text, ownerId) {
+    // An issuer is never suggested, though beside an owner they still raise doubt.
+    const hints = hintsBeside(text, ownerId).filter((id) => ownerId || !text.issuers.includes(id));
+    return hints.length > MOST_BYSTANDERS ? hints : hints.filter((id) => signedFor(id) < SIGNED_FOR);
+  }
+  const outOfPlace = findOutOfPlace(
+    items.map((item) => ({
+      mentions: item.text.mentions,
+      ownerId: ownerOf(item) ?? only(hintsIn(item.text)),
+    })),
+  );
+  return items.map(({ text }, index) => ({
     ...text,
     identified: identifiedIn(text),
+    outOfPlace: outOfPlace[index],
     hints(ownerId) {
-      // An issuer is never suggested, though beside an owner they still raise doubt.
-      const hints = hintsBeside(text, ownerId).filter((id) => ownerId || !text.issuers.includes(id));
-      return hints.length > MOST_BYSTANDERS ? hints : hints.filter((id) => !signatories.has(id));
+      const hints = hintsIn(text, ownerId);
+      // Standing out of place raises doubt about someone else. It suggests nobody.
+      return ownerId || hints.length > 0 ? distinct([...hints, ...outOfPlace[index]]) : hints;
     },
   }));
 }

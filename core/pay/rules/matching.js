@@ -55,7 +55,7 @@ export function matchPages(directory, texts, { unnamedPagesFollow = false } = {}
     const follows =
       unnamedPagesFollow &&
       text.hasText &&
-      [...text.identified, ...text.unknown, ...hintsBeside(text, before)].length === 0;
+      [...text.identified, ...text.unknown, ...text.outOfPlace, ...hintsBeside(text, before)].length === 0;
     if (before && (follows || verdict.employeeId === before)) entries.at(-1).lastPage = index + 1;
     else entries.push({ ...verdict, firstPage: index + 1, lastPage: index + 1 });
   }

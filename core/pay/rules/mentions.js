@@ -1,6 +1,6 @@
 // Whom a text or a file's name mentions. A text is rows of cells, `{text, left, right}`, as laid out on the page.
 import { distinct } from '../../common/lists.js';
-import { fold, hasLetter } from './directory.js';
+import { fold, hasLetter, wordsAround } from './directory.js';
 
 const STANDARD_LABELS = String.raw`(?:employee|staff)[\s._-]*(?:number|no|id)(?:\s+(?:number|no))?(?!\p{L})|(?:employee|staff)\s*#`;
 const EMAIL = /(?<![\p{L}\p{N}._%+'-])[\p{L}\p{N}._%+'-]+@[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)*/gu;
@@ -69,10 +69,19 @@ function numbersAfterLabel(directory, rows, { row, column, start, rest }) {
   );
 }
 
+const toMention = (text, match) => ({ ids: match.ids, isDistinctive: true, ...wordsAround(text, match) });
+
+const findEmails = (directory, text) =>
+  [...text.matchAll(EMAIL)].flatMap(({ 0: email, index: start }) => {
+    const id = directory.ownerOfEmail(email);
+    return id ? toMention(text, { ids: [id], start, end: start + email.length }) : [];
+  });
+
 /**
  * `numbers` (after a label) and `emails` identify people; `unknown` are labelled numbers of nobody on the staff.
  * `names` and `codes` (unlabelled numbers with a letter in them) only ever confirm, suggest or raise doubt.
  * `issuers` are mentioned only as whom to ask, or as who signed.
+ * `mentions` are each name, email and code, with the words around it.
  */
 export function findInText(directory, pageRows, labels = labelPattern()) {
   const rows = pageRows.map((cells) =>
@@ -93,29 +102,32 @@ export function findInText(directory, pageRows, labels = labelPattern()) {
     ),
   );
   const joined = (partOf) => rows.map((cells) => cells.map((cell) => partOf(cell.text)).join(' ')).join('\n');
-  const emailsIn = (some) =>
-    distinct((some.match(EMAIL) ?? []).flatMap((email) => directory.ownerOfEmail(email) ?? []));
   const text = joined((cell) => cell);
   const withoutEmails = text.replace(EMAIL, ' @ ');
-  const names = directory.findNames(withoutEmails);
-  const emails = emailsIn(text);
+  // Each has the list of the people who share that name.
+  const names = directory
+    .findNames(withoutEmails)
+    .map(({ ids, phrase, before, after }) => ({ ids, isDistinctive: phrase.includes(' '), before, after }));
+  const emails = findEmails(directory, text);
+  const codes = directory
+    .findNumbers(withoutEmails)
+    .filter(({ phrase }) => hasLetter(phrase) && /\d/.test(phrase))
+    .map((code) => toMention(withoutEmails, code));
   const body = joined((cell) => cell.replace(ASIDE, ''));
-  const mentioned = distinct([...emails, ...idsOf(names)]);
+  const mentioned = idsOf([...emails, ...names]);
   const inBody =
     body === text
       ? mentioned
-      : [...emailsIn(body), ...idsOf(directory.findNames(body.replace(EMAIL, ' @ ')))];
+      : idsOf([...findEmails(directory, body), ...directory.findNames(body.replace(EMAIL, ' @ '))]);
   return {
     hasText: /[\p{L}\p{N}]/u.test(text),
     numbers: idsOf(labelled),
     unknown: distinct(labelled.flatMap(({ unknown }) => unknown ?? [])),
-    emails,
+    emails: idsOf(emails),
     issuers: mentioned.filter((id) => !inBody.includes(id)),
-    // Each is the list of the people who share that name.
-    names: names.map(({ ids, phrase }) => ({ ids, isDistinctive: phrase.includes(' ') })),
-    codes: idsOf(
-      directory.findNumbers(withoutEmails).filter(({ phrase }) => hasLetter(phrase) && /\d/.test(phrase)),
-    ),
+    names,
+    codes: idsOf(codes),
+    mentions: [...names, ...emails, ...codes],
   };
 }
 
