@@ -1,5 +1,5 @@
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { invalid } from '../../core/common/errors.js';
 import { addRow, bestByHeader } from './rows.js';
@@ -8,17 +8,14 @@ const SAMPLE_BYTES = 64 * 1024;
 const DELIMITERS = [',', ';', '\t', '|'];
 const TOP_ROWS = 200;
 
-// On a few accents chardet cannot tell Windows-1252 from other one-byte sets, so only its Unicode answers count.
-const isUnicode = ({ name, confidence }) => name.startsWith('UTF') && confidence >= 25;
+// On a few names no detector tells regional encodings apart, so none is offered: their cells are refused as garbled.
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'utf-32', 'cp1252'];
 
 function toText(bytes) {
-  // chardet is slow and learns nothing from ASCII, so its sample starts where that ends.
-  const start = Math.max(
-    bytes.findIndex((byte) => byte === 0 || byte > 127),
-    0,
-  );
-  const sample = bytes.subarray(start < SAMPLE_BYTES / 2 ? 0 : start, start + SAMPLE_BYTES);
-  return iconv.decode(bytes, chardet.analyse(sample).find(isUnicode)?.name ?? 'windows-1252');
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
+  if (!encoding)
+    throw invalid({ file: 'This file is not text that can be read. Save it as "CSV UTF-8" or XLSX.' });
+  return iconv.decode(bytes, encoding);
 }
 
 export function readCsv(bytes) {

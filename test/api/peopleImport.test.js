@@ -107,6 +107,23 @@ describeOnEachDatabase('staff import', (server) => {
     ]);
   });
 
+  it('refuses a known number with both another name and another email, but takes either alone', async () => {
+    const { admin, hire } = await server.createCompany();
+    const people = [];
+    for (const [index, fullName] of ['Bo Li', 'Cy Eze', 'Di Roy', 'Zoë Berg', 'Ed Fox'].entries())
+      people.push(await hire({ fullName, employeeNumber: `E${index + 1}` }));
+    const header = 'Employee number,First name,Last name,Email';
+    await assertRowErrors(admin, header, [
+      ['E1,Bo,Park,park@example.com', /belongs to Bo Li, but the name and the email are both different/],
+      [`E2,Cy,Park,${people[1].email}`, null],
+      ['E3,,Roy,roy@example.com', null],
+      ['E4,BERG,Zoe,berg@example.com', null],
+      ['E5,Flo,,flo@example.com', /belongs to Ed Fox/],
+    ]);
+    await assertRefused(tryImport(admin, csv(header, 'E1,New,Hire,new@example.com')), 422);
+    assertHas(await admin.get(`/employees/${people[0].id}`), { fullName: 'Bo Li', email: people[0].email });
+  });
+
   it('holds each row to the rules of a single employee', async () => {
     const scene = await leaveScene(server);
     await scene.take('2027-03-01', '2027-03-03');

@@ -35,6 +35,7 @@ describe('sheets as people save them', async () => {
   const variants = {
     'UTF-8': CLEAN,
     'UTF-8 with a byte order mark': `\uFEFF${CLEAN}`,
+    'UTF-32': iconv.encode(CLEAN, 'utf32le', { addBOM: true }),
     'decomposed accents': CLEAN.normalize('NFD'),
     'Windows-1252': iconv.encode(CLEAN, 'windows-1252'),
     'UTF-16 with tabs': iconv.encode(join([HEADER, ...ROWS], '\t', '\r\n'), 'utf16le', { addBOM: true }),
@@ -63,12 +64,58 @@ describe('sheets as people save them', async () => {
   }
 
   it('reads one accented name in Windows-1252, in a short file and at the end of a long one', async () => {
-    const filler = `,,${' '.repeat(100)}\n`.repeat(1000);
+    const filler = `,,${' '.repeat(100)}\n`.repeat(3000);
     for (const [name, before] of [['Søren'], ['Muñoz'], ['Siân O’Neil'], ['Noël', filler]]) {
       for (const encoding of ['windows-1252', 'utf8']) {
         const file = iconv.encode(`Email,Name\n${before ?? ''}a@example.com,${name}`, encoding);
         assert.equal((await previewStaff(admin, file)).rows[0].employee.fullName, name);
       }
+    }
+  });
+
+  it('refuses text in a regional encoding, naming the cause, and reads the same text in Unicode', async () => {
+    const texts = {
+      shift_jis: ['山田 太郎', '佐藤花子', 'ｽｽﾞｷ ｲﾁﾛｳ', 'たなか けん', '林 誠'],
+      gbk: ['张伟', '李娜', '王芳', 'Chen Jing 陈静'],
+      big5: ['陳大文', '林美玲', '黃志偉'],
+      'euc-kr': ['김민수', '이서연'],
+      'windows-1251': ['Иван Петров', 'Ян Ли'],
+      'windows-1253': ['Νίκος Παππάς'],
+      'windows-1250': ['Łukasz Nowak', 'Lech Wałęsa'],
+      macintosh: ['Zoë Berg', 'José Silva'],
+    };
+    const addresses = { shift_jis: '東京都港区1-2', gbk: '北京市朝阳区8号', big5: '台北市信義路5號' };
+    for (const [encoding, names] of Object.entries(texts)) {
+      const people = names.map((name) => [name, '']);
+      if (addresses[encoding]) people.push(['Bo Li', addresses[encoding]]);
+      for (const person of people) {
+        const text = `Name,Address,Email\n${person},a@example.com`;
+        const refused = await assertRefused(tryImport(admin, iconv.encode(text, encoding)), 422);
+        assert.match(refused.message, /encoding.*CSV UTF-8/, text);
+        const [{ employee, errors }] = (await previewStaff(admin, Buffer.from(text))).rows;
+        assert.deepEqual([employee.fullName, employee.address ?? '', ...errors], person);
+      }
+    }
+  });
+
+  it('takes no Western name or address for garbled', async () => {
+    const people = [
+      ['Guðþór Ægisson', '“The Oaks” – 12½ Main St'],
+      ['Päivi Jääskeläinen', 'Töölönkatu 1 • 20 m²'],
+      ['Mª Conceição D´Ávila', 'Rua São João nº 5 1ºÉ'],
+      ['Seán Ó Sé', '«Les Pins» N°5'],
+      ['Gal·la “Žužu” Lebœuf-Weiß', 'Straße 1'],
+    ];
+    const text = join([
+      ['Name', 'Address', 'Email'],
+      ...people.map((cells, index) => [...cells, `${index}@example.com`]),
+    ]);
+    for (const encoding of ['windows-1252', 'utf8']) {
+      const { rows } = await previewStaff(admin, iconv.encode(text, encoding));
+      assert.deepEqual(
+        rows.map(({ employee, errors }) => [employee.fullName, employee.address, ...errors]),
+        people,
+      );
     }
   });
 

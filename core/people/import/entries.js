@@ -9,6 +9,7 @@ import { employeeChangesSchema } from '../schemas.js';
 import { isBlank, readDays, readDigits, readEmail, readRole, readText, sitesReader } from './cells.js';
 import { COLUMN_TITLES, HEADER_SEARCH_ROWS, headerScore, readHeader, TOO_MANY_ROWS } from './columns.js';
 import { dateReader } from './dates.js';
+import { GARBLED, isGarbled } from './garbling.js';
 import { mapWithPauses } from './pauses.js';
 
 const READERS = {
@@ -61,8 +62,8 @@ function readEntry({ line, cells }, { columns, width, schema }) {
   }
   for (const { field, index, leaveType, read } of columns) {
     if (isBlank(cells[index])) continue;
-    const { value, problem, needsOrder } = cells[index].includes('\uFFFD')
-      ? { problem: 'A character is damaged. Save the file as "CSV UTF-8".' }
+    const { value, problem, needsOrder } = isGarbled(field, cells[index])
+      ? { problem: GARBLED }
       : read(cells[index]);
     entry.needsDateOrder ||= needsOrder;
     if (problem) {

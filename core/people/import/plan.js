@@ -35,7 +35,7 @@ function changesTo(person, { employeeNumber, siteIds, ...fields }, hasHalfName) 
 
 /** `claims` holds, by id, email and number, the first row that is each person. */
 function matchEntry(ctx, entry, roster, claims) {
-  const { person, problems } = identify(roster, entry.fields);
+  const { person, problems } = identify(roster, entry);
   const base = person ?? blankEmployee(ctx);
   const after = { ...base, ...changesTo(base, entry.fields, entry.hasHalfName) };
   const row = { ...entry, errors: [...entry.errors], before: person ?? null, base, after };

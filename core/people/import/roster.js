@@ -2,6 +2,7 @@ import { everyPage, pagedList } from '../../database/paging.js';
 import { listGivenNumbers } from '../numbers.js';
 import { toEmployee } from '../records.js';
 import { isWorking, numberKey } from '../rules.js';
+import { fold } from '../words.js';
 import { quote } from './cells.js';
 
 const listEveryone = pagedList(
@@ -24,8 +25,17 @@ export async function readRoster(ctx) {
   return roster;
 }
 
+const wordsOf = (name) => new Set(fold(name).match(/[\p{L}\p{N}]+/gu));
+
+/** Case, accents and order aside. A row with only a first or a last name need only fit. */
+function isSameName(given, stored, isHalf) {
+  const [words, storedWords] = [given, stored].map(wordsOf);
+  return [...words].every((word) => storedWords.has(word)) && (isHalf || words.size === storedWords.size);
+}
+
 /** The `person` that a row is (none for a new hire), or the `problems` that leave it in doubt. */
-export function identify({ byEmail, byNumber }, { employeeNumber, email }) {
+export function identify({ byEmail, byNumber }, { fields, hasHalfName }) {
+  const { employeeNumber, email } = fields;
   const key = employeeNumber && numberKey(employeeNumber);
   const numberHolder = byNumber.get(key);
   const emailHolder = byEmail.get(email);
@@ -42,11 +52,18 @@ export function identify({ byEmail, byNumber }, { employeeNumber, email }) {
       `This belongs to ${fullName}, who has left. Reactivate them, or give a new hire their own.`,
     );
   }
-  if (!key || (person.employeeNumber ? numberKey(person.employeeNumber) === key : emailHolder))
-    return { person };
-  return refuse(
-    numberHolder
-      ? `This number was once ${fullName}'s, and is never reused.`
-      : `This belongs to ${fullName}, whose number is ${quote(person.employeeNumber)}, not ${quote(employeeNumber)}.`,
-  );
+  if (key && (person.employeeNumber ? numberKey(person.employeeNumber) !== key : !emailHolder)) {
+    return refuse(
+      numberHolder
+        ? `This number was once ${fullName}'s, and is never reused.`
+        : `This belongs to ${fullName}, whose number is ${quote(person.employeeNumber)}, not ${quote(employeeNumber)}.`,
+    );
+  }
+  // A mistyped number would hand this person's account and pay documents to someone else.
+  if (email && !emailHolder && fields.fullName && !isSameName(fields.fullName, fullName, hasHalfName)) {
+    return refuse(
+      `This belongs to ${fullName}, but the name and the email are both different. Check the number. If it is the same person, change their email on their own page first.`,
+    );
+  }
+  return { person };
 }
