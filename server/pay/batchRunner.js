@@ -13,11 +13,11 @@ import {
 } from '../../core/pay/batchWork.js';
 import { listEntries, listStaff } from '../../core/pay/records.js';
 import { documentsOf } from '../../core/pay/rules/review.js';
-import { createThread } from './thread.js';
+import { createPdfWorker } from './worker.js';
 
 const RENEW_EVERY_MS = 500;
 
-const thread = createThread();
+const worker = createPdfWorker();
 
 async function planWork(ctx, batch) {
   if (batch.status === 'publishing') {
@@ -61,12 +61,15 @@ export async function runBatch(application, { company, batch, stopping, reportFa
   const renewing = keepLease();
   try {
     const { job, input, finish } = await planWork(reading(), batch);
-    const result = await thread.run(job, input, {
-      fileStore,
-      signal: AbortSignal.any([stopping, over.signal]),
-      onStoring: (id) => storedIds.push(id),
-      onProgress: (latest) => Object.assign(progress, latest),
-    });
+    const result = await worker.run(
+      job,
+      { ...input, folder: fileStore.folder },
+      {
+        signal: AbortSignal.any([stopping, over.signal]),
+        onNews: (news) =>
+          news.storing ? storedIds.push(news.storing) : Object.assign(progress, news.progress),
+      },
+    );
     await underLease((ctx) => finish(ctx, batch, result));
   } catch (error) {
     const isFault = !(error instanceof Refusal) && error.name !== 'AbortError';

@@ -1,28 +1,17 @@
-import { text as readAll } from 'node:stream/consumers';
 import readWorkbook, { readSheet } from 'read-excel-file/universal';
-import yauzl from 'yauzl';
-import { invalid, Refusal, tooLarge } from '../../core/common/errors.js';
-import { inMegabytes, LIMITS } from '../../core/common/limits.js';
+import { invalid, Refusal } from '../../core/common/errors.js';
+import { LIMITS } from '../../core/common/limits.js';
+import { filesInZip } from '../files/zipReader.js';
 import { addRow, bestByHeader } from './rows.js';
 
 const TOP_ROWS = 200;
 const MOST_PADDED_FORMATS = 4;
 
 /** Refuses a workbook that unpacks past the limits, and answers its number formats of zeros, such as 00000. */
-async function inspect(bytes) {
-  const zip = await yauzl.fromBufferPromise(bytes);
-  if (zip.entryCount > LIMITS.zipEntries) {
-    throw tooLarge(`This workbook is over the limit of ${LIMITS.zipEntries.toLocaleString('en')} parts.`);
-  }
-  let unpackedBytes = 0;
+async function inspect(path) {
   let styles = '';
-  for await (const entry of zip.eachEntry()) {
-    unpackedBytes += entry.uncompressedSize;
-    if (unpackedBytes > LIMITS.adminFileBytes) {
-      throw tooLarge(`Unpacked, this workbook is over the limit of ${inMegabytes(LIMITS.adminFileBytes)}.`);
-    }
-    if (entry.fileName.endsWith('/styles.xml'))
-      styles = await readAll(await zip.openReadStreamPromise(entry));
+  for await (const { name, read } of filesInZip(path, 'This workbook', LIMITS.adminFileBytes)) {
+    if (name === 'styles.xml') styles = String((await read()).bytes ?? '');
   }
   const formats = [...styles.matchAll(/formatCode="(0{2,20})"/g)].map(([, format]) => format);
   return [...new Set(formats)].slice(0, MOST_PADDED_FORMATS);
@@ -49,8 +38,8 @@ async function withZeros(file, { sheet, data }, format) {
   return { sheet, data: data.map(pad) };
 }
 
-async function readStaffSheet(bytes) {
-  const paddedFormats = await inspect(bytes);
+async function readStaffSheet(path, bytes) {
+  const paddedFormats = await inspect(path);
   const file = new Blob([bytes]);
   let sheet = bestByHeader(await readWorkbook(file), ({ data }) =>
     data.slice(0, TOP_ROWS).map((values) => values.map(toText)),
@@ -59,8 +48,8 @@ async function readStaffSheet(bytes) {
   return sheet.data;
 }
 
-export async function readXlsx(bytes) {
-  const data = await readStaffSheet(bytes).catch((error) => {
+export async function readXlsx(path, bytes) {
+  const data = await readStaffSheet(path, bytes).catch((error) => {
     if (error instanceof Refusal) throw error;
     throw invalid({ file: 'This file is damaged, or not an Excel workbook. Save it again as XLSX or CSV.' });
   });

@@ -1,39 +1,21 @@
-import { invalid, Refusal, tooLarge } from '../../core/common/errors.js';
-import { LIMITS, MEGABYTE } from '../../core/common/limits.js';
+import { invalid, Refusal } from '../../core/common/errors.js';
+import { LIMITS } from '../../core/common/limits.js';
 import { ZIP } from '../../core/files/rules.js';
-import { createThread } from '../pay/thread.js';
+import { filesInZip, tooManyEntries } from '../files/zipReader.js';
+import { createPdfWorker } from '../pay/worker.js';
 import { workSignal } from '../pay/workSignal.js';
-import { filesIn, openZip } from '../pay/zip.js';
 
-// Apart from the batches' thread, so that one document never waits for five thousand.
-const thread = createThread();
-
-const tooManyFiles = (what) =>
-  tooLarge(`${what} is over the limit of ${LIMITS.zipEntries.toLocaleString('en')} entries.`);
+// Apart from the batches' worker, so that one document never waits for five thousand.
+const worker = createPdfWorker();
 
 export const announceWork = () => workSignal.emit('work');
 
-export const inspectPdf = (fileStore, fileId) => thread.run('inspectPdf', { fileId }, { fileStore });
+export const inspectPdf = (fileStore, fileId) => worker.run('inspectPdf', { path: fileStore.pathOf(fileId) });
 
 async function countInZip(path, name) {
-  const zip = await openZip(path);
-  try {
-    if (zip.entryCount > LIMITS.zipEntries) throw tooManyFiles(`“${name}”`);
-    let count = 0;
-    let unpackedBytes = 0;
-    for await (const { size } of filesIn(zip)) {
-      count += 1;
-      unpackedBytes += size;
-      if (unpackedBytes > LIMITS.zipUnpackedBytes) {
-        throw tooLarge(
-          `“${name}” is over the limit of ${LIMITS.zipUnpackedBytes / MEGABYTE / 1024} GB unpacked.`,
-        );
-      }
-    }
-    return count;
-  } finally {
-    zip.close();
-  }
+  const names = [];
+  for await (const file of filesInZip(path, `“${name}”`)) names.push(file.name);
+  return names.length;
 }
 
 /** Counts a batch's files from the lists of its ZIPs, and refuses one that is damaged or past a limit. */
@@ -49,7 +31,7 @@ export async function countFiles(fileStore, files) {
         'damaged_zip',
       );
     }
-    if (count > LIMITS.zipEntries) throw tooManyFiles('The batch');
+    if (count > LIMITS.zipEntries) throw tooManyEntries('The batch');
   }
   return count;
 }

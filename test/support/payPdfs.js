@@ -1,6 +1,10 @@
 // PDFs built in the ways that payroll programs build them, for the splitter's and the viewer's tests.
 import { createHash } from 'node:crypto';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { createDeflate, deflateSync } from 'node:zlib';
 import { PDFDocument, PDFHexString, PDFName, PDFString, StandardFonts } from 'pdf-lib';
+import { MEGABYTE } from '../../core/common/limits.js';
 
 async function build(draw) {
   const document = await PDFDocument.create();
@@ -144,4 +148,24 @@ export async function lockedPdf(text, password) {
   context.trailerInfo.Encrypt = context.register(context.obj(encryption));
   context.trailerInfo.ID = context.obj([hex(id), hex(id)]);
   return Buffer.from(await document.save({ useObjectStreams: false }));
+}
+
+/** A PDF of a few kilobytes with a stream of `megabytes` of `filling`, packed twice, as its page. */
+export async function swellingPdf({ megabytes, opening = '', filling = ' ' }) {
+  const megabyte = Buffer.alloc(MEGABYTE, filling);
+  const packed = await buffer(
+    Readable.from([Buffer.from(opening), ...Array(megabytes).fill(megabyte)]).pipe(
+      createDeflate({ level: 1 }),
+    ),
+  );
+  return build((document, font, context) => {
+    const stream = context.register(
+      context.stream(deflateSync(packed), {
+        Filter: ['FlateDecode', 'FlateDecode'],
+      }),
+    );
+    const { node } = document.addPage();
+    node.set(PDFName.Resources, context.obj({ Font: { F1: font.ref } }));
+    node.set(PDFName.Contents, stream);
+  });
 }
