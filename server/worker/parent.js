@@ -6,7 +6,6 @@ import pLimit from 'p-limit';
 import { Refusal, tooLarge } from '../../core/common/errors.js';
 
 const ENTRY = new URL('./child.js', import.meta.url);
-const IDLE_MS = 5000;
 const SILENCE_MINUTES = 2;
 const YOUNG_HEAP = '--max-semi-space-size=8';
 
@@ -15,9 +14,9 @@ const tooSlow = () =>
 
 /**
  * A process that runs the exports of the module at `jobsUrl`, one at a time. It starts with its first job, and ends
- * when idle or after a failure. `onNews` hears what a job sends before its result.
+ * after `idleMs` without one or after a failure. `onNews` hears what a job sends before its result.
  */
-export function createWorker(jobsUrl, { heapMegabytes }) {
+export function createWorker(jobsUrl, { heapMegabytes, idleMs = 0 }) {
   const inTurn = pLimit(1);
   let child;
   let exited;
@@ -68,7 +67,7 @@ export function createWorker(jobsUrl, { heapMegabytes }) {
       const result = await answerTo({ job, input }, { onNews, signal: either, silence });
       child.unref();
       child.channel?.unref();
-      idleTimer = setTimeout(end, IDLE_MS).unref();
+      idleTimer = setTimeout(end, idleMs).unref();
       return result;
     } catch (error) {
       await end();

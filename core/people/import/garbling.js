@@ -19,7 +19,7 @@ const IN_A_NAME = new RegExp(
 const NAME_FIELDS = new Set(['fullName', 'firstName', 'lastName']);
 
 export const GARBLED =
-  'The text is garbled, as when a file is in a regional encoding such as Shift-JIS or GBK. Save it as "CSV UTF-8" or XLSX.';
+  'A character is damaged or garbled, as when a file is in a regional encoding such as Shift-JIS or GBK. Save it as "CSV UTF-8" or XLSX.';
 
 export const isGarbled = (field, text) =>
   IN_ANY_TEXT.test(text) || (NAME_FIELDS.has(field) && IN_A_NAME.test(text));
