@@ -14,7 +14,7 @@ export default function SiteFields({ site }) {
   return (
     <Screen width="form" footer={footer}>
       <Card gap="lg">
-        <TextField label="Name" placeholder="Head Office" {...form.field('name')} />
+        <TextField label="Name" required placeholder="Such as Head Office" {...form.field('name')} />
         <SitePicker
           lat={lat}
           lng={lng}

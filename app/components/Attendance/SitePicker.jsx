@@ -47,7 +47,7 @@ export default function SitePicker({ lat, lng, radius, onChange, propsOf = () =>
       )}
       <TextField
         label="Paste coordinates"
-        placeholder="1.2903, 103.852"
+        placeholder="Such as 1.2903, 103.852"
         hint={
           pasted && !parseCoordinates(pasted)
             ? 'Give latitude and longitude in decimal degrees, such as 1.2903, 103.852.'
@@ -58,11 +58,12 @@ export default function SitePicker({ lat, lng, radius, onChange, propsOf = () =>
         onChange={paste}
       />
       <Grid minWidth={130} gap="lg">
-        <NumberField label="Latitude" signed {...field('lat')} />
-        <NumberField label="Longitude" signed {...field('lng')} />
+        <NumberField label="Latitude" required signed {...field('lat')} />
+        <NumberField label="Longitude" required signed {...field('lng')} />
       </Grid>
       <NumberField
         label="Radius"
+        required
         integer
         suffix="m"
         hint="Up to 50 m more is forgiven when a phone is unsure of its position."

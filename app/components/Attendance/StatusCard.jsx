@@ -5,13 +5,18 @@ import Elapsed from './Elapsed';
 import ServerTime from './ServerTime';
 import describeStanding from './standing';
 
-function Figure({ label, value }) {
+function Figure({ label, value, note }) {
   return (
     <Stack gap="xxs">
       <Text variant="caption" tone="secondary">
         {label}
       </Text>
       <Text variant="heading">{value || '—'}</Text>
+      {!!note && (
+        <Text variant="caption" tone="warning">
+          {note}
+        </Text>
+      )}
     </Stack>
   );
 }
@@ -45,6 +50,7 @@ export default function StatusCard({ clock, week, isLoading, showServerTime, chi
         <Figure
           label="This week"
           value={week && formatMinutes(week.minutes + week.proposedMinutes + runningMinutes)}
+          note={week?.proposedMinutes > 0 && `${formatMinutes(week.proposedMinutes)} in review`}
         />
       </Grid>
       {children}

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { loadPdfJs, openPdf } from '../../services/files/pdfJs.web';
 import { clampZoom } from './zoom';
 
-const SCROLLER = { position: 'absolute', inset: 0, overflow: 'auto', scrollbarGutter: 'stable' };
+const SCROLLER = { position: 'absolute', inset: 0, overflow: 'auto', scrollbarGutter: 'stable both-edges' };
 
 async function createViewer(container, signal, onPage) {
   const { AnnotationEditorType, AnnotationMode, EventBus, PDFViewer } = await loadPdfJs();

@@ -64,6 +64,7 @@ export default function Overview({ employeeId, mainAction, notice }) {
       <Columns weights={[2, 3]}>
         <Section
           title="Balances"
+          gap="lg"
           action={
             <Stack style={{ minWidth: 156, marginVertical: -11, marginEnd: -4 }}>
               <YearPager year={year} onChange={setYear} />

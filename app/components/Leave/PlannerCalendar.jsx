@@ -1,7 +1,7 @@
 import { isoWeekday } from '../../../core/common/dates';
-import { SPACING } from '../../constants';
 import { withPart } from '../../utils/leaveText';
-import { Card, Icon, MonthGrid, Text } from '../common';
+import { Icon, MonthGrid, Text } from '../common';
+import CalendarCard from './CalendarCard';
 import DayMark from './DayMark';
 import Legend from './Legend';
 
@@ -48,7 +48,7 @@ export default function PlannerCalendar({ plan: { planner, request, today }, pic
       .join(', ');
 
   return (
-    <Card gap="sm" style={{ paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm }}>
+    <CalendarCard>
       <MonthGrid
         month={picker.month}
         onMonthChange={picker.setMonth}
@@ -72,6 +72,6 @@ export default function PlannerCalendar({ plan: { planner, request, today }, pic
           ? 'For more than one day, choose the last day.'
           : 'Choose the first day, then the last.'}
       </Text>
-    </Card>
+    </CalendarCard>
   );
 }

@@ -4,6 +4,7 @@ import { SPACING } from '../../constants';
 import { formatLongDate, formatMonth } from '../../utils/format';
 import { Avatar, Card, Columns, Icon, ListRow, MonthGrid, Row, Section, Text } from '../common';
 import AbsenceRow from './AbsenceRow';
+import CalendarCard from './CalendarCard';
 
 const FACES_SHOWN = 2;
 
@@ -17,7 +18,7 @@ function Faces({ people }) {
   return (
     <Row gap={1}>
       {shown.map(({ employeeId, fullName, dates }) => (
-        <Avatar key={employeeId} name={fullName} size={22} tone={dates[0].pending ? 'warning' : 'accent'} />
+        <Avatar key={employeeId} name={fullName} size={20} tone={dates[0].pending ? 'warning' : 'accent'} />
       ))}
       {shown !== people && (
         <Text variant="caption" tone="accent">
@@ -51,14 +52,14 @@ export default function TeamMonth({
 
   return (
     <Columns weights={[3, 2]}>
-      <Card style={{ padding: SPACING.sm }}>
+      <CalendarCard style={{ paddingBottom: SPACING.sm }}>
         <MonthGrid
           {...{ month, onMonthChange, today, renderDay, describeDay }}
           selected={day}
           onSelect={(date) => setPicked(date === day ? null : date)}
           isMuted={(date) => !workdays.includes(isoWeekday(date)) || Boolean(holidayOn(date))}
         />
-      </Card>
+      </CalendarCard>
       <Section
         title={day ? formatLongDate(day) : `Away in ${formatMonth(month)}`}
         description={withoutPeers && 'You, your manager and those who report to you'}

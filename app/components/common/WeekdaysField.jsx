@@ -10,9 +10,11 @@ import Touchable from './Touchable';
 import useField from './useField';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+// Below this, seven targets of 44 points do not fit on a line, and the weekend takes a second one.
+const ONE_LINE_FROM = 388;
+const ON_ONE_LINE = { flex: 1, maxWidth: 56 };
+const ON_TWO_LINES = { width: '19%' };
 const DAY = {
-  flex: 1,
-  maxWidth: 56,
   minHeight: HEIGHT.button,
   justifyContent: 'center',
   borderRadius: RADIUS.md,
@@ -22,7 +24,8 @@ const DAY = {
 // `value` is a sorted array of ISO weekdays, where Monday is 1.
 function WeekdaysField({ value, onChange, ...props }) {
   const { colors, tone } = useTheme();
-  const { isWide } = useLayout();
+  const { isWide, width } = useLayout();
+  const wraps = width < ONE_LINE_FROM;
   const field = useField(props);
   const isOn = (day) => !!value?.includes(day);
   const toggle = (pressed) => onChange(WEEKDAYS.filter((day) => isOn(day) !== (day === pressed)));
@@ -31,7 +34,7 @@ function WeekdaysField({ value, onChange, ...props }) {
 
   return (
     <Field {...field.frame}>
-      <Row gap={isWide ? 'sm' : 'xxs'} role="group" {...field.naming}>
+      <Row wrap={wraps} gap={isWide ? 'sm' : 'xxs'} role="group" {...field.naming}>
         {WEEKDAYS.map((day) => (
           <Touchable
             key={day}
@@ -41,7 +44,7 @@ function WeekdaysField({ value, onChange, ...props }) {
             aria-checked={isOn(day)}
             disabled={props.disabled}
             onPress={() => toggle(day)}
-            style={[DAY, isOn(day) ? on : off]}
+            style={[DAY, wraps ? ON_TWO_LINES : ON_ONE_LINE, isOn(day) ? on : off]}
           >
             <Text
               variant="label"
