@@ -1,22 +1,20 @@
 import { DAY_MS } from '../common/dates.js';
 import { notSignedIn } from '../common/errors.js';
-import { COMPANY_COLUMNS, describeCompany, toCompany } from '../company/records.js';
+import { describeCompany, findCompanyById } from '../company/records.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { insertRow, updateRow } from '../database/rows.js';
-import { EMPLOYEE_COLUMNS, toEmployee } from '../people/records.js';
+import { fromSetup } from '../database/setup.js';
+import { toEmployee } from '../people/records.js';
 
 export const SESSION_LIFE_MS = 30 * DAY_MS;
-
-const COMPANY_ALIASES = COMPANY_COLUMNS.map((column) => [column, `company_${column}`]);
-const EMPLOYEE_ALIASES = EMPLOYEE_COLUMNS.map((column) => [column, column]);
 
 const findSession = preparedOne((db, p) =>
   db
     .selectFrom('sessions')
     .innerJoin('employees', 'employees.id', 'sessions.employeeId')
-    .innerJoin('companies', 'companies.id', 'employees.companyId')
+    .leftJoin('setupRevisions', 'setupRevisions.companyId', 'employees.companyId')
     .selectAll('employees')
-    .select(['lastUsedAt', ...COMPANY_ALIASES.map(([column, alias]) => `companies.${column} as ${alias}`)])
+    .select(['lastUsedAt', 'revision'])
     .where('sessions.id', '=', p.sessionId),
 );
 
@@ -26,11 +24,7 @@ const deleteOtherSessions = prepared((db, p) =>
   db.deleteFrom('sessions').where('employeeId', '=', p.employeeId).where('id', '<>', p.keptId),
 );
 
-function pick(row, aliases) {
-  const picked = {};
-  for (const [column, alias] of aliases) picked[column] = row[alias];
-  return picked;
-}
+const companyWithId = fromSetup(findCompanyById);
 
 /** A leaver with documents-only access can still sign in. */
 export const canSignIn = (employee) => employee.active || employee.documentsOnly;
@@ -38,12 +32,10 @@ export const canSignIn = (employee) => employee.active || employee.documentsOnly
 export async function readIdentity(ctx, sessionId) {
   const row = await findSession(ctx, { sessionId });
   if (!row || !canSignIn(row) || ctx.now - row.lastUsedAt > SESSION_LIFE_MS) throw notSignedIn();
-  return {
-    sessionId,
-    lastUsedAt: row.lastUsedAt,
-    caller: toEmployee(pick(row, EMPLOYEE_ALIASES)),
-    company: toCompany(pick(row, COMPANY_ALIASES)),
-  };
+  const { lastUsedAt, revision, ...employee } = row;
+  ctx.actAs({ setup: ctx.services.setupAt(row.companyId, revision) });
+  const company = await companyWithId(ctx, row.companyId);
+  return { sessionId, lastUsedAt, caller: toEmployee(employee), company, setup: ctx.setup };
 }
 
 export async function authenticate(ctx, token) {

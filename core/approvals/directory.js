@@ -1,5 +1,7 @@
 import { invalid } from '../common/errors.js';
 import { prepared, preparedOne } from '../database/prepared.js';
+import { fromSetup } from '../database/setup.js';
+import { ROUTING_COLUMNS } from '../database/setupTables.js';
 import { working } from '../people/records.js';
 import { isWorking } from '../people/rules.js';
 import { canApprove } from './rules/routing.js';
@@ -7,10 +9,8 @@ import { canApprove } from './rules/routing.js';
 const withDeputies = (db, p) =>
   db
     .selectFrom('employees')
-    .leftJoin('deputies', (join) =>
-      join.onRef('deputies.id', '=', 'employees.id').on('deputies.endDate', '>=', p.today),
-    )
-    .select(['employees.id', 'fullName', 'role', 'approverId', 'active', 'documentsOnly'])
+    .leftJoin('deputies', 'deputies.id', 'employees.id')
+    .select(['employees.id', ...ROUTING_COLUMNS])
     .select(['deputyId', 'startDate', 'deputies.endDate'])
     .where('companyId', '=', p.companyId);
 
@@ -19,6 +19,10 @@ const selectPerson = preparedOne((db, p) => withDeputies(db, p).where('employees
 const selectAdmins = prepared((db, p) =>
   withDeputies(db, p).where('role', '=', 'admin').$call(working).orderBy('employees.id'),
 );
+
+const personWithId = fromSetup((ctx, id) => selectPerson(ctx, { companyId: ctx.company.id, id }));
+
+const everyAdmin = fromSetup((ctx) => selectAdmins(ctx, { companyId: ctx.company.id }));
 
 const toPerson = (row) => ({
   id: row.id,
@@ -30,24 +34,23 @@ const toPerson = (row) => ({
 
 /** The staff as routing sees them. It reads each person once, so make a new one after the staff changes. */
 export function openDirectory(ctx) {
-  const scope = { companyId: ctx.company.id, today: ctx.today };
   const rows = new Map();
   let admins;
 
   function rowOf(id) {
-    if (!rows.has(id)) rows.set(id, selectPerson(ctx, { ...scope, id }));
+    if (!rows.has(id)) rows.set(id, personWithId(ctx, id));
     return rows.get(id);
   }
 
   async function withDeputy(row) {
-    const deputy = row.deputyId && toPerson(await rowOf(row.deputyId));
-    const { startDate, endDate } = row;
+    const { deputyId, startDate, endDate } = row;
+    const deputy = deputyId && endDate >= ctx.today ? toPerson(await rowOf(deputyId)) : null;
     return { ...toPerson(row), deputy: canApprove(deputy) ? { ...deputy, startDate, endDate } : null };
   }
 
   async function readAdmins() {
     const people = [];
-    for (const row of await selectAdmins(ctx, scope)) people.push(await withDeputy(row));
+    for (const row of await everyAdmin(ctx)) people.push(await withDeputy(row));
     return people;
   }
 

@@ -1,6 +1,7 @@
 import { invalid, notFound } from '../common/errors.js';
 import { onlyPage } from '../common/lists.js';
 import { prepared } from '../database/prepared.js';
+import { fromSetup } from '../database/setup.js';
 import { describeChanges } from '../runtime/context.js';
 import { routeStep } from './advance.js';
 import { openDirectory, requireApprover } from './directory.js';
@@ -12,16 +13,21 @@ const RULE_NAMES = { direct_manager: 'Direct manager', admin: 'Any admin' };
 
 const toFlow = (row) => ({ ...row, section: row.section || null, steps: JSON.parse(row.steps) });
 
-const ofCompany = (db, p) => db.selectFrom('approvalFlows').selectAll().where('companyId', '=', p.companyId);
+const selectFlows = prepared((db, p) =>
+  db
+    .selectFrom('approvalFlows')
+    .selectAll()
+    .where('companyId', '=', p.companyId)
+    .orderBy('module')
+    .orderBy('section'),
+);
 
-const selectAll = prepared((db, p) => ofCompany(db, p).orderBy('module').orderBy('section'));
+const everyFlow = fromSetup(async (ctx) =>
+  (await selectFlows(ctx, { companyId: ctx.company.id })).map(toFlow),
+);
 
-const selectOfModule = prepared((db, p) => ofCompany(db, p).where('module', '=', p.module));
-
-export async function stepsFor(ctx, module, section) {
-  const rows = module ? await selectOfModule(ctx, { companyId: ctx.company.id, module }) : [];
-  return flowInForce(rows.map(toFlow), module, section).steps;
-}
+export const stepsFor = async (ctx, module, section) =>
+  flowInForce(await everyFlow(ctx), module, section).steps;
 
 /** A step that names a person also says who that is, and whether they can still approve. */
 async function withNames(directory, steps) {
@@ -36,7 +42,7 @@ async function withNames(directory, steps) {
 export async function listFlows(ctx) {
   const directory = openDirectory(ctx);
   const items = [];
-  for (const flow of (await selectAll(ctx, { companyId: ctx.company.id })).map(toFlow)) {
+  for (const flow of await everyFlow(ctx)) {
     items.push({ ...flow, steps: await withNames(directory, flow.steps) });
   }
   return onlyPage(items);

@@ -1,6 +1,7 @@
 import { pagedList } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
 import { decoder, insertRow, requireRow, updateRow } from '../database/rows.js';
+import { fromSetup } from '../database/setup.js';
 import { describeChanges } from '../runtime/context.js';
 import { sitesOf } from './rules/geofence.js';
 
@@ -11,7 +12,9 @@ const selectSites = prepared((db, p) => ofCompany(db, p).orderBy('id'));
 const listPage = pagedList(ofCompany, { toItem: toSite });
 
 /** Every site of the company, retired ones too. */
-export const listSites = async (ctx) => (await selectSites(ctx, { companyId: ctx.company.id })).map(toSite);
+export const listSites = fromSetup(async (ctx) =>
+  (await selectSites(ctx, { companyId: ctx.company.id })).map(toSite),
+);
 
 export const listOwnSites = async (ctx) => sitesOf(ctx.caller, await listSites(ctx));
 

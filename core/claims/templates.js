@@ -4,6 +4,7 @@ import { fixCurrency } from '../company/settings.js';
 import { DEFAULT_PAGE_SIZE, pagedList, rowLimit, toPage } from '../database/paging.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { decoder, insertRow, updateRow } from '../database/rows.js';
+import { fromSetup } from '../database/setup.js';
 import { describeChanges } from '../runtime/context.js';
 import { withKeys } from './rules/fields.js';
 import { describeDifferences } from './rules/versions.js';
@@ -61,14 +62,14 @@ const selectHistory = prepared((db, p) =>
 );
 
 /** The template as it is now, or as it was in `version`. Undefined where there is none. */
-export async function findTemplate(ctx, id, version) {
+export const findTemplate = fromSetup(async (ctx, id, version) => {
   const row = await (version ? selectVersion : selectCurrent)(ctx, {
     id,
     version,
     companyId: ctx.company.id,
   });
   return row && toTemplate(ctx, row);
-}
+});
 
 export async function requireTemplate(ctx, id) {
   const template = await findTemplate(ctx, id);

@@ -4,20 +4,7 @@ import { localDate, offsetMinutesAt } from './zone.js';
 
 const FLAGS = ['currencyFixed', 'showServerTime', 'selfieRequired', 'requireDeliveryConsent'];
 
-export const COMPANY_COLUMNS = [
-  'id',
-  'code',
-  'name',
-  'timezone',
-  'currency',
-  'workdays',
-  'workStart',
-  'graceMinutes',
-  'createdAt',
-  ...FLAGS,
-];
-
-export const toCompany = decoder({ flags: FLAGS, json: ['workdays'] });
+const toCompany = decoder({ flags: FLAGS, json: ['workdays'] });
 
 const findBy = (column) => {
   const find = preparedOne((db, p) => db.selectFrom('companies').selectAll().where(column, '=', p.value));

@@ -7,6 +7,7 @@ import {
   SqliteIntrospector,
   SqliteQueryCompiler,
 } from 'kysely';
+import { changesSetup } from './setupTables.js';
 
 export const DIALECTS = {
   sqlite: { Adapter: SqliteAdapter, Compiler: SqliteQueryCompiler, Introspector: SqliteIntrospector },
@@ -23,12 +24,16 @@ function toStored(value) {
 }
 
 /**
- * Puts Kysely over a driver's `execute(sql, parameters, isReused)`, which answers `{rows, changed}`.
- * Transactions are the database's `write`, not Kysely's.
+ * Puts Kysely over a driver's `execute(sql, parameters, {isReused, answersNothing})`, which answers
+ * `{rows, changed}`. Transactions are the database's `write`, not Kysely's.
  */
 export function createConnection(dialect, execute) {
   const { Adapter, Compiler, Introspector } = DIALECTS[dialect];
-  const query = (sql, parameters = [], isReused = false) => execute(sql, parameters.map(toStored), isReused);
+  let setupChanges = 0;
+  function query(sql, parameters = [], options = undefined) {
+    if (changesSetup(sql)) setupChanges += 1;
+    return execute(sql, parameters.map(toStored), options);
+  }
   const link = {
     async executeQuery({ sql, parameters }) {
       const { rows, changed } = await query(sql, parameters);
@@ -48,5 +53,5 @@ export function createConnection(dialect, execute) {
       }),
     },
   });
-  return { dialect, db, query };
+  return { dialect, db, query, countSetupChanges: () => setupChanges };
 }

@@ -1,4 +1,4 @@
-import { createQueryId } from 'kysely';
+import { createQueryId, SelectQueryNode } from 'kysely';
 import { DIALECTS } from './connection.js';
 
 const SLOT = Symbol('slot');
@@ -12,11 +12,13 @@ function compile(build, { dialect, db }) {
       else this.appendImmediateValue(value);
     }
   }
-  const { sql, parameters } = new Compiler().compileQuery(
-    build(db, slots).toOperationNode(),
-    createQueryId(),
-  );
-  return { sql, names: parameters.map((slot) => slot[SLOT]) };
+  const node = build(db, slots).toOperationNode();
+  const { sql, parameters } = new Compiler().compileQuery(node, createQueryId());
+  return {
+    sql,
+    names: parameters.map((slot) => slot[SLOT]),
+    options: { isReused: true, answersNothing: !SelectQueryNode.is(node) && !node.returning },
+  };
 }
 
 /**
@@ -25,15 +27,16 @@ function compile(build, { dialect, db }) {
  *   const sitesOf = prepared((db, p) => db.selectFrom('sites').selectAll().where('companyId', '=', p.companyId));
  *   const rows = await sitesOf(ctx, { companyId });
  *
+ * A change without `returning` may be answered before it has run, and then fails the transaction later.
  * Use `ctx.db` where the shape of the query varies, as with a list of ids.
  */
 export function prepared(build) {
   const compiled = {};
   return async ({ connection }, values) => {
     compiled[connection.dialect] ??= compile(build, connection);
-    const { sql, names } = compiled[connection.dialect];
+    const { sql, names, options } = compiled[connection.dialect];
     const parameters = names.map((name) => values[name]);
-    return (await connection.query(sql, parameters, true)).rows;
+    return (await connection.query(sql, parameters, options)).rows;
   };
 }
 

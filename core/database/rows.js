@@ -13,14 +13,14 @@ function statement(key, build) {
 
 const slotsFor = (columns, p) => Object.fromEntries(columns.map((column) => [column, p[column]]));
 
-/** Makes the function that turns a stored row into a record, by reading its flags and JSON. */
+/** Makes the function that turns a row, fresh from a query, into a record: it reads its flags and JSON in place. */
 export const decoder =
   ({ flags = [], json = [] }) =>
   (row) => {
-    const decoded = { ...row };
-    for (const column of flags) decoded[column] = Boolean(row[column]);
-    for (const column of json) decoded[column] = JSON.parse(row[column]);
-    return decoded;
+    const record = row;
+    for (const column of flags) record[column] = Boolean(row[column]);
+    for (const column of json) record[column] = JSON.parse(row[column]);
+    return record;
   };
 
 export async function insertRow(ctx, table, row) {

@@ -15,10 +15,10 @@ export function createSqliteDatabase({ executeRead, executeWrite, begin, inTrans
   const waiting = [];
   let draining = null;
 
-  async function attempt({ work, resolve, reject }) {
+  async function attempt({ work, opening, resolve, reject }) {
     command('savepoint work');
     try {
-      const result = await work(writer);
+      const result = await work(writer, await opening?.(writer));
       command('release work');
       return () => resolve(result);
     } catch (error) {
@@ -53,9 +53,9 @@ export function createSqliteDatabase({ executeRead, executeWrite, begin, inTrans
 
   return {
     reader: createConnection('sqlite', executeRead),
-    write: (_lock, work) =>
+    write: (_lock, work, opening) =>
       new Promise((resolve, reject) => {
-        waiting.push({ work, resolve, reject });
+        waiting.push({ work, opening, resolve, reject });
         draining ??= drain();
       }),
     settle: async () => draining,

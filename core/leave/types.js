@@ -2,6 +2,7 @@ import { FIRST_YEAR, yearOf } from '../common/dates.js';
 import { invalid } from '../common/errors.js';
 import { pagedList } from '../database/paging.js';
 import { insertRow, requireRow, updateRow } from '../database/rows.js';
+import { fromSetup } from '../database/setup.js';
 import { describeChanges } from '../runtime/context.js';
 import { readLedgers, staffPages, toType } from './ledger.js';
 import { findOverdrawn } from './rules/balance.js';
@@ -25,7 +26,9 @@ export const pageOfTypes = pagedList(
   { toItem: toType },
 );
 
-export const requireType = async (ctx, id) => toType(await requireRow(ctx, 'leaveTypes', id, 'leave type'));
+export const requireType = fromSetup(async (ctx, id) =>
+  toType(await requireRow(ctx, 'leaveTypes', id, 'leave type')),
+);
 
 export function createType(ctx, fields) {
   ctx.audit({ action: `Added the leave type ${fields.name}` });

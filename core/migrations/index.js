@@ -8,9 +8,21 @@ import attendance from './006-attendance.js';
 import profile from './007-profile.js';
 import pay from './008-pay.js';
 import errorReports from './009-errorReports.js';
+import setupRevisions from './010-setupRevisions.js';
 
 // Append only: a database records each number that it has applied.
-const MIGRATIONS = [foundation, people, approvals, leave, claims, attendance, profile, pay, errorReports];
+const MIGRATIONS = [
+  foundation,
+  people,
+  approvals,
+  leave,
+  claims,
+  attendance,
+  profile,
+  pay,
+  errorReports,
+  setupRevisions,
+];
 
 const LATEST_VERSION = MIGRATIONS.length;
 

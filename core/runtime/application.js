@@ -2,6 +2,7 @@ import { authenticate, readIdentity } from '../accounts/sessions.js';
 import { notFound, Refusal } from '../common/errors.js';
 import { record } from '../common/fields.js';
 import { isStorable, requireExactQuery, validate, validateQuery } from '../common/validation.js';
+import { createSetups, reviseSetup } from '../database/setup.js';
 import { applyMigrations } from '../migrations/index.js';
 import { approvalKinds, operations } from '../operations.js';
 import { requireAccess } from './access.js';
@@ -49,17 +50,34 @@ const lockFor = (companyId = 'companies', personId = null) =>
  */
 export async function createApplication(host) {
   const { database } = host;
-  const services = { ...host, approvalKinds, crypto: host.createCrypto(await prepareDatabase(host)) };
+  const crypto = host.createCrypto(await prepareDatabase(host));
+  const services = { ...host, approvalKinds, crypto, setupAt: createSetups() };
   const reading = (identity) => new Context(services, database.reader, identity);
+
+  /** `identify(connection)` answers who acts. It runs once the lock is held. */
+  const transact = (lock, identify, work) =>
+    database.write(
+      lock,
+      async (connection, identity) => {
+        const ctx = new Context(services, connection, identity);
+        const result = await work(ctx);
+        await reviseSetup(ctx);
+        return result;
+      },
+      identify,
+    );
 
   /** One transaction for work that no request asks for: the command line and background tasks. */
   const write = ({ company, personId, ...auditDefaults }, work) =>
-    database.write(lockFor(company?.id, personId), async (connection) => {
-      const ctx = new Context(services, connection, { company });
-      const result = await work(ctx);
-      await ctx.saveAudit(auditDefaults);
-      return result;
-    });
+    transact(
+      lockFor(company?.id, personId),
+      () => ({ company }),
+      async (ctx) => {
+        const result = await work(ctx);
+        await ctx.saveAudit(auditDefaults);
+        return result;
+      },
+    );
 
   async function runInTransaction(ctx, operation, input, { repeatKey, personId }) {
     const body = await operation.run(ctx, input);
@@ -82,13 +100,11 @@ export async function createApplication(host) {
     try {
       const personId = await operation.lock?.(outside, input);
       const companyId = (outside.company ?? input.prepared?.company)?.id;
-      const answer = await database.write(lockFor(companyId, personId), async (connection) => {
-        const ctx = new Context(services, connection);
-        if (outside.caller) {
-          // Read again under the lock: the caller's role or the settings may have changed while this waited.
-          ctx.actAs(await readIdentity(ctx, outside.sessionId));
-          requireAccess(operation.access, ctx.caller);
-        }
+      // The caller is read again: their role or the settings may have changed while this waited.
+      const identify = (connection) =>
+        outside.caller ? readIdentity(new Context(services, connection), outside.sessionId) : undefined;
+      const answer = await transact(lockFor(companyId, personId), identify, (ctx) => {
+        if (ctx.caller) requireAccess(operation.access, ctx.caller);
         return runInTransaction(ctx, operation, input, { repeatKey, personId });
       });
       if (answer instanceof Refusal) throw answer;

@@ -7,6 +7,8 @@ import { insertRow, insertRows } from '../database/rows.js';
  * reading of the clock, and the `services` that the host handed in.
  */
 export class Context {
+  #instant;
+
   constructor(services, connection, identity = {}) {
     this.services = services;
     this.connection = connection;
@@ -17,16 +19,23 @@ export class Context {
     this.now = services.clock();
     this.auditEntries = [];
     this.changedNothing = false;
+    this.setupChangesBefore = connection.countSetupChanges();
   }
 
-  actAs({ caller = null, company = null, sessionId = null }) {
+  actAs({ caller = null, company = null, sessionId = null, setup = null }) {
     this.caller = caller;
     this.company = company;
     this.sessionId = sessionId;
+    this.setup = setup;
+  }
+
+  get changedSetup() {
+    return this.connection.countSetupChanges() !== this.setupChangesBefore;
   }
 
   get instant() {
-    return toInstant(this.now);
+    this.#instant ??= toInstant(this.now);
+    return this.#instant;
   }
 
   get today() {

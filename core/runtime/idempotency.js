@@ -2,23 +2,10 @@ import stringify from 'safe-stable-stringify';
 import { conflict, invalid } from '../common/errors.js';
 import { LIMITS } from '../common/limits.js';
 import { preparedOne } from '../database/prepared.js';
+import { insertRow } from '../database/rows.js';
 
 const findAnswer = preparedOne((db, p) =>
   db.selectFrom('idempotencyKeys').selectAll().where('id', '=', p.id),
-);
-
-const saveAnswer = preparedOne((db, p) =>
-  db
-    .insertInto('idempotencyKeys')
-    .values({
-      id: p.id,
-      bodyDigest: p.bodyDigest,
-      status: p.status,
-      answer: p.answer,
-      createdAt: p.createdAt,
-    })
-    .onConflict((clash) => clash.doNothing())
-    .returning('status'),
 );
 
 const keyReused = () =>
@@ -48,8 +35,8 @@ export async function findEarlierAnswer(ctx, repeatKey) {
 
 const withoutCodes = (key, value) => (key === 'inviteCode' ? null : value);
 
-/** Throws if the key is taken, which undoes the write. */
-export async function rememberAnswer(ctx, repeatKey, { status, body }) {
+/** If the key is taken, the database refuses the row, which undoes the write. */
+export function rememberAnswer(ctx, { id, bodyDigest }, { status, body }) {
   const answer = JSON.stringify(body, withoutCodes);
-  if (!(await saveAnswer(ctx, { ...repeatKey, status, answer, createdAt: ctx.instant }))) throw keyReused();
+  return insertRow(ctx, 'idempotencyKeys', { id, bodyDigest, status, answer, createdAt: ctx.instant });
 }

@@ -1,48 +1,28 @@
 import pg from 'pg';
-import { unavailable } from '../../core/common/errors.js';
 import { createConnection } from '../../core/database/connection.js';
+import { connectTo, readerOver, transactionOver } from './postgresQueues.js';
 
 const CONNECT_WAIT_MS = 10_000;
 
-// Connection lost, out of resources, shutting down, I/O failure, read-only after a failover.
-const OUTAGE_STATES = /^(08|53|57|58|25006|3D000|55000)/;
+const REUSED = { isReused: true };
 
-// Counts and sums arrive as text by default. Ours stay far below 2^53.
-const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.INT8, Number);
-types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+const lockCall = (name, parameter) => `${name}(hashtextextended(${parameter}, 0))`;
 
-const statementNames = new Map();
+const LOCK = `select ${lockCall('pg_advisory_xact_lock', '$1')}`;
 
-function nameOf(sql) {
-  if (!statementNames.has(sql)) statementNames.set(sql, `statement${statementNames.size}`);
-  return statementNames.get(sql);
+// The subquery runs first, so the shared lock is always taken before the exclusive one.
+const SHARE_AND_LOCK = `${LOCK} from (select ${lockCall('pg_advisory_xact_lock_shared', '$2')} offset 0) as shared`;
+
+function takeLock({ query }, { shared, exclusive }) {
+  query('begin', [], { ...REUSED, answersNothing: true });
+  return query(shared ? SHARE_AND_LOCK : LOCK, shared ? [exclusive, shared] : [exclusive], REUSED);
 }
-
-function rethrow(error) {
-  if (error instanceof pg.DatabaseError && !OUTAGE_STATES.test(error.code)) throw error;
-  throw Object.assign(unavailable('The database cannot be reached. Try again shortly.'), { cause: error });
-}
-
-const connectionOver = (client) =>
-  createConnection('postgres', async (text, values, isReused) => {
-    const { rows, rowCount } = await client
-      .query({ text, values, name: isReused ? nameOf(text) : undefined })
-      .catch(rethrow);
-    return { rows, changed: rowCount };
-  });
-
-const lockCall = (name, key) => `select ${name}(hashtextextended(${pg.escapeLiteral(key)}, 0));`;
-
-const beginWith = ({ shared, exclusive }) =>
-  `begin; ${shared ? lockCall('pg_advisory_xact_lock_shared', shared) : ''} ${lockCall('pg_advisory_xact_lock', exclusive)}`;
 
 const ignore = () => {};
 
 function createPool(connectionString) {
   const pool = new pg.Pool({
     connectionString,
-    types,
     max: 10,
     keepAlive: true,
     connectionTimeoutMillis: CONNECT_WAIT_MS,
@@ -56,19 +36,27 @@ export function openPostgres(connectionString) {
   // Two pools, so that writes waiting for a lock cannot starve reads.
   const readers = createPool(connectionString);
   const writers = createPool(connectionString);
-  const connections = new WeakMap();
+  const sessions = new WeakMap();
 
-  async function transaction(begin, work) {
-    const client = await writers.connect().catch(rethrow);
-    if (!connections.has(client)) connections.set(client, connectionOver(client));
+  function sessionOf(client) {
+    if (!sessions.has(client)) {
+      const { execute, rollBack } = transactionOver(client);
+      sessions.set(client, { connection: createConnection('postgres', execute), rollBack });
+    }
+    return sessions.get(client);
+  }
+
+  async function transaction(begin, work, opening) {
+    const client = await connectTo(writers);
+    const { connection, rollBack } = sessionOf(client);
     let broken;
     try {
-      await client.query(begin).catch(rethrow);
-      const result = await work(connections.get(client));
-      await client.query('commit').catch(rethrow);
+      const [, opened] = await Promise.all([begin(connection), opening?.(connection)]);
+      const result = await work(connection, opened);
+      await connection.query('commit', [], REUSED);
       return result;
     } catch (error) {
-      broken = await client.query('rollback').then(ignore, (failure) => failure);
+      broken = await rollBack().then(ignore, (failure) => failure);
       throw error;
     } finally {
       client.release(broken);
@@ -76,9 +64,10 @@ export function openPostgres(connectionString) {
   }
 
   return {
-    reader: connectionOver(readers),
-    write: (lock, work) => transaction(beginWith(lock), work),
-    snapshot: (work) => transaction('begin isolation level repeatable read read only', work),
+    reader: createConnection('postgres', readerOver(readers)),
+    write: (lock, work, opening) => transaction((connection) => takeLock(connection, lock), work, opening),
+    snapshot: (work) =>
+      transaction(({ query }) => query('begin isolation level repeatable read read only'), work),
     close: () => Promise.all([readers.end(), writers.end()]),
   };
 }

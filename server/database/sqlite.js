@@ -3,22 +3,17 @@ import { setImmediate, setTimeout } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 import { createSqliteDatabase } from '../../core/database/sqlite.js';
+import { rowBuilderFor } from './rowBuilder.js';
 
 const LOCK_WAIT_MS = 30_000;
 const LOCK_RETRY_MS = 5;
 
-/** The driver builds a row one property at a time, across the native border. One literal is far quicker. */
-function rowBuilderFor(statement) {
-  const properties = statement
-    .columns()
-    .map(({ name }, index) => `${JSON.stringify(name)}: values[${index}]`);
-  // eslint-disable-next-line no-new-func -- the names are the query's own columns, and are quoted.
-  return new Function('values', `return { ${properties.join(', ')} };`);
-}
+// A write touches about a dozen pages, and each checkpoint flushes the disk twice.
+const PAGES_PER_CHECKPOINT = 4000;
 
 function compile(statement, isReused) {
   if (!statement.reader) return (parameters) => ({ rows: [], changed: statement.run(parameters).changes });
-  const toRow = isReused && rowBuilderFor(statement.raw());
+  const toRow = isReused && rowBuilderFor(statement.raw().columns());
   return (parameters) => {
     const rows = toRow ? statement.all(parameters).map(toRow) : statement.all(parameters);
     return { rows, changed: rows.length };
@@ -27,10 +22,10 @@ function compile(statement, isReused) {
 
 export function executorOf(handle) {
   const statements = new LRUCache({ max: 1000 });
-  return (sql, parameters, isReused) => {
+  return (sql, parameters, options) => {
     let run = statements.get(sql);
     if (!run) {
-      run = compile(handle.prepare(sql), isReused);
+      run = compile(handle.prepare(sql), options?.isReused);
       statements.set(sql, run);
     }
     return run(parameters);
@@ -59,6 +54,7 @@ export async function openSqlite(path) {
       'pragma synchronous = FULL; pragma temp_store = MEMORY; pragma journal_size_limit = 67108864',
     ),
   );
+  writer.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);
   const reader = new Database(path, { readonly: true });
   const executeWrite = executorOf(writer);
 
