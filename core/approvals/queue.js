@@ -4,7 +4,7 @@ import { pagedList } from '../database/paging.js';
 import { openDirectory } from './directory.js';
 import { holdsToday, stepIdOf } from './rules/steps.js';
 import { requireStep } from './store.js';
-import { canSeeItem, readTrail, showStep } from './trail.js';
+import { approvalsOf, canSee, showStep, trailOf } from './trail.js';
 
 const oldestFirst = (build, options) => pagedList(build, { ...options, oldestFirst: true });
 
@@ -85,7 +85,8 @@ export async function listOpenSteps(ctx, query) {
 export async function readStep(ctx, stepId) {
   const { approval, step, stepIndex } = await requireStep(ctx, stepId);
   const { itemType, itemId, requesterId, summary, status, stepCount } = approval;
-  if (!(await canSeeItem(ctx, itemId, requesterId))) throw notFound('approval');
+  const approvals = await approvalsOf(ctx, itemId);
+  if (!canSee(ctx, requesterId, approvals)) throw notFound('approval');
   return {
     ...showStep(approval, stepIndex),
     stepCount,
@@ -96,6 +97,6 @@ export async function readStep(ctx, stepId) {
     canDecide: holdsToday(step, ctx.caller.id, ctx.today),
     canReassign: ctx.isAdmin && step.holders.length > 0,
     item: await ctx.services.approvalKinds[itemType].describe(ctx, approval),
-    trail: await readTrail(ctx, itemId),
+    trail: await trailOf(ctx, approvals),
   };
 }

@@ -17,7 +17,7 @@ const selectOpenItems = prepared((db, p) =>
     .where('closedAt', 'is', null),
 );
 
-const approvalsOf = async (ctx, itemId) => (await selectOfItem(ctx, { itemId })).map(toApproval);
+export const approvalsOf = async (ctx, itemId) => (await selectOfItem(ctx, { itemId })).map(toApproval);
 
 /** A step as the API shows it. `approverId` is null while it is for the admins, or for a manager not yet reached. */
 export function showStep(approval, stepIndex) {
@@ -40,29 +40,35 @@ export function showStep(approval, stepIndex) {
   };
 }
 
-/** Every step of every approval that the item has had, oldest first. */
-export async function readTrail(ctx, itemId) {
+export async function trailOf(ctx, approvals) {
   const directory = openDirectory(ctx);
   const trail = [];
-  for (const approval of await approvalsOf(ctx, itemId)) {
+  for (const approval of approvals) {
     for (const [index, { approverId }] of approval.steps.entries()) {
-      trail.push({ ...showStep(approval, index), approverName: await directory.nameOf(approverId) });
+      const step = showStep(approval, index);
+      step.approverName = await directory.nameOf(approverId);
+      trail.push(step);
     }
   }
   return trail;
 }
 
+/** Every step of every approval that the item has had, oldest first. */
+export const readTrail = async (ctx, itemId) => trailOf(ctx, await approvalsOf(ctx, itemId));
+
 export const withTrail = async (ctx, item) => ({ ...item, trail: await readTrail(ctx, item.id) });
 
 /** An item is seen by its owner, by approvers whom it has reached, and by admins once it is submitted. */
-export async function canSeeItem(ctx, itemId, ownerId) {
-  if (ownerId === ctx.caller.id) return true;
-  return (await approvalsOf(ctx, itemId)).some(
+export const canSee = (ctx, ownerId, approvals) =>
+  ownerId === ctx.caller.id ||
+  approvals.some(
     ({ companyId, steps }) =>
       companyId === ctx.company.id &&
       (ctx.isAdmin || steps.some((step) => hasReached(step, ctx.caller.id, ctx.today))),
   );
-}
+
+export const canSeeItem = async (ctx, itemId, ownerId) =>
+  canSee(ctx, ownerId, ownerId === ctx.caller.id ? [] : await approvalsOf(ctx, itemId));
 
 /** Answers the item. To anyone who may not see it, there is no such `what`. */
 export async function requireVisible(ctx, item, what) {

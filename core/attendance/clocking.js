@@ -74,7 +74,12 @@ async function reviewIfNeeded(ctx, paired, clockOut) {
 
 export async function recordEvent(ctx, body) {
   const employeeId = ctx.caller.id;
-  const stored = await findEvent(ctx, { employeeId, id: body.id });
+  const dateOf = dateReader(ctx);
+  const at = body.offline ? Math.min(Math.round(phoneTimeOf(body)), ctx.now) : ctx.now;
+  const [stored, shifts] = await Promise.all([
+    findEvent(ctx, { employeeId, id: body.id }),
+    readShifts(ctx, employeeId, dateOf(at)),
+  ]);
   if (stored) {
     ctx.unchanged();
     return answerWith(ctx, stored);
@@ -83,9 +88,6 @@ export async function recordEvent(ctx, body) {
   const poorAccuracy = accuracyProblem(body.accuracyM);
   if (poorAccuracy) throw invalid({ accuracyM: poorAccuracy }, 'poor_accuracy');
 
-  const dateOf = dateReader(ctx);
-  const at = body.offline ? Math.min(Math.round(phoneTimeOf(body)), ctx.now) : ctx.now;
-  const shifts = await readShifts(ctx, employeeId, dateOf(at));
   const fit = fitIntoSequence(shifts, { type: body.type, at }, dateOf);
   if (fit.problem) throw invalid({ type: SEQUENCE_PROBLEMS[fit.problem] }, fit.problem);
 

@@ -69,8 +69,8 @@ const oldestFirst = (rows) => rows.sort((one, other) => (one.id < other.id ? -1 
 export async function readShifts(ctx, employeeId, from, to = from, reach = SHIFT_REACH_DAYS) {
   const range = rangeOf(from, to, reach);
   range.employeeId = employeeId;
-  const events = await selectEvents(ctx, range);
-  return toShifts({ events, corrections: oldestFirst(await selectCorrections(ctx, range)) });
+  const [events, corrections] = await Promise.all([selectEvents(ctx, range), selectCorrections(ctx, range)]);
+  return toShifts({ events, corrections: oldestFirst(corrections) });
 }
 
 /** `readShifts` for several people, as a map by their ids. `inFull` is for showing events, not hours. */

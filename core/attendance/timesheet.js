@@ -35,8 +35,10 @@ export async function readTimesheet(ctx, { week = ctx.today, employeeId = ctx.ca
   const employee = await requireVisibleEmployee(ctx, employeeId);
   const from = startOfWeek(week);
   const to = addDays(from, 6);
-  const shifts = await readShifts(ctx, employeeId, from, to);
-  const daysOff = await readDaysOff(ctx, employeeId, from, to);
+  const [shifts, daysOff] = await Promise.all([
+    readShifts(ctx, employeeId, from, to),
+    readDaysOff(ctx, employeeId, from, to),
+  ]);
   const pairs = excuseLateness(pairUp(ctx, shifts), daysOff);
   const days = eachDate(from, to).map((date) => describeDay(ctx, employee, date, pairs, daysOff));
   return {

@@ -1,4 +1,4 @@
-import { openApproval, readTrail, withdrawApproval } from '../approvals/index.js';
+import { openApproval, withdrawApproval } from '../approvals/index.js';
 import { conflict, invalid } from '../common/errors.js';
 import { prepared } from '../database/prepared.js';
 import { updateRow } from '../database/rows.js';
@@ -30,8 +30,13 @@ export async function submitClaim(ctx, id) {
   const { templateName, total, itemCount, description } = claim;
   const flagged = claim.items.some(({ flags }) => flags.length > 0);
   const summary = { templateName, total, currency, itemCount, description, flagged };
-  await openApproval(ctx, { itemType: 'claim', itemId: id, requesterId: ctx.caller.id, summary });
-  return { ...claim, ...submission, template: templates.own, trail: await readTrail(ctx, id) };
+  const trail = await openApproval(ctx, {
+    itemType: 'claim',
+    itemId: id,
+    requesterId: ctx.caller.id,
+    summary,
+  });
+  return { ...claim, ...submission, template: templates.own, trail };
 }
 
 export async function withdrawClaim(ctx, id) {

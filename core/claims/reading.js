@@ -51,11 +51,15 @@ export async function describeClaim(ctx, row, templates) {
   const { currency } = ctx.company;
   const { own, current } = templates ?? (await templatesOf(ctx, row));
   const isDraft = row.status === 'draft';
+  const [items, trail] = await Promise.all([
+    describeItems(ctx, row, current),
+    isDraft ? [] : readTrail(ctx, row.id),
+  ]);
   return {
     ...toClaim(row, currency),
     template: isDraft ? withPass(ctx, own) : own,
     templateChanges: own === current ? [] : describeDifferences(own, current, currency),
-    items: await describeItems(ctx, row, current),
-    trail: isDraft ? [] : await readTrail(ctx, row.id),
+    items,
+    trail,
   };
 }

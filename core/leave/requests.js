@@ -107,8 +107,7 @@ export async function storeRequest(ctx, employee, asked, decision = null) {
 
 export async function applyForLeave(ctx, asked) {
   const request = await storeRequest(ctx, ctx.caller, asked);
-  await openApproval(ctx, approvalItemOf(request));
-  return withTrail(ctx, request);
+  return { ...request, trail: await openApproval(ctx, approvalItemOf(request)) };
 }
 
 export async function changeRequest(ctx, request, changes) {

@@ -5,6 +5,7 @@ import { commitImport, downloadTemplate, previewImport, readUpload } from './imp
 import { countInvites, invite, inviteMany } from './invites.js';
 import { reviewLeaver } from './leavers.js';
 import { listEmployees, listPeople, readEmployee } from './lists.js';
+import { concernsNobodyElse } from './rules.js';
 import {
   employeeChangesSchema,
   employeeListQuery,
@@ -97,6 +98,7 @@ export const operations = [
     action: 'Changed an employee',
     access: 'admin',
     body: employeeChangesSchema,
+    lock: (_, { params, body }) => (concernsNobodyElse(body) ? params.id : null),
     run: (ctx, { params, body }) => editEmployee(ctx, params.id, body),
   },
   {

@@ -60,6 +60,12 @@ const PARTICULARS = ['fullName', 'email', 'phone', 'address', 'dateOfBirth', 'na
 export const changesParticulars = (before, after) =>
   PARTICULARS.some((field) => before[field] !== after[field]);
 
+const PRIVATE_FIELDS = ['phone', 'address', 'dateOfBirth', 'nationalId'];
+
+/** No rule compares these fields with another person's. */
+export const concernsNobodyElse = (fields) =>
+  Object.keys(fields).every((field) => PRIVATE_FIELDS.includes(field));
+
 export const EMAIL_TAKEN = 'Someone else in the company has this email.';
 
 /** Dates that contradict each other or today, as `{field: message}`. A field that changes takes the blame. */

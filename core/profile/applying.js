@@ -13,7 +13,7 @@ const NOUNS = { emergency: 'an emergency contact', family: 'a family member' };
 
 const deleteRelative = prepared((db, p) => db.deleteFrom('relatives').where('id', '=', p.id));
 
-async function applyToParticulars(ctx, { employeeId, after }) {
+async function applyToParticulars(ctx, { employeeId, after }, employee) {
   const holder = after.email && (await findEmployeeByEmail(ctx, ctx.company.id, after.email));
   if (holder && holder.id !== employeeId) {
     throw conflict(
@@ -23,7 +23,7 @@ async function applyToParticulars(ctx, { employeeId, after }) {
   }
   const { nationalId, ...plain } = after;
   const fields = { ...plain, ...('nationalId' in after && { nationalIdMasked: nationalId }) };
-  await updateEmployee(ctx, await findEmployee(ctx, employeeId), fields);
+  await updateEmployee(ctx, employee, fields);
 }
 
 async function applyToRelative(ctx, change) {
@@ -43,10 +43,13 @@ async function applyToRelative(ctx, change) {
   });
 }
 
-export async function finishChange(ctx, { itemId, decision, remark }) {
+export async function finishChange(ctx, { itemId, requesterId, decision, remark }) {
   if (decision === 'approved') {
-    const change = await requireChange(ctx, itemId);
-    await (change.section === 'particulars' ? applyToParticulars : applyToRelative)(ctx, change);
+    const [change, employee] = await Promise.all([
+      requireChange(ctx, itemId),
+      findEmployee(ctx, requesterId),
+    ]);
+    await (change.section === 'particulars' ? applyToParticulars : applyToRelative)(ctx, change, employee);
   }
   await updateRow(ctx, 'profileChanges', itemId, { status: decision, remark, decidedAt: ctx.instant });
 }
