@@ -123,6 +123,6 @@ module.exports = {
     fromAndroid10,
   ],
   // Only the web app is served under a path.
-  experiments: { baseUrl: process.env.LEAVE_CLAIMS_BASE_PATH },
+  experiments: { baseUrl: process.env.LEAVE_CLAIMS_BASE_PATH, reactCompiler: true },
   extra: { serverUrl: process.env.LEAVE_CLAIMS_SERVER_URL ?? '' },
 };

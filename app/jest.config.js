@@ -1,4 +1,5 @@
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
+const { presets } = require('./babel.config');
 
 // Published as ES modules or untranspiled source, which Jest cannot load as they are.
 const UNTRANSPILED_PACKAGES = [
@@ -17,13 +18,10 @@ const UNTRANSPILED_PACKAGES = [
   'yocto-queue',
 ];
 const SCRIPTS = '\\.[jt]sx?$';
+const OWN_SCRIPTS = '^(?!.*/(node_modules|__tests__)/).*\\.jsx?$';
 
 // Named here because core/ lies outside app/, where Babel would look for its configuration.
-const BABEL = {
-  configFile: false,
-  presets: ['babel-preset-expo'],
-  plugins: ['@babel/plugin-transform-dynamic-import'],
-};
+const BABEL = { configFile: false, presets, plugins: ['@babel/plugin-transform-dynamic-import'] };
 
 function project({ watchPlugins, ...preset }) {
   const [transformer, options] = preset.transform[SCRIPTS];
@@ -33,6 +31,8 @@ function project({ watchPlugins, ...preset }) {
     testMatch: ['<rootDir>/__tests__/**/*.test.{js,jsx}'],
     resolver: require.resolve('react-native-worklets/jest/resolver.js'),
     transform: {
+      // As in a build, the React Compiler takes the app's own code.
+      [OWN_SCRIPTS]: [transformer, { ...BABEL, caller: { ...options.caller, supportsReactCompiler: true } }],
       ...preset.transform,
       [SCRIPTS]: [transformer, { ...options, ...BABEL }],
     },

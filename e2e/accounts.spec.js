@@ -8,6 +8,17 @@ const NEW_PASSWORD = 'another long password';
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const tokenIn = (page) => page.evaluate(() => localStorage.getItem('leave-claims.token'));
 
+async function reloadWithLapsedSession(page, server) {
+  const token = await tokenIn(page);
+  // The session and the company's code are stored a moment after they show.
+  await page.waitForFunction(() => {
+    const { session, preferences } = JSON.parse(localStorage.getItem('persist:cache'));
+    return JSON.parse(session).employee && JSON.parse(preferences).companyCode;
+  });
+  await server.anonymous.post('/auth/sign-out', undefined, { authorization: `Bearer ${token}` });
+  await page.reload();
+}
+
 test("the setup link creates the company, in the device's zone", async ({ page, server }) => {
   await page.goto(`/app/setup?token=${await findSetupToken(server.application.reading())}`);
   await fillSetupForm(page, NEW_PASSWORD);
@@ -102,10 +113,7 @@ test('a refused token leads to sign-in, and then back to the same screen', async
 }) => {
   await signIn(page, company.admin, 'admin/settings');
   await expect(field(page, 'Company name')).toBeVisible();
-  await server.anonymous.post('/auth/sign-out', undefined, {
-    authorization: `Bearer ${await tokenIn(page)}`,
-  });
-  await page.reload();
+  await reloadWithLapsedSession(page, server);
   await expect(page.getByText('Your session has ended.')).toBeVisible();
 
   await signIn(page, company.admin, page.url());
@@ -115,10 +123,7 @@ test('a refused token leads to sign-in, and then back to the same screen', async
 test('someone else who signs in after a lapsed session starts at Home', async ({ page, company, server }) => {
   const { employee, manager } = await company.hireTeam();
   await signIn(page, employee, 'me/requests');
-  await server.anonymous.post('/auth/sign-out', undefined, {
-    authorization: `Bearer ${await tokenIn(page)}`,
-  });
-  await page.reload();
+  await reloadWithLapsedSession(page, server);
   await field(page, 'Email').fill(manager.email);
   await field(page, 'Password').fill(manager.password);
   await button(page, 'Sign in').click();

@@ -45,14 +45,13 @@ export default function useDraft(name) {
 /** The drafts whose names start with `prefix`, newest first, as `{name, values, savedAt}`; kept current. */
 export function useDrafts(prefix) {
   const store = useEmployeeStore(DRAFTS);
-  const { entries, isLoading, error } = useStoredEntries(DRAFTS);
+  const { entries, isLoading, error } = useStoredEntries(DRAFTS, prefix);
   const drafts = useMemo(
     () =>
       entries
-        .filter(({ name }) => name.startsWith(prefix))
         .map(({ name, value }) => ({ name, ...value }))
         .sort((a, b) => b.savedAt.localeCompare(a.savedAt)),
-    [entries, prefix],
+    [entries],
   );
   return { drafts, isLoading, error, discard: store.remove };
 }

@@ -8,20 +8,20 @@ export default function useEmployeeStore(collection) {
   return useMemo(() => employeeStore(id, collection), [id, collection]);
 }
 
-/** A collection's `entries` (`[{name, value}]`), kept current, with `isLoading` and `error`. */
-export function useStoredEntries(collection) {
+/** A collection's `entries` (`[{name, value}]`) whose names start with `prefix`, kept current, with `isLoading` and `error`. */
+export function useStoredEntries(collection, prefix = '') {
   const store = useEmployeeStore(collection);
   const [state, setState] = useState({ entries: [], isLoading: true, error: null });
 
   useEffect(() => {
     const load = () =>
-      store.list().then(
+      store.list(prefix).then(
         (entries) => setState({ entries, isLoading: false, error: null }),
         (error) => setState((last) => ({ ...last, isLoading: false, error })),
       );
     load();
-    return store.subscribe(load);
-  }, [store]);
+    return store.subscribe((name) => name.startsWith(prefix) && load());
+  }, [store, prefix]);
 
   return state;
 }

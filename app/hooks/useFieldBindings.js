@@ -27,6 +27,8 @@ function createBindings() {
       form = latestForm;
     },
 
+    submit: (intent) => form.submit(intent),
+
     handlersOf(name) {
       if (!handlers.has(name)) handlers.set(name, createHandlers(name));
       return handlers.get(name);

@@ -1,5 +1,5 @@
 import { getIn, useFormik } from 'formik';
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { findProblems } from '../../core/common/validation';
 import newId from '../utils/newId';
 import offerRetry from '../utils/offerRetry';
@@ -76,7 +76,7 @@ export default function useForm({
   }
 
   const formik = useFormik({ initialValues, onSubmit: send, validateOnChange: false, validateOnBlur: false });
-  const { values, touched, submitCount, isSubmitting } = formik;
+  const { values, touched, submitCount, isSubmitting, setFormikState } = formik;
   const problems = problemsIn(values);
   const dirty = useMemo(() => JSON.stringify(values) !== JSON.stringify(savedValues), [values, savedValues]);
 
@@ -85,10 +85,13 @@ export default function useForm({
     formik.setFieldValue(name, value);
   }
 
-  function setValues(change) {
-    setRefusal(NO_REFUSAL);
-    formik.setFormikState((state) => ({ ...state, values: { ...state.values, ...change } }));
-  }
+  const setValues = useCallback(
+    (change) => {
+      setRefusal(NO_REFUSAL);
+      setFormikState((state) => ({ ...state, values: { ...state.values, ...change } }));
+    },
+    [setFormikState],
+  );
 
   function reset(nextValues = initialValues) {
     attempt.current = null;
@@ -129,6 +132,6 @@ export default function useForm({
     setValue,
     setValues,
     reset,
-    submit,
+    submit: bindings.submit,
   };
 }

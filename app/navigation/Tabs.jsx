@@ -1,26 +1,20 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import TabBar from '../components/Navigation/TabBar';
 import { useDirectory } from './directory';
+import { Tab } from './navigators';
 import { drawHeader, frameScreen, screenProps } from './screenProps';
-import TabLayer from './TabLayer';
-
-const Tab = createBottomTabNavigator();
 
 const drawTabBar = (props) => <TabBar {...props} />;
 
-const drawTabHeader = (props) => <TabLayer>{drawHeader(props)}</TabLayer>;
-
 // The press is answered first. The new tab's content follows, in slices that let the next press in.
+// The tab that the app opens on has no press to answer.
 function Deferred({ children }) {
-  return useDeferredValue(true, false) && children;
+  const isOpening = useNavigationState(({ history }) => history.length <= 1);
+  return useDeferredValue(true, isOpening) && children;
 }
 
-const frameTab = (props) => (
-  <TabLayer style={{ flex: 1 }}>
-    <Deferred>{frameScreen(props)}</Deferred>
-  </TabLayer>
-);
+const frameTab = (props) => <Deferred>{frameScreen(props)}</Deferred>;
 
 export default function Tabs() {
   const { tabs } = useDirectory();
@@ -28,7 +22,7 @@ export default function Tabs() {
     <Tab.Navigator
       backBehavior="fullHistory"
       tabBar={drawTabBar}
-      screenOptions={{ header: drawTabHeader }}
+      screenOptions={{ header: drawHeader }}
       screenLayout={frameTab}
     >
       {tabs.map((tab) => (

@@ -5,7 +5,7 @@ export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1280, height: 800 };
 const NARROWEST = { width: 320, height: 640 };
 
-// Colours are judged at rest, not halfway through a transition.
+// Colours are judged at rest, not halfway through a transition. One on a covered screen waits for that screen's return.
 const settled = (page) =>
   page.evaluate(async () => {
     await new Promise((resolve) => {
@@ -13,7 +13,9 @@ const settled = (page) =>
     });
     const ending = document
       .getAnimations()
-      .filter(({ effect }) => effect.getComputedTiming().endTime !== Infinity);
+      .filter(
+        ({ effect }) => effect.getComputedTiming().endTime !== Infinity && effect.target.checkVisibility(),
+      );
     await Promise.allSettled(ending.map(({ finished }) => finished));
   });
 

@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { DAY_MS } from '../../../core/common/dates';
+import useClockReading from '../../hooks/useClockReading';
 import { formatAge } from '../../utils/format';
 import { Icon, Row, Text } from '../common';
 
@@ -13,13 +13,13 @@ function toneOf(waitedMs) {
 
 // How long a request has waited, in a colour that warms as it ages.
 export default function Age({ since }) {
-  const [now] = useState(Date.now);
-  const tone = toneOf(now - Date.parse(since));
+  const age = useClockReading(() => formatAge(since));
+  const tone = useClockReading(() => toneOf(Date.now() - Date.parse(since)));
   return (
     <Row gap="xs">
       <Icon name="time-outline" size="xs" tone={tone} />
       <Text variant="caption" tone={tone}>
-        Waiting {formatAge(since)}
+        Waiting {age}
       </Text>
     </Row>
   );

@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants';
+import useClockReading from '../../hooks/useClockReading';
 import useCompanyTime from '../../hooks/useCompanyTime';
 import useTheme from '../../hooks/useTheme';
 import { holderOf } from '../../utils/approvals';
@@ -26,6 +27,10 @@ function lookOf(step) {
     withdrawn: { icon: 'arrow-undo', title: `Withdrawn while with ${who}` },
     skipped: { icon: 'remove', title: `Did not reach ${who}`, isQuiet: true },
   }[step.decision];
+}
+
+function Waited({ since }) {
+  return useClockReading(() => `For ${formatAge(since)}`);
 }
 
 function Entry({ title, isQuiet, when, notes = [], remark, ...node }) {
@@ -57,8 +62,6 @@ export default function Trail({ trail, title = 'Approval trail' }) {
   const { utcOffsetMinutes } = useCompanyTime();
   if (!trail?.length) return null;
   const at = (instant) => formatInstant(instant, utcOffsetMinutes);
-  const whenOf = ({ decidedAt, reachedAt }) =>
-    decidedAt ? at(decidedAt) : reachedAt && `For ${formatAge(reachedAt)}`;
 
   return (
     <Section title={title}>
@@ -75,7 +78,7 @@ export default function Trail({ trail, title = 'Approval trail' }) {
             )}
             <Entry
               {...lookOf(step)}
-              when={whenOf(step)}
+              when={step.decidedAt ? at(step.decidedAt) : step.reachedAt && <Waited since={step.reachedAt} />}
               notes={step.notes}
               remark={step.remark}
               isLast={index === trail.length - 1}

@@ -11,7 +11,8 @@ const EMPTY = {
 };
 
 export default function History({ query, events, today, onCorrect, onDiscard }) {
-  const nearDays = { [today]: 'Today', [addDays(today, -1)]: 'Yesterday' };
+  const yesterday = addDays(today, -1);
+  const nearDays = { [today]: 'Today', [yesterday]: 'Yesterday' };
   const drawEvent = (event) =>
     event.entry ? (
       <LocalEventRow

@@ -3,10 +3,10 @@ import { formatMoney } from '../../utils/format';
 import { ListRow, StatusPill, Text } from '../common';
 
 /** A claim in a list. `note` is a last line, and `pill` replaces the status. */
-export default function ClaimRow({ claim, title = claim.templateName, note, pill, onPress }) {
+export default function ClaimRow({ claim, title, note, pill, onPress }) {
   return (
     <ListRow
-      title={title}
+      title={title ?? claim.templateName}
       value={formatMoney(claim.total, claim.currency)}
       trailing={<StatusPill {...(pill || { status: shownStatusOf(claim) })} />}
       chevron={false}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { SPACING } from '../../constants';
+import useClockReading from '../../hooks/useClockReading';
 import useCompanyTime from '../../hooks/useCompanyTime';
 import useSession from '../../hooks/useSession';
 import { formatDay } from '../../utils/format';
@@ -17,13 +18,14 @@ export default function Greeting({ approvalsWaiting }) {
   const navigation = useNavigation();
   const { employee, company, isAdmin } = useSession();
   const { today } = useCompanyTime();
+  const greeting = useClockReading(() => greetingAt(new Date().getHours()));
   return (
     <Card style={{ marginTop: SPACING.sm }}>
       <Row>
         <Avatar name={employee.fullName} size={48} />
         <Stack grow gap="xxs">
           <Text variant="label" tone="secondary">
-            {greetingAt(new Date().getHours())}
+            {greeting}
           </Text>
           <NameTitle name={employee.fullName} level={1} />
           <Text variant="caption" tone="secondary">

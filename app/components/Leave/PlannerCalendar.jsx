@@ -30,7 +30,7 @@ function toneOfHalf(holds, otherHalf) {
   return holders.length > 1 ? 'danger' : (KINDS[holders[0]?.kind]?.tone ?? null);
 }
 
-export default function PlannerCalendar({ plan: { planner, request, today }, picker }) {
+export default function PlannerCalendar({ count: { planner, request, today }, picker }) {
   const holds = holdsByDate(planner.ledger.requests, request, picker.month);
   const holidayOn = (date) => planner.holidays.find((holiday) => holiday.date === date);
   const isDayOff = (date) => !planner.workdays.includes(isoWeekday(date));

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import useRangePicker from '../../hooks/leave/useRangePicker';
 import { offeredTypes } from '../../hooks/leave/useRequestForm';
 import { Button, ChoiceField, Columns, FormError, Screen, SelectField, Stack } from '../common';
@@ -11,9 +12,13 @@ const MOST_TYPES_IN_VIEW = 6;
 
 // The leave form over a `plan` from useRequestForm. Children are the fields between the dates and the attachment.
 export default function RequestEditor({ plan, submitTitle, attachmentProps, notice, children }) {
-  const { form, planner, type, request, problem, today } = plan;
+  const { form, count } = plan;
+  const { planner, type, request, problem, today } = count;
   const picker = useRangePicker(form, today);
-  const options = offeredTypes(planner).map(({ id, name }) => ({ value: id, label: name }));
+  const options = useMemo(
+    () => offeredTypes(planner).map(({ id, name }) => ({ value: id, label: name })),
+    [planner],
+  );
   const TypeField = options.length > MOST_TYPES_IN_VIEW ? SelectField : ChoiceField;
   const isShownAtField = problem && form.errorOf(problem.field);
 
@@ -23,7 +28,7 @@ export default function RequestEditor({ plan, submitTitle, attachmentProps, noti
       footer={
         <>
           <FormError error={form.error ?? (!isShownAtField && !form.submitting && problem)} />
-          <RequestTotal plan={plan} />
+          <RequestTotal count={count} />
           <Button title={submitTitle} loading={form.submitting} onPress={form.submit} />
         </>
       }
@@ -32,7 +37,7 @@ export default function RequestEditor({ plan, submitTitle, attachmentProps, noti
       <Columns gap="xl">
         <Stack>
           <TypeField label="Leave type" required options={options} {...form.field('leaveTypeId')} />
-          <PlannerCalendar plan={plan} picker={picker} />
+          <PlannerCalendar count={count} picker={picker} />
         </Stack>
         <Stack>
           <PeriodFields form={form} allowHalfDay={!!type?.allowHalfDay} onStartChange={picker.typeStart} />

@@ -23,8 +23,8 @@ function linesOf({ planner, type, effects, today }) {
 }
 
 // The days asked for and the balance left after them: a line for each year that they draw on.
-export default function RequestTotal({ plan }) {
-  return linesOf(plan).map(({ asked, left, tone = 'secondary' }) => (
+export default function RequestTotal({ count }) {
+  return linesOf(count).map(({ asked, left, tone = 'secondary' }) => (
     <Row key={asked} justify="space-between" aria-live="polite">
       <Text variant="heading" tone={tone === 'secondary' ? tone : undefined}>
         {asked}

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { Fragment, isValidElement, useContext } from 'react';
+import { isValidElement, memo, startTransition, useContext, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SPACING } from '../../constants';
 import useRefreshOnFocus from '../../hooks/useRefreshOnFocus';
@@ -15,22 +15,40 @@ import Stack from './Stack';
 import StaleNotice from './StaleNotice';
 import useRefreshControl from './useRefreshControl';
 
+// About a screenful.
+const FIRST_ROWS = 8;
+
+const idOf = (item) => item.id;
+const asGiven = (items) => items;
+
 function toRows(items, sectionOf) {
   const headings = items.map((item) => sectionOf?.(item) ?? '');
   return items.map((item, index) => ({
     item,
     index,
-    place: {
-      heading: headings[index],
-      isTop: index === 0,
-      isFirst: headings[index] !== headings[index - 1],
-      isLast: headings[index] !== headings[index + 1],
-    },
+    heading: headings[index],
+    isFirst: headings[index] !== headings[index - 1],
+    isLast: headings[index] !== headings[index + 1],
   }));
 }
 
-function Placeholder({ query, hasData, empty }) {
-  if (!hasData) return query.isError ? <QueryError query={query} /> : <SkeletonRows />;
+const ItemRow = memo(({ item, index, renderItem, ...place }) => (
+  <GroupedRow isTop={index === 0} {...place}>
+    {renderItem(item, index)}
+  </GroupedRow>
+));
+
+// The rows past the first screenful follow in slices, which let a press in.
+function EmbeddedRows({ rows, keyOf, renderItem }) {
+  const [count, setCount] = useState(FIRST_ROWS);
+  useEffect(() => startTransition(() => setCount(Math.max(rows.length, FIRST_ROWS))), [rows.length]);
+  return rows
+    .slice(0, count)
+    .map((row) => <ItemRow key={keyOf(row.item)} {...row} renderItem={renderItem} />);
+}
+
+function Placeholder({ failed, hasData, empty }) {
+  if (!hasData) return failed ? <QueryError query={failed} /> : <SkeletonRows />;
   return isValidElement(empty) ? empty : <EmptyState {...empty} />;
 }
 
@@ -40,40 +58,43 @@ function Placeholder({ query, hasData, empty }) {
 export default function QueryList({
   query,
   renderItem,
-  keyOf = (item) => item.id,
-  select = (items) => items,
+  keyOf = idOf,
+  select = asGiven,
   sectionOf,
   empty,
   header,
   footer,
-  onRefresh = query.refetch,
+  onRefresh,
 }) {
   const isEmbedded = useContext(ScrollingContext);
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
   useRefreshOnFocus(query);
 
+  // Only these parts of the query are drawn, so a refresh that brings nothing new draws nothing.
+  const { hasNextPage, isFetchingNextPage, fetchNextPage } = query;
+  const failed = query.isError ? query : null;
+  const mayLoadMore = hasNextPage && !query.isFetching && !failed;
   const data = shownData(query);
-  const rows = toRows(select(itemsOf(data)), sectionOf);
-  const keyOfRow = ({ item }) => String(keyOf(item));
-  const drawRow = ({ item, index, place }) => <GroupedRow {...place}>{renderItem(item, index)}</GroupedRow>;
+  const hasData = data !== undefined;
+  const rows = useMemo(() => toRows(select(itemsOf(data)), sectionOf), [data, select, sectionOf]);
 
   const top = (
     <View>
       {!!header && <Stack style={{ paddingBottom: SPACING.lg }}>{header}</Stack>}
-      {(data !== undefined || rows.length > 0) && (
-        <StaleNotice query={query} style={{ marginBottom: SPACING.lg }} />
+      {!!failed && (hasData || rows.length > 0) && (
+        <StaleNotice query={failed} style={{ marginBottom: SPACING.lg }} />
       )}
     </View>
   );
   const bottom = (
     <View>
-      {rows.length === 0 && <Placeholder query={query} hasData={data !== undefined} empty={empty} />}
-      {!!query.hasNextPage && (
+      {rows.length === 0 && <Placeholder failed={failed} hasData={hasData} empty={empty} />}
+      {!!hasNextPage && (
         <Button
           title="Show more"
           variant="plain"
-          loading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
+          loading={isFetchingNextPage}
+          onPress={fetchNextPage}
           style={{ alignSelf: 'center', marginTop: SPACING.sm }}
         />
       )}
@@ -85,28 +106,23 @@ export default function QueryList({
     return (
       <View>
         {top}
-        {rows.map((row) => (
-          <Fragment key={keyOfRow(row)}>{drawRow(row)}</Fragment>
-        ))}
+        <EmbeddedRows rows={rows} keyOf={keyOf} renderItem={renderItem} />
         {bottom}
       </View>
     );
   }
 
-  const loadMore = () => {
-    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
-  };
   return (
     <View style={{ flex: 1, marginHorizontal: -SPACING.lg }}>
       <ScrollingContext value>
         <FlashList
           {...SCROLL_PROPS}
           data={rows}
-          keyExtractor={keyOfRow}
-          renderItem={({ item: row }) => drawRow(row)}
+          keyExtractor={({ item }) => String(keyOf(item))}
+          renderItem={({ item: row }) => <ItemRow {...row} renderItem={renderItem} />}
           ListHeaderComponent={top}
           ListFooterComponent={bottom}
-          onEndReached={loadMore}
+          onEndReached={mayLoadMore ? fetchNextPage : undefined}
           refreshControl={refreshControl}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxxl }}

@@ -1,6 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { HeaderHeightContext, HeaderShownContext } from '@react-navigation/elements';
-import { useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, WIDTH } from '../../constants';
@@ -11,17 +8,17 @@ import { ScrollingContext } from './contexts';
 import OfflineBanner from './OfflineBanner';
 import ScrollArea from './ScrollArea';
 import Stack from './Stack';
+import useBars from './useBars';
 import useRefreshControl from './useRefreshControl';
 
 // The edges that no header or tab bar already keeps clear.
 function useUncoveredInsets() {
   const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
-  const hasHeader = useContext(HeaderShownContext);
-  const hasTabBar = !!useContext(BottomTabBarHeightContext) && !isWide;
+  const { hasHeader, hasTabBar } = useBars();
   return {
     paddingTop: hasHeader ? 0 : insets.top,
-    paddingBottom: hasTabBar ? 0 : insets.bottom,
+    paddingBottom: hasTabBar && !isWide ? 0 : insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -32,7 +29,7 @@ function useUncoveredInsets() {
 export default function Screen({
   scroll = true,
   width = 'wide',
-  gap = scroll && width === 'wide' ? 'xxl' : 'lg',
+  gap,
   centered = false,
   footer,
   onRefresh,
@@ -42,9 +39,10 @@ export default function Screen({
   const { isWide } = useLayout();
   const isOnline = useOnline();
   const insets = useUncoveredInsets();
-  const headerHeight = useContext(HeaderHeightContext) ?? 0;
+  const { headerHeight } = useBars();
   const refreshControl = useRefreshControl(onRefresh);
 
+  const spacing = gap ?? (scroll && width === 'wide' ? 'xxl' : 'lg');
   const gutter = isWide ? SPACING.xxl : SPACING.lg;
   const column = {
     width: '100%',
@@ -65,12 +63,12 @@ export default function Screen({
               style={{ outlineOffset: -2 }}
               contentContainerStyle={{ flexGrow: 1, justifyContent: centered ? 'center' : 'flex-start' }}
             >
-              <Stack gap={gap} style={[content, { paddingBottom: SPACING.xxxl }]}>
+              <Stack gap={spacing} style={[content, { paddingBottom: SPACING.xxxl }]}>
                 {children}
               </Stack>
             </ScrollArea>
           ) : (
-            <Stack grow gap={gap} style={content}>
+            <Stack grow gap={spacing} style={content}>
               {children}
             </Stack>
           )}

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING } from '../../constants';
 import useTheme from '../../hooks/useTheme';
 import { describeStatus, TONE_ICONS } from '../../utils/status';
@@ -5,14 +6,17 @@ import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
 
-const PILL = {
-  flexShrink: 1,
-  borderWidth: 1,
-  borderRadius: RADIUS.md,
-  paddingVertical: 3,
-  paddingStart: 6,
-  paddingEnd: SPACING.sm,
-};
+const styles = StyleSheet.create({
+  frame: { maxWidth: '100%' },
+  pill: {
+    flexShrink: 1,
+    borderWidth: 1,
+    borderRadius: RADIUS.md,
+    paddingVertical: 3,
+    paddingStart: 6,
+    paddingEnd: SPACING.sm,
+  },
+});
 
 // Takes a record's `status`, or its own `label`, `tone` and `icon`.
 export default function StatusPill({ status, ...own }) {
@@ -23,8 +27,8 @@ export default function StatusPill({ status, ...own }) {
   } = { ...(status && describeStatus(status)), ...own };
   const { tint, border } = useTheme().tone(tone);
   return (
-    <Row style={{ maxWidth: '100%' }}>
-      <Row gap="xs" style={[PILL, { backgroundColor: tint, borderColor: border }]}>
+    <Row style={styles.frame}>
+      <Row gap="xs" style={[styles.pill, { backgroundColor: tint, borderColor: border }]}>
         <Icon name={icon} size="xs" tone={tone} />
         <Text variant="caption" tone={tone}>
           {label}

@@ -1,9 +1,12 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { TYPE } from '../../constants';
+import styleFor from './styleFor';
 import TEXT_SCALE from './textScale';
-import useInk from './useInk';
+import useInk, { inked } from './useInk';
 
 const BASE = { flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] };
+const typeset = styleFor((variant) => ({ ...BASE, ...TYPE[variant] }));
+const aligned = styleFor((textAlign) => ({ textAlign }));
 
 function enlarged(style, { allowFontScaling = true, maxFontSizeMultiplier = Infinity }) {
   if (TEXT_SCALE === 1 || !allowFontScaling) return style;
@@ -18,7 +21,7 @@ export default function Text({ variant = 'body', tone, align, level, style, ...r
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={enlarged([BASE, TYPE[variant], { color, textAlign: align }, style], rest)}
+      style={enlarged([typeset(variant), inked(color), align && aligned(align), style], rest)}
       {...rest}
     />
   );

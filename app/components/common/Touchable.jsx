@@ -1,9 +1,11 @@
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { MOTION, MotionPressable } from './motion';
 
-const SHRUNK = { opacity: 0.85, transform: [{ scale: 0.98 }] };
-const AT_REST = { opacity: 1, transform: [{ scale: 1 }] };
+const styles = StyleSheet.create({
+  shrunk: { opacity: 0.85, transform: [{ scale: 0.98 }] },
+  atRest: { opacity: 1, transform: [{ scale: 1 }] },
+});
 
 // The base of everything that can be pressed. It shrinks under a finger or, with `shrink={false}`, only takes
 // `activeStyle`, which a hovering pointer also brings. `selected` marks the current one of several buttons.
@@ -42,7 +44,7 @@ export default function Touchable({
       onHoverOut={() => setHovered(false)}
       style={[
         shrink && MOTION.press,
-        shrink && (pressed ? SHRUNK : AT_REST),
+        shrink && (pressed ? styles.shrunk : styles.atRest),
         style,
         (pressed || hovered) && !disabled && activeStyle,
       ]}

@@ -1,4 +1,5 @@
 import useTheme from '../../hooks/useTheme';
+import styleFor from './styleFor';
 
 // The colour of text or an icon: the main one, 'secondary', or a tone's.
 export default function useInk(name) {
@@ -6,3 +7,5 @@ export default function useInk(name) {
   if (!name) return colors.text;
   return name === 'secondary' ? colors.secondary : tone(name).text;
 }
+
+export const inked = styleFor((color) => ({ color }));

@@ -14,9 +14,10 @@ export function toServerUrl(text) {
 export default function useServerAddress() {
   const [, changePreferences] = usePreferences();
   const [isOpen, setOpen] = useState(false);
+  const [inUse, setInUse] = useState(serverUrl);
 
   const form = useForm({
-    initialValues: { address: serverUrl() },
+    initialValues: { address: inUse },
     validate: ({ address }) => ({
       address: !toServerUrl(address) && 'Enter an address such as hr.example.com.',
     }),
@@ -29,10 +30,11 @@ export default function useServerAddress() {
         throw new Error(`No server answered at ${url}.${caution} Check the address with your admin.`);
       });
       setServerUrl(url);
+      setInUse(url);
       changePreferences({ serverUrl: url });
       setOpen(false);
     },
   });
 
-  return { address: serverUrl(), form, isOpen, open: () => setOpen(true), close: () => setOpen(false) };
+  return { address: inUse, form, isOpen, open: () => setOpen(true), close: () => setOpen(false) };
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { needsSelfie, placeAmong } from '../../../core/attendance/rules/geofence';
 import { startOfWeek } from '../../../core/common/dates';
 import { itemsOf } from '../../components/common';
@@ -38,7 +39,9 @@ export default function useAttendance() {
   const { sites } = clock.status ?? {};
   const settings = clock.status ?? company;
   const place = sites && position.fix && placeAmong(sites, position.fix);
-  const events = mergeEvents(itemsOf(history.data), clock.localEvents);
+  const { localEvents } = clock;
+  const { data: stored } = history;
+  const events = useMemo(() => mergeEvents(itemsOf(stored), localEvents), [stored, localEvents]);
   const correct = (params) => navigation.navigate('TimeCorrectionForm', params);
 
   return {

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { MINUTE_MS } from '../../../core/common/dates';
 import { useCachedClockStatus } from '../../services/api/attendance';
 import { CLOCK_QUEUE } from '../../services/offline/clockQueue';
@@ -14,7 +15,10 @@ export default function useClock(otherClock) {
 
   const { clockOffsetMs = 0, utcOffsetMinutes } = status ?? company;
   const clock = !status || otherClock?.asOf > status.clock.asOf ? otherClock : status.clock;
-  const localEvents = queue.entries.map((entry) => toLocalEvent(entry, utcOffsetMinutes));
+  const localEvents = useMemo(
+    () => queue.entries.map((entry) => toLocalEvent(entry, utcOffsetMinutes)),
+    [queue.entries, utcOffsetMinutes],
+  );
   const queued = localEvents.filter(({ failure }) => !failure);
   const now = useTicking(() => Date.now() + clockOffsetMs, MINUTE_MS);
   return {

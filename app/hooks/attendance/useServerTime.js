@@ -1,35 +1,36 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import client from '../../services/api/client';
 import useOnline from '../useOnline';
-import useIsInView from './useIsInView';
 import useTicking from './useTicking';
+import useWhileInView from './useWhileInView';
 
 /**
  * The time on the company's clock as HH:mm:ss, or null until the server has answered. It ticks on the monotonic
  * timer, which no change of the device's clock moves. That timer stops in sleep, so each return asks again.
  */
 export default function useServerTime() {
-  const isInView = useIsInView();
   const isOnline = useOnline();
   const [lead, setLead] = useState(null);
   const shown = useTicking(() => (lead === null ? 0 : lead + performance.now()), 1000);
 
-  useEffect(() => (isInView ? () => setLead(null) : undefined), [isInView]);
+  useWhileInView(useCallback(() => () => setLead(null), []));
 
-  useEffect(() => {
-    if (!isInView || !isOnline) return undefined;
-    const leaving = new AbortController();
-    const sentAt = performance.now();
-    client.get('/time', { signal: leaving.signal }).then(
-      ({ data }) => {
-        const wallClock = Date.parse(data.now) + data.utcOffsetMinutes * 60_000;
-        setLead(wallClock - (sentAt + performance.now()) / 2);
-      },
-      // The row goes on saying that the time is not known.
-      () => {},
-    );
-    return () => leaving.abort();
-  }, [isInView, isOnline]);
+  useWhileInView(
+    useCallback(() => {
+      if (!isOnline) return undefined;
+      const leaving = new AbortController();
+      const sentAt = performance.now();
+      client.get('/time', { signal: leaving.signal }).then(
+        ({ data }) => {
+          const wallClock = Date.parse(data.now) + data.utcOffsetMinutes * 60_000;
+          setLead(wallClock - (sentAt + performance.now()) / 2);
+        },
+        // The row goes on saying that the time is not known.
+        () => {},
+      );
+      return () => leaving.abort();
+    }, [isOnline]),
+  );
 
   return lead === null ? null : new Date(shown).toISOString().slice(11, 19);
 }

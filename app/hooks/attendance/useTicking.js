@@ -1,17 +1,18 @@
-import { useCallback, useSyncExternalStore } from 'react';
-import useIsInView from './useIsInView';
+import { useCallback, useState, useSyncExternalStore } from 'react';
+import createSignal from '../../utils/createSignal';
+import useWhileInView from './useWhileInView';
 
 const LOOKS_PER_STEP = 4;
 
 /** What `readClock()` says, in whole steps of `stepMs`. It is followed only while the screen is in view. */
 export default function useTicking(readClock, stepMs) {
-  const isInView = useIsInView();
-  const subscribe = useCallback(
-    (listener) => {
-      const timer = isInView ? setInterval(listener, stepMs / LOOKS_PER_STEP) : undefined;
+  const [look] = useState(createSignal);
+  useWhileInView(
+    useCallback(() => {
+      look.emit();
+      const timer = setInterval(look.emit, stepMs / LOOKS_PER_STEP);
       return () => clearInterval(timer);
-    },
-    [isInView, stepMs],
+    }, [look, stepMs]),
   );
-  return useSyncExternalStore(subscribe, () => Math.floor(readClock() / stepMs) * stepMs);
+  return useSyncExternalStore(look.listen, () => Math.floor(readClock() / stepMs) * stepMs);
 }

@@ -19,6 +19,7 @@ function toRow({ draftKey, template, values, savedAt, isOnServer }, currency) {
     total: totalOf(values, template, currency),
     currency,
     savedAt,
+    isLocal: true,
     isLocalOnly: !isOnServer,
   };
 }
@@ -52,6 +53,11 @@ export default function useClaimList() {
   const local = ['', 'draft'].includes(status) ? drafts.filter((draft) => !isSuperseded(draft)) : [];
   const localKeys = new Set(local.map(({ draftKey }) => draftKey));
 
+  function open({ id, draftKey, isLocal, status: claimStatus }) {
+    if (claimStatus !== 'draft') navigation.navigate('ClaimDetail', { id });
+    else navigation.navigate('ClaimForm', isLocal ? { draftKey } : { draftKey, claimId: id });
+  }
+
   return {
     query,
     status,
@@ -62,10 +68,6 @@ export default function useClaimList() {
       ...claims.filter((claim) => claim.status !== 'draft' || !localKeys.has(claim.draftKey)),
     ],
     start: () => navigation.navigate('ClaimTemplatePicker'),
-    open({ id, draftKey, status: claimStatus }) {
-      if (claimStatus !== 'draft') navigation.navigate('ClaimDetail', { id });
-      else
-        navigation.navigate('ClaimForm', localKeys.has(draftKey) ? { draftKey } : { draftKey, claimId: id });
-    },
+    open,
   };
 }

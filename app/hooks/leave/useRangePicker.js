@@ -2,21 +2,21 @@ import { useState } from 'react';
 import { isDate, monthOf } from '../../../core/common/dates';
 
 /** Picks a form's dates on a calendar: one tap chooses a day, and a second stretches it into a range. */
-export default function useRangePicker(form, today) {
-  const { startDate, endDate } = form.values;
+export default function useRangePicker({ values, setValues }, today) {
+  const { startDate, endDate } = values;
   const [anchor, setAnchor] = useState(null);
   const [month, setMonth] = useState(monthOf(isDate(startDate) ? startDate : today));
   const isOpen = anchor !== null && anchor === startDate && anchor === endDate;
 
   function pickDay(date) {
     const [first, last] = isOpen ? [anchor, date].sort() : [date, date];
-    form.setValues({ startDate: first, endDate: last, startHalf: 'full', endHalf: 'full' });
+    setValues({ startDate: first, endDate: last, startHalf: 'full', endHalf: 'full' });
     setAnchor(isOpen ? null : date);
   }
 
   function typeStart(date) {
     const isComplete = isDate(date);
-    form.setValues({ startDate: date, ...(isComplete && endDate < date && { endDate: date }) });
+    setValues({ startDate: date, ...(isComplete && endDate < date && { endDate: date }) });
     if (isComplete) setMonth(monthOf(date));
   }
 

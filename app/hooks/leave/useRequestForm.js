@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { findProblems } from '../../../core/common/validation';
 import { assessRequest, effectOf } from '../../../core/leave/rules/assessment';
 import { periodSchema } from '../../../core/leave/schemas';
@@ -28,7 +29,7 @@ export function periodOf({ startDate, endDate, startHalf, endHalf }, allowHalfDa
 
 /**
  * The leave form, counted as it is filled in by the functions that the server uses.
- * `blockedBy` says why it cannot be sent now.
+ * Its `count` stays the same while the reason is typed. `blockedBy` says why it cannot be sent now.
  */
 export default function useRequestForm({
   planner,
@@ -66,9 +67,13 @@ export default function useRequestForm({
   });
 
   const type = typeOf(form.values);
-  const period = periodOf(form.values, type?.allowHalfDay);
-  const { request = null, problem = null } =
-    type && !findProblems(periodSchema, period) ? assessRequest(planner, type, period) : {};
-  const effects = request ? effectOf(planner.ledger, type, request, today) : [];
-  return { form, planner, today, type, request, problem, effects };
+  const { startDate, endDate, startHalf, endHalf } = form.values;
+  const count = useMemo(() => {
+    const period = periodOf({ startDate, endDate, startHalf, endHalf }, type?.allowHalfDay);
+    const { request = null, problem = null } =
+      type && !findProblems(periodSchema, period) ? assessRequest(planner, type, period) : {};
+    const effects = request ? effectOf(planner.ledger, type, request, today) : [];
+    return { planner, today, type, request, problem, effects };
+  }, [planner, today, type, startDate, endDate, startHalf, endHalf]);
+  return { form, count };
 }

@@ -14,7 +14,7 @@ function Application({ planner, stored }) {
         !!draftError && <Banner tone="warning" title="This draft is not saved" message={draftError.message} />
       }
       attachmentProps={{
-        required: plan.type?.requiresAttachment,
+        required: plan.count.type?.requiresAttachment,
         onBeforePick: saveDraft,
         recoveryKey: LEAVE_DRAFT,
       }}

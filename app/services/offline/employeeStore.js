@@ -41,10 +41,10 @@ export default function employeeStore(employeeId, collection) {
     /** Stores `change(current)`; null removes the entry. After a failed read nothing is written. */
     update: (name, change) => inTurn(async () => put(name, change(await get(name)))),
     remove: (name) => inTurn(() => put(name, null)),
-    /** Resolves to `[{name, value}]`, sorted by name. */
-    list: () =>
+    /** Resolves to `[{name, value}]`, sorted by name: every entry, or those whose names start with `start`. */
+    list: (start = '') =>
       inTurn(async () => {
-        const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)).sort();
+        const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix + start)).sort();
         const pairs = keys.length ? await AsyncStorage.multiGet(keys) : [];
         return pairs
           .filter(([, text]) => text !== null)

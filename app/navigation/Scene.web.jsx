@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { BarsContext } from '../components/common/contexts';
+import useTheme from '../hooks/useTheme';
+
+// Either keeps a screen from the keyboard. With the first, the browser also keeps its styles and layout for the return.
+const UNSEEN = CSS.supports('content-visibility', 'hidden')
+  ? { contentVisibility: 'hidden' }
+  : { visibility: 'hidden' };
+
+const styles = StyleSheet.create({
+  scene: { ...StyleSheet.absoluteFillObject, contain: 'strict' },
+  covered: { ...UNSEEN, zIndex: -1 },
+  header: { zIndex: 1 },
+  body: { flex: 1 },
+});
+
+// One screen of a navigator, under its header. It stays mounted while another covers it.
+export default function Scene({ descriptor, isFocused, back = false, hasTabBar = false }) {
+  const { colors } = useTheme();
+  const { navigation, route, options } = descriptor;
+  const hasHeader = options.headerShown !== false;
+  const header = hasHeader && options.header({ navigation, route, options, back });
+  return (
+    <View
+      aria-hidden={!isFocused}
+      style={[styles.scene, isFocused ? { backgroundColor: colors.page } : styles.covered]}
+    >
+      {hasHeader && <View style={styles.header}>{header}</View>}
+      <View style={styles.body}>
+        <BarsContext value={{ hasHeader, hasTabBar }}>{descriptor.render()}</BarsContext>
+      </View>
+    </View>
+  );
+}
