@@ -1,5 +1,5 @@
 // Records as the API answers them. Each moment comes with its time on the company's clock.
-import { MINUTE_MS, toInstant } from '../common/dates.js';
+import { dateAtOffset, timeAtOffset, toInstant } from '../common/dates.js';
 import { localTime, offsetMinutesAt } from '../company/zone.js';
 import { eventFlags, pairFlags } from './rules/flags.js';
 import { statusOf, totalOf } from './rules/pairs.js';
@@ -8,10 +8,9 @@ import { standingOf, unclosedClockIn } from './rules/sequence.js';
 import { lastClockedShift } from './rules/shifts.js';
 import { minutesIn, spanBetween } from './rules/spans.js';
 
-// Writing an instant is the costliest step of a timesheet, so one writing gives both the date and the time.
 function onCompanyClock({ company }, ms) {
-  const written = toInstant(ms + offsetMinutesAt(company.timezone, ms) * MINUTE_MS);
-  return { date: written.slice(0, 10), time: written.slice(11, 16) };
+  const offset = offsetMinutesAt(company.timezone, ms);
+  return { date: dateAtOffset(ms, offset), time: timeAtOffset(ms, offset) };
 }
 
 export function describeSpan(ctx, { from, to }) {

@@ -61,15 +61,16 @@ const selectHistory = prepared((db, p) =>
     .limit(rowLimit(p.limit)),
 );
 
-/** The template as it is now, or as it was in `version`. Undefined where there is none. */
-export const findTemplate = fromSetup(async (ctx, id, version) => {
-  const row = await (version ? selectVersion : selectCurrent)(ctx, {
-    id,
-    version,
-    companyId: ctx.company.id,
-  });
+async function readTemplate(ctx, select, values) {
+  const row = await select(ctx, { ...values, companyId: ctx.company.id });
   return row && toTemplate(ctx, row);
-});
+}
+
+const currentTemplate = fromSetup((ctx, id) => readTemplate(ctx, selectCurrent, { id }));
+
+/** The template as it is now, or as it was in `version`. Undefined where there is none. */
+export const findTemplate = (ctx, id, version) =>
+  version ? readTemplate(ctx, selectVersion, { id, version }) : currentTemplate(ctx, id);
 
 export async function requireTemplate(ctx, id) {
   const template = await findTemplate(ctx, id);

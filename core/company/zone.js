@@ -5,12 +5,12 @@ import { dateAtOffset, MINUTE_MS, timeAtOffset } from '../common/dates.js';
 
 // Zones change their offset on a quarter hour, and asking Intl costs more than a database read.
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-const offsets = new LRUCache({ max: 5000 });
+const zones = new Map();
 
 export function offsetMinutesAt(timezone, ms) {
-  const key = `${timezone} ${Math.floor(ms / QUARTER_HOUR_MS)}`;
-  if (!offsets.has(key)) offsets.set(key, tzOffset(timezone, new Date(ms)));
-  return offsets.get(key);
+  const offsets = zones.get(timezone) ?? zones.set(timezone, new LRUCache({ max: 5000 })).get(timezone);
+  const quarter = Math.floor(ms / QUARTER_HOUR_MS);
+  return offsets.get(quarter) ?? offsets.set(quarter, tzOffset(timezone, new Date(ms))).get(quarter);
 }
 
 export const localDate = (timezone, ms) => dateAtOffset(ms, offsetMinutesAt(timezone, ms));

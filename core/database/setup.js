@@ -19,21 +19,17 @@ function freeze(value) {
   return Object.freeze(value);
 }
 
-let readers = 0;
-
 /**
- * Keeps what `read(ctx, ...keys)` finds, frozen, until the set-up changes. It may depend on nothing but
- * its keys and what setupTables.js lists.
+ * Keeps what `read(ctx, key)` finds, frozen, until the set-up changes. It may depend on nothing but
+ * its key and what setupTables.js lists.
  */
 export function fromSetup(read) {
-  readers += 1;
-  const reader = readers;
-  return async (ctx, ...keys) => {
-    if (!ctx.setup || ctx.changedSetup) return read(ctx, ...keys);
-    const key = JSON.stringify([reader, keys]);
-    if (ctx.setup.has(key)) return ctx.setup.get(key);
-    const found = await read(ctx, ...keys);
-    if (found !== undefined) ctx.setup.set(key, freeze(found));
+  return async (ctx, key) => {
+    if (!ctx.setup || ctx.changedSetup) return read(ctx, key);
+    const known = ctx.setup.get(read) ?? ctx.setup.set(read, new Map()).get(read);
+    if (known.has(key)) return known.get(key);
+    const found = await read(ctx, key);
+    if (found !== undefined) known.set(key, freeze(found));
     return found;
   };
 }

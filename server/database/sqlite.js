@@ -11,21 +11,21 @@ const LOCK_RETRY_MS = 5;
 // A write touches about a dozen pages, and each checkpoint flushes the disk twice.
 const PAGES_PER_CHECKPOINT = 4000;
 
-function compile(statement, isReused) {
+function compile(statement) {
   if (!statement.reader) return (parameters) => ({ rows: [], changed: statement.run(parameters).changes });
-  const toRow = isReused && rowBuilderFor(statement.raw().columns());
+  const toRow = rowBuilderFor(statement.raw().columns());
   return (parameters) => {
-    const rows = toRow ? statement.all(parameters).map(toRow) : statement.all(parameters);
+    const rows = statement.all(parameters).map(toRow);
     return { rows, changed: rows.length };
   };
 }
 
 export function executorOf(handle) {
   const statements = new LRUCache({ max: 1000 });
-  return (sql, parameters, options) => {
+  return (sql, parameters) => {
     let run = statements.get(sql);
     if (!run) {
-      run = compile(handle.prepare(sql), options?.isReused);
+      run = compile(handle.prepare(sql));
       statements.set(sql, run);
     }
     return run(parameters);
