@@ -9,7 +9,9 @@ import { pathToFileURL } from 'node:url';
 import { spawnServer } from '../test/support/cli.js';
 import { createClient } from '../test/support/client.js';
 import { PASSWORD } from '../test/support/company.js';
-import { samplePhoto } from '../test/support/samples.js';
+import { publishOne, readBatch } from '../test/support/pay.js';
+import { csv, previewStaff, xlsx } from '../test/support/people.js';
+import { samplePdf, samplePhoto } from '../test/support/samples.js';
 import { ROOT, run } from './support/install.js';
 
 const folder = await mkdtemp(join(tmpdir(), 'leave-claims-package-'));
@@ -44,8 +46,19 @@ try {
       adminName: 'Ada Lim',
       adminEmail: 'ada@example.com',
     };
-    const { token } = await visitor.post('/setup', { ...company, setupToken, password: PASSWORD });
-    assert.equal((await createClient(server.url, token).upload(await samplePhoto())).mediaType, 'image/jpeg');
+    const { token, employee } = await visitor.post('/setup', { ...company, setupToken, password: PASSWORD });
+    const admin = createClient(server.url, token);
+    assert.equal((await admin.upload(await samplePhoto())).mediaType, 'image/jpeg');
+    // These are read in the worker process, whose files and libraries the server itself never loads.
+    const staff = [
+      ['Name', 'Email'],
+      ['Bo Li', 'bo@example.com'],
+    ];
+    for (const sheet of [csv(...staff), await xlsx(staff)])
+      assert.equal((await previewStaff(admin, sheet)).rows[0].action, 'create');
+    await publishOne(admin, employee);
+    const combined = { 'all.pdf': await samplePdf(company.adminEmail) };
+    assert.equal((await readBatch(admin, combined, { split: true })).status, 'ready');
   } finally {
     await server.stop();
   }

@@ -7,21 +7,24 @@ import { addRow, bestByHeader } from './rows.js';
 const SAMPLE_BYTES = 64 * 1024;
 const DELIMITERS = [',', ';', '\t', '|'];
 const TOP_ROWS = 200;
+const BIG_ENDIAN_MARK = 0xfe;
 
 // On a few names no detector tells regional encodings apart, so none is offered: their cells are refused as garbled.
 const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'utf-32', 'cp1252'];
 
-function toText(bytes) {
+function encodingOf(bytes) {
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
   if (!encoding)
     throw invalid({ file: 'This file is not text that can be read. Save it as "CSV UTF-8" or XLSX.' });
-  return iconv.decode(bytes, encoding);
+  // The detector calls both byte orders "UTF-16", which iconv-lite always reads as little-endian.
+  return encoding === 'UTF-16' && bytes[0] === BIG_ENDIAN_MARK ? 'UTF-16BE' : encoding;
 }
 
 export function readCsv(bytes) {
-  const text = toText(bytes).replace(/\r+\n?/g, (breaks) =>
-    breaks.endsWith('\n') ? '\n' : '\n'.repeat(breaks.length),
-  );
+  const encoding = encodingOf(bytes);
+  const text = iconv
+    .decode(bytes, encoding)
+    .replace(/\r+\n?/g, (breaks) => (breaks.endsWith('\n') ? '\n' : '\n'.repeat(breaks.length)));
   // Papa Parse's own guess is misled by a title above the header.
   const delimiter = bestByHeader(
     DELIMITERS,
@@ -43,5 +46,5 @@ export function readCsv(bytes) {
       addRow(rows, line, data);
     },
   });
-  return rows;
+  return /^utf/i.test(encoding) ? rows : rows.map((row) => ({ ...row, isEncodingAssumed: true }));
 }

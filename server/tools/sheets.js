@@ -3,7 +3,7 @@ import { createWorker } from '../worker/parent.js';
 // One sheet at a time bounds the memory that they take together.
 const worker = createWorker(new URL('../sheets/jobs.js', import.meta.url), { heapMegabytes: 768 });
 
-/** An uploaded CSV or XLSX as `[{line, cells}]`: trimmed text, without the empty rows. */
+/** An uploaded CSV or XLSX as `[{line, cells, isEncodingAssumed}]`: trimmed text, without the empty rows. */
 export async function readSheet({ path }) {
   const rows = [];
   await worker.run('readSheet', { path }, { onNews: (some) => rows.push(...some) });

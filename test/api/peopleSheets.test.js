@@ -40,6 +40,8 @@ describe('sheets as people save them', async () => {
     'Windows-1252': iconv.encode(CLEAN, 'windows-1252'),
     'UTF-16 with tabs': iconv.encode(join([HEADER, ...ROWS], '\t', '\r\n'), 'utf16le', { addBOM: true }),
     'UTF-16, big-endian and unmarked': iconv.encode(CLEAN, 'utf16be'),
+    'UTF-16, big-endian and marked': iconv.encode(CLEAN, 'utf16be', { addBOM: true }),
+    'UTF-32, big-endian and marked': iconv.encode(CLEAN, 'utf32be', { addBOM: true }),
     'semicolons and a decimal comma': `sep=;\r\n${join([HEADER, ...ROWS], ';').replace('12.5', '12,5')}`,
     'a title and empty rows': `Staff list, March, by name\n\n${join([HEADER, [], ROWS[0], [' ', ''], HEADER, ROWS[1]], ';')}\n;;;;\n`,
     'other names for the columns': join([
@@ -115,6 +117,18 @@ describe('sheets as people save them', async () => {
       assert.deepEqual(
         rows.map(({ employee, errors }) => [employee.fullName, employee.address, ...errors]),
         people,
+      );
+    }
+  });
+
+  it('reads a name that only looks garbled, once it is saved as the error asks', async () => {
+    const names = ['Ali Üç', 'Ðô Van An', 'Kim Min–jun', 'Rabi‘ Haddad', 'Mari Jäääär', '李“Tony”明'];
+    const sheet = [['Name', 'Email'], ...names.map((name, index) => [name, `${index}@example.com`])];
+    for (const file of [join(sheet), `\uFEFF${join(sheet)}`, await xlsx(sheet)]) {
+      const { rows } = await previewStaff(admin, file);
+      assert.deepEqual(
+        rows.flatMap(({ employee, errors }) => [employee.fullName, ...errors]),
+        names,
       );
     }
   });

@@ -52,7 +52,7 @@ function readerOf({ field, index, leaveType }, { body, sites, today, dateOrder }
   return dateReader(texts, { today, yearsAhead: YEARS_AHEAD[field], chosenOrder: dateOrder });
 }
 
-function readEntry({ line, cells }, { columns, width, schema }) {
+function readEntry({ line, cells, isEncodingAssumed }, { columns, width, schema }) {
   const entry = { line, entitlements: [], errors: [], faultyFields: [] };
   const values = {};
   if (cells.slice(width).some(Boolean)) {
@@ -62,7 +62,7 @@ function readEntry({ line, cells }, { columns, width, schema }) {
   }
   for (const { field, index, leaveType, read } of columns) {
     if (isBlank(cells[index])) continue;
-    const { value, problem, needsOrder } = isGarbled(field, cells[index])
+    const { value, problem, needsOrder } = isGarbled(field, cells[index], isEncodingAssumed)
       ? { problem: GARBLED }
       : read(cells[index]);
     entry.needsDateOrder ||= needsOrder;

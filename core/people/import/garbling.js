@@ -21,5 +21,6 @@ const NAME_FIELDS = new Set(['fullName', 'firstName', 'lastName']);
 export const GARBLED =
   'A character is damaged or garbled, as when a file is in a regional encoding such as Shift-JIS or GBK. Save it as "CSV UTF-8" or XLSX.';
 
-export const isGarbled = (field, text) =>
-  IN_ANY_TEXT.test(text) || (NAME_FIELDS.has(field) && IN_A_NAME.test(text));
+/** A few real names, such as Üç, look garbled too, so in Unicode and XLSX a name is taken as it stands. */
+export const isGarbled = (field, text, isEncodingAssumed) =>
+  IN_ANY_TEXT.test(text) || (isEncodingAssumed && NAME_FIELDS.has(field) && IN_A_NAME.test(text));
