@@ -5,6 +5,7 @@ import { prepared, preparedOne } from '../database/prepared.js';
 import { findRow } from '../database/rows.js';
 import { PDF } from '../files/rules.js';
 import { Download } from '../runtime/download.js';
+import { lockFor } from '../runtime/locks.js';
 import { signLink } from '../runtime/signedLinks.js';
 import { current, DOCUMENT_COLUMNS, toDocument } from './records.js';
 import { savedFileName } from './rules/periods.js';
@@ -72,7 +73,7 @@ const markOpened = preparedOne((db, p) =>
 export async function linkToDocument(ctx, id) {
   const document = await requireOwnDocument(ctx, id);
   if (!document.openedAt) {
-    const lock = { shared: ctx.company.id, exclusive: ctx.caller.id };
+    const lock = lockFor(ctx.company.id, ctx.caller.id);
     const stillStands = await ctx.services.database.write(lock, (connection) =>
       markOpened({ connection }, { id, openedAt: ctx.instant }),
     );

@@ -8,6 +8,7 @@ import { approvalKinds, operations } from '../operations.js';
 import { requireAccess } from './access.js';
 import { Context } from './context.js';
 import { findEarlierAnswer, rememberAnswer, repeatKeyOf } from './idempotency.js';
+import { lockFor } from './locks.js';
 import { requireSignedLink } from './signedLinks.js';
 
 const EMPTY_BODY = record({});
@@ -39,10 +40,6 @@ function readInput(operation, { params = {}, query = {}, body, upload }) {
     upload,
   };
 }
-
-/** A write holds its whole company, or shares the company and holds one person. */
-const lockFor = (companyId = 'companies', personId = null) =>
-  personId ? { shared: companyId, exclusive: personId } : { exclusive: companyId };
 
 /**
  * The product without its transport. The host hands in `database`, `clock`, `newId`, `pause`,

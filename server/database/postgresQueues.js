@@ -31,13 +31,13 @@ async function readTogether(pool, reads) {
 }
 
 /** Prepared reads are short, so those of one turn of the event loop share a batch. Any other goes alone. */
-export function readerOver(pool) {
+export function readerOver({ prepared, others }) {
   const waiting = [];
   return (sql, parameters, { isReused } = {}) =>
     new Promise((resolve, reject) => {
       const read = { sql, parameters, isReused, resolve, reject };
-      if (!isReused) readTogether(pool, [read]);
-      else if (waiting.push(read) === 1) setImmediate().then(() => readTogether(pool, waiting.splice(0)));
+      if (!isReused) readTogether(others, [read]);
+      else if (waiting.push(read) === 1) setImmediate().then(() => readTogether(prepared, waiting.splice(0)));
     });
 }
 

@@ -56,6 +56,15 @@ describeOnEachDatabase('two processes on one database', (server) => {
     assert.deepEqual({ taken, pending, available }, { taken: 1, pending: 1, available: 0 });
   });
 
+  it('do not take a company’s id, sent as a person’s, for the company’s lock', async (test) => {
+    const { race } = await startSecond(test);
+    const { admin } = await server.createCompany();
+    const answers = await race(12, [admin], (client) =>
+      client.patch(`/employees/${admin.companyId}`, { phone: '555 0100' }),
+    );
+    assert.deepEqual(tally(answers), { 404: 12 });
+  });
+
   it('share the lockout, idempotency keys and signed links', async (test) => {
     const { race, via } = await startSecond(test);
     const { code, admin } = await server.createCompany();
