@@ -5,10 +5,10 @@ import { notFound } from '../../core/common/errors.js';
 import { LIMITS } from '../../core/common/limits.js';
 import { sendError } from './errors.js';
 import { mountOperations } from './routes.js';
+import { closeConnectionsOnShutdown } from './shutdown.js';
 import { webApp } from './webApp.js';
 
 const IDLE_CONNECTION_MS = 120_000;
-const SHUTDOWN_GRACE_MS = 30_000;
 
 // The web app replaces these with its own.
 const API_HEADERS = {
@@ -48,12 +48,7 @@ export async function createHttpServer(application, { trustProxy = false, logStr
     reply.headers(API_HEADERS);
     done();
   });
-  // Otherwise a connection whose request ends during shutdown stays open until it times out.
-  server.addHook('preClose', async () => {
-    const closing = setInterval(() => server.server.closeIdleConnections(), 50).unref();
-    const deadline = setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
-    server.server.once('close', () => [closing, deadline].forEach(clearTimeout));
-  });
+  closeConnectionsOnShutdown(server);
   acceptJson(server);
 
   await server.register(multipart);

@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { it } from 'node:test';
@@ -78,10 +79,12 @@ it(
   },
 );
 
-it('finishes a request in flight after SIGTERM', async (test) => {
+it('finishes a request in flight after SIGTERM, and waits for no unused connection', async (test) => {
   const company = await startCompany(test, 'sqlite');
+  const unused = connect(new URL(company.server.url).port, '127.0.0.1').resume();
   const upload = await startUpload(company);
   const exited = company.server.stop('SIGTERM');
+  await once(unused, 'close');
   await eventually(() => assert.rejects(createClient(company.server.url).get('/health')));
   upload.end('\r\n--edge--\r\n');
   const [response] = await once(upload, 'response');
