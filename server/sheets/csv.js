@@ -9,19 +9,22 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const TOP_ROWS = 200;
 const BIG_ENDIAN_MARK = 0xfe;
 
-// On a few names no detector tells regional encodings apart, so none is offered: their cells are refused as garbled.
-const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'utf-32', 'cp1252'];
+const UNICODE = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'utf-32'];
 
-function encodingOf(bytes) {
-  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
+// On a few names no detector tells code pages apart, so only one is offered. Others' cells are refused as garbled.
+function encodingOf(bytes, codePage) {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: [...UNICODE, codePage],
+    maxBytes: bytes.length,
+  });
   if (!encoding)
     throw invalid({ file: 'This file is not text that can be read. Save it as "CSV UTF-8" or XLSX.' });
   // The detector calls both byte orders "UTF-16", which iconv-lite always reads as little-endian.
   return encoding === 'UTF-16' && bytes[0] === BIG_ENDIAN_MARK ? 'UTF-16BE' : encoding;
 }
 
-export function readCsv(bytes) {
-  const encoding = encodingOf(bytes);
+export function readCsv(bytes, codePage) {
+  const encoding = encodingOf(bytes, codePage);
   const text = iconv
     .decode(bytes, encoding)
     .replace(/\r+\n?/g, (breaks) => (breaks.endsWith('\n') ? '\n' : '\n'.repeat(breaks.length)));

@@ -9,7 +9,7 @@ const ROWS_PER_MESSAGE = 1000;
 
 const startsWith = (bytes, hex) => bytes.toString('hex', 0, hex.length / 2) === hex;
 
-async function readRows(path) {
+async function readRows({ path, codePage }) {
   const bytes = await readFile(path);
   if (bytes.length === 0) throw invalid({ file: 'This file is empty.' });
   if (startsWith(bytes, 'd0cf11e0')) {
@@ -19,14 +19,14 @@ async function readRows(path) {
   }
   return startsWith(bytes, '504b0304')
     ? (await import('./xlsx.js')).readXlsx(path, bytes)
-    : (await import('./csv.js')).readCsv(bytes);
+    : (await import('./csv.js')).readCsv(bytes, codePage);
 }
 
-export async function readSheet({ path }, { tell, limitGrowth }) {
+export async function readSheet(sheet, { tell, limitGrowth }) {
   await limitGrowth(
     MOST_MEGABYTES,
     `This sheet takes over ${MOST_MEGABYTES} MB of memory to read. Remove its other sheets and unused columns.`,
   );
-  for (const some of chunksOf(await readRows(path), ROWS_PER_MESSAGE)) await tell(some);
+  for (const some of chunksOf(await readRows(sheet), ROWS_PER_MESSAGE)) await tell(some);
   return {};
 }

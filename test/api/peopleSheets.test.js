@@ -75,6 +75,30 @@ describe('sheets as people save them', async () => {
     }
   });
 
+  it('reads a file that is not Unicode in the code page of the company’s time zone', async () => {
+    const regions = [
+      ['Europe/Prague', 'windows-1250', ['Jiří Dvořák', 'Ľubica Šťastná', 'Łucja Żółć', 'Győző Szűcs']],
+      ['Europe/Istanbul', 'windows-1254', ['Ayşe Yılmaz', 'İpek Küçükoğlu', 'Çağrı Öztürk']],
+      ['Europe/Vilnius', 'windows-1257', ['Rūta Žemaitė', 'Jānis Bērziņš', 'Ülo Põder']],
+    ];
+    for (const [timezone, codePage, names] of regions) {
+      const company = await server.createCompany({ timezone });
+      for (const encoding of [codePage, 'utf8']) {
+        for (const some of [names, ...names.map((name) => [name])]) {
+          const text = join([
+            ['Name', 'Email'],
+            ...some.map((name, index) => [name, `${index}@example.com`]),
+          ]);
+          const { rows } = await previewStaff(company.admin, iconv.encode(text, encoding));
+          assert.deepEqual(
+            rows.flatMap(({ employee, errors }) => [employee.fullName, ...errors]),
+            some,
+          );
+        }
+      }
+    }
+  });
+
   it('refuses text in a regional encoding, naming the cause, and reads the same text in Unicode', async () => {
     const texts = {
       shift_jis: ['山田 太郎', '佐藤花子', 'ｽｽﾞｷ ｲﾁﾛｳ', 'たなか けん', '林 誠'],

@@ -73,7 +73,7 @@ async function describePlan(ctx, plan, { ignoredColumns }, { isStored }) {
 
 export async function readUpload(ctx, { upload, query }) {
   const { readSheet } = await ctx.services.loadTool('sheets');
-  return readEntries(ctx, await readSheet(upload), query.dateOrder);
+  return readEntries(ctx, await readSheet(upload, ctx.company.timezone), query.dateOrder);
 }
 
 export async function previewImport(ctx, input) {
