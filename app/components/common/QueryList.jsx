@@ -13,6 +13,7 @@ import { SCROLL_PROPS } from './scrolling';
 import SkeletonRows from './SkeletonRows';
 import Stack from './Stack';
 import StaleNotice from './StaleNotice';
+import StillWhenCovered from './StillWhenCovered';
 import useRefreshControl from './useRefreshControl';
 
 // About a screenful.
@@ -115,18 +116,21 @@ export default function QueryList({
   return (
     <View style={{ flex: 1, marginHorizontal: -SPACING.lg }}>
       <ScrollingContext value>
-        <FlashList
-          {...SCROLL_PROPS}
-          data={rows}
-          keyExtractor={({ item }) => String(keyOf(item))}
-          renderItem={({ item: row }) => <ItemRow {...row} renderItem={renderItem} />}
-          ListHeaderComponent={top}
-          ListFooterComponent={bottom}
-          onEndReached={mayLoadMore ? fetchNextPage : undefined}
-          refreshControl={refreshControl}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxxl }}
-        />
+        <StillWhenCovered>
+          {' '}
+          <FlashList
+            {...SCROLL_PROPS}
+            data={rows}
+            keyExtractor={({ item }) => String(keyOf(item))}
+            renderItem={({ item: row }) => <ItemRow {...row} renderItem={renderItem} />}
+            ListHeaderComponent={top}
+            ListFooterComponent={bottom}
+            onEndReached={mayLoadMore ? fetchNextPage : undefined}
+            refreshControl={refreshControl}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxxl }}
+          />
+        </StillWhenCovered>
       </ScrollingContext>
     </View>
   );

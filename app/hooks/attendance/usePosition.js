@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, useSyncExternalStore } from 'react';
+import { useCallback, useDeferredValue, useRef, useState, useSyncExternalStore } from 'react';
 import createLocator from '../../services/location';
 import useWhileInView from './useWhileInView';
 
@@ -16,6 +16,7 @@ export default function usePosition() {
     }, [locator]),
   );
 
-  const state = useSyncExternalStore(locator.subscribe, locator.getState);
+  // Only for show: clocking asks `locate`.
+  const state = useDeferredValue(useSyncExternalStore(locator.subscribe, locator.getState));
   return { ...state, locate: locator.locate, retry: () => locator.start() };
 }
