@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarsContext } from '../components/common/contexts';
 import useTheme from '../hooks/useTheme';
@@ -15,7 +16,7 @@ const styles = StyleSheet.create({
 });
 
 // One screen of a navigator, under its header. It stays mounted while another covers it.
-export default function Scene({ descriptor, isFocused, back = false, hasTabBar = false }) {
+function Scene({ descriptor, isFocused, back = false, hasTabBar = false }) {
   const { colors } = useTheme();
   const { navigation, route, options } = descriptor;
   const hasHeader = options.headerShown !== false;
@@ -32,3 +33,5 @@ export default function Scene({ descriptor, isFocused, back = false, hasTabBar =
     </View>
   );
 }
+
+export default memo(Scene);

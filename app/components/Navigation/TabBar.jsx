@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants';
 import useLayout from '../../hooks/useLayout';
@@ -29,12 +30,18 @@ const styles = StyleSheet.create({
   badge: { position: 'absolute', top: SPACING.xs, start: '50%', marginStart: SPACING.xs },
 });
 
-function TabButton({ tab, active, onPress }) {
+const TabButton = memo(({ tab, active, navigation }) => {
   const { colors } = useTheme();
   const { count, label } = useWaiting(tab);
   const tone = active ? 'accent' : 'secondary';
   return (
-    <Touchable role="tab" aria-label={label} aria-selected={active} onPress={onPress} style={styles.tab}>
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={active}
+      onPress={() => navigation.navigate(tab.name)}
+      style={styles.tab}
+    >
       <View style={[styles.pill, active && { backgroundColor: colors.accentTint }]}>
         <Icon name={active ? tab.icon : `${tab.icon}-outline`} size={22} tone={tone} />
       </View>
@@ -44,7 +51,7 @@ function TabButton({ tab, active, onPress }) {
       <Badge count={count} style={styles.badge} />
     </Touchable>
   );
-}
+});
 
 export default function TabBar({ state, navigation, insets }) {
   const { colors } = useTheme();
@@ -67,7 +74,7 @@ export default function TabBar({ state, navigation, insets }) {
           key={tab.name}
           tab={tab}
           active={state.routes[state.index].name === tab.name}
-          onPress={() => navigation.navigate(tab.name)}
+          navigation={navigation}
         />
       ))}
     </View>

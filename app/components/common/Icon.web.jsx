@@ -15,7 +15,7 @@ export default function Icon({ name, size = 'md', tone, color, style }) {
   const ink = useInk(tone);
   return (
     <Text aria-hidden style={[sized(ICON_SIZE[size] ?? size), inked(color ?? ink), style]}>
-      {String.fromCodePoint(GLYPHS[name])}
+      {name in GLYPHS && String.fromCodePoint(GLYPHS[name])}
     </Text>
   );
 }

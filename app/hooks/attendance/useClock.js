@@ -14,13 +14,13 @@ export default function useClock(otherClock) {
   const queue = useStoredEntries(CLOCK_QUEUE);
 
   const { clockOffsetMs = 0, utcOffsetMinutes } = status ?? company;
+  const now = useTicking(() => Date.now() + clockOffsetMs, MINUTE_MS);
   const clock = !status || otherClock?.asOf > status.clock.asOf ? otherClock : status.clock;
   const localEvents = useMemo(
     () => queue.entries.map((entry) => toLocalEvent(entry, utcOffsetMinutes)),
     [queue.entries, utcOffsetMinutes],
   );
   const queued = localEvents.filter(({ failure }) => !failure);
-  const now = useTicking(() => Date.now() + clockOffsetMs, MINUTE_MS);
   return {
     ...clockNow(clock, queued, now, utcOffsetMinutes),
     now,

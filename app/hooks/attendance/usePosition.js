@@ -1,11 +1,15 @@
-import { useCallback, useDeferredValue, useRef, useState, useSyncExternalStore } from 'react';
+import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
 import createLocator from '../../services/location';
 import useWhileInView from './useWhileInView';
 
 /** The live `fix` or `problem`, read only while this screen is in view. */
 export default function usePosition() {
   const [locator] = useState(createLocator);
+  const [state, setState] = useState(locator.getState);
   const hasAsked = useRef(false);
+
+  // This copy is only for show, so it can wait for a press to be answered. Clocking asks `locate`.
+  useEffect(() => locator.subscribe(() => startTransition(() => setState(locator.getState()))), [locator]);
 
   useWhileInView(
     useCallback(() => {
@@ -16,7 +20,5 @@ export default function usePosition() {
     }, [locator]),
   );
 
-  // Only for show: clocking asks `locate`.
-  const state = useDeferredValue(useSyncExternalStore(locator.subscribe, locator.getState));
   return { ...state, locate: locator.locate, retry: () => locator.start() };
 }
