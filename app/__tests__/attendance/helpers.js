@@ -7,7 +7,7 @@ export async function openAttendance({ metres = 40, isStarted = false, as } = {}
   if (!isStarted) await startStandIn({ now: '2031-03-03T08:00:00Z' });
   device.setPosition(fixNear(HEAD_OFFICE, metres));
   const app = await renderApp({ as, path: '/attendance' });
-  await screen.findByText(/^Clocked (in|out)$/);
+  await screen.findAllByText(/^Clocked (in|out)$/);
   return app;
 }
 
