@@ -32,7 +32,7 @@ const NOT_ON_HERMES = [
 ].map((selector) => ({ selector, message: 'This also runs on phones, where Hermes may lack it.' }));
 
 const BARE_TEXT = {
-  selector: String.raw`JSXElement[openingElement.name.name!="Text"] > :matches(JSXText[value=/\S/], JSXExpressionContainer[expression.type="TemplateLiteral"])`,
+  selector: String.raw`JSXElement[openingElement.name.name!="Text"] > :matches(JSXText[value=/\S/], JSXText[value=/^ +$/], JSXExpressionContainer[expression.type=/Literal$/])`,
   message: 'A phone draws words only inside <Text>.',
 };
 

@@ -37,6 +37,30 @@ test('a burst of taps is one clock-in and one request', async ({ page, company }
   expect((await storedEvents(employee)).map(({ type }) => type)).toEqual(['in', 'out', 'in']);
 });
 
+test('the whole history scrolls to its first event, drawing only the rows in sight', async ({
+  page,
+  company,
+  server,
+}) => {
+  const { employee } = await setUpWorkplace(company);
+  const count = 120;
+  for (let index = 0; index < count; index += 1) {
+    await server.setTime(Date.parse(at('Mon 05:00')) + index * 60_000);
+    await employee.post('/clock-events', clockEvent(index % 2 ? 'out' : 'in'));
+  }
+  await openAttendance(page, employee);
+  await expect(eventRow(page, 'Clocked')).toHaveCount(10);
+  await button(page, 'Show all').click();
+  await expect(page).toHaveURL(/attendance\/history$/);
+
+  await eventRow(page, 'Clocked out.*06:59').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(eventRow(page, 'Clocked in.*05:00')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  expect(await eventRow(page, 'Clocked').count()).toBeLessThan(count / 2);
+});
+
 test('a denied or vague position blocks clocking, and says what to do', async ({
   page,
   context,

@@ -10,7 +10,8 @@ const EMPTY = {
   message: 'Tap Clock In when you start work, and it will appear here.',
 };
 
-export default function History({ query, events, today, onCorrect, onDiscard }) {
+// `events` stands in for the query's own, to add those that are still on the device.
+export default function History({ query, events, today, onCorrect, onDiscard, onShowAll }) {
   const yesterday = addDays(today, -1);
   const nearDays = { [today]: 'Today', [yesterday]: 'Yesterday' };
   const drawEvent = (event) =>
@@ -26,10 +27,11 @@ export default function History({ query, events, today, onCorrect, onDiscard }) 
   return (
     <QueryList
       query={query}
-      select={() => events}
+      select={(stored) => events ?? stored}
       sectionOf={({ date }) => nearDays[date] ?? formatDay(date)}
       renderItem={drawEvent}
       empty={EMPTY}
+      onShowAll={onShowAll}
     />
   );
 }

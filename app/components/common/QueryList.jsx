@@ -55,7 +55,8 @@ function Placeholder({ failed, hasData, empty }) {
 
 // `renderItem(item, index)` draws a row, usually a ListRow. `empty` is EmptyState's props. `sectionOf(item)` heads
 // each run of rows, and `select(items)` sorts them or adds local ones. In `<Screen scroll={false}>` it is
-// virtualised and loads more by itself; inside something that scrolls it is a plain card with "Show more".
+// virtualised and loads more by itself; inside something that scrolls it is a plain card with "Show more",
+// or with "Show all" where `onShowAll` opens a screen for the whole list.
 export default function QueryList({
   query,
   renderItem,
@@ -66,6 +67,7 @@ export default function QueryList({
   header,
   footer,
   onRefresh,
+  onShowAll,
 }) {
   const isEmbedded = useContext(ScrollingContext);
   const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
@@ -92,10 +94,10 @@ export default function QueryList({
       {rows.length === 0 && <Placeholder failed={failed} hasData={hasData} empty={empty} />}
       {!!hasNextPage && (
         <Button
-          title="Show more"
+          title={onShowAll ? 'Show all' : 'Show more'}
           variant="plain"
           loading={isFetchingNextPage}
-          onPress={fetchNextPage}
+          onPress={onShowAll ?? fetchNextPage}
           style={{ alignSelf: 'center', marginTop: SPACING.sm }}
         />
       )}
@@ -117,7 +119,6 @@ export default function QueryList({
     <View style={{ flex: 1, marginHorizontal: -SPACING.lg }}>
       <ScrollingContext value>
         <StillWhenCovered>
-          {' '}
           <FlashList
             {...SCROLL_PROPS}
             data={rows}

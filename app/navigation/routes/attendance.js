@@ -9,6 +9,12 @@ export default {
   screens: [
     { name: 'Timesheet', path: 'attendance/timesheet', title: 'Timesheet', component: Timesheet },
     {
+      name: 'ClockHistory',
+      path: 'attendance/history',
+      title: 'Clock history',
+      load: () => import('../../screens/Attendance/ClockHistory'),
+    },
+    {
       name: 'TimeCorrectionForm',
       path: 'attendance/correct',
       title: 'Time correction',

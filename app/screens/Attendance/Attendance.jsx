@@ -69,6 +69,7 @@ export default function Attendance({ navigation }) {
             today={clock.today}
             onCorrect={correctFailed}
             onDiscard={attendance.queue.discard}
+            onShowAll={() => navigation.navigate('ClockHistory')}
           />
         </Stack>
       </Columns>

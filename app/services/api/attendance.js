@@ -38,6 +38,7 @@ const attendanceApi = api.enhanceEndpoints({ addTagTypes: ['Sites'] }).injectEnd
     clockEvents: pagedList(build, () => ({ url: '/clock-events', params: { limit: 10 } }), {
       providesTags: ['Attendance'],
     }),
+    clockHistory: pagedList(build, '/clock-events', { providesTags: ['Attendance'] }),
     timesheet: build.query({
       query: (params) => ({ url: '/timesheet', params }),
       providesTags: ['Attendance', 'Leave'],
@@ -63,6 +64,7 @@ export const {
   useSaveSiteMutation,
   useClockStatusQuery,
   useClockEventsInfiniteQuery,
+  useClockHistoryInfiniteQuery,
   useTimesheetQuery,
   useTimeCorrectionsInfiniteQuery,
   useTimeCorrectionQuery,
