@@ -2,7 +2,7 @@ import { companyTime } from '../company/records.js';
 import { DEFAULT_PAGE_SIZE, rowLimit, toPage } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
 import { describeClock, describeEvent } from './descriptions.js';
-import { pairUp, readShifts, withLatenessExcused } from './records.js';
+import { pairUp, readShifts, readShiftsAround, withLatenessExcused } from './records.js';
 import { listOwnSites } from './sites.js';
 
 // Sort keys start with a digit.
@@ -21,7 +21,8 @@ const selectPage = prepared((db, p) =>
 export async function listEvents(ctx, { limit = DEFAULT_PAGE_SIZE, cursor = AFTER_NEWEST }) {
   const employeeId = ctx.caller.id;
   const rows = await selectPage(ctx, { employeeId, cursor, limit: limit + 1 });
-  const shifts = rows.length > 0 ? await readShifts(ctx, employeeId, rows.at(-1).day, rows[0].day, 0) : [];
+  const isLatest = cursor === AFTER_NEWEST;
+  const shifts = rows.length > 0 ? await readShiftsAround(ctx, [...rows].reverse(), { isLatest }) : [];
   const pairs = await withLatenessExcused(ctx, employeeId, pairUp(ctx, shifts));
   const byShift = new Map(pairs.filter(({ worked }) => worked).map((pair) => [pair.shift.id, pair]));
   const toItem = (event) => describeEvent(ctx, event, byShift.get(event.inEventId ?? event.id));

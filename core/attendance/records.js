@@ -65,12 +65,33 @@ const rangeOf = (from, to, reach) => ({ from: addDays(from, -reach), before: add
 
 const oldestFirst = (rows) => rows.sort((one, other) => (one.id < other.id ? -1 : 1));
 
-/** The shifts of these dates, and of `reach` days on either side. Hours need those, which could overlap; flags do not. */
-export async function readShifts(ctx, employeeId, from, to = from, reach = SHIFT_REACH_DAYS) {
-  const range = rangeOf(from, to, reach);
-  range.employeeId = employeeId;
-  const [events, corrections] = await Promise.all([selectEvents(ctx, range), selectCorrections(ctx, range)]);
+async function shiftsFrom(ctx, range, readingEvents) {
+  const [events, corrections] = await Promise.all([readingEvents, selectCorrections(ctx, range)]);
   return toShifts({ events, corrections: oldestFirst(corrections) });
+}
+
+/** The shifts of these dates, and of the days on either side that could overlap them. */
+export function readShifts(ctx, employeeId, from, to = from) {
+  const range = rangeOf(from, to, SHIFT_REACH_DAYS);
+  range.employeeId = employeeId;
+  return shiftsFrom(ctx, range, selectEvents(ctx, range));
+}
+
+/** The shifts of the days of a run of one person's events, given oldest first. Enough for flags, not for hours. */
+export function readShiftsAround(ctx, run, { isLatest }) {
+  const [first, last] = [run[0], run.at(-1)];
+  const range = rangeOf(first.day, last.day, 0);
+  range.employeeId = first.employeeId;
+  const parts = Promise.all([
+    selectEvents(ctx, { ...range, before: first.sortKey }),
+    run,
+    isLatest ? [] : selectEvents(ctx, { ...range, from: last.sortKey }),
+  ]);
+  return shiftsFrom(
+    ctx,
+    range,
+    parts.then((events) => [].concat(...events)),
+  );
 }
 
 /** `readShifts` for several people, as a map by their ids. `inFull` is for showing events, not hours. */

@@ -3,11 +3,12 @@ import { readTrail } from '../approvals/index.js';
 import { DEFAULT_PAGE_SIZE, pagedList, rowLimit, toPage } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
 import { describeItems } from './items.js';
-import { inStatus, toClaim } from './records.js';
+import { CLAIM_COLUMNS, inStatus, toClaim } from './records.js';
 import { describeDifferences } from './rules/versions.js';
 import { findTemplate, withPass } from './templates.js';
 
-const ofEmployee = (db, p) => db.selectFrom('claims').selectAll().where('employeeId', '=', p.employeeId);
+const ofEmployee = (db, p) =>
+  db.selectFrom('claims').select(CLAIM_COLUMNS).where('employeeId', '=', p.employeeId);
 
 const selectAll = pagedList(ofEmployee);
 

@@ -10,6 +10,26 @@ export const inStatus = (status) => ({
   statusRank: CLAIM_STATUSES.length - CLAIM_STATUSES.indexOf(status),
 });
 
+/** What `toClaim` reads. */
+export const CLAIM_COLUMNS = [
+  'id',
+  'draftKey',
+  'employeeId',
+  'templateId',
+  'templateVersion',
+  'templateName',
+  'values',
+  'total',
+  'itemCount',
+  'description',
+  'status',
+  'remark',
+  'savedAt',
+  'submittedAt',
+  'approvedOn',
+  'paidOn',
+];
+
 export const toClaim = (row, currency) => ({
   id: row.id,
   reference: referenceOf(row.id),

@@ -1,6 +1,6 @@
 import { yearOf } from '../common/dates.js';
 import { workdaysOf } from '../people/rules.js';
-import { listLeaveTypes, listStaff, readLedger, readLedgers } from './ledger.js';
+import { listLeaveTypes, listStaff, readLedger, readLedgerOfType, readLedgers } from './ledger.js';
 import { listHolidays } from './presence.js';
 import { balancesOf } from './rules/balance.js';
 import { statementOf } from './rules/statement.js';
@@ -13,8 +13,8 @@ export async function readBalances(ctx, employee, year = yearOf(ctx.today), asOf
 
 export async function readStatement(ctx, employee, { leaveTypeId, year = yearOf(ctx.today) }) {
   const type = await requireType(ctx, leaveTypeId);
-  const statement = statementOf(await readLedger(ctx, employee, year), type, year, ctx.today);
-  return { employeeId: employee.id, employeeName: employee.fullName, ...statement };
+  const statement = statementOf(await readLedgerOfType(ctx, employee, year, type.id), type, year, ctx.today);
+  return Object.assign(statement, { employeeId: employee.id, employeeName: employee.fullName });
 }
 
 /** All that `assessRequest` needs: for any dates, or only for those of one request. */

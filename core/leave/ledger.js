@@ -53,23 +53,30 @@ const holdingRequests = (db, since) =>
     .where('endDate', '>=', since)
     .$call(withStatus(HOLDING_STATUSES));
 
-const selectEntitlements = prepared((db, p) => entitlementRows(db).where('employeeId', '=', p.employeeId));
-
-const selectRequests = prepared((db, p) =>
-  holdingRequests(db, p.since).where('employeeId', '=', p.employeeId),
-);
-
 const emptyLedger = ({ joinDate, endDate }) => ({ joinDate, endDate, entitlements: [], requests: [] });
 
-/** Enough of a person's ledger for the balances of `fromYear` and every later year. */
-export async function readLedger(ctx, employee, fromYear = FIRST_YEAR) {
-  const ledger = emptyLedger(employee);
-  const employeeId = employee.id;
-  ledger.entitlements = (await selectEntitlements(ctx, { employeeId })).map(toEntitlement);
-  const since = firstDayOf(chainStart(ledger, fromYear));
-  ledger.requests = (await selectRequests(ctx, { employeeId, since })).map(toRequest);
-  return ledger;
+function ledgerReader(narrow) {
+  const selectEntitlements = prepared((db, p) => narrow(entitlementRows(db), p));
+  const selectRequests = prepared((db, p) => narrow(holdingRequests(db, p.since), p));
+  return async (ctx, employee, fromYear = FIRST_YEAR, leaveTypeId = undefined) => {
+    const ledger = emptyLedger(employee);
+    const employeeId = employee.id;
+    ledger.entitlements = (await selectEntitlements(ctx, { employeeId, leaveTypeId })).map(toEntitlement);
+    const since = firstDayOf(chainStart(ledger, fromYear));
+    ledger.requests = (await selectRequests(ctx, { employeeId, leaveTypeId, since })).map(toRequest);
+    return ledger;
+  };
 }
+
+const ofPerson = (query, p) => query.where('employeeId', '=', p.employeeId);
+
+/** `(ctx, employee, fromYear)`: enough of a person's ledger for the balances of that and every later year. */
+export const readLedger = ledgerReader(ofPerson);
+
+/** As `readLedger`, with a last argument that names the only type to read. */
+export const readLedgerOfType = ledgerReader((query, p) =>
+  ofPerson(query, p).where('leaveTypeId', '=', p.leaveTypeId),
+);
 
 /** As `readLedger` for up to a few hundred people. Answers `[{employee, ledger}]` in their order. */
 export async function readLedgers(ctx, employees, fromYear) {
