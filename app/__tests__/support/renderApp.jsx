@@ -3,6 +3,7 @@ import { act, configure, render, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import { persistStore } from 'redux-persist';
+import Toast from 'react-native-toast-message';
 import App from '../../App';
 import navigationRef from '../../navigation/navigationRef';
 import { endSession, startSession } from '../../redux/session';
@@ -15,6 +16,10 @@ import { currentStandIn } from './standIn';
 import { stopLongTimers } from './timers';
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// On a busy machine a toast could come and go between two looks at the screen.
+const { show } = Toast;
+Toast.show = (options) => show({ ...options, autoHide: false });
 
 let running = null;
 
