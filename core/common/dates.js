@@ -10,12 +10,13 @@ export const LAST_YEAR = 2199;
 
 const writeOut = (ms) => new Date(ms).toISOString();
 
-/** Writing out an instant costs as much as reading a row, and the same few days and minutes recur. */
-function remembering(describe) {
+/** Keeps each answer for good, so it suits only a bounded set of keys. */
+export function remembering(describe) {
   const known = new Map();
   return (key) => known.get(key) ?? known.set(key, describe(key)).get(key);
 }
 
+// Writing out an instant costs as much as reading a row, and the same few days and minutes recur.
 const dateOfDay = remembering((day) => writeOut(day * DAY_MS).slice(0, 10));
 const timeOfMinute = remembering((minute) => writeOut(minute * MINUTE_MS).slice(11, 16));
 

@@ -1,14 +1,14 @@
 import { TZDate } from '@date-fns/tz/date';
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import { LRUCache } from 'lru-cache';
-import { dateAtOffset, MINUTE_MS, timeAtOffset } from '../common/dates.js';
+import { dateAtOffset, MINUTE_MS, remembering, timeAtOffset } from '../common/dates.js';
 
 // Zones change their offset on a quarter hour, and asking Intl costs more than a database read.
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-const zones = new Map();
+const offsetsIn = remembering(() => new LRUCache({ max: 5000 }));
 
 export function offsetMinutesAt(timezone, ms) {
-  const offsets = zones.get(timezone) ?? zones.set(timezone, new LRUCache({ max: 5000 })).get(timezone);
+  const offsets = offsetsIn(timezone);
   const quarter = Math.floor(ms / QUARTER_HOUR_MS);
   return offsets.get(quarter) ?? offsets.set(quarter, tzOffset(timezone, new Date(ms))).get(quarter);
 }

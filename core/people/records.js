@@ -2,7 +2,7 @@ import { notFound } from '../common/errors.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { decoder, findRow } from '../database/rows.js';
 
-export const EMPLOYEE_COLUMNS = [
+const EMPLOYEE_COLUMNS = [
   'id',
   'companyId',
   'role',
