@@ -11,7 +11,18 @@ const BIG_ENDIAN_MARK = 0xfe;
 
 const UNICODE = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'utf-32'];
 
-// On a few names no detector tells code pages apart, so only one is offered. Others' cells are refused as garbled.
+// In a code page, an accented capital before ’, Š, Ž or a no-break space is also valid UTF-8: "ANDRÉ’S" is "ANDRɒS".
+const CAPITAL_PAIR = '[\\xC9-\\xCB\\xCD-\\xDF][\\x8A\\x8E\\x92\\x9A\\x9E\\xA0]';
+const PAIR_IN_A_WORD = new RegExp(`(?<=[A-Za-z])${CAPITAL_PAIR}|${CAPITAL_PAIR}(?=[A-Za-z])`, 'g');
+
+function onlyLooksLikeUtf8(bytes) {
+  const text = bytes.toString('latin1');
+  const rest = text.replace(PAIR_IN_A_WORD, '');
+  return rest !== text && !/[\x80-\xFF]/.test(rest);
+}
+
+// Offered several Latin code pages, the detector takes sound Spanish or Czech names for another one. So it is
+// offered one, and the preview shows what that made of the accents.
 function encodingOf(bytes, codePage) {
   const { encoding } = chardet.detect(bytes, {
     includeEncodings: [...UNICODE, codePage],
@@ -19,6 +30,7 @@ function encodingOf(bytes, codePage) {
   });
   if (!encoding)
     throw invalid({ file: 'This file is not text that can be read. Save it as "CSV UTF-8" or XLSX.' });
+  if (encoding === 'utf-8' && onlyLooksLikeUtf8(bytes)) return codePage;
   // The detector calls both byte orders "UTF-16", which iconv-lite always reads as little-endian.
   return encoding === 'UTF-16' && bytes[0] === BIG_ENDIAN_MARK ? 'UTF-16BE' : encoding;
 }
@@ -49,5 +61,5 @@ export function readCsv(bytes, codePage) {
       addRow(rows, line, data);
     },
   });
-  return /^utf/i.test(encoding) ? rows : rows.map((row) => ({ ...row, isEncodingAssumed: true }));
+  return { rows, codePage: /^utf/i.test(encoding) ? null : codePage };
 }

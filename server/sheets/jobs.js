@@ -27,6 +27,7 @@ export async function readSheet(sheet, { tell, limitGrowth }) {
     MOST_MEGABYTES,
     `This sheet takes over ${MOST_MEGABYTES} MB of memory to read. Remove its other sheets and unused columns.`,
   );
-  for (const some of chunksOf(await readRows(sheet), ROWS_PER_MESSAGE)) await tell(some);
-  return {};
+  const { rows, codePage } = await readRows(sheet);
+  for (const some of chunksOf(rows, ROWS_PER_MESSAGE)) await tell(some);
+  return { codePage };
 }

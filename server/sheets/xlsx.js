@@ -55,5 +55,5 @@ export async function readXlsx(path, bytes) {
   });
   const rows = [];
   data.forEach((values, index) => addRow(rows, index + 1, values.map(toText)));
-  return rows;
+  return { rows, codePage: null };
 }

@@ -124,6 +124,53 @@ describeOnEachDatabase('staff import', (server) => {
     assertHas(await admin.get(`/employees/${people[0].id}`), { fullName: 'Bo Li', email: people[0].email });
   });
 
+  it('finds the same people in an export that a spreadsheet has saved without its leading zeros', async () => {
+    const { admin, hire } = await leaveScene(server);
+    const bo = await hire({ fullName: 'Bo', employeeNumber: '00123', phone: '0412345678' });
+    const cy = await hire({ fullName: 'Cy', employeeNumber: '007', phone: '+6581234567' });
+    const exported = String(await admin.get('/leave/exports/balances'));
+    const [header, ...lines] = exported.split('\r\n').map((line) => line.split(',').slice(0, 3).join());
+    const saved = [
+      [bo, '412345678'],
+      [cy, '6581234567'],
+    ].map(([{ employeeNumber }, phone]) => {
+      const line = lines.find((text) => text.startsWith(`${employeeNumber},`));
+      return `${line.replace(/^0+/, '')},${phone},9`;
+    });
+    const { rows } = await importStaff(admin, csv(`${header},Phone,Annual`, ...saved));
+    assert.deepEqual(
+      rows.map(({ employee, changes }) => [employee.id, employee.employeeNumber, employee.phone, changes]),
+      [
+        [bo.id, '00123', '0412345678', [{ column: 'Annual', from: null, to: 9 }]],
+        [cy.id, '007', '+6581234567', [{ column: 'Annual', from: null, to: 9 }]],
+      ],
+    );
+  });
+
+  it('neither doubles nor confuses people whose numbers differ only in leading zeros', async () => {
+    const { admin, hire } = await server.createCompany();
+    const numbers = { Bo: '00123', Cy: '045', Di: '45', Ed: '6', Flo: '0' };
+    for (const [fullName, employeeNumber] of Object.entries(numbers))
+      await hire({ fullName, employeeNumber });
+    for (const testCase of [
+      ['123,Bo,new@example.com', /"123" differs only in leading zeros from "00123", which was given to Bo\./],
+      ['0123,Bo,new@example.com', /leading zeros from "00123"/],
+      ['123,,', /leading zeros from "00123"/],
+      ['45,,', /leading zeros from "045", which was given to Cy/],
+      ['45,,cy@example.com', /leading zeros from "045"/],
+      ['006,Ed,new@example.com', /leading zeros from "6"/],
+      ['000,Flo,new@example.com', /leading zeros from "0"/],
+      ['7,Gil,gil@example.com,45', /^Manager email: "45" differs only in leading zeros.*by email/],
+      ['7,Gil,gil@example.com,123', /^Manager email: "123" differs only in leading zeros/],
+      ['7,Gil,gil@example.com,045', null],
+      ['045,,', null],
+      ['45,,di@example.com', null],
+      ['1230,Gil,gil@example.com,6', null],
+    ]) {
+      await assertRowErrors(admin, 'Employee number,Full name,Email,Manager', [testCase]);
+    }
+  });
+
   it('holds each row to the rules of a single employee', async () => {
     const scene = await leaveScene(server);
     await scene.take('2027-03-01', '2027-03-03');

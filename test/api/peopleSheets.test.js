@@ -4,7 +4,7 @@ import iconv from 'iconv-lite';
 import { LIMITS } from '../../core/common/limits.js';
 import { assertRefused } from '../support/client.js';
 import { leaveScene } from '../support/leave.js';
-import { csv, previewStaff, tryImport, xlsx } from '../support/people.js';
+import { csv, importStaff, previewStaff, tryImport, xlsx } from '../support/people.js';
 import { startTestServer } from '../support/server.js';
 
 const HEADER = ['Employee number', 'Email', 'Join date', 'Annual', 'Full name'];
@@ -99,6 +99,56 @@ describe('sheets as people save them', async () => {
     }
   });
 
+  const fileOf = (names, encoding) =>
+    iconv.encode(join([['Name', 'Email'], ...names.map((name, n) => [name, `${n}@example.com`])]), encoding);
+
+  it('tells a code page from UTF-8 where its bytes are valid in both', async () => {
+    const prague = await server.createCompany({ timezone: 'Europe/Prague' });
+    for (const [importer, codePage, name] of [
+      [admin, 'windows-1252', 'ANDRÉ’S'],
+      [admin, 'windows-1252', 'SEAN Ó’BRIEN'],
+      [admin, 'windows-1252', 'JOSÉ\u00A0SILVA'],
+      [prague.admin, 'windows-1250', 'MÍŠA RŮŽEK'],
+    ]) {
+      for (const encoding of [codePage, 'utf8']) {
+        const [{ employee, errors }] = (await previewStaff(importer, fileOf([name], encoding))).rows;
+        assert.deepEqual([employee.fullName, ...errors], [name.replace('\u00A0', ' ')]);
+      }
+    }
+    for (const name of ['NICOLÒ', 'Kɔfi', 'Məmmədov', 'ȚIRIAC', 'Oʻktam', 'A\u030Asa', 'В Р', 'Li李']) {
+      const { rows, assumedEncoding } = await previewStaff(admin, fileOf([name], 'utf8'));
+      assert.deepEqual([rows[0].employee.fullName, assumedEncoding], [name.normalize(), null]);
+    }
+  });
+
+  it('names the code page that it assumed, with an example of every letter that depends on it', async () => {
+    const warsaw = await server.createCompany({ timezone: 'Europe/Warsaw' });
+    const western = ['José Müller', 'Renée Bo', 'Al O’Brien'];
+    for (const [importer, encoding, names, name, examples] of [
+      [admin, 'windows-1252', western, 'Windows-1252', ['José Müller', 'Al O’Brien']],
+      [admin, 'windows-1250', ['Bo Li', 'Jiří Dvořák', 'Jiří Li'], 'Windows-1252', ['Jiøí Dvoøák']],
+      [admin, 'windows-1254', ['Ayşe Kaya'], 'Windows-1252', ['Ayþe Kaya']],
+      [admin, 'macintosh', ['Ana García'], 'Windows-1252', ['Ana Garc’a']],
+      [admin, 'cp850', ['João Sánchez'], 'Windows-1252', ['JoÆo S\u00A0nchez']],
+      [warsaw.admin, 'windows-1252', ['Søren Muñoz'], 'Windows-1250', ['Sřren Muńoz']],
+    ]) {
+      const preview = await previewStaff(importer, fileOf(names, encoding));
+      assert.deepEqual(preview.assumedEncoding, { name, examples });
+      assert.equal((await previewStaff(importer, fileOf(names, 'utf8'))).assumedEncoding, null);
+    }
+    const imported = await importStaff(warsaw.admin, fileOf(western, 'windows-1252'));
+    assert.deepEqual(
+      [imported.rows.map(({ employee }) => employee.fullName), imported.assumedEncoding.name],
+      [western, 'Windows-1250'],
+    );
+  });
+
+  it('assumes nothing of a workbook, or where only a column that is not read has accents', async () => {
+    const notes = iconv.encode('Name,Email,Notes\nBo,b@example.com,Café', 'windows-1252');
+    for (const file of [notes, await xlsx([HEADER, ...ROWS])])
+      assert.equal((await previewStaff(admin, file)).assumedEncoding, null);
+  });
+
   it('refuses text in a regional encoding, naming the cause, and reads the same text in Unicode', async () => {
     const texts = {
       shift_jis: ['山田 太郎', '佐藤花子', 'ｽｽﾞｷ ｲﾁﾛｳ', 'たなか けん', '林 誠'],
@@ -108,7 +158,8 @@ describe('sheets as people save them', async () => {
       'windows-1251': ['Иван Петров', 'Ян Ли'],
       'windows-1253': ['Νίκος Παππάς'],
       'windows-1250': ['Łukasz Nowak', 'Lech Wałęsa'],
-      macintosh: ['Zoë Berg', 'José Silva'],
+      macintosh: ['Zoë Berg', 'José Silva', 'Renée Roy', 'Jan Müller', 'Ana López'],
+      cp850: ['José Silva', 'Jan Müller', 'Hélène Roy', 'Ana Muñoz'],
     };
     const addresses = { shift_jis: '東京都港区1-2', gbk: '北京市朝阳区8号', big5: '台北市信義路5號' };
     for (const [encoding, names] of Object.entries(texts)) {

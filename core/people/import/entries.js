@@ -9,7 +9,7 @@ import { employeeChangesSchema } from '../schemas.js';
 import { isBlank, readDays, readDigits, readEmail, readRole, readText, sitesReader } from './cells.js';
 import { COLUMN_TITLES, HEADER_SEARCH_ROWS, headerScore, readHeader, TOO_MANY_ROWS } from './columns.js';
 import { dateReader } from './dates.js';
-import { GARBLED, isGarbled } from './garbling.js';
+import { describeAssumption, GARBLED, isGarbled } from './garbling.js';
 import { mapWithPauses } from './pauses.js';
 
 const READERS = {
@@ -52,7 +52,7 @@ function readerOf({ field, index, leaveType }, { body, sites, today, dateOrder }
   return dateReader(texts, { today, yearsAhead: YEARS_AHEAD[field], chosenOrder: dateOrder });
 }
 
-function readEntry({ line, cells, isEncodingAssumed }, { columns, width, schema }) {
+function readEntry({ line, cells }, { columns, width, schema, codePage }) {
   const entry = { line, entitlements: [], errors: [], faultyFields: [] };
   const values = {};
   if (cells.slice(width).some(Boolean)) {
@@ -62,7 +62,7 @@ function readEntry({ line, cells, isEncodingAssumed }, { columns, width, schema 
   }
   for (const { field, index, leaveType, read } of columns) {
     if (isBlank(cells[index])) continue;
-    const { value, problem, needsOrder } = isGarbled(field, cells[index], isEncodingAssumed)
+    const { value, problem, needsOrder } = isGarbled(field, cells[index], codePage)
       ? { problem: GARBLED }
       : read(cells[index]);
     entry.needsDateOrder ||= needsOrder;
@@ -84,15 +84,17 @@ function readEntry({ line, cells, isEncodingAssumed }, { columns, width, schema 
 }
 
 /** `rows` are a sheet's `{line, cells}`. An entry has its `line`, `fields`, `manager`, `entitlements` and `errors`. */
-export async function readEntries(ctx, rows, dateOrder) {
+export async function readEntries(ctx, { rows, codePage }, dateOrder) {
   const { header, body } = splitAtHeader(rows);
   const { columns, ignored } = readHeader(header.cells, await listLeaveTypes(ctx));
   const sheet = { body, sites: await listSites(ctx), today: ctx.today, dateOrder };
   const layout = {
     columns: columns.map((column) => ({ ...column, read: readerOf(column, sheet) })),
+    codePage,
     width: header.cells.length,
     schema: employeeChangesSchema.pick(['fullName', ...columns.map(({ field }) => field)]),
   };
   const entries = await mapWithPauses(ctx, body, (row) => readEntry(row, layout));
-  return { entries, ignoredColumns: ignored };
+  const assumedEncoding = codePage && (await describeAssumption(ctx, codePage, body, columns));
+  return { entries, ignoredColumns: ignored, assumedEncoding };
 }

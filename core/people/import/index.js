@@ -47,7 +47,7 @@ function changesOf({ before, after }, entitlements, { nameOf, sites }) {
   ];
 }
 
-async function describePlan(ctx, plan, { ignoredColumns }, { isStored }) {
+async function describePlan(ctx, plan, { ignoredColumns, assumedEncoding }, { isStored }) {
   const rows = await mapWithPauses(ctx, plan.rows.entries(), ([index, row]) => {
     const { line, before, after, errors } = row;
     const entitlements = plan.entitlementsByRow[index];
@@ -68,7 +68,12 @@ async function describePlan(ctx, plan, { ignoredColumns }, { isStored }) {
       errors,
     };
   });
-  return { rows, ignoredColumns, needsDateOrder: plan.rows.some((row) => row.needsDateOrder) };
+  return {
+    rows,
+    ignoredColumns,
+    assumedEncoding,
+    needsDateOrder: plan.rows.some((row) => row.needsDateOrder),
+  };
 }
 
 export async function readUpload(ctx, { upload, query }) {

@@ -17,17 +17,21 @@ import { quote } from './cells.js';
 import { withTitles } from './entries.js';
 import { climb } from './hierarchy.js';
 import { mapWithPauses } from './pauses.js';
-import { identify, readRoster } from './roster.js';
+import { describeLookalike, identify, readRoster } from './roster.js';
 
 const refuse = (row, problems) => row.errors.push(...withTitles(problems));
 
+// A spreadsheet takes 0412345678 and +6581234567 for numbers, and saves them without their first character.
+const isCutShort = (phone, stored) => /^\+?\d+$/.test(stored) && stored.replace(/^\+?0*/, '') === phone;
+
 /** Fields that differ only in how they are written are left as they are. */
-function changesTo(person, { employeeNumber, siteIds, ...fields }, hasHalfName) {
+function changesTo(person, { employeeNumber, phone, siteIds, ...fields }, hasHalfName) {
   const hasSameSites =
     siteIds?.length === person.siteIds.length && siteIds.every((id) => person.siteIds.includes(id));
   return {
     ...fields,
     ...(employeeNumber && !person.employeeNumber && { employeeNumber }),
+    ...(phone && !isCutShort(phone, person.phone) && { phone }),
     ...(siteIds && !hasSameSites && { siteIds }),
     ...(hasHalfName && person.fullName && { fullName: person.fullName }),
   };
@@ -60,6 +64,11 @@ function matchEntry(ctx, entry, roster, claims) {
 }
 
 function nameManager(row, roster, claims) {
+  const lookalike = describeLookalike(roster, row.manager);
+  if (lookalike) {
+    refuse(row, { approverId: `${lookalike} Name the manager by email.` });
+    return undefined;
+  }
   const find = (kind, key) => claims[kind].get(key)?.after ?? roster[kind].get(key);
   const manager = find('byEmail', row.manager.toLowerCase()) ?? find('byNumber', numberKey(row.manager));
   if (manager) Object.assign(row.after, { approverId: manager.id });

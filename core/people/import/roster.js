@@ -10,9 +10,12 @@ const listEveryone = pagedList(
   { toItem: toEmployee },
 );
 
+// What a spreadsheet makes of a number that is all digits.
+const withoutZeros = (key) => (/^\d+$/.test(key) ? key.replace(/^0+\B/, '') : key);
+
 /** Everyone the company has had, `byId`, `byEmail`, and `byNumber` for every number ever given. */
 export async function readRoster(ctx) {
-  const roster = { byId: new Map(), byEmail: new Map(), byNumber: new Map() };
+  const roster = { byId: new Map(), byEmail: new Map(), byNumber: new Map(), paddedForms: new Map() };
   for await (const people of everyPage(ctx, listEveryone, { companyId: ctx.company.id })) {
     for (const person of people) {
       roster.byId.set(person.id, person);
@@ -21,8 +24,32 @@ export async function readRoster(ctx) {
   }
   for (const { number, employeeId } of await listGivenNumbers(ctx)) {
     roster.byNumber.set(number, roster.byId.get(employeeId));
+    const bare = withoutZeros(number);
+    if (bare !== number) roster.paddedForms.set(bare, [...(roster.paddedForms.get(bare) ?? []), number]);
   }
   return roster;
+}
+
+/** Words that say whose number this one could be, but for its leading zeros; undefined if nobody's. */
+export function describeLookalike({ byNumber, paddedForms }, number) {
+  const key = numberKey(number);
+  const bare = withoutZeros(key);
+  const holder = byNumber.get(key);
+  if (holder && key !== bare) return undefined;
+  const other = [bare, ...(paddedForms.get(bare) ?? [])].find(
+    (form) => (byNumber.get(form) ?? holder) !== holder,
+  );
+  return (
+    other &&
+    `${quote(number)} differs only in leading zeros from ${quote(other)}, which was given to ${byNumber.get(other).fullName}. Spreadsheets drop such zeros.`
+  );
+}
+
+/** The key of a row's number, with any zeros put back that the owner of the row's email has. */
+function keyOfNumber({ byNumber }, number, emailHolder) {
+  const key = numberKey(number);
+  const own = numberKey(emailHolder?.employeeNumber ?? number);
+  return withoutZeros(own) === key && (byNumber.get(key) ?? emailHolder) === emailHolder ? own : key;
 }
 
 const wordsOf = (name) => new Set(fold(name).match(/[\p{L}\p{N}]+/gu));
@@ -34,11 +61,18 @@ function isSameName(given, stored, isHalf) {
 }
 
 /** The `person` that a row is (none for a new hire), or the `problems` that leave it in doubt. */
-export function identify({ byEmail, byNumber }, { fields, hasHalfName }) {
+export function identify(roster, { fields, hasHalfName }) {
   const { employeeNumber, email } = fields;
-  const key = employeeNumber && numberKey(employeeNumber);
-  const numberHolder = byNumber.get(key);
-  const emailHolder = byEmail.get(email);
+  const emailHolder = roster.byEmail.get(email);
+  const key = employeeNumber && keyOfNumber(roster, employeeNumber, emailHolder);
+  const numberHolder = roster.byNumber.get(key);
+  const isConfirmed = emailHolder && emailHolder === numberHolder;
+  const lookalike = key && !isConfirmed && describeLookalike(roster, employeeNumber);
+  if (lookalike) {
+    const remedy =
+      'Format the column as text and type the number again. If this is someone else, add them by hand and give their email here.';
+    return { problems: { employeeNumber: `${lookalike} ${remedy}` } };
+  }
   const person = numberHolder ?? emailHolder;
   if (!person) return {};
 
