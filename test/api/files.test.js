@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import { it } from 'node:test';
 import sharp from 'sharp';
-import { LIMITS } from '../../core/common/limits.js';
+import { LIMITS, MEGABYTE } from '../../core/common/limits.js';
 import { assertRefused } from '../support/client.js';
 import { samplePdf, samplePhoto } from '../support/samples.js';
+import { streamUpload } from '../support/streamedUpload.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('files', (server) => {
@@ -58,6 +59,15 @@ describeOnEachDatabase('files', (server) => {
     }
     assert.equal(await storedFiles(), before);
     assert.equal((await person.upload(padded(LIMITS.attachmentBytes))).size, LIMITS.attachmentBytes);
+  });
+
+  it('refuses a file by its declared length, without waiting for the rest of it', async () => {
+    const { admin } = await server.createCompany();
+    const bytes = Buffer.alloc(LIMITS.adminFileBytes + MEGABYTE);
+    for (const path of ['/files', '/employees/import']) {
+      const attempt = streamUpload(new URL(path, server.url), admin.token, bytes, { sentBytes: 10 });
+      assert.match((await assertRefused(attempt, 413)).message, /200 MB/);
+    }
   });
 
   it('shows an unused file to its uploader alone, by a link that lives 60 seconds', async () => {
