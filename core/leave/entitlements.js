@@ -50,7 +50,8 @@ export function requireNoProblem(plans, field) {
   if (problem) throw invalid({ [field]: problem }, 'insufficient_balance');
 }
 
-async function planEntitledDays(ctx, year, entries) {
+/** `planEntitlement` for each of `[{employee, leaveTypeId, entitledDays}]`. */
+export async function planEntitledDays(ctx, year, entries) {
   const types = new Map((await listLeaveTypes(ctx)).map((type) => [type.id, type]));
   const plans = [];
   for (const chunk of chunksOf(entries, ROWS_PER_STATEMENT)) {
@@ -78,12 +79,8 @@ export const readEntitledDays = (ctx, year, employeeIds) =>
       .where('entitledDays', 'is not', null),
   );
 
-/** For each of `[{employee, leaveTypeId, entitledDays}]`, why it would be refused, or null. */
-export const checkEntitledDays = async (ctx, year, entries) =>
-  (await planEntitledDays(ctx, year, entries)).map(({ problem }) => problem);
-
 /** Sets each of `[{employee, leaveTypeId, entitledDays}]`, or none. Carried days and adjustments stay. */
-export async function setEntitledDays(ctx, year, entries) {
+async function setEntitledDays(ctx, year, entries) {
   const plans = await planEntitledDays(ctx, year, entries);
   requireNoProblem(plans, 'entitledDays');
   await saveEntitlements(

@@ -1,7 +1,7 @@
 import { issueCode } from '../accounts/credentials.js';
 import { LIMITS } from '../common/limits.js';
 import { createEmployee, editEmployee } from './employees.js';
-import { commitImport, downloadTemplate, previewImport, readUpload } from './import/index.js';
+import { commitImport, downloadTemplate, prepareImport, previewImport } from './import/index.js';
 import { countInvites, invite, inviteMany } from './invites.js';
 import { reviewLeaver } from './leavers.js';
 import { listEmployees, listPeople, readEmployee } from './lists.js';
@@ -56,7 +56,7 @@ export const operations = [
     rateLimit: 'upload',
     uploadLimit: () => LIMITS.adminFileBytes,
     preview: previewImport,
-    prepare: readUpload,
+    prepare: prepareImport,
     run: commitImport,
   },
   {

@@ -22,9 +22,11 @@ function sharedLength(word, previous = '') {
   return length;
 }
 
+/** All that a person is found by. It takes long enough for an import to work it out before its transaction. */
+export const searchWordsOf = (employee) => [nameWordOf(employee), ...wordsOf(employee)];
+
 // A term no longer than `sharedLength` also matches the person's previous word, so they are listed there, once.
-function wordRowsOf(employee) {
-  const words = [nameWordOf(employee), ...wordsOf(employee)];
+function wordRowsOf(employee, words = searchWordsOf(employee)) {
   const allWords = ` ${words.join(' ')}`;
   return words.map((word, index) => ({
     companyId: employee.companyId,
@@ -38,7 +40,7 @@ function wordRowsOf(employee) {
 const changesWords = ({ before, after }) =>
   ['fullName', 'email', 'employeeNumber'].some((field) => before?.[field] !== after[field]);
 
-/** Follows `[{before, after}]`, where `before` is null for a new hire. */
+/** Follows `[{before, after, searchWords?}]`, where `before` is null for a new hire. */
 export async function updateWords(ctx, staffChanges) {
   const changed = staffChanges.filter(changesWords);
   for (const row of changed.flatMap(({ before }) => (before ? wordRowsOf(before) : [])))
@@ -46,7 +48,7 @@ export async function updateWords(ctx, staffChanges) {
   await insertRows(
     ctx,
     'employeeWords',
-    changed.flatMap(({ after }) => wordRowsOf(after)),
+    changed.flatMap(({ after, searchWords }) => wordRowsOf(after, searchWords)),
   );
 }
 

@@ -1,18 +1,16 @@
-import { yearOf } from '../../common/dates.js';
 import { Refusal } from '../../common/errors.js';
-import { chunksOf } from '../../database/rows.js';
-import { setEntitledDays } from '../../leave/entitlements.js';
 import { listLeaveTypes } from '../../leave/ledger.js';
 import { describeChanges } from '../../runtime/context.js';
 import { csvDownload } from '../../runtime/download.js';
+import { searchWordsOf } from '../search.js';
 import { storeStaffChanges } from '../store.js';
 import { COLUMN_TITLES, templateHeader } from './columns.js';
 import { readEntries } from './entries.js';
+import { storeLeave } from './leave.js';
 import { mapWithPauses } from './pauses.js';
-import { planImport } from './plan.js';
+import { completeDraft, draftImport, isDraftCurrent } from './plan.js';
 
 const ERRORS_NAMED = 20;
-const ENTITLEMENTS_AT_ONCE = 1000;
 
 const SHOWN_FIELDS = Object.keys(COLUMN_TITLES).filter(
   (field) => field !== 'firstName' && field !== 'lastName',
@@ -23,14 +21,14 @@ const shownFieldsOf = (employee) => Object.fromEntries(SHOWN_FIELDS.map((field) 
 const isChanged = ({ before, after }) =>
   !before || SHOWN_FIELDS.some((field) => before[field] !== after[field]);
 
-function actionOf(row, entitlements) {
+function actionOf(row) {
   if (row.errors.length > 0) return 'error';
   if (!row.before) return 'create';
-  return isChanged(row) || entitlements.length > 0 ? 'update' : 'unchanged';
+  return isChanged(row) || row.leaveChanges.length > 0 ? 'update' : 'unchanged';
 }
 
 /** What a row changes about a known person, as `[{column, from, to}]` with names in place of ids. */
-function changesOf({ before, after }, entitlements, { nameOf, sites }) {
+function changesOf({ before, after, leaveChanges }, { nameOf, sites }) {
   const siteNames = (ids) => ids.map((id) => sites.find((site) => site.id === id).name).join(', ') || null;
   const inWords = (field, value) => ({ approverId: nameOf, siteIds: siteNames })[field]?.(value) ?? value;
   return [
@@ -39,7 +37,7 @@ function changesOf({ before, after }, entitlements, { nameOf, sites }) {
       from: from?.length ? inWords(field, from) : null,
       to: inWords(field, to),
     })),
-    ...entitlements.map(({ name, previousDays, entitledDays }) => ({
+    ...leaveChanges.map(({ name, previousDays, entitledDays }) => ({
       column: name,
       from: previousDays,
       to: entitledDays,
@@ -48,10 +46,9 @@ function changesOf({ before, after }, entitlements, { nameOf, sites }) {
 }
 
 async function describePlan(ctx, plan, { ignoredColumns, assumedEncoding }, { isStored }) {
-  const rows = await mapWithPauses(ctx, plan.rows.entries(), ([index, row]) => {
+  const rows = await mapWithPauses(ctx, plan.rows, (row) => {
     const { line, before, after, errors } = row;
-    const entitlements = plan.entitlementsByRow[index];
-    const action = actionOf(row, entitlements);
+    const action = actionOf(row);
     return {
       line,
       action,
@@ -64,7 +61,7 @@ async function describePlan(ctx, plan, { ignoredColumns, assumedEncoding }, { is
         name: leaveType.name,
         entitledDays,
       })),
-      changes: action === 'update' ? changesOf(row, entitlements, plan) : [],
+      changes: action === 'update' ? changesOf(row, plan) : [],
       errors,
     };
   });
@@ -76,14 +73,16 @@ async function describePlan(ctx, plan, { ignoredColumns, assumedEncoding }, { is
   };
 }
 
-export async function readUpload(ctx, { upload, query }) {
+async function readUpload(ctx, { upload, query }) {
   const { readSheet } = await ctx.services.loadTool('sheets');
   return readEntries(ctx, await readSheet(upload, ctx.company.timezone), query.dateOrder);
 }
 
 export async function previewImport(ctx, input) {
   const sheet = await readUpload(ctx, input);
-  return describePlan(ctx, await planImport(ctx, sheet.entries), sheet, { isStored: false });
+  const plan = await draftImport(ctx, sheet.entries);
+  await completeDraft(ctx, plan);
+  return describePlan(ctx, plan, sheet, { isStored: false });
 }
 
 function requireNoErrors(rows) {
@@ -95,28 +94,31 @@ function requireNoErrors(rows) {
   throw new Refusal(422, 'invalid', message, { fields: { file: message, ...Object.fromEntries(fields) } });
 }
 
-async function storeEntitlements(ctx, entitlements) {
-  const year = yearOf(ctx.today);
-  for (const chunk of chunksOf(entitlements, ENTITLEMENTS_AT_ONCE)) await setEntitledDays(ctx, year, chunk);
-  for (const { row, employee, leaveTypeId, name, previousDays, entitledDays } of entitlements) {
-    if (!row.before) continue;
-    const changes = { [`${name} ${year}`]: { from: previousDays, to: entitledDays } };
-    ctx.audit({
-      kind: 'leave',
-      action: 'Imported an entitlement',
-      subjectId: employee.id,
-      recordId: leaveTypeId,
-      changes,
-    });
-  }
+async function draftWrites(ctx, sheet) {
+  const plan = await draftImport(ctx, sheet.entries);
+  const sound = plan.rowsTopDown.filter((row) => row.errors.length === 0 && isChanged(row));
+  const changed = await mapWithPauses(ctx, sound, ({ before, after }) => ({
+    before,
+    after,
+    searchWords: searchWordsOf(after),
+  }));
+  return { plan, staffChanges: [...plan.promotions, ...changed] };
 }
 
-/** The plan is made again here, under the company's lock, so nothing that changed since the preview is missed. */
-export async function commitImport(ctx, { prepared: sheet }) {
-  const plan = await planImport(ctx, sheet.entries);
+/** All that can be done before the transaction, which other people's writes wait for. */
+export async function prepareImport(ctx, input) {
+  const sheet = await readUpload(ctx, input);
+  return { sheet, draft: await draftWrites(ctx, sheet) };
+}
+
+/** Under the company's lock, a draft that anything has overtaken is made again. */
+export async function commitImport(ctx, { prepared: { sheet, draft } }) {
+  const isCurrent = await isDraftCurrent(ctx, draft.plan);
+  const { plan, staffChanges } = isCurrent ? draft : await draftWrites(ctx, sheet);
+  await completeDraft(ctx, plan);
   requireNoErrors(plan.rows);
-  await storeStaffChanges(ctx, [...plan.promotions, ...plan.rowsTopDown.filter(isChanged)]);
-  await storeEntitlements(ctx, plan.entitlementsByRow.flat());
+  await storeStaffChanges(ctx, staffChanges);
+  await storeLeave(ctx, plan.rows);
   ctx.audit({ changes: { rows: { from: null, to: plan.rows.length } } });
   return describePlan(ctx, plan, sheet, { isStored: true });
 }

@@ -1,9 +1,6 @@
 // What an import would do. A plan row is an entry with `before` (null for a new hire), `after` and its `errors`.
 import { listSites } from '../../attendance/sites.js';
-import { yearOf } from '../../common/dates.js';
-import { checkEntitledDays, readEntitledDays } from '../../leave/entitlements.js';
-import { findOverdrafts } from '../joinDates.js';
-import { blankEmployee, listAdminIds } from '../records.js';
+import { blankEmployee } from '../records.js';
 import {
   changesParticulars,
   findEmployeeProblems,
@@ -16,8 +13,9 @@ import {
 import { quote } from './cells.js';
 import { withTitles } from './entries.js';
 import { climb } from './hierarchy.js';
+import { planLeave } from './leave.js';
 import { mapWithPauses } from './pauses.js';
-import { describeLookalike, identify, readRoster } from './roster.js';
+import { describeLookalike, identify, isRosterCurrent, readRoster } from './roster.js';
 
 const refuse = (row, problems) => row.errors.push(...withTitles(problems));
 
@@ -42,7 +40,7 @@ function matchEntry(ctx, entry, roster, claims) {
   const { person, problems } = identify(roster, entry);
   const base = person ?? blankEmployee(ctx);
   const after = { ...base, ...changesTo(base, entry.fields, entry.hasHalfName) };
-  const row = { ...entry, errors: [...entry.errors], before: person ?? null, base, after };
+  const row = { ...entry, errors: [...entry.errors], leaveChanges: [], before: person ?? null, base, after };
   refuse(row, problems);
 
   const keys = {
@@ -94,36 +92,11 @@ async function nameManagers(ctx, rows, roster, claims) {
   return [...promotions.values()];
 }
 
-/** Answers the entitlements that differ from those stored, each with its `row` and its `previousDays`. */
-async function planEntitlements(ctx, rows) {
-  const year = yearOf(ctx.today);
-  const known = rows.filter(({ before, entitlements }) => before && entitlements.length > 0);
-  const given = await readEntitledDays(
-    ctx,
-    year,
-    known.map(({ before }) => before.id),
-  );
-  const stored = new Map(given.map((row) => [row.employeeId + row.leaveTypeId, row.entitledDays]));
-  const planned = await mapWithPauses(ctx, rows, (row) =>
-    row.entitlements
-      .map(({ leaveType, entitledDays }) => ({
-        row,
-        employee: row.after,
-        leaveTypeId: leaveType.id,
-        name: leaveType.name,
-        entitledDays,
-        previousDays: stored.get(row.after.id + leaveType.id) ?? null,
-      }))
-      .filter(({ entitledDays, previousDays }) => entitledDays !== previousDays),
-  );
-  const ofKnown = planned.flat().filter(({ row }) => row.before);
-  (await checkEntitledDays(ctx, year, ofKnown)).forEach((problem, index) => {
-    if (problem) ofKnown[index].row.errors.push(`${ofKnown[index].name}: ${problem}`);
-  });
-  return planned;
-}
-
-export async function planImport(ctx, entries) {
+/**
+ * All of the plan that follows from the roster, the sites and the date, and so can be made without a lock. A new hire
+ * has no leave yet, so theirs is in it.
+ */
+export async function draftImport(ctx, entries) {
   const roster = await readRoster(ctx);
   const claims = { byId: new Map(), byEmail: new Map(), byNumber: new Map() };
   const rows = await mapWithPauses(ctx, entries, (entry) => matchEntry(ctx, entry, roster, claims));
@@ -131,34 +104,41 @@ export async function planImport(ctx, entries) {
 
   const afterOf = (id) => claims.byId.get(id)?.after ?? roster.byId.get(id);
   const { inLoops, topDown } = climb(claims.byId.keys(), (id) => afterOf(id)?.approverId);
-  const keepsAnAdmin = topDown.concat([...roster.byId.keys()]).some((id) => isWorkingAdmin(afterOf(id)));
-  const overdrafts = await findOverdrafts(ctx, rows);
+  await ctx.pause();
+  const admins = [...roster.byId.values()].filter(isWorkingAdmin);
+  const keepsAnAdmin = topDown.concat(admins.map(({ id }) => id)).some((id) => isWorkingAdmin(afterOf(id)));
   const facts = { today: ctx.today, sites: await listSites(ctx) };
   await mapWithPauses(ctx, rows, (row) => {
     const { base, after } = row;
     const approver = afterOf(after.approverId) ?? after;
-    refuse(
-      row,
-      findEmployeeProblems(base, after, {
-        ...facts,
-        approver,
-        closesLoop: inLoops.has(after.id),
-        overdraft: overdrafts.get(after.id),
-      }),
-    );
+    refuse(row, findEmployeeProblems(base, after, { ...facts, approver, closesLoop: inLoops.has(after.id) }));
     if (!keepsAnAdmin && isWorkingAdmin(base)) refuse(row, { role: LAST_ADMIN });
   });
   const own = claims.byId.get(ctx.caller.id);
-  if (own && changesParticulars(own.before, own.after) && (await listAdminIds(ctx)).length > 1) {
-    own.errors.push(OWN_PARTICULARS);
-  }
+  if (own && changesParticulars(own.before, own.after) && admins.length > 1) own.errors.push(OWN_PARTICULARS);
+  await planLeave(
+    ctx,
+    rows.filter(({ before }) => !before),
+  );
 
   return {
     rows,
-    entitlementsByRow: await planEntitlements(ctx, rows),
     promotions,
     rowsTopDown: topDown.map((id) => claims.byId.get(id)).filter(Boolean),
     nameOf: (id) => afterOf(id)?.fullName ?? null,
-    sites: facts.sites,
+    roster,
+    ...facts,
   };
 }
+
+export const isDraftCurrent = async (ctx, { today, sites, roster }) =>
+  today === ctx.today &&
+  JSON.stringify(sites) === JSON.stringify(await listSites(ctx)) &&
+  isRosterCurrent(ctx, roster);
+
+/** Makes a draft the whole plan, with the leave of the people who are already known. */
+export const completeDraft = (ctx, { rows }) =>
+  planLeave(
+    ctx,
+    rows.filter(({ before }) => before),
+  );

@@ -10,13 +10,15 @@ const listEveryone = pagedList(
   { toItem: toEmployee },
 );
 
+const everyone = (ctx) => everyPage(ctx, listEveryone, { companyId: ctx.company.id });
+
 // What a spreadsheet makes of a number that is all digits.
 const withoutZeros = (key) => (/^\d+$/.test(key) ? key.replace(/^0+\B/, '') : key);
 
 /** Everyone the company has had, `byId`, `byEmail`, and `byNumber` for every number ever given. */
 export async function readRoster(ctx) {
   const roster = { byId: new Map(), byEmail: new Map(), byNumber: new Map(), paddedForms: new Map() };
-  for await (const people of everyPage(ctx, listEveryone, { companyId: ctx.company.id })) {
+  for await (const people of everyone(ctx)) {
     for (const person of people) {
       roster.byId.set(person.id, person);
       roster.byEmail.set(person.email, person);
@@ -28,6 +30,14 @@ export async function readRoster(ctx) {
     if (bare !== number) roster.paddedForms.set(bare, [...(roster.paddedForms.get(bare) ?? []), number]);
   }
   return roster;
+}
+
+/** Whether `readRoster` would still answer the same. Nobody is ever deleted, and no number taken back. */
+export async function isRosterCurrent(ctx, { byId, byNumber }) {
+  for await (const people of everyone(ctx)) {
+    if (people.some((person) => JSON.stringify(person) !== JSON.stringify(byId.get(person.id)))) return false;
+  }
+  return (await listGivenNumbers(ctx)).length === byNumber.size;
 }
 
 /** Words that say whose number this one could be, but for its leading zeros; undefined if nobody's. */
