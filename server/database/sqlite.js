@@ -3,13 +3,11 @@ import { setImmediate, setTimeout } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 import { createSqliteDatabase } from '../../core/database/sqlite.js';
+import { createCheckpoints } from './checkpoints.js';
 import { rowBuilderFor } from './rowBuilder.js';
 
 const LOCK_WAIT_MS = 30_000;
 const LOCK_RETRY_MS = 5;
-
-// A write touches about a dozen pages, and each checkpoint flushes the disk twice.
-const PAGES_PER_CHECKPOINT = 4000;
 
 function compile(statement) {
   if (!statement.reader) return (parameters) => ({ rows: [], changed: statement.run(parameters).changes });
@@ -54,14 +52,17 @@ export async function openSqlite(path) {
       'pragma synchronous = FULL; pragma temp_store = MEMORY; pragma journal_size_limit = 67108864',
     ),
   );
-  writer.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);
+  const checkpoints = createCheckpoints(writer);
   const reader = new Database(path, { readonly: true });
   const executeWrite = executorOf(writer);
 
   const database = createSqliteDatabase({
     executeRead: executorOf(reader),
     executeWrite,
-    begin: () => whenUnlocked(() => executeWrite('begin immediate', [])),
+    async begin() {
+      await checkpoints.beforeTransaction();
+      await whenUnlocked(() => executeWrite('begin immediate', []));
+    },
     inTransaction: () => writer.inTransaction,
     defer: setImmediate,
   });
@@ -70,6 +71,7 @@ export async function openSqlite(path) {
     ...database,
     async close() {
       await database.settle();
+      await checkpoints.settle();
       reader.close();
       writer.close();
     },
