@@ -1,4 +1,4 @@
-import { DAY_MS } from '../common/dates.js';
+import { DAY_MS, MINUTE_MS } from '../common/dates.js';
 import { notSignedIn } from '../common/errors.js';
 import { describeCompany, findCompanyById } from '../company/records.js';
 import { prepared, preparedOne } from '../database/prepared.js';
@@ -7,6 +7,9 @@ import { fromSetup } from '../database/setup.js';
 import { toEmployee } from '../people/records.js';
 
 export const SESSION_LIFE_MS = 30 * DAY_MS;
+
+// Noting every use would make each read a write.
+const NOTE_USE_EVERY_MS = 60 * MINUTE_MS;
 
 const findSession = preparedOne((db, p) =>
   db
@@ -29,12 +32,16 @@ const companyWithId = fromSetup(findCompanyById);
 /** A leaver with documents-only access can still sign in. */
 export const canSignIn = (employee) => employee.active || employee.documentsOnly;
 
-export async function readIdentity(ctx, sessionId) {
-  const row = await findSession(ctx, { sessionId });
+/** A write that holds a whole company names it, so that nobody waits through a second round trip for its settings. */
+export async function readIdentity(ctx, sessionId, heldCompanyId = undefined) {
+  const [row, heldCompany] = await Promise.all([
+    findSession(ctx, { sessionId }),
+    heldCompanyId && findCompanyById(ctx, heldCompanyId),
+  ]);
   if (!row || !canSignIn(row) || ctx.now - row.lastUsedAt > SESSION_LIFE_MS) throw notSignedIn();
   const { lastUsedAt, revision, ...employee } = row;
   ctx.actAs({ setup: ctx.services.setupAt(row.companyId, revision) });
-  const company = await companyWithId(ctx, row.companyId);
+  const company = heldCompany || (await companyWithId(ctx, row.companyId));
   return { sessionId, lastUsedAt, caller: toEmployee(employee), company, setup: ctx.setup };
 }
 
@@ -42,7 +49,7 @@ export async function authenticate(ctx, token) {
   if (!token) throw notSignedIn();
   const { crypto, database } = ctx.services;
   const identity = await readIdentity(ctx, crypto.digest(token));
-  if (ctx.now - identity.lastUsedAt > DAY_MS) {
+  if (ctx.now - identity.lastUsedAt > NOTE_USE_EVERY_MS) {
     // A read neither waits for this write nor fails with it; the next request tries again.
     const { sessionId } = identity;
     database

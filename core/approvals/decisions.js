@@ -28,8 +28,7 @@ export async function lockForDecision(ctx, stepId) {
   return ctx.services.approvalKinds[approval.itemType].locksCompany?.(approval) ? null : approval.requesterId;
 }
 
-export async function decide(ctx, stepId, { decision, remark }) {
-  const { approval, step, stepIndex } = await requireStep(ctx, stepId);
+export async function decide(ctx, { approval, step, stepIndex }, { decision, remark }) {
   const { caller, today } = ctx;
   if (!holdsToday(step, caller.id, today)) {
     throw hasReached(step, caller.id, today)
@@ -52,7 +51,9 @@ export async function decide(ctx, stepId, { decision, remark }) {
 export async function decideSeveral(ctx, { ids, ...verdict }) {
   const items = [];
   for (const id of new Set(ids)) {
-    const { result, refusal } = await attempt(ctx, () => decide(ctx, id, verdict));
+    const { result, refusal } = await attempt(ctx, async () =>
+      decide(ctx, await requireStep(ctx, id), verdict),
+    );
     items.push(
       refusal ? { id, status: refusal.status, ...refusal.toBody() } : { id, status: 200, step: result },
     );

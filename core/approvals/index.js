@@ -1,4 +1,4 @@
 // What features may use of approvals. Each also exports `approvalKinds` from its operations.js.
 export { openApproval, recordAdminAction, updateApprovalSummary, withdrawApproval } from './lifecycle.js';
 export { rerouteOpenSteps } from './rerouting.js';
-export { canSeeItem, listOpenItems, readTrail, requireVisible, withTrail } from './trail.js';
+export { canSeeItem, listOpenItems, readTrail, requireVisible, trailOf, withTrail } from './trail.js';

@@ -5,12 +5,10 @@ import { openDirectory } from './directory.js';
 import { stepsFor } from './flows.js';
 import { close, currentStep, newStep, settle, withCurrentStep, withNotes } from './rules/steps.js';
 import { findOpenApproval, insertApproval, newApproval, saveApproval } from './store.js';
-import { trailOf } from './trail.js';
 
 /**
  * Sends an item, already stored, on its way: `{itemType, itemId, requesterId, summary, section?}`.
  * `summary` is the few facts that a row in a queue shows; `section` picks a profile flow.
- * Answers the new approval's trail.
  */
 export async function openApproval(ctx, item) {
   const route = await stepsFor(ctx, ctx.services.approvalKinds[item.itemType].module, item.section);
@@ -20,7 +18,7 @@ export async function openApproval(ctx, item) {
   const unrouted = newApproval(ctx, item, route.map(newStep));
   const approval = await advance(ctx, openDirectory(ctx), unrouted, { requester });
   await insertApproval(ctx, approval);
-  return trailOf(ctx, [approval]);
+  return approval;
 }
 
 /** Ends the item's open approval, if it has one, without a decision. */

@@ -13,6 +13,7 @@ import {
   reassignmentSchema,
   severalDecisionsSchema,
 } from './schemas.js';
+import { requireStep } from './store.js';
 
 export { homeSection } from './overview.js';
 
@@ -73,7 +74,8 @@ export const operations = [
     access: 'employee',
     body: decisionSchema,
     lock: (ctx, { params }) => lockForDecision(ctx, params.id),
-    run: (ctx, { params, body }) => decide(ctx, params.id, body),
+    firstReads: (ctx, { params }) => requireStep(ctx, params.id),
+    run: (ctx, { found, body }) => decide(ctx, found, body),
   },
   {
     method: 'POST',

@@ -1,4 +1,4 @@
-import { openApproval, withdrawApproval } from '../approvals/index.js';
+import { openApproval, trailOf, withdrawApproval } from '../approvals/index.js';
 import { conflict, invalid } from '../common/errors.js';
 import { prepared } from '../database/prepared.js';
 import { updateRow } from '../database/rows.js';
@@ -11,11 +11,11 @@ const setItemsLive = prepared((db, p) =>
   db.updateTable('claimItems').set({ live: p.live }).where('claimId', '=', p.id),
 );
 
-export async function submitClaim(ctx, id) {
-  const draft = requireDraft(await requireOwnClaim(ctx, id));
+export async function submitClaim(ctx, draft, itemRows) {
+  const { id } = requireDraft(draft);
   const templates = await templatesOf(ctx, draft);
   requireInUse(templates.current);
-  const claim = await describeClaim(ctx, draft, templates);
+  const claim = await describeClaim(ctx, draft, templates, itemRows);
   const { currency } = ctx.company;
   const problems = findClaimProblems(claim, templates.own, { currency, today: ctx.today });
   if (problems)
@@ -30,13 +30,13 @@ export async function submitClaim(ctx, id) {
   const { templateName, total, itemCount, description } = claim;
   const flagged = claim.items.some(({ flags }) => flags.length > 0);
   const summary = { templateName, total, currency, itemCount, description, flagged };
-  const trail = await openApproval(ctx, {
+  const approval = await openApproval(ctx, {
     itemType: 'claim',
     itemId: id,
     requesterId: ctx.caller.id,
     summary,
   });
-  return { ...claim, ...submission, template: templates.own, trail };
+  return Object.assign(claim, submission, { template: templates.own, trail: await trailOf(ctx, [approval]) });
 }
 
 export async function withdrawClaim(ctx, id) {

@@ -8,7 +8,6 @@ import { decoder } from '../database/rows.js';
 import { fromSetup } from '../database/setup.js';
 import { requireEmployee, toEmployee, working } from '../people/records.js';
 import { searchableList } from '../people/search.js';
-import { chainStart } from './rules/balance.js';
 import { firstDayOf } from './rules/days.js';
 import { HOLDING_STATUSES } from './rules/slots.js';
 
@@ -46,24 +45,36 @@ export const listLeaveTypes = fromSetup(async (ctx) =>
 const entitlementRows = (db) =>
   db.selectFrom('leaveEntitlements').select(['leaveTypeId', 'year', ...ENTITLEMENT_COLUMNS]);
 
-const holdingRequests = (db, since) =>
-  db
+/** The requests from `year` on, and those of earlier years that carry days forward. */
+function holdingRequests(db, narrow, { year, firstDay }) {
+  const earliestCarrying = db
+    .selectFrom('leaveEntitlements')
+    .select((eb) => eb.cast(eb.fn.min('year'), 'text').as('year'))
+    .where('year', '<', year)
+    .where('closedCapDays', '>', 0)
+    .$call(narrow);
+  return db
     .selectFrom('leaveRequests')
     .select(['id', 'leaveTypeId', 'status', 'startDate', 'endDate', 'dates'])
-    .where('endDate', '>=', since)
-    .$call(withStatus(HOLDING_STATUSES));
+    .where('endDate', '>=', (eb) => eb.fn.coalesce(earliestCarrying, eb.val(firstDay)))
+    .$call(withStatus(HOLDING_STATUSES))
+    .$call(narrow);
+}
 
 const emptyLedger = ({ joinDate, endDate }) => ({ joinDate, endDate, entitlements: [], requests: [] });
 
 function ledgerReader(narrow) {
   const selectEntitlements = prepared((db, p) => narrow(entitlementRows(db), p));
-  const selectRequests = prepared((db, p) => narrow(holdingRequests(db, p.since), p));
-  return async (ctx, employee, fromYear = FIRST_YEAR, leaveTypeId = undefined) => {
+  const selectRequests = prepared((db, p) => holdingRequests(db, (query) => narrow(query, p), p));
+  return async (ctx, employee, year = FIRST_YEAR, leaveTypeId = undefined) => {
+    const values = { employeeId: employee.id, leaveTypeId, year, firstDay: firstDayOf(year) };
+    const [entitlements, requests] = await Promise.all([
+      selectEntitlements(ctx, values),
+      selectRequests(ctx, values),
+    ]);
     const ledger = emptyLedger(employee);
-    const employeeId = employee.id;
-    ledger.entitlements = (await selectEntitlements(ctx, { employeeId, leaveTypeId })).map(toEntitlement);
-    const since = firstDayOf(chainStart(ledger, fromYear));
-    ledger.requests = (await selectRequests(ctx, { employeeId, leaveTypeId, since })).map(toRequest);
+    ledger.entitlements = entitlements.map(toEntitlement);
+    ledger.requests = requests.map(toRequest);
     return ledger;
   };
 }
@@ -79,19 +90,15 @@ export const readLedgerOfType = ledgerReader((query, p) =>
 );
 
 /** As `readLedger` for up to a few hundred people. Answers `[{employee, ledger}]` in their order. */
-export async function readLedgers(ctx, employees, fromYear) {
+export async function readLedgers(ctx, employees, year) {
   if (employees.length === 0) return [];
   const ledgers = new Map(employees.map((employee) => [employee.id, emptyLedger(employee)]));
-  const rowsOf = (query) =>
-    query
-      .select('employeeId')
-      .where('employeeId', 'in', [...ledgers.keys()])
-      .execute();
-  for (const row of await rowsOf(entitlementRows(ctx.db))) {
+  const ofThem = (query) => query.where('employeeId', 'in', [...ledgers.keys()]);
+  const rowsOf = (query) => query.select('employeeId').execute();
+  for (const row of await rowsOf(ofThem(entitlementRows(ctx.db)))) {
     ledgers.get(row.employeeId).entitlements.push(toEntitlement(row));
   }
-  const since = firstDayOf(Math.min(...[...ledgers.values()].map((ledger) => chainStart(ledger, fromYear))));
-  for (const row of await rowsOf(holdingRequests(ctx.db, since))) {
+  for (const row of await rowsOf(holdingRequests(ctx.db, ofThem, { year, firstDay: firstDayOf(year) }))) {
     ledgers.get(row.employeeId).requests.push(toRequest(row));
   }
   return employees.map((employee) => ({ employee, ledger: ledgers.get(employee.id) }));

@@ -1,4 +1,4 @@
-import { openApproval, requireVisible, withdrawApproval, withTrail } from '../approvals/index.js';
+import { openApproval, requireVisible, trailOf, withdrawApproval, withTrail } from '../approvals/index.js';
 import { conflict, forbidden, invalid, notFound } from '../common/errors.js';
 import { pagedList } from '../database/paging.js';
 import { preparedOne } from '../database/prepared.js';
@@ -107,7 +107,8 @@ export async function storeRequest(ctx, employee, asked, decision = null) {
 
 export async function applyForLeave(ctx, asked) {
   const request = await storeRequest(ctx, ctx.caller, asked);
-  return { ...request, trail: await openApproval(ctx, approvalItemOf(request)) };
+  const approval = await openApproval(ctx, approvalItemOf(request));
+  return Object.assign(request, { trail: await trailOf(ctx, [approval]) });
 }
 
 export async function changeRequest(ctx, request, changes) {

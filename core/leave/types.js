@@ -1,10 +1,9 @@
 import { FIRST_YEAR, yearOf } from '../common/dates.js';
-import { invalid } from '../common/errors.js';
+import { invalid, notFound } from '../common/errors.js';
 import { pagedList } from '../database/paging.js';
-import { insertRow, requireRow, updateRow } from '../database/rows.js';
-import { fromSetup } from '../database/setup.js';
+import { insertRow, updateRow } from '../database/rows.js';
 import { describeChanges } from '../runtime/context.js';
-import { readLedgers, staffPages, toType } from './ledger.js';
+import { listLeaveTypes, readLedgers, staffPages, toType } from './ledger.js';
 import { findOverdrawn } from './rules/balance.js';
 import { describeOverdraft } from './rules/wording.js';
 
@@ -26,9 +25,11 @@ export const pageOfTypes = pagedList(
   { toItem: toType },
 );
 
-export const requireType = fromSetup(async (ctx, id) =>
-  toType(await requireRow(ctx, 'leaveTypes', id, 'leave type')),
-);
+export async function requireType(ctx, id) {
+  const type = (await listLeaveTypes(ctx)).find((each) => each.id === id);
+  if (!type) throw notFound('leave type');
+  return type;
+}
 
 export function createType(ctx, fields) {
   ctx.audit({ action: `Added the leave type ${fields.name}` });

@@ -43,13 +43,14 @@ async function applyToRelative(ctx, change) {
   });
 }
 
-export async function finishChange(ctx, { itemId, requesterId, decision, remark }) {
+export async function finishChange(ctx, { itemId, requesterId, summary, decision, remark }) {
   if (decision === 'approved') {
+    const isParticulars = summary.section === 'particulars';
     const [change, employee] = await Promise.all([
       requireChange(ctx, itemId),
-      findEmployee(ctx, requesterId),
+      isParticulars && findEmployee(ctx, requesterId),
     ]);
-    await (change.section === 'particulars' ? applyToParticulars : applyToRelative)(ctx, change, employee);
+    await (isParticulars ? applyToParticulars : applyToRelative)(ctx, change, employee);
   }
   await updateRow(ctx, 'profileChanges', itemId, { status: decision, remark, decidedAt: ctx.instant });
 }

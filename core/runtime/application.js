@@ -51,24 +51,24 @@ export async function createApplication(host) {
   const services = { ...host, approvalKinds, crypto, setupAt: createSetups() };
   const reading = (identity) => new Context(services, database.reader, identity);
 
-  /** `identify(connection)` answers who acts. It runs once the lock is held. */
-  const transact = (lock, identify, work) =>
+  /** `open(connection)` runs as soon as the lock is held, and answers `[identity, found]`. */
+  const transact = (lock, open, work) =>
     database.write(
       lock,
-      async (connection, identity) => {
+      async (connection, [identity, found]) => {
         const ctx = new Context(services, connection, identity);
-        const result = await work(ctx);
+        const result = await work(ctx, found);
         await reviseSetup(ctx);
         return result;
       },
-      identify,
+      open,
     );
 
   /** One transaction for work that no request asks for: the command line and background tasks. */
   const write = ({ company, personId, ...auditDefaults }, work) =>
     transact(
       lockFor(company?.id, personId),
-      () => ({ company }),
+      () => [{ company }],
       async (ctx) => {
         const result = await work(ctx);
         await ctx.saveAudit(auditDefaults);
@@ -97,11 +97,18 @@ export async function createApplication(host) {
     try {
       const personId = await operation.lock?.(outside, input);
       const companyId = (outside.company ?? input.prepared?.company)?.id;
+      const { caller, company, sessionId } = outside;
       // The caller is read again: their role or the settings may have changed while this waited.
-      const identify = (connection) =>
-        outside.caller ? readIdentity(new Context(services, connection), outside.sessionId) : undefined;
-      const answer = await transact(lockFor(companyId, personId), identify, (ctx) => {
+      const open = (connection) =>
+        Promise.all([
+          caller
+            ? readIdentity(new Context(services, connection), sessionId, !personId && companyId)
+            : undefined,
+          operation.firstReads?.(new Context(services, connection, { caller, company }), input),
+        ]);
+      const answer = await transact(lockFor(companyId, personId), open, (ctx, found) => {
         if (ctx.caller) requireAccess(operation.access, ctx.caller);
+        input.found = found;
         return runInTransaction(ctx, operation, input, { repeatKey, personId });
       });
       if (answer instanceof Refusal) throw answer;

@@ -1,6 +1,6 @@
 import stringify from 'safe-stable-stringify';
 import { conflict, invalid } from '../common/errors.js';
-import { LIMITS } from '../common/limits.js';
+import { LIMITS, MEGABYTE } from '../common/limits.js';
 import { preparedOne } from '../database/prepared.js';
 import { insertRow } from '../database/rows.js';
 
@@ -36,7 +36,9 @@ export async function findEarlierAnswer(ctx, repeatKey) {
 const withoutCodes = (key, value) => (key === 'inviteCode' ? null : value);
 
 /** If the key is taken, the database refuses the row, which undoes the write. */
-export function rememberAnswer(ctx, { id, bodyDigest }, { status, body }) {
+export async function rememberAnswer(ctx, { id, bodyDigest }, { status, body }) {
   const answer = JSON.stringify(body, withoutCodes);
-  return insertRow(ctx, 'idempotencyKeys', { id, bodyDigest, status, answer, createdAt: ctx.instant });
+  await insertRow(ctx, 'idempotencyKeys', { id, bodyDigest, status, answer, createdAt: ctx.instant });
+  // A large import's answer and its commit would otherwise be one long stretch.
+  if (answer.length > MEGABYTE) await ctx.pause();
 }

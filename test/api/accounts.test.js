@@ -110,6 +110,11 @@ describeOnEachDatabase('accounts', (server) => {
     await server.setTime('2027-04-20T09:00:00Z', { keepSessions: false });
     assert.equal((await admin.get('/time')).now, '2027-04-20T09:00:00.000Z');
     await assertRefused(idle.try.get('/time'), 401);
+
+    await server.setTime('2027-04-20T17:00:00Z', { keepSessions: false });
+    await admin.patch('/settings', {});
+    await server.setTime('2027-05-20T16:00:00Z', { keepSessions: false });
+    assert.equal((await admin.get('/time')).now, '2027-05-20T16:00:00.000Z');
   });
 
   it('changes a password, keeping only this sign-in, and signs out', async () => {

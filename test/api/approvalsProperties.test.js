@@ -6,6 +6,7 @@ import { nameDeputy } from '../../core/approvals/deputies.js';
 import { saveFlow } from '../../core/approvals/flows.js';
 import { listOpenSteps, listQueue } from '../../core/approvals/queue.js';
 import { reassign } from '../../core/approvals/rerouting.js';
+import { requireStep } from '../../core/approvals/store.js';
 import { Refusal } from '../../core/common/errors.js';
 import { createCompany } from '../../core/company/creation.js';
 import { createEmployee, updateEmployee } from '../../core/people/employees.js';
@@ -27,7 +28,8 @@ const DEEDS = {
   ask: (ctx) => requestChange(ctx, { section: 'family', after: { name: 'Bo', relationship: 'child' } }),
   async approve(ctx, { pick }) {
     const { items } = await listQueue(ctx, {});
-    if (items.length > 0) await decide(ctx, items[pick % items.length].id, { decision: 'approved' });
+    if (items.length === 0) return;
+    await decide(ctx, await requireStep(ctx, items[pick % items.length].id), { decision: 'approved' });
   },
   async reassign(ctx, { other, pick }) {
     const { items } = await listOpenSteps(ctx, {});

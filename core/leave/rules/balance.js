@@ -14,17 +14,6 @@ function takesCarry(ledger, leaveTypeId, year) {
   return typed === null && findEntitlement(ledger, leaveTypeId, year - 1)?.closedCapDays > 0;
 }
 
-/** The earliest year whose requests bear on the balances of `year`, through a chain of year ends. */
-export function chainStart(ledger, year) {
-  let earliest = year;
-  for (const { leaveTypeId } of ledger.entitlements) {
-    let start = year;
-    while (takesCarry(ledger, leaveTypeId, start)) start -= 1;
-    earliest = Math.min(earliest, start);
-  }
-  return earliest;
-}
-
 /** A type's `defaultDays` and `carryExpiresOn` as they stood in a year: an edit leaves past years alone. */
 export const termsOf = (type, year) => type.earlierTerms.find(({ until }) => year <= until) ?? type;
 
