@@ -1,3 +1,4 @@
+import iconv from 'iconv-lite';
 import { HEAD_OFFICE } from '../test/support/attendance.js';
 import { PASSWORD } from '../test/support/company.js';
 import { leaveScene } from '../test/support/leave.js';
@@ -94,6 +95,20 @@ test('an admin reviews a leaver, deactivates them, and takes them back', async (
   await button(page, 'Reactivate').click();
   await expect(button(page, /^End employment/)).toBeVisible();
   expect(await admin.get(`/employees/${employee.id}`)).toMatchObject({ active: true, endDate: null });
+});
+
+test('an import shows what an assumed code page made of the accents', async ({ page, company }) => {
+  const text =
+    'Full name,Email\nJiří Dvořák,jiri@example.com\nBo Li,bo@example.com\nJan Černý,jan@example.com';
+  await signIn(page, company.admin, 'admin/employees/import');
+  await chooseSheet(page, iconv.encode(text, 'windows-1250'));
+  const notice = page.getByRole('status').filter({ hasText: 'Check the accents' });
+  await expect(notice).toContainText(/read as Windows-1252:Jiøí Dvoøák.*Jan Èerný.*CSV UTF-8/);
+  await expectAccessible(page);
+
+  await chooseSheet(page, csv(text), 'Replace the file');
+  await expect(shown(page, 'Jiří Dvořák')).toBeVisible();
+  await expect(notice).toHaveCount(0);
 });
 
 test('an import shows its errors by row, and asks how dates are meant', async ({ page, company }) => {

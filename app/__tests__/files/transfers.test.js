@@ -1,5 +1,6 @@
 // The phone's own upload path, which the stand-in's adapter bypasses. Only the native task is played here.
 import { File } from 'expo-file-system';
+import { LIMITS } from '../../../core/common/limits';
 import { setToken } from '../../services/api/client';
 import { uploadFile } from '../../services/files';
 import { fileFromBytes } from '../../services/files/deviceFiles';
@@ -35,6 +36,15 @@ test('a slow upload goes on for as long as it moves', async () => {
   expect(task).toMatchObject({ url: 'http://localhost/employees/import?dryRun=true', fieldName: 'file' });
   expect(task.headers.Authorization).toBe('Bearer secret');
   expect(task.headers).not.toHaveProperty('Content-Type');
+});
+
+test('a file over the limit is refused without being sent', async () => {
+  File.prototype.upload.mockClear();
+  await expect(uploadFile({ ...file, size: LIMITS.adminFileBytes + 1 })).rejects.toMatchObject({
+    status: 413,
+    message: 'This file is over the limit of 200 MB.',
+  });
+  expect(File.prototype.upload).not.toHaveBeenCalled();
 });
 
 test.each([

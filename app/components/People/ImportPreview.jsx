@@ -1,6 +1,17 @@
 import { useState } from 'react';
-import { formatNumber, plural } from '../../utils/format';
-import { Banner, Button, Card, Chips, ChoiceField, FormError, ListRow, QueryList, Screen } from '../common';
+import { dotted, formatNumber, plural } from '../../utils/format';
+import {
+  Banner,
+  Button,
+  Card,
+  Chips,
+  ChoiceField,
+  FormError,
+  ListRow,
+  QueryList,
+  Screen,
+  Text,
+} from '../common';
 import ImportRow, { IMPORT_ACTIONS } from './ImportRow';
 
 const DATE_ORDERS = [
@@ -18,7 +29,7 @@ export default function ImportPreview({
   chooseDateOrder,
   commit,
 }) {
-  const { rows, counts, ignoredColumns, needsDateOrder } = preview;
+  const { rows, counts, ignoredColumns, assumedEncoding, needsDateOrder } = preview;
   const [chosenAction, setAction] = useState('error');
   const action = counts[chosenAction] > 0 ? chosenAction : 'all';
   const changeCount = counts.create + counts.update;
@@ -64,6 +75,16 @@ export default function ImportPreview({
       )}
       {counts.error + changeCount === 0 && (
         <Banner tone="success" message="Everyone in this file is up to date." />
+      )}
+      {!!assumedEncoding && (
+        <Banner
+          tone="warning"
+          title="Check the accents"
+          message={`This file does not say how its letters are stored, so it was read as ${assumedEncoding.name}:`}
+        >
+          <Text variant="strong">{dotted(assumedEncoding.examples)}</Text>
+          <Text>If any of these is wrong, save the original as “CSV UTF-8” or XLSX and choose it again.</Text>
+        </Banner>
       )}
       {ignoredColumns.length > 0 && (
         <Banner message={`These columns are not read: ${ignoredColumns.join(', ')}.`} />

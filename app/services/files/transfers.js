@@ -1,3 +1,5 @@
+import { LIMITS } from '../../../core/common/limits';
+import { fileTooLarge } from '../../../core/files/rules';
 import client from '../api/client';
 import { errorFromAxios } from '../api/errors';
 import multipart from './multipart';
@@ -39,6 +41,8 @@ async function requestUntilStalled(config, { onProgress, signal, graceMs = 0 }) 
 
 /** Posts a file in hand and resolves to the server's answer. `onProgress` gets a fraction from 0 to 1. */
 export async function uploadFile(file, { url = '/files', params, onProgress, signal } = {}) {
+  // A browser would send every byte before it read the server's refusal.
+  if (file.size > LIMITS.adminFileBytes) throw fileTooLarge(LIMITS.adminFileBytes);
   const { data } = await requestUntilStalled(
     { method: 'post', url, params, file, ...multipart(file) },
     { onProgress, signal, graceMs: file.size / BYTES_PER_GRACE_MS },
