@@ -1,9 +1,7 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { toClaimBody } from '../../utils/claimsForm';
+import useAutosave from '../useAutosave';
 import { discardReceipts } from './useLocalDrafts';
-
-const WRITE_EVERY_MS = 250;
 
 const signatureOf = ({ values, template }) => JSON.stringify(toClaimBody(values, template));
 
@@ -12,7 +10,6 @@ const signatureOf = ({ values, template }) => JSON.stringify(toClaimBody(values,
  * copy. A form in which nothing was entered leaves no draft.
  */
 export default function useKeptDraft(stored, start, { template, values, openKey }) {
-  const [failure, setFailure] = useState(null);
   const [isKept, setKept] = useState(Boolean(stored.draft));
   const [opening] = useState(() => signatureOf(start));
   const server = useRef({
@@ -20,46 +17,26 @@ export default function useKeptDraft(stored, start, { template, values, openKey 
     savedAt: start.serverSavedAt,
     signature: start.isOnServer && opening,
   });
-  const writing = useRef({ timer: null, hasWritten: Boolean(stored.draft), hasEnded: false });
+  const hasWritten = useRef(Boolean(stored.draft));
+  const hasEnded = useRef(false);
+  const content = useMemo(() => ({ template, values, openKey }), [template, values, openKey]);
   const latest = useRef();
   useLayoutEffect(() => {
-    latest.current = { template, values, openKey };
+    latest.current = content;
   });
 
   const isOnServer = () => signatureOf(latest.current) === server.current.signature;
 
-  function stopTimer() {
-    clearTimeout(writing.current.timer);
-    writing.current.timer = null;
-  }
-
-  async function saveNow() {
-    stopTimer();
-    if (writing.current.hasEnded) return;
-    writing.current.hasWritten = true;
+  async function save() {
+    if (hasEnded.current) return;
+    hasWritten.current = true;
     const { claimId, savedAt: serverSavedAt } = server.current;
     await stored.save({ ...latest.current, claimId, serverSavedAt, isOnServer: isOnServer() });
     setKept(true);
-    setFailure(null);
   }
 
-  const saveIfWaiting = useEffectEvent(() => {
-    if (!writing.current.timer) return;
-    stopTimer();
-    if (writing.current.hasWritten || signatureOf(latest.current) !== opening) saveNow().catch(setFailure);
-  });
-
-  useEffect(() => {
-    writing.current.timer ??= setTimeout(() => saveIfWaiting(), WRITE_EVERY_MS);
-  }, [template, values, openKey]);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => saveIfWaiting());
-    return () => {
-      subscription.remove();
-      saveIfWaiting();
-    };
-  }, []);
+  const isWorthSaving = () => hasWritten.current || signatureOf(latest.current) !== opening;
+  const { failure, setFailure, saveNow } = useAutosave(content, save, isWorthSaving);
 
   return {
     isKept,
@@ -76,7 +53,7 @@ export default function useKeptDraft(stored, start, { template, values, openKey 
 
     /** Ends the draft on this device, photos and all. */
     async end() {
-      writing.current.hasEnded = true;
+      hasEnded.current = true;
       await stored.discard();
       await discardReceipts(latest.current.values);
     },

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { requestSchema } from '../../../core/leave/schemas';
 import { useApplyForLeaveMutation } from '../../services/api/leave';
 import { discardAttachment } from '../../services/files';
 import { confirm } from '../../utils/confirm';
 import { showToast } from '../../utils/toast';
+import useAutosave from '../useAutosave';
 import useHeader from '../useHeader';
 import useOnline from '../useOnline';
 import useRequestForm, { blankRequest } from './useRequestForm';
@@ -19,7 +20,6 @@ export default function useApplication(planner, stored) {
   const isOnline = useOnline();
   const [apply] = useApplyForLeaveMutation();
   const [blank] = useState(() => blankRequest(planner));
-  const [draftError, setDraftError] = useState(null);
   const isSent = useRef(false);
   const { draft, save, discard } = stored;
 
@@ -34,7 +34,8 @@ export default function useApplication(planner, stored) {
     send: (body) => apply(body).unwrap(),
     async onSent({ id }) {
       isSent.current = true;
-      await discard().catch(setDraftError);
+      // The request stands, even if its draft cannot be removed.
+      await discard().catch(() => {});
       showToast({ tone: 'success', title: 'Leave request sent' });
       navigation.replace('LeaveDetail', { id });
     },
@@ -43,10 +44,8 @@ export default function useApplication(planner, stored) {
   const { values, reset } = plan.form;
   const hasContent = Boolean(values.startDate || values.endDate || values.reason || values.attachment);
 
-  useEffect(() => {
-    if (isSent.current) return;
-    (hasContent ? save(values) : discard()).then(() => setDraftError(null), setDraftError);
-  }, [values, hasContent, save, discard]);
+  const keep = () => (hasContent ? save(values) : discard());
+  const autosave = useAutosave(values, keep, () => !isSent.current);
 
   async function startOver() {
     const question = {
@@ -64,5 +63,5 @@ export default function useApplication(planner, stored) {
     actions: hasContent ? [{ icon: 'trash-outline', label: 'Discard draft', onPress: startOver }] : [],
   });
 
-  return { plan, draftError, saveDraft: () => save(values) };
+  return { plan, draftError: autosave.failure, saveDraft: () => save(values) };
 }
