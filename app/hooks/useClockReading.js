@@ -1,12 +1,22 @@
-import { useSyncExternalStore } from 'react';
-import { MINUTE_MS } from '../../core/common/dates';
+import { useCallback, useState, useSyncExternalStore } from 'react';
+import createSignal from '../utils/createSignal';
+import useWhileInView from './useWhileInView';
 
-function everyMinute(listener) {
-  const timer = setInterval(listener, MINUTE_MS);
-  return () => clearInterval(timer);
-}
+export const SECOND_MS = 1000;
+const LOOKS_PER_STEP = 4;
 
-/** The text or number that `read()` takes from the device's clock, kept current to the minute. */
-export default function useClockReading(read) {
-  return useSyncExternalStore(everyMinute, read);
+/**
+ * The text or number that `read()` takes from a clock, kept current to within `stepMs` while the screen is in view.
+ * It must round what it reads, since each new answer draws the component again.
+ */
+export default function useClockReading(read, stepMs = 60_000) {
+  const [look] = useState(createSignal);
+  useWhileInView(
+    useCallback(() => {
+      look.emit();
+      const timer = setInterval(look.emit, stepMs / LOOKS_PER_STEP);
+      return () => clearInterval(timer);
+    }, [look, stepMs]),
+  );
+  return useSyncExternalStore(look.listen, read);
 }

@@ -1,4 +1,4 @@
-import useTicking from '../../hooks/attendance/useTicking';
+import useClockReading, { SECOND_MS } from '../../hooks/useClockReading';
 import { formatMinutes } from '../../utils/format';
 import { Text } from '../common';
 
@@ -8,7 +8,7 @@ const LARGE = { fontSize: 44, lineHeight: 50, letterSpacing: -1 };
 export default function Elapsed({ clock, large = false }) {
   const { minutes, running, clockOffsetMs } = clock;
   const sinceClockIn = () => (running ? Math.max(0, Date.now() + clockOffsetMs - running.at) : 0);
-  const seconds = useTicking(sinceClockIn, 1000) / 1000;
+  const seconds = useClockReading(() => Math.floor(sinceClockIn() / SECOND_MS), SECOND_MS);
   const worked = formatMinutes(minutes + Math.floor(seconds / 60));
   return (
     <Text

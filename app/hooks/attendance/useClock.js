@@ -3,9 +3,9 @@ import { MINUTE_MS } from '../../../core/common/dates';
 import { useCachedClockStatus } from '../../services/api/attendance';
 import { CLOCK_QUEUE } from '../../services/offline/clockQueue';
 import { clockNow, toLocalEvent } from '../../utils/attendance';
+import useClockReading from '../useClockReading';
 import { useStoredEntries } from '../useEmployeeStore';
 import useSession from '../useSession';
-import useTicking from './useTicking';
 
 /** Where the person stands, queued events included. `otherClock` is used where it is the newer word. */
 export default function useClock(otherClock) {
@@ -14,7 +14,7 @@ export default function useClock(otherClock) {
   const queue = useStoredEntries(CLOCK_QUEUE);
 
   const { clockOffsetMs = 0, utcOffsetMinutes } = status ?? company;
-  const now = useTicking(() => Date.now() + clockOffsetMs, MINUTE_MS);
+  const now = useClockReading(() => Math.floor((Date.now() + clockOffsetMs) / MINUTE_MS)) * MINUTE_MS;
   const clock = !status || otherClock?.asOf > status.clock.asOf ? otherClock : status.clock;
   const localEvents = useMemo(
     () => queue.entries.map((entry) => toLocalEvent(entry, utcOffsetMinutes)),

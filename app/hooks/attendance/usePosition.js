@@ -1,6 +1,6 @@
 import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
 import createLocator from '../../services/location';
-import useWhileInView from './useWhileInView';
+import useWhileInView from '../useWhileInView';
 
 /** The live `fix` or `problem`, read only while this screen is in view. */
 export default function usePosition() {

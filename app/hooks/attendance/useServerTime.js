@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
 import client from '../../services/api/client';
+import useClockReading, { SECOND_MS } from '../useClockReading';
 import useOnline from '../useOnline';
-import useTicking from './useTicking';
-import useWhileInView from './useWhileInView';
+import useWhileInView from '../useWhileInView';
 
 /**
  * The time on the company's clock as HH:mm:ss, or null until the server has answered. It ticks on the monotonic
@@ -11,7 +11,6 @@ import useWhileInView from './useWhileInView';
 export default function useServerTime() {
   const isOnline = useOnline();
   const [lead, setLead] = useState(null);
-  const shown = useTicking(() => (lead === null ? 0 : lead + performance.now()), 1000);
 
   useWhileInView(useCallback(() => () => setLead(null), []));
 
@@ -32,5 +31,6 @@ export default function useServerTime() {
     }, [isOnline]),
   );
 
-  return lead === null ? null : new Date(shown).toISOString().slice(11, 19);
+  const read = () => (lead === null ? null : new Date(lead + performance.now()).toISOString().slice(11, 19));
+  return useClockReading(read, SECOND_MS);
 }
