@@ -1,3 +1,4 @@
+import { addDays } from '../core/common/dates.js';
 import { decideItem } from '../test/support/company.js';
 import { samplePdf } from '../test/support/samples.js';
 import { fill } from './support/controls.js';
@@ -27,6 +28,34 @@ test('the statement explains a balance, and leads to its requests', async ({ pag
   await expectAccessible(page);
   await page.getByRole('button', { name: /8 – 10 Feb 2027/ }).click();
   await expect(shown(page, 'Approved by Mei Tan')).toBeVisible();
+});
+
+test('all requests open on their own screen, which draws only the rows in sight', async ({
+  page,
+  scene,
+  open,
+}) => {
+  const count = 110;
+  await scene.entitle(2027, count);
+  const mondays = Array.from({ length: count / 5 }, (_, week) => addDays('2027-02-08', week * 7));
+  for (const monday of mondays) {
+    for (let day = 0; day < 5; day += 1) await scene.apply(addDays(monday, day));
+  }
+  const rows = page.getByRole('button', { name: /^Annual.*Pending$/ });
+  await open(scene.employee, 'leave');
+  await button(page, 'Pending').click();
+  await expect(rows).toHaveCount(8);
+  await button(page, 'Show all').click();
+  await expect(page).toHaveURL('/app/leave/requests?status=pending');
+
+  await rows.first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(shown(page, '8 Feb 2027')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  expect(await rows.count()).toBeLessThan(count / 2);
+  await button(page, 'Approved').click();
+  await expect(shown(page, 'Nothing with this status')).toBeVisible();
 });
 
 test('the form counts days and names a clash without asking the server', async ({

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { isValidElement, memo, startTransition, useContext, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SPACING } from '../../constants';
@@ -13,8 +12,8 @@ import { SCROLL_PROPS } from './scrolling';
 import SkeletonRows from './SkeletonRows';
 import Stack from './Stack';
 import StaleNotice from './StaleNotice';
-import StillWhenCovered from './StillWhenCovered';
 import useRefreshControl from './useRefreshControl';
+import VirtualList from './VirtualList';
 
 // About a screenful.
 const FIRST_ROWS = 8;
@@ -56,7 +55,7 @@ function Placeholder({ failed, hasData, empty }) {
 // `renderItem(item, index)` draws a row, usually a ListRow. `empty` is EmptyState's props. `sectionOf(item)` heads
 // each run of rows, and `select(items)` sorts them or adds local ones. In `<Screen scroll={false}>` it is
 // virtualised and loads more by itself; inside something that scrolls it is a plain card with "Show more",
-// or with "Show all" where `onShowAll` opens a screen for the whole list.
+// or with "Show all" where `onShowAll` opens a screen for the whole list. `limit` is then the most rows to draw.
 export default function QueryList({
   query,
   renderItem,
@@ -68,6 +67,7 @@ export default function QueryList({
   footer,
   onRefresh,
   onShowAll,
+  limit,
 }) {
   const isEmbedded = useContext(ScrollingContext);
   const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
@@ -79,7 +79,8 @@ export default function QueryList({
   const mayLoadMore = hasNextPage && !query.isFetching && !failed;
   const data = shownData(query);
   const hasData = data !== undefined;
-  const rows = useMemo(() => toRows(select(itemsOf(data)), sectionOf), [data, select, sectionOf]);
+  const items = useMemo(() => select(itemsOf(data)), [data, select]);
+  const rows = useMemo(() => toRows(items.slice(0, limit), sectionOf), [items, limit, sectionOf]);
 
   const top = (
     <View>
@@ -92,11 +93,13 @@ export default function QueryList({
   const bottom = (
     <View>
       {rows.length === 0 && <Placeholder failed={failed} hasData={hasData} empty={empty} />}
-      {!!hasNextPage && (
+      {(!!hasNextPage || rows.length < items.length) && (
         <Button
           title={onShowAll ? 'Show all' : 'Show more'}
           variant="plain"
           loading={isFetchingNextPage}
+          // A virtualised list loads more as the keyboard scrolls it, and would push a focused button out of sight.
+          {...(!isEmbedded && { tabIndex: -1 })}
           onPress={onShowAll ?? fetchNextPage}
           style={{ alignSelf: 'center', marginTop: SPACING.sm }}
         />
@@ -118,20 +121,17 @@ export default function QueryList({
   return (
     <View style={{ flex: 1, marginHorizontal: -SPACING.lg }}>
       <ScrollingContext value>
-        <StillWhenCovered>
-          <FlashList
-            {...SCROLL_PROPS}
-            data={rows}
-            keyExtractor={({ item }) => String(keyOf(item))}
-            renderItem={({ item: row }) => <ItemRow {...row} renderItem={renderItem} />}
-            ListHeaderComponent={top}
-            ListFooterComponent={bottom}
-            onEndReached={mayLoadMore ? fetchNextPage : undefined}
-            refreshControl={refreshControl}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxxl }}
-          />
-        </StillWhenCovered>
+        <VirtualList
+          {...SCROLL_PROPS}
+          data={rows}
+          keyExtractor={({ item }) => String(keyOf(item))}
+          renderItem={({ item: row }) => <ItemRow {...row} renderItem={renderItem} />}
+          ListHeaderComponent={top}
+          ListFooterComponent={bottom}
+          onEndReached={mayLoadMore ? fetchNextPage : undefined}
+          refreshControl={refreshControl}
+          contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxxl }}
+        />
       </ScrollingContext>
     </View>
   );

@@ -1,6 +1,7 @@
 import LeaveDetail from '../../screens/Leave/LeaveDetail';
 import LeaveForm from '../../screens/Leave/LeaveForm';
 import LeaveList from '../../screens/Leave/LeaveList';
+import LeaveRequests from '../../screens/Leave/LeaveRequests';
 import LeaveStatement from '../../screens/Leave/LeaveStatement';
 import TeamCalendar from '../../screens/Leave/TeamCalendar';
 
@@ -81,6 +82,7 @@ export default {
   tab: { name: 'Leave', path: 'leave', title: 'Leave', icon: 'calendar', component: LeaveList },
   screens: [
     { name: 'LeaveForm', path: 'leave/apply', title: 'Apply for leave', component: LeaveForm },
+    { name: 'LeaveRequests', path: 'leave/requests', title: 'Leave requests', component: LeaveRequests },
     { name: 'LeaveDetail', path: 'leave/requests/:id', title: 'Leave request', component: LeaveDetail },
     {
       name: 'LeaveStatement',
