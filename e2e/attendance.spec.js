@@ -3,8 +3,9 @@ import sharp from 'sharp';
 import { at, clockEvent, HEAD_OFFICE } from '../test/support/attendance.js';
 import { samplePhoto } from '../test/support/samples.js';
 import { eventRow, openAttendance, setUpWorkplace, standAt, storedEvents } from './support/attendance.js';
-import { button } from './support/controls.js';
+import { button, shown } from './support/controls.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
+import { tabsPrepared } from './support/screens.js';
 
 /** Sets the server's clock and the browser's, which then runs on. */
 async function travelTo({ server, page }, moment) {
@@ -21,12 +22,13 @@ test('a burst of taps is one clock-in and one request', async ({ page, company }
   await expect(page.getByText(/^08:0\d:\d\d$/)).toBeVisible();
   await expectAccessible(page);
 
+  await tabsPrepared(page);
   const asked = [];
   page.on('request', (request) => asked.push(`${request.method()} ${new URL(request.url()).pathname}`));
   const before = await button(page, 'Clock In').boundingBox();
   await button(page, 'Clock In').click();
   await expect(eventRow(page, 'Clocked in')).toBeVisible();
-  await expect(page.getByText('Since 08:00 at Head Office')).toBeVisible();
+  await expect(shown(page, 'Since 08:00 at Head Office')).toBeVisible();
   await expectAccessible(page);
   expect(asked).toEqual(['POST /clock-events']);
 
@@ -108,7 +110,7 @@ test('a selfie taken offline is shrunk, outlasts a reload and reaches the manage
   await (await chooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer });
   await expect(page.getByText('1 clock event queued')).toBeVisible();
   await page.reload();
-  await expect(page.getByText('Queued', { exact: true })).toBeVisible();
+  await expect(shown(page, /^Queued$/)).toBeVisible();
   await page.unrouteAll();
   await page.reload();
   await expect(eventRow(page, 'Clocked in')).toBeVisible();
@@ -213,7 +215,7 @@ test('a forgotten clock-out is asked about, corrected, approved and exported', a
   await page.reload();
   await expect(page.getByText('You did not clock out on Mon 1 Mar')).toBeVisible();
   await button(page, 'Clock In').click();
-  await expect(page.getByText('Since 09:00 at Head Office')).toBeVisible();
+  await expect(shown(page, 'Since 09:00 at Head Office')).toBeVisible();
 
   await page.getByRole('button', { name: /^Timesheet/ }).click();
   await page.getByRole('button', { name: /^From 14:00.*Missing clock-out/ }).click();
@@ -232,7 +234,7 @@ test('a forgotten clock-out is asked about, corrected, approved and exported', a
   await expect.poll(async () => (await employee.get('/timesheet')).minutes).toBe(510);
 
   await page.goto('/app/attendance/corrections');
-  await expect(page.getByText('Approved')).toBeVisible();
+  await expect(page.getByText('Approved').filter({ visible: true })).toBeVisible();
   await expectAccessible(page);
 
   await managers.goto('/app/attendance/team');

@@ -78,6 +78,6 @@ test('asks to remove a contact, who stays until it is approved', async ({ page, 
   await press(page, 'Remove emergency contact');
   await press(page, 'Ask to remove');
   await expect(page.getByRole('button', { name: /Pending · with/ })).toContainText('To be removed');
-  await expect(page.getByText(name, { exact: true })).toBeVisible();
+  await expect(page.getByText(name, { exact: true }).filter({ visible: true })).toBeVisible();
   await expectAccessible(page);
 });

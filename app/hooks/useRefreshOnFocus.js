@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent } from 'react';
 
 // Long enough for the screen to be drawn first.
-const REFRESH_DELAY_MS = 50;
+const REFRESH_DELAY_MS = 150;
 
 /** Refetches a query each time its screen is returned to. */
 export default function useRefreshOnFocus(query) {

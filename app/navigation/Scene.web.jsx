@@ -11,20 +11,23 @@ const UNSEEN = CSS.supports('content-visibility', 'hidden')
 const styles = StyleSheet.create({
   scene: { ...StyleSheet.absoluteFillObject, contain: 'strict' },
   covered: { ...UNSEEN, zIndex: -1 },
+  ahead: { visibility: 'hidden', zIndex: -1 },
   header: { zIndex: 1 },
   body: { flex: 1 },
 });
 
 // One screen of a navigator, under its header. It stays mounted while another covers it.
-function Scene({ descriptor, isFocused, back = false, hasTabBar = false }) {
+// One that `isAhead` of its first visit is unseen too, but the browser goes on laying it out.
+function Scene({ descriptor, isFocused, isAhead = false, back = false, hasTabBar = false }) {
   const { colors } = useTheme();
   const { navigation, route, options } = descriptor;
   const hasHeader = options.headerShown !== false;
   const header = hasHeader && options.header({ navigation, route, options, back });
+  const unseen = isAhead ? styles.ahead : styles.covered;
   return (
     <View
       aria-hidden={!isFocused}
-      style={[styles.scene, isFocused ? { backgroundColor: colors.page } : styles.covered]}
+      style={[styles.scene, isFocused ? { backgroundColor: colors.page } : unseen]}
     >
       {hasHeader && <View style={styles.header}>{header}</View>}
       <View style={styles.body}>

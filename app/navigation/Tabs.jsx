@@ -1,4 +1,4 @@
-import { useNavigationState } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import TabBar from '../components/Navigation/TabBar';
 import { useDirectory } from './directory';
@@ -8,10 +8,11 @@ import { drawHeader, frameScreen, screenProps } from './screenProps';
 const drawTabBar = (props) => <TabBar {...props} />;
 
 // The press is answered first. The new tab's content follows, in slices that let the next press in.
-// The tab that the app opens on has no press to answer.
+// The tab that the app opens on has no press to answer, nor has one that is prepared unseen.
 function Deferred({ children }) {
   const isOpening = useNavigationState(({ history }) => history.length <= 1);
-  return useDeferredValue(true, isOpening) && children;
+  const isFocused = useIsFocused();
+  return useDeferredValue(true, isOpening || !isFocused) && children;
 }
 
 const frameTab = (props) => <Deferred>{frameScreen(props)}</Deferred>;

@@ -6,10 +6,10 @@ import {
   TabRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Scene from './Scene.web';
+import useDrawnTabs from './useDrawnTabs.web';
 
 const FILL = { flex: 1 };
 
@@ -28,16 +28,21 @@ function TabNavigator({ tabBar, ...props }) {
   const { state, descriptors, navigation, render } = useNavigationBuilder(TabRouter, props);
   const insets = useSafeAreaInsets();
   const focused = state.routes[state.index].key;
-  const [visited, setVisited] = useState([focused]);
-  if (!visited.includes(focused)) setVisited([...visited, focused]);
+  const { visited, prepared } = useDrawnTabs(state);
 
   return render(
     <View style={FILL}>
       <View style={FILL}>
         {state.routes
-          .filter(({ key }) => visited.includes(key))
+          .filter(({ key }) => visited.includes(key) || prepared.includes(key))
           .map(({ key }) => (
-            <Scene key={key} descriptor={descriptors[key]} isFocused={key === focused} hasTabBar />
+            <Scene
+              key={key}
+              descriptor={descriptors[key]}
+              isFocused={key === focused}
+              isAhead={!visited.includes(key)}
+              hasTabBar
+            />
           ))}
       </View>
       {tabBar({ state, navigation, insets })}

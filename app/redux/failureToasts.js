@@ -16,12 +16,20 @@ async function retry(dispatch, { type, endpointName, originalArgs }) {
   );
 }
 
+const hushed = new Set();
+
+/** Keeps the reads now on their way from raising a toast, until the function that it answers is called. */
+export const hushRunningReads = () => (dispatch) => {
+  dispatch(api.util.getRunningQueriesThunk()).forEach(({ requestId }) => hushed.add(requestId));
+  return () => hushed.clear();
+};
+
 /** Tells the person about the two failures that any call can meet: a timeout and a missing permission. */
 const failureToasts =
   ({ dispatch, getState }) =>
   (next) =>
   (action) => {
-    const error = isRejectedWithValue(action) ? action.payload : null;
+    const error = isRejectedWithValue(action) && !hushed.has(action.meta.requestId) ? action.payload : null;
     if (error?.code === 'timeout') offerRetry(() => retry(dispatch, action.meta.arg));
     if (error?.status === 403 && selectSession(getState()).employee) {
       showToast({ tone: 'danger', title: 'You do not have permission', message: error.message });

@@ -1,5 +1,5 @@
 import { eventRow, openAttendance, setUpWorkplace, storedEvents } from '../support/attendance.js';
-import { button } from '../support/controls.js';
+import { button, shown } from '../support/controls.js';
 import { expect, test } from '../support/fixtures.js';
 
 // Noon in the company's zone, so that no check straddles its midnight.
@@ -47,12 +47,12 @@ test('acceptance 7: Offline clocking', async ({ page, context, company }) => {
   await expect(page.getByText('Inside Head Office')).toBeVisible();
   await context.setOffline(true);
   await button(page, 'Clock In').click();
-  await expect(page.getByText('Queued', { exact: true })).toBeVisible();
+  await expect(shown(page, /^Queued$/)).toBeVisible();
   expect(await storedEvents(employee)).toEqual([]);
 
   await context.setOffline(false);
   await expect(eventRow(page, 'Clocked in').getByText('Offline')).toBeVisible();
-  await expect(page.getByText('Queued', { exact: true })).toBeHidden();
+  await expect(page.getByText('Queued', { exact: true })).toHaveCount(0);
   expect(await storedEvents(employee)).toMatchObject([{ type: 'in', flags: ['offline'] }]);
 });
 

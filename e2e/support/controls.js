@@ -1,4 +1,4 @@
-// Screens underneath the top one stay in the page, hidden.
+// Screens underneath the top one stay in the page, hidden, and unvisited tabs join them when the app is idle.
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
