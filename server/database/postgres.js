@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { createConnection } from '../../core/database/connection.js';
+import { mustRunAlone, writerOver } from './postgresGroups.js';
 import { connectTo, readerOver, transactionOver } from './postgresQueues.js';
 
 const CONNECT_WAIT_MS = 10_000;
@@ -21,9 +22,13 @@ const LOCK = `select ${lockCall('pg_advisory_xact_lock', '$1')}`;
 // The subquery runs first, so the shared lock is always taken before the exclusive one.
 const SHARE_AND_LOCK = `${LOCK} from (select ${lockCall('pg_advisory_xact_lock_shared', '$2')} offset 0) as shared`;
 
-function takeLock({ query }, { shared, exclusive }) {
+function takeLocks({ query }, locks) {
   query('begin', [], { ...REUSED, answersNothing: true });
-  return query(shared ? SHARE_AND_LOCK : LOCK, shared ? [exclusive, shared] : [exclusive], REUSED);
+  return Promise.all(
+    locks.map(({ shared, exclusive }) =>
+      query(shared ? SHARE_AND_LOCK : LOCK, shared ? [exclusive, shared] : [exclusive], REUSED),
+    ),
+  );
 }
 
 const ignore = () => {};
@@ -53,14 +58,18 @@ export function openPostgres(connectionString) {
   function sessionOf(client) {
     if (!sessions.has(client)) {
       const { execute, rollBack } = transactionOver(client);
-      sessions.set(client, { connection: createConnection('postgres', execute), rollBack });
+      const connection = createConnection('postgres', (sql, ...rest) => {
+        if (sessions.get(client).isShared && mustRunAlone(sql)) throw new Error('This write must run alone.');
+        return execute(sql, ...rest);
+      });
+      sessions.set(client, { connection, rollBack });
     }
     return sessions.get(client);
   }
 
-  async function transaction(begin, work, opening) {
+  async function transaction(begin, work, { opening, isShared } = {}) {
     const client = await connectTo(pools.writers);
-    const { connection, rollBack } = sessionOf(client);
+    const { connection, rollBack } = Object.assign(sessionOf(client), { isShared });
     let broken;
     try {
       const [, opened] = await Promise.all([begin(connection), opening?.(connection)]);
@@ -77,7 +86,12 @@ export function openPostgres(connectionString) {
 
   return {
     reader: createConnection('postgres', readerOver(pools)),
-    write: (lock, work, opening) => transaction((connection) => takeLock(connection, lock), work, opening),
+    write: writerOver((locks, work, opening) =>
+      transaction((connection) => takeLocks(connection, locks), work, {
+        opening,
+        isShared: locks.length > 1,
+      }),
+    ),
     snapshot: (work) =>
       transaction(({ query }) => query('begin isolation level repeatable read read only'), work),
     close: () => Promise.all(Object.values(pools).map((pool) => pool.end())),

@@ -7,7 +7,7 @@ import { runBatch } from './postgresBatch.js';
 // Connection lost, out of resources, shutting down, I/O failure, read-only after a failover.
 const OUTAGE_STATES = /^(08|53|57|58|25006|3D000|55000)/;
 
-const MOST_HELD_BACK = 16;
+const MOST_HELD_BACK = 40;
 
 const isOutage = (error) => !(error instanceof pg.DatabaseError) || OUTAGE_STATES.test(error.code);
 

@@ -1,33 +1,19 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { prepared } from '../../core/database/prepared.js';
-import { insertRow } from '../../core/database/rows.js';
-import { openDatabase } from '../../server/database/open.js';
-import { createStorage, DATABASES } from '../support/storage.js';
+import { addNote, listNotes, LOCK, openNotes } from '../support/notes.js';
+import { DATABASES } from '../support/storage.js';
 
-const LOCK = { shared: 'company', exclusive: 'person' };
-
-const listNotes = prepared((db) => db.selectFrom('notes').selectAll().orderBy('id'));
 const listLater = prepared((db) => db.selectFrom('later').selectAll());
-const addNote = (connection, id, text = null) => insertRow({ connection }, 'notes', { id, text });
-
-async function openNotes(test, kind) {
-  const storage = await createStorage(kind);
-  const database = await openDatabase(storage);
-  test.after(() => database.close().then(storage.remove));
-  await database.write(LOCK, ({ query }) => query('create table notes (id integer primary key, text text)'));
-  const reading = { connection: database.reader };
-  return { database, reading, ids: async () => (await listNotes(reading)).map(({ id }) => id) };
-}
 
 for (const kind of DATABASES) {
   describe(`statements that travel together (${kind})`, () => {
     it('store nothing of a write in which any one fails', async (test) => {
       const { database, ids } = await openNotes(test, kind);
       await database.write(LOCK, (connection) => addNote(connection, 0));
-      for (const clashAt of [1, 15, 16, 17, 40]) {
+      for (const clashAt of [1, 39, 40, 41, 100]) {
         const writing = database.write(LOCK, async (connection) => {
-          for (let id = 1; id <= 40; id += 1) await addNote(connection, id === clashAt ? 0 : id);
+          for (let id = 1; id <= 100; id += 1) await addNote(connection, id === clashAt ? 0 : id);
         });
         await assert.rejects(writing, /unique/i);
         assert.deepEqual(await ids(), [0]);
