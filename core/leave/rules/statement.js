@@ -40,7 +40,7 @@ export function statementOf(ledger, type, year, today) {
     ...spent,
   ].map((line) => {
     sum = total(sum, line.days);
-    return { ...line, balance: type.unlimited ? null : sum };
+    return Object.assign(line, { balance: type.unlimited ? null : sum });
   });
-  return { ...balance, defaultDays: termsOf(type, year).defaultDays, lines };
+  return Object.assign(balance, { defaultDays: termsOf(type, year).defaultDays, lines });
 }
