@@ -1,15 +1,15 @@
 import { useCallback, useState, useSyncExternalStore } from 'react';
+import { MINUTE_MS } from '../../core/common/dates';
 import createSignal from '../utils/createSignal';
 import useWhileInView from './useWhileInView';
 
-export const SECOND_MS = 1000;
 const LOOKS_PER_STEP = 4;
 
 /**
  * The text or number that `read()` takes from a clock, kept current to within `stepMs` while the screen is in view.
  * It must round what it reads, since each new answer draws the component again.
  */
-export default function useClockReading(read, stepMs = 60_000) {
+export default function useClockReading(read, stepMs = MINUTE_MS) {
   const [look] = useState(createSignal);
   useWhileInView(
     useCallback(() => {

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '../common/dates.js';
+import { DAY_MS, HOUR_MS } from '../common/dates.js';
 import { notSignedIn } from '../common/errors.js';
 import { describeCompany, findCompanyById } from '../company/records.js';
 import { prepared, preparedOne } from '../database/prepared.js';
@@ -9,7 +9,7 @@ import { toEmployee } from '../people/records.js';
 export const SESSION_LIFE_MS = 30 * DAY_MS;
 
 // Noting every use would make each read a write.
-const NOTE_USE_EVERY_MS = 60 * MINUTE_MS;
+const NOTE_USE_EVERY_MS = HOUR_MS;
 
 const findSession = preparedOne((db, p) =>
   db

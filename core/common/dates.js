@@ -1,7 +1,8 @@
 // A calendar date is a YYYY-MM-DD string. The arithmetic runs in UTC, where every day is equally long.
 // date-fns reckons in the device's zone, which can skip a day, and takes three times as long.
 
-export const MINUTE_MS = 60_000;
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 

@@ -1,4 +1,5 @@
-import useClockReading, { SECOND_MS } from '../../hooks/useClockReading';
+import { SECOND_MS } from '../../../core/common/dates';
+import useClockReading from '../../hooks/useClockReading';
 import { formatMinutes } from '../../utils/format';
 import { Text } from '../common';
 

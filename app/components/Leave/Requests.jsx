@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { describeDays } from '../../../core/leave/rules/days';
+import { STATUSES } from '../../../core/leave/rules/slots';
 import useCompanyTime from '../../hooks/useCompanyTime';
 import { formatPeriod } from '../../utils/leaveText';
 import { describeStatus } from '../../utils/status';
@@ -8,7 +9,7 @@ import DateTile from './DateTile';
 
 const FILTERS = [
   { value: '', label: 'All' },
-  ...['pending', 'approved', 'rejected', 'cancelled', 'cancel_pending'].map((value) => ({
+  ...STATUSES.map((value) => ({
     value,
     label: describeStatus(value).label,
   })),

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
+import { MINUTE_MS, SECOND_MS } from '../../../core/common/dates';
 import client from '../../services/api/client';
-import useClockReading, { SECOND_MS } from '../useClockReading';
+import useClockReading from '../useClockReading';
 import useOnline from '../useOnline';
 import useWhileInView from '../useWhileInView';
 
@@ -21,7 +22,7 @@ export default function useServerTime() {
       const sentAt = performance.now();
       client.get('/time', { signal: leaving.signal }).then(
         ({ data }) => {
-          const wallClock = Date.parse(data.now) + data.utcOffsetMinutes * 60_000;
+          const wallClock = Date.parse(data.now) + data.utcOffsetMinutes * MINUTE_MS;
           setLead(wallClock - (sentAt + performance.now()) / 2);
         },
         // The row goes on saying that the time is not known.
