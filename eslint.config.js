@@ -119,7 +119,7 @@ export default [
   {
     files: ['core/**/*.js', 'app/**/*.{js,jsx}'],
     // Sheets are imported on the server only.
-    ignores: ['**/*.web.*', 'app/__tests__/**', 'core/people/import/**'],
+    ignores: ['**/*.web.*', 'app/__tests__/**', 'core/staffImport/**'],
     rules: { 'no-restricted-syntax': ['error', ...BANNED_SYNTAX, ...NOT_ON_HERMES, BARE_TEXT] },
   },
   {

@@ -4,15 +4,18 @@ import * as approvals from './approvals/operations.js';
 import * as attendance from './attendance/operations.js';
 import * as audit from './audit/operations.js';
 import * as claims from './claims/operations.js';
+import { groupBy } from './common/lists.js';
 import * as company from './company/operations.js';
 import * as errorReports from './errorReports/operations.js';
 import * as files from './files/operations.js';
 import { homeOperation } from './home/operations.js';
 import * as leave from './leave/operations.js';
+import * as leavers from './leavers/operations.js';
 import * as pay from './pay/operations.js';
 import * as people from './people/operations.js';
 import * as profile from './profile/operations.js';
 import { ACCESS } from './runtime/access.js';
+import * as staffImport from './staffImport/operations.js';
 
 const FEATURES = {
   accounts,
@@ -25,6 +28,8 @@ const FEATURES = {
   attendance,
   profile,
   pay,
+  staffImport,
+  leavers,
   audit,
   errorReports,
 };
@@ -32,6 +37,9 @@ const FEATURES = {
 const exported = (name) => Object.values(FEATURES).flatMap((feature) => feature[name] ?? []);
 
 export const approvalKinds = Object.assign({}, ...exported('approvalKinds'));
+
+/** By event, in the order of the features. */
+export const listeners = groupBy(exported('listeners').flatMap(Object.entries), ([event]) => event);
 
 export const operations = [
   homeOperation(exported('homeSection')),

@@ -1,7 +1,7 @@
 import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { v7 as timeOrderedId } from 'uuid';
-import { createApplication } from '../core/runtime/application.js';
+import { createApplication } from '../core/application.js';
 import { openDatabase } from './database/open.js';
 import { filesFolderIn, openFileStore } from './files/store.js';
 import { passwords } from './passwords.js';

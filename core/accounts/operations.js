@@ -1,6 +1,9 @@
 import { describeCompany } from '../company/records.js';
+import { STAFF_CHANGED } from '../people/events.js';
 import { lockCaller } from '../runtime/locks.js';
 import { codeUsesToShow, findCredentials } from './credentials.js';
+import { inviteOperations } from './inviteOperations.js';
+import { endLostAccess } from './lostAccess.js';
 import { activateSchema, changePasswordSchema, setupSchema, signInSchema } from './schemas.js';
 import { endSession } from './sessions.js';
 import { prepareSetup, setUp } from './setup.js';
@@ -21,6 +24,8 @@ async function describeSession(ctx) {
     codeUses: codeUsesToShow(ctx, await findCredentials(ctx, ctx.caller.id)),
   };
 }
+
+export const listeners = { [STAFF_CHANGED]: endLostAccess };
 
 const withPassword = { method: 'POST', carriesPassword: true, rateLimit: 'signIn' };
 
@@ -88,4 +93,5 @@ export const operations = [
     access: 'signedIn',
     run: describeSession,
   },
+  ...inviteOperations,
 ];

@@ -1,5 +1,5 @@
 import { conflict, forbidden } from '../common/errors.js';
-import { createCompany } from '../company/creation.js';
+import { createCompany } from '../people/newCompany.js';
 import { hasCompanies } from '../company/records.js';
 import { noteCodeUse, setPassword } from './credentials.js';
 import { startSession } from './sessions.js';

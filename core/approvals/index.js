@@ -1,4 +1,3 @@
 // What features may use of approvals. Each also exports `approvalKinds` from its operations.js.
 export { openApproval, recordAdminAction, updateApprovalSummary, withdrawApproval } from './lifecycle.js';
-export { rerouteOpenSteps } from './rerouting.js';
 export { canSeeItem, listOpenItems, readTrail, requireVisible, trailOf, withTrail } from './trail.js';

@@ -1,10 +1,11 @@
 import { choice, flag, id, pageQuery, queryOf } from '../common/fields.js';
+import { STAFF_CHANGED } from '../people/events.js';
 import { decide, decideSeveral, lockForDecision } from './decisions.js';
 import { nameDeputy, readDeputy, removeDeputy } from './deputies.js';
 import { listFlows, previewRoute, removeSectionFlow, saveFlow } from './flows.js';
 import { countQueueByKind } from './overview.js';
 import { listOpenSteps, listQueue, readStep } from './queue.js';
-import { reassign } from './rerouting.js';
+import { reassign, rerouteOpenSteps } from './rerouting.js';
 import { ITEM_TYPES } from './rules/flows.js';
 import {
   decisionSchema,
@@ -16,6 +17,8 @@ import {
 import { requireStep } from './store.js';
 
 export { homeSection } from './overview.js';
+
+export const listeners = { [STAFF_CHANGED]: rerouteOpenSteps };
 
 export const operations = [
   {

@@ -1,18 +1,18 @@
 import { toInstant } from '../common/dates.js';
 import { invalid } from '../common/errors.js';
-import { offsetMinutesAt } from '../company/zone.js';
+import { offsetMinutesAt } from '../runtime/zone.js';
 import { insertRow } from '../database/rows.js';
 import { holdFiles, requireOwnFile } from '../files/uses.js';
 import { sendForReview } from './corrections.js';
 import { describeClock, describeEvent } from './descriptions.js';
 import { readClock } from './history.js';
+import { listOwnSites } from './ownSites.js';
 import { dateReader, findEvent, findPairOfShift, pairUp, readShifts, sortKeyOf } from './records.js';
 import { accuracyProblem, needsSelfie, placeAmong } from './rules/geofence.js';
 import { lateAfter } from './rules/pairs.js';
 import { reviewFor } from './rules/review.js';
 import { fitIntoSequence, phoneTimeOf, SEQUENCE_PROBLEMS } from './rules/sequence.js';
 import { withNewest } from './rules/shifts.js';
-import { listOwnSites } from './sites.js';
 
 /** The event, with the caller's `clock` after it, so that the app need ask nothing more. */
 async function answerWith(ctx, event, knownShifts) {

@@ -1,7 +1,7 @@
 // What a person asks to have corrected: which times, and of which shift.
 import { addDays } from '../common/dates.js';
 import { conflict, forbidden, invalid } from '../common/errors.js';
-import { momentAt } from '../company/zone.js';
+import { momentAt } from '../runtime/zone.js';
 import { findRow } from '../database/rows.js';
 import { findEmployee } from '../people/records.js';
 import { enterAsAdmin, submitCorrection } from './corrections.js';

@@ -1,6 +1,6 @@
 // Records as the API answers them. Each moment comes with its time on the company's clock.
 import { dateAtOffset, timeAtOffset, toInstant } from '../common/dates.js';
-import { localTime, offsetMinutesAt } from '../company/zone.js';
+import { localTime, offsetMinutesAt } from '../runtime/zone.js';
 import { eventFlags, pairFlags } from './rules/flags.js';
 import { statusOf, totalOf } from './rules/pairs.js';
 import { recordedSpan } from './rules/review.js';

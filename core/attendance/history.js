@@ -2,8 +2,8 @@ import { companyTime } from '../company/records.js';
 import { DEFAULT_PAGE_SIZE, rowLimit, toPage } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
 import { describeClock, describeEvent } from './descriptions.js';
+import { listOwnSites } from './ownSites.js';
 import { pairUp, readShifts, readShiftsAround, withLatenessExcused } from './records.js';
-import { listOwnSites } from './sites.js';
 
 // Sort keys start with a digit.
 const AFTER_NEWEST = 'z';

@@ -5,8 +5,7 @@ import { requestCorrection } from './correctionRequests.js';
 import { correctionApproval, listCorrections, readCorrection, withdrawCorrection } from './corrections.js';
 import { listEvents, readClock, readClockStatus } from './history.js';
 import { EXPORT_LAYOUTS, exportHours } from './hoursExport.js';
-import { clockEventSchema, correctionSchema, newSiteSchema, siteChangesSchema } from './schemas.js';
-import { createSite, pageOfSites, requireSite, updateSite } from './sites.js';
+import { clockEventSchema, correctionSchema } from './schemas.js';
 import { listFlagged, listPresence } from './team.js';
 import { readTimesheet } from './timesheet.js';
 
@@ -15,40 +14,6 @@ export const homeSection = async (ctx) => ({ clock: await readClock(ctx) });
 export const approvalKinds = { time_correction: correctionApproval };
 
 export const operations = [
-  {
-    method: 'GET',
-    path: '/sites',
-    summary: 'List the work sites',
-    access: 'employee',
-    query: pageQuery(),
-    run: (ctx, { query }) => pageOfSites(ctx, query),
-  },
-  {
-    method: 'POST',
-    path: '/sites',
-    summary: 'Add a site',
-    action: 'Added a site',
-    access: 'admin',
-    status: 201,
-    body: newSiteSchema,
-    run: (ctx, { body }) => createSite(ctx, body),
-  },
-  {
-    method: 'GET',
-    path: '/sites/:id',
-    summary: 'One site',
-    access: 'employee',
-    run: (ctx, { params }) => requireSite(ctx, params.id),
-  },
-  {
-    method: 'PATCH',
-    path: '/sites/:id',
-    summary: 'Change or retire a site',
-    action: 'Changed a site',
-    access: 'admin',
-    body: siteChangesSchema,
-    run: (ctx, { params, body }) => updateSite(ctx, params.id, body),
-  },
   {
     method: 'GET',
     path: '/clock-status',

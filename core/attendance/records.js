@@ -1,6 +1,6 @@
 // Reads a person's events and corrections, and makes pairs of them.
 import { addDays, toInstant } from '../common/dates.js';
-import { localDate } from '../company/zone.js';
+import { localDate } from '../runtime/zone.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { listApprovedLeave, listHolidays } from '../leave/presence.js';
 import { toPairs } from './rules/pairs.js';

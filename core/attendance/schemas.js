@@ -1,38 +1,7 @@
-import {
-  choice,
-  date,
-  decimal,
-  flag,
-  id,
-  instant,
-  integer,
-  name,
-  note,
-  record,
-  timeOfDay,
-} from '../common/fields.js';
+import { choice, date, decimal, flag, id, instant, note, record, timeOfDay } from '../common/fields.js';
+import { latitude, longitude } from '../company/schemas.js';
 
-const SMALLEST_RADIUS_M = 1;
-const LARGEST_RADIUS_M = 100_000;
 const CENTURY_MS = 3.2e12;
-
-const latitude = () => decimal(-90, 90);
-const longitude = () => decimal(-180, 180);
-
-export const siteChangesSchema = record({
-  name: name(),
-  lat: latitude(),
-  lng: longitude(),
-  radiusM: integer(SMALLEST_RADIUS_M, LARGEST_RADIUS_M),
-  selfieRequired: flag(),
-  active: flag(),
-});
-
-export const newSiteSchema = siteChangesSchema.shape(
-  Object.fromEntries(
-    ['name', 'lat', 'lng', 'radiusM'].map((key) => [key, siteChangesSchema.fields[key].required()]),
-  ),
-);
 
 export const clockEventSchema = record({
   id: id()

@@ -1,4 +1,4 @@
-import { listSites } from '../attendance/sites.js';
+import { listSites } from '../company/sites.js';
 import { DEFAULT_PAGE_SIZE, pagedList } from '../database/paging.js';
 import { findEmployee, requireEmployee } from '../people/records.js';
 

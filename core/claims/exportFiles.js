@@ -1,6 +1,6 @@
 // An export's two files. Both are streamed, a few claims at a time.
 import { findCompanyById } from '../company/records.js';
-import { localDate } from '../company/zone.js';
+import { localDate } from '../runtime/zone.js';
 import { everyPage, pagedList } from '../database/paging.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { chunksOf } from '../database/rows.js';

@@ -1,6 +1,7 @@
 import { companyTime, describeCompany } from './records.js';
 import { settingsSchema } from './schemas.js';
 import { updateSettings } from './settings.js';
+import { siteOperations } from './siteOperations.js';
 
 export const operations = [
   {
@@ -36,4 +37,5 @@ export const operations = [
     body: settingsSchema,
     run: (ctx, { body }) => updateSettings(ctx, body),
   },
+  ...siteOperations,
 ];

@@ -1,6 +1,6 @@
 import { preparedOne } from '../database/prepared.js';
 import { decoder } from '../database/rows.js';
-import { localDate, offsetMinutesAt } from './zone.js';
+import { localDate, offsetMinutesAt } from '../runtime/zone.js';
 
 const FLAGS = ['currencyFixed', 'showServerTime', 'selfieRequired', 'requireDeliveryConsent'];
 

@@ -1,4 +1,14 @@
-import { currency, email, flag, integer, name, record, timeOfDay, weekdays } from '../common/fields.js';
+import {
+  currency,
+  decimal,
+  email,
+  flag,
+  integer,
+  name,
+  record,
+  timeOfDay,
+  weekdays,
+} from '../common/fields.js';
 
 export const newCompanySchema = record({
   code: name()
@@ -22,3 +32,24 @@ export const settingsSchema = record({
   graceMinutes: integer(0, 720),
   requireDeliveryConsent: flag(),
 });
+
+const SMALLEST_RADIUS_M = 1;
+const LARGEST_RADIUS_M = 100_000;
+
+export const latitude = () => decimal(-90, 90);
+export const longitude = () => decimal(-180, 180);
+
+export const siteChangesSchema = record({
+  name: name(),
+  lat: latitude(),
+  lng: longitude(),
+  radiusM: integer(SMALLEST_RADIUS_M, LARGEST_RADIUS_M),
+  selfieRequired: flag(),
+  active: flag(),
+});
+
+export const newSiteSchema = siteChangesSchema.shape(
+  Object.fromEntries(
+    ['name', 'lat', 'lng', 'radiusM'].map((key) => [key, siteChangesSchema.fields[key].required()]),
+  ),
+);

@@ -2,7 +2,7 @@ import { conflict, invalid } from '../common/errors.js';
 import { updateRow } from '../database/rows.js';
 import { describeChanges } from '../runtime/context.js';
 import { describeCompany } from './records.js';
-import { isTimezone } from './zone.js';
+import { isTimezone } from '../runtime/zone.js';
 
 export function requireTimezone(timezone) {
   if (!isTimezone(timezone))

@@ -1,4 +1,3 @@
-// What people asks of leave when someone goes.
 import { describeDate, yearOf } from '../common/dates.js';
 import { prepared } from '../database/prepared.js';
 import { cancelByAdmin, redateByAdmin } from './corrections.js';

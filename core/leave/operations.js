@@ -1,5 +1,7 @@
+import { EMPLOYEE_CHANGING } from '../people/events.js';
 import { readBalances } from './balances.js';
 import { calendarOperations } from './calendarOperations.js';
+import { followEmployeeChange } from './employeeChanges.js';
 import { entitlementOperations } from './entitlementOperations.js';
 import { requestOperations } from './requestOperations.js';
 
@@ -8,3 +10,5 @@ export { approvalKinds } from './decisions.js';
 export const operations = [...calendarOperations, ...entitlementOperations, ...requestOperations];
 
 export const homeSection = async (ctx) => ({ balances: await readBalances(ctx, ctx.caller) });
+
+export const listeners = { [EMPLOYEE_CHANGING]: followEmployeeChange };

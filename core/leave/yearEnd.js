@@ -1,6 +1,6 @@
 import { yearOf } from '../common/dates.js';
 import { invalid } from '../common/errors.js';
-import { localDate } from '../company/zone.js';
+import { localDate } from '../runtime/zone.js';
 import { namedPerson } from './balances.js';
 import { saveEntitlements } from './entitlements.js';
 import { listLeaveTypes, listStaff, readLedgers, staffPages } from './ledger.js';

@@ -1,4 +1,4 @@
-import { localDate, localTime } from '../company/zone.js';
+import { localDate, localTime } from '../runtime/zone.js';
 import { everyPage } from '../database/paging.js';
 import { PERSON_HEADER, personCells } from '../people/rules.js';
 import { csvDownload } from '../runtime/download.js';

@@ -1,9 +1,6 @@
-import { revokeCode } from '../accounts/credentials.js';
-import { canSignIn, endSessionsOf } from '../accounts/sessions.js';
-import { listSites } from '../attendance/sites.js';
+import { listSites } from '../company/sites.js';
 import { conflict, forbidden, invalid } from '../common/errors.js';
-import { cancelLeaveAfter } from '../leave/leavers.js';
-import { findOverdrafts } from './joinDates.js';
+import { EMPLOYEE_CHANGING } from './events.js';
 import { findNumberHolder } from './numbers.js';
 import {
   blankEmployee,
@@ -39,7 +36,7 @@ async function reportsTo(ctx, person, employeeId) {
 }
 
 /** Refuses a change that breaks a rule. Answers the change that it brings to a named approver, if any. */
-async function checkChange(ctx, before, after, { approverId, overdraft }) {
+async function checkChange(ctx, before, after, approverId) {
   const isSet = (field) => after[field] && after[field] !== before[field];
   const approver = approverId && (await findEmployee(ctx, approverId));
   const problems = findEmployeeProblems(before, after, {
@@ -49,7 +46,6 @@ async function checkChange(ctx, before, after, { approverId, overdraft }) {
     approver,
     closesLoop: await reportsTo(ctx, approver, after.id),
     sites: isSet('siteIds') && after.siteIds.length > 0 ? await listSites(ctx) : [],
-    overdraft,
   });
   if (Object.keys(problems).length > 0) throw invalid(problems);
   return isWorking(approver) && approver.role === 'employee'
@@ -60,7 +56,7 @@ async function checkChange(ctx, before, after, { approverId, overdraft }) {
 export async function createEmployee(ctx, fields) {
   const blank = blankEmployee(ctx);
   const employee = { ...blank, ...withImpliedChanges(blank, toStoredFields(fields), ctx.today) };
-  const promotion = await checkChange(ctx, blank, employee, { approverId: fields.approverId });
+  const promotion = await checkChange(ctx, blank, employee, fields.approverId);
   await storeStaffChanges(ctx, [...promotion, { before: null, after: employee }]);
   return { ...employee, authUserId: employee.id };
 }
@@ -68,20 +64,12 @@ export async function createEmployee(ctx, fields) {
 /** `fields` are as stored: see `toStoredFields`. */
 export async function updateEmployee(ctx, before, fields) {
   const after = { ...before, ...withImpliedChanges(before, fields, ctx.today) };
-  const overdraft = (await findOverdrafts(ctx, [{ before, after }])).get(after.id);
-  const promotion = await checkChange(ctx, before, after, { approverId: fields.approverId, overdraft });
+  const promotion = await checkChange(ctx, before, after, fields.approverId);
   if (isWorkingAdmin(before) && !isWorkingAdmin(after) && (await listAdminIds(ctx)).length === 1) {
     throw conflict(LAST_ADMIN, 'last_admin');
   }
-  // Before open steps move, so that none of this leave is passed on to someone else.
-  if (!isWorking(after) && (isWorking(before) || after.endDate < before.endDate)) {
-    await cancelLeaveAfter(ctx, after, after.endDate);
-  }
+  await ctx.emit(EMPLOYEE_CHANGING, { before, after });
   await storeStaffChanges(ctx, [...promotion, { before, after }]);
-  if (!canSignIn(after)) {
-    await endSessionsOf(ctx, after.id);
-    await revokeCode(ctx, after.id);
-  }
   return after;
 }
 

@@ -89,13 +89,12 @@ export function findDateProblems(before, after, today) {
 /**
  * What forbids turning `before` into `after`, as `{field: message}`. The form and the import each look up the
  * `facts` in their own way: `today`, who has the email (`emailHolder`), who has or had the number
- * (`numberHolder`), the `approver`, whether that `closesLoop`, the company's `sites`, and any `overdraft`.
+ * (`numberHolder`), the `approver`, whether that `closesLoop`, and the company's `sites`.
  */
 export function findEmployeeProblems(before, after, facts) {
-  const { today, emailHolder, numberHolder, approver, closesLoop, sites, overdraft } = facts;
+  const { today, emailHolder, numberHolder, approver, closesLoop, sites } = facts;
   const isSomeoneElse = (holder) => holder && holder.id !== after.id;
   const problems = findDateProblems(before, after, today);
-  if (overdraft) problems.joinDate ??= overdraft;
   if (isSomeoneElse(emailHolder)) problems.email = EMAIL_TAKEN;
   if (isSomeoneElse(numberHolder)) {
     problems.employeeNumber = `This number was given to ${numberHolder.fullName}, and is never reused.`;

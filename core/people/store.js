@@ -1,6 +1,6 @@
-import { rerouteOpenSteps } from '../approvals/index.js';
 import { chunksOf, insertRows, updateRow } from '../database/rows.js';
 import { describeChanges } from '../runtime/context.js';
+import { STAFF_CHANGED } from './events.js';
 import { reserveNumbers } from './numbers.js';
 import { updateWords } from './search.js';
 
@@ -33,5 +33,5 @@ export async function storeStaffChanges(ctx, staffChanges) {
       await ctx.pause();
     }
   }
-  await rerouteOpenSteps(ctx, staffChanges);
+  await ctx.emit(STAFF_CHANGED, staffChanges);
 }

@@ -1,5 +1,5 @@
 import { toInstant } from '../common/dates.js';
-import { localDate } from '../company/zone.js';
+import { localDate } from './zone.js';
 import { insertRow, insertRows } from '../database/rows.js';
 
 /**
@@ -52,6 +52,11 @@ export class Context {
    */
   audit(entry) {
     this.auditEntries.push(entry);
+  }
+
+  /** Runs the event's listeners in turn, inside this transaction. If one throws, the whole write is undone. */
+  async emit(event, details) {
+    for (const [, listen] of this.services.listeners.get(event) ?? []) await listen(this, details);
   }
 
   /** For a write that found its work already done: it answers 200 and leaves no audit row. */

@@ -2,7 +2,7 @@ import { issueCode } from '../../core/accounts/credentials.js';
 import { canSignIn } from '../../core/accounts/sessions.js';
 import { notFound } from '../../core/common/errors.js';
 import { validate } from '../../core/common/validation.js';
-import { createCompany } from '../../core/company/creation.js';
+import { createCompany } from '../../core/people/newCompany.js';
 import { findCompanyByCode } from '../../core/company/records.js';
 import { newCompanySchema } from '../../core/company/schemas.js';
 import { findEmployeeByEmail } from '../../core/people/records.js';

@@ -1,6 +1,6 @@
 import { tooLarge } from '../../core/common/errors.js';
 import { LIMITS } from '../../core/common/limits.js';
-import { HEADER_SEARCH_ROWS, headerScore, TOO_MANY_ROWS } from '../../core/people/import/columns.js';
+import { HEADER_SEARCH_ROWS, headerScore, TOO_MANY_ROWS } from '../../core/staffImport/columns.js';
 
 const MOST_COLUMNS = 500;
 

@@ -8,7 +8,7 @@ import { listOpenSteps, listQueue } from '../../core/approvals/queue.js';
 import { reassign } from '../../core/approvals/rerouting.js';
 import { requireStep } from '../../core/approvals/store.js';
 import { Refusal } from '../../core/common/errors.js';
-import { createCompany } from '../../core/company/creation.js';
+import { createCompany } from '../../core/people/newCompany.js';
 import { createEmployee, updateEmployee } from '../../core/people/employees.js';
 import { findEmployee } from '../../core/people/records.js';
 import { isWorking } from '../../core/people/rules.js';

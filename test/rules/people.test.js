@@ -3,8 +3,8 @@ import { it } from 'node:test';
 import { format, parseISO } from 'date-fns';
 import fc from 'fast-check';
 import { addDays } from '../../core/common/dates.js';
-import { dateReader } from '../../core/people/import/dates.js';
-import { climb } from '../../core/people/import/hierarchy.js';
+import { dateReader } from '../../core/staffImport/dates.js';
+import { climb } from '../../core/staffImport/hierarchy.js';
 import { termsOf, wordsOf } from '../../core/people/words.js';
 
 const SEEDED = { seed: 8, numRuns: 200 };

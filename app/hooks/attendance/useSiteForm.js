@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { newSiteSchema } from '../../../core/attendance/schemas';
+import { newSiteSchema } from '../../../core/company/schemas';
 import { useSaveSiteMutation } from '../../services/api/attendance';
 import { toNumber } from '../../utils/numberText';
 import { showToast } from '../../utils/toast';

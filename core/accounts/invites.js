@@ -1,11 +1,11 @@
-import { issueCode } from '../accounts/credentials.js';
-import { canSignIn } from '../accounts/sessions.js';
+import { issueCode } from './credentials.js';
+import { canSignIn } from './sessions.js';
 import { conflict } from '../common/errors.js';
 import { everyPage, pagedList } from '../database/paging.js';
 import { preparedOne } from '../database/prepared.js';
 import { csvDownload } from '../runtime/download.js';
-import { requireEmployee, working } from './records.js';
-import { invitePath } from './rules.js';
+import { requireEmployee, working } from '../people/records.js';
+import { invitePath } from '../people/rules.js';
 
 const HEADER = ['Employee number', 'Full name', 'Email', 'Company code', 'One-time code', 'Link'];
 const PEOPLE_BETWEEN_PAUSES = 200;

@@ -1,8 +1,8 @@
 import { listOpenItems } from '../approvals/index.js';
 import { preparedOne } from '../database/prepared.js';
 import { reviewLeave } from '../leave/leavers.js';
-import { requireEmployee, working } from './records.js';
-import { defaultEndDate } from './rules.js';
+import { requireEmployee, working } from '../people/records.js';
+import { defaultEndDate } from '../people/rules.js';
 
 const countReports = preparedOne((db, p) =>
   db

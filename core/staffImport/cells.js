@@ -1,10 +1,10 @@
 // A reader turns the text of a cell that is not empty into `{value}` or `{problem}`.
-import { groupBy } from '../../common/lists.js';
-import { findProblems } from '../../common/validation.js';
-import { record } from '../../common/fields.js';
-import { days } from '../../leave/schemas.js';
-import { ROLES } from '../schemas.js';
-import { fold } from '../words.js';
+import { groupBy } from '../common/lists.js';
+import { findProblems } from '../common/validation.js';
+import { record } from '../common/fields.js';
+import { days } from '../leave/schemas.js';
+import { ROLES } from '../people/schemas.js';
+import { fold } from '../people/words.js';
 
 const ROLE_SYNONYMS = new Map([
   ['staff', 'employee'],

@@ -1,4 +1,4 @@
-import { addDays, isDate, yearOf } from '../../common/dates.js';
+import { addDays, isDate, yearOf } from '../common/dates.js';
 
 const MONTHS = 'january february march april may june july august september october november december'.split(
   ' ',

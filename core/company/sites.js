@@ -3,7 +3,6 @@ import { prepared } from '../database/prepared.js';
 import { decoder, insertRow, requireRow, updateRow } from '../database/rows.js';
 import { fromSetup } from '../database/setup.js';
 import { describeChanges } from '../runtime/context.js';
-import { sitesOf } from './rules/geofence.js';
 
 const toSite = decoder({ flags: ['selfieRequired', 'active'] });
 
@@ -15,8 +14,6 @@ const listPage = pagedList(ofCompany, { toItem: toSite });
 export const listSites = fromSetup(async (ctx) =>
   (await selectSites(ctx, { companyId: ctx.company.id })).map(toSite),
 );
-
-export const listOwnSites = async (ctx) => sitesOf(ctx.caller, await listSites(ctx));
 
 export const pageOfSites = (ctx, query) => listPage(ctx, { ...query, companyId: ctx.company.id });
 

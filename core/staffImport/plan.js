@@ -1,6 +1,6 @@
 // What an import would do. A plan row is an entry with `before` (null for a new hire), `after` and its `errors`.
-import { listSites } from '../../attendance/sites.js';
-import { blankEmployee } from '../records.js';
+import { listSites } from '../company/sites.js';
+import { blankEmployee } from '../people/records.js';
 import {
   changesParticulars,
   findEmployeeProblems,
@@ -9,7 +9,7 @@ import {
   LAST_ADMIN,
   numberKey,
   OWN_PARTICULARS,
-} from '../rules.js';
+} from '../people/rules.js';
 import { quote } from './cells.js';
 import { withTitles } from './entries.js';
 import { climb } from './hierarchy.js';

@@ -1,8 +1,8 @@
 // What an import does to leave: this year's entitlements, and join dates that pro-rate them.
-import { yearOf } from '../../common/dates.js';
-import { chunksOf } from '../../database/rows.js';
-import { planEntitledDays, readEntitledDays, saveEntitlements } from '../../leave/entitlements.js';
-import { findOverdrafts } from '../joinDates.js';
+import { yearOf } from '../common/dates.js';
+import { chunksOf } from '../database/rows.js';
+import { planEntitledDays, readEntitledDays, saveEntitlements } from '../leave/entitlements.js';
+import { findOverdrafts } from '../leave/joinDates.js';
 import { withTitles } from './entries.js';
 
 const ROWS_BETWEEN_PAUSES = 500;

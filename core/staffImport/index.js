@@ -1,9 +1,9 @@
-import { Refusal } from '../../common/errors.js';
-import { listLeaveTypes } from '../../leave/ledger.js';
-import { describeChanges } from '../../runtime/context.js';
-import { csvDownload } from '../../runtime/download.js';
-import { searchWordsOf } from '../search.js';
-import { storeStaffChanges } from '../store.js';
+import { Refusal } from '../common/errors.js';
+import { listLeaveTypes } from '../leave/ledger.js';
+import { describeChanges } from '../runtime/context.js';
+import { csvDownload } from '../runtime/download.js';
+import { searchWordsOf } from '../people/search.js';
+import { storeStaffChanges } from '../people/store.js';
 import { COLUMN_TITLES, templateHeader } from './columns.js';
 import { readEntries } from './entries.js';
 import { storeLeave } from './leave.js';

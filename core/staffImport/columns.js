@@ -1,7 +1,7 @@
-import { invalid } from '../../common/errors.js';
-import { LIMITS } from '../../common/limits.js';
-import { takesDays } from '../../leave/rules/days.js';
-import { fold } from '../words.js';
+import { invalid } from '../common/errors.js';
+import { LIMITS } from '../common/limits.js';
+import { takesDays } from '../leave/rules/days.js';
+import { fold } from '../people/words.js';
 
 /** A header is looked for among this many rows that are not empty. */
 export const HEADER_SEARCH_ROWS = 30;

@@ -1,8 +1,8 @@
-import { everyPage, pagedList } from '../../database/paging.js';
-import { listGivenNumbers } from '../numbers.js';
-import { toEmployee } from '../records.js';
-import { isWorking, numberKey } from '../rules.js';
-import { fold } from '../words.js';
+import { everyPage, pagedList } from '../database/paging.js';
+import { listGivenNumbers } from '../people/numbers.js';
+import { toEmployee } from '../people/records.js';
+import { isWorking, numberKey } from '../people/rules.js';
+import { fold } from '../people/words.js';
 import { quote } from './cells.js';
 
 const listEveryone = pagedList(

@@ -1,11 +1,11 @@
 // From rows of text to what each row asks for. Nothing here depends on who is already on the staff.
-import { listSites } from '../../attendance/sites.js';
-import { invalid, tooLarge } from '../../common/errors.js';
-import { LIMITS } from '../../common/limits.js';
-import { findProblems } from '../../common/validation.js';
-import { listLeaveTypes } from '../../leave/ledger.js';
-import { toStoredFields } from '../rules.js';
-import { employeeChangesSchema } from '../schemas.js';
+import { listSites } from '../company/sites.js';
+import { invalid, tooLarge } from '../common/errors.js';
+import { LIMITS } from '../common/limits.js';
+import { findProblems } from '../common/validation.js';
+import { listLeaveTypes } from '../leave/ledger.js';
+import { toStoredFields } from '../people/rules.js';
+import { employeeChangesSchema } from '../people/schemas.js';
 import { isBlank, readDays, readDigits, readEmail, readRole, readText, sitesReader } from './cells.js';
 import { COLUMN_TITLES, HEADER_SEARCH_ROWS, headerScore, readHeader, TOO_MANY_ROWS } from './columns.js';
 import { dateReader } from './dates.js';

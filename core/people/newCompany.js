@@ -1,8 +1,8 @@
 import { invalid } from '../common/errors.js';
 import { insertRow } from '../database/rows.js';
-import { createEmployee } from '../people/employees.js';
-import { findCompanyByCode } from './records.js';
-import { requireTimezone } from './settings.js';
+import { createEmployee } from './employees.js';
+import { findCompanyByCode } from '../company/records.js';
+import { requireTimezone } from '../company/settings.js';
 
 const DEFAULT_SETTINGS = {
   currencyFixed: false,

@@ -1,8 +1,8 @@
 import { FIRST_YEAR, yearOf } from '../common/dates.js';
 import { chunksOf } from '../database/rows.js';
-import { listLeaveTypes, readLedgers } from '../leave/ledger.js';
-import { findOverdrawn, withEntitlement } from '../leave/rules/balance.js';
-import { describeOverdraft } from '../leave/rules/wording.js';
+import { listLeaveTypes, readLedgers } from './ledger.js';
+import { findOverdrawn, withEntitlement } from './rules/balance.js';
+import { describeOverdraft } from './rules/wording.js';
 
 const PEOPLE_PER_READ = 100;
 

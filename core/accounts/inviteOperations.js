@@ -1,0 +1,47 @@
+import { createEmployee } from '../people/employees.js';
+import { invitesSchema, newEmployeeSchema } from '../people/schemas.js';
+import { issueCode } from './credentials.js';
+import { countInvites, invite, inviteMany } from './invites.js';
+
+export const inviteOperations = [
+  {
+    method: 'POST',
+    path: '/employees',
+    summary: 'Add an employee, with a one-time code',
+    action: 'Added an employee',
+    access: 'admin',
+    status: 201,
+    body: newEmployeeSchema,
+    async run(ctx, { body }) {
+      const employee = await createEmployee(ctx, body);
+      return { ...employee, inviteCode: await issueCode(ctx, employee.id) };
+    },
+  },
+  {
+    method: 'GET',
+    path: '/employees/invites',
+    summary: 'Count the staff who have not activated their account',
+    access: 'admin',
+    run: countInvites,
+  },
+  {
+    method: 'POST',
+    path: '/employees/invites',
+    summary: 'Issue one-time codes to the staff who have not activated, as a CSV file',
+    action: 'Exported one-time codes',
+    access: 'admin',
+    // The answer is nothing but codes, so it is never stored for a repeat.
+    carriesPassword: true,
+    body: invitesSchema,
+    run: (ctx, { body }) => inviteMany(ctx, body),
+  },
+  {
+    method: 'POST',
+    path: '/employees/:id/invite',
+    summary: 'Issue a new one-time code',
+    action: 'Issued a one-time code',
+    access: 'admin',
+    lock: (_, { params }) => params.id,
+    run: (ctx, { params }) => invite(ctx, params.id),
+  },
+].map((entry) => ({ feature: 'people', ...entry }));

@@ -1,0 +1,10 @@
+import { revokeCode } from './credentials.js';
+import { canSignIn, endSessionsOf } from './sessions.js';
+
+export async function endLostAccess(ctx, staffChanges) {
+  for (const { before, after } of staffChanges) {
+    if (!before || canSignIn(after)) continue;
+    await endSessionsOf(ctx, after.id);
+    await revokeCode(ctx, after.id);
+  }
+}
