@@ -2,6 +2,7 @@ export const MEGABYTE = 1024 * 1024;
 
 export const LIMITS = {
   jsonBytes: MEGABYTE,
+  anonymousJsonBytes: 16 * 1024,
   jsonDepth: 8,
   attachmentBytes: 20 * MEGABYTE,
   adminFileBytes: 200 * MEGABYTE,
@@ -12,6 +13,7 @@ export const LIMITS = {
   sheetRows: 50_000,
   leaveRequestDays: 731,
   claimItems: 200,
+  drafts: 100,
   templateFields: 50,
   flowSteps: 10,
   nameLength: 200,
