@@ -1,9 +1,9 @@
 // Between a claim and the form that edits it. The form holds `fields` and `items` by name, never by position,
 // so that a field's handlers stay its own when an item above it is removed.
 import { toItemInput } from '../../core/claims/rules/claims';
-import { isBlank, valueOf } from '../../core/claims/rules/fields';
 import { priceItem } from '../../core/claims/rules/pricing';
 import { fromMinor, sumMinor } from '../../core/common/money';
+import { fromSlots, slotOf, toSlots } from './customFields';
 import newId from './newId';
 
 export const ITEM_PARTS = {
@@ -16,9 +16,6 @@ export const ITEM_PARTS = {
   date: 'Date',
   description: 'Description',
 };
-
-// A field's key may be "constructor" or "a.b", neither of which a form can use as a name.
-const slotOf = (key) => `f${[...key].map((character) => character.codePointAt(0).toString(36)).join('_')}`;
 
 export const fieldName = ({ key }) => `fields.${slotOf(key)}`;
 
@@ -51,8 +48,7 @@ export function inCurrency(item, originalCurrency) {
 
 const asText = (value) => String(value ?? '');
 
-export const toFormFields = (values) =>
-  Object.fromEntries(Object.entries(values).map(([key, value]) => [slotOf(key), asText(value)]));
+export const toFormFields = toSlots;
 
 export function toFormItem({
   receiptFileId,
@@ -70,12 +66,7 @@ export const toFormValues = ({ values, items }) => ({
   items: Object.fromEntries(items.map((item) => [newItemKey(), toFormItem(toItemInput(item))])),
 });
 
-export const toClaimValues = (fields, template) =>
-  Object.fromEntries(
-    template.fields
-      .map(({ key }) => [key, valueOf(fields, slotOf(key))?.trim()])
-      .filter(([, value]) => !isBlank(value)),
-  );
+export const toClaimValues = (fields, template) => fromSlots(fields, template.fields);
 
 /** Until it is sent, a receipt goes by its name on this device. */
 export const toItemBody = ({ receipt, ...parts }) => ({

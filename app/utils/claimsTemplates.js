@@ -1,12 +1,5 @@
 // Between a template and the builder's form.
-import newId from './newId';
-
-export const FIELD_KINDS = {
-  text: { label: 'Text', icon: 'text-outline' },
-  number: { label: 'Number', icon: 'calculator-outline' },
-  date: { label: 'Date', icon: 'calendar-outline' },
-  select: { label: 'Select', icon: 'list-outline' },
-};
+import { toBuilderField, toFieldBody } from './customFields';
 
 /** Offered in the builder, and stored only when the admin saves one. Rates and limits are the company's to type. */
 export const STARTERS = {
@@ -53,23 +46,6 @@ export const STARTERS = {
   },
 };
 
-/** A new field's key is made here, once, and then survives every renaming and move. */
-export const toBuilderField = ({
-  key = `field_${newId().slice(-8)}`,
-  label = '',
-  type = 'text',
-  required = false,
-  help = '',
-  options = [],
-} = {}) => ({
-  key,
-  label,
-  type,
-  required,
-  help,
-  options: options.join('\n'),
-});
-
 export const toBuilderValues = ({
   name = '',
   fields = [],
@@ -89,12 +65,6 @@ export const toBuilderValues = ({
   unitRate: unitRate ?? '',
 });
 
-const linesOf = (text) =>
-  text
-    .split('\n')
-    .map((line) => line.trim())
-    .filter(Boolean);
-
 export const toTemplateBody = ({
   name,
   fields,
@@ -106,10 +76,7 @@ export const toTemplateBody = ({
   unitRate,
 }) => ({
   name,
-  fields: fields.map(({ options, ...field }) => ({
-    ...field,
-    options: field.type === 'select' ? linesOf(options) : null,
-  })),
+  fields: fields.map(toFieldBody),
   maxPerItem: maxPerItem || null,
   receiptRequired,
   active: !retired,

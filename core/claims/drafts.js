@@ -10,7 +10,7 @@ import { describeClaim, templatesOf } from './reading.js';
 import { inStatus, requireDraft, requireOwnClaim, toClaim, toItem } from './records.js';
 import { findClaimProblems, retiredMessage } from './rules/checks.js';
 import { isClosed, toItemInput } from './rules/claims.js';
-import { isBlank } from './rules/fields.js';
+import { isBlank } from '../common/customFields.js';
 import { priceItem } from './rules/pricing.js';
 import { moveToVersion } from './rules/versions.js';
 import { findTemplate, hasPass } from './templates.js';

@@ -10,7 +10,7 @@ import { signLink } from '../runtime/signedLinks.js';
 import { requireExport } from './finance.js';
 import { toItem } from './records.js';
 import { referenceOf } from './rules/claims.js';
-import { valueOf } from './rules/fields.js';
+import { valueOf } from '../common/customFields.js';
 import { findTemplate } from './templates.js';
 
 const CLAIMS_PER_READ = 25;

@@ -1,4 +1,5 @@
-import { mixed, object, ValidationError } from 'yup';
+import { mixed, object } from 'yup';
+import { fieldList } from '../common/customFields.js';
 import {
   choice,
   currency,
@@ -13,16 +14,13 @@ import {
   pageQuery,
   queryOf,
   record,
-  satisfying,
   text,
 } from '../common/fields.js';
 import { LIMITS } from '../common/limits.js';
 import { findAmountProblem, findFigureProblem } from '../common/money.js';
 import { CLAIM_STATUSES } from './rules/claims.js';
-import { FIELD_TYPES } from './rules/fields.js';
 import { UNIT_RATE_PLACES } from './rules/pricing.js';
 
-const MAX_OPTIONS = 500;
 const MAX_VERSION = 1_000_000_000;
 
 const money = () => text().typeError('Send money as text, such as "12.50".').nullable();
@@ -36,39 +34,9 @@ const figure = () =>
 
 const version = () => integer(1, MAX_VERSION);
 
-const isDistinct = (list) => new Set(list).size === list.length;
-
-const fieldSchema = record({
-  // JSON parsers refuse this one key, so no value could ever be sent for it.
-  key: name().notOneOf(['__proto__'], 'Choose another key.').nullable(),
-  label: name().required(),
-  type: choice(FIELD_TYPES).required(),
-  required: flag(),
-  help: note().nullable(),
-  options: satisfying(listOf(name(), MAX_OPTIONS), isDistinct, 'List each option once.')
-    .nullable()
-    .test('fits-type', (options, { parent, createError }) => {
-      const isSelect = parent.type === 'select';
-      if (isSelect === Boolean(options?.length)) return true;
-      return createError({
-        message: isSelect ? 'Add at least one option.' : 'Only a select field has options.',
-      });
-    }),
-});
-
-function haveDistinctKeys(fields, { path, createError }) {
-  const keys = (fields ?? []).slice(0, LIMITS.templateFields).map((field) => field?.key);
-  const repeats = keys.flatMap((key, index) =>
-    key && keys.indexOf(key) < index
-      ? createError({ path: `${path}.${index}.key`, message: 'Another field has this key.' })
-      : [],
-  );
-  return repeats.length === 0 || new ValidationError(repeats);
-}
-
 export const templateSchema = record({
   name: name().required(),
-  fields: listOf(fieldSchema, LIMITS.templateFields).required().test('distinct-keys', haveDistinctKeys),
+  fields: fieldList().required(),
   maxPerItem: money(),
   receiptRequired: flag().required(),
   active: flag(),

@@ -6,7 +6,7 @@ import { prepared, preparedOne } from '../database/prepared.js';
 import { decoder, insertRow, updateRow } from '../database/rows.js';
 import { fromSetup } from '../database/setup.js';
 import { describeChanges } from '../runtime/context.js';
-import { withKeys } from './rules/fields.js';
+import { toStoredFields } from '../common/customFields.js';
 import { describeDifferences } from './rules/versions.js';
 import { findTemplatePriceProblems } from './schemas.js';
 
@@ -116,15 +116,6 @@ export async function listVersions(ctx, id, { limit = DEFAULT_PAGE_SIZE, cursor 
   return toPage(compared, limit, undefined, ({ version }) => String(version));
 }
 
-const toStoredField = ({ key, label, type, options, required = false, help }) => ({
-  key,
-  label,
-  type,
-  ...(type === 'select' && { options }),
-  required,
-  ...(help && { help }),
-});
-
 async function addVersion(ctx, previous, body) {
   const { currency } = ctx.company;
   const problems = findTemplatePriceProblems(body, currency);
@@ -135,7 +126,7 @@ async function addVersion(ctx, previous, body) {
     templateId: previous.id,
     version,
     name: body.name,
-    fields: withKeys(body.fields, previous.fields, version).map(toStoredField),
+    fields: toStoredFields(body.fields, previous.fields, version),
     maxPerItem: body.maxPerItem ? toMinor(body.maxPerItem, currency) : null,
     receiptRequired: body.receiptRequired,
     active: body.active ?? previous.active,

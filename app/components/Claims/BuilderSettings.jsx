@@ -1,11 +1,10 @@
-import { LIMITS } from '../../../core/common/limits';
-import { Button, Card, Grid, Section, Stack, SwitchField, Text, TextField } from '../common';
-import BuilderField from './BuilderField';
+import { Card, Grid, Section, Stack, SwitchField, TextField } from '../common';
+import FieldBuilder from '../CustomFields/FieldBuilder';
 import FigureField from './FigureField';
 
 export default function BuilderSettings({ builder, canRetire }) {
   const { form, currency } = builder;
-  const { fields, isPriced } = form.values;
+  const { isPriced } = form.values;
   return (
     <Stack gap="xxl">
       <Section
@@ -25,18 +24,7 @@ export default function BuilderSettings({ builder, canRetire }) {
       </Section>
 
       <Section title="Fields" description="Asked once for the whole claim.">
-        {fields.length > 0 && (
-          <Card divided>
-            {fields.map(({ key }, index) => (
-              <BuilderField key={key} builder={builder} index={index} />
-            ))}
-          </Card>
-        )}
-        {builder.isFull ? (
-          <Text tone="secondary">A template holds at most {LIMITS.templateFields} fields.</Text>
-        ) : (
-          <Button title="Add field" icon="add" variant="outline" onPress={builder.addField} />
-        )}
+        <FieldBuilder builder={builder} />
       </Section>
 
       <Section title="Item rules" description="Every item has a date, an amount and a description.">

@@ -3,9 +3,9 @@ import { LIMITS } from '../../../core/common/limits';
 import { fieldName } from '../../utils/claimsForm';
 import { describeRules } from '../../utils/claimsText';
 import { Button, Card, Section, Stack, Text } from '../common';
+import CustomField from '../CustomFields/CustomField';
 import ItemEditor from './ItemEditor';
 import ItemRow from './ItemRow';
-import TemplateField from './TemplateField';
 
 // A long claim shows its newest items and folds the rest away. Those get no thumbnail, which holds a whole photo.
 const NEWEST_SHOWN = 20;
@@ -23,7 +23,7 @@ export default function ClaimEditor({ editor, receiptProps }) {
       {template.fields.length > 0 && (
         <Card gap="lg">
           {template.fields.map((definition) => (
-            <TemplateField
+            <CustomField
               key={definition.key}
               definition={definition}
               {...editor.field(fieldName(definition))}

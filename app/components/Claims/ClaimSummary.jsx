@@ -1,14 +1,9 @@
-import { isBlank, valueOf } from '../../../core/claims/rules/fields';
 import { SPACING } from '../../constants';
 import useCompanyTime from '../../hooks/useCompanyTime';
 import { shownStatusOf } from '../../utils/claimsText';
+import { showValue } from '../../utils/customFields';
 import { formatDate, formatInstant, formatMoney } from '../../utils/format';
 import { Card, DetailRow, Row, Stack, StatusPill, Text } from '../common';
-
-const shownValue = ({ type }, value) => {
-  if (isBlank(value)) return null;
-  return type === 'date' ? formatDate(value) : String(value);
-};
 
 /** The total, and what was entered under the labels of the claim's own version. */
 export default function ClaimSummary({ claim }) {
@@ -31,11 +26,7 @@ export default function ClaimSummary({ claim }) {
       </Stack>
       {!!paidOn && <DetailRow label="Paid on" value={formatDate(paidOn)} tone="success" strong />}
       {template.fields.map((field) => (
-        <DetailRow
-          key={field.key}
-          label={field.label}
-          value={shownValue(field, valueOf(claim.values, field.key))}
-        />
+        <DetailRow key={field.key} label={field.label} value={showValue(field, claim.values)} />
       ))}
     </Card>
   );

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { checkItem, checkValues, NO_ITEMS } from '../../../core/claims/rules/checks';
+import { checkItem, NO_ITEMS } from '../../../core/claims/rules/checks';
+import { checkValues } from '../../../core/common/customFields';
 import { fromMinor, sumMinor } from '../../../core/common/money';
 import { fieldName, itemFieldName, toClaimValues, toItemBody } from '../../utils/claimsForm';
 
@@ -16,7 +17,7 @@ function createChecks(template, terms) {
       fromMinor(sumMinor(Object.values(items).map((item) => check(item).minor)), terms.currency),
     problemsByField: ({ fields, items }) =>
       Object.fromEntries([
-        ...checkValues(toClaimValues(fields, template), template).map(([key, message]) => [
+        ...checkValues(toClaimValues(fields, template), template.fields).map(([key, message]) => [
           fieldName({ key }),
           message,
         ]),

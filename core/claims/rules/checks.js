@@ -1,8 +1,8 @@
 // A claim against its template's version. The form and the server both ask here.
+import { checkValues } from '../../common/customFields.js';
 import { isDate } from '../../common/dates.js';
-import { REQUIRED, UNKNOWN_KEYS_NAMED } from '../../common/fields.js';
+import { REQUIRED } from '../../common/fields.js';
 import { toMinor } from '../../common/money.js';
-import { findValueProblem, isBlank, valueOf } from './fields.js';
 import { priceItem } from './pricing.js';
 
 export const NO_ITEMS = 'Add at least one item.';
@@ -15,22 +15,6 @@ export const isOverLimit = (minor, { maxPerItem }, currency) =>
   Boolean(maxPerItem) && minor > toMinor(maxPerItem, currency);
 
 const found = (problems) => problems.filter(([, message]) => message);
-
-/** Answers `[key, message]` for each value at fault. A draft may lack any. */
-export function checkValues(values, { fields }, { isDraft = false } = {}) {
-  const known = new Set(fields.map(({ key }) => key));
-  const unknown = Object.keys(values).filter((key) => !known.has(key));
-  return found([
-    ...fields.map((field) => {
-      const value = valueOf(values, field.key);
-      return [
-        field.key,
-        isBlank(value) ? !isDraft && field.required && REQUIRED : findValueProblem(field, value),
-      ];
-    }),
-    ...unknown.slice(0, UNKNOWN_KEYS_NAMED).map((key) => [key, 'This template has no such field.']),
-  ]);
-}
 
 /** Answers what the item comes to, as `minor`, and `problems` as `[part, message]`. A draft need only be readable. */
 export function checkItem(item, template, { currency, today, isDraft = false }) {
@@ -55,7 +39,7 @@ const under = (path, problems) => problems.map(([part, message]) => [`${path}.${
 /** Answers `{path: message}`, or null. `terms` is `{currency, today}` to submit, or `{currency, isDraft}`. */
 export function findClaimProblems({ values = {}, items = [] }, template, terms) {
   const problems = [
-    ...under('values', checkValues(values, template, terms)),
+    ...under('values', checkValues(values, template.fields, terms)),
     ...items.flatMap((item, index) => under(`items.${index}`, checkItem(item, template, terms).problems)),
     ...(!terms.isDraft && items.length === 0 ? [['items', NO_ITEMS]] : []),
   ];

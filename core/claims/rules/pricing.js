@@ -5,7 +5,7 @@ import {
   multiplyToMinor,
   toMinor,
 } from '../../common/money.js';
-import { isBlank } from './fields.js';
+import { isBlank } from '../../common/customFields.js';
 
 export const UNIT_RATE_PLACES = 6;
 const QUANTITY_PLACES = 3;

@@ -1,5 +1,5 @@
 import { fromMinor } from '../../common/money.js';
-import { findValueProblem, isBlank, valueOf } from './fields.js';
+import { findValueProblem, isBlank, valueOf } from '../../common/customFields.js';
 import { priceItem } from './pricing.js';
 
 const NO_PRICE = { amount: null, quantity: null, originalAmount: null, originalCurrency: null, rate: null };

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { LIMITS } from '../../../core/common/limits';
 import { DateField, SelectField, TextField } from '../common';
-import FigureField from './FigureField';
+import FigureField from '../Claims/FigureField';
 
-/** One of a template's own fields. */
-function TemplateField({ definition: { label, type, required, help, options }, ...binding }) {
+/** The input for a field that an admin defined. */
+function CustomField({ definition: { label, type, required, help, options }, ...binding }) {
   const props = { ...binding, label, required, hint: help };
   if (type === 'number') return <FigureField {...props} signed />;
   if (type === 'date') return <DateField {...props} />;
@@ -12,4 +12,4 @@ function TemplateField({ definition: { label, type, required, help, options }, .
   return <SelectField {...props} options={options.map((option) => ({ value: option, label: option }))} />;
 }
 
-export default memo(TemplateField);
+export default memo(CustomField);

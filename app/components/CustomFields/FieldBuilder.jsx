@@ -1,7 +1,10 @@
+import { LIMITS } from '../../../core/common/limits';
 import { SPACING } from '../../constants';
-import { FIELD_KINDS } from '../../utils/claimsTemplates';
+import { FIELD_KINDS } from '../../utils/customFields';
+import { dotted } from '../../utils/format';
 import {
   Button,
+  Card,
   Grid,
   ListRow,
   MoveButtons,
@@ -17,8 +20,8 @@ const TYPES = Object.entries(FIELD_KINDS).map(([value, { label }]) => ({ value, 
 
 const FLUSH_WITH_EDITOR = { paddingHorizontal: 0, paddingVertical: 0 };
 
-/** One field in the builder: a row that opens into its settings. */
-export default function BuilderField({ builder, index }) {
+/** A row that opens into the field's settings. */
+function FieldRow({ builder, index, flags }) {
   const { form, openKey, setOpenKey, moveField } = builder;
   const { fields } = form.values;
   const { key, label, type, required } = fields[index];
@@ -31,7 +34,11 @@ export default function BuilderField({ builder, index }) {
     <Stack gap="none">
       <ListRow
         title={name}
-        subtitle={`${FIELD_KINDS[type].label} · ${required ? 'Required' : 'Optional'}`}
+        subtitle={dotted([
+          FIELD_KINDS[type].label,
+          required ? 'Required' : 'Optional',
+          ...flags.map((flag) => fields[index][flag.name] && flag.label),
+        ])}
         icon={FIELD_KINDS[type].icon}
         tone={isOpen ? 'accent' : undefined}
         aria-expanded={isOpen}
@@ -55,6 +62,15 @@ export default function BuilderField({ builder, index }) {
           )}
           <TextField label="Help text" hint="Shown under the field." {...part('help')} />
           <SwitchField label="Required" style={FLUSH_WITH_EDITOR} {...part('required')} />
+          {flags.map((flag) => (
+            <SwitchField
+              key={flag.name}
+              label={flag.label}
+              hint={flag.hint}
+              style={FLUSH_WITH_EDITOR}
+              {...part(flag.name)}
+            />
+          ))}
           <Row justify="space-between">
             <Button
               title="Remove field"
@@ -69,5 +85,26 @@ export default function BuilderField({ builder, index }) {
         </Stack>
       )}
     </Stack>
+  );
+}
+
+/** Edits a list of fields. `builder` is from useFieldBuilder, and `flags` adds switches: `[{name, label, hint}]`. */
+export default function FieldBuilder({ builder, flags = [] }) {
+  const { fields } = builder.form.values;
+  return (
+    <>
+      {fields.length > 0 && (
+        <Card divided>
+          {fields.map(({ key }, index) => (
+            <FieldRow key={key} {...{ builder, index, flags }} />
+          ))}
+        </Card>
+      )}
+      {fields.length >= LIMITS.templateFields ? (
+        <Text tone="secondary">A form holds at most {LIMITS.templateFields} fields.</Text>
+      ) : (
+        <Button title="Add field" icon="add" variant="outline" onPress={builder.addField} />
+      )}
+    </>
   );
 }
