@@ -5,6 +5,7 @@ import * as attendance from './attendance/operations.js';
 import * as audit from './audit/operations.js';
 import * as claims from './claims/operations.js';
 import { groupBy } from './common/lists.js';
+import { isPermission } from './common/permissions.js';
 import * as company from './company/operations.js';
 import * as errorReports from './errorReports/operations.js';
 import * as files from './files/operations.js';
@@ -14,7 +15,6 @@ import * as leavers from './leavers/operations.js';
 import * as pay from './pay/operations.js';
 import * as people from './people/operations.js';
 import * as profile from './profile/operations.js';
-import { ACCESS } from './runtime/access.js';
 import * as staffImport from './staffImport/operations.js';
 
 const FEATURES = {
@@ -49,6 +49,6 @@ export const operations = [
 ];
 
 for (const { method, path, access, action } of operations) {
-  if (!Object.hasOwn(ACCESS, access)) throw new Error(`${method} ${path} does not say who may call it.`);
+  if (!isPermission(access)) throw new Error(`${method} ${path} does not say who may call it.`);
   if (method !== 'GET' && !action) throw new Error(`${method} ${path} names no action for the audit log.`);
 }

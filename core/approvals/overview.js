@@ -1,4 +1,5 @@
 import { DAY_MS, toInstant } from '../common/dates.js';
+import { can } from '../common/permissions.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { queueOf } from './queue.js';
 import { MOST_COUNTED } from './rules/counts.js';
@@ -51,9 +52,9 @@ const toItem = ({ itemType, itemId, status, summary, createdAt, closedAt }) => (
 });
 
 export async function homeSection(ctx) {
-  const { id, role } = ctx.caller;
+  const { id } = ctx.caller;
   const [queue, own] = await Promise.all([
-    role === 'employee' ? null : countQueue(ctx, { approverId: id, today: ctx.today }),
+    can(ctx.caller, 'approver') ? countQueue(ctx, { approverId: id, today: ctx.today }) : null,
     selectOwn(ctx, { requesterId: id, since: toInstant(ctx.now - RECENT_MS) }),
   ]);
   return {

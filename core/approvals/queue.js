@@ -1,5 +1,6 @@
 // What waits: for the caller, and for anyone in the company.
 import { notFound } from '../common/errors.js';
+import { can } from '../common/permissions.js';
 import { pagedList } from '../database/paging.js';
 import { openDirectory } from './directory.js';
 import { holdsToday, stepIdOf } from './rules/steps.js';
@@ -95,7 +96,7 @@ export async function readStep(ctx, stepId) {
     requesterId,
     requesterName: await openDirectory(ctx).nameOf(requesterId),
     canDecide: holdsToday(step, ctx.caller.id, ctx.today),
-    canReassign: ctx.isAdmin && step.holders.length > 0,
+    canReassign: can(ctx.caller, 'admin') && step.holders.length > 0,
     item: await ctx.services.approvalKinds[itemType].describe(ctx, approval),
     trail: await trailOf(ctx, approvals),
   };

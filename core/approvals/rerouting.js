@@ -1,7 +1,7 @@
 // Open steps move when the staff changes, when a deputy is named, and when an admin says so.
 import { conflict, invalid } from '../common/errors.js';
+import { can } from '../common/permissions.js';
 import { prepared } from '../database/prepared.js';
-import { isWorking } from '../people/rules.js';
 import { advance, nameOfHolder } from './advance.js';
 import { attempt } from './attempt.js';
 import { auditOn } from './decisions.js';
@@ -56,9 +56,7 @@ async function rerouteFound(ctx, directory, searches) {
 export const rerouteQueueOf = (ctx, approverId) =>
   rerouteFound(ctx, openDirectory(ctx), [[heldBy, approverId]]);
 
-const RANKS = { employee: 0, approver: 1, admin: 2 };
-
-const rankOf = (employee) => (isWorking(employee) ? RANKS[employee.role] : RANKS.employee);
+const rankOf = (employee) => ['approver', 'admin'].filter((permission) => can(employee, permission)).length;
 
 /** Moves open steps after changes to staff, given as `[{before, after}]`; `before` is null for a new hire. */
 export async function rerouteOpenSteps(ctx, staffChanges) {
@@ -69,9 +67,7 @@ export async function rerouteOpenSteps(ctx, staffChanges) {
     if (rankOf(after) < rankOf(before)) searches.push([heldBy, after.id]);
     if (rankOf(after) > rankOf(before)) searches.push([askedByReportsOf, after.id]);
   }
-  if (
-    staffChanges.some(({ before, after }) => rankOf(after) === RANKS.admin && rankOf(before) < RANKS.admin)
-  ) {
+  if (staffChanges.some(({ before, after }) => can(after, 'admin') && !can(before, 'admin'))) {
     searches.push(...(await directory.admins()).map(({ id }) => [heldBy, id]));
   }
   await rerouteFound(ctx, directory, searches);

@@ -1,4 +1,5 @@
 import { notFound } from '../common/errors.js';
+import { can } from '../common/permissions.js';
 import { prepared } from '../database/prepared.js';
 import { decoder } from '../database/rows.js';
 import { openDirectory } from './directory.js';
@@ -64,7 +65,7 @@ export const canSee = (ctx, ownerId, approvals) =>
   approvals.some(
     ({ companyId, steps }) =>
       companyId === ctx.company.id &&
-      (ctx.isAdmin || steps.some((step) => hasReached(step, ctx.caller.id, ctx.today))),
+      (can(ctx.caller, 'admin') || steps.some((step) => hasReached(step, ctx.caller.id, ctx.today))),
   );
 
 export const canSeeItem = async (ctx, itemId, ownerId) =>

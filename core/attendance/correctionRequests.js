@@ -1,6 +1,7 @@
 // What a person asks to have corrected: which times, and of which shift.
 import { addDays } from '../common/dates.js';
 import { conflict, forbidden, invalid } from '../common/errors.js';
+import { can } from '../common/permissions.js';
 import { momentAt } from '../runtime/zone.js';
 import { findRow } from '../database/rows.js';
 import { findEmployee } from '../people/records.js';
@@ -62,7 +63,7 @@ async function requireNoneWaiting(ctx, employeeId, { shiftId, shiftDay }) {
 export async function requestCorrection(ctx, body) {
   const { employeeId = ctx.caller.id, reason } = body;
   const isOwn = employeeId === ctx.caller.id;
-  if (!isOwn && !ctx.isAdmin) throw forbidden("Only an admin can correct someone else's time.");
+  if (!isOwn && !can(ctx.caller, 'admin')) throw forbidden("Only an admin can correct someone else's time.");
   if (!isOwn && !(await findEmployee(ctx, employeeId)))
     throw invalid({ employeeId: 'There is no such employee.' });
 

@@ -2,10 +2,11 @@ import { datesWithin, daysBetween } from '../common/dates.js';
 import { invalid } from '../common/errors.js';
 import { everyPage } from '../database/paging.js';
 import { PERSON_HEADER, personCells } from '../people/rules.js';
+import { listVisibleEmployees } from '../people/visibility.js';
 import { csvDownload } from '../runtime/download.js';
 import { pairUp, readShiftsOfMany, withLatenessExcused } from './records.js';
 import { totalOf } from './rules/pairs.js';
-import { isOnStaff, listTeam } from './team.js';
+import { isOnStaff } from './team.js';
 
 const LONGEST_PERIOD_DAYS = 366;
 // A page of people is sized to this, so that a long period holds up other requests no more than a short one.
@@ -52,7 +53,7 @@ export const EXPORT_LAYOUTS = Object.keys(LAYOUTS);
 
 async function* rowBatches(ctx, { from, to }, layout) {
   const pageSize = Math.ceil(PERSON_DAYS_PER_PAGE / (daysBetween(from, to) + 5));
-  for await (const people of everyPage(ctx, listTeam, {}, pageSize)) {
+  for await (const people of everyPage(ctx, listVisibleEmployees, {}, pageSize)) {
     const ids = people.map(({ id }) => id);
     const shiftsById = await readShiftsOfMany(ctx, ids, from, to);
     const rows = [];

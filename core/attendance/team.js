@@ -1,42 +1,12 @@
 // What managers see of those who report to them, and admins of everyone. Each list is paged by person.
 import { addDays, startOfWeek } from '../common/dates.js';
-import { pagedList } from '../database/paging.js';
 import { listApprovedLeaveOn, listHolidays } from '../leave/presence.js';
-import { toEmployee } from '../people/records.js';
 import { isWorking } from '../people/rules.js';
-import { searchableList } from '../people/search.js';
+import { listVisibleEmployees } from '../people/visibility.js';
 import { describeClock, describeEvent } from './descriptions.js';
 import { excuseLateness, pairUp, readShiftsOfMany, withLatenessExcused } from './records.js';
 import { eventsOf } from './rules/shifts.js';
 import { describeDay } from './timesheet.js';
-
-const COLUMNS = [
-  'id',
-  'fullName',
-  'email',
-  'employeeNumber',
-  'workdays',
-  'siteIds',
-  'joinDate',
-  'endDate',
-  'active',
-  'documentsOnly',
-];
-
-const listCompany = searchableList((query) => query.select(COLUMNS), toEmployee);
-
-const listReports = pagedList(
-  (db, p) => db.selectFrom('employees').select(COLUMNS).where('approverId', '=', p.approverId),
-  {
-    toItem: toEmployee,
-  },
-);
-
-/** Leavers too, since their hours are still owed. */
-export const listTeam = (ctx, { limit, cursor }) =>
-  ctx.isAdmin
-    ? listCompany(ctx, { limit, cursor })
-    : listReports(ctx, { limit, cursor, approverId: ctx.caller.id });
 
 export const isOnStaff = (person, from, to) =>
   isWorking(person) && (person.joinDate ?? to) <= to && (person.endDate ?? from) >= from;
@@ -52,7 +22,7 @@ function presenceOf(day, openShift) {
 }
 
 export async function listPresence(ctx, { date = ctx.today, ...query }) {
-  const { items: people, nextCursor } = await listTeam(ctx, query);
+  const { items: people, nextCursor } = await listVisibleEmployees(ctx, query);
   const shiftsById = await readShiftsOfMany(ctx, idsOf(people), date, date);
   const holidays = await listHolidays(ctx, date, date);
   const away = await listApprovedLeaveOn(ctx, idsOf(people), date);
@@ -74,7 +44,7 @@ export async function listPresence(ctx, { date = ctx.today, ...query }) {
 export async function listFlagged(ctx, { week = ctx.today, ...query }) {
   const from = startOfWeek(week);
   const to = addDays(from, 6);
-  const { items: people, nextCursor } = await listTeam(ctx, query);
+  const { items: people, nextCursor } = await listVisibleEmployees(ctx, query);
   const shiftsById = await readShiftsOfMany(ctx, idsOf(people), from, to, { inFull: true });
 
   const items = [];

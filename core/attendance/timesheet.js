@@ -1,7 +1,5 @@
 import { addDays, eachDate, startOfWeek } from '../common/dates.js';
-import { notFound } from '../common/errors.js';
-import { requireEmployee } from '../people/records.js';
-import { isManagerOf } from '../people/rules.js';
+import { requireVisibleEmployee } from '../people/visibility.js';
 import { describePair } from './descriptions.js';
 import { excuseLateness, pairUp, readDaysOff, readShifts } from './records.js';
 import { isWorkday, totalOf } from './rules/pairs.js';
@@ -19,16 +17,6 @@ export function describeDay(ctx, employee, date, pairs, { leave, holidays }) {
     leave: away ? { am: Boolean(away.am), pm: Boolean(away.pm) } : null,
     holiday: holidays.find((holiday) => holiday.date === date)?.name ?? null,
   };
-}
-
-/** A person's hours are seen by themselves, their manager and admins. */
-async function requireVisibleEmployee(ctx, employeeId) {
-  const { caller } = ctx;
-  if (employeeId === caller.id) return caller;
-  const employee = await requireEmployee(ctx, employeeId);
-
-  if (!ctx.isAdmin && !isManagerOf(caller, employee)) throw notFound('employee');
-  return employee;
 }
 
 export async function readTimesheet(ctx, { week = ctx.today, employeeId = ctx.caller.id }) {

@@ -3,7 +3,7 @@ import { notFound } from '../common/errors.js';
 import { preparedOne } from '../database/prepared.js';
 import { requireRow } from '../database/rows.js';
 import { findEmployee } from '../people/records.js';
-import { isManagerOf } from '../people/rules.js';
+import { maySee } from '../people/visibility.js';
 import { Download } from '../runtime/download.js';
 import { signLink } from '../runtime/signedLinks.js';
 import { selectUses } from './uses.js';
@@ -14,8 +14,7 @@ const findUnsealed = preparedOne((db, p) =>
 
 const SEES_USE = {
   attachment: (ctx, { itemId, ownerId }) => canSeeItem(ctx, itemId, ownerId),
-  selfie: async (ctx, { ownerId }) =>
-    ctx.isAdmin || isManagerOf(ctx.caller, await findEmployee(ctx, ownerId)),
+  selfie: async (ctx, { ownerId }) => maySee(ctx.caller, await findEmployee(ctx, ownerId)),
   private: () => false,
 };
 

@@ -1,4 +1,5 @@
 import { FLOW_MODULES } from '../approvals/rules/flows.js';
+import { can } from '../common/permissions.js';
 import { preparedOne } from '../database/prepared.js';
 
 const MODULES = Object.keys(FLOW_MODULES);
@@ -17,7 +18,7 @@ const selectProgress = preparedOne((db, p) => {
 
 /** For an admin, which steps of setting up the company are done. */
 export async function setupSection(ctx) {
-  if (!ctx.isAdmin) return {};
+  if (!can(ctx.caller, 'admin')) return {};
   const progress = await selectProgress(ctx, { companyId: ctx.company.id, callerId: ctx.caller.id });
   return { setup: Object.fromEntries(Object.entries(progress).map(([step, done]) => [step, Boolean(done)])) };
 }

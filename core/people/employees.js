@@ -1,3 +1,4 @@
+import { can } from '../common/permissions.js';
 import { listSites } from '../company/sites.js';
 import { conflict, forbidden, invalid } from '../common/errors.js';
 import { EMPLOYEE_CHANGING } from './events.js';
@@ -14,7 +15,6 @@ import {
   EMAIL_TAKEN,
   findEmployeeProblems,
   isWorking,
-  isWorkingAdmin,
   LAST_ADMIN,
   OWN_PARTICULARS,
   toStoredFields,
@@ -48,7 +48,7 @@ async function checkChange(ctx, before, after, approverId) {
     sites: isSet('siteIds') && after.siteIds.length > 0 ? await listSites(ctx) : [],
   });
   if (Object.keys(problems).length > 0) throw invalid(problems);
-  return isWorking(approver) && approver.role === 'employee'
+  return isWorking(approver) && !can(approver, 'approver')
     ? [{ before: approver, after: { ...approver, role: 'approver' } }]
     : [];
 }
@@ -65,7 +65,7 @@ export async function createEmployee(ctx, fields) {
 export async function updateEmployee(ctx, before, fields) {
   const after = { ...before, ...withImpliedChanges(before, fields, ctx.today) };
   const promotion = await checkChange(ctx, before, after, fields.approverId);
-  if (isWorkingAdmin(before) && !isWorkingAdmin(after) && (await listAdminIds(ctx)).length === 1) {
+  if (can(before, 'admin') && !can(after, 'admin') && (await listAdminIds(ctx)).length === 1) {
     throw conflict(LAST_ADMIN, 'last_admin');
   }
   await ctx.emit(EMPLOYEE_CHANGING, { before, after });

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { notFound } from '../common/errors.js';
+import { can } from '../common/permissions.js';
 import { preparedOne } from '../database/prepared.js';
 import { toEmployee, working } from './records.js';
 import { searchableList } from './search.js';
@@ -52,5 +53,5 @@ const listApprovers = briefList((query) => working(query).where('role', '<>', 'e
 
 export function listPeople(ctx, query) {
   if (query.approversOnly) return listApprovers(ctx, query);
-  return (query.includeLeavers && ctx.isAdmin ? listWithLeavers : listColleagues)(ctx, query);
+  return (query.includeLeavers && can(ctx.caller, 'admin') ? listWithLeavers : listColleagues)(ctx, query);
 }

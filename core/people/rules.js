@@ -1,3 +1,5 @@
+import { isWorking } from '../common/permissions.js';
+
 /** Only the last four characters of a national ID are ever stored. */
 const maskNationalId = (nationalId) =>
   nationalId ? `••••${[...nationalId.replace(/[\s-]/g, '')].slice(-4).join('')}` : null;
@@ -12,14 +14,7 @@ export function toStoredFields({ nationalId, email, siteIds, ...rest }) {
   };
 }
 
-/** On the staff today: neither deactivated nor left with documents-only access. */
-export const isWorking = (employee) => Boolean(employee?.active && !employee.documentsOnly);
-
-export const isWorkingAdmin = (employee) => isWorking(employee) && employee.role === 'admin';
-
-/** An approver sees the hours and selfies of those who report to them. */
-export const isManagerOf = (person, employee) =>
-  person.role === 'approver' && employee.approverId === person.id;
+export { isWorking };
 
 export const workdaysOf = (employee, company) => employee.workdays ?? company.workdays;
 
