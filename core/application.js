@@ -4,7 +4,7 @@ import { record } from './common/fields.js';
 import { isStorable, requireExactQuery, validate, validateQuery } from './common/validation.js';
 import { createSetups, reviseSetup } from './database/setup.js';
 import { applyMigrations } from './migrations/index.js';
-import { approvalKinds, listeners, operations } from './operations.js';
+import { approvalKinds, listeners, operations, wording } from './operations.js';
 import { requireAccess } from './runtime/access.js';
 import { Context } from './runtime/context.js';
 import { findEarlierAnswer, rememberAnswer, repeatKeyOf } from './runtime/idempotency.js';
@@ -48,7 +48,7 @@ function readInput(operation, { params = {}, query = {}, body, upload }) {
 export async function createApplication(host) {
   const { database } = host;
   const crypto = host.createCrypto(await prepareDatabase(host));
-  const services = { ...host, approvalKinds, listeners, crypto, setupAt: createSetups() };
+  const services = { ...host, approvalKinds, listeners, wording, crypto, setupAt: createSetups() };
   const reading = (identity) => new Context(services, database.reader, identity);
 
   /** `open(connection)` runs as soon as the lock is held, and answers `[identity, found]`. */

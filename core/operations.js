@@ -6,6 +6,7 @@ import * as audit from './audit/operations.js';
 import * as claims from './claims/operations.js';
 import { groupBy } from './common/lists.js';
 import { isPermission } from './common/permissions.js';
+import { joinWording } from './common/wording.js';
 import * as company from './company/operations.js';
 import * as errorReports from './errorReports/operations.js';
 import * as files from './files/operations.js';
@@ -41,6 +42,11 @@ export const approvalKinds = Object.assign({}, ...exported('approvalKinds'));
 /** By event, in the order of the features. */
 export const listeners = groupBy(exported('listeners').flatMap(Object.entries), ([event]) => event);
 
+export const wording = {
+  auditActions: joinWording('auditActions', exported('auditActions')),
+  trailNotes: joinWording('trailNotes', exported('trailNotes')),
+};
+
 export const operations = [
   homeOperation(exported('homeSection')),
   ...Object.entries(FEATURES).flatMap(([feature, module]) =>
@@ -51,4 +57,5 @@ export const operations = [
 for (const { method, path, access, action } of operations) {
   if (!isPermission(access)) throw new Error(`${method} ${path} does not say who may call it.`);
   if (method !== 'GET' && !action) throw new Error(`${method} ${path} names no action for the audit log.`);
+  if (action) wording.auditActions.requireCode(action);
 }

@@ -51,7 +51,7 @@ export async function inviteMany(ctx, { replaceOpenCodes = false, serverUrl = ''
       const code = await issueCode(ctx, id);
       const link = serverUrl.replace(/\/$/, '') + invitePath({ companyCode, email, code });
       rows.unshift([employeeNumber, fullName, email, companyCode, code, link]);
-      ctx.audit({ action: 'Issued a one-time code', subjectId: id, recordId: id });
+      ctx.audit({ action: 'code_issued', subjectId: id, recordId: id });
     }
     batches.unshift(rows);
   }

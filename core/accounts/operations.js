@@ -34,7 +34,7 @@ export const operations = [
     ...withPassword,
     path: '/setup',
     summary: 'Create the first company, with the token of the link that an empty server prints',
-    action: 'Set up the server',
+    action: 'server_set_up',
     access: 'anyone',
     status: 201,
     body: setupSchema,
@@ -45,7 +45,7 @@ export const operations = [
     ...withPassword,
     path: '/auth/sign-in',
     summary: 'Sign in',
-    action: 'Signed in',
+    action: 'signed_in',
     access: 'anyone',
     body: signInSchema,
     prepare: prepareSignIn,
@@ -56,7 +56,7 @@ export const operations = [
     ...withPassword,
     path: '/auth/activate',
     summary: 'Set a first or a forgotten password with a one-time code',
-    action: 'Activated the account',
+    action: 'account_activated',
     access: 'anyone',
     body: activateSchema,
     prepare: prepareActivation,
@@ -67,7 +67,7 @@ export const operations = [
     ...withPassword,
     path: '/auth/change-password',
     summary: 'Change the password, which ends all other sign-ins',
-    action: 'Changed the password',
+    action: 'password_changed',
     access: 'signedIn',
     body: changePasswordSchema,
     prepare: preparePasswordChange,
@@ -78,7 +78,7 @@ export const operations = [
     method: 'POST',
     path: '/auth/sign-out',
     summary: 'End this token',
-    action: 'Signed out',
+    action: 'signed_out',
     access: 'signedIn',
     lock: lockCaller,
     async run(ctx) {
@@ -95,3 +95,12 @@ export const operations = [
   },
   ...inviteOperations,
 ];
+
+export const auditActions = {
+  server_set_up: 'Set up the server',
+  signed_in: 'Signed in',
+  signed_out: 'Signed out',
+  account_activated: 'Activated the account',
+  password_changed: 'Changed the password',
+  password_reset: 'Reset the password with a code',
+};

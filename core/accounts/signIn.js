@@ -57,7 +57,7 @@ export async function activate(ctx, { body, prepared }) {
   await setPassword(ctx, employee.id, prepared.passwordHash);
   await clearFailures(ctx, key);
   await noteCodeUse(ctx, credentials);
-  if (credentials.passwordHash) ctx.audit({ action: 'Reset the password with a code' });
+  if (credentials.passwordHash) ctx.audit({ action: 'password_reset' });
   return startSession(ctx, company, employee);
 }
 

@@ -23,7 +23,7 @@ async function findCandidates(directory, step, requester) {
     ('managerId' in requester ? requester : await directory.person(requester.id)).managerId;
   const person = await directory.person(step.chosenId ?? (await managerId()));
   const obstacle = findObstacle(person, requester.id);
-  if (obstacle) return toAdmins([`${obstacle}, so this goes to the admins.`]);
+  if (obstacle) return toAdmins([obstacle]);
   return { approverId: person.id, candidates: [person], notes: [] };
 }
 
@@ -34,30 +34,32 @@ export async function routeStep(directory, step, requester, earlierApproverIds) 
   return { ...choice, approverId, notes: [...notes, ...choice.notes] };
 }
 
-export const nameOfHolder = async (directory, approverId) =>
-  (await directory.nameOf(approverId)) ?? 'the admins';
+const isSameNote = (stored, note) => Object.keys(note).every((key) => stored[key] === note[key]);
 
 /** What the trail should gain when a step that was already waiting is routed again. */
 async function describeRerouting(directory, step, route) {
   if (step.approverId !== route.approverId) {
-    const from = await nameOfHolder(directory, step.approverId);
-    return [`Moved from ${from} to ${await nameOfHolder(directory, route.approverId)}.`, ...route.notes];
+    const fromName = await directory.nameOf(step.approverId);
+    return [
+      { code: 'step_moved', fromName, toName: await directory.nameOf(route.approverId) },
+      ...route.notes,
+    ];
   }
-  const texts = [];
+  const notes = [];
   for (const { id } of step.holders) {
     if (!route.holders.some((holder) => holder.id === id)) {
-      texts.push(`This is no longer with ${await directory.nameOf(id)}.`);
+      notes.push({ code: 'holder_removed', name: await directory.nameOf(id) });
     }
   }
   const hasNewHolder = route.holders.some(({ id }) => !step.holders.some((holder) => holder.id === id));
-  const isNews = (text) => hasNewHolder || !step.notes.some((note) => note.text === text);
-  return [...texts, ...route.notes.filter(isNews)];
+  const isNews = (note) => hasNewHolder || !step.notes.some((stored) => isSameNote(stored, note));
+  return [...notes, ...route.notes.filter(isNews)];
 }
 
 const holdBack = ({ passesAs, approverId }, refusal) => ({
   approverId,
   holders: [{ id: passesAs.id }],
-  notes: [`Back with ${passesAs.fullName}, since it could not be approved. ${refusal.message}`],
+  notes: [{ code: 'step_held_back', name: passesAs.fullName, refusal: refusal.message }],
 });
 
 /**
@@ -81,9 +83,9 @@ export async function advance(
 
   const usual = await routeStep(directory, step, requester, approverIdsOf(approval.steps));
   const route = usual.passesAs && isLast && refusal ? holdBack(usual, refusal) : usual;
-  const texts = step.reachedAt ? await describeRerouting(directory, step, route) : route.notes;
+  const notes = step.reachedAt ? await describeRerouting(directory, step, route) : route.notes;
   const routed = {
-    ...handOver(withNotes(step, ctx.instant, texts), route.holders, ctx.today),
+    ...handOver(withNotes(step, ctx.instant, notes), route.holders, ctx.today),
     approverId: route.approverId,
     reachedAt: step.reachedAt ?? ctx.instant,
   };

@@ -13,13 +13,13 @@ const WHY_NOT_OPEN = {
   pending: 'This step is now with someone else.',
 };
 
-export const auditOn = (ctx, { itemType, itemId, requesterId }, verb, changes) =>
+export const auditOn = (ctx, { itemType, itemId, requesterId }, action, details) =>
   ctx.audit({
     kind: 'approvals',
-    action: `${verb} a ${itemType.replaceAll('_', ' ')} request`,
+    action,
     subjectId: requesterId,
     recordId: itemId,
-    changes,
+    details: { itemType, ...details },
   });
 
 /** A decision holds its requester, unless the kind says that finishing touches others too. */
@@ -42,9 +42,9 @@ export async function decide(ctx, { approval, step, stepIndex }, { decision, rem
     decision === 'approved'
       ? await advance(ctx, openDirectory(ctx), decided)
       : close(decided, 'rejected', ctx.instant);
-  auditOn(ctx, approval, decision === 'approved' ? 'Approved' : 'Rejected');
+  auditOn(ctx, approval, 'step_decided', { decision });
   await saveApproval(ctx, approval, after);
-  return { ...showStep(after, stepIndex), approverName: caller.fullName, status: after.status };
+  return { ...showStep(ctx, after, stepIndex), approverName: caller.fullName, status: after.status };
 }
 
 /** Each step stands or falls alone. A result has the decided `step`, or the `error` that it would have given. */

@@ -2,14 +2,12 @@ import { invalid, notFound } from '../common/errors.js';
 import { onlyPage } from '../common/lists.js';
 import { prepared } from '../database/prepared.js';
 import { fromSetup } from '../database/setup.js';
-import { describeChanges } from '../runtime/context.js';
 import { routeStep } from './advance.js';
 import { openDirectory, requireApprover } from './directory.js';
 import { canApprove } from './rules/routing.js';
 import { FLOW_MODULES, flowInForce } from './rules/flows.js';
 import { newStep } from './rules/steps.js';
-
-const RULE_NAMES = { direct_manager: 'Direct manager', admin: 'Any admin' };
+import { describeNote } from './trail.js';
 
 const toFlow = (row) => ({ ...row, section: row.section || null, steps: JSON.parse(row.steps) });
 
@@ -61,15 +59,14 @@ function requireScope(module, section) {
 
 async function changeFlow(ctx, module, section, statement) {
   const directory = openDirectory(ctx);
-  const inWords = async () => ({
-    [`${section ?? module}Flow`]: (await withNames(directory, await stepsFor(ctx, module, section)))
-      .map((step) => step.approverName ?? RULE_NAMES[step.approverRule])
-      .join(' → '),
-  });
-  const before = await inWords();
+  const stepsNow = async () =>
+    (await withNames(directory, await stepsFor(ctx, module, section))).map(
+      ({ approverRule, approverName }) => ({ approverRule, approverName }),
+    );
+  const from = await stepsNow();
   const row = await statement.returningAll().executeTakeFirst();
   if (!row) throw notFound('flow');
-  ctx.audit({ changes: describeChanges(before, await inWords()) });
+  ctx.audit({ details: { scope: section ?? module, from, to: await stepsNow() } });
   const flow = toFlow(row);
   return { ...flow, steps: await withNames(directory, flow.steps) };
 }
@@ -120,7 +117,13 @@ export async function previewRoute(ctx, module, { section, steps }, employeeId =
     // Which of several admins will decide is not known, so only a certain approver is left out later.
     if (deciders.length === 1) earlierApproverIds.push(deciders[0].id);
     const approvers = (passesAs ? [passesAs] : deciders).map(({ id, fullName }) => ({ id, fullName }));
-    route.push({ stepIndex, approverRule: step.approverRule, approvers, passes: Boolean(passesAs), notes });
+    route.push({
+      stepIndex,
+      approverRule: step.approverRule,
+      approvers,
+      passes: Boolean(passesAs),
+      notes: notes.map((note) => describeNote(ctx, note)),
+    });
   }
   return { employeeId, route };
 }

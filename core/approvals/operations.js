@@ -16,6 +16,7 @@ import {
 } from './schemas.js';
 import { requireStep } from './store.js';
 
+export { auditActions, trailNotes } from './wording.js';
 export { homeSection } from './overview.js';
 
 export const listeners = { [STAFF_CHANGED]: rerouteOpenSteps };
@@ -32,7 +33,7 @@ export const operations = [
     method: 'PUT',
     path: '/approval-flows/:module',
     summary: "Set a module's or a section's flow; with dryRun, show its route for one employee",
-    action: 'Changed an approval flow',
+    action: 'flow_changed',
     access: 'admin',
     query: queryOf({ dryRun: flag(), employeeId: id() }),
     body: flowSchema,
@@ -43,7 +44,7 @@ export const operations = [
     method: 'DELETE',
     path: '/approval-flows/:module/:section',
     summary: "Let a section follow its module's flow again",
-    action: "Removed a section's approval flow",
+    action: 'flow_removed',
     access: 'admin',
     run: (ctx, { params }) => removeSectionFlow(ctx, params.module, params.section),
   },
@@ -73,7 +74,7 @@ export const operations = [
     method: 'POST',
     path: '/approvals/:id/decision',
     summary: 'Approve or reject a step',
-    action: 'Decided a step',
+    action: 'step_decided',
     access: 'employee',
     body: decisionSchema,
     lock: (ctx, { params }) => lockForDecision(ctx, params.id),
@@ -84,7 +85,7 @@ export const operations = [
     method: 'POST',
     path: '/approval-decisions',
     summary: 'Decide several steps, with a result for each',
-    action: 'Decided several steps',
+    action: 'step_decided',
     access: 'approver',
     body: severalDecisionsSchema,
     run: (ctx, { body }) => decideSeveral(ctx, body),
@@ -101,7 +102,7 @@ export const operations = [
     method: 'POST',
     path: '/approvals/:id/reassign',
     summary: 'Give an open step to another approver',
-    action: 'Reassigned a step',
+    action: 'step_reassigned',
     access: 'admin',
     body: reassignmentSchema,
     run: (ctx, { params, body }) => reassign(ctx, params.id, body),
@@ -117,7 +118,7 @@ export const operations = [
     method: 'PUT',
     path: '/deputy',
     summary: 'Name a deputy for a range of dates',
-    action: 'Named a deputy',
+    action: 'deputy_named',
     access: 'approver',
     body: deputySchema,
     run: (ctx, { body }) => nameDeputy(ctx, body),
@@ -126,7 +127,7 @@ export const operations = [
     method: 'DELETE',
     path: '/deputy',
     summary: "Remove the caller's deputy",
-    action: 'Removed a deputy',
+    action: 'deputy_removed',
     access: 'approver',
     run: removeDeputy,
   },

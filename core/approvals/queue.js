@@ -89,7 +89,7 @@ export async function readStep(ctx, stepId) {
   const approvals = await approvalsOf(ctx, itemId);
   if (!canSee(ctx, requesterId, approvals)) throw notFound('approval');
   return {
-    ...showStep(approval, stepIndex),
+    ...showStep(ctx, approval, stepIndex),
     stepCount,
     status,
     summary,

@@ -2,7 +2,7 @@
 import { conflict, invalid } from '../common/errors.js';
 import { can } from '../common/permissions.js';
 import { prepared } from '../database/prepared.js';
-import { advance, nameOfHolder } from './advance.js';
+import { advance } from './advance.js';
 import { attempt } from './attempt.js';
 import { auditOn } from './decisions.js';
 import { openDirectory, requireApprover } from './directory.js';
@@ -34,7 +34,7 @@ async function reroute(ctx, directory, approval) {
 
   // Its last step passed. If the item cannot be finished, that must not undo the change that moved it.
   const { refusal } = await attempt(ctx, () => {
-    auditOn(ctx, approval, 'Passed the last step of');
+    auditOn(ctx, approval, 'last_step_passed');
     return saveApproval(ctx, approval, after);
   });
   return refusal && saveApproval(ctx, approval, await advance(ctx, directory, approval, { refusal }));
@@ -85,12 +85,12 @@ export async function reassign(ctx, stepId, { approverId }) {
     throw invalid({ approverId: `${fullName} approved an earlier step. Choose someone else.` });
   }
 
-  const from = await nameOfHolder(directory, step.approverId);
-  const note = `${ctx.caller.fullName} reassigned this from ${from} to ${fullName}.`;
+  const move = { fromName: await directory.nameOf(step.approverId), toName: fullName };
+  const note = { code: 'step_reassigned', byName: ctx.caller.fullName, ...move };
   const released = handOver(withNotes(step, ctx.instant, [note]), [], ctx.today);
   const moved = withCurrentStep(approval, { ...released, chosenId: approverId, approverId });
   const after = await advance(ctx, directory, moved);
   await saveApproval(ctx, approval, after);
-  auditOn(ctx, approval, 'Reassigned', { approver: { from, to: fullName } });
-  return { ...showStep(after, stepIndex), approverName: fullName };
+  auditOn(ctx, approval, 'step_reassigned', move);
+  return { ...showStep(ctx, after, stepIndex), approverName: fullName };
 }

@@ -20,8 +20,10 @@ const selectOpenItems = prepared((db, p) =>
 
 export const approvalsOf = async (ctx, itemId) => (await selectOfItem(ctx, { itemId })).map(toApproval);
 
+export const describeNote = (ctx, note) => ctx.services.wording.trailNotes.describe(note.code, note);
+
 /** A step as the API shows it. `approverId` is null while it is for the admins, or for a manager not yet reached. */
-export function showStep(approval, stepIndex) {
+export function showStep(ctx, approval, stepIndex) {
   const step = approval.steps[stepIndex];
   return {
     id: stepIdOf(approval.id, stepIndex),
@@ -37,7 +39,7 @@ export function showStep(approval, stepIndex) {
     decidedBy: step.decidedBy ?? null,
     decidedAt: step.decidedAt ?? null,
     remark: step.remark ?? null,
-    notes: step.notes,
+    notes: step.notes.map((note) => ({ at: note.at, text: describeNote(ctx, note) })),
   };
 }
 
@@ -46,7 +48,7 @@ export async function trailOf(ctx, approvals) {
   const trail = [];
   for (const approval of approvals) {
     for (const [index, { approverId }] of approval.steps.entries()) {
-      const step = showStep(approval, index);
+      const step = showStep(ctx, approval, index);
       step.approverName = await directory.nameOf(approverId);
       trail.push(step);
     }

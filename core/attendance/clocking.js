@@ -92,7 +92,7 @@ export async function recordEvent(ctx, body) {
   if (fit.problem) throw invalid({ type: SEQUENCE_PROBLEMS[fit.problem] }, fit.problem);
 
   const event = await insertRow(ctx, 'clockEvents', newEvent(ctx, body, fit, await judgePlace(ctx, body)));
-  ctx.audit({ action: `Clocked ${event.type}` });
+  ctx.audit({ action: `clocked_${event.type}` });
   if (event.photoFileId) {
     await holdFiles(ctx, { itemId: `${employeeId}/${event.id}`, ownerId: employeeId, purpose: 'selfie' }, [
       event.photoFileId,

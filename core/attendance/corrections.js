@@ -92,10 +92,10 @@ export async function enterAsAdmin(ctx, request) {
   const correction = await insertCorrection(ctx, request, 'admin', 'approved');
   await supersedeEarlier(ctx, correction);
   await recordAdminAction(ctx, toApprovalItem(ctx, correction), {
-    note: 'Entered by an admin',
+    note: { code: 'time_correction_entered' },
     remark: correction.reason,
   });
-  ctx.audit({ action: 'Entered a time correction' });
+  ctx.audit({ action: 'time_correction_entered' });
   return correction;
 }
 

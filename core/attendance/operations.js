@@ -9,6 +9,8 @@ import { clockEventSchema, correctionSchema } from './schemas.js';
 import { listFlagged, listPresence } from './team.js';
 import { readTimesheet } from './timesheet.js';
 
+export { auditActions, trailNotes } from './wording.js';
+
 export const homeSection = async (ctx) => ({ clock: await readClock(ctx) });
 
 export const approvalKinds = { time_correction: correctionApproval };
@@ -25,7 +27,7 @@ export const operations = [
     method: 'POST',
     path: '/clock-events',
     summary: 'Clock in or out; the same id again answers the stored event',
-    action: 'Clocked',
+    action: 'clocked_in',
     access: 'employee',
     status: 201,
     body: clockEventSchema,
@@ -60,7 +62,7 @@ export const operations = [
     method: 'POST',
     path: '/time-corrections',
     summary: 'Ask for a time correction or, as an admin, enter one for someone else',
-    action: 'Asked for a time correction',
+    action: 'time_correction_requested',
     access: 'employee',
     status: 201,
     body: correctionSchema,
@@ -78,7 +80,7 @@ export const operations = [
     method: 'POST',
     path: '/time-corrections/:id/withdraw',
     summary: 'Withdraw a pending time correction',
-    action: 'Withdrew a time correction',
+    action: 'time_correction_withdrawn',
     access: 'employee',
     lock: lockCaller,
     run: (ctx, { params }) => withdrawCorrection(ctx, params.id),

@@ -7,7 +7,7 @@ const entries = (db) =>
     .selectFrom('auditEntries as log')
     .leftJoin('employees as actor', 'actor.id', 'log.actorId')
     .leftJoin('employees as subject', 'subject.id', 'log.subjectId')
-    .select(['log.id', 'at', 'kind', 'action', 'recordId', 'changes', 'actorId', 'subjectId'])
+    .select(['log.id', 'at', 'kind', 'action', 'recordId', 'changes', 'details', 'actorId', 'subjectId'])
     .select(['actor.fullName as actorName', 'subject.fullName as subjectName']);
 
 const PAGING = { idColumn: 'log.id', toItem: (row) => ({ ...row, changes: JSON.parse(row.changes) }) };
@@ -42,6 +42,13 @@ async function listOfPerson(ctx, { limit = DEFAULT_PAGE_SIZE, ...query }) {
   return { items, nextCursor: hasMore ? items.at(-1).id : null };
 }
 
+/** An action's wording is its text, or `{text, changes}` where the names of the changes are words too. */
+function inWords(ctx, { details, ...entry }) {
+  const words = ctx.services.wording.auditActions.describe(entry.action, JSON.parse(details));
+  const { text, changes = entry.changes } = typeof words === 'string' ? { text: words } : words;
+  return { ...entry, action: text, changes };
+}
+
 /** An approver and sites are stored as ids, and read as names. */
 async function withNames(ctx, entry, sites) {
   if (!entry.changes) return entry;
@@ -59,5 +66,8 @@ export async function listAuditLog(ctx, query) {
   const page = await list(ctx, { ...query, companyId: ctx.company.id });
   const needsSites = page.items.some(({ changes }) => changes?.siteIds);
   const sites = new Map(needsSites ? (await listSites(ctx)).map(({ id, name }) => [id, name]) : []);
-  return { ...page, items: await Promise.all(page.items.map((entry) => withNames(ctx, entry, sites))) };
+  return {
+    ...page,
+    items: await Promise.all(page.items.map((entry) => withNames(ctx, inWords(ctx, entry), sites))),
+  };
 }

@@ -22,6 +22,8 @@ import {
   withPass,
 } from './templates.js';
 
+export { auditActions } from './wording.js';
+
 export const approvalKinds = { claim: claimApproval };
 
 const ownWrite = { access: 'employee', lock: lockCaller };
@@ -39,7 +41,7 @@ const templateOperations = [
     method: 'POST',
     path: '/claims/templates',
     summary: 'Add a claim template',
-    action: 'Added a claim template',
+    action: 'claim_template_added',
     access: 'admin',
     status: 201,
     body: templateSchema,
@@ -56,7 +58,7 @@ const templateOperations = [
     method: 'PUT',
     path: '/claims/templates/:id',
     summary: 'Save a new version of a claim template',
-    action: 'Changed a claim template',
+    action: 'claim_template_changed',
     access: 'admin',
     body: templateChangeSchema,
     run: (ctx, { params, body }) => changeTemplate(ctx, params.id, body),
@@ -87,7 +89,7 @@ export const operations = [
     method: 'POST',
     path: '/claims',
     summary: 'Start a draft claim',
-    action: 'Saved a draft claim',
+    action: 'claim_draft_saved',
     status: 201,
     body: claimSchema,
     run: (ctx, { body }) => saveDraft(ctx, body),
@@ -97,7 +99,7 @@ export const operations = [
     method: 'PUT',
     path: '/claims/drafts/:key',
     summary: "Start or replace the draft with a key of the caller's choosing",
-    action: 'Saved a draft claim',
+    action: 'claim_draft_saved',
     body: claimSchema,
     run: (ctx, { params, body }) => saveDraftByKey(ctx, params.key, body),
   },
@@ -113,7 +115,7 @@ export const operations = [
     method: 'PUT',
     path: '/claims/:id',
     summary: 'Replace a draft claim',
-    action: 'Saved a draft claim',
+    action: 'claim_draft_saved',
     body: claimSchema,
     run: async (ctx, { params, body }) =>
       saveDraft(ctx, body, { draft: requireDraft(await requireOwnClaim(ctx, params.id)) }),
@@ -123,7 +125,7 @@ export const operations = [
     method: 'DELETE',
     path: '/claims/:id',
     summary: 'Delete a draft claim',
-    action: 'Deleted a draft claim',
+    action: 'claim_draft_deleted',
     run: (ctx, { params }) => deleteDraft(ctx, params.id),
   },
   {
@@ -131,7 +133,7 @@ export const operations = [
     method: 'POST',
     path: '/claims/:id/submit',
     summary: 'Submit a draft claim',
-    action: 'Submitted a claim',
+    action: 'claim_submitted',
     firstReads: (ctx, { params }) => Promise.all([requireOwnClaim(ctx, params.id), selectItems(ctx, params)]),
     run: (ctx, { found }) => submitClaim(ctx, ...found),
   },
@@ -140,7 +142,7 @@ export const operations = [
     method: 'POST',
     path: '/claims/:id/withdraw',
     summary: 'Withdraw a pending claim',
-    action: 'Withdrew a claim',
+    action: 'claim_withdrawn',
     run: (ctx, { params }) => withdrawClaim(ctx, params.id),
   },
   {
@@ -148,7 +150,7 @@ export const operations = [
     method: 'POST',
     path: '/claims/:id/copy',
     summary: 'Copy a rejected or withdrawn claim into a new draft',
-    action: 'Copied a claim',
+    action: 'claim_copied',
     status: 201,
     run: (ctx, { params }) => copyToDraft(ctx, params.id),
   },

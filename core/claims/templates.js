@@ -144,7 +144,7 @@ export async function createTemplate(ctx, body) {
     companyId: ctx.company.id,
     version: 1,
   });
-  ctx.audit({ action: `Added the claim template ${body.name}` });
+  ctx.audit({ details: { name: body.name } });
   return addVersion(ctx, { id, version: 0, fields: [], active: true }, body);
 }
 
@@ -160,7 +160,7 @@ export async function changeTemplate(ctx, id, body) {
   await updateRow(ctx, 'claimTemplates', id, { version: template.version });
   const { fields, savedAt, ...settings } = template;
   ctx.audit({
-    action: `Changed the claim template ${previous.name}`,
+    details: { name: previous.name },
     changes: describeChanges(previous, settings),
   });
   return template;

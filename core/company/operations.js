@@ -32,10 +32,17 @@ export const operations = [
     method: 'PATCH',
     path: '/settings',
     summary: 'Change settings',
-    action: 'Changed the settings',
+    action: 'settings_changed',
     access: 'admin',
     body: settingsSchema,
     run: (ctx, { body }) => updateSettings(ctx, body),
   },
   ...siteOperations,
 ];
+
+export const auditActions = {
+  company_created: 'Created the company',
+  settings_changed: 'Changed the settings',
+  site_added: ({ name }) => `Added the site ${name}`,
+  site_changed: ({ name }) => `Changed the site ${name}`,
+};

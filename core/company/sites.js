@@ -21,13 +21,13 @@ export const requireSite = async (ctx, id) => toSite(await requireRow(ctx, 'site
 
 export function createSite(ctx, { name, lat, lng, radiusM, selfieRequired = false, active = true }) {
   const site = { name, lat, lng, radiusM, selfieRequired, active };
-  ctx.audit({ action: `Added the site ${name}`, changes: describeChanges({}, site) });
+  ctx.audit({ details: { name }, changes: describeChanges({}, site) });
   return insertRow(ctx, 'sites', { id: ctx.newId(), companyId: ctx.company.id, ...site });
 }
 
 export async function updateSite(ctx, id, changes) {
   const site = await requireSite(ctx, id);
   await updateRow(ctx, 'sites', id, changes);
-  ctx.audit({ action: `Changed the site ${site.name}`, changes: describeChanges(site, changes) });
+  ctx.audit({ details: { name: site.name }, changes: describeChanges(site, changes) });
   return { ...site, ...changes };
 }

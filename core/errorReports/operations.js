@@ -7,7 +7,7 @@ export const operations = [
     method: 'POST',
     path: '/error-reports',
     summary: 'Report an error in the app. Nothing is stored about who sent it',
-    action: 'Reported an error',
+    action: 'error_reported',
     access: 'signedIn',
     body: errorReportSchema,
     // Reports wait only for each other, never for the company's work.
@@ -23,3 +23,7 @@ export const operations = [
     run: (ctx, { query }) => listReports(ctx, { ...query, companyId: ctx.company.id }),
   },
 ];
+
+export const auditActions = {
+  error_reported: 'Reported an error',
+};

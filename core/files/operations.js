@@ -19,7 +19,7 @@ export const operations = [
     method: 'POST',
     path: '/files',
     summary: 'Upload a file',
-    action: 'Uploaded a file',
+    action: 'file_uploaded',
     access: 'employee',
     status: 201,
     rateLimit: 'upload',
@@ -51,3 +51,7 @@ export const operations = [
     run: (ctx, { params }) => openLinkedFile(ctx, params.id),
   },
 ];
+
+export const auditActions = {
+  file_uploaded: 'Uploaded a file',
+};

@@ -4,9 +4,7 @@ import { conflict, forbidden, invalid } from '../common/errors.js';
 import { requireEmployee } from '../people/records.js';
 import { describeChanges } from '../runtime/context.js';
 import { approvalItemOf, changeRequest, requireRequest, storeRequest, summaryOf } from './requests.js';
-import { describeDays } from './rules/days.js';
 import { countDays, HOLDING_STATUSES, isSameDates, narrowRequest, toPeriod } from './rules/slots.js';
-import { describePeriod } from './rules/wording.js';
 
 function requireSomeoneElse(ctx, employeeId) {
   if (employeeId === ctx.caller.id)
@@ -17,7 +15,7 @@ export async function recordLeave(ctx, { employeeId, remark, ...asked }) {
   requireSomeoneElse(ctx, employeeId);
   const decision = { status: 'approved', decidedBy: ctx.caller.id, remark };
   const request = await storeRequest(ctx, await requireEmployee(ctx, employeeId), asked, decision);
-  await recordAdminAction(ctx, approvalItemOf(request), { note: 'Recorded this leave', remark });
+  await recordAdminAction(ctx, approvalItemOf(request), { note: { code: 'leave_recorded' }, remark });
   return withTrail(ctx, request);
 }
 
@@ -40,22 +38,23 @@ export async function cancelByAdmin(ctx, request, remark) {
     remark,
   });
   await recordAdminAction(ctx, approvalItemOf(changed, 'leave_cancellation'), {
-    note: 'Cancelled this leave',
+    note: { code: 'leave_revoked' },
     remark,
   });
-  auditChange(ctx, request, "Cancelled someone's leave", { status: 'cancelled' });
+  auditChange(ctx, request, 'leave_revoked', { status: 'cancelled' });
   return changed;
 }
 
-/** Gives a request other `dates`, and perhaps another `period`. `verb` is Shortened or Recounted. */
-export async function redateByAdmin(ctx, request, { period = {}, dates }, { verb, remark }) {
+const extentOf = ({ days, startDate, endDate }) => ({ days, startDate, endDate });
+
+/** Gives a request other `dates`, and perhaps another `period`. `code` names both the audit action and the trail note. */
+export async function redateByAdmin(ctx, request, { period = {}, dates }, { code, remark }) {
   const days = countDays(dates);
   const changed = await changeRequest(ctx, request, { ...period, days, dates });
-  const describe = (version) => `${describeDays(version.days)} (${describePeriod(version)})`;
-  const note = `${verb} from ${describe(request)} to ${describe(changed)}`;
+  const note = { code, from: extentOf(request), to: extentOf(changed) };
   await updateApprovalSummary(ctx, request.id, summaryOf(changed));
   await recordAdminAction(ctx, approvalItemOf(changed), { note, remark });
-  auditChange(ctx, request, `${verb} someone's leave`, { ...period, days });
+  auditChange(ctx, request, code, { ...period, days });
   return changed;
 }
 
@@ -80,5 +79,8 @@ export async function shortenLeave(ctx, id, { remark, ...asked }) {
   if (dates.length === 0)
     throw invalid({ endDate: 'That would leave no day. Cancel the leave instead.' }, 'no_working_days');
   if (isSameDates(dates, request.dates)) throw invalid({ endDate: 'These dates give back no days.' });
-  return withTrail(ctx, await redateByAdmin(ctx, request, { period, dates }, { verb: 'Shortened', remark }));
+  return withTrail(
+    ctx,
+    await redateByAdmin(ctx, request, { period, dates }, { code: 'leave_shortened', remark }),
+  );
 }

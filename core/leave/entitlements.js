@@ -110,7 +110,9 @@ export async function grantDays(ctx, { leaveTypeId, year, entitledDays, employee
       entitledDays: options.prorate ? prorate(entitledDays, employee.joinDate, year) : entitledDays,
     }));
   await setEntitledDays(ctx, year, entries);
-  const to = `${entitledDays} for each of ${entries.length}`;
-  ctx.audit({ recordId: type.id, changes: { [`${type.name} ${year}`]: { from: null, to } } });
+  ctx.audit({
+    recordId: type.id,
+    details: { typeName: type.name, year, days: entitledDays, people: entries.length },
+  });
   return { granted: entries.length, kept: keeping.size };
 }

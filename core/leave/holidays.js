@@ -39,7 +39,7 @@ export async function addHolidays(ctx, holidays) {
 export async function removeHoliday(ctx, id) {
   const holiday = await requireRow(ctx, 'holidays', id, 'holiday');
   await ctx.db.deleteFrom('holidays').where('id', '=', id).execute();
-  ctx.audit({ changes: { holiday: { from: `${holiday.date} ${holiday.name}`, to: null } } });
+  ctx.audit({ details: { date: holiday.date, name: holiday.name } });
   return holiday;
 }
 

@@ -44,6 +44,6 @@ export async function cancelLeaveAfter(ctx, employee, endDate) {
   for (const request of await listLeaveAfter(ctx, employee, endDate)) {
     const kept = keptUntil(request, endDate);
     if (kept.dates.length === 0) await cancelByAdmin(ctx, request, remark);
-    else await redateByAdmin(ctx, request, kept, { verb: 'Shortened', remark });
+    else await redateByAdmin(ctx, request, kept, { code: 'leave_shortened', remark });
   }
 }

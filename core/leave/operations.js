@@ -5,6 +5,7 @@ import { followEmployeeChange } from './employeeChanges.js';
 import { entitlementOperations } from './entitlementOperations.js';
 import { requestOperations } from './requestOperations.js';
 
+export { auditActions, trailNotes } from './wording.js';
 export { approvalKinds } from './decisions.js';
 
 export const operations = [...calendarOperations, ...entitlementOperations, ...requestOperations];

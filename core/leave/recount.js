@@ -120,7 +120,7 @@ export async function runRecount(ctx, { requestIds }) {
   const possible = plans.filter(({ problem }) => !problem);
   for (const { request, dates } of possible) {
     if (dates.length === 0) await cancelByAdmin(ctx, request, `${REMARK} No working day is left in it.`);
-    else await redateByAdmin(ctx, request, { dates }, { verb: 'Recounted', remark: REMARK });
+    else await redateByAdmin(ctx, request, { dates }, { code: 'leave_recounted', remark: REMARK });
     await ctx.pause();
   }
   if (possible.length === 0) ctx.unchanged();

@@ -137,6 +137,6 @@ export async function cancelOwnRequest(ctx, id) {
   }
   const changed = await changeRequest(ctx, request, { status: 'cancel_pending' });
   await openApproval(ctx, approvalItemOf(changed, 'leave_cancellation'));
-  ctx.audit({ action: 'Asked to cancel leave' });
+  ctx.audit({ action: 'leave_cancellation_requested' });
   return withTrail(ctx, changed);
 }

@@ -32,7 +32,7 @@ export async function requireType(ctx, id) {
 }
 
 export function createType(ctx, fields) {
-  ctx.audit({ action: `Added the leave type ${fields.name}` });
+  ctx.audit({ details: { name: fields.name } });
   return insertRow(ctx, 'leaveTypes', {
     id: ctx.newId(),
     companyId: ctx.company.id,
@@ -69,6 +69,6 @@ export async function updateType(ctx, id, fields) {
   const after = { ...before, ...stored };
   if (balanceField) await requireNobodyOverdrawn(ctx, before, after, balanceField);
   await updateRow(ctx, 'leaveTypes', id, stored);
-  ctx.audit({ action: `Changed the leave type ${before.name}`, changes });
+  ctx.audit({ details: { name: before.name }, changes });
   return after;
 }

@@ -49,6 +49,6 @@ export async function runYearEnd(ctx, { year }) {
     await saveEntitlements(ctx, rows);
   }
   if (outcome.closed === 0) ctx.unchanged();
-  else ctx.audit({ changes: { [`people closed for ${year}`]: { from: null, to: outcome.closed } } });
+  else ctx.audit({ details: { year, people: outcome.closed } });
   return outcome;
 }

@@ -9,6 +9,7 @@ import profile from './007-profile.js';
 import pay from './008-pay.js';
 import errorReports from './009-errorReports.js';
 import setupRevisions from './010-setupRevisions.js';
+import storedCodes from './011-storedCodes.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -22,6 +23,7 @@ const MIGRATIONS = [
   pay,
   errorReports,
   setupRevisions,
+  storedCodes,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;

@@ -52,7 +52,7 @@ export const batchOperations = [
     method: 'POST',
     path: '/pay-batches',
     summary: 'Start matching PDFs, ZIPs or one combined PDF to employees',
-    action: 'Uploaded a batch of pay documents',
+    action: 'pay_batch_uploaded',
     status: 201,
     body: batchSchema,
     prepare: (ctx, { body }) => checkSources(ctx, body),
@@ -70,7 +70,7 @@ export const batchOperations = [
     method: 'DELETE',
     path: '/pay-batches/:id',
     summary: 'Discard a batch that is not published',
-    action: 'Discarded a batch of pay documents',
+    action: 'pay_batch_discarded',
     run: (ctx, { params }) => discardBatch(ctx, params.id),
   },
   {
@@ -84,7 +84,7 @@ export const batchOperations = [
     method: 'PUT',
     path: '/pay-batches/:id/entries/:entryId',
     summary: 'Assign an entry to an employee, or drop it',
-    action: 'Changed a match in a batch of pay documents',
+    action: 'pay_batch_match_changed',
     body: entrySchema,
     async run(ctx, { params, body }) {
       await changeEntry(ctx, params, body);
@@ -114,13 +114,13 @@ export const batchOperations = [
   {
     path: '/pay-batches/:id/accept-suggestions',
     summary: 'Assign every entry whose problem is "suggested" to its suggested employee',
-    action: 'Accepted the suggestions in a batch of pay documents',
+    action: 'pay_batch_suggestions_accepted',
     ...changingBatch(acceptSuggestions),
   },
   {
     path: '/pay-batches/:id/reread',
     summary: 'Match a batch afresh',
-    action: 'Matched a batch of pay documents again',
+    action: 'pay_batch_rematched',
     body: rereadSchema,
     ...changingBatch(rereadBatch),
     cleanUp: announceWork,
@@ -128,7 +128,7 @@ export const batchOperations = [
   {
     path: '/pay-batches/:id/publish',
     summary: 'Publish the matched entries, all or none',
-    action: 'Confirmed a batch of pay documents',
+    action: 'pay_batch_confirmed',
     body: publishSchema,
     ...changingBatch(publishBatch),
     cleanUp: announceWork,
@@ -136,7 +136,7 @@ export const batchOperations = [
   {
     path: '/pay-batches/:id/withdraw',
     summary: 'Withdraw every document of a batch',
-    action: 'Withdrew a batch of pay documents',
+    action: 'pay_batch_withdrawn',
     body: withdrawalSchema,
     ...changingBatch(async (ctx, id, body) => withdrawBatch(ctx, await requireBatch(ctx, id), body)),
   },

@@ -174,7 +174,7 @@ export async function commitBatch(ctx, batch, deliveries) {
   });
   ctx.audit({
     kind: 'pay',
-    action: 'Published a batch of pay documents',
+    action: 'pay_batch_published',
     actorId: publishedBy,
     recordId: id,
     changes: { documents: { from: null, to: count } },

@@ -114,6 +114,6 @@ export async function setConsent(ctx, { given }) {
     .values({ id: ctx.caller.id, companyId: ctx.company.id, ...changes })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(changes))
     .execute();
-  ctx.audit({ action: `${given ? 'Gave' : 'Withdrew'} consent to electronic delivery` });
+  ctx.audit({ action: given ? 'delivery_consent_given' : 'delivery_consent_withdrawn' });
   return { ...before, ...changes };
 }

@@ -23,6 +23,8 @@ import {
   withdrawalSchema,
 } from './schemas.js';
 
+export { auditActions } from './wording.js';
+
 export const homeSection = async (ctx) => ({ newDocuments: await listNewDocuments(ctx) });
 
 export const operations = [
@@ -38,7 +40,7 @@ export const operations = [
     method: 'POST',
     path: '/pay-documents',
     summary: 'Publish one document',
-    action: 'Published a pay document',
+    action: 'pay_document_published',
     access: 'admin',
     status: 201,
     query: queryOf({ dryRun: flag() }),
@@ -73,7 +75,7 @@ export const operations = [
     method: 'POST',
     path: '/pay-documents/:id/withdraw',
     summary: 'Withdraw a document',
-    action: 'Withdrew a pay document',
+    action: 'pay_document_withdrawn',
     access: 'admin',
     body: withdrawalSchema,
     run: (ctx, { params, body }) => withdrawDocument(ctx, params.id, body),
@@ -89,7 +91,7 @@ export const operations = [
     method: 'PUT',
     path: '/pay-consent',
     summary: 'Give or withdraw your consent to electronic delivery',
-    action: 'Changed their consent to electronic delivery',
+    action: 'delivery_consent_given',
     access: 'signedIn',
     body: consentSchema,
     lock: lockCaller,

@@ -27,6 +27,6 @@ export async function createCompany(ctx, { code, name, timezone, currency, admin
     createdAt: ctx.instant,
   };
   ctx.actAs({ company: await insertRow(ctx, 'companies', { ...company, ...DEFAULT_SETTINGS }) });
-  ctx.audit({ kind: 'company', action: 'Created the company', recordId: company.id });
+  ctx.audit({ kind: 'company', action: 'company_created', recordId: company.id });
   return createEmployee(ctx, { fullName: adminName, email: adminEmail, role: 'admin' });
 }

@@ -3,6 +3,8 @@ import { listEmployees, listPeople, readEmployee } from './lists.js';
 import { concernsNobodyElse } from './rules.js';
 import { employeeChangesSchema, employeeListQuery, peopleQuery } from './schemas.js';
 
+export { auditActions } from './wording.js';
+
 export const operations = [
   {
     method: 'GET',
@@ -31,7 +33,7 @@ export const operations = [
     method: 'PATCH',
     path: '/employees/:id',
     summary: 'Change, deactivate or reactivate an employee',
-    action: 'Changed an employee',
+    action: 'employee_changed',
     access: 'admin',
     body: employeeChangesSchema,
     lock: (_, { params, body }) => (concernsNobodyElse(body) ? params.id : null),

@@ -12,7 +12,7 @@ async function storeChange(ctx, { before, after }) {
   const changes = describeChanges(before, after);
   const columns = Object.keys(changes).map((column) => [column, after[column]]);
   await updateRow(ctx, 'employees', after.id, Object.fromEntries(columns));
-  auditOn(ctx, after, { action: 'Changed an employee', changes });
+  auditOn(ctx, after, { action: 'employee_changed', changes });
 }
 
 /**
@@ -23,7 +23,7 @@ export async function storeStaffChanges(ctx, staffChanges) {
   for (const chunk of chunksOf(staffChanges, PEOPLE_BETWEEN_PAUSES)) {
     const hired = chunk.filter(({ before }) => !before).map(({ after }) => after);
     await insertRows(ctx, 'employees', hired);
-    for (const employee of hired) auditOn(ctx, employee, { action: 'Added an employee' });
+    for (const employee of hired) auditOn(ctx, employee, { action: 'employee_added' });
     for (const change of chunk.filter(({ before }) => before)) await storeChange(ctx, change);
     await reserveNumbers(ctx, chunk);
     await updateWords(ctx, chunk);

@@ -8,8 +8,8 @@ import { describeChanges } from '../runtime/context.js';
 import { requireChange } from './records.js';
 import { actionOf, fieldsOf, pickFields } from './rules.js';
 
-const VERBS = { add: 'Added', edit: 'Changed', remove: 'Removed' };
-const NOUNS = { emergency: 'an emergency contact', family: 'a family member' };
+const VERBS = { add: 'added', edit: 'changed', remove: 'removed' };
+const NOUNS = { emergency: 'emergency_contact', family: 'family_member' };
 
 const deleteRelative = prepared((db, p) => db.deleteFrom('relatives').where('id', '=', p.id));
 
@@ -36,7 +36,7 @@ async function applyToRelative(ctx, change) {
   else await deleteRelative(ctx, { id });
   ctx.audit({
     kind: 'profile',
-    action: `${VERBS[action]} ${NOUNS[section]}`,
+    action: `${NOUNS[section]}_${VERBS[action]}`,
     subjectId: employeeId,
     recordId: id,
     changes: describeChanges(before, values),

@@ -7,6 +7,8 @@ import { requestChange, withdrawChange } from './requests.js';
 import { profileChangeSchema } from './schemas.js';
 import { listRelatives, readChange, readMe, withCurrent } from './views.js';
 
+export { auditActions } from './wording.js';
+
 export const approvalKinds = {
   profile: {
     module: 'profile',
@@ -44,7 +46,7 @@ export const operations = [
     method: 'POST',
     path: '/profile-changes',
     summary: 'Ask for a change to particulars, an emergency contact or a family member',
-    action: 'Asked for a profile change',
+    action: 'profile_change_requested',
     access: 'employee',
     status: 201,
     body: profileChangeSchema,
@@ -62,7 +64,7 @@ export const operations = [
     method: 'POST',
     path: '/profile-changes/:id/withdraw',
     summary: 'Withdraw a pending change request',
-    action: 'Withdrew a profile change',
+    action: 'profile_change_withdrawn',
     access: 'employee',
     lock: lockCaller,
     run: (ctx, { params }) => withdrawChange(ctx, params.id),

@@ -48,7 +48,8 @@ export class Context {
 
   /**
    * Says what a write's audit row holds: `subjectId` (whose record it is), `recordId`, `changes` as
-   * `{field: {from, to}}`, and `kind` or `action` where they differ from the operation's. Each call is a row.
+   * `{field: {from, to}}`, the `details` that its wording needs, and `kind` or `action` (a code) where they
+   * differ from the operation's. Each call is a row.
    */
   audit(entry) {
     this.auditEntries.push(entry);
@@ -72,6 +73,7 @@ export class Context {
         subjectId,
         recordId,
         changes,
+        details,
         actorId = this.caller?.id,
       } = { ...defaults, ...entry };
       const companyId = this.company.id;
@@ -82,9 +84,10 @@ export class Context {
         actorId,
         subjectId,
         kind,
-        action,
+        action: this.services.wording.auditActions.requireCode(action),
         recordId,
         changes,
+        details: details ?? null,
       };
     });
     await (rows.length === 1

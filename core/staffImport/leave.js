@@ -58,10 +58,10 @@ export async function storeLeave(ctx, rows) {
       for (const { name, previousDays, entitledDays, record } of leaveChanges) {
         ctx.audit({
           kind: 'leave',
-          action: 'Imported an entitlement',
+          action: 'entitlement_imported',
           subjectId: record.employeeId,
           recordId: record.leaveTypeId,
-          changes: { [`${name} ${record.year}`]: { from: previousDays, to: entitledDays } },
+          details: { typeName: name, year: record.year, from: previousDays, to: entitledDays },
         });
       }
     }

@@ -7,7 +7,7 @@ export const operations = [
     method: 'POST',
     path: '/employees/import',
     summary: 'Add and update staff from a CSV or XLSX file, all or none',
-    action: 'Imported staff',
+    action: 'staff_imported',
     access: 'admin',
     query: importQuery,
     rateLimit: 'upload',

@@ -45,7 +45,7 @@ export function invite({ company: code, email, ...options }) {
       if (!employee || !canSignIn(employee)) throw notFound('active employee');
       ctx.audit({
         kind: 'people',
-        action: 'Issued a one-time code from the command line',
+        action: 'code_issued_by_command',
         subjectId: employee.id,
       });
       return issueCode(ctx, employee.id);

@@ -104,7 +104,7 @@ describeOnEachDatabase(
   (server, database) => {
     async function perform(company, ids, { name, one, other, ...details }) {
       try {
-        await server.application.write({ company, kind: 'test', action: name }, async (ctx) => {
+        await server.application.write({ company, kind: 'test', action: 'employee_changed' }, async (ctx) => {
           ctx.actAs({ company, caller: await findEmployee(ctx, ids[one]) });
           if (isWorking(ctx.caller))
             await DEEDS[name](ctx, { ...details, other: await findEmployee(ctx, ids[other]) });

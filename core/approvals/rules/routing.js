@@ -1,15 +1,16 @@
 // Who decides a step. A person here is `{id, fullName, role, isWorking, deputy}`, and a deputy
 // `{id, fullName, startDate, endDate}`.
-import { describeDate } from '../../common/dates.js';
 
 export const canApprove = (person) => Boolean(person?.isWorking) && person.role !== 'employee';
 
-/** Why the person to whom a step points cannot decide it, or null if they can. */
+const noteOn = (code, { fullName }) => ({ code, name: fullName });
+
+/** A note of why the person to whom a step points cannot decide it, or null if they can. */
 export function findObstacle(person, requesterId) {
-  if (!person) return 'No manager is set';
-  if (person.id === requesterId) return `${person.fullName} cannot decide their own request`;
-  if (!person.isWorking) return `${person.fullName} is no longer on the staff`;
-  return canApprove(person) ? null : `${person.fullName} is no longer an approver`;
+  if (!person) return { code: 'no_manager' };
+  if (person.id === requesterId) return noteOn('own_request', person);
+  if (!person.isWorking) return noteOn('approver_left', person);
+  return canApprove(person) ? null : noteOn('not_an_approver', person);
 }
 
 /** The admins who may decide this person's item: the requester only where there is no other. */
@@ -27,7 +28,7 @@ function standInsFor(deciders, barredIds) {
     const { id, startDate, endDate } = deputy;
     standIns.push({
       holder: { id, startDate, endDate },
-      note: `${deputy.fullName} stands in for ${fullName} from ${describeDate(startDate)} to ${describeDate(endDate)}.`,
+      note: { code: 'deputy_stands_in', deputyName: deputy.fullName, name: fullName, startDate, endDate },
     });
   }
   return standIns;
@@ -42,17 +43,12 @@ export function chooseHolders({ candidates, requesterId, earlierApproverIds }) {
   const deciders = candidates.filter((person) => !approvedEarlier(person));
   if (deciders.length === 0) {
     const [passesAs] = candidates;
-    const note = `Counts as approved by ${passesAs.fullName}, who approved an earlier step and would be asked again.`;
-    return { deciders, holders: [], passesAs, notes: [note] };
+    return { deciders, holders: [], passesAs, notes: [noteOn('step_passed', passesAs)] };
   }
   const standIns = standInsFor(deciders, [requesterId, ...earlierApproverIds]);
   const notes = [
-    ...deciders
-      .filter(({ id }) => id === requesterId)
-      .map(({ fullName }) => `${fullName} is the only active admin, so may decide their own request.`),
-    ...candidates
-      .filter(approvedEarlier)
-      .map(({ fullName }) => `${fullName} approved an earlier step, so another admin decides this one.`),
+    ...deciders.filter(({ id }) => id === requesterId).map((person) => noteOn('only_admin', person)),
+    ...candidates.filter(approvedEarlier).map((person) => noteOn('approved_earlier', person)),
     ...standIns.map(({ note }) => note),
   ];
   const holders = [...deciders.map(({ id }) => ({ id })), ...standIns.map(({ holder }) => holder)];

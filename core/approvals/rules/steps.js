@@ -25,9 +25,10 @@ export const withCurrentStep = (approval, step) => ({
   steps: approval.steps.map((other, index) => (index === approval.stepIndex ? step : other)),
 });
 
-export const withNotes = (step, at, texts) => ({
+/** A note is a `code` from a feature's `trailNotes`, with the values that its words need. */
+export const withNotes = (step, at, notes) => ({
   ...step,
-  notes: [...step.notes, ...texts.map((text) => ({ at, text }))],
+  notes: [...step.notes, ...notes.map((note) => ({ at, ...note }))],
 });
 
 export const approverIdsOf = (steps) => steps.flatMap(({ decidedBy }) => decidedBy ?? []);
