@@ -2,20 +2,19 @@ import { authenticate, readIdentity } from './accounts/sessions.js';
 import { notFound, Refusal } from './common/errors.js';
 import { record } from './common/fields.js';
 import { isStorable, requireExactQuery, validate, validateQuery } from './common/validation.js';
-import { createSetups, reviseSetup } from './database/setup.js';
 import { applyMigrations } from './migrations/index.js';
 import { approvalKinds, listeners, operations, wording } from './operations.js';
 import { requireAccess } from './runtime/access.js';
 import { Context } from './runtime/context.js';
 import { findEarlierAnswer, rememberAnswer, repeatKeyOf } from './runtime/idempotency.js';
-import { lockFor } from './runtime/locks.js';
+import { lockFor, SCHEMA_LOCK } from './runtime/locks.js';
 import { requireSignedLink } from './runtime/signedLinks.js';
 
 const EMPTY_BODY = record({});
 
 /** Migrates the database and answers the key that signs links, which every process shares through it. */
 const prepareDatabase = ({ database, randomToken }) =>
-  database.write({ exclusive: 'migrations' }, async (connection) => {
+  database.write(SCHEMA_LOCK, async (connection) => {
     await applyMigrations(connection);
     const { db } = connection;
     const stored = await db
@@ -48,35 +47,30 @@ function readInput(operation, { params = {}, query = {}, body, upload }) {
 export async function createApplication(host) {
   const { database } = host;
   const crypto = host.createCrypto(await prepareDatabase(host));
-  const services = { ...host, approvalKinds, listeners, wording, crypto, setupAt: createSetups() };
+  const services = { ...host, approvalKinds, listeners, wording, crypto };
   const reading = (identity) => new Context(services, database.reader, identity);
-
-  /** `open(connection)` runs as soon as the lock is held, and answers `[identity, found]`. */
-  const transact = (lock, open, work) =>
-    database.write(
-      lock,
-      async (connection, [identity, found]) => {
-        const ctx = new Context(services, connection, identity);
-        const result = await work(ctx, found);
-        await reviseSetup(ctx);
-        return result;
-      },
-      open,
-    );
 
   /** One transaction for work that no request asks for: the command line and background tasks. */
   const write = ({ company, personId, ...auditDefaults }, work) =>
-    transact(
-      lockFor(company?.id, personId),
-      () => [{ company }],
-      async (ctx) => {
-        const result = await work(ctx);
-        await ctx.saveAudit(auditDefaults);
-        return result;
-      },
-    );
+    database.write(lockFor(company?.id, personId), async (connection) => {
+      const ctx = new Context(services, connection, { company });
+      const result = await work(ctx);
+      await ctx.saveAudit(auditDefaults);
+      return result;
+    });
 
-  async function runInTransaction(ctx, operation, input, { repeatKey, personId }) {
+  async function runInTransaction(ctx, operation, input, { sessionId, repeatKey, personId }) {
+    // Both are read under the lock: a first try may have ended, or the caller's role changed, while this waited.
+    const [identity, earlier] = await Promise.all([
+      sessionId && readIdentity(ctx, sessionId),
+      findEarlierAnswer(ctx, repeatKey),
+    ]);
+    if (earlier) return earlier;
+    if (identity) {
+      ctx.actAs(identity);
+      requireAccess(operation.access, ctx.caller);
+    }
+
     const body = await operation.run(ctx, input);
     if (body instanceof Refusal) return body;
 
@@ -84,12 +78,13 @@ export async function createApplication(host) {
     if (ctx.auditEntries.length === 0 && !ctx.changedNothing) ctx.audit({});
     const recordId = body.id ?? input.params.id;
     await ctx.saveAudit({ kind: operation.feature, action: operation.action, subjectId: personId, recordId });
-    if (repeatKey) await rememberAnswer(ctx, repeatKey, answer);
+    if (repeatKey) await rememberAnswer(ctx, repeatKey, answer, operation.secrets);
     return answer;
   }
 
   async function performWrite(outside, operation, given, idempotencyKey) {
     const repeatKey = repeatKeyOf(outside, operation, idempotencyKey, given);
+    // A repeat is spared the slow work.
     const earlier = operation.prepare && (await findEarlierAnswer(outside, repeatKey));
     if (earlier) return earlier;
 
@@ -97,27 +92,16 @@ export async function createApplication(host) {
     try {
       const personId = await operation.lock?.(outside, input);
       const companyId = (outside.company ?? input.prepared?.company)?.id;
-      const { caller, company, sessionId } = outside;
-      // The caller is read again: their role or the settings may have changed while this waited.
-      const open = (connection) =>
-        Promise.all([
-          caller
-            ? readIdentity(new Context(services, connection), sessionId, !personId && companyId)
-            : undefined,
-          operation.firstReads?.(new Context(services, connection, { caller, company }), input),
-        ]);
-      const answer = await transact(lockFor(companyId, personId), open, (ctx, found) => {
-        if (ctx.caller) requireAccess(operation.access, ctx.caller);
-        input.found = found;
-        return runInTransaction(ctx, operation, input, { repeatKey, personId });
-      });
+      const { sessionId } = outside;
+      const answer = await database.write(lockFor(companyId, personId), (connection) =>
+        runInTransaction(new Context(services, connection), operation, input, {
+          sessionId,
+          repeatKey,
+          personId,
+        }),
+      );
       if (answer instanceof Refusal) throw answer;
       return answer;
-    } catch (error) {
-      // A repeat is rare, so it is not looked for first: it fails, at the latest on its key, and is undone.
-      const first = await findEarlierAnswer(outside, repeatKey);
-      if (!first) throw error;
-      return first;
     } finally {
       await operation.cleanUp?.(outside, input);
     }

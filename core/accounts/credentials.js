@@ -11,6 +11,8 @@ const CODE_USES_KEPT = 5;
 const CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 const CODE_LENGTH = 12;
 
+const NO_CODE = { codeDigest: null, codeExpiresAt: null };
+
 const findById = preparedOne((db, p) => db.selectFrom('credentials').selectAll().where('id', '=', p.id));
 
 const saving = (...columns) =>
@@ -44,7 +46,7 @@ export async function issueCode(ctx, employeeId) {
   return code;
 }
 
-export const revokeCode = (ctx, employeeId) => saveCode(ctx, { id: employeeId });
+export const revokeCode = (ctx, employeeId) => saveCode(ctx, { id: employeeId, ...NO_CODE });
 
 export const acceptsCode = (ctx, credentials, code) =>
   credentials.codeDigest === digestOfCode(ctx, code) && ctx.now <= credentials.codeExpiresAt;
@@ -67,6 +69,6 @@ export function codeUsesToShow(ctx, credentials) {
 
 /** Uses up any open code, and ends the person's other sign-ins. */
 export async function setPassword(ctx, employeeId, passwordHash) {
-  await savePassword(ctx, { id: employeeId, passwordHash });
+  await savePassword(ctx, { id: employeeId, passwordHash, ...NO_CODE });
   await endSessionsOf(ctx, employeeId, ctx.sessionId ?? '');
 }

@@ -7,6 +7,7 @@ export const inviteOperations = [
   {
     method: 'POST',
     path: '/employees',
+    secrets: ['inviteCode'],
     summary: 'Add an employee, with a one-time code',
     action: 'employee_added',
     access: 'admin',
@@ -38,6 +39,7 @@ export const inviteOperations = [
   {
     method: 'POST',
     path: '/employees/:id/invite',
+    secrets: ['inviteCode'],
     summary: 'Issue a new one-time code',
     action: 'code_issued',
     access: 'admin',

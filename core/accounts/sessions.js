@@ -1,9 +1,8 @@
 import { DAY_MS, HOUR_MS } from '../common/dates.js';
 import { notSignedIn } from '../common/errors.js';
-import { describeCompany, findCompanyById } from '../company/records.js';
+import { describeCompany, toCompany } from '../company/records.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { insertRow, updateRow } from '../database/rows.js';
-import { fromSetup } from '../database/setup.js';
 import { toEmployee } from '../people/records.js';
 
 export const SESSION_LIFE_MS = 30 * DAY_MS;
@@ -11,14 +10,16 @@ export const SESSION_LIFE_MS = 30 * DAY_MS;
 // Noting every use would make each read a write.
 const NOTE_USE_EVERY_MS = HOUR_MS;
 
-const findSession = preparedOne((db, p) =>
+const holderOfSession = (db, p) =>
   db
     .selectFrom('sessions')
     .innerJoin('employees', 'employees.id', 'sessions.employeeId')
-    .leftJoin('setupRevisions', 'setupRevisions.companyId', 'employees.companyId')
-    .selectAll('employees')
-    .select(['lastUsedAt', 'revision'])
-    .where('sessions.id', '=', p.sessionId),
+    .where('sessions.id', '=', p.sessionId);
+
+const findHolder = preparedOne((db, p) => holderOfSession(db, p).selectAll('employees').select('lastUsedAt'));
+
+const findCompany = preparedOne((db, p) =>
+  holderOfSession(db, p).innerJoin('companies', 'companies.id', 'employees.companyId').selectAll('companies'),
 );
 
 const deleteSession = prepared((db, p) => db.deleteFrom('sessions').where('id', '=', p.sessionId));
@@ -27,22 +28,14 @@ const deleteOtherSessions = prepared((db, p) =>
   db.deleteFrom('sessions').where('employeeId', '=', p.employeeId).where('id', '<>', p.keptId),
 );
 
-const companyWithId = fromSetup(findCompanyById);
-
 /** A leaver with documents-only access can still sign in. */
 export const canSignIn = (employee) => employee.active || employee.documentsOnly;
 
-/** A write that holds a whole company names it, so that nobody waits through a second round trip for its settings. */
-export async function readIdentity(ctx, sessionId, heldCompanyId = undefined) {
-  const [row, heldCompany] = await Promise.all([
-    findSession(ctx, { sessionId }),
-    heldCompanyId && findCompanyById(ctx, heldCompanyId),
-  ]);
-  if (!row || !canSignIn(row) || ctx.now - row.lastUsedAt > SESSION_LIFE_MS) throw notSignedIn();
-  const { lastUsedAt, revision, ...employee } = row;
-  ctx.actAs({ setup: ctx.services.setupAt(row.companyId, revision) });
-  const company = heldCompany || (await companyWithId(ctx, row.companyId));
-  return { sessionId, lastUsedAt, caller: toEmployee(employee), company, setup: ctx.setup };
+export async function readIdentity(ctx, sessionId) {
+  const [row, company] = await Promise.all([findHolder(ctx, { sessionId }), findCompany(ctx, { sessionId })]);
+  if (!row || !company || !canSignIn(row) || ctx.now - row.lastUsedAt > SESSION_LIFE_MS) throw notSignedIn();
+  const { lastUsedAt, ...employee } = row;
+  return { sessionId, lastUsedAt, caller: toEmployee(employee), company: toCompany(company) };
 }
 
 export async function authenticate(ctx, token) {

@@ -1,7 +1,5 @@
 import { invalid } from '../common/errors.js';
 import { prepared, preparedOne } from '../database/prepared.js';
-import { fromSetup } from '../database/setup.js';
-import { ROUTING_COLUMNS } from '../database/setupTables.js';
 import { working } from '../people/records.js';
 import { isWorking } from '../people/rules.js';
 import { canApprove } from './rules/routing.js';
@@ -10,7 +8,7 @@ const withDeputies = (db, p) =>
   db
     .selectFrom('employees')
     .leftJoin('deputies', 'deputies.id', 'employees.id')
-    .select(['employees.id', ...ROUTING_COLUMNS])
+    .select(['employees.id', 'fullName', 'role', 'approverId', 'active', 'documentsOnly'])
     .select(['deputyId', 'startDate', 'deputies.endDate'])
     .where('companyId', '=', p.companyId);
 
@@ -19,10 +17,6 @@ const selectPerson = preparedOne((db, p) => withDeputies(db, p).where('employees
 const selectAdmins = prepared((db, p) =>
   withDeputies(db, p).where('role', '=', 'admin').$call(working).orderBy('employees.id'),
 );
-
-const personWithId = fromSetup((ctx, id) => selectPerson(ctx, { companyId: ctx.company.id, id }));
-
-const everyAdmin = fromSetup((ctx) => selectAdmins(ctx, { companyId: ctx.company.id }));
 
 const toPerson = (row) => ({
   id: row.id,
@@ -34,11 +28,12 @@ const toPerson = (row) => ({
 
 /** The staff as routing sees them. It reads each person once, so make a new one after the staff changes. */
 export function openDirectory(ctx) {
+  const companyId = ctx.company.id;
   const rows = new Map();
   let admins;
 
   function rowOf(id) {
-    if (!rows.has(id)) rows.set(id, personWithId(ctx, id));
+    if (!rows.has(id)) rows.set(id, selectPerson(ctx, { companyId, id }));
     return rows.get(id);
   }
 
@@ -50,7 +45,7 @@ export function openDirectory(ctx) {
 
   async function readAdmins() {
     const people = [];
-    for (const row of await everyAdmin(ctx)) people.push(await withDeputy(row));
+    for (const row of await selectAdmins(ctx, { companyId })) people.push(await withDeputy(row));
     return people;
   }
 

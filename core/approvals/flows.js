@@ -1,7 +1,6 @@
 import { invalid, notFound } from '../common/errors.js';
 import { onlyPage } from '../common/lists.js';
 import { prepared } from '../database/prepared.js';
-import { fromSetup } from '../database/setup.js';
 import { routeStep } from './advance.js';
 import { openDirectory, requireApprover } from './directory.js';
 import { canApprove } from './rules/routing.js';
@@ -20,9 +19,7 @@ const selectFlows = prepared((db, p) =>
     .orderBy('section'),
 );
 
-const everyFlow = fromSetup(async (ctx) =>
-  (await selectFlows(ctx, { companyId: ctx.company.id })).map(toFlow),
-);
+const everyFlow = async (ctx) => (await selectFlows(ctx, { companyId: ctx.company.id })).map(toFlow);
 
 export const stepsFor = async (ctx, module, section) =>
   flowInForce(await everyFlow(ctx), module, section).steps;

@@ -78,8 +78,7 @@ export const operations = [
     access: 'employee',
     body: decisionSchema,
     lock: (ctx, { params }) => lockForDecision(ctx, params.id),
-    firstReads: (ctx, { params }) => requireStep(ctx, params.id),
-    run: (ctx, { found, body }) => decide(ctx, found, body),
+    run: async (ctx, { params, body }) => decide(ctx, await requireStep(ctx, params.id), body),
   },
   {
     method: 'POST',

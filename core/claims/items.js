@@ -91,8 +91,8 @@ async function findClashes(ctx, claim, rows, currentTemplate) {
 }
 
 /** `flags` holds the codes, and `clashes` says what each is about. */
-export async function describeItems(ctx, claim, currentTemplate, itemRows) {
-  const rows = itemRows ?? (await selectItems(ctx, claim));
+export async function describeItems(ctx, claim, currentTemplate) {
+  const rows = await selectItems(ctx, claim);
   const found = isClosed(claim) ? [] : await findClashes(ctx, claim, rows, currentTemplate);
   return rows.map((row, index) => {
     const clashes = found[index] ?? [];

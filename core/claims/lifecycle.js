@@ -11,11 +11,11 @@ const setItemsLive = prepared((db, p) =>
   db.updateTable('claimItems').set({ live: p.live }).where('claimId', '=', p.id),
 );
 
-export async function submitClaim(ctx, draft, itemRows) {
+export async function submitClaim(ctx, draft) {
   const { id } = requireDraft(draft);
   const templates = await templatesOf(ctx, draft);
   requireInUse(templates.current);
-  const claim = await describeClaim(ctx, draft, templates, itemRows);
+  const claim = await describeClaim(ctx, draft, templates);
   const { currency } = ctx.company;
   const problems = findClaimProblems(claim, templates.own, { currency, today: ctx.today });
   if (problems)

@@ -2,7 +2,6 @@ import { pageQuery } from '../common/fields.js';
 import { lockCaller } from '../runtime/locks.js';
 import { copyToDraft, deleteDraft, saveDraft, saveDraftByKey } from './drafts.js';
 import { financeOperations } from './financeOperations.js';
-import { selectItems } from './items.js';
 import { claimApproval, submitClaim, withdrawClaim } from './lifecycle.js';
 import { describeClaim, listOwnClaims } from './reading.js';
 import { requireDraft, requireOwnClaim, requireVisibleClaim } from './records.js';
@@ -134,8 +133,7 @@ export const operations = [
     path: '/claims/:id/submit',
     summary: 'Submit a draft claim',
     action: 'claim_submitted',
-    firstReads: (ctx, { params }) => Promise.all([requireOwnClaim(ctx, params.id), selectItems(ctx, params)]),
-    run: (ctx, { found }) => submitClaim(ctx, ...found),
+    run: async (ctx, { params }) => submitClaim(ctx, await requireOwnClaim(ctx, params.id)),
   },
   {
     ...ownWrite,

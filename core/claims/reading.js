@@ -47,13 +47,13 @@ export async function templatesOf(ctx, { templateId, templateVersion }) {
   return { own, current };
 }
 
-/** A claim in full. A caller that has already read its `templates` or `itemRows` hands them in. */
-export async function describeClaim(ctx, row, templates, itemRows) {
+/** A claim in full. A caller that has already read its `templates` hands them in. */
+export async function describeClaim(ctx, row, templates) {
   const { currency } = ctx.company;
   const { own, current } = templates ?? (await templatesOf(ctx, row));
   const isDraft = row.status === 'draft';
   const [items, trail] = await Promise.all([
-    describeItems(ctx, row, current, itemRows),
+    describeItems(ctx, row, current),
     isDraft ? [] : readTrail(ctx, row.id),
   ]);
   return {

@@ -4,7 +4,6 @@ import { fixCurrency } from '../company/settings.js';
 import { DEFAULT_PAGE_SIZE, pagedList, rowLimit, toPage } from '../database/paging.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { decoder, insertRow, updateRow } from '../database/rows.js';
-import { fromSetup } from '../database/setup.js';
 import { describeChanges } from '../runtime/context.js';
 import { toStoredFields } from '../common/customFields.js';
 import { describeDifferences } from './rules/versions.js';
@@ -66,11 +65,9 @@ async function readTemplate(ctx, select, values) {
   return row && toTemplate(ctx, row);
 }
 
-const currentTemplate = fromSetup((ctx, id) => readTemplate(ctx, selectCurrent, { id }));
-
 /** The template as it is now, or as it was in `version`. Undefined where there is none. */
 export const findTemplate = (ctx, id, version) =>
-  version ? readTemplate(ctx, selectVersion, { id, version }) : currentTemplate(ctx, id);
+  readTemplate(ctx, version ? selectVersion : selectCurrent, { id, version });
 
 export async function requireTemplate(ctx, id) {
   const template = await findTemplate(ctx, id);

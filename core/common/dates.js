@@ -9,31 +9,11 @@ export const DAY_MS = 24 * HOUR_MS;
 export const FIRST_YEAR = 1900;
 export const LAST_YEAR = 2199;
 
-const writeOut = (ms) => new Date(ms).toISOString();
+export const toInstant = (ms) => new Date(ms).toISOString();
 
-/** Keeps each answer for good, so it suits only a bounded set of keys. */
-export function remembering(describe) {
-  const known = new Map();
-  return (key) => known.get(key) ?? known.set(key, describe(key)).get(key);
-}
+export const dateAtOffset = (ms, offsetMinutes) => toInstant(ms + offsetMinutes * MINUTE_MS).slice(0, 10);
 
-// Writing out an instant costs as much as reading a row, and the same few days and minutes recur.
-const dateOfDay = remembering((day) => writeOut(day * DAY_MS).slice(0, 10));
-const timeOfMinute = remembering((minute) => writeOut(minute * MINUTE_MS).slice(11, 16));
-
-const sinceStartOf = (span, ms) => ms - Math.floor(ms / span) * span;
-
-export const dateAtOffset = (ms, offsetMinutes) =>
-  dateOfDay(Math.floor((ms + offsetMinutes * MINUTE_MS) / DAY_MS));
-
-export const timeAtOffset = (ms, offsetMinutes) =>
-  timeOfMinute(Math.floor(sinceStartOf(DAY_MS, ms + offsetMinutes * MINUTE_MS) / MINUTE_MS));
-
-/** As `toISOString`, for whole milliseconds. */
-export function toInstant(ms) {
-  const digits = String(sinceStartOf(MINUTE_MS, ms)).padStart(5, '0');
-  return `${dateAtOffset(ms, 0)}T${timeAtOffset(ms, 0)}:${digits.slice(0, 2)}.${digits.slice(2, 5)}Z`;
-}
+export const timeAtOffset = (ms, offsetMinutes) => toInstant(ms + offsetMinutes * MINUTE_MS).slice(11, 16);
 
 export const yearOf = (date) => Number(date.slice(0, 4));
 

@@ -4,7 +4,7 @@ import { localDate, offsetMinutesAt } from '../runtime/zone.js';
 
 const FLAGS = ['currencyFixed', 'showServerTime', 'selfieRequired', 'requireDeliveryConsent'];
 
-const toCompany = decoder({ flags: FLAGS, json: ['workdays'] });
+export const toCompany = decoder({ flags: FLAGS, json: ['workdays'] });
 
 const findBy = (column) => {
   const find = preparedOne((db, p) => db.selectFrom('companies').selectAll().where(column, '=', p.value));

@@ -1,7 +1,6 @@
 import { pagedList } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
 import { decoder, insertRow, requireRow, updateRow } from '../database/rows.js';
-import { fromSetup } from '../database/setup.js';
 import { describeChanges } from '../runtime/context.js';
 
 const toSite = decoder({ flags: ['selfieRequired', 'active'] });
@@ -11,9 +10,7 @@ const selectSites = prepared((db, p) => ofCompany(db, p).orderBy('id'));
 const listPage = pagedList(ofCompany, { toItem: toSite });
 
 /** Every site of the company, retired ones too. */
-export const listSites = fromSetup(async (ctx) =>
-  (await selectSites(ctx, { companyId: ctx.company.id })).map(toSite),
-);
+export const listSites = async (ctx) => (await selectSites(ctx, { companyId: ctx.company.id })).map(toSite);
 
 export const pageOfSites = (ctx, query) => listPage(ctx, { ...query, companyId: ctx.company.id });
 

@@ -7,7 +7,6 @@ import {
   SqliteIntrospector,
   SqliteQueryCompiler,
 } from 'kysely';
-import { changesSetup } from './setupTables.js';
 
 export const DIALECTS = {
   sqlite: { Adapter: SqliteAdapter, Compiler: SqliteQueryCompiler, Introspector: SqliteIntrospector },
@@ -19,21 +18,17 @@ const nothing = async () => {};
 // Both databases keep a flag as 0 or 1, and a list or an object as JSON text.
 function toStored(value) {
   if (typeof value === 'boolean') return Number(value);
-  if (value === undefined) return null;
+  if (value === undefined) throw new Error('A query was given undefined. Pass null for NULL.');
   return typeof value === 'object' && value !== null ? JSON.stringify(value) : value;
 }
 
 /**
- * Puts Kysely over a driver's `execute(sql, parameters, {isReused, answersNothing})`, which answers
+ * Puts Kysely over a driver's `execute(sql, parameters, {isReused})`, which answers
  * `{rows, changed}`. Transactions are the database's `write`, not Kysely's.
  */
 export function createConnection(dialect, execute) {
   const { Adapter, Compiler, Introspector } = DIALECTS[dialect];
-  let setupChanges = 0;
-  function query(sql, parameters = [], options = undefined) {
-    if (changesSetup(sql)) setupChanges += 1;
-    return execute(sql, parameters.map(toStored), options);
-  }
+  const query = (sql, parameters = [], options = {}) => execute(sql, parameters.map(toStored), options);
   const link = {
     async executeQuery({ sql, parameters }) {
       const { rows, changed } = await query(sql, parameters);
@@ -53,5 +48,19 @@ export function createConnection(dialect, execute) {
       }),
     },
   });
-  return { dialect, db, query, countSetupChanges: () => setupChanges };
+  return { dialect, db, query };
+}
+
+/** Gives `work` a connection that ends with it, so that a statement left running cannot join the next transaction. */
+export async function withConnection(dialect, execute, work) {
+  let isOpen = true;
+  const connection = createConnection(dialect, (...statement) => {
+    if (!isOpen) throw new Error('This transaction has ended.');
+    return execute(...statement);
+  });
+  try {
+    return await work(connection);
+  } finally {
+    isOpen = false;
+  }
 }

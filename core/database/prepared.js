@@ -1,4 +1,4 @@
-import { createQueryId, SelectQueryNode } from 'kysely';
+import { createQueryId } from 'kysely';
 import { DIALECTS } from './connection.js';
 
 const SLOT = Symbol('slot');
@@ -14,11 +14,7 @@ function compile(build, { dialect, db }) {
   }
   const node = build(db, slots).toOperationNode();
   const { sql, parameters } = new Compiler().compileQuery(node, createQueryId());
-  return {
-    sql,
-    names: parameters.map((slot) => slot[SLOT]),
-    options: { isReused: true, answersNothing: !SelectQueryNode.is(node) && !node.returning },
-  };
+  return { sql, names: parameters.map((slot) => slot[SLOT]) };
 }
 
 /**
@@ -27,16 +23,19 @@ function compile(build, { dialect, db }) {
  *   const sitesOf = prepared((db, p) => db.selectFrom('sites').selectAll().where('companyId', '=', p.companyId));
  *   const rows = await sitesOf(ctx, { companyId });
  *
- * A change without `returning` may be answered before it has run, and then fails the transaction later.
+ * Every slot needs a value, if only null: a misspelt one would match no row, which a guard reads as "no clash".
  * Use `ctx.db` where the shape of the query varies, as with a list of ids.
  */
 export function prepared(build) {
   const compiled = {};
   return async ({ connection }, values) => {
     compiled[connection.dialect] ??= compile(build, connection);
-    const { sql, names, options } = compiled[connection.dialect];
-    const parameters = names.map((name) => values[name]);
-    return (await connection.query(sql, parameters, options)).rows;
+    const { sql, names } = compiled[connection.dialect];
+    const parameters = names.map((name) => {
+      if (values[name] === undefined) throw new Error(`No value was given for "${name}" in: ${sql}`);
+      return values[name];
+    });
+    return (await connection.query(sql, parameters, { isReused: true })).rows;
   };
 }
 

@@ -23,15 +23,6 @@ export const decoder =
     return record;
   };
 
-export async function insertRow(ctx, table, row) {
-  const columns = Object.keys(row);
-  await statement(`insert ${table} ${columns}`, (db, p) => db.insertInto(table).values(slotsFor(columns, p)))(
-    ctx,
-    row,
-  );
-  return row;
-}
-
 export const chunksOf = (list, size) =>
   Array.from({ length: Math.ceil(list.length / size) }, (_, index) =>
     list.slice(index * size, (index + 1) * size),
@@ -54,13 +45,18 @@ export async function insertRows(ctx, table, rows) {
     );
     await insert(
       ctx,
-      chunk.flatMap((row) => columns.map((column) => row[column])),
+      chunk.flatMap((row) => columns.map((column) => row[column] ?? null)),
     );
     if (chunks.length > 1) await ctx.pause();
   }
 }
 
-/** The id must come from a row already read within the caller's company. */
+export async function insertRow(ctx, table, row) {
+  await insertRows(ctx, table, [row]);
+  return row;
+}
+
+/** The id must come from a row already read within the caller's company. Null clears a column; undefined throws. */
 export async function updateRow(ctx, table, id, changes) {
   const columns = Object.keys(changes).sort();
   if (columns.length === 0) return;

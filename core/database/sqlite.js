@@ -1,4 +1,4 @@
-import { createConnection } from './connection.js';
+import { createConnection, withConnection } from './connection.js';
 
 const MOST_WRITES_PER_COMMIT = 128;
 
@@ -10,15 +10,14 @@ const MOST_WRITES_PER_COMMIT = 128;
  * function once the requests that have already arrived have been read.
  */
 export function createSqliteDatabase({ executeRead, executeWrite, begin, inTransaction, defer }) {
-  const writer = createConnection('sqlite', executeWrite);
   const command = (sql) => executeWrite(sql, []);
   const waiting = [];
   let draining = null;
 
-  async function attempt({ work, opening, resolve, reject }) {
+  async function attempt({ work, resolve, reject }) {
     command('savepoint work');
     try {
-      const result = await work(writer, await opening?.(writer));
+      const result = await withConnection('sqlite', executeWrite, work);
       command('release work');
       return () => resolve(result);
     } catch (error) {
@@ -53,9 +52,9 @@ export function createSqliteDatabase({ executeRead, executeWrite, begin, inTrans
 
   return {
     reader: createConnection('sqlite', executeRead),
-    write: (_lock, work, opening) =>
+    write: (_lock, work) =>
       new Promise((resolve, reject) => {
-        waiting.push({ work, opening, resolve, reject });
+        waiting.push({ work, resolve, reject });
         draining ??= drain();
       }),
     settle: async () => draining,

@@ -33,4 +33,25 @@ export const tableBuilder = ({ dialect, db }) => ({
       db,
     );
   },
+
+  /** A column that is `not null` needs a `default`, which the rows that exist then take. */
+  async addColumns(table, columns) {
+    for (const [column, definition] of Object.entries(columns)) {
+      const typed = sql.raw(definitionFor(dialect, definition));
+      await sql`alter table ${sql.id(table)} add column ${sql.id(column)} ${typed}`.execute(db);
+    }
+  },
+
+  /** Drop the indexes that name it first. */
+  dropColumn: (table, column) => db.schema.alterTable(table).dropColumn(column).execute(),
+
+  allowNull: (table, column) =>
+    db.schema
+      .alterTable(table)
+      .alterColumn(column, (change) => change.dropNotNull())
+      .execute(),
+
+  dropIndex: (name) => db.schema.dropIndex(name).execute(),
+
+  dropTable: (table) => db.schema.dropTable(table).execute(),
 });

@@ -5,7 +5,6 @@ import { forbidden } from '../common/errors.js';
 import { everyPage } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
 import { decoder } from '../database/rows.js';
-import { fromSetup } from '../database/setup.js';
 import { requireEmployee, toEmployee, working } from '../people/records.js';
 import { searchableList } from '../people/search.js';
 import { firstDayOf } from './rules/days.js';
@@ -38,9 +37,8 @@ const selectTypes = prepared((db, p) =>
 );
 
 /** All of the company's types, retired ones too, oldest first. */
-export const listLeaveTypes = fromSetup(async (ctx) =>
-  (await selectTypes(ctx, { companyId: ctx.company.id })).map(toType),
-);
+export const listLeaveTypes = async (ctx) =>
+  (await selectTypes(ctx, { companyId: ctx.company.id })).map(toType);
 
 const entitlementRows = (db) =>
   db.selectFrom('leaveEntitlements').select(['leaveTypeId', 'year', ...ENTITLEMENT_COLUMNS]);

@@ -2,18 +2,21 @@
 import { datesWithin } from '../common/dates.js';
 import { forIds } from '../database/idLists.js';
 import { prepared } from '../database/prepared.js';
-import { fromSetup } from '../database/setup.js';
 import { toRequest, withStatus } from './ledger.js';
 import { TAKEN_STATUSES } from './rules/slots.js';
 
 const selectHolidays = prepared((db, p) =>
-  db.selectFrom('holidays').select(['date', 'name']).where('companyId', '=', p.companyId).orderBy('date'),
+  db
+    .selectFrom('holidays')
+    .select(['date', 'name'])
+    .where('companyId', '=', p.companyId)
+    .where('date', '>=', p.from)
+    .where('date', '<=', p.to)
+    .orderBy('date'),
 );
 
-const everyHoliday = fromSetup((ctx) => selectHolidays(ctx, { companyId: ctx.company.id }));
-
 /** `[{date, name}]`, earliest first. */
-export const listHolidays = async (ctx, from, to) => datesWithin(await everyHoliday(ctx), from, to);
+export const listHolidays = (ctx, from, to) => selectHolidays(ctx, { companyId: ctx.company.id, from, to });
 
 const takenWithin = (db, from, to) =>
   db

@@ -10,6 +10,7 @@ import pay from './008-pay.js';
 import errorReports from './009-errorReports.js';
 import setupRevisions from './010-setupRevisions.js';
 import storedCodes from './011-storedCodes.js';
+import dropSetupRevisions from './012-dropSetupRevisions.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -24,6 +25,7 @@ const MIGRATIONS = [
   errorReports,
   setupRevisions,
   storedCodes,
+  dropSetupRevisions,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;

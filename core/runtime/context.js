@@ -1,6 +1,6 @@
 import { toInstant } from '../common/dates.js';
 import { localDate } from './zone.js';
-import { insertRow, insertRows } from '../database/rows.js';
+import { insertRows } from '../database/rows.js';
 
 /**
  * What a use case works with: the connection (inside a write, its transaction), who is calling, one
@@ -19,18 +19,12 @@ export class Context {
     this.now = services.clock();
     this.auditEntries = [];
     this.changedNothing = false;
-    this.setupChangesBefore = connection.countSetupChanges();
   }
 
-  actAs({ caller = null, company = null, sessionId = null, setup = null }) {
+  actAs({ caller = null, company = null, sessionId = null }) {
     this.caller = caller;
     this.company = company;
     this.sessionId = sessionId;
-    this.setup = setup;
-  }
-
-  get changedSetup() {
-    return this.connection.countSetupChanges() !== this.setupChangesBefore;
   }
 
   get instant() {
@@ -90,9 +84,7 @@ export class Context {
         details: details ?? null,
       };
     });
-    await (rows.length === 1
-      ? insertRow(this, 'auditEntries', rows[0])
-      : insertRows(this, 'auditEntries', rows));
+    await insertRows(this, 'auditEntries', rows);
   }
 }
 

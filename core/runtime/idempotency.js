@@ -2,10 +2,23 @@ import stringify from 'safe-stable-stringify';
 import { conflict, invalid } from '../common/errors.js';
 import { LIMITS, MEGABYTE } from '../common/limits.js';
 import { preparedOne } from '../database/prepared.js';
-import { insertRow } from '../database/rows.js';
 
 const findAnswer = preparedOne((db, p) =>
   db.selectFrom('idempotencyKeys').selectAll().where('id', '=', p.id),
+);
+
+const insertAnswer = preparedOne((db, p) =>
+  db
+    .insertInto('idempotencyKeys')
+    .values({
+      id: p.id,
+      bodyDigest: p.bodyDigest,
+      status: p.status,
+      answer: p.answer,
+      createdAt: p.createdAt,
+    })
+    .onConflict((clash) => clash.doNothing())
+    .returning('id'),
 );
 
 const keyReused = () =>
@@ -33,12 +46,12 @@ export async function findEarlierAnswer(ctx, repeatKey) {
   return { status: earlier.status, body: JSON.parse(earlier.answer) };
 }
 
-const withoutCodes = (key, value) => (key === 'inviteCode' ? null : value);
-
-/** If the key is taken, the database refuses the row, which undoes the write. */
-export async function rememberAnswer(ctx, { id, bodyDigest }, { status, body }) {
-  const answer = JSON.stringify(body, withoutCodes);
-  await insertRow(ctx, 'idempotencyKeys', { id, bodyDigest, status, answer, createdAt: ctx.instant });
+/** `secrets` names the keys, at any depth, that are stored as null, and so are null in a repeat's answer. */
+export async function rememberAnswer(ctx, { id, bodyDigest }, { status, body }, secrets = []) {
+  const answer = JSON.stringify(body, (key, value) => (secrets.includes(key) ? null : value));
+  // Another body can mean another lock, so its write may have taken the key meanwhile.
+  if (!(await insertAnswer(ctx, { id, bodyDigest, status, answer, createdAt: ctx.instant })))
+    throw keyReused();
   // A large import's answer and its commit would otherwise be one long stretch.
   if (answer.length > MEGABYTE) await ctx.pause();
 }

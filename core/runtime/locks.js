@@ -7,3 +7,6 @@ export const lockCaller = (ctx) => ctx.caller.id;
  */
 export const lockFor = (companyId = 'companies', personId = null) =>
   personId ? { shared: companyId, exclusive: `${companyId} ${personId}` } : { exclusive: companyId };
+
+/** Migrations and restores take as long as they need, and are waited for. */
+export const SCHEMA_LOCK = { exclusive: 'migrations', unhurried: true };

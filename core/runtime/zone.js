@@ -1,16 +1,15 @@
 import { TZDate } from '@date-fns/tz/date';
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import { LRUCache } from 'lru-cache';
-import { dateAtOffset, MINUTE_MS, remembering, timeAtOffset } from '../common/dates.js';
+import { dateAtOffset, MINUTE_MS, timeAtOffset } from '../common/dates.js';
 
 // Zones change their offset on a quarter hour, and asking Intl costs more than a database read.
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-const offsetsIn = remembering(() => new LRUCache({ max: 5000 }));
+const offsets = new LRUCache({ max: 50_000 });
 
 export function offsetMinutesAt(timezone, ms) {
-  const offsets = offsetsIn(timezone);
-  const quarter = Math.floor(ms / QUARTER_HOUR_MS);
-  return offsets.get(quarter) ?? offsets.set(quarter, tzOffset(timezone, new Date(ms))).get(quarter);
+  const key = `${timezone} ${Math.floor(ms / QUARTER_HOUR_MS)}`;
+  return offsets.get(key) ?? offsets.set(key, tzOffset(timezone, new Date(ms))).get(key);
 }
 
 export const localDate = (timezone, ms) => dateAtOffset(ms, offsetMinutesAt(timezone, ms));

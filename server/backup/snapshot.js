@@ -1,6 +1,7 @@
 import Database from 'better-sqlite3';
 import { createConnection } from '../../core/database/connection.js';
 import { applyMigrations, readVersion } from '../../core/migrations/index.js';
+import { SCHEMA_LOCK } from '../../core/runtime/locks.js';
 import { requireExistingDatabase, sqlitePathIn } from '../database/open.js';
 import { openPostgres } from '../database/postgres.js';
 import { executorOf } from '../database/sqlite.js';
@@ -61,7 +62,7 @@ export const requireEmptyPostgres = (databaseUrl) =>
 export const loadIntoPostgres = (path, databaseUrl) =>
   withPostgres(databaseUrl, (database) =>
     readSnapshot(path, (handle, source) =>
-      database.write({ exclusive: 'migrations' }, async (target) => {
+      database.write(SCHEMA_LOCK, async (target) => {
         await requireNoTables(target);
         await applyMigrations(target, await readVersion(source));
         await target.query('set constraints all deferred');

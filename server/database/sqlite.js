@@ -3,30 +3,17 @@ import { setImmediate, setTimeout } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 import { createSqliteDatabase } from '../../core/database/sqlite.js';
-import { createCheckpoints } from './checkpoints.js';
-import { rowBuilderFor } from './rowBuilder.js';
 
 const LOCK_WAIT_MS = 30_000;
 const LOCK_RETRY_MS = 5;
 
-function compile(statement) {
-  if (!statement.reader) return (parameters) => ({ rows: [], changed: statement.run(parameters).changes });
-  const toRow = rowBuilderFor(statement.raw().columns());
-  return (parameters) => {
-    const rows = statement.all(parameters).map(toRow);
-    return { rows, changed: rows.length };
-  };
-}
-
 export function executorOf(handle) {
-  const statements = new LRUCache({ max: 1000 });
+  const statements = new LRUCache({ max: 1000, memoMethod: (sql) => handle.prepare(sql) });
   return (sql, parameters) => {
-    let run = statements.get(sql);
-    if (!run) {
-      run = compile(handle.prepare(sql));
-      statements.set(sql, run);
-    }
-    return run(parameters);
+    const statement = statements.memo(sql);
+    if (!statement.reader) return { rows: [], changed: statement.run(parameters).changes };
+    const rows = statement.all(parameters);
+    return { rows, changed: rows.length };
   };
 }
 
@@ -52,17 +39,13 @@ export async function openSqlite(path) {
       'pragma synchronous = FULL; pragma temp_store = MEMORY; pragma journal_size_limit = 67108864',
     ),
   );
-  const checkpoints = createCheckpoints(writer);
   const reader = new Database(path, { readonly: true });
   const executeWrite = executorOf(writer);
 
   const database = createSqliteDatabase({
     executeRead: executorOf(reader),
     executeWrite,
-    async begin() {
-      await checkpoints.beforeTransaction();
-      await whenUnlocked(() => executeWrite('begin immediate', []));
-    },
+    begin: () => whenUnlocked(() => executeWrite('begin immediate', [])),
     inTransaction: () => writer.inTransaction,
     defer: setImmediate,
   });
@@ -71,7 +54,6 @@ export async function openSqlite(path) {
     ...database,
     async close() {
       await database.settle();
-      await checkpoints.settle();
       reader.close();
       writer.close();
     },

@@ -1,0 +1,3 @@
+export default async function dropSetupRevisions({ dropTable }) {
+  await dropTable('setupRevisions');
+}
