@@ -5,6 +5,10 @@ import globals from 'globals';
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 const hostCode = { regex: '(^|/)server/', message: 'Only the server may import server/.' };
+const testCode = {
+  regex: '(^|/)(test|e2e|__tests__)/',
+  message: 'Only tests import test code. What they share with the demo and the bench is in sample/.',
+};
 const coreUseCases = {
   regex: '/core/(?!common/|[a-z]+/(rules|schemas)(/|\\.js$|$))',
   message: 'The app imports only rules and schemas from core/. Use cases belong to the stand-in.',
@@ -94,6 +98,7 @@ export default [
     files: ['scripts/**', 'bench/**', 'server/cli.js', 'server/commands/**'],
     rules: { 'no-console': 'off' },
   },
+  { files: ['sample/**', 'scripts/**', 'bench/**', 'server/**'], rules: forbidImports(testCode) },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   {
     files: ['app/**/*.{js,jsx}'],

@@ -6,7 +6,7 @@ import {
   SAMPLE_CONTACT,
   setProfileFlow,
   whoHolds,
-} from '../test/support/profile.js';
+} from '../sample/profile.js';
 import { press } from './support/controls.js';
 import { DESKTOP, expect, expectAccessible, signIn, test } from './support/fixtures.js';
 

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { at, clockEvent, HEAD_OFFICE } from '../test/support/attendance.js';
-import { samplePhoto } from '../test/support/samples.js';
+import { at, clockEvent, HEAD_OFFICE } from '../sample/attendance.js';
+import { samplePhoto } from '../sample/samples.js';
 import { eventRow, openAttendance, setUpWorkplace, standAt, storedEvents } from './support/attendance.js';
 import { button, shown } from './support/controls.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';

@@ -8,9 +8,9 @@ import {
   item,
   PROJECT,
   submitClaim,
-} from '../test/support/claims.js';
-import { decideItem } from '../test/support/company.js';
-import { samplePdf, samplePhoto } from '../test/support/samples.js';
+} from '../sample/claims.js';
+import { decideItem } from '../sample/company.js';
+import { samplePdf, samplePhoto } from '../sample/samples.js';
 import { attachReceipt, startClaim, submitForm } from './support/claims.js';
 import { button, field, shown } from './support/controls.js';
 import { DESKTOP, expect, expectAccessible, signIn, test } from './support/fixtures.js';

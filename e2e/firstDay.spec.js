@@ -1,8 +1,8 @@
 import { findSetupToken } from '../core/accounts/setup.js';
-import { HEAD_OFFICE } from '../test/support/attendance.js';
-import { PASSWORD } from '../test/support/company.js';
-import { csv } from '../test/support/people.js';
-import { samplePhoto } from '../test/support/samples.js';
+import { HEAD_OFFICE } from '../sample/attendance.js';
+import { PASSWORD } from '../sample/company.js';
+import { csv } from '../sample/people.js';
+import { samplePhoto } from '../sample/samples.js';
 import { standAt } from './support/attendance.js';
 import { attachReceipt, submitForm } from './support/claims.js';
 import { button, field, fill, shown } from './support/controls.js';

@@ -1,5 +1,5 @@
-import { leaveScene } from '../test/support/leave.js';
-import { publishOne } from '../test/support/pay.js';
+import { leaveScene } from '../sample/leave.js';
+import { publishOne } from '../sample/pay.js';
 import { shown } from './support/controls.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
 

@@ -1,6 +1,6 @@
 import { addDays } from '../core/common/dates.js';
-import { decideItem } from '../test/support/company.js';
-import { samplePdf } from '../test/support/samples.js';
+import { decideItem } from '../sample/company.js';
+import { samplePdf } from '../sample/samples.js';
 import { fill } from './support/controls.js';
 import { expect, expectAccessible } from './support/fixtures.js';
 import { button, shown, test } from './support/leave.js';

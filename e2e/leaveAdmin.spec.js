@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { leaveScene } from '../test/support/leave.js';
+import { leaveScene } from '../sample/leave.js';
 import { fill } from './support/controls.js';
 import { expect, expectAccessible } from './support/fixtures.js';
 import { button, shown, test } from './support/leave.js';

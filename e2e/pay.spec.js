@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { numberedCompany, openDocument, P60, publishOne, statementText } from '../test/support/pay.js';
+import { numberedCompany, openDocument, P60, publishOne, statementText } from '../sample/pay.js';
 import { lockedPdf } from '../test/support/payPdfs.js';
-import { samplePdf } from '../test/support/samples.js';
+import { samplePdf } from '../sample/samples.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
 
 const press = (page, name) => page.getByRole('button', { name }).click();

@@ -11,8 +11,8 @@ import {
   readBatch,
   statementText,
   zipOf,
-} from '../test/support/pay.js';
-import { samplePdf } from '../test/support/samples.js';
+} from '../sample/pay.js';
+import { samplePdf } from '../sample/samples.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
 import { choosePerson, upload } from './support/pay.js';
 

@@ -1,8 +1,8 @@
 import iconv from 'iconv-lite';
-import { HEAD_OFFICE } from '../test/support/attendance.js';
-import { PASSWORD } from '../test/support/company.js';
-import { leaveScene } from '../test/support/leave.js';
-import { csv, importStaff } from '../test/support/people.js';
+import { HEAD_OFFICE } from '../sample/attendance.js';
+import { PASSWORD } from '../sample/company.js';
+import { leaveScene } from '../sample/leave.js';
+import { csv, importStaff } from '../sample/people.js';
 import { button, field, shown } from './support/controls.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
 import { chooseSheet, downloadCsv } from './support/people.js';

@@ -1,6 +1,6 @@
-import { decideItem } from '../test/support/company.js';
-import { addRelative, askToChange } from '../test/support/profile.js';
-import { samplePdf } from '../test/support/samples.js';
+import { decideItem } from '../sample/company.js';
+import { addRelative, askToChange } from '../sample/profile.js';
+import { samplePdf } from '../sample/samples.js';
 import { press } from './support/controls.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
 

@@ -1,4 +1,4 @@
-import { clockEvent } from '../test/support/attendance.js';
+import { clockEvent } from '../sample/attendance.js';
 import { setUpWorkplace } from './support/attendance.js';
 import { shown } from './support/controls.js';
 import { expect, signIn, test } from './support/fixtures.js';

@@ -6,12 +6,12 @@ import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { spawnServer } from '../test/support/cli.js';
-import { createClient } from '../test/support/client.js';
-import { PASSWORD } from '../test/support/company.js';
-import { publishOne, readBatch } from '../test/support/pay.js';
-import { csv, previewStaff, xlsx } from '../test/support/people.js';
-import { samplePdf, samplePhoto } from '../test/support/samples.js';
+import { spawnServer } from '../sample/cli.js';
+import { createClient } from '../sample/client.js';
+import { PASSWORD } from '../sample/company.js';
+import { publishOne, readBatch } from '../sample/pay.js';
+import { csv, previewStaff, xlsx } from '../sample/people.js';
+import { samplePdf, samplePhoto } from '../sample/samples.js';
 import { ROOT, run } from './support/install.js';
 
 const folder = await mkdtemp(join(tmpdir(), 'leave-claims-package-'));

@@ -1,5 +1,5 @@
 // Usage: node scripts/crashDrill.js [KILLS] [sqlite|postgres]
-import { runCrashDrill } from '../test/support/crashDrill.js';
+import { runCrashDrill } from './support/crashDrill.js';
 import { startPostgres } from './support/postgres.js';
 
 const [kills = '100', database = 'sqlite'] = process.argv.slice(2);

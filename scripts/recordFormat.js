@@ -2,7 +2,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { FIXTURES } from '../test/support/storedFormats.js';
+import { FIXTURES } from './support/storedFormats.js';
 import { recordServer } from './formats/server.js';
 import { ROOT, run } from './support/install.js';
 

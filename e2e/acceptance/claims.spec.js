@@ -1,5 +1,5 @@
-import { addTemplate } from '../../test/support/claims.js';
-import { samplePhoto } from '../../test/support/samples.js';
+import { addTemplate } from '../../sample/claims.js';
+import { samplePhoto } from '../../sample/samples.js';
 import { attachReceipt, startClaim, submitForm } from '../support/claims.js';
 import { button, field, shown } from '../support/controls.js';
 import { expect, signIn, test } from '../support/fixtures.js';

@@ -1,7 +1,7 @@
 import { addDays, startOfWeek, yearOf } from '../../core/common/dates.js';
-import { serveWithCli } from '../../test/support/cli.js';
-import { PASSWORD } from '../../test/support/company.js';
-import { createStorage } from '../../test/support/storage.js';
+import { serveWithCli } from '../../sample/cli.js';
+import { PASSWORD } from '../../sample/company.js';
+import { createStorage } from '../../sample/storage.js';
 import { fill } from '../support/controls.js';
 import { expect, test as base } from '../support/fixtures.js';
 import { button, shown } from '../support/leave.js';

@@ -1,4 +1,4 @@
-import { samplePdf } from '../../test/support/samples.js';
+import { samplePdf } from '../../sample/samples.js';
 import { expect, signIn, test } from '../support/fixtures.js';
 import { choosePerson, upload } from '../support/pay.js';
 

@@ -1,11 +1,4 @@
-import {
-  addRelative,
-  ADMIN,
-  MANAGER,
-  named,
-  SAMPLE_CONTACT,
-  setProfileFlow,
-} from '../../test/support/profile.js';
+import { addRelative, ADMIN, MANAGER, named, SAMPLE_CONTACT, setProfileFlow } from '../../sample/profile.js';
 import { expect, signIn, test } from '../support/fixtures.js';
 
 const NEW_PHONE = '+65 9876 5432';

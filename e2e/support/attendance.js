@@ -1,4 +1,4 @@
-import { fixNear, HEAD_OFFICE } from '../../test/support/attendance.js';
+import { fixNear, HEAD_OFFICE } from '../../sample/attendance.js';
 import { signIn } from './fixtures.js';
 
 export async function standAt(page, metres, accuracyM = 10) {

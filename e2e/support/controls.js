@@ -1,6 +1,7 @@
-// Screens underneath the top one stay in the page, hidden, and unvisited tabs join them when the app is idle.
+// Screens underneath the top one stay in the page, hidden.
+import { button } from '../../sample/browser.js';
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export { button };
 export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
 export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 

@@ -1,7 +1,8 @@
 import { test as base, expect } from '@playwright/test';
+import { signIn } from '../../sample/browser.js';
 import { startTestServer } from '../../test/support/server.js';
 
-export { expect };
+export { expect, signIn };
 export { DESKTOP, expectAccessible, PHONE } from './screens.js';
 
 /** Collects what must never happen in a page: a request to another host, a blocked resource, a crash. */
@@ -14,16 +15,6 @@ function watch(context, faults) {
     if (message.text().includes('Content Security Policy')) faults.push(message.text());
   });
   context.on('weberror', (webError) => faults.push(webError.error().stack));
-}
-
-/** Signs in through the form. With `path`, such as 'leave/apply', the app opens on that screen. */
-export async function signIn(page, { companyCode, email, password }, path = '') {
-  await page.goto(/^http/.test(path) ? path : `/app/${path}`);
-  await page.getByLabel('Company code').fill(companyCode);
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await expect(page.getByLabel('Company code')).toBeHidden();
 }
 
 export const test = base.extend({

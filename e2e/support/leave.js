@@ -1,5 +1,5 @@
 import { signIn, test as base } from './fixtures.js';
-import { leaveScene } from '../../test/support/leave.js';
+import { leaveScene } from '../../sample/leave.js';
 
 const NOW = '2027-02-01T01:00:00Z';
 

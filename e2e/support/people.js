@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
-import { PASSWORD } from '../../test/support/company.js';
+import { PASSWORD } from '../../sample/company.js';
 import { button, chooseFiles, fill } from './controls.js';
 
 /** The first-run form, but for its currency. */

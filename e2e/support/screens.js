@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
+import { PHONE } from '../../sample/browser.js';
 
-export const PHONE = { width: 390, height: 844 };
+export { PHONE };
 export const DESKTOP = { width: 1280, height: 800 };
 const NARROWEST = { width: 320, height: 640 };
 

@@ -1,6 +1,6 @@
 import { addDays, eachDate, isoWeekday, MINUTE_MS, toInstant } from '../../core/common/dates.js';
-import { clockEvent, fixNear, HEAD_OFFICE } from '../../test/support/attendance.js';
-import { decideItem } from '../../test/support/company.js';
+import { clockEvent, fixNear, HEAD_OFFICE } from '../../sample/attendance.js';
+import { decideItem } from '../../sample/company.js';
 
 const WAREHOUSE = { name: 'Jurong Warehouse', lat: 1.3329, lng: 103.7436, radiusM: 150 };
 const DAYS_OF_HISTORY = 18;

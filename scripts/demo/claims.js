@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { addDays } from '../../core/common/dates.js';
-import { addTemplate, draftClaim, submitClaim } from '../../test/support/claims.js';
-import { decideItem } from '../../test/support/company.js';
+import { addTemplate, draftClaim, submitClaim } from '../../sample/claims.js';
+import { decideItem } from '../../sample/company.js';
 
 const TRAVEL = {
   name: 'Travel',

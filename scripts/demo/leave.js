@@ -1,5 +1,5 @@
 import { addDays, startOfWeek, yearOf } from '../../core/common/dates.js';
-import { decideItem } from '../../test/support/company.js';
+import { decideItem } from '../../sample/company.js';
 
 async function addHolidays(admin, year) {
   const { items } = await admin.get(`/holidays/suggestions?country=SG&year=${year}`);

@@ -1,13 +1,6 @@
 import { PDFDocument, rgb, StandardFonts } from 'pdf-lib';
 import { addMonths, monthOf, yearOf } from '../../core/common/dates.js';
-import {
-  documentsOf,
-  openDocument,
-  publishBatch,
-  publishOne,
-  readBatch,
-  zipOf,
-} from '../../test/support/pay.js';
+import { documentsOf, openDocument, publishBatch, publishOne, readBatch, zipOf } from '../../sample/pay.js';
 
 const MONTHS = 4;
 const money = (amount) => amount.toLocaleString('en', { minimumFractionDigits: 2 });

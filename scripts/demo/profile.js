@@ -1,7 +1,7 @@
 import { addDays } from '../../core/common/dates.js';
-import { decideItem } from '../../test/support/company.js';
-import { addRelative, ADMIN, askToChange, MANAGER, setProfileFlow } from '../../test/support/profile.js';
-import { samplePdf } from '../../test/support/samples.js';
+import { decideItem } from '../../sample/company.js';
+import { addRelative, ADMIN, askToChange, MANAGER, setProfileFlow } from '../../sample/profile.js';
+import { samplePdf } from '../../sample/samples.js';
 
 export async function seed({ admin, manager, employee, colleagues, today, server }) {
   const [priya, jonas, sofia] = colleagues;

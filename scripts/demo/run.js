@@ -2,7 +2,7 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { v7 as timeOrderedId } from 'uuid';
 import { runServer } from '../../server/runServer.js';
-import { createCompany, PASSWORD } from '../../test/support/company.js';
+import { createCompany, PASSWORD } from '../../sample/company.js';
 import { ROOT } from '../support/install.js';
 
 const FEATURES = ['people', 'leave', 'claims', 'attendance', 'profile', 'pay'];

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { operations } from '../../core/operations.js';
-import { clockEvent } from '../../test/support/attendance.js';
-import { createClient } from '../../test/support/client.js';
-import { createCompany, decideItem } from '../../test/support/company.js';
-import { eventually } from '../../test/support/eventually.js';
-import { addRelative, SAMPLE_CONTACT } from '../../test/support/profile.js';
-import { samplePhoto } from '../../test/support/samples.js';
-import { createFullCompany, readEveryTable, routeOf, send } from '../../test/support/walk.js';
+import { clockEvent } from '../../sample/attendance.js';
+import { createClient } from '../../sample/client.js';
+import { createCompany, decideItem } from '../../sample/company.js';
+import { eventually } from '../../sample/eventually.js';
+import { addRelative, SAMPLE_CONTACT } from '../../sample/profile.js';
+import { samplePhoto } from '../../sample/samples.js';
+import { createFullCompany, readEveryTable, routeOf, send } from '../../sample/walk.js';
 
 /** What the walk's examples leave out. */
 async function addTheRest({ admin, manager, employee, code }, anonymous) {

@@ -2,16 +2,10 @@ import { writeFile } from 'node:fs/promises';
 import { gzipSync } from 'node:zlib';
 import { operations } from '../../core/operations.js';
 import { createBackup } from '../../server/backup/create.js';
-import { createClient } from '../../test/support/client.js';
-import { createStorage } from '../../test/support/storage.js';
-import {
-  digestOfLinked,
-  digestOfStored,
-  packFolder,
-  partsIn,
-  serveAt,
-} from '../../test/support/storedFormats.js';
-import { routeOf } from '../../test/support/walk.js';
+import { createClient } from '../../sample/client.js';
+import { createStorage } from '../../sample/storage.js';
+import { digestOfLinked, digestOfStored, packFolder, partsIn, serveAt } from '../support/storedFormats.js';
+import { routeOf } from '../../sample/walk.js';
 import { fillEveryTable } from './fill.js';
 
 const ROLES = ['admin', 'manager', 'employee'];

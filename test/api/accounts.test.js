@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { assertRefused, createClient } from '../support/client.js';
-import { PASSWORD } from '../support/company.js';
+import { assertRefused, createClient } from '../../sample/client.js';
+import { PASSWORD } from '../../sample/company.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 const WRONG = { code: 'invalid_credentials' };

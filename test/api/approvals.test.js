@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { assertRefused } from '../support/client.js';
-import { decideItem, findInQueue, staffedCompany } from '../support/company.js';
-import { askToChange, MANAGER, setProfileFlow, tryToDecide } from '../support/profile.js';
+import { assertRefused } from '../../sample/client.js';
+import { decideItem, findInQueue, staffedCompany } from '../../sample/company.js';
+import { askToChange, MANAGER, setProfileFlow, tryToDecide } from '../../sample/profile.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('the queue and its decisions', (server) => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { assertRefused } from '../support/client.js';
-import { decideItem, staffedCompany } from '../support/company.js';
+import { assertRefused } from '../../sample/client.js';
+import { decideItem, staffedCompany } from '../../sample/company.js';
 import {
   ADMIN,
   askToChange,
@@ -12,7 +12,7 @@ import {
   setProfileFlow,
   trailOf,
   whoHolds,
-} from '../support/profile.js';
+} from '../../sample/profile.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('approval flows', (server) => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { assertRefused } from '../support/client.js';
-import { decideItem, findInQueue, staffedCompany } from '../support/company.js';
+import { assertRefused } from '../../sample/client.js';
+import { decideItem, findInQueue, staffedCompany } from '../../sample/company.js';
 import {
   ADMIN,
   askToChange,
@@ -11,7 +11,7 @@ import {
   trailOf,
   tryToDecide,
   whoHolds,
-} from '../support/profile.js';
+} from '../../sample/profile.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('open steps never stall', (server) => {

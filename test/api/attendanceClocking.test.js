@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { at, clockEvent, createWorkplace, fixNear, HEAD_OFFICE, hoursOf } from '../support/attendance.js';
-import { assertRefused } from '../support/client.js';
-import { decideItem } from '../support/company.js';
-import { samplePhoto } from '../support/samples.js';
+import { at, clockEvent, createWorkplace, fixNear, HEAD_OFFICE, hoursOf } from '../../sample/attendance.js';
+import { assertRefused } from '../../sample/client.js';
+import { decideItem } from '../../sample/company.js';
+import { samplePhoto } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('clocking', (server) => {

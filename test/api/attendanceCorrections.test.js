@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { at, createWorkplace, hoursOf, MONDAY } from '../support/attendance.js';
-import { assertRefused } from '../support/client.js';
-import { decideItem } from '../support/company.js';
+import { at, createWorkplace, hoursOf, MONDAY } from '../../sample/attendance.js';
+import { assertRefused } from '../../sample/client.js';
+import { decideItem } from '../../sample/company.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('time corrections', (server) => {

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS } from '../../core/common/dates.js';
-import { at, createWorkplace, hoursOf } from '../support/attendance.js';
-import { assertRefused } from '../support/client.js';
-import { decideItem } from '../support/company.js';
+import { at, createWorkplace, hoursOf } from '../../sample/attendance.js';
+import { assertRefused } from '../../sample/client.js';
+import { decideItem } from '../../sample/company.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 const reviewOf = (day) => day.pairs[0].correction.id;

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Papa from 'papaparse';
-import { createWorkplace, fixNear, HEAD_OFFICE, MONDAY } from '../support/attendance.js';
-import { assertRefused } from '../support/client.js';
-import { decideItem } from '../support/company.js';
+import { createWorkplace, fixNear, HEAD_OFFICE, MONDAY } from '../../sample/attendance.js';
+import { assertRefused } from '../../sample/client.js';
+import { decideItem } from '../../sample/company.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 const byName = (items, read) => Object.fromEntries(items.map((item) => [item.fullName, read(item)]));

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { operations } from '../../core/operations.js';
-import { HEAD_OFFICE } from '../support/attendance.js';
-import { assertRefused } from '../support/client.js';
-import { decideItem, staffedCompany } from '../support/company.js';
-import { addRelative, askToChange, MANAGER, setProfileFlow } from '../support/profile.js';
+import { HEAD_OFFICE } from '../../sample/attendance.js';
+import { assertRefused } from '../../sample/client.js';
+import { decideItem, staffedCompany } from '../../sample/company.js';
+import { addRelative, askToChange, MANAGER, setProfileFlow } from '../../sample/profile.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('the audit log', (server) => {

@@ -9,10 +9,10 @@ import {
   PROJECT,
   submitClaim,
   trySubmitting,
-} from '../support/claims.js';
-import { assertRefused } from '../support/client.js';
-import { decideItem } from '../support/company.js';
-import { samplePdf, samplePhoto } from '../support/samples.js';
+} from '../../sample/claims.js';
+import { assertRefused } from '../../sample/client.js';
+import { decideItem } from '../../sample/company.js';
+import { samplePdf, samplePhoto } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 const amountsOf = ({ items }) => items.map(({ amount }) => amount);

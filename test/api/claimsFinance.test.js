@@ -13,9 +13,9 @@ import {
   item,
   PROJECT,
   submitClaim,
-} from '../support/claims.js';
-import { assertRefused } from '../support/client.js';
-import { samplePdf } from '../support/samples.js';
+} from '../../sample/claims.js';
+import { assertRefused } from '../../sample/client.js';
+import { samplePdf } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 const idsOf = ({ items }) => items.map(({ id }) => id);

@@ -7,9 +7,9 @@ import {
   draftClaim,
   item,
   submitClaim,
-} from '../support/claims.js';
-import { decideItem } from '../support/company.js';
-import { samplePhoto } from '../support/samples.js';
+} from '../../sample/claims.js';
+import { decideItem } from '../../sample/company.js';
+import { samplePhoto } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 const DUPLICATE = ['possible_duplicate'];

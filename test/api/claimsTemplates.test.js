@@ -11,8 +11,8 @@ import {
   PROJECT,
   submitClaim,
   templateBody,
-} from '../support/claims.js';
-import { assertRefused } from '../support/client.js';
+} from '../../sample/claims.js';
+import { assertRefused } from '../../sample/client.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 const text = (label, more) => ({ label, type: 'text', ...more });

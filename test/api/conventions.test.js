@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { assertRefused } from '../support/client.js';
+import { assertRefused } from '../../sample/client.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 const person = (number) => ({

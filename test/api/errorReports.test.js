@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { REPORTS_A_MINUTE, REPORTS_KEPT } from '../../core/errorReports/reports.js';
-import { assertRefused } from '../support/client.js';
-import { SAMPLE_ERROR_REPORT as REPORT } from '../support/samples.js';
+import { assertRefused } from '../../sample/client.js';
+import { SAMPLE_ERROR_REPORT as REPORT } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('error reports', (server) => {

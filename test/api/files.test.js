@@ -3,9 +3,9 @@ import { readdir } from 'node:fs/promises';
 import { it } from 'node:test';
 import sharp from 'sharp';
 import { LIMITS, MEGABYTE } from '../../core/common/limits.js';
-import { assertRefused } from '../support/client.js';
-import { samplePdf, samplePhoto } from '../support/samples.js';
-import { streamUpload } from '../support/streamedUpload.js';
+import { assertRefused } from '../../sample/client.js';
+import { samplePdf, samplePhoto } from '../../sample/samples.js';
+import { streamUpload } from '../../sample/streamedUpload.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('files', (server) => {

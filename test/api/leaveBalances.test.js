@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { assertRefused } from '../support/client.js';
-import { assertHas, leaveScene } from '../support/leave.js';
+import { assertRefused } from '../../sample/client.js';
+import { assertHas, leaveScene } from '../../sample/leave.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 const SHORT = { code: 'insufficient_balance' };

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { addDays } from '../../core/common/dates.js';
-import { assertRefused } from '../support/client.js';
-import { assertHas, leaveScene } from '../support/leave.js';
+import { assertRefused } from '../../sample/client.js';
+import { assertHas, leaveScene } from '../../sample/leave.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('holidays and the recount', (server) => {

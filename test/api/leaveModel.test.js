@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import fc from 'fast-check';
 import { addDays } from '../../core/common/dates.js';
-import { assertHas, leaveScene } from '../support/leave.js';
+import { assertHas, leaveScene } from '../../sample/leave.js';
 import { isHolding, slotsOf, walkYears } from '../support/leaveModel.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { assertRefused } from '../support/client.js';
-import { decideItem } from '../support/company.js';
-import { assertHas, leaveScene } from '../support/leave.js';
+import { assertRefused } from '../../sample/client.js';
+import { decideItem } from '../../sample/company.js';
+import { assertHas, leaveScene } from '../../sample/leave.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('leave seen by others', (server) => {

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { addDays } from '../../core/common/dates.js';
-import { createCompanyWithCli, runCli, serveWithCli } from '../support/cli.js';
-import { createClient } from '../support/client.js';
-import { DATABASES, createStorage } from '../support/storage.js';
+import { createCompanyWithCli, runCli, serveWithCli } from '../../sample/cli.js';
+import { createClient } from '../../sample/client.js';
+import { DATABASES, createStorage } from '../../sample/storage.js';
 
 const A_MONDAY = '2031-03-03';
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { assertRefused } from '../support/client.js';
-import { assertHas, leaveScene } from '../support/leave.js';
-import { samplePdf } from '../support/samples.js';
+import { assertRefused } from '../../sample/client.js';
+import { assertHas, leaveScene } from '../../sample/leave.js';
+import { samplePdf } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('leave requests', (server) => {

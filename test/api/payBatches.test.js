@@ -3,7 +3,7 @@ import { it } from 'node:test';
 import { DAY_MS } from '../../core/common/dates.js';
 import { LIMITS } from '../../core/common/limits.js';
 import { workSignal } from '../../server/pay/workSignal.js';
-import { assertRefused } from '../support/client.js';
+import { assertRefused } from '../../sample/client.js';
 import {
   documentsOf,
   numberedCompany,
@@ -17,9 +17,9 @@ import {
   statementText,
   uploadAll,
   zipOf,
-} from '../support/pay.js';
+} from '../../sample/pay.js';
 import { lockedPdf, signedPdf } from '../support/payPdfs.js';
-import { samplePdf, samplePhoto } from '../support/samples.js';
+import { samplePdf, samplePhoto } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 const statement = (person) => samplePdf(statementText(person));

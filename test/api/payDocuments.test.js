@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { assertRefused } from '../support/client.js';
+import { assertRefused } from '../../sample/client.js';
 import {
   documentsOf,
   numberedCompany,
@@ -10,9 +10,9 @@ import {
   PAY_SLIP,
   publishOne,
   statementText,
-} from '../support/pay.js';
+} from '../../sample/pay.js';
 import { lockedPdf, signedPdf } from '../support/payPdfs.js';
-import { samplePdf, samplePhoto } from '../support/samples.js';
+import { samplePdf, samplePhoto } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('pay documents', (server) => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import { assertRefused } from '../support/client.js';
+import { assertRefused } from '../../sample/client.js';
 import {
   documentsOf,
   numberedCompany,
@@ -9,9 +9,9 @@ import {
   readBatch,
   statementText,
   zipOf,
-} from '../support/pay.js';
+} from '../../sample/pay.js';
 import { swellingPdf } from '../support/payPdfs.js';
-import { samplePdf } from '../support/samples.js';
+import { samplePdf } from '../../sample/samples.js';
 import { startTestServer } from '../support/server.js';
 
 const LIMIT = /takes over 19\d MB of memory/;

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { createCompanyWithCli, serveWithCli } from '../support/cli.js';
-import { createClient } from '../support/client.js';
-import { eventually } from '../support/eventually.js';
+import { createCompanyWithCli, serveWithCli } from '../../sample/cli.js';
+import { createClient } from '../../sample/client.js';
+import { eventually } from '../../sample/eventually.js';
 import {
   documentsOf,
   openDocument,
@@ -11,9 +11,9 @@ import {
   publishBatch,
   settledBatch,
   uploadAll,
-} from '../support/pay.js';
-import { samplePdf } from '../support/samples.js';
-import { DATABASES, storageFor } from '../support/storage.js';
+} from '../../sample/pay.js';
+import { samplePdf } from '../../sample/samples.js';
+import { DATABASES, storageFor } from '../../sample/storage.js';
 
 // Long enough that the server is stopped in the middle of it.
 const PAGES = 1000;

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import Papa from 'papaparse';
-import { HEAD_OFFICE } from '../support/attendance.js';
-import { assertRefused } from '../support/client.js';
-import { activate, PASSWORD } from '../support/company.js';
-import { assertHas, leaveScene } from '../support/leave.js';
-import { csv, importStaff, tryImport } from '../support/people.js';
+import { HEAD_OFFICE } from '../../sample/attendance.js';
+import { assertRefused } from '../../sample/client.js';
+import { activate, PASSWORD } from '../../sample/company.js';
+import { assertHas, leaveScene } from '../../sample/leave.js';
+import { csv, importStaff, tryImport } from '../../sample/people.js';
 import { describeOnEachDatabase } from '../support/suite.js';
-import { readEveryTable } from '../support/walk.js';
+import { readEveryTable } from '../../sample/walk.js';
 
 const person = (name, more) => ({ fullName: name, email: `${name}@example.com`, ...more });
 

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { HEAD_OFFICE } from '../support/attendance.js';
-import { assertRefused } from '../support/client.js';
-import { assertHas, leaveScene } from '../support/leave.js';
-import { csv, importStaff, previewStaff, tryImport } from '../support/people.js';
+import { HEAD_OFFICE } from '../../sample/attendance.js';
+import { assertRefused } from '../../sample/client.js';
+import { assertHas, leaveScene } from '../../sample/leave.js';
+import { csv, importStaff, previewStaff, tryImport } from '../../sample/people.js';
 import { describeOnEachDatabase } from '../support/suite.js';
-import { fingerprintTables } from '../support/walk.js';
+import { fingerprintTables } from '../../sample/walk.js';
 
 const actionsOf = ({ rows }) => rows.map(({ action }) => action);
 

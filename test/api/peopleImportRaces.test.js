@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { it } from 'node:test';
-import { HEAD_OFFICE } from '../support/attendance.js';
-import { assertHas, leaveScene } from '../support/leave.js';
-import { csv } from '../support/people.js';
+import { HEAD_OFFICE } from '../../sample/attendance.js';
+import { assertHas, leaveScene } from '../../sample/leave.js';
+import { csv } from '../../sample/people.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('a change between the reading of a staff file and its transaction', (server) => {

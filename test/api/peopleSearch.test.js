@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { csv, importStaff } from '../support/people.js';
+import { csv, importStaff } from '../../sample/people.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 const STAFF = csv(

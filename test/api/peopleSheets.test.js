@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import iconv from 'iconv-lite';
 import { LIMITS } from '../../core/common/limits.js';
-import { assertRefused } from '../support/client.js';
-import { leaveScene } from '../support/leave.js';
-import { csv, importStaff, previewStaff, tryImport, xlsx } from '../support/people.js';
+import { assertRefused } from '../../sample/client.js';
+import { leaveScene } from '../../sample/leave.js';
+import { csv, importStaff, previewStaff, tryImport, xlsx } from '../../sample/people.js';
 import { startTestServer } from '../support/server.js';
 
 const HEADER = ['Employee number', 'Email', 'Join date', 'Annual', 'Full name'];

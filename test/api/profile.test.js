@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { MOST_RELATIVES_IN_SECTION } from '../../core/profile/rules.js';
-import { assertRefused } from '../support/client.js';
-import { decideItem, findInQueue, PASSWORD, staffedCompany } from '../support/company.js';
+import { assertRefused } from '../../sample/client.js';
+import { decideItem, findInQueue, PASSWORD, staffedCompany } from '../../sample/company.js';
 import {
   addRelative,
   ADMIN,
@@ -11,8 +11,8 @@ import {
   SAMPLE_CONTACT,
   setProfileFlow,
   tryToDecide,
-} from '../support/profile.js';
-import { samplePdf } from '../support/samples.js';
+} from '../../sample/profile.js';
+import { samplePdf } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('profile changes', (server) => {

@@ -4,7 +4,7 @@ import Database from 'better-sqlite3';
 import { operations } from '../../core/operations.js';
 import { sqlitePathIn } from '../../server/database/open.js';
 import { startTestServer } from '../support/server.js';
-import { createFullCompany, routeOf, send } from '../support/walk.js';
+import { createFullCompany, routeOf, send } from '../../sample/walk.js';
 
 // A query that asks only whether any row exists stops at the first.
 const ASKS_FOR_ANY_ROW = /^select "id" from "\w+" limit/;

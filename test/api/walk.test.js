@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { operations } from '../../core/operations.js';
-import { createClient } from '../support/client.js';
+import { createClient } from '../../sample/client.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 import {
   createFullCompany,
@@ -10,7 +10,7 @@ import {
   readEveryTable,
   routeOf,
   send,
-} from '../support/walk.js';
+} from '../../sample/walk.js';
 
 // Stated here, apart from the table, so that loosening an entry fails a test.
 const WITHOUT_TOKEN = ['GET /health', 'POST /setup', 'POST /auth/sign-in', 'POST /auth/activate'];

@@ -4,10 +4,10 @@ import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { it } from 'node:test';
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { runCli, serveWithCli } from '../support/cli.js';
-import { createClient } from '../support/client.js';
-import { samplePdf } from '../support/samples.js';
-import { DATABASES, storageFor } from '../support/storage.js';
+import { runCli, serveWithCli } from '../../sample/cli.js';
+import { createClient } from '../../sample/client.js';
+import { samplePdf } from '../../sample/samples.js';
+import { DATABASES, storageFor } from '../../sample/storage.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('backup and restore', (server) => {

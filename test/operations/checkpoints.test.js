@@ -5,7 +5,7 @@ import { describe, it } from 'node:test';
 import Database from 'better-sqlite3';
 import { MEGABYTE } from '../../core/common/limits.js';
 import { openSqlite } from '../../server/database/sqlite.js';
-import { createStorage } from '../support/storage.js';
+import { createStorage } from '../../sample/storage.js';
 
 async function openBlobs(test) {
   const storage = await createStorage('sqlite');

@@ -3,11 +3,11 @@ import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, it } from 'node:test';
 import { openApplication } from '../../server/services.js';
-import { createCompanyWithCli, runCli, serveWithCli } from '../support/cli.js';
-import { assertRefused, createClient } from '../support/client.js';
-import { activate, PASSWORD } from '../support/company.js';
-import { samplePhoto } from '../support/samples.js';
-import { DATABASES, storageFor } from '../support/storage.js';
+import { createCompanyWithCli, runCli, serveWithCli } from '../../sample/cli.js';
+import { assertRefused, createClient } from '../../sample/client.js';
+import { activate, PASSWORD } from '../../sample/company.js';
+import { samplePhoto } from '../../sample/samples.js';
+import { DATABASES, storageFor } from '../../sample/storage.js';
 
 it('explains each command with --help', async () => {
   for (const command of [['serve'], ['company', 'create'], ['invite'], ['backup'], ['restore']]) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { runCrashDrill } from '../support/crashDrill.js';
-import { DATABASES } from '../support/storage.js';
+import { runCrashDrill } from '../../scripts/support/crashDrill.js';
+import { DATABASES } from '../../sample/storage.js';
 
 for (const database of DATABASES) {
   it(`holds exactly what it acknowledged after five kills (${database})`, async () => {

@@ -4,7 +4,7 @@ import { prepared } from '../../core/database/prepared.js';
 import { updateRow } from '../../core/database/rows.js';
 import { tableBuilder } from '../../core/database/tables.js';
 import { addNote, listNotes, LOCK, openNotes } from '../support/notes.js';
-import { DATABASES } from '../support/storage.js';
+import { DATABASES } from '../../sample/storage.js';
 
 const listLater = prepared((db) => db.selectFrom('later').selectAll());
 const withText = prepared((db, p) => db.selectFrom('notes').selectAll().where('text', '=', p.text));

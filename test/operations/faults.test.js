@@ -7,10 +7,10 @@ import { connect } from 'node:net';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { it } from 'node:test';
-import { createCompanyWithCli, serveWithCli } from '../support/cli.js';
-import { assertRefused, createClient } from '../support/client.js';
-import { eventually } from '../support/eventually.js';
-import { administer, createStorage, DATABASES } from '../support/storage.js';
+import { createCompanyWithCli, serveWithCli } from '../../sample/cli.js';
+import { assertRefused, createClient } from '../../sample/client.js';
+import { eventually } from '../../sample/eventually.js';
+import { administer, createStorage, DATABASES } from '../../sample/storage.js';
 
 const BIG_PDF = Buffer.concat([Buffer.from('%PDF-1.4\n')], 200_000);
 

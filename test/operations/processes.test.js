@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
 import { addDays } from '../../core/common/dates.js';
-import { serveWithCli } from '../support/cli.js';
-import { createClient } from '../support/client.js';
-import { samplePdf } from '../support/samples.js';
+import { serveWithCli } from '../../sample/cli.js';
+import { createClient } from '../../sample/client.js';
+import { samplePdf } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 const tally = (answers) =>

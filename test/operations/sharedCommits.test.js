@@ -4,7 +4,7 @@ import { setTimeout } from 'node:timers/promises';
 import fc from 'fast-check';
 import { openDatabase } from '../../server/database/open.js';
 import { addNote, listNotes, LOCK, openNotes } from '../support/notes.js';
-import { DATABASES } from '../support/storage.js';
+import { DATABASES } from '../../sample/storage.js';
 
 const lockOn = (person) => ({ shared: 'company', exclusive: `person ${person}` });
 

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { after, before, describe, it } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import { restoreBackup } from '../../server/backup/restore.js';
-import { createClient } from '../support/client.js';
-import { createStorage, DATABASES, storageFor } from '../support/storage.js';
+import { createClient } from '../../sample/client.js';
+import { createStorage, DATABASES, storageFor } from '../../sample/storage.js';
 import {
   digestOfLinked,
   digestOfStored,
@@ -13,7 +13,7 @@ import {
   partsIn,
   serveAt,
   unpackFolder,
-} from '../support/storedFormats.js';
+} from '../../scripts/support/storedFormats.js';
 
 const isObject = (value) => value !== null && typeof value === 'object';
 

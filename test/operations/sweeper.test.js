@@ -4,9 +4,9 @@ import { utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { it } from 'node:test';
 import { holdFiles } from '../../core/files/uses.js';
-import { assertRefused } from '../support/client.js';
-import { eventually } from '../support/eventually.js';
-import { samplePdf } from '../support/samples.js';
+import { assertRefused } from '../../sample/client.js';
+import { eventually } from '../../sample/eventually.js';
+import { samplePdf } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 // At this moment the sweeper looks through the subfolder 00.

@@ -5,7 +5,7 @@ import { distanceBetween, needsSelfie, placeAmong } from '../../core/attendance/
 import { toPairs, totalOf } from '../../core/attendance/rules/pairs.js';
 import { toShifts } from '../../core/attendance/rules/shifts.js';
 import { dateAtOffset, MINUTE_MS, toInstant } from '../../core/common/dates.js';
-import { fixNear, HEAD_OFFICE } from '../support/attendance.js';
+import { fixNear, HEAD_OFFICE } from '../../sample/attendance.js';
 
 const SEEDED = { seed: 5, numRuns: 300 };
 

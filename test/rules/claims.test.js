@@ -11,7 +11,7 @@ import {
   sumMinor,
   toMinor,
 } from '../../core/common/money.js';
-import { PROJECT } from '../support/claims.js';
+import { PROJECT } from '../../sample/claims.js';
 
 const SEEDED = { seed: 4, numRuns: 500 };
 const minorUnits = fc.integer({ min: 1, max: MAX_MINOR_UNITS });

@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 import { degrees, PDFDocument } from 'pdf-lib';
 import { readPages } from '../../server/pay/pdfText.js';
 import { extractForReading, extractPages, loadPages } from '../../server/pay/splitter.js';
-import { everythingIn } from '../support/pay.js';
+import { everythingIn } from '../../sample/pay.js';
 import { croppedPagesPdf, formFieldsPdf, linkedPagesPdf, sharedResourcesPdf } from '../support/payPdfs.js';
 
 const PEOPLE = ['E11', 'E22', 'E33'].map((number, index) => ({ number, pay: `${index + 1}7,531.00` }));

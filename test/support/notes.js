@@ -2,7 +2,7 @@
 import { prepared } from '../../core/database/prepared.js';
 import { insertRow } from '../../core/database/rows.js';
 import { openDatabase } from '../../server/database/open.js';
-import { createStorage } from './storage.js';
+import { createStorage } from '../../sample/storage.js';
 
 export const LOCK = { shared: 'company', exclusive: 'person' };
 

@@ -1,8 +1,8 @@
 import { SESSION_LIFE_MS } from '../../core/accounts/sessions.js';
 import { runServer } from '../../server/runServer.js';
-import { createClient } from './client.js';
-import { createCompany } from './company.js';
-import { createStorage } from './storage.js';
+import { createClient } from '../../sample/client.js';
+import { createCompany } from '../../sample/company.js';
+import { createStorage } from '../../sample/storage.js';
 
 /** The real server on an empty database and a free port, with a clock that a test can set. */
 export async function startTestServer(database = 'sqlite') {

@@ -1,6 +1,6 @@
 import { after, afterEach, describe } from 'node:test';
 import { startTestServer } from './server.js';
-import { DATABASES } from './storage.js';
+import { DATABASES } from '../../sample/storage.js';
 
 // Far from every test company's zone, so that any use of the server's own zone shows.
 process.env.TZ = 'America/Los_Angeles';

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fixNear, HEAD_OFFICE } from '../../../test/support/attendance';
+import { fixNear, HEAD_OFFICE } from '../../../sample/attendance';
 import { device, renderApp, startStandIn } from '../support';
 
 /** The Attendance screen on a Monday morning, once it knows the sites. `isStarted` keeps the test's own stand-in. */

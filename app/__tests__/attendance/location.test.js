@@ -1,4 +1,4 @@
-import { fixNear, HEAD_OFFICE } from '../../../test/support/attendance';
+import { fixNear, HEAD_OFFICE } from '../../../sample/attendance';
 import createLocator from '../../services/location';
 import { parseCoordinates } from '../../utils/attendance';
 import { device, resetPhone } from '../support/device';

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
-import { clockEvent } from '../../../test/support/attendance';
+import { clockEvent } from '../../../sample/attendance';
 import { setToken } from '../../services/api/client';
 import { keepAttachment, takePhoto } from '../../services/files';
 import createClockQueue, { CLOCK_QUEUE } from '../../services/offline/clockQueue';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { fixNear, HEAD_OFFICE } from '../../../test/support/attendance';
+import { fixNear, HEAD_OFFICE } from '../../../sample/attendance';
 import { device, phone, photo, renderApp, startStandIn } from '../support';
 import { positionChanged } from '../support/device';
 import { findEventRow, openAttendance, press, storedEvents } from './helpers';

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 
-const EXAMPLES = new URL('../api/walk/', import.meta.url);
+const EXAMPLES = new URL('./walk/', import.meta.url);
 
 export const routeOf = ({ method, path }) => `${method} ${path}`;
 

@@ -7,8 +7,8 @@ import {
   PROJECT,
   submitClaim,
   templateBody,
-} from '../../support/claims.js';
-import { samplePhoto } from '../../support/samples.js';
+} from '../claims.js';
+import { samplePhoto } from '../samples.js';
 
 export async function createRecords({ admin, manager, employee }) {
   const settings = { fields: [{ ...PROJECT, help: 'Who pays' }], maxPerItem: '500.00' };

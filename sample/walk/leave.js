@@ -1,4 +1,4 @@
-import { yearOf } from '../../../core/common/dates.js';
+import { yearOf } from '../../core/common/dates.js';
 
 export async function createRecords({ admin, employee }) {
   const year = yearOf((await admin.get('/time')).today);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { fold } from '../../core/people/words.js';
-import { addCompany } from '../../server/commands/accounts.js';
+import { fold } from '../core/people/words.js';
+import { addCompany } from '../server/commands/accounts.js';
 import { createClient } from './client.js';
 
 export const PASSWORD = 'correct horse battery';

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { activate } from './company.js';
 
-export const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
+export const CLI = fileURLToPath(new URL('../server/cli.js', import.meta.url));
 
 export const runCli = (...parameters) =>
   new Promise((resolve) => {

@@ -1,5 +1,5 @@
-import { findInQueue } from '../../support/company.js';
-import { ADMIN, askToChange, MANAGER, named, SAMPLE_CONTACT } from '../../support/profile.js';
+import { findInQueue } from '../company.js';
+import { ADMIN, askToChange, MANAGER, named, SAMPLE_CONTACT } from '../profile.js';
 
 export async function createRecords({ admin, manager, employee }) {
   await admin.put('/approval-flows/profile', { section: 'emergency', steps: [MANAGER] });

@@ -1,5 +1,5 @@
-import { PASSWORD } from '../../support/company.js';
-import { SAMPLE_ERROR_REPORT, samplePdf } from '../../support/samples.js';
+import { PASSWORD } from '../company.js';
+import { SAMPLE_ERROR_REPORT, samplePdf } from '../samples.js';
 
 export async function createRecords({ admin, employee, company, server }) {
   const pdf = await samplePdf('A page');

@@ -1,5 +1,5 @@
-import { addDays } from '../../../core/common/dates.js';
-import { clockEvent, HEAD_OFFICE } from '../../support/attendance.js';
+import { addDays } from '../../core/common/dates.js';
+import { clockEvent, HEAD_OFFICE } from '../attendance.js';
 
 export async function createRecords({ admin, manager, employee }) {
   const { today } = await employee.get('/time');

@@ -5,7 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { runServer } from '../../server/runServer.js';
 
-export const FIXTURES = fileURLToPath(new URL('../fixtures/', import.meta.url));
+export const FIXTURES = fileURLToPath(new URL('../../test/fixtures/', import.meta.url));
 
 /** The server's parts of one format's fixture. The data folder is packed, since SQLite's pages are mostly empty. */
 export const partsIn = (fixture) => ({

@@ -1,5 +1,5 @@
-import { HEAD_OFFICE } from '../../support/attendance.js';
-import { csv } from '../../support/people.js';
+import { HEAD_OFFICE } from '../attendance.js';
+import { csv } from '../people.js';
 
 export async function createRecords({ admin, manager, employee }) {
   const site = await admin.post('/sites', { ...HEAD_OFFICE, name: 'Annex' });

@@ -1,5 +1,5 @@
-import { askToChange, SAMPLE_CONTACT } from '../../support/profile.js';
-import { samplePhoto } from '../../support/samples.js';
+import { askToChange, SAMPLE_CONTACT } from '../profile.js';
+import { samplePhoto } from '../samples.js';
 
 export async function createRecords({ admin, employee }) {
   const { id } = await askToChange(employee, { address: '12 Elm Street' });

@@ -1,5 +1,5 @@
-import { P60, PAY_SLIP, publishBatch, publishOne, readBatch, uploadAll } from '../../support/pay.js';
-import { samplePdf } from '../../support/samples.js';
+import { P60, PAY_SLIP, publishBatch, publishOne, readBatch, uploadAll } from '../pay.js';
+import { samplePdf } from '../samples.js';
 
 export async function createRecords({ admin, employee }) {
   const files = { [`${employee.email}.pdf`]: await samplePdf('Pay') };

@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { addDays } from '../../core/common/dates.js';
 import { openApplication } from '../../server/services.js';
-import { clockEvent } from './attendance.js';
-import { createCompanyWithCli, serveWithCli } from './cli.js';
-import { readAll } from './client.js';
-import { activate } from './company.js';
-import { eventually } from './eventually.js';
-import { createStorage } from './storage.js';
+import { clockEvent } from '../../sample/attendance.js';
+import { createCompanyWithCli, serveWithCli } from '../../sample/cli.js';
+import { readAll } from '../../sample/client.js';
+import { activate } from '../../sample/company.js';
+import { eventually } from '../../sample/eventually.js';
+import { createStorage } from '../../sample/storage.js';
 
 const WORKERS = 6;
 const DAYS_A_YEAR = 366;
