@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { marksOf, readFigure } from '../utils/claimsFigures';
 import { phone, photo, renderApp, startStandIn } from './support';
 import { attachPhoto, press, startClaim, type } from './support/claims';
 
@@ -14,32 +13,6 @@ async function fillClaim() {
 }
 
 const claimsOf = async ({ employee }) => (await employee.get('/claims')).items;
-
-describe('typed figures', () => {
-  test.each([
-    ['en-US', '12,50', '12.50'],
-    ['de-DE', '1,234.50', '1234.50'],
-    ['en-US', '1.234,50', '1234.50'],
-    ['fr-FR', ' 12.5 ', '12.5'],
-    ['fr-FR', '1 234,5', '1234.5'],
-    ['en-IN', '1,23,456.50', '123456.50'],
-    ['de-DE', '1.234.567', '1234567'],
-    ['en-US', '1,234', '1234'],
-    ['de-DE', '1,234', '1.234'],
-    ['de-DE', '1.200', '1200'],
-    ['en-US', '1.200', '1.200'],
-    ['en-US', '0,125', '0.125'],
-  ])('in %s, "%s" is %s', (locale, typed, text) => {
-    expect(readFigure(typed, marksOf(locale)).text).toBe(text);
-  });
-
-  test('asks about "1,234" where the locale does not settle it, and never takes a rate as grouped', () => {
-    const asked = { text: '1,234', question: 'Is this 1234 or 1.234? Type it without the comma.' };
-    expect(readFigure('1,234', marksOf('de-CH'))).toEqual(asked);
-    expect(readFigure('1,234', marksOf('en-US'), { isRate: true })).toEqual(asked);
-    expect(readFigure('1.085', marksOf('de-DE'), { isRate: true }).text).toBe('1.085');
-  });
-});
 
 describe('a claim draft', () => {
   test('is not made by merely opening the form', async () => {

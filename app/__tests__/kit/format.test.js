@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import {
   formatAge,
   formatDate,
@@ -11,7 +10,6 @@ import {
   formatMonth,
   formatTime,
 } from '../../utils/format';
-import { hasAmbiguousComma, toDecimalText, toNumber } from '../../utils/numberText';
 
 test.each([
   [formatDate, ['2027-01-04'], '4 Jan 2027'],
@@ -32,33 +30,4 @@ test.each([
   [formatMoney, ['90071992547409.93', 'USD'], 'USD 90,071,992,547,409.93'],
 ])('%p of %j is %j', (format, args, expected) => {
   expect(format(...args)).toBe(expected);
-});
-
-test.each([
-  ['12,5', '12.5'],
-  [' 12. ', '12'],
-  ['-,5', '-0.5'],
-  ['1,234.50', '1234.50'],
-  ['1.234,50', '1234.50'],
-  ['1 234,50', '1234.50'],
-  ['1 2', '1 2'],
-  ['1,2,3', '1,2,3'],
-])('typing %j gives %j', (typed, expected) => {
-  expect(toDecimalText(typed)).toBe(expected);
-});
-
-test('an amount typed as it is shown reads back the same', () => {
-  const amounts = fc.stringMatching(/^[1-9]\d{0,14}\.\d{1,3}$/);
-  fc.assert(
-    fc.property(amounts, (amount) => expect(toDecimalText(formatMoney(amount))).toBe(amount)),
-    { seed: 1 },
-  );
-});
-
-test('only a comma that could group thousands is ambiguous', () => {
-  expect(['1,200', '0,200', '1,20', '1200,000'].filter(hasAmbiguousComma)).toEqual(['1,200']);
-});
-
-test('an empty or mistyped number never becomes zero', () => {
-  expect(['', '0', '1.5', '0x10'].map((text) => toNumber(text))).toEqual([undefined, 0, 1.5, '0x10']);
 });

@@ -58,8 +58,8 @@ export default function SitePicker({ lat, lng, radius, onChange, propsOf = () =>
         onChange={paste}
       />
       <Grid minWidth={130} gap="lg">
-        <NumberField label="Latitude" required signed {...field('lat')} />
-        <NumberField label="Longitude" required signed {...field('lng')} />
+        <NumberField label="Latitude" required signed precise {...field('lat')} />
+        <NumberField label="Longitude" required signed precise {...field('lng')} />
       </Grid>
       <NumberField
         label="Radius"

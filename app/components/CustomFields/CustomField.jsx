@@ -1,12 +1,11 @@
 import { memo } from 'react';
 import { LIMITS } from '../../../core/common/limits';
-import { DateField, SelectField, TextField } from '../common';
-import FigureField from '../Claims/FigureField';
+import { DateField, NumberField, SelectField, TextField } from '../common';
 
 /** The input for a field that an admin defined. */
 function CustomField({ definition: { label, type, required, help, options }, ...binding }) {
   const props = { ...binding, label, required, hint: help };
-  if (type === 'number') return <FigureField {...props} signed />;
+  if (type === 'number') return <NumberField {...props} signed />;
   if (type === 'date') return <DateField {...props} />;
   if (type === 'text') return <TextField {...props} maxLength={LIMITS.noteLength} />;
   return <SelectField {...props} options={options.map((option) => ({ value: option, label: option }))} />;
