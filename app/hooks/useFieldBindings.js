@@ -34,10 +34,13 @@ function createBindings() {
       return handlers.get(name);
     },
 
-    // Focuses the first field at fault, and returns the messages that no field on screen will show.
-    pointOut(problems) {
+    focusFirst(problems) {
       const first = [...onScreen.keys()].find((name) => problems[name]);
       onScreen.get(first)?.();
+    },
+
+    // The messages that no field on screen will show.
+    unseenIn(problems) {
       const unseen = Object.keys(problems).filter((name) => !onScreen.has(name));
       return [...new Set(unseen.map((name) => problems[name]))].join('\n') || null;
     },

@@ -1,5 +1,5 @@
 import { Suspense } from 'react';
-import { Screen, SkeletonRows } from '../components/common';
+import { Screen, SendingLock, SkeletonRows } from '../components/common';
 import ErrorBoundary from '../components/ErrorBoundary';
 import Header from '../components/Navigation/Header';
 import componentOf from './componentOf';
@@ -21,6 +21,8 @@ const LOADING = (
 // Inside the header and the tab bar, so that a screen that fails can still be left.
 export const frameScreen = ({ children }) => (
   <ErrorBoundary>
-    <Suspense fallback={LOADING}>{children}</Suspense>
+    <SendingLock>
+      <Suspense fallback={LOADING}>{children}</Suspense>
+    </SendingLock>
   </ErrorBoundary>
 );

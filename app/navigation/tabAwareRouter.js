@@ -15,12 +15,21 @@ function withHistory(before, after, isVisit) {
   return { ...after, history: Array(length).fill(null) };
 }
 
+// A form that closes itself may have been covered while it was sent, and must not close what covers it.
+function fromItsOwnScreen(state, action) {
+  const closesItself = ['GO_BACK', 'REPLACE'].includes(action.type);
+  const isStacked = state.routes.slice(1).some(({ key }) => key === action.source);
+  return closesItself && isStacked ? { ...action, target: state.key } : action;
+}
+
 /** Lets a stacked screen open a tab by its name, which React Navigation allows only from inside the tabs. */
 const tabAwareRouter = (tabNames) => (router) => ({
   getStateForAction(state, action, options) {
     const { name, params } = action.payload ?? {};
     const opensTab = OPENS_SCREEN.includes(action.type) && tabNames.includes(name);
-    const stackAction = opensTab ? StackActions.popTo(TABS, { screen: name, params }) : action;
+    const stackAction = opensTab
+      ? StackActions.popTo(TABS, { screen: name, params })
+      : fromItsOwnScreen(state, action);
     const next = router.getStateForAction(state, stackAction, options);
     if (!next || next === state || action.type === 'RESET') return next;
     return withHistory(state, next, action.type === VISIT_TAB);

@@ -24,15 +24,24 @@ export const hushRunningReads = () => (dispatch) => {
   return () => hushed.clear();
 };
 
+/** The same for one read, given what `refetch()` returned. */
+export function hushRead(read) {
+  if (!read?.requestId) return;
+  hushed.add(read.requestId);
+  read.then(() => hushed.delete(read.requestId));
+}
+
 /** Tells the person about the two failures that any call can meet: a timeout and a missing permission. */
 const failureToasts =
   ({ dispatch, getState }) =>
   (next) =>
   (action) => {
-    const error = isRejectedWithValue(action) && !hushed.has(action.meta.requestId) ? action.payload : null;
-    if (error?.code === 'timeout') offerRetry(() => retry(dispatch, action.meta.arg));
+    const error = isRejectedWithValue(action) ? action.payload : null;
+    const isHushed = hushed.has(action.meta?.requestId);
+    if (error?.code === 'timeout' && !isHushed) offerRetry(() => retry(dispatch, action.meta.arg));
     if (error?.status === 403 && selectSession(getState()).employee) {
-      showToast({ tone: 'danger', title: 'You do not have permission', message: error.message });
+      if (!isHushed)
+        showToast({ tone: 'danger', title: 'You do not have permission', message: error.message });
       // The person's role may have changed since it was last read.
       if (action.meta.arg.endpointName !== 'getSession') dispatch(api.util.invalidateTags(['Session']));
     }

@@ -4,6 +4,7 @@ import { api } from '../services/api/api';
 import { forgetUnansweredPosts } from '../services/api/baseQuery';
 import client, { setServerUrl, setToken } from '../services/api/client';
 import { sessionApi } from '../services/api/session';
+import { forgetInterruptedForms, keepOpenForms } from '../services/offline/interruptedForms';
 import { announceSignOut } from '../services/session';
 import tokenStore from '../services/tokenStore';
 import { preferencesChanged, selectPreferences } from './preferences';
@@ -57,6 +58,7 @@ const forgetSession = (details) => (dispatch) => {
 export const endSession =
   ({ expired = false } = {}) =>
   async (dispatch) => {
+    if (expired) keepOpenForms();
     dispatch(forgetSession({ expired }));
     await tokenStore.clear();
   };
@@ -74,6 +76,7 @@ export const startSession =
   ({ token, employee, company }) =>
   async (dispatch, getState) => {
     await tokenStore.write(token);
+    if (selectSession(getState()).lastEmployeeId !== employee.id) forgetInterruptedForms();
     if (selectSession(getState()).employee) {
       revokeToken();
       dispatch(forgetSession());

@@ -99,7 +99,8 @@ test("a timeout's toast sends the same request again", async () => {
   await fillIn(onSubmit);
   await save();
   await fire('Retry', 'press');
-  expect(onSubmit.mock.calls[1][1]).toEqual(onSubmit.mock.calls[0][1]);
+  const [[, first], [, second]] = onSubmit.mock.calls;
+  expect(second).toEqual({ ...first, unanswered: first.values });
   expect(screen.getByText('Clean')).toBeOnTheScreen();
 });
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import useRefreshOnFocus from '../../hooks/useRefreshOnFocus';
+import useRefreshInView from '../../hooks/useRefreshInView';
 import { useHomeQuery } from '../../services/api/home';
 import { checklistOf } from '../../utils/homeSetup';
 import { Card, ListRow, ProgressBar, Section, StatusPill } from '../common';
@@ -7,7 +7,7 @@ import { Card, ListRow, ProgressBar, Section, StatusPill } from '../common';
 export default function SetupChecklist() {
   const navigation = useNavigation();
   const query = useHomeQuery();
-  useRefreshOnFocus(query);
+  useRefreshInView(query);
   const checklist = checklistOf(query.data?.setup);
   if (!checklist) return null;
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import useRefreshOnFocus from '../../hooks/useRefreshOnFocus';
+import useRefreshInView from '../../hooks/useRefreshInView';
 import { useRecountQuery } from '../../services/api/leave';
 import { plural } from '../../utils/format';
 import { Banner, itemsOf } from '../common';
@@ -9,7 +9,7 @@ import { Banner, itemsOf } from '../common';
 export default function RecountNotice({ employeeId }) {
   const navigation = useNavigation();
   const query = useRecountQuery({ employeeId });
-  useRefreshOnFocus(query);
+  useRefreshInView(query);
   const { length } = itemsOf(query.data);
   if (length === 0) return null;
   return (

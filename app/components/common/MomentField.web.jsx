@@ -16,7 +16,7 @@ export default function MomentField({ mode, value, onChange, min, max, onSubmitE
     value: value ?? '',
     min: min || undefined,
     max: max || (mode === 'date' ? LAST_DATE : undefined),
-    disabled: props.disabled,
+    disabled: !field.isEditable,
     onChange: (event) => onChange(event.target.value),
     onKeyDown: (event) => event.key === 'Enter' && onSubmitEditing?.(),
     style: [field.inputStyle, field.bareStyle, { paddingEnd: 10, colorScheme: isDark ? 'dark' : 'light' }],

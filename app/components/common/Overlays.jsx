@@ -4,6 +4,7 @@ import Toast from 'react-native-toast-message';
 import { SPACING } from '../../constants';
 import { resumeToast } from '../../utils/toast';
 import ConfirmHost from './ConfirmHost';
+import { LockedContext } from './contexts';
 import ToastCard from './ToastCard';
 
 // The library only slides a finished toast out of sight, where a keyboard or screen reader would still find it.
@@ -14,9 +15,9 @@ export default function Overlays({ coversParent }) {
   const insets = useSafeAreaInsets();
   useEffect(() => resumeToast, []);
   return (
-    <>
+    <LockedContext value={false}>
       <ConfirmHost coversParent={coversParent} />
       <Toast type="notice" config={TOASTS} topOffset={insets.top + SPACING.sm} />
-    </>
+    </LockedContext>
   );
 }

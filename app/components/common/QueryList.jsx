@@ -1,7 +1,7 @@
 import { isValidElement, memo, startTransition, useContext, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SPACING } from '../../constants';
-import useRefreshOnFocus from '../../hooks/useRefreshOnFocus';
+import useRefreshInView from '../../hooks/useRefreshInView';
 import Button from './Button';
 import { ScrollingContext } from './contexts';
 import EmptyState from './EmptyState';
@@ -71,7 +71,7 @@ export default function QueryList({
 }) {
   const isEmbedded = useContext(ScrollingContext);
   const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
-  useRefreshOnFocus(query);
+  useRefreshInView(query);
 
   // Only these parts of the query are drawn, so a refresh that brings nothing new draws nothing.
   const { hasNextPage, isFetchingNextPage, fetchNextPage } = query;

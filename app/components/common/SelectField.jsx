@@ -30,7 +30,7 @@ function SelectField({ options, value, onChange, placeholder = 'Choose…', ...p
     <Picker
       selectedValue={keyOf(chosen?.value)}
       onValueChange={(key) => onChange(choices.find((choice) => keyOf(choice.value) === key).value)}
-      enabled={!disabled}
+      enabled={field.isEditable}
       {...pickerProps}
     >
       {choices.map((choice) => (

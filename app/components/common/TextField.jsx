@@ -47,7 +47,7 @@ function TextField({
           value={value ?? ''}
           onChangeText={onChange}
           onSubmitEditing={multiline ? undefined : onSubmitEditing}
-          readOnly={disabled}
+          readOnly={!field.isEditable}
           multiline={multiline}
           secureTextEntry={secureTextEntry && !revealed}
           placeholderTextColor={colors.secondary}

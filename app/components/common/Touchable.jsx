@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { LockedContext } from './contexts';
 import { MOTION, MotionPressable } from './motion';
 
 const styles = StyleSheet.create({
@@ -16,9 +17,10 @@ export default function Touchable({
   activeStyle,
   style,
   onPress,
-  disabled,
+  disabled: isOff,
   ...rest
 }) {
+  const disabled = useContext(LockedContext) || isOff;
   const [pressed, setPressed] = useState(false);
   const [hovered, setHovered] = useState(false);
 

@@ -11,3 +11,9 @@ export const RevealContext = createContext(() => {});
 
 // Whether a header and a tab bar frame the screen, in a browser.
 export const BarsContext = createContext({ hasHeader: false, hasTabBar: false });
+
+// True while the screen is sending something, when nothing on it may be pressed or edited.
+export const LockedContext = createContext(false);
+
+// Runs an async function with the screen locked, and answers as it does.
+export const WhileLockedContext = createContext((work) => work());

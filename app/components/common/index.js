@@ -37,6 +37,7 @@ export { default as SearchField } from './SearchField';
 export { default as Section } from './Section';
 export { default as SegmentedControl } from './SegmentedControl';
 export { default as SelectField } from './SelectField';
+export { default as SendingLock } from './SendingLock';
 export { default as Sheet } from './Sheet';
 export { default as Skeleton } from './Skeleton';
 export { default as SkeletonRows } from './SkeletonRows';

@@ -2,7 +2,7 @@ import { useContext, useEffect, useId, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { HEIGHT, RADIUS, SPACING, TYPE } from '../../constants';
 import useTheme from '../../hooks/useTheme';
-import { RevealContext } from './contexts';
+import { LockedContext, RevealContext } from './contexts';
 import TEXT_SCALE from './textScale';
 
 const BOX = {
@@ -36,6 +36,7 @@ export default function useField({ label, error, hint, required, disabled, style
   const ref = useRef(null);
   const frameRef = useRef(null);
   const reveal = useContext(RevealContext);
+  const isLocked = useContext(LockedContext);
   const [focused, setFocused] = useState(false);
 
   useEffect(
@@ -61,6 +62,7 @@ export default function useField({ label, error, hint, required, disabled, style
   return {
     frame: { label, required, error, hint, noteId, frameRef, style },
     ref,
+    isEditable: !disabled && !isLocked,
     naming,
     control: {
       ...naming,

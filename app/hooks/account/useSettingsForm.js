@@ -1,4 +1,3 @@
-import { useEffect, useRef } from 'react';
 import { settingsSchema } from '../../../core/company/schemas';
 import { useUpdateSettingsMutation } from '../../services/api/session';
 import { toNumber } from '../../utils/numberText';
@@ -15,25 +14,17 @@ export default function useSettingsForm(settings) {
   const [update] = useUpdateSettingsMutation();
   const form = useForm({
     initialValues: valuesOf(settings),
+    isEdit: true,
     schema: settingsSchema,
     toBody: (values) => ({ ...values, graceMinutes: toNumber(values.graceMinutes) }),
     validate: ({ graceMinutes }) => ({
       graceMinutes: graceMinutes === '' && 'Enter the minutes, or 0 for none.',
     }),
-    async onSubmit(body) {
-      await update(body).unwrap();
+    async onSubmit(_body, { changes }) {
+      await update(changes).unwrap();
       showToast({ title: 'Settings saved' });
     },
   });
   useUnsavedPrompt(form);
-
-  // The form opens on the cached settings, and must not write those back over newer ones.
-  const shown = useRef(settings);
-  useEffect(() => {
-    if (shown.current === settings) return;
-    shown.current = settings;
-    if (!form.dirty) form.reset(valuesOf(settings));
-  });
-
   return form;
 }

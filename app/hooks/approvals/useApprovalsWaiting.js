@@ -1,7 +1,10 @@
 import { useHomeQuery } from '../../services/api/home';
+import useRefreshInView from '../useRefreshInView';
 import useSession from '../useSession';
 
 /** The count on the badges. It is Home's, so the two agree and cost one request. */
 export default function useApprovalsWaiting() {
-  return useHomeQuery(undefined, { skip: !useSession().isApprover }).data?.approvalsWaiting ?? 0;
+  const home = useHomeQuery(undefined, { skip: !useSession().isApprover });
+  useRefreshInView(home);
+  return home.data?.approvalsWaiting ?? 0;
 }

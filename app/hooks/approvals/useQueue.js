@@ -8,7 +8,7 @@ import {
   useDecideStepsMutation,
 } from '../../services/api/approvals';
 import { useHomeQuery } from '../../services/api/home';
-import useRefreshOnFocus from '../useRefreshOnFocus';
+import useRefreshInView from '../useRefreshInView';
 import useInbox from './useInbox';
 
 function filtersFor(counts, chosenKind) {
@@ -26,9 +26,9 @@ export default function useQueue() {
   const counts = useApprovalCountsQuery();
   const [decideSteps, sending] = useDecideStepsMutation();
   const inbox = useInbox(query);
-  useRefreshOnFocus(counts);
+  useRefreshInView(counts);
   // The badges count from Home, and must not lag behind this list.
-  useRefreshOnFocus(useHomeQuery());
+  useRefreshInView(useHomeQuery());
 
   const { steps } = inbox;
   const checkable = steps.slice(0, LIMITS.pageSize);

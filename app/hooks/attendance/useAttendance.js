@@ -9,7 +9,7 @@ import {
   useTimesheetQuery,
 } from '../../services/api/attendance';
 import { correctionOfFailed } from '../../utils/attendance';
-import useRefreshOnFocus from '../useRefreshOnFocus';
+import useRefreshInView from '../useRefreshInView';
 import useSession from '../useSession';
 import useClock from './useClock';
 import useClockQueue from './useClockQueue';
@@ -33,8 +33,8 @@ export default function useAttendance() {
   const week = useTimesheetQuery({ week: startOfWeek(clock.today) });
   const position = usePosition();
   const queue = useClockQueue();
-  useRefreshOnFocus(statusQuery);
-  useRefreshOnFocus(week);
+  useRefreshInView(statusQuery);
+  useRefreshInView(week);
 
   const { sites } = clock.status ?? {};
   const settings = clock.status ?? company;

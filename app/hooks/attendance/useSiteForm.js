@@ -22,6 +22,7 @@ export default function useSiteForm(site) {
       selfieRequired,
       active,
     },
+    isEdit: Boolean(site),
     schema: newSiteSchema,
     toBody: (values) => ({
       ...values,
@@ -29,8 +30,8 @@ export default function useSiteForm(site) {
       lng: toNumber(values.lng),
       radiusM: toNumber(values.radiusM),
     }),
-    async onSubmit(body, { idempotencyKey }) {
-      await saveSite({ ...body, id: site?.id, idempotencyKey }).unwrap();
+    async onSubmit(body, { idempotencyKey, changes }) {
+      await saveSite(site ? { ...changes, id: site.id } : { ...body, idempotencyKey }).unwrap();
       showToast({ title: site ? 'Site saved' : 'Site added' });
       navigation.goBack();
     },

@@ -7,7 +7,7 @@ import {
   useExportClaimsMutation,
 } from '../../services/api/claims';
 import useForm from '../useForm';
-import useRefreshOnFocus from '../useRefreshOnFocus';
+import useRefreshInView from '../useRefreshInView';
 
 const toPeriod = ({ from, to, includePaid }) => ({
   from: from || undefined,
@@ -32,7 +32,7 @@ export default function useApprovedClaims() {
   if (settled !== form.values && Object.keys(form.problems).length === 0) setSettled(form.values);
 
   const summaryQuery = useApprovedClaimsSummaryQuery(toPeriod(settled));
-  useRefreshOnFocus(summaryQuery);
+  useRefreshInView(summaryQuery);
   return {
     form,
     query: useApprovedClaimsInfiniteQuery(toPeriod(settled)),

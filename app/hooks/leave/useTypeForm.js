@@ -37,11 +37,12 @@ export default function useTypeForm(type) {
   const [change] = useChangeLeaveTypeMutation();
   const form = useForm({
     initialValues: toValues(type),
+    isEdit: Boolean(type),
     schema: newTypeSchema,
     toBody,
     fieldOf: (path) => (path === 'carryExpiresOn' ? 'expiryMonth' : path),
-    async onSubmit(body, { idempotencyKey }) {
-      await (type ? change({ id: type.id, ...body }) : add({ ...body, idempotencyKey })).unwrap();
+    async onSubmit(body, { idempotencyKey, changes }) {
+      await (type ? change({ id: type.id, ...changes }) : add({ ...body, idempotencyKey })).unwrap();
       showToast({ tone: 'success', title: 'Leave type saved' });
       navigation.goBack();
     },

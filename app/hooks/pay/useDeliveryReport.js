@@ -4,7 +4,7 @@ import { itemsOf } from '../../components/common';
 import { usePayDeliveriesInfiniteQuery, usePayDeliveryCountsQuery } from '../../services/api/pay';
 import { whatToPublish } from '../../utils/pay';
 import useCompanyTime from '../useCompanyTime';
-import useRefreshOnFocus from '../useRefreshOnFocus';
+import useRefreshInView from '../useRefreshInView';
 
 export default function useDeliveryReport(params) {
   const navigation = useNavigation();
@@ -13,7 +13,7 @@ export default function useDeliveryReport(params) {
   const [employeeId, setEmployeeId] = useState('');
   const [chosenId, choose] = useState(null);
   const totals = usePayDeliveryCountsQuery({ kind, period });
-  useRefreshOnFocus(totals);
+  useRefreshInView(totals);
   const query = usePayDeliveriesInfiniteQuery({
     employeeId: employeeId || undefined,
     kind,

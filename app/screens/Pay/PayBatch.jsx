@@ -3,7 +3,7 @@ import BatchReview from '../../components/Pay/BatchReview';
 import BatchSummary from '../../components/Pay/BatchSummary';
 import PublishedBatch from '../../components/Pay/PublishedBatch';
 import useBatch from '../../hooks/pay/useBatch';
-import useRefreshOnFocus from '../../hooks/useRefreshOnFocus';
+import useRefreshInView from '../../hooks/useRefreshInView';
 
 function Progress({ batch: { status, progress } }) {
   const doing = status === 'reading' ? 'Reading and matching' : 'Joining pages and publishing';
@@ -19,7 +19,7 @@ function Progress({ batch: { status, progress } }) {
 
 export default function PayBatch({ route }) {
   const { query, discard } = useBatch(route.params.id);
-  useRefreshOnFocus(query);
+  useRefreshInView(query);
   const status = query.currentData?.status;
   if (status === 'ready') return <BatchReview batch={query.currentData} discard={discard} />;
   if (status === 'published') return <PublishedBatch batch={query.currentData} />;
