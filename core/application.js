@@ -3,7 +3,7 @@ import { notFound, Refusal } from './common/errors.js';
 import { record } from './common/fields.js';
 import { isStorable, requireExactQuery, validate, validateQuery } from './common/validation.js';
 import { applyMigrations } from './migrations/index.js';
-import { approvalKinds, listeners, operations, wording } from './operations.js';
+import { approvalKinds, jobs, listeners, operations, wording } from './operations.js';
 import { requireAccess } from './runtime/access.js';
 import { Context } from './runtime/context.js';
 import { findEarlierAnswer, rememberAnswer, repeatKeyOf } from './runtime/idempotency.js';
@@ -47,13 +47,24 @@ function readInput(operation, { params = {}, query = {}, body, upload }) {
 export async function createApplication(host) {
   const { database } = host;
   const crypto = host.createCrypto(await prepareDatabase(host));
-  const services = { ...host, approvalKinds, listeners, wording, crypto };
+  const services = { ...host, approvalKinds, jobs, listeners, wording, crypto };
   const reading = (identity) => new Context(services, database.reader, identity);
 
-  /** One transaction for work that no request asks for: the command line and background tasks. */
+  let announceJob = () => {};
+
+  async function transact(lock, identity, work) {
+    let ctx;
+    const result = await database.write(lock, (connection) => {
+      ctx = new Context(services, connection, identity);
+      return work(ctx);
+    });
+    for (const name of ctx.scheduledJobs) announceJob(name);
+    return result;
+  }
+
+  /** One transaction for work that no request asks for: the command line and jobs. */
   const write = ({ company, personId, ...auditDefaults }, work) =>
-    database.write(lockFor(company?.id, personId), async (connection) => {
-      const ctx = new Context(services, connection, { company });
+    transact(lockFor(company?.id, personId), { company }, async (ctx) => {
       const result = await work(ctx);
       await ctx.saveAudit(auditDefaults);
       return result;
@@ -93,12 +104,8 @@ export async function createApplication(host) {
       const personId = await operation.lock?.(outside, input);
       const companyId = (outside.company ?? input.prepared?.company)?.id;
       const { sessionId } = outside;
-      const answer = await database.write(lockFor(companyId, personId), (connection) =>
-        runInTransaction(new Context(services, connection), operation, input, {
-          sessionId,
-          repeatKey,
-          personId,
-        }),
+      const answer = await transact(lockFor(companyId, personId), {}, (ctx) =>
+        runInTransaction(ctx, operation, input, { sessionId, repeatKey, personId }),
       );
       if (answer instanceof Refusal) throw answer;
       return answer;
@@ -112,6 +119,11 @@ export async function createApplication(host) {
     services,
     reading,
     write,
+
+    /** The listener hears the name of each job that this process stores, once it is committed. */
+    onJobScheduled(listener) {
+      announceJob = listener;
+    },
 
     /** The first half of a request, which needs no body: who calls, and may they? */
     async admit(operation, token) {

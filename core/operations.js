@@ -39,6 +39,8 @@ const exported = (name) => Object.values(FEATURES).flatMap((feature) => feature[
 
 export const approvalKinds = Object.assign({}, ...exported('approvalKinds'));
 
+export const jobs = Object.assign({}, ...exported('jobs'));
+
 /** By event, in the order of the features. */
 export const listeners = groupBy(exported('listeners').flatMap(Object.entries), ([event]) => event);
 

@@ -10,17 +10,17 @@ const RECORD_LIFE_MS = 30 * DAY_MS;
 const ROWS_PER_PASS = 1000;
 const SUBFOLDERS = 256;
 
-async function sweepUnusedFiles({ reading, write, services }, signal) {
+async function sweepUnusedFiles({ reading, write, services, signal }) {
   while (!signal.aborted) {
     const stale = await findStaleFiles(reading());
     if (stale.length === 0) return;
     const ids = stale.map(({ id }) => id);
-    const gone = await write({ company: { id: stale[0].companyId } }, (ctx) => forgetStaleFiles(ctx, ids));
+    const gone = await write((ctx) => forgetStaleFiles(ctx, ids), { company: { id: stale[0].companyId } });
     for (const id of gone) await services.fileStore.remove(id);
   }
 }
 
-async function sweepExpiredRows({ reading, write }, signal) {
+async function sweepExpiredRows({ reading, write, signal }) {
   const { now, db: reader } = reading();
   const expiries = [
     ['sessions', 'lastUsedAt', now - SESSION_LIFE_MS],
@@ -30,7 +30,7 @@ async function sweepExpiredRows({ reading, write }, signal) {
   for (const [table, column, cutoff] of expiries) {
     const expired = (db) => db.selectFrom(table).select('id').where(column, '<', cutoff).limit(ROWS_PER_PASS);
     while (!signal.aborted && (await expired(reader).executeTakeFirst())) {
-      await write({}, ({ db }) => db.deleteFrom(table).where('id', 'in', expired(db)).execute());
+      await write(({ db }) => db.deleteFrom(table).where('id', 'in', expired(db)).execute());
     }
   }
 }
@@ -69,20 +69,8 @@ async function sweepStrays({ reading, services }) {
   }
 }
 
-/** Sweeps now and every ten minutes. Several processes may sweep at once. Answers the function that stops it. */
-export function startSweeper(application, reportFault) {
-  const stopping = new AbortController();
-  let sweeping = Promise.resolve();
-  const sweep = () => {
-    for (const task of [sweepUnusedFiles, sweepExpiredRows, sweepStrays]) {
-      sweeping = sweeping.then(() => task(application, stopping.signal)).catch(reportFault);
-    }
-  };
-  sweep();
-  const timer = setInterval(sweep, SWEEP_EVERY_MS);
-  return () => {
-    clearInterval(timer);
-    stopping.abort();
-    return sweeping;
-  };
-}
+export const sweeperJobs = {
+  sweepUnusedFiles: { everyMs: SWEEP_EVERY_MS, run: sweepUnusedFiles },
+  sweepStrays: { everyMs: SWEEP_EVERY_MS, run: sweepStrays },
+  sweepExpiredRows: { everyMs: DAY_MS, run: sweepExpiredRows },
+};

@@ -1,5 +1,7 @@
 import { showCount } from '../../core/approvals/rules/counts';
-import { FLOW_MODULES } from '../../core/approvals/rules/flows';
+import { CLAIM_FLOW } from '../../core/claims/rules/flow';
+import { LEAVE_FLOW } from '../../core/leave/rules/flow';
+import { PROFILE_FLOW } from '../../core/profile/rules';
 import { SECTIONS } from './profile';
 
 export const APPROVER_RULES = {
@@ -9,15 +11,25 @@ export const APPROVER_RULES = {
 };
 
 export const MODULES = {
-  leave: { title: 'Leave', icon: 'calendar-outline', covers: 'Leave requests and their cancellations' },
-  claim: { title: 'Claims', icon: 'receipt-outline', covers: 'Expense claims' },
-  profile: { title: 'Profile changes', icon: 'person-outline', covers: 'Particulars, contacts and family' },
+  leave: {
+    ...LEAVE_FLOW,
+    title: 'Leave',
+    icon: 'calendar-outline',
+    covers: 'Leave requests and their cancellations',
+  },
+  claim: { ...CLAIM_FLOW, title: 'Claims', icon: 'receipt-outline', covers: 'Expense claims' },
+  profile: {
+    ...PROFILE_FLOW,
+    title: 'Profile changes',
+    icon: 'person-outline',
+    covers: 'Particulars, contacts and family',
+  },
 };
 
 export const flowTitle = (module, section) => (section ? SECTIONS[section].title : MODULES[module].title);
 
 export const isFlowScope = (module, section) =>
-  Object.hasOwn(FLOW_MODULES, module) && (!section || FLOW_MODULES[module].sections.includes(section));
+  Object.hasOwn(MODULES, module) && (!section || MODULES[module].sections.includes(section));
 
 /** Whom a step of a trail is for, in words that can follow "waiting for". */
 export const holderOf = ({ approverName, approverRule, reachedAt }) =>

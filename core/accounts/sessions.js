@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '../common/dates.js';
 import { notSignedIn } from '../common/errors.js';
+import { can } from '../common/permissions.js';
 import { describeCompany, toCompany } from '../company/records.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { insertRow, updateRow } from '../database/rows.js';
@@ -29,7 +30,7 @@ const deleteOtherSessions = prepared((db, p) =>
 );
 
 /** A leaver with documents-only access can still sign in. */
-export const canSignIn = (employee) => employee.active || employee.documentsOnly;
+export const canSignIn = (employee) => can(employee, 'signedIn');
 
 export async function readIdentity(ctx, sessionId) {
   const [row, company] = await Promise.all([findHolder(ctx, { sessionId }), findCompany(ctx, { sessionId })]);

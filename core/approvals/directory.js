@@ -1,4 +1,5 @@
 import { invalid } from '../common/errors.js';
+import { can } from '../common/permissions.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { working } from '../people/records.js';
 import { isWorking } from '../people/rules.js';
@@ -21,9 +22,9 @@ const selectAdmins = prepared((db, p) =>
 const toPerson = (row) => ({
   id: row.id,
   fullName: row.fullName,
-  role: row.role,
   managerId: row.approverId,
   isWorking: isWorking(row),
+  isApprover: can(row, 'approver'),
 });
 
 /** The staff as routing sees them. It reads each person once, so make a new one after the staff changes. */

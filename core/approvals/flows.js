@@ -4,7 +4,7 @@ import { prepared } from '../database/prepared.js';
 import { routeStep } from './advance.js';
 import { openDirectory, requireApprover } from './directory.js';
 import { canApprove } from './rules/routing.js';
-import { FLOW_MODULES, flowInForce } from './rules/flows.js';
+import { flowInForce } from './rules/flows.js';
 import { newStep } from './rules/steps.js';
 import { describeNote } from './trail.js';
 
@@ -21,8 +21,8 @@ const selectFlows = prepared((db, p) =>
 
 const everyFlow = async (ctx) => (await selectFlows(ctx, { companyId: ctx.company.id })).map(toFlow);
 
-export const stepsFor = async (ctx, module, section) =>
-  flowInForce(await everyFlow(ctx), module, section).steps;
+export const stepsFor = async (ctx, flowModule, section) =>
+  flowInForce(await everyFlow(ctx), flowModule, section).steps;
 
 /** A step that names a person also says who that is, and whether they can still approve. */
 async function withNames(directory, steps) {
@@ -43,9 +43,14 @@ export async function listFlows(ctx) {
   return onlyPage(items);
 }
 
-function requireScope(module, section) {
-  if (!Object.hasOwn(FLOW_MODULES, module)) throw notFound('module');
-  const { sections } = FLOW_MODULES[module];
+function requireFlowModule(ctx, module) {
+  const kind = Object.values(ctx.services.approvalKinds).find(({ flow }) => flow?.module === module);
+  if (!kind) throw notFound('module');
+  return kind.flow;
+}
+
+function requireScope(ctx, module, section) {
+  const { sections } = requireFlowModule(ctx, module);
   if (section && !sections.includes(section)) {
     throw invalid({
       section:
@@ -57,7 +62,7 @@ function requireScope(module, section) {
 async function changeFlow(ctx, module, section, statement) {
   const directory = openDirectory(ctx);
   const stepsNow = async () =>
-    (await withNames(directory, await stepsFor(ctx, module, section))).map(
+    (await withNames(directory, await stepsFor(ctx, requireFlowModule(ctx, module), section))).map(
       ({ approverRule, approverName }) => ({ approverRule, approverName }),
     );
   const from = await stepsNow();
@@ -69,7 +74,7 @@ async function changeFlow(ctx, module, section, statement) {
 }
 
 export async function saveFlow(ctx, module, { section, steps }) {
-  requireScope(module, section);
+  requireScope(ctx, module, section);
   const directory = openDirectory(ctx);
   for (const [index, { approverId }] of steps.entries()) {
     if (approverId) await requireApprover(directory, approverId, `steps.${index}.approverId`);
@@ -83,7 +88,7 @@ export async function saveFlow(ctx, module, { section, steps }) {
 
 /** The section follows its module's flow again. */
 export function removeSectionFlow(ctx, module, section) {
-  requireScope(module, section);
+  requireScope(ctx, module, section);
   const removal = ctx.db
     .deleteFrom('approvalFlows')
     .where('companyId', '=', ctx.company.id)
@@ -94,7 +99,7 @@ export function removeSectionFlow(ctx, module, section) {
 
 /** The route that these steps would give one employee today, if every step were approved. */
 export async function previewRoute(ctx, module, { section, steps }, employeeId = ctx.caller.id) {
-  requireScope(module, section);
+  requireScope(ctx, module, section);
   const directory = openDirectory(ctx);
   const requester = await directory.person(employeeId);
   if (!requester) throw notFound('employee');

@@ -11,7 +11,7 @@ import { findOpenApproval, insertApproval, newApproval, saveApproval } from './s
  * `summary` is the few facts that a row in a queue shows; `section` picks a profile flow.
  */
 export async function openApproval(ctx, item) {
-  const route = await stepsFor(ctx, ctx.services.approvalKinds[item.itemType].module, item.section);
+  const route = await stepsFor(ctx, ctx.services.approvalKinds[item.itemType].flow, item.section);
   const { caller } = ctx;
   const requester =
     caller?.id === item.requesterId ? { id: caller.id, managerId: caller.approverId } : undefined;

@@ -1,4 +1,4 @@
-import { choice, flag, id, pageQuery, queryOf } from '../common/fields.js';
+import { choice, flag, id, pageQuery, queryOf, text } from '../common/fields.js';
 import { STAFF_CHANGED } from '../people/events.js';
 import { decide, decideSeveral, lockForDecision } from './decisions.js';
 import { nameDeputy, readDeputy, removeDeputy } from './deputies.js';
@@ -6,7 +6,6 @@ import { listFlows, previewRoute, removeSectionFlow, saveFlow } from './flows.js
 import { countQueueByKind } from './overview.js';
 import { listOpenSteps, listQueue, readStep } from './queue.js';
 import { reassign, rerouteOpenSteps } from './rerouting.js';
-import { ITEM_TYPES } from './rules/flows.js';
 import {
   decisionSchema,
   deputySchema,
@@ -53,7 +52,7 @@ export const operations = [
     path: '/approvals',
     summary: 'Steps waiting for the caller',
     access: 'employee',
-    query: pageQuery({ itemType: choice(ITEM_TYPES), order: choice(['newest', 'oldest']) }),
+    query: pageQuery({ itemType: text(), order: choice(['newest', 'oldest']) }),
     run: (ctx, { query }) => listQueue(ctx, query),
   },
   {

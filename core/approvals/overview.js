@@ -3,7 +3,6 @@ import { can } from '../common/permissions.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { queueOf } from './queue.js';
 import { MOST_COUNTED } from './rules/counts.js';
-import { ITEM_TYPES } from './rules/flows.js';
 
 const ITEMS_SHOWN = 3;
 const RECENT_MS = 14 * DAY_MS;
@@ -13,15 +12,15 @@ const countOf = (db, rows) =>
 
 const countQueue = preparedOne((db, p) => countOf(db, queueOf(db, p).select('approvalId')));
 
-const countEachKind = preparedOne((db, p) =>
-  db.selectNoFrom(
-    ITEM_TYPES.map((itemType) =>
-      countOf(db, queueOf(db, p).select('approvalId').where('itemType', '=', itemType)).as(itemType),
-    ),
-  ),
+const countKind = preparedOne((db, p) =>
+  countOf(db, queueOf(db, p).select('approvalId').where('itemType', '=', p.itemType)),
 );
 
-export const countQueueByKind = (ctx) => countEachKind(ctx, { approverId: ctx.caller.id, today: ctx.today });
+export async function countQueueByKind(ctx) {
+  const queue = { approverId: ctx.caller.id, today: ctx.today };
+  const count = async (itemType) => [itemType, (await countKind(ctx, { ...queue, itemType })).count];
+  return Object.fromEntries(await Promise.all(Object.keys(ctx.services.approvalKinds).map(count)));
+}
 
 const selectOwn = prepared((db, p) => {
   const own = db.selectFrom('approvals').where('requesterId', '=', p.requesterId);

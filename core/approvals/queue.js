@@ -1,5 +1,5 @@
 // What waits: for the caller, and for anyone in the company.
-import { notFound } from '../common/errors.js';
+import { invalid, notFound } from '../common/errors.js';
 import { can } from '../common/permissions.js';
 import { pagedList } from '../database/paging.js';
 import { openDirectory } from './directory.js';
@@ -54,6 +54,10 @@ const queuesBy = (makeList) => ({
 const QUEUES = { newest: queuesBy(pagedList), oldest: queuesBy(oldestFirst) };
 
 export async function listQueue(ctx, { order = 'newest', ...query }) {
+  const itemTypes = Object.keys(ctx.services.approvalKinds);
+  if (query.itemType !== undefined && !itemTypes.includes(query.itemType)) {
+    throw invalid({ itemType: `Choose one of: ${itemTypes.join(', ')}.` });
+  }
   const approverId = ctx.caller.id;
   const list = QUEUES[order][query.itemType ? 'ofKind' : 'all'];
   const { items, nextCursor } = await list(ctx, { ...query, approverId, today: ctx.today });

@@ -6,6 +6,7 @@ import { requireInUse } from './drafts.js';
 import { describeClaim, templatesOf } from './reading.js';
 import { inStatus, requireClaim, requireDraft, requireOwnClaim } from './records.js';
 import { findClaimProblems, RECEIPT_REQUIRED } from './rules/checks.js';
+import { CLAIM_FLOW } from './rules/flow.js';
 
 const setItemsLive = prepared((db, p) =>
   db.updateTable('claimItems').set({ live: p.live }).where('claimId', '=', p.id),
@@ -49,7 +50,7 @@ export async function withdrawClaim(ctx, id) {
 }
 
 export const claimApproval = {
-  module: 'claim',
+  flow: CLAIM_FLOW,
   describe: async (ctx, { itemId }) => describeClaim(ctx, await requireClaim(ctx, itemId)),
   async finish(ctx, { itemId, decision, remark = null }) {
     const isApproved = decision === 'approved';

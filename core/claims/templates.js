@@ -1,5 +1,6 @@
 import { conflict, invalid, notFound } from '../common/errors.js';
 import { fromMinor, toMinor } from '../common/money.js';
+import { can } from '../common/permissions.js';
 import { fixCurrency } from '../company/settings.js';
 import { DEFAULT_PAGE_SIZE, pagedList, rowLimit, toPage } from '../database/paging.js';
 import { prepared, preparedOne } from '../database/prepared.js';
@@ -89,7 +90,7 @@ export const hasPass = (ctx, { templateId, templateVersion, versionPass = '' }) 
 
 /** Retired templates are listed to admins alone. */
 export async function listTemplates(ctx, { active, ...query }) {
-  const wanted = ctx.isAdmin ? active : true;
+  const wanted = can(ctx.caller, 'admin') ? active : true;
   const page = await selectPage(ctx, {
     ...query,
     companyId: ctx.company.id,

@@ -1,8 +1,10 @@
-import { FLOW_MODULES } from '../approvals/rules/flows.js';
+import { CLAIM_FLOW } from '../claims/rules/flow.js';
 import { can } from '../common/permissions.js';
 import { preparedOne } from '../database/prepared.js';
+import { LEAVE_FLOW } from '../leave/rules/flow.js';
+import { PROFILE_FLOW } from '../profile/rules.js';
 
-const MODULES = Object.keys(FLOW_MODULES);
+const MODULES = [LEAVE_FLOW, CLAIM_FLOW, PROFILE_FLOW].map(({ module }) => module);
 
 const selectProgress = preparedOne((db, p) => {
   const anyIn = (table) => db.selectFrom(table).select('id').where('companyId', '=', p.companyId);

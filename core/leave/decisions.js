@@ -4,6 +4,7 @@ import { findEmployee } from '../people/records.js';
 import { readLedger } from './ledger.js';
 import { requireRequest } from './requests.js';
 import { effectOf } from './rules/assessment.js';
+import { LEAVE_FLOW } from './rules/flow.js';
 import { overlapTest } from './rules/slots.js';
 import { readAbsences } from './team.js';
 import { requireType } from './types.js';
@@ -37,7 +38,7 @@ async function describe(ctx, { itemId, itemType }) {
 }
 
 const kindWith = (statusAfter) => ({
-  module: 'leave',
+  flow: LEAVE_FLOW,
   describe,
   finish: (ctx, { itemId, decision, decidedBy, remark }) =>
     updateRow(ctx, 'leaveRequests', itemId, { status: statusAfter[decision], decidedBy, remark }),

@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { FIRST_YEAR } from '../common/dates.js';
 import { forbidden } from '../common/errors.js';
+import { can } from '../common/permissions.js';
 import { everyPage } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
 import { decoder } from '../database/rows.js';
@@ -113,6 +114,6 @@ export const staffPages = (ctx, { includeLeavers = false } = {}) =>
 /** Whose leave a read is about: the caller's, or for an admin anyone's. */
 export function subjectOf(ctx, { employeeId }) {
   if (!employeeId || employeeId === ctx.caller.id) return ctx.caller;
-  if (!ctx.isAdmin) throw forbidden("Only an admin can see someone else's leave.");
+  if (!can(ctx.caller, 'admin')) throw forbidden("Only an admin can see someone else's leave.");
   return requireEmployee(ctx, employeeId);
 }

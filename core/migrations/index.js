@@ -11,6 +11,7 @@ import errorReports from './009-errorReports.js';
 import setupRevisions from './010-setupRevisions.js';
 import storedCodes from './011-storedCodes.js';
 import dropSetupRevisions from './012-dropSetupRevisions.js';
+import jobs from './013-jobs.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -26,6 +27,7 @@ const MIGRATIONS = [
   setupRevisions,
   storedCodes,
   dropSetupRevisions,
+  jobs,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;

@@ -7,8 +7,6 @@ import { PDF } from '../files/rules.js';
 
 const LONG_AGO = new Date(0).toISOString();
 
-export const NO_WORK_DUE = { leaseId: null, leaseUntil: null };
-
 export const sourceIdsOf = (batch) => JSON.parse(batch.fileIds);
 
 const usesOf = (ctx, fileIds) =>
@@ -65,7 +63,7 @@ export async function shredFiles(ctx, batch, keptIds) {
 /** Ends a batch that published nothing. Its uploads stay the admin's, to try again with. */
 export async function failBatch(ctx, batch, problem) {
   await shredFiles(ctx, batch, sourceIdsOf(batch));
-  await updateRow(ctx, 'payBatches', batch.id, { status: 'failed', problem, ...NO_WORK_DUE });
+  await updateRow(ctx, 'payBatches', batch.id, { status: 'failed', problem });
 }
 
 /** Another batch made from the same upload would go on showing what is now published. */

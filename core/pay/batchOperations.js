@@ -28,8 +28,6 @@ import {
   withdrawalSchema,
 } from './schemas.js';
 
-const announceWork = async (ctx) => (await ctx.services.loadTool('payFiles')).announceWork();
-
 /** A write to a batch that answers the batch, without its entries if asked. */
 const changingBatch = (change) => ({
   method: 'POST',
@@ -57,7 +55,6 @@ export const batchOperations = [
     body: batchSchema,
     prepare: (ctx, { body }) => checkSources(ctx, body),
     run: async (ctx, { body, prepared }) => readBatch(ctx, await startBatch(ctx, body, prepared)),
-    cleanUp: announceWork,
   },
   {
     method: 'GET',
@@ -123,7 +120,6 @@ export const batchOperations = [
     action: 'pay_batch_rematched',
     body: rereadSchema,
     ...changingBatch(rereadBatch),
-    cleanUp: announceWork,
   },
   {
     path: '/pay-batches/:id/publish',
@@ -131,7 +127,6 @@ export const batchOperations = [
     action: 'pay_batch_confirmed',
     body: publishSchema,
     ...changingBatch(publishBatch),
-    cleanUp: announceWork,
   },
   {
     path: '/pay-batches/:id/withdraw',

@@ -1,62 +1,34 @@
-// The database's side of background work. A process holds a batch by a lease, which it keeps renewing.
-// Should the process die, the lease runs out and any process starts the work again.
-import { DAY_MS, toInstant } from '../common/dates.js';
-import { preparedOne } from '../database/prepared.js';
+// The database's side of the jobs that read and publish a batch.
+import { DAY_MS } from '../common/dates.js';
 import { findRow, insertRows, updateRow } from '../database/rows.js';
+import { scheduleJob } from '../runtime/jobs.js';
 import { commitBatch } from './batches.js';
-import { addMadeFiles, failBatch, NO_WORK_DUE } from './batchFiles.js';
+import { addMadeFiles, failBatch } from './batchFiles.js';
 
-const LEASE_MS = 10_000;
 const MOST_ATTEMPTS = 5;
 const DAYS_IN_REVIEW = 7;
 
-const anyBatch = (db) => db.selectFrom('payBatches').select(['id', 'companyId']).limit(1);
+/** The batch, unless it has been discarded or has no work left in it. */
+export async function findBatchAtWork(ctx, id) {
+  const batch = await findRow(ctx, 'payBatches', id);
+  return ['reading', 'publishing'].includes(batch?.status) ? batch : undefined;
+}
 
-const selectDue = preparedOne((db, p) => anyBatch(db).where('leaseUntil', '<=', p.now).orderBy('leaseUntil'));
+async function openReview(ctx, { id, createdAt }, changes) {
+  await updateRow(ctx, 'payBatches', id, { status: 'ready', ...changes });
+  const at = Date.parse(createdAt) + DAYS_IN_REVIEW * DAY_MS;
+  await scheduleJob(ctx, 'endPayBatchReview', { batchId: id }, { at, key: id });
+}
 
-const selectAbandoned = preparedOne((db, p) =>
-  anyBatch(db).where('status', '=', 'ready').where('createdAt', '<', p.before),
-);
-
-/** The `{id, companyId}` of a batch, in any company, that needs work or has been left in review too long. */
-export const findDueBatch = async (ctx) =>
-  (await selectDue(ctx, { now: ctx.now })) ??
-  selectAbandoned(ctx, { before: toInstant(ctx.now - DAYS_IN_REVIEW * DAY_MS) });
+async function endReview(ctx, batchId) {
+  const batch = await findRow(ctx, 'payBatches', batchId);
+  if (batch?.status !== 'ready') return;
+  await failBatch(ctx, batch, `It was not published within ${DAYS_IN_REVIEW} days. Upload it again.`);
+}
 
 /** Reading that fails ends the batch. Publishing that fails returns it to review, with nothing published. */
-export async function giveUp(ctx, batch, problem) {
-  if (batch.status === 'reading') await failBatch(ctx, batch, problem);
-  else await updateRow(ctx, 'payBatches', batch.id, { status: 'ready', problem, ...NO_WORK_DUE });
-}
-
-/** Answers the batch with its new lease, or nothing if there is no work in it for this process. */
-export async function claimBatch(ctx, id) {
-  const batch = await findRow(ctx, 'payBatches', id);
-  if (batch?.status === 'ready' && Date.parse(batch.createdAt) < ctx.now - DAYS_IN_REVIEW * DAY_MS) {
-    return failBatch(ctx, batch, `It was not published within ${DAYS_IN_REVIEW} days. Upload it again.`);
-  }
-  if (!batch || batch.leaseUntil === null || batch.leaseUntil > ctx.now) return undefined;
-  if (batch.attempts >= MOST_ATTEMPTS) {
-    return giveUp(
-      ctx,
-      batch,
-      `The server stopped ${MOST_ATTEMPTS} times while working on it. Try it in smaller parts.`,
-    );
-  }
-  const lease = { leaseId: ctx.newId(), leaseUntil: ctx.now + LEASE_MS, attempts: batch.attempts + 1 };
-  await updateRow(ctx, 'payBatches', id, lease);
-  return { ...batch, ...lease };
-}
-
-/** False once the batch has been discarded, or taken over by another process. */
-export const holdsLease = async (ctx, batch) =>
-  (await findRow(ctx, 'payBatches', batch.id))?.leaseId === batch.leaseId;
-
-export const renewLease = (ctx, batch, progress) =>
-  updateRow(ctx, 'payBatches', batch.id, { ...progress, leaseUntil: ctx.now + LEASE_MS });
-
-export const releaseLease = (ctx, batch) =>
-  updateRow(ctx, 'payBatches', batch.id, { leaseId: null, leaseUntil: 0, attempts: batch.attempts - 1 });
+export const giveUp = (ctx, batch, problem) =>
+  batch.status === 'reading' ? failBatch(ctx, batch, problem) : openReview(ctx, batch, { problem });
 
 export async function finishReading(ctx, batch, { entries, files }) {
   await addMadeFiles(ctx, batch, files);
@@ -82,7 +54,7 @@ export async function finishReading(ctx, batch, { entries, files }) {
   );
   if (entries.some(({ fileId }) => fileId)) {
     const total = entries.length;
-    await updateRow(ctx, 'payBatches', batch.id, { status: 'ready', done: total, total, ...NO_WORK_DUE });
+    await openReview(ctx, batch, { done: total, total });
   } else {
     await failBatch(ctx, batch, entries[0]?.problem ?? 'The ZIP holds no PDF.');
   }
@@ -92,3 +64,16 @@ export async function finishPublishing(ctx, batch, { deliveries, files }) {
   await addMadeFiles(ctx, batch, files);
   await commitBatch(ctx, batch, deliveries);
 }
+
+export const jobs = {
+  workOnPayBatch: {
+    run: async (job) => (await job.services.loadTool('payFiles')).runBatch(job),
+    mostAttempts: MOST_ATTEMPTS,
+    async giveUp(ctx, { batchId }) {
+      const batch = await findBatchAtWork(ctx, batchId);
+      const problem = `The server stopped ${MOST_ATTEMPTS} times while working on it. Try it in smaller parts.`;
+      if (batch) await giveUp(ctx, batch, problem);
+    },
+  },
+  endPayBatchReview: { run: ({ input, write }) => write((ctx) => endReview(ctx, input.batchId)) },
+};

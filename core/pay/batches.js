@@ -5,10 +5,10 @@ import { findRow, insertRow, updateRow } from '../database/rows.js';
 import { linkTo } from '../files/links.js';
 import { PDF, ZIP } from '../files/rules.js';
 import { findEmployee } from '../people/records.js';
+import { scheduleJob } from '../runtime/jobs.js';
 import {
   failBatchesHolding,
   holdForBatch,
-  NO_WORK_DUE,
   requireUnpublishedFiles,
   shredFiles,
   sourceIdsOf,
@@ -17,7 +17,9 @@ import { currentDocuments, modeRequired, publishDocuments } from './documents.js
 import { describeWhat, listEntries, requireBatch } from './records.js';
 import { documentsOf } from './rules/review.js';
 
-const WORK_DUE = { problem: null, done: 0, attempts: 0, leaseId: null, leaseUntil: 0 };
+const WORK_DUE = { problem: null, done: 0 };
+
+const scheduleWork = (ctx, batchId) => scheduleJob(ctx, 'workOnPayBatch', { batchId }, { key: batchId });
 
 const NOT_IN_REVIEW = {
   reading: 'This batch is still being read.',
@@ -71,6 +73,7 @@ export async function startBatch(ctx, body, { total }) {
     createdBy: ctx.caller.id,
   });
   await holdForBatch(ctx, batch, body.fileIds);
+  await scheduleWork(ctx, batch.id);
   return batch.id;
 }
 
@@ -85,6 +88,7 @@ export async function rereadBatch(ctx, id, options) {
   await forgetEntries(ctx, batch);
   await holdForBatch(ctx, batch, sourceIdsOf(batch));
   await updateRow(ctx, 'payBatches', id, { ...options, status: 'reading', ...WORK_DUE });
+  await scheduleWork(ctx, id);
 }
 
 export async function discardBatch(ctx, id) {
@@ -170,7 +174,6 @@ export async function commitBatch(ctx, batch, deliveries) {
     publishedAt: ctx.instant,
     done: count,
     total: count,
-    ...NO_WORK_DUE,
   });
   ctx.audit({
     kind: 'pay',
@@ -204,4 +207,5 @@ export async function publishBatch(ctx, id, { mode = null }) {
     total,
     ...WORK_DUE,
   });
+  await scheduleWork(ctx, id);
 }

@@ -1,5 +1,5 @@
 // The delivery report: for one period, who has a document, who opened it, who is missing and who needs paper.
-import { canSignIn } from '../accounts/sessions.js';
+import { can } from '../common/permissions.js';
 import { forIds } from '../database/idLists.js';
 import { preparedOne } from '../database/prepared.js';
 import { searchableList } from '../people/search.js';
@@ -109,7 +109,7 @@ export async function listDeliveries(ctx, query) {
   for (const row of rows) documents.get(row.employeeId).push(toAdminDocument(row));
   const items = page.items.map(({ active, documentsOnly, consented, needsPaper, ...person }) => ({
     ...person,
-    canSignIn: Boolean(canSignIn({ active, documentsOnly })),
+    canSignIn: can({ active, documentsOnly }, 'signedIn'),
     consented: Boolean(consented),
     needsPaper: Boolean(needsPaper),
     documents: documents.get(person.id),

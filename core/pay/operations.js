@@ -23,6 +23,8 @@ import {
   withdrawalSchema,
 } from './schemas.js';
 
+export { jobs } from './batchWork.js';
+
 export { auditActions } from './wording.js';
 
 export const homeSection = async (ctx) => ({ newDocuments: await listNewDocuments(ctx) });

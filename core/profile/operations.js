@@ -4,6 +4,7 @@ import { lockCaller } from '../runtime/locks.js';
 import { finishChange } from './applying.js';
 import { listChanges, requireChange } from './records.js';
 import { requestChange, withdrawChange } from './requests.js';
+import { PROFILE_FLOW } from './rules.js';
 import { profileChangeSchema } from './schemas.js';
 import { listRelatives, readChange, readMe, withCurrent } from './views.js';
 
@@ -11,7 +12,7 @@ export { auditActions } from './wording.js';
 
 export const approvalKinds = {
   profile: {
-    module: 'profile',
+    flow: PROFILE_FLOW,
     describe: async (ctx, { itemId }) => withCurrent(ctx, await requireChange(ctx, itemId)),
     finish: finishChange,
     // Two people could be given the same email at once.

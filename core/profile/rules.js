@@ -7,6 +7,12 @@ export const SECTION_FIELDS = {
   family: ['name', 'relationship', 'dateOfBirth'],
 };
 
+export const PROFILE_FLOW = {
+  module: 'profile',
+  defaultRule: 'admin',
+  sections: Object.keys(SECTION_FIELDS),
+};
+
 export const FAMILY_RELATIONSHIPS = ['spouse', 'child', 'parent', 'sibling', 'other'];
 
 export const MOST_RELATIVES_IN_SECTION = 30;

@@ -18,6 +18,7 @@ export class Context {
     this.actAs(identity);
     this.now = services.clock();
     this.auditEntries = [];
+    this.scheduledJobs = new Set();
     this.changedNothing = false;
   }
 
@@ -34,10 +35,6 @@ export class Context {
 
   get today() {
     return localDate(this.company.timezone, this.now);
-  }
-
-  get isAdmin() {
-    return this.caller?.role === 'admin';
   }
 
   /**

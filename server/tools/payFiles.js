@@ -3,12 +3,11 @@ import { LIMITS } from '../../core/common/limits.js';
 import { ZIP } from '../../core/files/rules.js';
 import { filesInZip, tooManyEntries } from '../files/zipReader.js';
 import { createPdfWorker } from '../pay/worker.js';
-import { workSignal } from '../pay/workSignal.js';
+
+export { runBatch } from '../pay/batchRunner.js';
 
 // Apart from the batches' worker, so that one document never waits for five thousand.
 const worker = createPdfWorker();
-
-export const announceWork = () => workSignal.emit('work');
 
 export const inspectPdf = (fileStore, fileId) => worker.run('inspectPdf', { path: fileStore.pathOf(fileId) });
 

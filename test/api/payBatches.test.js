@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { DAY_MS } from '../../core/common/dates.js';
 import { LIMITS } from '../../core/common/limits.js';
-import { workSignal } from '../../server/pay/workSignal.js';
 import { assertRefused } from '../../sample/client.js';
 import {
   documentsOf,
@@ -324,9 +323,7 @@ describeOnEachDatabase('pay batches', (server) => {
 
     const left = await readBatch(admin, files, { split: true });
     await server.setTime(Date.now() + 8 * DAY_MS);
-    workSignal.emit('work');
-    let batch = left;
-    while (batch.status === 'ready') batch = await admin.get(`/pay-batches/${left.id}`);
+    const batch = await admin.get(`/pay-batches/${left.id}`);
     assert.match(batch.problem, /within 7 days/);
     await assertRefused(admin.try.get(`${entryPath(left, 0)}/link`), 404);
   });

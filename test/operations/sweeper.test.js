@@ -5,7 +5,6 @@ import { join } from 'node:path';
 import { it } from 'node:test';
 import { holdFiles } from '../../core/files/uses.js';
 import { assertRefused } from '../../sample/client.js';
-import { eventually } from '../../sample/eventually.js';
 import { samplePdf } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
@@ -27,8 +26,7 @@ describeOnEachDatabase('the sweeper', (server) => {
     const recent = await upload();
 
     await server.setTime('2027-03-08T09:00:01Z');
-    await server.restart();
-    await eventually(() => assert.equal(existsSync(store().pathOf(unused)), false));
+    assert.equal(existsSync(store().pathOf(unused)), false);
     await assertRefused(admin.try.get(`/files/${unused}/link`), 404);
     for (const kept of [held, recent]) await admin.get((await admin.get(`/files/${kept}/link`)).url);
   });
@@ -41,9 +39,9 @@ describeOnEachDatabase('the sweeper', (server) => {
       await Promise.all([old, fresh].map((id) => store().put(id, 'stray')));
       await utimes(store().pathOf(old), 0, 0);
     };
-    // A stop waits for the sweep that the start began.
-    const sweep = () => server.restart().then(server.restart).then(server.restart);
+    const sweep = () => server.restart().then(server.runDueJobs);
 
+    await sweep();
     await plant();
     await sweep();
     assert.deepEqual(

@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { flowInForce } from '../../core/approvals/rules/flows.js';
 import { chooseHolders } from '../../core/approvals/rules/routing.js';
+import { CLAIM_FLOW } from '../../core/claims/rules/flow.js';
+import { LEAVE_FLOW } from '../../core/leave/rules/flow.js';
+import { PROFILE_FLOW } from '../../core/profile/rules.js';
 
 const DATES = { startDate: '2030-06-10', endDate: '2030-06-11' };
 const person = (id, deputyId) => ({
@@ -16,7 +19,7 @@ const holdersAmong = (candidates, earlierApproverIds = []) =>
 it('gives every kind one step where no flow is set, and a time correction always', () => {
   const rulesOf = (flows, module) => flowInForce(flows, module).steps.map(({ approverRule }) => approverRule);
   assert.deepEqual(
-    ['leave', 'claim', 'profile'].map((module) => rulesOf([], module)),
+    [LEAVE_FLOW, CLAIM_FLOW, PROFILE_FLOW].map((module) => rulesOf([], module)),
     [['direct_manager'], ['direct_manager'], ['admin']],
   );
   const leaveFlow = { module: 'leave', section: null, steps: [{ approverRule: 'admin' }] };

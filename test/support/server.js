@@ -26,18 +26,27 @@ export async function startTestServer(database = 'sqlite') {
     },
     createCompany: (settings) => createCompany(server, settings),
 
-    /** Stops the clock at an instant; null lets it run again. People stay signed in unless told otherwise. */
-    async setTime(instant, { keepSessions = true } = {}) {
-      fixedTime = instant === null ? null : new Date(instant).getTime();
-      if (!keepSessions) return;
-      await running.application.write({}, ({ db, now }) =>
-        db
-          .updateTable('sessions')
-          .set({ lastUsedAt: now })
-          .where('lastUsedAt', '<', now - SESSION_LIFE_MS / 2)
-          .execute(),
-      );
+    /**
+     * Stops the clock at an instant, and waits for the jobs that then fall due; null lets it run again.
+     * People stay signed in unless told otherwise.
+     */
+    async setTime(instant, { keepSessions = true, runJobs = true } = {}) {
+      const time = instant === null ? null : new Date(instant).getTime();
+      const now = time ?? Date.now();
+      if (keepSessions) {
+        await running.application.write({}, ({ db }) =>
+          db
+            .updateTable('sessions')
+            .set({ lastUsedAt: now })
+            .where('lastUsedAt', '<', now - SESSION_LIFE_MS / 2)
+            .execute(),
+        );
+      }
+      fixedTime = time;
+      if (runJobs) await running.runDueJobs();
     },
+
+    runDueJobs: () => running.runDueJobs(),
 
     async restart() {
       await running.stop();

@@ -3,6 +3,7 @@ import { flowInForce } from '../../../core/approvals/rules/flows';
 import { flowSchema } from '../../../core/approvals/schemas';
 import { LIMITS } from '../../../core/common/limits';
 import { useRemoveSectionFlowMutation, useSaveFlowMutation } from '../../services/api/approvals';
+import { MODULES } from '../../utils/approvals';
 import newId from '../../utils/newId';
 import { showToast } from '../../utils/toast';
 import useForm from '../useForm';
@@ -21,7 +22,7 @@ export default function useFlowEditor(flows, module, section) {
   const navigation = useNavigation();
   const [saveFlow] = useSaveFlowMutation();
   const [removeSectionFlow] = useRemoveSectionFlowMutation();
-  const inForce = flowInForce(flows, module, section);
+  const inForce = flowInForce(flows, MODULES[module], section);
   const toBody = ({ steps }) => ({ section, steps: steps.map(toSent) });
 
   const form = useForm({

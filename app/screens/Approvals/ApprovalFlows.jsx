@@ -1,4 +1,4 @@
-import { FLOW_MODULES, flowInForce } from '../../../core/approvals/rules/flows';
+import { flowInForce } from '../../../core/approvals/rules/flows';
 import FlowChain from '../../components/Approvals/FlowChain';
 import { Card, Columns, ListRow, QueryView, Screen, Section } from '../../components/common';
 import { useApprovalFlowsQuery } from '../../services/api/approvals';
@@ -14,7 +14,7 @@ export default function ApprovalFlows({ navigation }) {
   const query = useApprovalFlowsQuery();
 
   const drawFlow = (flows, module, section) => {
-    const { source, steps } = flowInForce(flows, module, section);
+    const { source, steps } = flowInForce(flows, MODULES[module], section);
     return (
       <ListRow
         key={section ?? module}
@@ -34,14 +34,14 @@ export default function ApprovalFlows({ navigation }) {
         {({ items }) => (
           <Columns>
             <Section title="Flows" description="Who decides each kind of request, and in what order.">
-              <Card divided>{Object.keys(FLOW_MODULES).map((module) => drawFlow(items, module))}</Card>
+              <Card divided>{Object.keys(MODULES).map((module) => drawFlow(items, module))}</Card>
             </Section>
             <Section
               title="Profile sections"
               description="Give a section its own flow where it should differ."
             >
               <Card divided>
-                {FLOW_MODULES.profile.sections.map((section) => drawFlow(items, 'profile', section))}
+                {MODULES.profile.sections.map((section) => drawFlow(items, 'profile', section))}
               </Card>
             </Section>
           </Columns>

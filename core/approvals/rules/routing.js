@@ -1,7 +1,7 @@
-// Who decides a step. A person here is `{id, fullName, role, isWorking, deputy}`, and a deputy
+// Who decides a step. A person here is `{id, fullName, isWorking, isApprover, deputy}`, and a deputy
 // `{id, fullName, startDate, endDate}`.
 
-export const canApprove = (person) => Boolean(person?.isWorking) && person.role !== 'employee';
+export const canApprove = (person) => Boolean(person?.isApprover);
 
 const noteOn = (code, { fullName }) => ({ code, name: fullName });
 

@@ -1,0 +1,1 @@
+export const LEAVE_FLOW = { module: 'leave', defaultRule: 'direct_manager', sections: [] };
