@@ -10,9 +10,10 @@ import { createFullCompany, routeOf, send } from '../../sample/walk.js';
 const ASKS_FOR_ANY_ROW = /^select "id" from "\w+" limit/;
 
 it('serves every route without scanning a table', async (test) => {
-  const prepare = test.mock.method(Database.prototype, 'prepare');
   const server = await startTestServer();
   test.after(server.stop);
+  // Migrations, which have run by now, may scan.
+  const prepare = test.mock.method(Database.prototype, 'prepare');
   const { admin, examples } = await createFullCompany(server);
   for (const operation of operations) {
     const example = examples[routeOf(operation)];
