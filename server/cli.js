@@ -8,6 +8,11 @@ function toPort(text) {
   return Number(text);
 }
 
+function toMegabytes(text) {
+  if (!/^\d+$/.test(text)) throw new InvalidArgumentError('Give a whole number of megabytes, such as 2000.');
+  return Number(text);
+}
+
 const setting = (flags, variable, description) => new Option(flags, description).env(variable);
 
 const withStorage = (command) =>
@@ -42,6 +47,13 @@ withStorage(program.command('serve').description('serve the API and the web app'
       'LEAVE_CLAIMS_TRUST_PROXY',
       'proxies whose X-Forwarded-For is believed, separated by commas',
     ),
+  )
+  .addOption(
+    setting(
+      '--disk-reserve <megabytes>',
+      'LEAVE_CLAIMS_DISK_RESERVE',
+      'free space that files may not take (default: a tenth of the disk, up to 1024)',
+    ).argParser(toMegabytes),
   )
   .action(run('serve', 'serve'));
 

@@ -21,6 +21,7 @@ function createCrypto(signingKey) {
 export async function openApplication({
   data,
   databaseUrl,
+  diskReserve,
   clock = () => Date.now(),
   newId = () => timeOrderedId(),
 }) {
@@ -37,7 +38,7 @@ export async function openApplication({
       randomToken: () => randomBytes(32).toString('base64url'),
       createCrypto,
       passwords,
-      fileStore: await openFileStore(filesFolderIn(data)),
+      fileStore: await openFileStore(filesFolderIn(data), { diskReserve }),
       // Work that needs Node or a heavy library, loaded on first use.
       loadTool: (name) => import(`./tools/${name}.js`),
     });

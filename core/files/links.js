@@ -6,6 +6,7 @@ import { findEmployee } from '../people/records.js';
 import { maySee } from '../people/visibility.js';
 import { Download } from '../runtime/download.js';
 import { signLink } from '../runtime/signedLinks.js';
+import { safeNameOf } from './rules.js';
 import { selectUses } from './uses.js';
 
 const findUnsealed = preparedOne((db, p) =>
@@ -30,7 +31,7 @@ async function canOpen(ctx, file) {
 /** A link to a file that the caller is already known to be allowed to see. */
 export const linkTo = (ctx, { id, name, mediaType }) => ({
   ...signLink(ctx, `/files/${id}/content`),
-  name,
+  name: safeNameOf({ name, mediaType }),
   mediaType,
 });
 
@@ -43,5 +44,5 @@ export async function linkToFile(ctx, fileId) {
 export async function openLinkedFile(ctx, id) {
   const file = await findUnsealed(ctx, { id });
   if (!file) throw notFound('file');
-  return new Download({ fileId: id, name: file.name, mediaType: file.mediaType, inline: true });
+  return new Download({ fileId: id, name: safeNameOf(file), mediaType: file.mediaType, inline: true });
 }

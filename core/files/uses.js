@@ -4,7 +4,8 @@ import { inMegabytes, LIMITS } from '../common/limits.js';
 import { forIds } from '../database/idLists.js';
 import { prepared } from '../database/prepared.js';
 import { findRow, insertRows, updateRow } from '../database/rows.js';
-import { ATTACHMENT_TYPES, PHOTO_TYPES } from './rules.js';
+import { forgetLikeness } from './likeness.js';
+import { ATTACHMENT_TYPES, CUT_OFF_PDF, PHOTO_TYPES } from './rules.js';
 
 export const selectUses = prepared((db, p) =>
   db.selectFrom('fileUses').selectAll().where('fileId', '=', p.fileId),
@@ -14,7 +15,10 @@ const deleteUses = prepared((db, p) =>
   db.deleteFrom('fileUses').where('itemId', '=', p.itemId).returning('fileId'),
 );
 
-export const newFileRow = (ctx, { id, name, mediaType, size, sha256, uploaderId = ctx.caller.id }) => ({
+export const newFileRow = (
+  ctx,
+  { id, name, mediaType, size, sha256, contentKey = sha256, isCutOff = false, uploaderId = ctx.caller.id },
+) => ({
   id,
   companyId: ctx.company.id,
   uploaderId,
@@ -22,6 +26,8 @@ export const newFileRow = (ctx, { id, name, mediaType, size, sha256, uploaderId 
   mediaType,
   size,
   sha256,
+  contentKey,
+  isCutOff,
   createdAt: ctx.instant,
   unusedSince: ctx.instant,
   sealed: false,
@@ -36,6 +42,7 @@ export async function requireOwnFile(ctx, fileId, field, { photoOnly = false } =
   if (!(photoOnly ? PHOTO_TYPES : ATTACHMENT_TYPES).includes(file.mediaType)) {
     throw invalid({ [field]: photoOnly ? 'Attach a photo.' : 'Attach a photo or a PDF.' });
   }
+  if (file.isCutOff) throw invalid({ [field]: CUT_OFF_PDF }, 'cut_off');
   if (file.size > LIMITS.attachmentBytes) {
     throw invalid({ [field]: `Attach a file of at most ${inMegabytes(LIMITS.attachmentBytes)}.` });
   }
@@ -59,6 +66,8 @@ export async function holdFiles(ctx, { itemId, ownerId, purpose = 'attachment' }
     distinct.map((fileId) => ({ fileId, itemId, purpose, ownerId })),
   );
   await updateFiles(ctx, distinct, { unusedSince: null });
+  // Selfies are most of a company's photos, and nothing compares them.
+  if (purpose === 'selfie') for (const fileId of distinct) await forgetLikeness(ctx, { fileId });
 }
 
 /** Lets go of all that an item holds. A file that nothing else holds starts its week until the sweep. */

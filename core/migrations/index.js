@@ -12,6 +12,7 @@ import setupRevisions from './010-setupRevisions.js';
 import storedCodes from './011-storedCodes.js';
 import dropSetupRevisions from './012-dropSetupRevisions.js';
 import jobs from './013-jobs.js';
+import fileLimits from './014-fileLimits.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -28,6 +29,7 @@ const MIGRATIONS = [
   storedCodes,
   dropSetupRevisions,
   jobs,
+  fileLimits,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;

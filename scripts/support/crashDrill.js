@@ -31,7 +31,7 @@ async function insist(send) {
 async function workOneRound({ person, noted }, { admin, leaveTypeId, templateId }) {
   const post = (caller, path, body) => insist((headers) => caller.post(path, body, headers));
   const round = noted.files.length;
-  const bytes = Buffer.from(`%PDF-1.4 receipt ${randomUUID()}`.repeat(200));
+  const bytes = Buffer.from(`%PDF-1.4 receipt ${randomUUID()} %%EOF`.repeat(200));
   const { fileId } = await insist((headers) => person.upload(bytes, 'receipt.pdf', '/files', headers));
   noted.files.push({ fileId, bytes });
 

@@ -3,8 +3,10 @@ import { createWriteStream } from 'node:fs';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { PHOTO_TYPES } from '../../core/files/rules.js';
+import { isPhotoUpload, PDF } from '../../core/files/rules.js';
 import { digesting } from './digesting.js';
+import { guardDiskReserve } from './diskReserve.js';
+import { isCutOffPdf } from './pdfEnd.js';
 
 const PRIVATE_FILE = { mode: 0o600 };
 const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
@@ -24,7 +26,7 @@ export async function flush(path) {
 }
 
 /** Files by id in a private folder. Whatever stores one answers only once it is on disk. */
-export async function openFileStore(folder) {
+export async function openFileStore(folder, { diskReserve } = {}) {
   const incoming = join(folder, 'incoming');
   await mkdir(incoming, PRIVATE_FOLDER);
 
@@ -50,6 +52,8 @@ export async function openFileStore(folder) {
     incoming,
     pathOf,
     put,
+    diskReserve,
+    withRoomFor: guardDiskReserve(folder, diskReserve),
     remove,
     read: async (id) => (await open(pathOf(id))).createReadStream(),
 
@@ -73,12 +77,16 @@ export async function openFileStore(folder) {
 
     mediaTypeOf: async (upload) => (await import('./mediaType.js')).readMediaType(upload.path),
 
-    /** Stores an upload, a photo without its metadata, and answers the stored size. */
-    async keep(id, upload, mediaType) {
-      const stripped =
-        PHOTO_TYPES.includes(mediaType) && (await (await import('./photos.js')).stripPhoto(upload.path));
-      await (stripped ? put(id, stripped) : place(id, (path) => rename(upload.path, path)));
-      return stripped ? stripped.length : upload.size;
+    /**
+     * Stores an upload, a photo without its metadata, and returns the stored `{mediaType, size}`, with a photo's
+     * `likeness` and whether a PDF `isCutOff`.
+     */
+    async keep(id, { path, size }, mediaType, uploaderId) {
+      const { bytes, ...details } = isPhotoUpload(mediaType)
+        ? await (await import('./photos.js')).preparePhotoFor(uploaderId, { path, size, mediaType })
+        : { mediaType, isCutOff: mediaType === PDF && (await isCutOffPdf({ path, size })) };
+      await (bytes ? put(id, bytes) : place(id, (target) => rename(path, target)));
+      return { ...details, size: bytes?.length ?? size };
     },
   };
 }

@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import contentDisposition from 'content-disposition';
 import { tooMany } from '../../core/common/errors.js';
 import { Download } from '../../core/runtime/download.js';
+import { createBodyLine } from './bodies.js';
 import { withUpload } from './uploads.js';
 
 // Per minute. Uploads count by person, so an office behind one address shares no limit but sign-in's.
@@ -39,6 +40,7 @@ async function sendDownload(reply, { name, mediaType, fileId, content, inline },
 export function mountOperations(server, application) {
   const { fileStore } = application.services;
   const rateLimiters = createRateLimiters(server);
+  const waitForTurn = createBodyLine();
   server.decorateRequest('identity');
 
   for (const operation of application.operations) {
@@ -54,17 +56,24 @@ export function mountOperations(server, application) {
     server.route({
       method: operation.method,
       url: operation.path,
-      async onRequest(request) {
+      async onRequest(request, reply) {
         request.identity = await application.admit(operation, tokenOf(request));
         if (operation.rateLimit) await rateLimiters[operation.rateLimit](request);
+        await waitForTurn(request.identity?.caller.id, request, reply);
       },
       async handler(request, reply) {
-        const limit = operation.uploadLimit?.(request.identity.caller);
-        const { status, body } = await (limit
-          ? withUpload(request, { limit, fileStore }, (upload) => perform(request, upload))
-          : perform(request));
-        reply.code(status);
-        return body instanceof Download ? sendDownload(reply, body, fileStore) : body;
+        try {
+          const limit = operation.uploadLimit?.(request.identity.caller);
+          const { status, body } = await (limit
+            ? withUpload(request, { limit, fileStore }, (upload) => perform(request, upload))
+            : perform(request));
+          reply.code(status);
+          return body instanceof Download ? sendDownload(reply, body, fileStore) : body;
+        } catch (error) {
+          // A stalled upload fails after it has had its 408.
+          if (reply.sent) return reply;
+          throw error;
+        }
       },
     });
   }

@@ -3,12 +3,14 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { notFound } from '../../core/common/errors.js';
 import { LIMITS } from '../../core/common/limits.js';
+import { endStalledRequests } from './bodies.js';
 import { sendError } from './errors.js';
 import { mountOperations } from './routes.js';
 import { closeConnectionsOnShutdown } from './shutdown.js';
 import { webApp } from './webApp.js';
 
 const IDLE_CONNECTION_MS = 120_000;
+const LONGEST_REQUEST_MS = 3_600_000;
 
 // The web app replaces these with its own.
 const API_HEADERS = {
@@ -28,7 +30,10 @@ function acceptJson(server) {
 }
 
 /** Requests are not logged, since their addresses can hold signed links and names. */
-export async function createHttpServer(application, { trustProxy = false, logStream = process.stderr } = {}) {
+export async function createHttpServer(
+  application,
+  { trustProxy = false, logStream = process.stderr, progressMs } = {},
+) {
   const server = Fastify({
     logger: {
       level: 'warn',
@@ -38,6 +43,7 @@ export async function createHttpServer(application, { trustProxy = false, logStr
     },
     bodyLimit: LIMITS.jsonBytes,
     connectionTimeout: IDLE_CONNECTION_MS,
+    requestTimeout: LONGEST_REQUEST_MS,
     frameworkErrors: sendError,
     return503OnClosing: false,
     trustProxy,
@@ -49,6 +55,7 @@ export async function createHttpServer(application, { trustProxy = false, logStr
     done();
   });
   closeConnectionsOnShutdown(server);
+  endStalledRequests(server, progressMs);
   acceptJson(server);
 
   await server.register(multipart);

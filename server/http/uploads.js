@@ -1,6 +1,7 @@
 import { invalid } from '../../core/common/errors.js';
 import { LIMITS } from '../../core/common/limits.js';
 import { fileTooLarge } from '../../core/files/rules.js';
+import { declaredBytes } from './bodies.js';
 
 // Room for the multipart boundaries and headers around the file.
 const ENVELOPE_BYTES = 16 * 1024;
@@ -31,13 +32,17 @@ async function* contentOf(part, limit) {
 export async function withUpload(request, { limit, fileStore }, use) {
   try {
     if (Number(request.headers['content-length']) > limit + ENVELOPE_BYTES) throw fileTooLarge(limit);
-    const part = await request
-      .file({ limits: { fileSize: limit, files: 1, fields: 10, fieldSize: 1024 } })
-      .catch(() => null);
-    if (part?.fieldname !== 'file') throw noFile();
-    return await fileStore.receive(contentOf(part, limit), (upload) =>
-      use({ ...upload, name: cleanName(part.filename) }),
-    );
+    return await fileStore.withRoomFor(Math.min(declaredBytes(request), limit), async () => {
+      // The parser would wait for ever on a request that was dropped before it began.
+      if (request.raw.destroyed) throw noFile();
+      const part = await request
+        .file({ limits: { fileSize: limit, files: 1, fields: 10, fieldSize: 1024 } })
+        .catch(() => null);
+      if (part?.fieldname !== 'file') throw noFile();
+      return fileStore.receive(contentOf(part, limit), (upload) =>
+        use({ ...upload, name: cleanName(part.filename) }),
+      );
+    });
   } finally {
     // Whatever is left is read and dropped; a client that is still sending could not read the answer.
     request.raw.unpipe().resume();

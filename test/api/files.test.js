@@ -4,7 +4,7 @@ import { it } from 'node:test';
 import sharp from 'sharp';
 import { LIMITS, MEGABYTE } from '../../core/common/limits.js';
 import { assertRefused } from '../../sample/client.js';
-import { samplePdf, samplePhoto } from '../../sample/samples.js';
+import { paddedPdf, samplePdf, samplePhoto } from '../../sample/samples.js';
 import { streamUpload } from '../../sample/streamedUpload.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
@@ -47,18 +47,17 @@ describeOnEachDatabase('files', (server) => {
     const person = await (await server.createCompany()).hire();
     const before = await storedFiles();
     const photo = await samplePhoto();
-    const padded = (size) => Buffer.concat([Buffer.from('%PDF-1.4\n')], size);
     await assertRefused(person.try.upload(Buffer.alloc(0)), 422, { field: 'file' });
     await assertRefused(person.try.upload(photo.subarray(0, photo.length / 2)), 422, { field: 'file' });
     await assertRefused(person.try.post('/files', { file: 'text' }), 422, { field: 'file' });
     for (const excess of [1, 1_000_000]) {
       assert.match(
-        (await assertRefused(person.try.upload(padded(LIMITS.attachmentBytes + excess)), 413)).message,
+        (await assertRefused(person.try.upload(paddedPdf(LIMITS.attachmentBytes + excess)), 413)).message,
         /20 MB/,
       );
     }
     assert.equal(await storedFiles(), before);
-    assert.equal((await person.upload(padded(LIMITS.attachmentBytes))).size, LIMITS.attachmentBytes);
+    assert.equal((await person.upload(paddedPdf(LIMITS.attachmentBytes))).size, LIMITS.attachmentBytes);
   });
 
   it('refuses a file by its declared length, without waiting for the rest of it', async () => {

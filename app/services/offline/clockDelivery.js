@@ -6,7 +6,7 @@ const STILL_LIVE_MS = 60_000;
 
 /** Only the server's own verdict on a punch ends it. A swept photo, or any other failure, is worth another try. */
 export const isRefusal = ({ status, code }) =>
-  [413, 422].includes(status) && !['unexpected_answer', 'unknown_file'].includes(code);
+  [413, 422].includes(status) && !['unexpected_answer', 'unknown_file', 'quota_reached'].includes(code);
 
 async function uploaded(photo) {
   try {

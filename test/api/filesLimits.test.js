@@ -1,0 +1,114 @@
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import { it } from 'node:test';
+import { LIMITS, MEGABYTE } from '../../core/common/limits.js';
+import { assertRefused } from '../../sample/client.js';
+import { paddedPdf, samplePdf, samplePhoto } from '../../sample/samples.js';
+import { describeOnEachDatabase } from '../support/suite.js';
+
+describeOnEachDatabase('what one person can store', (server) => {
+  const isStored = ({ fileId }) => existsSync(server.application.services.fileStore.pathOf(fileId));
+
+  async function startClaiming() {
+    await server.setTime('2027-03-01T09:00:00Z');
+    const company = await server.createCompany();
+    const { manager, employee } = await company.hireTeam();
+    const template = await company.admin.post('/claims/templates', {
+      name: 'Meals',
+      fields: [],
+      receiptRequired: true,
+    });
+    const claimOf = (...files) => ({
+      templateId: template.id,
+      values: {},
+      items: files.map(({ fileId }) => ({
+        date: '2027-02-26',
+        amount: '9.00',
+        description: 'Lunch',
+        receiptFileId: fileId,
+      })),
+    });
+    return { ...company, manager, employee, claimOf };
+  }
+
+  /** Twelve files that count as 240 MB of the 250, without filling the disk that the tests run on. */
+  async function fillQuota(person) {
+    const files = await Promise.all(Array.from({ length: 12 }, () => person.upload(paddedPdf(100))));
+    const ids = files.map(({ fileId }) => fileId);
+    await server.application.write({}, ({ db }) =>
+      db.updateTable('files').set({ size: LIMITS.attachmentBytes }).where('id', 'in', ids).execute(),
+    );
+    return files;
+  }
+
+  it('stops parallel uploads at the quota, but neither a selfie nor a colleague', async () => {
+    const { manager, employee } = await startClaiming();
+    await fillQuota(employee);
+    const attempts = await Promise.all([1, 2, 3, 4].map(() => employee.try.upload(paddedPdf(5 * MEGABYTE))));
+    assert.deepEqual(attempts.map(({ status }) => status).sort(), [201, 201, 413, 413]);
+    const refusal = await assertRefused(employee.try.upload(paddedPdf(100)), 413, { code: 'quota_reached' });
+    assert.match(refusal.message, /250 MB/);
+    await employee.upload(await samplePhoto());
+    await manager.upload(paddedPdf(100));
+  });
+
+  it('counts a draft’s receipts until it is submitted or deleted', async () => {
+    const { employee, claimOf } = await startClaiming();
+    const big = paddedPdf(11 * MEGABYTE);
+    const submitted = await fillQuota(employee);
+    const first = await employee.post('/claims', claimOf(...submitted));
+    await server.setTime('2027-03-02T09:00:00Z');
+    await assertRefused(employee.try.upload(big), 413, { code: 'quota_reached' });
+    await employee.post(`/claims/${first.id}/submit`);
+
+    const deleted = await fillQuota(employee);
+    const second = await employee.post('/claims', claimOf(...deleted));
+    await server.setTime('2027-03-02T09:01:00Z');
+    await employee.delete(`/claims/${second.id}`);
+    await employee.upload(big);
+    assert.deepEqual([submitted.every(isStored), deleted.some(isStored)], [true, false]);
+  });
+
+  it('drops uploads that were never attached to make room, after an hour', async () => {
+    const { employee } = await startClaiming();
+    const unused = await fillQuota(employee);
+    await server.setTime('2027-03-01T10:00:01Z');
+    await employee.upload(paddedPdf(11 * MEGABYTE));
+    assert.equal(unused.some(isStored), false);
+  });
+
+  it('takes no cut-off PDF as a receipt, from anyone', async () => {
+    const { admin, employee, claimOf } = await startClaiming();
+    const pdf = await samplePdf('Receipt');
+    // A PDF laid out for the web has an end marker near its start too.
+    for (const cutOff of [pdf.subarray(0, -200), Buffer.concat([pdf, Buffer.from('\n9 0 obj')], 200_000)]) {
+      await assertRefused(employee.try.upload(cutOff), 422, { code: 'cut_off', field: 'file' });
+      await assertRefused(admin.try.post('/claims', claimOf(await admin.upload(cutOff))), 422, {
+        field: 'items.0.receiptFileId',
+      });
+    }
+  });
+
+  it('hands a file to its approver under the extension of its content', async () => {
+    const { manager, employee, claimOf } = await startClaiming();
+    const names = {
+      'receipt.bat': 'receipt.pdf',
+      'receipt.pdf.exe': 'receipt.pdf.pdf',
+      'receipt.bat.': 'receipt.bat..pdf',
+      '\u202efdp.bat': 'fdp.pdf',
+      'Taxi 12.03': 'Taxi 12.03.pdf',
+      'Scan.PDF': 'Scan.PDF',
+    };
+    const pdf = await samplePdf('Receipt');
+    const files = await Promise.all(Object.keys(names).map((name) => employee.upload(pdf, name)));
+    await employee.post(`/claims/${(await employee.post('/claims', claimOf(...files))).id}/submit`);
+    for (const [index, expected] of Object.values(names).entries()) {
+      const { name, url } = await manager.get(`/files/${files[index].fileId}/link`);
+      const { headers } = await manager.try.get(url);
+      assert.deepEqual(
+        [name, headers.get('content-disposition')],
+        [expected, `inline; filename="${expected}"`],
+      );
+    }
+  });
+});
