@@ -6,6 +6,7 @@ import { applyMigrations } from './migrations/index.js';
 import { approvalKinds, jobs, listeners, operations, wording } from './operations.js';
 import { requireAccess } from './runtime/access.js';
 import { Context } from './runtime/context.js';
+import { runWithCursors } from './runtime/cursors.js';
 import { findEarlierAnswer, rememberAnswer, repeatKeyOf } from './runtime/idempotency.js';
 import { lockFor, SCHEMA_LOCK } from './runtime/locks.js';
 import { requireSignedLink } from './runtime/signedLinks.js';
@@ -65,16 +66,18 @@ export async function createApplication(host) {
   /** One transaction for work that no request asks for: the command line and jobs. */
   const write = ({ company, personId, ...auditDefaults }, work) =>
     transact(lockFor(company?.id, personId), { company }, async (ctx) => {
+      await ctx.followLatestWrite(company?.id);
       const result = await work(ctx);
       await ctx.saveAudit(auditDefaults);
       return result;
     });
 
-  async function runInTransaction(ctx, operation, input, { sessionId, repeatKey, personId }) {
-    // Both are read under the lock: a first try may have ended, or the caller's role changed, while this waited.
+  async function runInTransaction(ctx, operation, input, { companyId, sessionId, repeatKey, personId }) {
+    // These are read under the lock: a first try may have ended, or the caller's role changed, while this waited.
     const [identity, earlier] = await Promise.all([
       sessionId && readIdentity(ctx, sessionId),
       findEarlierAnswer(ctx, repeatKey),
+      ctx.followLatestWrite(companyId),
     ]);
     if (earlier) return earlier;
     if (identity) {
@@ -105,7 +108,7 @@ export async function createApplication(host) {
       const companyId = (outside.company ?? input.prepared?.company)?.id;
       const { sessionId } = outside;
       const answer = await transact(lockFor(companyId, personId), {}, (ctx) =>
-        runInTransaction(ctx, operation, input, { sessionId, repeatKey, personId }),
+        runInTransaction(ctx, operation, input, { companyId, sessionId, repeatKey, personId }),
       );
       if (answer instanceof Refusal) throw answer;
       return answer;
@@ -138,7 +141,7 @@ export async function createApplication(host) {
       const ctx = reading(identity);
       if (operation.signedLink) requireSignedLink(ctx, operation, request);
       const input = readInput(operation, request);
-      if (operation.method === 'GET') return { status: 200, body: await operation.run(ctx, input) };
+      if (operation.method === 'GET') return { status: 200, body: await runWithCursors(ctx, operation, input) };
       if (input.query.dryRun) return { status: 200, body: await operation.preview(ctx, input) };
       return performWrite(ctx, operation, input, request.idempotencyKey);
     },

@@ -1,9 +1,9 @@
 import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { v7 as timeOrderedId } from 'uuid';
 import { createApplication } from '../core/application.js';
 import { openDatabase } from './database/open.js';
 import { filesFolderIn, openFileStore } from './files/store.js';
+import { createIds } from './ids.js';
 import { passwords } from './passwords.js';
 
 function createCrypto(signingKey) {
@@ -23,7 +23,7 @@ export async function openApplication({
   databaseUrl,
   diskReserve,
   clock = () => Date.now(),
-  newId = () => timeOrderedId(),
+  newId = createIds(),
 }) {
   const database = await openDatabase({ data, databaseUrl });
   try {
@@ -31,7 +31,7 @@ export async function openApplication({
       database,
       // Milliseconds since 1970.
       clock,
-      // Lower-case hexadecimal that sorts by time of creation: lists are paged by it.
+      // Lower-case hexadecimal that sorts in order of creation, and after the id that it is given.
       newId,
       // Lets other requests in during long work.
       pause: () => setImmediate(),

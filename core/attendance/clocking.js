@@ -11,7 +11,7 @@ import { dateReader, findEvent, findPairOfShift, pairUp, readShifts, sortKeyOf }
 import { accuracyProblem, needsSelfie, placeAmong } from './rules/geofence.js';
 import { lateAfter } from './rules/pairs.js';
 import { reviewFor } from './rules/review.js';
-import { fitIntoSequence, phoneTimeOf, SEQUENCE_PROBLEMS } from './rules/sequence.js';
+import { fitIntoSequence, phoneTimeOf, recordingTime, SEQUENCE_PROBLEMS } from './rules/sequence.js';
 import { withNewest } from './rules/shifts.js';
 
 /** The event, with the caller's `clock` after it, so that the app need ask nothing more. */
@@ -34,7 +34,7 @@ async function judgePlace(ctx, body) {
   return place;
 }
 
-function newEvent(ctx, body, { at, tied, clockIn }, { inside, site, distanceM }) {
+function newEvent(ctx, body, { at, tied, clockIn, now }, { inside, site, distanceM }) {
   const { caller, company } = ctx;
   const day = clockIn?.day ?? dateReader(ctx)(at);
   return {
@@ -47,7 +47,7 @@ function newEvent(ctx, body, { at, tied, clockIn }, { inside, site, distanceM })
     at,
     // Fixed now, as the site is, so that a later change of settings does not rewrite the past.
     lateAfter: clockIn ? null : lateAfter(caller, company, day, offsetMinutesAt(company.timezone, at)),
-    serverTime: ctx.instant,
+    serverTime: toInstant(now),
     deviceTime: toInstant(Date.parse(body.deviceTime)),
     clockOffsetMs: Math.round(body.clockOffsetMs ?? 0),
     lat: body.lat,
@@ -67,7 +67,7 @@ async function reviewIfNeeded(ctx, paired, clockOut) {
   const { employeeId } = clockOut;
   // Only an offline pair needs the phone's own times, which pairing does not read.
   const clockIn = paired.offline ? await findEvent(ctx, { employeeId, id: paired.id }) : paired;
-  const review = reviewFor({ clockIn, clockOut }, dateReader(ctx));
+  const review = reviewFor({ clockIn, clockOut }, dateReader(ctx), ctx.now);
   if (review) await sendForReview(ctx, employeeId, clockIn, review);
   return Boolean(review);
 }
@@ -75,10 +75,10 @@ async function reviewIfNeeded(ctx, paired, clockOut) {
 export async function recordEvent(ctx, body) {
   const employeeId = ctx.caller.id;
   const dateOf = dateReader(ctx);
-  const at = body.offline ? Math.min(Math.round(phoneTimeOf(body)), ctx.now) : ctx.now;
+  const claimed = (now) => (body.offline ? Math.min(Math.round(phoneTimeOf(body)), now) : now);
   const [stored, shifts] = await Promise.all([
     findEvent(ctx, { employeeId, id: body.id }),
-    readShifts(ctx, employeeId, dateOf(at)),
+    readShifts(ctx, employeeId, dateOf(claimed(ctx.now))),
   ]);
   if (stored) {
     ctx.unchanged();
@@ -88,7 +88,8 @@ export async function recordEvent(ctx, body) {
   const poorAccuracy = accuracyProblem(body.accuracyM);
   if (poorAccuracy) throw invalid({ accuracyM: poorAccuracy }, 'poor_accuracy');
 
-  const fit = fitIntoSequence(shifts, { type: body.type, at }, dateOf);
+  const now = recordingTime(shifts, ctx.now);
+  const fit = { ...fitIntoSequence(shifts, { type: body.type, at: claimed(now) }, dateOf), now };
   if (fit.problem) throw invalid({ type: SEQUENCE_PROBLEMS[fit.problem] }, fit.problem);
 
   const event = await insertRow(ctx, 'clockEvents', newEvent(ctx, body, fit, await judgePlace(ctx, body)));

@@ -1,6 +1,11 @@
 import { toInstant } from '../common/dates.js';
 import { localDate } from './zone.js';
+import { preparedOne } from '../database/prepared.js';
 import { insertRows } from '../database/rows.js';
+
+const findLatestWrite = preparedOne((db, p) =>
+  db.selectFrom('auditEntries').select('id').where('companyId', '=', p.companyId).orderBy('id', 'desc').limit(1),
+);
 
 /**
  * What a use case works with: the connection (inside a write, its transaction), who is calling, one
@@ -9,11 +14,14 @@ import { insertRows } from '../database/rows.js';
 export class Context {
   #instant;
 
+  #latestId;
+
+  newId = () => this.services.newId(this.#latestId);
+
   constructor(services, connection, identity = {}) {
     this.services = services;
     this.connection = connection;
     this.db = connection.db;
-    this.newId = services.newId;
     this.pause = services.pause;
     this.actAs(identity);
     this.now = services.clock();
@@ -26,6 +34,11 @@ export class Context {
     this.caller = caller;
     this.company = company;
     this.sessionId = sessionId;
+  }
+
+  /** Ids are the order of things, so a write's must follow the company's last write, whatever the clocks say. */
+  async followLatestWrite(companyId) {
+    if (companyId) this.#latestId = (await findLatestWrite(this, { companyId }))?.id;
   }
 
   get instant() {

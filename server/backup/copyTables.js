@@ -3,8 +3,6 @@ import { insertRows } from '../../core/database/rows.js';
 
 const ROWS_PER_BATCH = 2000;
 
-const pause = async () => {};
-
 /** The product's tables in a SQLite file, each after those that it was created after. */
 export const listTables = (handle) =>
   handle
@@ -35,6 +33,7 @@ export async function* readPostgresTable({ db, query }, table) {
   await query('close copying');
 }
 
-export async function writeTable(connection, table, batches) {
+export async function writeTable(connection, table, batches, signal) {
+  const pause = async () => signal?.throwIfAborted();
   for await (const rows of batches) await insertRows({ connection, pause }, table, rows);
 }

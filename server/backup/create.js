@@ -45,7 +45,7 @@ async function fillArchive(archive, { data, scratch }) {
 }
 
 async function writeArchive(target, storage, { isLastTry }) {
-  const scratch = await mkdtemp(join(dirname(target), '.leave-claims-backup-'));
+  const scratch = await mkdtemp(`${target}.partial-`);
   try {
     await takeSnapshot(storage, join(scratch, DATABASE_ENTRY));
     const partial = join(scratch, 'archive');
@@ -53,7 +53,7 @@ async function writeArchive(target, storage, { isLastTry }) {
     const [counts] = await Promise.all([
       fillArchive(archive, { data: storage.data, scratch }),
       // Most of the bytes are photos and PDFs, on which harder compression gains nothing.
-      pipeline(archive, createGzip({ level: 1 }), createWriteStream(partial, { mode: 0o600 })),
+      pipeline(archive, createGzip({ level: 1 }), createWriteStream(partial, { mode: 0o600 }), { signal: storage.signal }),
     ]);
     if (counts.missing > 0 && !isLastTry) return null;
     await flush(partial);
@@ -61,7 +61,7 @@ async function writeArchive(target, storage, { isLastTry }) {
     await flush(dirname(target));
     return counts;
   } finally {
-    await rm(scratch, { recursive: true, force: true });
+    await rm(scratch, { recursive: true, force: true, maxRetries: 3 });
   }
 }
 

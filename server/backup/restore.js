@@ -1,12 +1,11 @@
 import { createHash } from 'node:crypto';
 import { createReadStream, existsSync } from 'node:fs';
-import { readdir, rename, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import tar from 'tar-stream';
 import { readVersion } from '../../core/migrations/index.js';
-import { sqlitePathIn } from '../database/open.js';
+import { restoringPathIn, sqlitePathIn } from '../database/open.js';
 import { digesting } from '../files/digesting.js';
 import { filesFolderIn, flush, openFileStore } from '../files/store.js';
 import { checksumLine, CHECKSUMS_ENTRY, DATABASE_ENTRY, fileOfEntry } from './format.js';
@@ -33,39 +32,41 @@ async function unpackEntries(entries, { snapshot, fileStore }) {
     else if (name === CHECKSUMS_ENTRY) listExpected = await digestOf(entry);
     else throw new Error('It holds an unknown entry.');
   }
-  if (!existsSync(snapshot) || listFound.digest('hex') !== listExpected)
+  if ((await stat(snapshot)).size === 0 || listFound.digest('hex') !== listExpected)
     throw new Error('Its checksums do not match.');
 }
 
-async function unpack(source, targets) {
+async function unpack(source, targets, signal) {
   const entries = tar.extract();
   const outcomes = await Promise.allSettled([
     unpackEntries(entries, targets),
-    pipeline(createReadStream(source), createGunzip(), entries),
+    pipeline(createReadStream(source), createGunzip(), entries, { signal }),
   ]);
   const failure = outcomes.find(({ status }) => status === 'rejected')?.reason;
   if (failure) throw failure.syscall ? failure : damaged(failure);
 }
 
 /** The database is put in place last, so a restore that fails or is interrupted never looks like a whole one. */
-export async function restoreBackup(source, { data, databaseUrl }) {
+export async function restoreBackup(source, { data, databaseUrl, signal }) {
   if (!existsSync(source)) throw new Error(`There is no file ${source}.`);
   if (existsSync(data) && (await readdir(data)).length > 0) {
     throw new Error(`${data} is not empty. Restore into an empty or missing folder.`);
   }
   if (databaseUrl) await requireEmptyPostgres(databaseUrl);
 
-  const snapshot = join(data, 'restoring.db');
+  const snapshot = restoringPathIn(data);
+  const madeFolder = await mkdir(data, { recursive: true, mode: 0o700 });
   try {
-    await unpack(source, { snapshot, fileStore: await openFileStore(filesFolderIn(data)) });
+    await writeFile(snapshot, '', { mode: 0o600 });
+    await unpack(source, { snapshot, fileStore: await openFileStore(filesFolderIn(data)) }, signal);
     await readSnapshot(snapshot, (_, connection) => readVersion(connection));
     await flush(snapshot);
-    await (databaseUrl ? loadIntoPostgres(snapshot, databaseUrl) : rename(snapshot, sqlitePathIn(data)));
-    await flush(data);
+    await (databaseUrl ? loadIntoPostgres(snapshot, databaseUrl, signal) : rename(snapshot, sqlitePathIn(data)));
   } catch (error) {
     await rm(filesFolderIn(data), { recursive: true, force: true });
+    await rm(madeFolder ? data : snapshot, { recursive: true, force: true });
     throw error;
-  } finally {
-    await rm(snapshot, { force: true });
   }
+  await rm(snapshot, { force: true });
+  await flush(data);
 }

@@ -25,20 +25,20 @@ async function withPostgres(databaseUrl, use) {
   }
 }
 
-const copyFromPostgres = (source, path) =>
+const copyFromPostgres = (source, path, signal) =>
   withSqlite(path, {}, async (handle, copy) => {
     // The copy is scratch until it is in the archive, and its references were checked where they came from.
     handle.exec('pragma journal_mode = OFF; pragma synchronous = OFF; pragma foreign_keys = OFF; begin');
     await applyMigrations(copy, await readVersion(source));
-    for (const table of listTables(handle)) await writeTable(copy, table, readPostgresTable(source, table));
+    for (const table of listTables(handle)) await writeTable(copy, table, readPostgresTable(source, table), signal);
     handle.exec('commit');
   });
 
 /** Writes the database as it is at one moment to a SQLite file, without migrating it or stopping a server. */
-export async function takeSnapshot({ data, databaseUrl }, path) {
+export async function takeSnapshot({ data, databaseUrl, signal }, path) {
   if (databaseUrl)
     return withPostgres(databaseUrl, (database) =>
-      database.snapshot((source) => copyFromPostgres(source, path)),
+      database.snapshot((source) => copyFromPostgres(source, path, signal)),
     );
   requireExistingDatabase({ data });
   return withSqlite(sqlitePathIn(data), { fileMustExist: true }, (handle) =>
@@ -59,7 +59,7 @@ export const requireEmptyPostgres = (databaseUrl) =>
   withPostgres(databaseUrl, ({ reader }) => requireNoTables(reader));
 
 /** Fills an empty PostgreSQL database from a snapshot, all or nothing. */
-export const loadIntoPostgres = (path, databaseUrl) =>
+export const loadIntoPostgres = (path, databaseUrl, signal) =>
   withPostgres(databaseUrl, (database) =>
     readSnapshot(path, (handle, source) =>
       database.write(SCHEMA_LOCK, async (target) => {
@@ -67,7 +67,7 @@ export const loadIntoPostgres = (path, databaseUrl) =>
         await applyMigrations(target, await readVersion(source));
         await target.query('set constraints all deferred');
         for (const table of listTables(handle))
-          await writeTable(target, table, readSqliteTable(handle, table));
+          await writeTable(target, table, readSqliteTable(handle, table), signal);
         await target.query('analyze');
       }),
     ),

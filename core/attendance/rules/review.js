@@ -37,7 +37,7 @@ function phoneSpan(pair) {
  * The correction that a pair sends to the manager by itself, or null where its recorded times simply count.
  * `voidsShift` says that a rejection leaves no hours, since the recorded times are no credible shift either.
  */
-export function reviewFor(pair, dateOf) {
+export function reviewFor(pair, dateOf, now) {
   const recorded = recordedSpan(pair);
   const voidsShift = isLongNight(recorded, dateOf) || recorded.to - pair.clockIn.at > LATEST_CREDIBLE_SYNC_MS;
   const gaps = offlineEventsOf(pair).map(aheadOfSync);
@@ -46,6 +46,9 @@ export function reviewFor(pair, dateOf) {
       ? 'Clocked offline, on a phone whose clock was ahead. Check these times.'
       : 'Clocked offline. These are the times on the phone.';
     return { span: phoneSpan(pair), voidsShift, reason };
+  }
+  if (recorded.to - now > CLOCK_TOLERANCE_MS) {
+    return { span: recorded, voidsShift, reason: "The server's clock was set back. Check these times." };
   }
   return voidsShift ? { span: recorded, voidsShift, reason: 'An overnight shift of over 12 hours.' } : null;
 }

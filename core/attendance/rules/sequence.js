@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '../../common/dates.js';
-import { isEnded, lastClockedShift } from './shifts.js';
+import { eventsOf, isEnded, lastClockedShift } from './shifts.js';
 
 /** Two clocks that agree this closely tell the same time. */
 export const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
@@ -30,6 +30,15 @@ export function sequenceProblem(type, standing) {
 }
 
 export const unclosedClockIn = (shift) => (shift && !isEnded(shift) ? shift.clockIn : null);
+
+/**
+ * The moment at which a new event is recorded. Where the server's clock has been set back, time stands still at
+ * the person's last event until it catches up. An event further ahead than a shift lasts is not waited for.
+ */
+export function recordingTime(shifts, now) {
+  const recorded = shifts.flatMap(eventsOf).map(({ serverTime }) => Date.parse(serverTime));
+  return Math.max(now, ...recorded.filter((moment) => moment - now <= CLOSING_WINDOW_MS));
+}
 
 function fitAt(shifts, type, at, dateOf) {
   const shift = lastClockedShift(shifts, at);
