@@ -141,7 +141,8 @@ export async function createApplication(host) {
       const ctx = reading(identity);
       if (operation.signedLink) requireSignedLink(ctx, operation, request);
       const input = readInput(operation, request);
-      if (operation.method === 'GET') return { status: 200, body: await runWithCursors(ctx, operation, input) };
+      if (operation.method === 'GET')
+        return { status: 200, body: await runWithCursors(ctx, operation, input) };
       if (input.query.dryRun) return { status: 200, body: await operation.preview(ctx, input) };
       return performWrite(ctx, operation, input, request.idempotencyKey);
     },

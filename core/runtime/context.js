@@ -4,7 +4,12 @@ import { preparedOne } from '../database/prepared.js';
 import { insertRows } from '../database/rows.js';
 
 const findLatestWrite = preparedOne((db, p) =>
-  db.selectFrom('auditEntries').select('id').where('companyId', '=', p.companyId).orderBy('id', 'desc').limit(1),
+  db
+    .selectFrom('auditEntries')
+    .select('id')
+    .where('companyId', '=', p.companyId)
+    .orderBy('id', 'desc')
+    .limit(1),
 );
 
 /**

@@ -53,7 +53,9 @@ async function writeArchive(target, storage, { isLastTry }) {
     const [counts] = await Promise.all([
       fillArchive(archive, { data: storage.data, scratch }),
       // Most of the bytes are photos and PDFs, on which harder compression gains nothing.
-      pipeline(archive, createGzip({ level: 1 }), createWriteStream(partial, { mode: 0o600 }), { signal: storage.signal }),
+      pipeline(archive, createGzip({ level: 1 }), createWriteStream(partial, { mode: 0o600 }), {
+        signal: storage.signal,
+      }),
     ]);
     if (counts.missing > 0 && !isLastTry) return null;
     await flush(partial);

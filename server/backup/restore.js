@@ -61,7 +61,9 @@ export async function restoreBackup(source, { data, databaseUrl, signal }) {
     await unpack(source, { snapshot, fileStore: await openFileStore(filesFolderIn(data)) }, signal);
     await readSnapshot(snapshot, (_, connection) => readVersion(connection));
     await flush(snapshot);
-    await (databaseUrl ? loadIntoPostgres(snapshot, databaseUrl, signal) : rename(snapshot, sqlitePathIn(data)));
+    await (databaseUrl
+      ? loadIntoPostgres(snapshot, databaseUrl, signal)
+      : rename(snapshot, sqlitePathIn(data)));
   } catch (error) {
     await rm(filesFolderIn(data), { recursive: true, force: true });
     await rm(madeFolder ? data : snapshot, { recursive: true, force: true });

@@ -30,7 +30,8 @@ const copyFromPostgres = (source, path, signal) =>
     // The copy is scratch until it is in the archive, and its references were checked where they came from.
     handle.exec('pragma journal_mode = OFF; pragma synchronous = OFF; pragma foreign_keys = OFF; begin');
     await applyMigrations(copy, await readVersion(source));
-    for (const table of listTables(handle)) await writeTable(copy, table, readPostgresTable(source, table), signal);
+    for (const table of listTables(handle))
+      await writeTable(copy, table, readPostgresTable(source, table), signal);
     handle.exec('commit');
   });
 

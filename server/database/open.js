@@ -15,7 +15,9 @@ export function requireExistingDatabase({ data, databaseUrl }) {
 
 export async function openDatabase({ data, databaseUrl }) {
   if (existsSync(restoringPathIn(data))) {
-    throw new Error(`A restore into ${data} has not finished. If it was cut off, empty the folder and restore again.`);
+    throw new Error(
+      `A restore into ${data} has not finished. If it was cut off, empty the folder and restore again.`,
+    );
   }
   await mkdir(data, { recursive: true, mode: 0o700 });
   if (databaseUrl) return (await import('./postgres.js')).openPostgres(databaseUrl);

@@ -50,6 +50,21 @@ describeOnEachDatabase('API conventions', (server) => {
     assert.equal(await auditRows(), before + 1);
   });
 
+  it('refuses, in every list, a cursor that the list did not give', async () => {
+    const { admin } = await server.createCompany();
+    await admin.post('/employees', person(1));
+    const { nextCursor } = await admin.get('/employees?limit=1');
+    const lists = server.application.operations.filter(({ query }) => query?.fields.cursor);
+    assert.ok(lists.length > 20);
+    const required = 'year=2027&kind=payslip&period=2027-01';
+    for (const { path } of lists) {
+      for (const cursor of ['nonsense', path === '/employees' ? nextCursor.slice(1) : nextCursor]) {
+        const address = `${path.replace(/:\w+/g, admin.id)}?${required}&cursor=${encodeURIComponent(cursor)}`;
+        await assertRefused(admin.try.get(address), 422, { field: 'cursor' });
+      }
+    }
+  });
+
   it('pages a list, newest first', async () => {
     const { admin } = await server.createCompany();
     const ids = [admin.id];
