@@ -1,6 +1,7 @@
 import { configs, plugins } from 'eslint-config-airbnb-extended';
 import prettier from 'eslint-config-prettier';
 import globals from 'globals';
+import { folderZones } from './scripts/support/folderOrder.js';
 
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
@@ -89,7 +90,13 @@ export default [
     files: ['core/**', 'server/**'],
     rules: { 'import-x/no-extraneous-dependencies': ['error', { devDependencies: false }] },
   },
-  { files: ['core/**'], rules: forbidImports(platformCode) },
+  {
+    files: ['core/**'],
+    rules: {
+      ...forbidImports(platformCode),
+      'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: folderZones }],
+    },
+  },
   {
     files: ['core/common/**', 'core/*/rules/**', 'core/*/schemas/**', 'core/*/{rules,schemas}.js'],
     rules: forbidImports(platformCode, impureCode),

@@ -36,7 +36,7 @@ export async function updateApprovalSummary(ctx, itemId, summary) {
 
 /** Puts in an item's trail what the calling admin did to it directly: `note` (`{code, ...values}`) says what, and `remark` why. */
 export async function recordAdminAction(ctx, item, { note, remark }) {
-  const { id } = ctx.caller;
+  const id = ctx.caller?.id ?? null;
   ctx.services.wording.trailNotes.requireCode(note.code);
   const noted = withNotes(newStep({ approverRule: 'admin_action' }), ctx.instant, [note]);
   const outcome = { decision: 'approved', approverId: id, decidedBy: id, remark, reachedAt: ctx.instant };

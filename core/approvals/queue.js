@@ -53,12 +53,12 @@ const queuesBy = (makeList) => ({
 
 const QUEUES = { newest: queuesBy(pagedList), oldest: queuesBy(oldestFirst) };
 
-export async function listQueue(ctx, { order = 'newest', ...query }) {
+/** What waits for the caller, or for another approver. */
+export async function listQueue(ctx, { order = 'newest', ...query }, approverId = ctx.caller.id) {
   const itemTypes = Object.keys(ctx.services.approvalKinds);
   if (query.itemType !== undefined && !itemTypes.includes(query.itemType)) {
     throw invalid({ itemType: `Choose one of: ${itemTypes.join(', ')}.` });
   }
-  const approverId = ctx.caller.id;
   const list = QUEUES[order][query.itemType ? 'ofKind' : 'all'];
   const { items, nextCursor } = await list(ctx, { ...query, approverId, today: ctx.today });
   return { items: items.map((row) => toRow(row, approverId)), nextCursor };
@@ -91,7 +91,7 @@ export async function readStep(ctx, stepId) {
   const { approval, step, stepIndex } = await requireStep(ctx, stepId);
   const { itemType, itemId, requesterId, summary, status, stepCount } = approval;
   const approvals = await approvalsOf(ctx, itemId);
-  if (!canSee(ctx, requesterId, approvals)) throw notFound('approval');
+  if (!(await canSee(ctx, requesterId, approvals))) throw notFound('approval');
   return {
     ...showStep(ctx, approval, stepIndex),
     stepCount,

@@ -6,7 +6,7 @@ import { advance } from './advance.js';
 import { attempt } from './attempt.js';
 import { auditOn } from './decisions.js';
 import { openDirectory, requireApprover } from './directory.js';
-import { approverIdsOf, handOver, withCurrentStep, withNotes } from './rules/steps.js';
+import { approverIdsOf, currentStep, handOver, stepIdOf, withCurrentStep, withNotes } from './rules/steps.js';
 import { findApproval, requireStep, saveApproval } from './store.js';
 import { showStep } from './trail.js';
 
@@ -93,4 +93,14 @@ export async function reassign(ctx, stepId, { approverId }) {
   await saveApproval(ctx, approval, after);
   auditOn(ctx, approval, 'step_reassigned', move);
   return { ...showStep(ctx, after, stepIndex), approverName: fullName };
+}
+
+/** Gives the open steps that name one approver to another. Those that the other may not decide stay where they are. */
+export async function handOverSteps(ctx, fromId, toId) {
+  for (const { id } of await heldBy(ctx, { id: fromId })) {
+    const approval = await findApproval(ctx, id);
+    if (currentStep(approval).approverId !== fromId) continue;
+    await attempt(ctx, () => reassign(ctx, stepIdOf(id, approval.stepIndex), { approverId: toId }));
+    await ctx.pause();
+  }
 }

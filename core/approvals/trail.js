@@ -3,7 +3,7 @@ import { can } from '../common/permissions.js';
 import { prepared } from '../database/prepared.js';
 import { decoder } from '../database/rows.js';
 import { openDirectory } from './directory.js';
-import { hasReached, stepIdOf } from './rules/steps.js';
+import { reachOf, stepIdOf } from './rules/steps.js';
 import { toApproval } from './store.js';
 
 const selectOfItem = prepared((db, p) =>
@@ -61,14 +61,29 @@ export const readTrail = async (ctx, itemId) => trailOf(ctx, await approvalsOf(c
 
 export const withTrail = async (ctx, item) => ({ ...item, trail: await readTrail(ctx, item.id) });
 
-/** An item is seen by its owner, by approvers whom it has reached, and by admins once it is submitted. */
-export const canSee = (ctx, ownerId, approvals) =>
-  ownerId === ctx.caller.id ||
-  approvals.some(
-    ({ companyId, steps }) =>
-      companyId === ctx.company.id &&
-      (can(ctx.caller, 'admin') || steps.some((step) => hasReached(step, ctx.caller.id, ctx.today))),
-  );
+async function standsInToday(ctx, approverId) {
+  const deputy = (await openDirectory(ctx).person(approverId))?.deputy;
+  return deputy?.id === ctx.caller.id && deputy.startDate <= ctx.today;
+}
+
+/**
+ * An item is seen by its owner, by admins once it is submitted, and by those whom it has reached for as long as
+ * they are approvers or, if it reached them as a deputy, still stand in.
+ */
+export async function canSee(ctx, ownerId, approvals) {
+  const { caller } = ctx;
+  if (ownerId === caller.id) return true;
+  const ofCompany = approvals.filter(({ companyId }) => companyId === ctx.company.id);
+  if (can(caller, 'admin')) return ofCompany.length > 0;
+  if (!can(caller, 'approver')) return false;
+
+  const reaches = ofCompany.flatMap(({ steps }) => steps.map((step) => reachOf(step, ctx.today)));
+  if (reaches.some(({ reachedIds }) => reachedIds.includes(caller.id))) return true;
+  for (const { id, forId } of reaches.flatMap(({ standIns }) => standIns)) {
+    if (id === caller.id && (await standsInToday(ctx, forId))) return true;
+  }
+  return false;
+}
 
 export const canSeeItem = async (ctx, itemId, ownerId) =>
   canSee(ctx, ownerId, ownerId === ctx.caller.id ? [] : await approvalsOf(ctx, itemId));

@@ -13,6 +13,7 @@ import storedCodes from './011-storedCodes.js';
 import dropSetupRevisions from './012-dropSetupRevisions.js';
 import jobs from './013-jobs.js';
 import fileLimits from './014-fileLimits.js';
+import standIns from './015-standIns.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -30,6 +31,7 @@ const MIGRATIONS = [
   dropSetupRevisions,
   jobs,
   fileLimits,
+  standIns,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;

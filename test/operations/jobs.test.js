@@ -7,7 +7,7 @@ import { LEASE_MS } from '../../server/jobs/leases.js';
 import { startJobRunner } from '../../server/jobs/runner.js';
 import { openApplication } from '../../server/services.js';
 import { eventually } from '../../sample/eventually.js';
-import { DATABASES, storageFor } from '../support/storage.js';
+import { DATABASES, storageFor } from '../../sample/storage.js';
 
 /** Servers that share a database and a clock, and know one kind of job. */
 async function openSite(test, database) {

@@ -27,7 +27,10 @@ it('gives every kind one step where no flow is set, and a time correction always
 });
 
 it('adds a deputy for their dates, unless they asked, approved earlier or hold the step anyway', () => {
-  assert.deepEqual(holdersAmong([person('mei', 'ola')]), [{ id: 'mei' }, { id: 'ola', ...DATES }]);
+  assert.deepEqual(holdersAmong([person('mei', 'ola')]), [
+    { id: 'mei' },
+    { id: 'ola', forId: 'mei', ...DATES },
+  ]);
   assert.deepEqual(holdersAmong([person('mei', 'eli')]), [{ id: 'mei' }]);
   assert.deepEqual(holdersAmong([person('mei', 'ola')], ['ola']), [{ id: 'mei' }]);
   assert.deepEqual(holdersAmong([person('ada', 'bo'), person('bo')]), [{ id: 'ada' }, { id: 'bo' }]);

@@ -22,12 +22,12 @@ export function adminsFor(admins, requesterId) {
 function standInsFor(deciders, barredIds) {
   const taken = new Set([...barredIds, ...deciders.map(({ id }) => id)]);
   const standIns = [];
-  for (const { deputy, fullName } of deciders) {
+  for (const { id: forId, deputy, fullName } of deciders) {
     if (!deputy || taken.has(deputy.id)) continue;
     taken.add(deputy.id);
     const { id, startDate, endDate } = deputy;
     standIns.push({
-      holder: { id, startDate, endDate },
+      holder: { id, forId, startDate, endDate },
       note: { code: 'deputy_stands_in', deputyName: deputy.fullName, name: fullName, startDate, endDate },
     });
   }

@@ -1,5 +1,7 @@
 // An approval's steps, as stored. Beside what the trail shows, a step has `holders`, who can decide it now
-// (a deputy between two dates), `reachedIds`, who could before, and `chosenId`, whom its flow or an admin named.
+// (a deputy between two dates, `forId` someone), `reachedIds`, who could before in their own right, `standIns`, who
+// could as deputies, and `chosenId`, whom its flow or an admin named.
+import { distinct } from '../../common/lists.js';
 
 export const stepIdOf = (approvalId, stepIndex) => `${approvalId}-${stepIndex}`;
 
@@ -40,20 +42,25 @@ export const holdsToday = (step, personId, today) =>
     (holder) => holder.id === personId && hasStarted(holder, today) && !(holder.endDate < today),
   );
 
-const everReached = (step, today) => [
-  ...new Set([
-    ...step.reachedIds,
-    ...step.holders.filter((holder) => hasStarted(holder, today)).map(({ id }) => id),
-  ]),
-];
+/** All whom a step has reached, its holders included. */
+export function reachOf({ holders, reachedIds, standIns = [] }, today) {
+  const isNew = ({ id, forId }) => !standIns.some((known) => known.id === id && known.forId === forId);
+  const deputies = holders.filter((holder) => holder.startDate && hasStarted(holder, today) && isNew(holder));
+  return {
+    reachedIds: distinct([
+      ...reachedIds,
+      ...holders.filter(({ startDate }) => !startDate).map(({ id }) => id),
+    ]),
+    standIns: [...standIns, ...deputies.map(({ id, forId }) => ({ id, forId }))],
+  };
+}
 
-export const hasReached = (step, personId, today) => everReached(step, today).includes(personId);
+export function hasReached(step, personId, today) {
+  const { reachedIds, standIns } = reachOf(step, today);
+  return reachedIds.includes(personId) || standIns.some(({ id }) => id === personId);
+}
 
-export const handOver = (step, holders, today) => ({
-  ...step,
-  holders,
-  reachedIds: everReached(step, today),
-});
+export const handOver = (step, holders, today) => ({ ...step, ...reachOf(step, today), holders });
 
 export const settle = (step, outcome, { instant, today }) => ({
   ...handOver(step, [], today),
