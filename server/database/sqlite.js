@@ -7,14 +7,30 @@ import { createSqliteDatabase } from '../../core/database/sqlite.js';
 const LOCK_WAIT_MS = 30_000;
 const LOCK_RETRY_MS = 5;
 
-export function executorOf(handle) {
-  const statements = new LRUCache({ max: 1000, memoMethod: (sql) => handle.prepare(sql) });
-  return (sql, parameters) => {
-    const statement = statements.memo(sql);
-    if (!statement.reader) return { rows: [], changed: statement.run(parameters).changes };
-    const rows = statement.all(parameters);
+/** The driver is slow to build objects, so it answers lists. A copy of `blank` keeps V8's fast object layout. */
+function rowReaderFor(columns) {
+  const names = columns.map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  return (values) => {
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
+    return row;
+  };
+}
+
+function runnerOf(statement) {
+  if (!statement.reader) return (parameters) => ({ rows: [], changed: statement.run(parameters).changes });
+  const toRow = rowReaderFor(statement.raw().columns());
+  return (parameters) => {
+    const rows = statement.all(parameters).map(toRow);
     return { rows, changed: rows.length };
   };
+}
+
+export function executorOf(handle) {
+  const runners = new LRUCache({ max: 1000 });
+  return (sql, parameters) =>
+    (runners.get(sql) ?? runners.set(sql, runnerOf(handle.prepare(sql))).get(sql))(parameters);
 }
 
 /** SQLite's own wait for a lock would stop the whole process, reads included. */

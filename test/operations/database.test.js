@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { prepared } from '../../core/database/prepared.js';
-import { updateRow } from '../../core/database/rows.js';
+import { insertRows, updateRow } from '../../core/database/rows.js';
 import { tableBuilder } from '../../core/database/tables.js';
 import { addNote, listNotes, LOCK, openNotes } from '../support/notes.js';
 import { DATABASES } from '../../sample/storage.js';
@@ -124,3 +124,28 @@ for (const kind of DATABASES) {
     });
   });
 }
+
+it(
+  'fills a small PostgreSQL table without scanning it for every row',
+  { skip: !DATABASES.includes('postgres') },
+  async (test) => {
+    const { database } = await openNotes(test, 'postgres');
+    const { rows } = await database.write(LOCK, async (connection) => {
+      const add = (first, length) =>
+        insertRows(
+          { connection, pause() {} },
+          'tree',
+          Array.from({ length }, (_, at) => ({ id: first + at, parent: first + at })),
+        );
+      await connection.query('create table tree (id integer primary key, parent integer references tree)');
+      await add(0, 20);
+      await connection.query('analyze tree');
+      await add(20, 20);
+      await add(40, 5000);
+      return connection.query(
+        `select seq_tup_read as scanned from pg_stat_xact_user_tables where relname = 'tree'`,
+      );
+    });
+    assert.ok(rows[0].scanned < 1_000_000, `${rows[0].scanned} rows were scanned`);
+  },
+);
