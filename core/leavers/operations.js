@@ -1,4 +1,5 @@
 import { leaverReviewQuery } from '../people/schemas.js';
+import { sweepLeaversDrafts } from './drafts.js';
 import { reviewLeaver } from './review.js';
 
 export const operations = [
@@ -11,3 +12,5 @@ export const operations = [
     run: (ctx, { params, query }) => reviewLeaver(ctx, params.id, query),
   },
 ].map((entry) => ({ feature: 'people', ...entry }));
+
+export const jobs = { sweepLeaversDrafts };

@@ -77,6 +77,31 @@ describeOnEachDatabase('what one person can store', (server) => {
     assert.equal(unused.some(isStored), false);
   });
 
+  it('sweeps a leaver’s drafts and their receipts after 30 days, and nothing else', async () => {
+    const { admin, manager, employee, claimOf } = await startClaiming();
+    async function draftOf(person) {
+      const file = await person.upload(await samplePdf('Receipt'));
+      return { file, ...(await person.post('/claims', claimOf(file))) };
+    }
+    const claims = [await draftOf(employee), await draftOf(employee), await draftOf(manager)];
+    await employee.post(`/claims/${claims[1].id}/submit`);
+    const exists = ({ id }) =>
+      server.db.selectFrom('claims').select('id').where('id', '=', id).executeTakeFirst();
+    const remaining = async () => (await Promise.all(claims.map(exists))).map(Boolean);
+
+    await server.setTime('2027-04-01T09:00:00Z');
+    await admin.patch(`/employees/${employee.id}`, { active: false });
+    await server.setTime('2027-04-30T09:00:00Z');
+    assert.deepEqual(await remaining(), [true, true, true]);
+    await server.setTime('2027-05-03T09:00:00Z');
+    assert.deepEqual(await remaining(), [false, true, true]);
+    await server.setTime('2027-05-11T09:00:00Z');
+    assert.deepEqual(
+      claims.map(({ file }) => isStored(file)),
+      [false, true, true],
+    );
+  });
+
   it('takes no cut-off PDF as a receipt, from anyone', async () => {
     const { admin, employee, claimOf } = await startClaiming();
     const pdf = await samplePdf('Receipt');
