@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { JPEG, PNG } from '../../../core/files/rules';
 import { fileFromPicker } from './deviceFiles';
-import { JPEG, PNG } from './mediaTypes';
 
 /** A smaller copy of a photo, without its tags. `stem` is its name without an extension. */
 export default async function encodePhoto(photo, { fit, quality, keepsPng }, stem) {

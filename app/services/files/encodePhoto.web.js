@@ -1,6 +1,6 @@
 // expo-image-manipulator's web build resamples pixel by pixel in JavaScript, which freezes the page.
+import { JPEG } from '../../../core/files/rules';
 import { fileFromBlob } from './deviceFiles.web';
-import { JPEG } from './mediaTypes';
 
 export default async function encodePhoto(photo, { fit, quality }, stem) {
   const bitmap = await createImageBitmap(photo.blob);

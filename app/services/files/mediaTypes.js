@@ -1,13 +1,18 @@
-import { PDF, ZIP } from '../../../core/files/rules';
+import { Platform } from 'react-native';
+import { HEIC_TYPES, PDF, ZIP } from '../../../core/files/rules';
 
-export const JPEG = 'image/jpeg';
-export const PNG = 'image/png';
+// Browsers on Windows and Linux may have no type for HEIC, and leave it out of `image/*`.
+const HEIC_EXTENSIONS = ['.heic', '.heif'];
+
+export const isHeic = ({ name = '', mediaType }) =>
+  HEIC_TYPES.includes(mediaType) ||
+  (!mediaType && HEIC_EXTENSIONS.some((extension) => name.toLowerCase().endsWith(extension)));
 
 export const isImage = (mediaType) => Boolean(mediaType?.startsWith('image/'));
 
 /** What `pickDocuments` offers. Systems disagree on the names of ZIP and CSV, so each has several. */
 export const FILE_TYPES = {
-  attachment: [PDF, 'image/*'],
+  attachment: [PDF, 'image/*', ...(Platform.OS === 'web' ? HEIC_EXTENSIONS : [])],
   pdf: [PDF],
   pdfOrZip: [PDF, ZIP, 'application/x-zip-compressed'],
   sheet: [

@@ -4,25 +4,27 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { LIMITS } from '../../../core/common/limits';
-import { PDF } from '../../../core/files/rules';
+import { HEIC_TYPES, PDF } from '../../../core/files/rules';
 import { mayUseCamera } from './camera';
 import { fileFromPicker, releaseFile } from './deviceFiles';
 import encodePhoto from './encodePhoto';
 import fileError from './fileError';
-import { FILE_TYPES, isImage } from './mediaTypes';
+import { FILE_TYPES, isHeic, isImage } from './mediaTypes';
 import PHOTO_KINDS from './photoKinds';
 
 const ASKER_KEY = 'photo-asked-by';
 const SLIDE_AWAY_MS = 700;
 
 async function shrinkPhoto(photo, kind) {
-  try {
-    return await encodePhoto(photo, PHOTO_KINDS[kind], photo.name.replace(/\.[^.]+$/, ''));
-  } catch {
-    throw fileError('photo_unreadable');
-  } finally {
-    releaseFile(photo);
-  }
+  const shrunk = await encodePhoto(photo, PHOTO_KINDS[kind], photo.name.replace(/\.[^.]+$/, '')).catch(
+    () => null,
+  );
+  // Most browsers cannot read HEIC, so it goes as it is and the server makes a JPEG of it.
+  const isForServer = !shrunk && isHeic(photo);
+  if (isForServer && photo.size <= LIMITS.attachmentBytes) return { ...photo, mediaType: HEIC_TYPES[0] };
+  releaseFile(photo);
+  if (!shrunk) throw fileError(isForServer ? 'file_too_large' : 'photo_unreadable');
+  return shrunk;
 }
 
 async function photoFrom(result, kind) {
@@ -87,7 +89,7 @@ export async function pickDocuments({ types, multiple = false }) {
 export async function chooseAttachmentFile() {
   const [file] = await pickDocuments({ types: FILE_TYPES.attachment });
   if (!file) return null;
-  if (isImage(file.mediaType)) return shrinkPhoto(file, 'document');
+  if (isImage(file.mediaType) || isHeic(file)) return shrinkPhoto(file, 'document');
   if (file.mediaType === PDF && file.size <= LIMITS.attachmentBytes) return file;
   releaseFile(file);
   throw fileError(file.mediaType === PDF ? 'file_too_large' : 'file_type');

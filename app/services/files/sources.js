@@ -1,18 +1,24 @@
 // What the viewers show: an `attachment`, a `fileId`, or `fetchLink`, which resolves to a fresh `{url}`.
 import pLimit from 'p-limit';
+import { ensureUploaded } from './attachments';
 import { downloadLinked, fetchFileLink } from './downloads';
 import fileError from './fileError';
 import { readKeptFile } from './keptFiles';
-import { isImage } from './mediaTypes';
+import { isHeic, isImage } from './mediaTypes';
 
 // A long claim must not fill the connection with its receipts.
 const inTurn = pLimit(3);
 
 export const sourceKey = ({ attachment, fileId }) => attachment?.localId ?? attachment?.fileId ?? fileId;
 
-const keptCopy = (attachment) => (attachment?.localId ? readKeptFile(attachment) : null);
+// A photo is kept as HEIC only where this device cannot read it, so the server's JPEG is shown.
+const needsConverting = (attachment) => Boolean(attachment?.localId) && isHeic(attachment);
+
+const keptCopy = (attachment) =>
+  attachment?.localId && !needsConverting(attachment) ? readKeptFile(attachment) : null;
 
 function linkFetcher({ attachment, fileId = attachment?.fileId, fetchLink }) {
+  if (needsConverting(attachment)) return async () => fetchFileLink(await ensureUploaded(attachment));
   if (!fetchLink && !fileId) throw fileError('file_missing');
   return fetchLink ?? (() => fetchFileLink(fileId));
 }
