@@ -6,7 +6,7 @@ import { LIMITS, MEGABYTE } from '../../core/common/limits.js';
 import { HEIC_TYPES, JPEG, PNG, WEBP } from '../../core/files/rules.js';
 import { likenessOf } from './likeness.js';
 
-const MOST_MEGABYTES = 270;
+const MOST_MEGABYTES = 240;
 const ENCODINGS = {
   [JPEG]: (photo) => photo.flatten({ background: 'white' }).jpeg({ quality: 90, optimiseCoding: false }),
   [PNG]: (photo) => photo.png({ adaptiveFiltering: true }),
@@ -31,12 +31,20 @@ export function requireWithinPixels({ width, height }, limit) {
 export const openPhoto = (input, options) =>
   sharp(input, { limitInputPixels: false, failOn: 'error', autoOrient: true, ...options });
 
+/** The library's `display` would copy the pixels out with a fourth channel, which nearly doubles the memory. */
 async function decodeHeic(path) {
-  const { default: decode } = await import('heic-decode');
-  const [image] = await decode.all({ buffer: await readFile(path) });
-  requireWithinPixels(image, LIMITS.heicPixels);
-  const { width, height, data } = await image.decode();
-  return openPhoto(data, { raw: { width, height, channels: 4 } });
+  const { default: heif } = await import('libheif-js/wasm-bundle.js');
+  const image = new heif.HeifDecoder().decode(await readFile(path)).find((one) => one.is_primary());
+  requireWithinPixels({ width: image.get_width(), height: image.get_height() }, LIMITS.heicPixels);
+  const { channels } = await heif.heif_js_decode_image2(
+    image.handle,
+    heif.heif_colorspace.heif_colorspace_RGB,
+    heif.heif_chroma.heif_chroma_interleaved_RGB,
+  );
+  const [{ data, stride, width, height }] = channels;
+  // Its rows are padded, and sharp takes them end to end.
+  for (let y = 1; y < height; y += 1) data.copyWithin(y * width * 3, y * stride, y * stride + width * 3);
+  return openPhoto(data.subarray(0, width * height * 3), { raw: { width, height, channels: 3 } });
 }
 
 /** Encoding drops the metadata, where a position may be. */

@@ -21,9 +21,10 @@ const prepareLarge = (photo) =>
 async function prepare(photo) {
   if (HEIC_TYPES.includes(photo.mediaType)) return prepareLarge(photo);
   const header = await openPhoto(photo.path).metadata().catch(refuseDamaged);
-  const { width, height, channels, depth, exif, xmp, iptc, comments } = header;
+  const { width, height, channels, depth, isProgressive, exif, xmp, iptc, comments } = header;
   // The limit is for three bytes a pixel. Transparency or deep colour lowers it, as memory is what it guards.
-  const weight = Math.max(3, channels * (depth === 'uchar' ? 1 : 2)) / 3;
+  // So does progressive or interlaced encoding, which cannot be read a few rows at a time.
+  const weight = (Math.max(3, channels * (depth === 'uchar' ? 1 : 2)) / 3) * (isProgressive ? 2 : 1);
   requireWithinPixels(header, LIMITS.imagePixels / weight);
   // A PNG can keep its metadata after the pixels, where reading the header does not find it.
   const mayHaveMetadata = exif || xmp || iptc || comments || photo.mediaType === PNG;

@@ -48,8 +48,11 @@ export function createBodyLine() {
   return async (personId, request, reply) => {
     if (declaredBytes(request) <= SMALL_BODY_BYTES || reply.raw.closed) return;
     const mostInLine = personId ? BODIES_IN_LINE : ANONYMOUS_BODIES_IN_LINE;
-    if (turns.waitingOf(personId) >= mostInLine)
+    if (turns.waitingOf(personId) >= mostInLine) {
+      // Otherwise the whole body would be read, only to be dropped.
+      reply.header('connection', 'close');
       throw tooMany(`Over the limit of ${mostInLine} large requests waiting. Try again shortly.`, 10);
+    }
     const closed = once(reply.raw, 'close').catch(() => {});
     await new Promise((begin) => {
       turns.run(personId, () => {

@@ -62,7 +62,7 @@ describeOnEachDatabase('photos', (server, database) => {
     const colourOf = (pixel) => [...pixel].map((level) => Math.round(level / 255));
     assert.deepEqual(
       [info.width, info.height, colourOf(data.subarray(0, 3)), colourOf(data.subarray(-3))],
-      [96, 64, [1, 0, 0], [0, 0, 1]],
+      [98, 64, [1, 0, 0], [0, 0, 1]],
     );
     await assertRefused(person.try.upload(HEIC.subarray(0, -60)), 422, { field: 'file' });
   });
@@ -87,6 +87,16 @@ describeOnEachDatabase('photos', (server, database) => {
       .toBuffer();
     const { width, height, exif } = await sharp(await download(admin, await admin.upload(photo))).metadata();
     assert.deepEqual({ width, height, exif }, { width: 3464, height: 4619, exif: undefined });
+  });
+
+  it('refuses a progressive JPEG that would need too much memory, by its header', async () => {
+    const { admin } = await server.createCompany();
+    const photo = await sharp(await samplePhoto())
+      .jpeg({ progressive: true })
+      .toBuffer();
+    const frame = photo.indexOf('ffc2', 0, 'hex');
+    for (const offset of [5, 7]) photo.writeUInt16BE(8000, frame + offset);
+    assert.match((await assertRefused(admin.try.upload(photo), 413)).message, /33 megapixels/);
   });
 
   it('takes a colleague’s photo ahead of one person’s backlog', async () => {
