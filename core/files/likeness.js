@@ -1,5 +1,6 @@
 // Recognises a picture that was saved, compressed or resized again. A perceptual hash finds the candidates, but it is
 // alike for any two receipts of one shop, so each candidate's thumbnail is then compared pixel by pixel.
+/* global atob -- Node, Hermes and browsers all have it. */
 import { prepared } from '../database/prepared.js';
 import { insertRow } from '../database/rows.js';
 

@@ -17,9 +17,9 @@ import { createStorage } from '../../sample/storage.js';
 const PART = '--edge\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n';
 
 /** A request whose body is still open. `response` resolves to `{status, body}`. */
-function begin(url, headers, start) {
+function begin(url, headers, firstPart) {
   const sending = request(url, { method: 'POST', headers }).on('error', () => {});
-  sending.write(start);
+  sending.write(firstPart);
   const response = once(sending, 'response').then(
     async ([incoming]) => ({ status: incoming.statusCode, body: await json(incoming) }),
     () => null,
