@@ -3,6 +3,8 @@ import { linkToFile, openLinkedFile } from './links.js';
 import { uploadLimitFor } from './rules.js';
 import { keepUpload, recordUpload, removeUnrecorded } from './uploads.js';
 
+export { jobs } from './earlierPhotos.js';
+
 export const operations = [
   {
     method: 'POST',

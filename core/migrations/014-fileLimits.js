@@ -13,7 +13,9 @@ export default async function fileLimits({ db, addColumns, createTable, createIn
   await createIndex('filesUnusedByUploader', 'files', ['uploaderId', 'unusedSince', 'size'], {
     where: '"unusedSince" is not null',
   });
-  await createIndex('draftClaims', 'claims', ['employeeId', 'status', 'id'], { where: "status = 'draft'" });
+  await createIndex('draftClaims', 'claims', ['employeeId', 'status', 'id', 'itemCount'], {
+    where: "status = 'draft'",
+  });
 
   await createTable('photoLikenesses', {
     fileId: 'text primary key references "files" (id) on delete cascade deferrable',
@@ -24,4 +26,12 @@ export default async function fileLimits({ db, addColumns, createTable, createIn
   });
   for (const band of BANDS)
     await createIndex(`likenessesBy_${band}`, 'photoLikenesses', ['companyId', band, 'fileId']);
+
+  if (await db.selectFrom('files').select('id').limit(1).executeTakeFirst()) {
+    const name = 'measureEarlierPhotos';
+    await db
+      .insertInto('jobs')
+      .values({ id: `${name} all`, name, input: '{"afterId":""}', runAt: 0, attempts: 0 })
+      .execute();
+  }
 }

@@ -11,6 +11,9 @@ import { isCutOffPdf } from './pdfEnd.js';
 const PRIVATE_FILE = { mode: 0o600 };
 const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
 
+// sharp is loaded with the first photo.
+const preparePhotoFor = async (...job) => (await import('./photos.js')).preparePhotoFor(...job);
+
 export const filesFolderIn = (data) => join(data, 'files');
 
 // An id starts with its time and ends at random, so the end spreads files evenly.
@@ -77,13 +80,16 @@ export async function openFileStore(folder, { diskReserve } = {}) {
 
     mediaTypeOf: async (upload) => (await import('./mediaType.js')).readMediaType(upload.path),
 
+    likenessOf: async ({ id, mediaType, size }) =>
+      (await preparePhotoFor(null, { path: pathOf(id), mediaType, size })).likeness,
+
     /**
      * Stores an upload, a photo without its metadata, and returns the stored `{mediaType, size}`, with a photo's
      * `likeness` and whether a PDF `isCutOff`.
      */
     async keep(id, { path, size }, mediaType, uploaderId) {
       const { bytes, ...details } = isPhotoUpload(mediaType)
-        ? await (await import('./photos.js')).preparePhotoFor(uploaderId, { path, size, mediaType })
+        ? await preparePhotoFor(uploaderId, { path, size, mediaType })
         : { mediaType, isCutOff: mediaType === PDF && (await isCutOffPdf({ path, size })) };
       await (bytes ? put(id, bytes) : place(id, (target) => rename(path, target)));
       return { ...details, size: bytes?.length ?? size };

@@ -9,6 +9,7 @@ const PROGRESS_BYTES = 32 * 1024;
 const SMALL_BODY_BYTES = 16 * 1024;
 const BODIES_AT_ONCE = 6;
 const BODIES_IN_LINE = 1000;
+const LONGEST_WAIT_MS = 600_000;
 // All who have no token share one line. It is short, since a real sign-in is small and never joins it.
 const ANONYMOUS_BODIES_IN_LINE = 6;
 
@@ -54,11 +55,16 @@ export function createBodyLine() {
       throw tooMany(`Over the limit of ${mostInLine} large requests waiting. Try again shortly.`, 10);
     }
     const closed = once(reply.raw, 'close').catch(() => {});
+    // Nothing is read from the connection meanwhile, which would soon pass for idle.
+    const { socket } = request.raw;
+    const idleMs = socket.timeout;
+    socket.setTimeout(LONGEST_WAIT_MS);
     await new Promise((begin) => {
       turns.run(personId, () => {
         begin();
         return closed;
       });
     });
+    socket.setTimeout(idleMs);
   };
 }

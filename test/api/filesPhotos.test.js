@@ -4,7 +4,10 @@ import { readFile } from 'node:fs/promises';
 import { it } from 'node:test';
 import sharp from 'sharp';
 import { LIMITS, MEGABYTE } from '../../core/common/limits.js';
+import { holdFiles } from '../../core/files/uses.js';
+import { scheduleJob } from '../../core/runtime/jobs.js';
 import { assertRefused } from '../../sample/client.js';
+import { eventually } from '../../sample/eventually.js';
 import { samplePhoto, sampleReceipt } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
@@ -47,6 +50,23 @@ describeOnEachDatabase('photos', (server, database) => {
     ]);
     const keys = await Promise.all(pictures.map((picture) => keyOf(admin, picture)));
     assert.equal(new Set(keys).size, pictures.length);
+  });
+
+  it('finds copies of receipts that were stored without a likeness', async () => {
+    const { admin } = await server.createCompany();
+    const receipts = await Promise.all([20, 50].map((total) => sampleReceipt([40, total])));
+    const ids = await Promise.all(receipts.map(async (bytes) => (await admin.upload(bytes)).fileId));
+    const keysOf = (table, column) =>
+      server.db.selectFrom(table).select('contentKey').where(column, 'in', ids).orderBy(column).execute();
+    await server.application.write({}, async (ctx) => {
+      await holdFiles(ctx, { itemId: ids[0], ownerId: admin.id }, ids);
+      await ctx.db.deleteFrom('photoLikenesses').where('fileId', 'in', ids).execute();
+      await scheduleJob(ctx, 'measureEarlierPhotos', { afterId: '' }, { key: 'all' });
+    });
+    const keys = await keysOf('files', 'id');
+    await eventually(async () => assert.deepEqual(await keysOf('photoLikenesses', 'fileId'), keys));
+    const key = await keyOf(admin, await sharp(receipts[1]).jpeg({ quality: 50 }).toBuffer());
+    assert.ok(keys.some(({ contentKey }) => contentKey === key));
   });
 
   // The rest is the same on both databases, and slow.
