@@ -44,13 +44,19 @@ test('an admin publishes a year from one PDF, assigning and dropping what is hel
 
   await expect(page.getByText('2 documents ready, 2 held back for you')).toBeVisible();
   await expectAccessible(page);
-  await press(page, /Page 3/);
+  await press(page, 'Review one by one');
+  await expect(page.getByText('Unmatched 1 of 2')).toBeVisible();
   await expect(page.getByText('Benefits in kind 812.00')).toBeAttached();
   await expectAccessible(page);
+  await page.keyboard.press('ArrowRight');
+  await expect(page.getByText('Unmatched 2 of 2')).toBeVisible();
+  await page.keyboard.press('ArrowLeft');
+  await expect(page.getByText('Unmatched 1 of 2')).toBeVisible();
   await choosePerson(page, /^Whose is it/, 'Noor Haddad');
-  await press(page, 'Assign');
-  await press(page, /Page 4.*more than one person/);
-  await press(page, /^Drop$/);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.keyboard.press('Control+Enter');
+  await expect(page.getByText(/second statement.*Whoever gets it/)).toBeVisible();
+  await page.keyboard.press('Delete');
   await expect(page.getByText('None unmatched')).toBeVisible();
   await press(page, /^Missing/);
   await expect(page.getByText('Tom Okafor')).toBeVisible();
@@ -64,8 +70,8 @@ test('an admin publishes a year from one PDF, assigning and dropping what is hel
   expect(await textFor(noor)).toBe(`${statementText(noor)}\nBenefits in kind 812.00`);
   expect(await documentsOf(noor)).toMatchObject([{ formName: 'P60', spansTwoYears: true }]);
 
-  await page.reload();
   await press(page, 'Withdraw batch');
+  await expect(page.getByRole('dialog').getByText('Withdraw 2 documents')).toBeVisible();
   await expect(page.getByText(/1 has been opened/)).toBeVisible();
   await page.getByLabel('Reason').fill('Draft figures');
   await press(page, 'Withdraw now');
@@ -77,7 +83,7 @@ test('an admin publishes a year from one PDF, assigning and dropping what is hel
 
 test('a ZIP’s bad files are explained, and suggestions wait to be accepted', async ({ page, server }) => {
   const { admin, eli, noor } = await numberedCompany(server);
-  const [first, second] = [await samplePdf(statementText(eli)), await samplePdf(statementText(noor))];
+  const [first, second] = [await samplePdf(eli.fullName), await samplePdf(noor.fullName)];
   await signIn(page, admin, 'admin/documents/batch');
   await press(page, 'Match to employees');
   await expect(page.getByText('Add a PDF or a ZIP.')).toBeVisible();
@@ -130,18 +136,49 @@ test('the delivery report exports, withdraws, and leads to a correction that is 
   await press(page, /Eli Novak.*Opened/);
   await press(page, 'Replace or add');
   await upload(page, 'Choose a PDF', { 'new.pdf': await samplePdf(statementText(noor)) });
-  await expect(page.getByText('The PDF names Noor Haddad.')).toBeVisible();
+  await expect(page.getByText('It points to Noor Haddad.')).toBeVisible();
   await page.getByRole('radio', { name: 'Replace' }).click();
   await press(page, /^Publish$/);
   await expect(page.getByText('Confirm this, or choose another person or PDF.')).toBeVisible();
   await expectAccessible(page);
   await upload(page, 'Choose another PDF', { 'new.pdf': await samplePdf(statementText(eli, '42,000.00')) });
-  await expect(page.getByText('The PDF names this person.')).toBeVisible();
+  await expect(page.getByText(/Proof: “E12” at “Employee No”/)).toBeVisible();
   await page.getByRole('radio', { name: 'Replace' }).click();
   await press(page, /^Publish$/);
   await press(page, 'Publish now');
   await expect(page.getByRole('button', { name: /Eli Novak.*Not opened/ })).toBeVisible();
   expect(await textFor(eli)).toContain('42,000.00');
+
+  await press(page, /Eli Novak.*Not opened/);
+  await page.getByRole('button', { name: 'Withdraw P60' }).first().click();
+  await page.getByLabel('Reason').fill('Sent too early');
+  await expect(page.getByText(/It replaced 1 earlier document/)).toBeVisible();
+  await press(page, 'Withdraw now');
+  await expect(page.getByText('Choose which is meant.')).toBeVisible();
+  await page.getByRole('radio', { name: 'Is current again' }).click();
+  await press(page, 'Withdraw now');
+  await expect(page.getByText(/Withdrawn .*: Sent too early/)).toBeVisible();
+  expect(await documentsOf(eli)).toMatchObject([{ superseded: false }]);
+});
+
+test('one document without proof is asked about, and so is a period that filled meanwhile', async ({
+  page,
+  server,
+}) => {
+  const { admin, eli } = await numberedCompany(server);
+  await signIn(page, admin, `admin/documents/one?employeeId=${eli.id}&kind=payslip&period=2026-11`);
+  await page.getByLabel('Title').fill('Bonus');
+  await upload(page, 'Choose a PDF', { 'slip.pdf': await samplePdf('Bonus 500.00') });
+  await expect(page.getByText('Nothing proves whose it is')).toBeVisible();
+  await page.getByRole('checkbox', { name: /I have read it/ }).click();
+  await publishOne(admin, eli);
+  await press(page, /^Publish$/);
+  await press(page, 'Publish now');
+  await page.getByRole('radio', { name: 'Add beside' }).click();
+  await press(page, /^Publish$/);
+  await press(page, 'Publish now');
+  await expect(page.getByText('Published to Eli Novak')).toBeVisible();
+  expect(await documentsOf(eli)).toMatchObject([{ title: 'Bonus' }, { title: null, superseded: false }]);
 });
 
 test('a PDF that Chromium printed is split, with nothing of the other pages', async ({ page, server }) => {

@@ -14,6 +14,7 @@ import dropSetupRevisions from './012-dropSetupRevisions.js';
 import jobs from './013-jobs.js';
 import fileLimits from './014-fileLimits.js';
 import standIns from './015-standIns.js';
+import payProof from './016-payProof.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -32,6 +33,7 @@ const MIGRATIONS = [
   jobs,
   fileLimits,
   standIns,
+  payProof,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;

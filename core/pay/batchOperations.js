@@ -1,14 +1,5 @@
 import { flag, pageQuery, queryOf } from '../common/fields.js';
-import {
-  acceptSuggestions,
-  changeEntry,
-  checkSources,
-  discardBatch,
-  linkToEntry,
-  publishBatch,
-  rereadBatch,
-  startBatch,
-} from './batches.js';
+import { checkSources, discardBatch, publishBatch, rereadBatch, startBatch } from './batches.js';
 import {
   listBatchDocuments,
   listBatchEntries,
@@ -17,23 +8,34 @@ import {
   readBatch,
   readEntry,
 } from './batchViews.js';
-import { withdrawBatch } from './documents.js';
-import { requireBatch } from './records.js';
 import {
+  acceptSuggestions,
+  changeEntry,
+  cutPageOut,
+  linkToEntry,
+  removeUnrecordedFiles,
+  takePageOut,
+} from './entries.js';
+import { learnLayout, readEntryText } from './layouts.js';
+import {
+  acceptanceQuery,
   batchSchema,
   entriesQuery,
+  entryQuery,
   entrySchema,
+  pageSchema,
   publishSchema,
   rereadSchema,
   withdrawalSchema,
 } from './schemas.js';
+import { previewBatchWithdrawal, withdrawBatch } from './withdrawals.js';
 
 /** A write to a batch that answers the batch, without its entries if asked. */
 const changingBatch = (change) => ({
   method: 'POST',
   query: queryOf({ entries: flag() }),
-  async run(ctx, { params, query, body }) {
-    await change(ctx, params.id, body);
+  async run(ctx, { params, query, body, prepared }) {
+    await change(ctx, params.id, body ?? query, prepared);
     return readBatch(ctx, params.id, query);
   },
 });
@@ -78,6 +80,38 @@ export const batchOperations = [
     run: (ctx, { params, query }) => listBatchEntries(ctx, params.id, query),
   },
   {
+    method: 'GET',
+    path: '/pay-batches/:id/entries/:entryId',
+    summary: 'An entry, with the way to its neighbours in the review',
+    query: entryQuery,
+    run: (ctx, { params, query }) => readEntry(ctx, params, query),
+  },
+  {
+    method: 'GET',
+    path: '/pay-batches/:id/entries/:entryId/text',
+    summary: 'The text of an entry’s first page, to point at',
+    run: (ctx, { params }) => readEntryText(ctx, params),
+  },
+  {
+    method: 'POST',
+    path: '/pay-batches/:id/entries/:entryId/take-out',
+    summary: 'Take a page out of an entry, and hold it back',
+    action: 'pay_batch_page_taken_out',
+    body: pageSchema,
+    prepare: (ctx, { params, body }) => cutPageOut(ctx, params, body),
+    async run(ctx, { params, body, prepared }) {
+      await takePageOut(ctx, params, body, prepared);
+      return readEntry(ctx, params);
+    },
+    cleanUp: (ctx, { prepared }) => removeUnrecordedFiles(ctx, prepared),
+  },
+  {
+    method: 'GET',
+    path: '/pay-batches/:id/withdrawal',
+    summary: 'What withdrawing a batch would do now',
+    run: (ctx, { params }) => previewBatchWithdrawal(ctx, params.id),
+  },
+  {
     method: 'PUT',
     path: '/pay-batches/:id/entries/:entryId',
     summary: 'Assign an entry to an employee, or drop it',
@@ -110,15 +144,20 @@ export const batchOperations = [
   },
   {
     path: '/pay-batches/:id/accept-suggestions',
-    summary: 'Assign every entry whose problem is "suggested" to its suggested employee',
+    summary:
+      'Assign every entry whose problem is "suggested", or else "unchecked", to its suggested employee',
     action: 'pay_batch_suggestions_accepted',
     ...changingBatch(acceptSuggestions),
+    query: acceptanceQuery,
   },
   {
     path: '/pay-batches/:id/reread',
     summary: 'Match a batch afresh',
     action: 'pay_batch_rematched',
     body: rereadSchema,
+    prepare: async (ctx, { params, body }) => ({
+      layout: body.pointed && (await learnLayout(ctx, params.id, body.pointed)),
+    }),
     ...changingBatch(rereadBatch),
   },
   {
@@ -133,6 +172,6 @@ export const batchOperations = [
     summary: 'Withdraw every document of a batch',
     action: 'pay_batch_withdrawn',
     body: withdrawalSchema,
-    ...changingBatch(async (ctx, id, body) => withdrawBatch(ctx, await requireBatch(ctx, id), body)),
+    ...changingBatch(withdrawBatch),
   },
 ].map((operation) => ({ ...operation, access: 'admin' }));

@@ -1,11 +1,19 @@
+import { notFound } from '../common/errors.js';
 import { forIds } from '../database/idLists.js';
 import { DEFAULT_PAGE_SIZE, pagedList, toPage } from '../database/paging.js';
 import { preparedOne } from '../database/prepared.js';
 import { expectedIn } from './deliveries.js';
 import { currentDocuments } from './documents.js';
-import { describeWhat, listEntries, PERSON_COLUMNS, requireBatch, toAdminDocument } from './records.js';
+import {
+  describeWhat,
+  listEntries,
+  pagesOf,
+  PERSON_COLUMNS,
+  requireBatch,
+  toAdminDocument,
+} from './records.js';
 import { periodBounds } from './rules/periods.js';
-import { documentsOf, REVIEW_GROUPS, reviewEntries } from './rules/review.js';
+import { documentsOf, replacedBy, REVIEW_GROUPS, reviewEntries } from './rules/review.js';
 
 const toBatch = (row) => ({
   id: row.id,
@@ -14,6 +22,7 @@ const toBatch = (row) => ({
   split: Boolean(row.split),
   unnamedPagesFollow: Boolean(row.unnamedPagesFollow),
   numberLabel: row.numberLabel,
+  hasLayout: row.layout !== null,
   status: row.status,
   problem: row.problem,
   progress: { done: row.done, total: row.total },
@@ -29,7 +38,9 @@ const toEntry = (row) => ({
   folder: row.folder,
   firstPage: row.firstPage,
   lastPage: row.lastPage,
+  pages: pagesOf(row),
   employeeId: row.employeeId,
+  proof: row.proof,
   suggestedEmployeeId: row.employeeId ? null : row.suggestedEmployeeId,
   group: row.group,
   problem: row.problem,
@@ -74,11 +85,15 @@ async function countsOf(ctx, batch, entries) {
   };
   if (batch.status === 'published') return { ...counts, ...(await countOpened(ctx, batch)) };
   if (batch.status !== 'ready') return counts;
+  const heldAs = (code) => count(({ group, problemCode }) => group === 'unmatched' && problemCode === code);
+  const existing = [...(await currentDocuments(ctx, batch, recipients)).values()];
   return {
     ...counts,
     ...(await countMissing(ctx, slotsOf(batch))),
-    suggested: count(({ group, problemCode }) => group === 'unmatched' && problemCode === 'suggested'),
-    alreadyFilled: (await currentDocuments(ctx, batch, recipients)).size,
+    suggested: heldAs('suggested'),
+    unchecked: heldAs('unchecked'),
+    alreadyFilled: existing.length,
+    replaceable: existing.flatMap((documents) => replacedBy(batch, documents)).length,
   };
 }
 
@@ -114,9 +129,22 @@ export async function listBatchEntries(ctx, id, { show, limit = DEFAULT_PAGE_SIZ
   return { ...page, items: await withPeople(ctx, page.items) };
 }
 
-export async function readEntry(ctx, { id, entryId }) {
-  const row = reviewEntries(await listEntries(ctx, id)).find((entry) => entry.id === entryId);
-  return (await withPeople(ctx, [toEntry(row)]))[0];
+/** `walk` leads to its neighbours in the group `show`, which is its own unless given. */
+export async function readEntry(ctx, { id, entryId }, { show } = {}) {
+  await requireBatch(ctx, id);
+  const entries = reviewEntries(await listEntries(ctx, id));
+  const row = entries.find((entry) => entry.id === entryId);
+  if (!row) throw notFound('entry');
+  const walked = entries.filter((entry) => entry.fileId && entry.group === (show ?? row.group));
+  const before = walked.filter(({ position }) => position < row.position);
+  const after = walked.filter(({ position }) => position > row.position);
+  const walk = {
+    previousId: before.at(-1)?.id ?? null,
+    nextId: after[0]?.id ?? null,
+    place: before.length + 1,
+    count: before.length + 1 + after.length,
+  };
+  return { ...(await withPeople(ctx, [toEntry(row)]))[0], walk };
 }
 
 const documentList = (narrow) =>

@@ -1,10 +1,8 @@
-// What an admin does to a batch: start it, correct its matches, and publish or discard it.
-import { conflict, invalid, notFound, tooLarge } from '../common/errors.js';
+// What an admin does to a batch: start it, match it again, and publish or discard it.
+import { conflict, invalid, tooLarge } from '../common/errors.js';
 import { inMegabytes, LIMITS } from '../common/limits.js';
-import { findRow, insertRow, updateRow } from '../database/rows.js';
-import { linkTo } from '../files/links.js';
+import { insertRow, updateRow } from '../database/rows.js';
 import { PDF, ZIP } from '../files/rules.js';
-import { findEmployee } from '../people/records.js';
 import { scheduleJob } from '../runtime/jobs.js';
 import {
   failBatchesHolding,
@@ -14,27 +12,15 @@ import {
   sourceIdsOf,
 } from './batchFiles.js';
 import { currentDocuments, modeRequired, publishDocuments } from './documents.js';
-import { describeWhat, listEntries, requireBatch } from './records.js';
-import { documentsOf } from './rules/review.js';
+import { findLayout, rememberLayout } from './layouts.js';
+import { describeWhat, listEntries, requireBatch, requireBatchInReview } from './records.js';
+import { documentsOf, replacedBy } from './rules/review.js';
 
 const WORK_DUE = { problem: null, done: 0 };
 
 const scheduleWork = (ctx, batchId) => scheduleJob(ctx, 'workOnPayBatch', { batchId }, { key: batchId });
 
-const NOT_IN_REVIEW = {
-  reading: 'This batch is still being read.',
-  publishing: 'This batch is being published.',
-  published: 'This batch is already published.',
-  failed: 'This batch failed, so it has nothing to publish.',
-};
-
 const sourceField = (index) => `fileIds.${index}`;
-
-async function requireBatchInReview(ctx, id) {
-  const batch = await requireBatch(ctx, id);
-  if (batch.status !== 'ready') throw conflict(NOT_IN_REVIEW[batch.status]);
-  return batch;
-}
 
 /** Refuses what can be known without unpacking anything, and answers how many files there are to read. */
 export async function checkSources(ctx, { fileIds, split }) {
@@ -66,6 +52,7 @@ export async function startBatch(ctx, body, { total }) {
     split: body.split ?? false,
     unnamedPagesFollow: body.unnamedPagesFollow ?? false,
     numberLabel: body.numberLabel || null,
+    layout: await findLayout(ctx, body),
     status: 'reading',
     total,
     ...WORK_DUE,
@@ -82,12 +69,14 @@ async function forgetEntries(ctx, batch) {
   await ctx.db.deleteFrom('payBatchEntries').where('batchId', '=', batch.id).execute();
 }
 
-/** Matches afresh, with other options or after the staff list has been put right. */
-export async function rereadBatch(ctx, id, options) {
+/** Matches afresh, with other options, with places that the admin `pointed` to, or after the staff list has been put right. */
+export async function rereadBatch(ctx, id, { pointed, forgetLayout, ...options }, learned) {
   const batch = await requireBatchInReview(ctx, id);
+  if (pointed || forgetLayout) await rememberLayout(ctx, batch, learned.layout);
+  const layout = await findLayout(ctx, batch);
   await forgetEntries(ctx, batch);
   await holdForBatch(ctx, batch, sourceIdsOf(batch));
-  await updateRow(ctx, 'payBatches', id, { ...options, status: 'reading', ...WORK_DUE });
+  await updateRow(ctx, 'payBatches', id, { ...options, layout, status: 'reading', ...WORK_DUE });
   await scheduleWork(ctx, id);
 }
 
@@ -97,44 +86,6 @@ export async function discardBatch(ctx, id) {
   await forgetEntries(ctx, batch);
   await ctx.db.deleteFrom('payBatches').where('id', '=', id).execute();
   return { id };
-}
-
-async function requireEntry(ctx, { id, entryId }) {
-  const entry = await findRow(ctx, 'payBatchEntries', entryId);
-  if (entry?.batchId !== id) throw notFound('entry');
-  return entry;
-}
-
-export async function changeEntry(ctx, params, { employeeId = null, dropped = false }) {
-  const entry = await requireEntry(ctx, params);
-  await requireBatchInReview(ctx, params.id);
-  if (employeeId) {
-    if (dropped) throw invalid({ dropped: 'Either assign it or drop it.' });
-    if (!entry.fileId) throw conflict(entry.problem);
-    if (!(await findEmployee(ctx, employeeId)))
-      throw invalid({ employeeId: 'Choose one of your employees.' });
-  }
-  await updateRow(ctx, 'payBatchEntries', entry.id, { employeeId, dropped });
-  ctx.audit({ subjectId: employeeId ?? entry.employeeId, recordId: params.id });
-}
-
-export async function acceptSuggestions(ctx, id) {
-  await requireBatchInReview(ctx, id);
-  await ctx.db
-    .updateTable('payBatchEntries')
-    .set(({ ref }) => ({ employeeId: ref('suggestedEmployeeId') }))
-    .where('batchId', '=', id)
-    .where('problemCode', '=', 'suggested')
-    .where('employeeId', 'is', null)
-    .where('dropped', '=', 0)
-    .execute();
-}
-
-export async function linkToEntry(ctx, params) {
-  const entry = await requireEntry(ctx, params);
-  const { status } = await requireBatch(ctx, params.id);
-  if (status !== 'ready' || !entry.fileId) throw notFound('file');
-  return linkTo(ctx, { id: entry.fileId, name: entry.name, mediaType: PDF });
 }
 
 async function requireRoomFor(ctx, batch, employeeIds) {
@@ -163,7 +114,8 @@ export async function commitBatch(ctx, batch, deliveries) {
   );
   const publishedIds = deliveries.map(({ fileId }) => fileId);
   await failBatchesHolding(ctx, sourceIdsOf(batch), id);
-  await publishDocuments(ctx, { what: batch, mode, existing, batchId: id, publishedBy }, deliveries);
+  const replacedFor = (employeeId) => (mode === 'replace' ? replacedBy(batch, existing.get(employeeId)) : []);
+  await publishDocuments(ctx, { what: batch, replacedFor, batchId: id, publishedBy }, deliveries);
   await shredFiles(ctx, batch, publishedIds);
   const count = deliveries.length;
   await updateRow(ctx, 'payBatches', id, {
@@ -188,6 +140,9 @@ export async function commitBatch(ctx, batch, deliveries) {
 export async function publishBatch(ctx, id, { mode = null }) {
   const batch = { ...(await requireBatchInReview(ctx, id)), mode, publishedBy: ctx.caller.id };
   const documents = documentsOf(await listEntries(ctx, id));
+  // Only a batch that was read before matching took proof has entries with no list of pages.
+  if (documents.flat().some(({ pages }) => pages === null))
+    throw conflict('This batch was matched before proof was required. Match it again first.', 'match_again');
   if (documents.length === 0)
     throw conflict('Nothing in this batch is matched to an employee.', 'nothing_matched');
   const total = documents.filter((parts) => parts.length > 1).length;

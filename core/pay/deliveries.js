@@ -27,6 +27,18 @@ const hasConsented = (eb) =>
       .where('given', '=', 1),
   );
 
+const hasPassword = (eb) =>
+  eb.exists(
+    eb
+      .selectFrom('credentials')
+      .select('credentials.id')
+      .whereRef('credentials.id', '=', 'employees.id')
+      .where('passwordHash', 'is not', null),
+  );
+
+const isReachable = (eb) =>
+  eb.and([eb.or([eb('active', '=', 1), eb('documentsOnly', '=', 1)]), hasPassword(eb)]);
+
 const wasEmployed = (eb, p) =>
   eb.and([
     eb.or([eb('joinDate', 'is', null), eb('joinDate', '<=', p.to)]),
@@ -40,10 +52,13 @@ const IS_IN_GROUP = {
   // Someone who cannot sign in needs paper whatever they agreed to.
   paper: (eb, p) =>
     eb.or([
-      eb.and([eb('active', '=', 0), eb('documentsOnly', '=', 0)]),
+      eb.not(isReachable(eb)),
       eb.and([eb(eb.cast(eb.val(p.needsConsent), 'integer'), '=', 1), eb.not(hasConsented(eb))]),
     ]),
 };
+
+const isDelivered = (eb, p) =>
+  eb.or([IS_IN_GROUP.opened(eb, p), eb.and([hasDocument(eb, p), isReachable(eb)])]);
 
 const staff = (db, p) => db.selectFrom('employees').where('companyId', '=', p.companyId);
 
@@ -62,6 +77,7 @@ const listOf = (isListed) =>
       .select([...PERSON_COLUMNS, 'active', 'documentsOnly'])
       .select((eb) => [
         asFlag(eb, hasConsented(eb)).as('consented'),
+        asFlag(eb, hasPassword(eb)).as('activated'),
         asFlag(eb, IS_IN_GROUP.paper(eb, p)).as('needsPaper'),
       ]),
   );
@@ -77,7 +93,7 @@ const LISTS = {
 const selectLatest = preparedOne((db, p) =>
   db
     .selectFrom('payDocuments')
-    .select('spansTwoYears')
+    .select(['spansTwoYears', 'taxYearStart', 'formName'])
     .where('companyId', '=', p.companyId)
     .where('kind', '=', p.kind)
     .where('period', '=', p.period)
@@ -85,11 +101,16 @@ const selectLatest = preparedOne((db, p) =>
     .limit(1),
 );
 
-/** Who is expected depends on whether the tax year spans two years, which its latest document tells. */
+/** Who is expected depends on when the tax year starts, which its latest document tells. */
 export async function slotsOf(ctx, query) {
-  const asked = { ...query, companyId: ctx.company.id, needsConsent: ctx.company.requireDeliveryConsent };
-  const spansTwoYears = Boolean((await selectLatest(ctx, asked))?.spansTwoYears);
-  return { ...asked, spansTwoYears, ...periodBounds({ ...query, spansTwoYears }) };
+  const needsConsent = ctx.company.requireDeliveryConsent && query.kind === 'tax_statement';
+  const asked = { ...query, companyId: ctx.company.id, needsConsent };
+  const latest = await selectLatest(ctx, asked);
+  return {
+    ...asked,
+    spansTwoYears: Boolean(latest?.spansTwoYears),
+    ...periodBounds({ ...query, ...latest }),
+  };
 }
 
 export async function listDeliveries(ctx, query) {
@@ -107,9 +128,10 @@ export async function listDeliveries(ctx, query) {
       .orderBy('id', 'desc'),
   );
   for (const row of rows) documents.get(row.employeeId).push(toAdminDocument(row));
-  const items = page.items.map(({ active, documentsOnly, consented, needsPaper, ...person }) => ({
+  const items = page.items.map(({ active, documentsOnly, activated, consented, needsPaper, ...person }) => ({
     ...person,
     canSignIn: can({ active, documentsOnly }, 'signedIn'),
+    activated: Boolean(activated),
     consented: Boolean(consented),
     needsPaper: Boolean(needsPaper),
     documents: documents.get(person.id),
@@ -120,6 +142,7 @@ export async function listDeliveries(ctx, query) {
 const selectCounts = preparedOne((db, p) =>
   reported(db, p).select((eb) => [
     eb.fn.countAll().as('everyone'),
+    eb.fn.countAll().filterWhere(isDelivered(eb, p)).as('delivered'),
     ...DELIVERY_GROUPS.map((group) => eb.fn.countAll().filterWhere(IS_IN_GROUP[group](eb, p)).as(group)),
   ]),
 );

@@ -33,7 +33,7 @@ export async function exportDeliveries(ctx, query) {
   function linesOf({ consented, needsPaper, documents, ...person }) {
     const line = (document, status) => [
       ...personCells(person),
-      documentName(document),
+      [documentName(document), document.title].filter(Boolean).join(', '),
       taxYearLabel(document),
       status,
       shown(document.publishedAt),
@@ -42,7 +42,7 @@ export async function exportDeliveries(ctx, query) {
       yesOrNo(needsPaper),
       document.withdrawalReason,
     ];
-    const isMissing = documents.every(({ withdrawnAt }) => withdrawnAt);
+    const isMissing = documents.every(({ withdrawnAt, superseded }) => withdrawnAt || superseded);
     return [
       ...(isMissing ? [line(what, 'Missing')] : []),
       ...documents.map((one) => line(one, statusOf(one))),

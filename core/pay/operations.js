@@ -3,7 +3,6 @@ import { lockCaller } from '../runtime/locks.js';
 import { batchOperations } from './batchOperations.js';
 import { countDeliveries, listDeliveries } from './deliveries.js';
 import { exportDeliveries } from './deliveryExport.js';
-import { withdrawDocument } from './documents.js';
 import {
   linkToDocument,
   listNewDocuments,
@@ -22,6 +21,7 @@ import {
   periodQuery,
   withdrawalSchema,
 } from './schemas.js';
+import { previewDocumentWithdrawal, withdrawDocument } from './withdrawals.js';
 
 export { jobs } from './batchWork.js';
 
@@ -72,6 +72,13 @@ export const operations = [
     access: 'anyone',
     signedLink: true,
     run: (ctx, { params }) => openLinkedDocument(ctx, params.id),
+  },
+  {
+    method: 'GET',
+    path: '/pay-documents/:id/withdrawal',
+    summary: 'What withdrawing a document would do now',
+    access: 'admin',
+    run: (ctx, { params }) => previewDocumentWithdrawal(ctx, params.id),
   },
   {
     method: 'POST',

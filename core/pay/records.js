@@ -1,13 +1,16 @@
+import { conflict } from '../common/errors.js';
 import { prepared } from '../database/prepared.js';
 import { requireRow } from '../database/rows.js';
 
 export const PERSON_COLUMNS = ['id', 'fullName', 'email', 'employeeNumber'];
 
-export const describeWhat = ({ kind, period, spansTwoYears, formName, corrected }) => ({
+export const describeWhat = ({ kind, period, spansTwoYears, taxYearStart, formName, title, corrected }) => ({
   kind,
   period,
   spansTwoYears: Boolean(spansTwoYears),
+  taxYearStart: (spansTwoYears && taxYearStart) || null,
   formName: formName || null,
+  title: title || null,
   corrected: Boolean(corrected),
 });
 
@@ -17,7 +20,9 @@ export const DOCUMENT_COLUMNS = [
   'kind',
   'period',
   'spansTwoYears',
+  'taxYearStart',
   'formName',
+  'title',
   'corrected',
   'fileId',
   'supersededById',
@@ -53,6 +58,22 @@ const selectStaff = prepared((db, p) =>
 export const listStaff = (ctx) => selectStaff(ctx, { companyId: ctx.company.id });
 
 export const requireBatch = (ctx, id) => requireRow(ctx, 'payBatches', id, 'batch');
+
+const NOT_IN_REVIEW = {
+  reading: 'This batch is still being read.',
+  publishing: 'This batch is being published.',
+  published: 'This batch is already published.',
+  failed: 'This batch failed, so it has nothing to publish.',
+};
+
+export async function requireBatchInReview(ctx, id) {
+  const batch = await requireBatch(ctx, id);
+  if (batch.status !== 'ready') throw conflict(NOT_IN_REVIEW[batch.status]);
+  return batch;
+}
+
+/** The numbers of an entry's pages in the uploaded PDF. There are none where it cannot be taken apart. */
+export const pagesOf = ({ pages }) => JSON.parse(pages ?? '[]');
 
 const selectEntries = prepared((db, p) =>
   db.selectFrom('payBatchEntries').selectAll().where('batchId', '=', p.batchId).orderBy('position'),

@@ -2,6 +2,7 @@ export const auditActions = {
   pay_batch_uploaded: 'Uploaded a batch of pay documents',
   pay_batch_discarded: 'Discarded a batch of pay documents',
   pay_batch_match_changed: 'Changed a match in a batch of pay documents',
+  pay_batch_page_taken_out: 'Took a page out of an entry in a batch of pay documents',
   pay_batch_suggestions_accepted: 'Accepted the suggestions in a batch of pay documents',
   pay_batch_rematched: 'Matched a batch of pay documents again',
   pay_batch_confirmed: 'Confirmed a batch of pay documents',

@@ -2,7 +2,7 @@ import { P60, PAY_SLIP, publishBatch, publishOne, readBatch, uploadAll } from '.
 import { samplePdf } from '../samples.js';
 
 export async function createRecords({ admin, employee }) {
-  const files = { [`${employee.email}.pdf`]: await samplePdf('Pay') };
+  const files = { [`${employee.email}.pdf`]: await samplePdf(employee.fullName, 'Notes') };
   const batchFor = (period) => readBatch(admin, files, { ...PAY_SLIP, period });
   const onBatch = ({ id }, body) => ({ as: admin, params: { id }, body });
 
@@ -23,6 +23,7 @@ export async function createRecords({ admin, employee }) {
       params: { id: (await publishOne(admin, employee)).id },
       body: reason,
     },
+    'GET /pay-documents/:id/withdrawal': { ...own, as: admin },
     'PUT /pay-consent': { as: employee, body: { given: true } },
     'GET /pay-deliveries': report,
     'GET /pay-deliveries/counts': report,
@@ -35,7 +36,11 @@ export async function createRecords({ admin, employee }) {
     'DELETE /pay-batches/:id': onBatch(await batchFor('2026-03')),
     'GET /pay-batches/:id/entries': onBatch(inReview),
     'PUT /pay-batches/:id/entries/:entryId': { ...entry, body: { employeeId: employee.id } },
+    'GET /pay-batches/:id/entries/:entryId': entry,
     'GET /pay-batches/:id/entries/:entryId/link': entry,
+    'GET /pay-batches/:id/entries/:entryId/text': entry,
+    'POST /pay-batches/:id/entries/:entryId/take-out': { ...entry, body: { page: 2 } },
+    'GET /pay-batches/:id/withdrawal': onBatch(published),
     'GET /pay-batches/:id/missing': onBatch(inReview),
     'GET /pay-batches/:id/documents': onBatch(published),
     'POST /pay-batches/:id/accept-suggestions': onBatch(inReview),

@@ -4,6 +4,7 @@ import { findRow, updateRow } from '../../core/database/rows.js';
 import { readFilesById } from '../../core/files/uses.js';
 import { sourceIdsOf } from '../../core/pay/batchFiles.js';
 import { findBatchAtWork, finishPublishing, finishReading, giveUp } from '../../core/pay/batchWork.js';
+import { parseLayout } from '../../core/pay/layouts.js';
 import { listEntries, listStaff } from '../../core/pay/records.js';
 import { documentsOf } from '../../core/pay/rules/review.js';
 import { createPdfWorker } from './worker.js';
@@ -26,6 +27,7 @@ async function planWork(ctx, batch) {
     sources: sourceIds.map((id) => files.get(id)),
     staff: await listStaff(ctx),
     numberLabel: batch.numberLabel,
+    layout: parseLayout(batch.layout),
     unnamedPagesFollow: Boolean(batch.unnamedPagesFollow),
   };
   return { job: batch.split ? 'splitPdf' : 'readFiles', input, finish: finishReading };

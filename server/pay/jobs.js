@@ -1,11 +1,12 @@
 // What the worker process does for pay documents.
 import { readFile, stat } from 'node:fs/promises';
+import { conflict } from '../../core/common/errors.js';
 import { MEGABYTE } from '../../core/common/limits.js';
 import { chunksOf } from '../../core/database/rows.js';
 import { ZIP } from '../../core/files/rules.js';
 import { createDirectory } from '../../core/pay/rules/directory.js';
+import { createMarkReader } from '../../core/pay/rules/marks.js';
 import { matchFiles, matchPages } from '../../core/pay/rules/matching.js';
-import { findInText, labelPattern } from '../../core/pay/rules/mentions.js';
 import { heldBack } from '../../core/pay/rules/problems.js';
 import { filesInZip } from '../files/zipReader.js';
 import { findFlaw, readPages, readWholePdf } from './pdfText.js';
@@ -28,6 +29,8 @@ function limitStep(limitGrowth, what, size) {
   );
 }
 
+const pageNumbers = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index);
+
 async function* filesOf(sources, fileStore) {
   for (const { id, name, size, mediaType } of sources) {
     const path = fileStore.pathOf(id);
@@ -36,31 +39,38 @@ async function* filesOf(sources, fileStore) {
   }
 }
 
-async function matchEachFile({ sources, staff, numberLabel }, { fileStore, store, report, limitGrowth }) {
+async function matchEachFile({ sources, staff, ...options }, { fileStore, store, report, limitGrowth }) {
   const directory = createDirectory(staff);
-  const labels = labelPattern(numberLabel);
+  const marksOf = createMarkReader(directory, options);
   const files = [];
   for await (const { name, folder, size, fileId, read } of filesOf(sources, fileStore)) {
     await limitStep(limitGrowth, `“${name}”`, size);
     const { bytes, ...unpacked } = await read();
-    const { problemCode, rows, isLocked } = bytes ? await readWholePdf(bytes) : unpacked;
+    const { problemCode, ...text } = bytes ? await readWholePdf(bytes) : unpacked;
     files.push({
       name,
       folder,
       ...(problemCode
         ? heldBack(problemCode)
-        : { fileId: fileId ?? (await store(bytes)), isLocked, text: findInText(directory, rows, labels) }),
+        : {
+            fileId: fileId ?? (await store(bytes)),
+            pages: pageNumbers(1, text.pages.length),
+            marks: marksOf({ ...text, name, folder }),
+          }),
     });
     report({ done: files.length });
   }
-  const verdicts = matchFiles(directory, files);
-  return {
-    entries: files.map(({ text, ...file }, index) => (text ? { ...file, ...verdicts[index] } : file)),
-  };
+  const usable = files.filter(({ marks }) => marks);
+  const verdicts = matchFiles(
+    directory,
+    usable.map(({ marks }) => marks),
+  );
+  usable.forEach((file, index) => Object.assign(file, verdicts[index], { marks: undefined }));
+  return { entries: files };
 }
 
 async function splitByPerson(
-  { sources: [{ id, name }], staff, numberLabel, unnamedPagesFollow },
+  { sources: [{ id, name }], staff, ...options },
   { fileStore, store, report, limitGrowth },
 ) {
   const { extractForReading, extractPages, findSeal, loadPages } = await loadSplitter();
@@ -70,7 +80,7 @@ async function splitByPerson(
   if (problemCode) return refused(problemCode);
 
   const directory = createDirectory(staff);
-  const labels = labelPattern(numberLabel);
+  const marksOf = createMarkReader(directory, options);
   const beginStep = () => limitStep(limitGrowth, `“${name}”`, bytes.length);
   const texts = [];
   let pages;
@@ -81,7 +91,7 @@ async function splitByPerson(
     for (const some of chunksOf(pages, PAGES_READ_TOGETHER)) {
       await beginStep();
       for (const rows of await readPages(await extractForReading(some)))
-        texts.push(findInText(directory, rows, labels));
+        texts.push(marksOf({ pages: [rows] }));
       report({ done: Math.floor(texts.length / 2), total: pages.length });
     }
   } catch {
@@ -90,10 +100,10 @@ async function splitByPerson(
   if (pages.length === 0 || texts.length !== pages.length) return refused('damaged');
 
   const entries = [];
-  for (const entry of matchPages(directory, texts, { unnamedPagesFollow })) {
+  for (const entry of matchPages(directory, texts, options)) {
     await beginStep();
     const fileId = await store(await extractPages(pages.slice(entry.firstPage - 1, entry.lastPage)));
-    entries.push({ name, ...entry, fileId });
+    entries.push({ name, ...entry, fileId, pages: pageNumbers(entry.firstPage, entry.lastPage) });
     report({ done: Math.floor((pages.length + entry.lastPage) / 2), total: pages.length });
   }
   return { entries };
@@ -127,6 +137,30 @@ export async function inspectPdf({ path }, { limitGrowth }) {
   return readWholePdf(await readFile(path));
 }
 
+export async function readFirstPages({ paths }, { limitGrowth }) {
+  const firstPages = [];
+  for (const path of paths) {
+    await limitStep(limitGrowth, 'This PDF', (await stat(path)).size);
+    firstPages.push((await readWholePdf(await readFile(path), 1)).pages?.[0] ?? []);
+  }
+  return firstPages;
+}
+
+/** Stores two files: all the pages but one, and that one. */
+async function cutOutPage({ fileId, index }, { fileStore, store, limitGrowth }) {
+  const { extractPages, findSeal, loadPages } = await loadSplitter();
+  const bytes = await readFile(fileStore.pathOf(fileId));
+  const seal = findSeal(bytes);
+  if (seal) throw conflict(`This PDF is ${seal}, so it is delivered whole or not at all.`, seal);
+  await limitStep(limitGrowth, 'This PDF', bytes.length);
+  const pages = await loadPages(bytes).catch(() => {
+    throw conflict('This PDF cannot be taken apart. Export it again.', 'damaged');
+  });
+  await store(await extractPages(pages.filter((_, other) => other !== index)));
+  await store(await extractPages([pages[index]]));
+}
+
+export const takePageOut = storing(cutOutPage);
 export const readFiles = storing(matchEachFile);
 export const splitPdf = storing(splitByPerson);
 export const joinPages = storing(joinParts);

@@ -11,6 +11,12 @@ const worker = createPdfWorker();
 
 export const inspectPdf = (fileStore, fileId) => worker.run('inspectPdf', { path: fileStore.pathOf(fileId) });
 
+export const readFirstPages = (fileStore, fileIds) =>
+  worker.run('readFirstPages', { paths: fileIds.map((id) => fileStore.pathOf(id)) });
+
+export const takePageOut = (fileStore, fileId, index) =>
+  worker.run('takePageOut', { folder: fileStore.folder, fileId, index }, { onNews() {} });
+
 async function countInZip(path, name) {
   const names = [];
   for await (const file of filesInZip(path, `“${name}”`)) names.push(file.name);

@@ -29,7 +29,7 @@ describeOnEachDatabase('pay batches', (server) => {
   const tryStarting = async (admin, files, options) =>
     admin.try.post('/pay-batches', { ...P60, fileIds: await uploadAll(admin, files), ...options });
 
-  it('matches a ZIP and loose PDFs by name, and shows nothing before the admin confirms', async () => {
+  it('matches a ZIP and loose PDFs, and shows nothing before the admin confirms', async () => {
     const { admin, manager, eli, noor, tom } = await numberedCompany(server);
     const own = await statement(eli);
     const batch = await readBatch(admin, {
@@ -49,17 +49,23 @@ describeOnEachDatabase('pay batches', (server) => {
       batch.entries.map(({ name }) => name),
       ['P60_2026_E12.pdf', 'P60 2026.PDF', 'scan (1).pdf', 'notes.txt', 'MEI.TAN@example.com.pdf'],
     );
-    assert.deepEqual(verdicts(batch), [eli.id, tom.id, 'no_text', 'not_pdf', manager.id]);
+    assert.deepEqual(verdicts(batch), [eli.id, tom.id, 'no_text', 'not_pdf', 'unchecked']);
     assert.deepEqual(batch.counts, {
-      matched: 3,
-      unmatched: 2,
+      matched: 2,
+      unmatched: 3,
       doubled: 0,
       dropped: 0,
-      documents: 3,
-      missing: 2,
+      documents: 2,
+      missing: 3,
       suggested: 0,
+      unchecked: 1,
       alreadyFilled: 0,
+      replaceable: 0,
     });
+    assert.equal(batch.entries[0].proof, '“E12” at “Employee No”, and the name Eli Novak');
+    const accepting = `/pay-batches/${batch.id}/accept-suggestions`;
+    assert.equal((await admin.post(accepting)).entries[4].employeeId, null);
+    assert.equal((await admin.post(`${accepting}?unchecked=true`)).entries[4].employeeId, manager.id);
     assert.deepEqual(
       (await admin.get(`/pay-batches/${batch.id}/missing`)).items.map(({ id }) => id),
       [noor.id, admin.id],
@@ -83,7 +89,7 @@ describeOnEachDatabase('pay batches', (server) => {
       `${statementText(tom)}\n${statementText(eli)}`,
     ];
     const batch = await readBatch(admin, { 'all.pdf': await samplePdf(...pages) }, { split: true });
-    assert.deepEqual(verdicts(batch), [eli.id, noor.id, 'unnamed_page', 'several_people']);
+    assert.deepEqual(verdicts(batch), [eli.id, noor.id, 'unnamed_page', 'several_statements']);
     assert.deepEqual(await pagesOf(await admin.get((await admin.get(`${entryPath(batch, 2)}/link`)).url)), [
       pages[3],
     ]);
@@ -124,9 +130,14 @@ describeOnEachDatabase('pay batches', (server) => {
 
   it('reads again with the admin’s own label, and with unnamed pages following', async () => {
     const { admin, eli, tom } = await numberedCompany(server);
-    const pdf = await samplePdf('Works ref. (HR): E12', 'Notes', 'Works ref. (HR): 2026');
+    const pdf = await samplePdf(
+      'Eli Novak\nWorks ref. (HR): E12',
+      'Notes',
+      'Tom Okafor\nWorks ref. (HR): 2026',
+      'Notes',
+    );
     const batch = await readBatch(admin, { 'all.pdf': pdf }, { split: true });
-    assert.deepEqual(verdicts(batch), ['suggested', 'unnamed_page', 'unnamed_page']);
+    assert.deepEqual(verdicts(batch), ['suggested', 'unnamed_page', 'suggested', 'unnamed_page']);
     await assertRefused(admin.try.post(`/pay-batches/${batch.id}/publish`, {}), 409, {
       code: 'nothing_matched',
     });
@@ -139,7 +150,7 @@ describeOnEachDatabase('pay batches', (server) => {
       entries.map(({ employeeId, lastPage }) => [employeeId, lastPage]),
       [
         [eli.id, 2],
-        [tom.id, 3],
+        [tom.id, 4],
       ],
     );
   });
@@ -147,7 +158,7 @@ describeOnEachDatabase('pay batches', (server) => {
   it('publishes a suggestion only once it is accepted', async () => {
     const { admin, eli } = await numberedCompany(server);
     const batch = await readBatch(admin, {
-      'a.pdf': await statement(eli),
+      'a.pdf': await samplePdf(eli.fullName),
       'scan (2026).pdf': await samplePdf('Pay'),
     });
     assert.deepEqual(
@@ -234,10 +245,13 @@ describeOnEachDatabase('pay batches', (server) => {
     );
 
     const { url } = await eli.get(`/pay-documents/${(await documentsOf(eli))[0].id}/link`);
-    assert.equal(
-      (await admin.post(`/pay-batches/${batch.id}/withdraw`, { reason: 'Draft figures' })).counts.opened,
-      1,
-    );
+    assert.deepEqual(await admin.get(`/pay-batches/${batch.id}/withdrawal`), {
+      documents: 2,
+      opened: 1,
+      replaced: 1,
+    });
+    await admin.post(`/pay-batches/${batch.id}/withdraw`, { reason: 'Draft figures', restoreReplaced: true });
+    assert.equal((await admin.get(`/pay-batches/${batch.id}/withdrawal`)).documents, 0);
     assert.deepEqual(
       (await admin.get(`/pay-batches/${batch.id}/documents?opened=true`)).items.map(
         ({ fullName }) => fullName,

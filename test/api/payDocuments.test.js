@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { addDays } from '../../core/common/dates.js';
 import { assertRefused } from '../../sample/client.js';
 import {
   documentsOf,
@@ -11,7 +12,7 @@ import {
   publishOne,
   statementText,
 } from '../../sample/pay.js';
-import { lockedPdf, signedPdf } from '../support/payPdfs.js';
+import { chineseFontPdf, lockedPdf, signedPdf } from '../support/payPdfs.js';
 import { samplePdf, samplePhoto } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
@@ -135,7 +136,10 @@ describeOnEachDatabase('pay documents', (server) => {
     ]);
     assert.match((await pagesOf(await openDocument(eli, partA)))[0], /Net pay/);
 
-    await admin.post(`/pay-documents/${correction.id}/withdraw`, { reason: 'Sent too early' });
+    await admin.post(`/pay-documents/${correction.id}/withdraw`, {
+      reason: 'Sent too early',
+      restoreReplaced: true,
+    });
     assert.deepEqual(await marks(), [
       ['Part B', false, false],
       ['Part A', false, false],
@@ -172,21 +176,107 @@ describeOnEachDatabase('pay documents', (server) => {
     assert.deepEqual(await documentsOf(eli), []);
   });
 
-  it('stops a PDF that gives a colleague’s number, until the admin insists', async () => {
-    const { admin, eli, noor } = await numberedCompany(server);
-    const combined = await samplePdf(statementText(eli), statementText(noor));
-    await assertRefused(tryPublishing(admin, eli, combined), 422, { code: 'names_someone_else' });
-    const { body } = await tryPublishing(
-      admin,
-      eli,
-      await samplePdf('Pay slip of Noor Haddad'),
-      {},
-      '?dryRun=true',
-    );
-    assert.deepEqual([body.namesEmployee, body.otherPeople], [false, ['Noor Haddad']]);
+  it('stops a PDF that points to someone else until the admin insists, and says what is proved', async () => {
+    const { admin, manager, eli, noor, tom } = await numberedCompany(server);
+    const listed = [eli, noor, tom, manager].map(({ fullName, email }) => `${fullName} ${email}`).join('\n');
+    const check = async (bytes) => (await tryPublishing(admin, eli, bytes, {}, '?dryRun=true')).body;
+    const others = [
+      [await samplePdf(statementText(eli), statementText(noor)), /second statement/],
+      [await samplePdf(listed), /more than one person/],
+      [await samplePdf('Pay slip of Noor Haddad\nReports to: Eli Novak'), /points to Noor Haddad/],
+      [await samplePdf('Name: Lucas Ferrand\nReports to: Eli Novak'), /name on it is someone else’s/],
+      [await chineseFontPdf('工资单 Employee No: E123'), /points to Noor Haddad/],
+    ];
+    for (const [bytes, problem] of others) {
+      await assertRefused(tryPublishing(admin, eli, bytes), 422, { code: 'names_someone_else' });
+      const found = await check(bytes);
+      assert.deepEqual([found.proof, found.namesEmployee, found.isSomeoneElses], [null, false, true]);
+      assert.match(found.problem, problem);
+    }
+    assert.match((await check(await samplePdf(statementText(eli)))).proof, /“E12”.*Eli Novak/);
+    const nameOnly = await check(await samplePdf(eli.fullName));
+    assert.deepEqual([nameOnly.proof, nameOnly.isSomeoneElses], [null, false]);
     assert.deepEqual(await documentsOf(eli), []);
-    assert.equal((await tryPublishing(admin, eli, combined, { despiteOtherNumber: true })).status, 201);
+    assert.equal((await tryPublishing(admin, eli, others[0][0], { despiteOtherNumber: true })).status, 201);
   });
+
+  it('leaves the original superseded when its correction is withdrawn, unless told otherwise', async () => {
+    const { admin, eli } = await numberedCompany(server);
+    const withdraw = ({ id }, body) =>
+      admin.post(`/pay-documents/${id}/withdraw`, { reason: 'Wrong', ...body });
+    const superseded = async () => (await documentsOf(eli)).map((one) => one.superseded);
+    await publishOne(admin, eli);
+    const [second, third] = [
+      await publishOne(admin, eli, { mode: 'replace' }),
+      await publishOne(admin, eli, { mode: 'replace' }),
+    ];
+    assert.equal((await admin.get(`/pay-documents/${second.id}/withdrawal`)).replaced, 0);
+    await withdraw(second, { restoreReplaced: true });
+    assert.deepEqual(await superseded(), [false, true]);
+    assert.equal((await admin.get(`/pay-documents/${third.id}/withdrawal`)).replaced, 1);
+    await withdraw(third);
+    assert.deepEqual(await superseded(), [true]);
+  });
+
+  it('tells a bonus slip from the salary by its title, and replaces only its like', async () => {
+    const { admin, eli } = await numberedCompany(server);
+    await publishOne(admin, eli);
+    const asBonus = { title: 'Bonus', mode: 'replace' };
+    await assertRefused(tryPublishing(admin, eli, await samplePdf('Pay'), asBonus), 422, {
+      field: 'replacesId',
+    });
+    await publishOne(admin, eli, { ...asBonus, mode: 'add' });
+    const { id } = await publishOne(admin, eli, asBonus);
+    assert.deepEqual(
+      (await documentsOf(eli)).map(({ title, superseded }) => [title, superseded]),
+      [
+        ['Bonus', false],
+        ['Bonus', true],
+        [null, false],
+      ],
+    );
+    assert.equal((await eli.get(`/pay-documents/${id}/link`)).name, 'Pay slip 2026-11, Bonus.pdf');
+  });
+
+  it('does not count someone who never activated as delivered, and asks consent only for tax statements', async () => {
+    const { admin, eli } = await numberedCompany(server);
+    const invited = await admin.post('/employees', {
+      fullName: 'Ivy Chen',
+      email: 'ivy@example.com',
+      role: 'employee',
+    });
+    for (const person of [eli, invited]) await publishOne(admin, person);
+    await admin.patch('/settings', { requireDeliveryConsent: true });
+    const period = 'kind=payslip&period=2026-11';
+    const { items } = await admin.get(`/pay-deliveries?${period}&show=paper`);
+    assert.deepEqual(
+      items.map(({ id, activated }) => [id, activated]),
+      [[invited.id, false]],
+    );
+    assert.equal((await admin.get(`/pay-deliveries/counts?${period}`)).delivered, 1);
+  });
+
+  for (const [what, firstDay, lastDay] of [
+    [{ formName: 'P60' }, '2025-04-06', '2026-04-05'],
+    [{ formName: 'Form 16 Part A' }, '2025-04-01', '2026-03-31'],
+    [{ formName: 'PAYG', taxYearStart: '07-01' }, '2025-07-01', '2026-06-30'],
+  ]) {
+    it(`expects a ${what.formName} only for those employed from ${firstDay} to ${lastDay}`, async () => {
+      const { admin, hire } = await server.createCompany();
+      const leave = async (fullName, endDate) =>
+        admin.patch(`/employees/${(await hire({ fullName, joinDate: '2020-01-01' })).id}`, { endDate });
+      await leave('Left Before', addDays(firstDay, -1));
+      await leave('Left Within', firstDay);
+      await hire({ fullName: 'Joined Within', joinDate: lastDay });
+      await hire({ fullName: 'Joined After', joinDate: addDays(lastDay, 1) });
+      await publishOne(admin, admin, { ...P60, period: '2025', ...what });
+      const { items } = await admin.get('/pay-deliveries?kind=tax_statement&period=2025&show=missing');
+      assert.deepEqual(
+        items.map(({ fullName }) => fullName),
+        ['Joined Within', 'Left Within'],
+      );
+    });
+  }
 
   it('delivers signed and password-protected files byte for byte', async () => {
     const { admin, eli } = await numberedCompany(server);
@@ -265,6 +355,7 @@ describeOnEachDatabase('pay documents', (server) => {
     assert.deepEqual(await shown('paper'), ['Ada Lim', 'Mei Tan', 'Noor Haddad', 'Tom Okafor']);
     assert.deepEqual(await admin.get(`/pay-deliveries/counts?${period}`), {
       everyone: 5,
+      delivered: 2,
       missing: 3,
       unopened: 1,
       opened: 1,

@@ -51,7 +51,7 @@ describe('a small PDF that swells when it is read', async () => {
   }
 
   it('is read where it stays within the limit', async () => {
-    const opening = 'BT /F1 9 Tf 60 700 Td (Employee No: E12) Tj ET';
+    const opening = 'BT /F1 9 Tf 60 700 Td (Eli Novak, Employee No: E12) Tj ET';
     const pdf = await swellingPdf({ megabytes: 8, opening });
     for (const split of [false, true])
       assert.equal((await readBatch(admin, { 'E12.pdf': pdf }, { split })).entries[0].employeeId, eli.id);

@@ -26,6 +26,17 @@ function asRecorded(answer, recorded) {
   );
 }
 
+// The parts of recorded answers that later rules correct.
+const CORRECTED = [
+  // Someone who never activated their account needs paper.
+  { path: /^\/pay-deliveries/, keys: ['needsPaper', 'paper'] },
+];
+
+function withoutCorrected(path, body) {
+  const keys = CORRECTED.flatMap((corrected) => (corrected.path.test(path) ? corrected.keys : []));
+  return JSON.parse(JSON.stringify(body), (key, value) => (keys.includes(key) ? undefined : value));
+}
+
 async function columnsOf({ application }) {
   const tables = await application.reading().db.introspection.getTables();
   return tables
@@ -56,7 +67,8 @@ function describeOpening(title, { moment, people, answers, downloads, files }, d
     });
 
     it('answers every recorded value to the people who were signed in', async () => {
-      for (const { role, path, body } of answers) {
+      for (const { role, path, body: recorded } of answers) {
+        const body = withoutCorrected(path, recorded);
         const answer = asRecorded(await as(role).get(path), body);
         assert.deepEqual({ role, path, body: answer }, { role, path, body });
       }

@@ -83,6 +83,26 @@ export const croppedPagesPdf = (texts) =>
     }
   });
 
+/** Set in a Chinese font that is not embedded, so that reading it takes one of Adobe's CMap files. */
+export const chineseFontPdf = (text) =>
+  build((document, _, context) => {
+    const BaseFont = 'STSong-Light';
+    const CIDSystemInfo = { Registry: PDFString.of('Adobe'), Ordering: PDFString.of('GB1'), Supplement: 2 };
+    const FontDescriptor = { Type: 'FontDescriptor', FontName: BaseFont, Flags: 6 };
+    const descendant = { Type: 'Font', Subtype: 'CIDFontType0', BaseFont, CIDSystemInfo, FontDescriptor };
+    const F1 = {
+      Type: 'Font',
+      Subtype: 'Type0',
+      BaseFont,
+      Encoding: 'UniGB-UCS2-H',
+      DescendantFonts: [descendant],
+    };
+    const hex = Buffer.from(text, 'utf16le').swap16().toString('hex');
+    const { node } = document.addPage();
+    node.set(PDFName.Resources, context.obj({ Font: { F1 } }));
+    node.set(PDFName.Contents, context.register(context.stream(`BT /F1 12 Tf 60 760 Td <${hex}> Tj ET`)));
+  });
+
 /** Has a signature's dictionary, which is all that marks a file as signed. */
 export async function signedPdf(texts) {
   const document = await PDFDocument.load(await linkedPagesPdf(texts));

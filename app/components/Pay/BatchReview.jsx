@@ -1,26 +1,59 @@
 import useBatchReview from '../../hooks/pay/useBatchReview';
 import { plural } from '../../utils/format';
+import { REVIEW_GROUP_NAMES } from '../../utils/pay';
 import { Avatar, Banner, Button, Chips, ListRow, ProgressBar, QueryList, Row, Screen, Text } from '../common';
 import BatchSummary from './BatchSummary';
 import EntryRow from './EntryRow';
-import EntrySheet from './EntrySheet';
 import PublishBatchSheet from './PublishBatchSheet';
 import RereadSheet from './RereadSheet';
 
-const GROUPS = {
-  unmatched: { label: 'Unmatched', empty: 'Every file and page has found its person, or has been dropped.' },
-  doubled: { label: 'Doubled', empty: 'Nobody has more than one document.' },
-  matched: { label: 'Matched', empty: 'Assign the unmatched entries, or match again with your own label.' },
-  missing: { label: 'Missing', empty: 'Everyone employed in this period has a document.' },
-  dropped: { label: 'Dropped', empty: 'Nothing has been dropped.' },
+const WHEN_EMPTY = {
+  unmatched: 'Every file and page has found its person, or has been dropped.',
+  doubled: 'Nobody has more than one document.',
+  matched: 'Assign the unmatched entries, or point at the number and name on one of them.',
+  missing: 'Everyone employed in this period has a document.',
+  dropped: 'Nothing has been dropped.',
 };
 
+/** The quick ways through what is held back. */
+function HeldBackActions({ counts, review: { acceptSuggested, acceptUnchecked, point } }) {
+  const isMostlyUnread = counts.unmatched - counts.unchecked > counts.matched + counts.doubled;
+  return (
+    <>
+      {isMostlyUnread && (
+        <Banner
+          title="This layout may not be understood"
+          message="Show where the employee number and the name stand on one page, and the whole batch is matched by those places."
+          action={{ title: 'Point at the number and name', icon: 'locate-outline', onPress: point }}
+        />
+      )}
+      {counts.suggested > 1 && (
+        <Button
+          title={`Accept ${counts.suggested} suggestions`}
+          variant="outline"
+          loading={acceptSuggested.isRunning}
+          onPress={acceptSuggested.run}
+        />
+      )}
+      {counts.unchecked > 1 && (
+        <Button
+          title={`Accept ${counts.unchecked} unchecked files`}
+          variant="outline"
+          loading={acceptUnchecked.isRunning}
+          onPress={acceptUnchecked.run}
+        />
+      )}
+    </>
+  );
+}
+
 export default function BatchReview({ batch, discard }) {
-  const { group, setGroup, query, sheet, setSheet, acceptSuggestions, isAccepting } = useBatchReview(batch);
+  const review = useBatchReview(batch);
+  const { group, setGroup, query, sheet, setSheet, firstEntry, open } = review;
   const { counts } = batch;
   const close = () => setSheet(null);
-  const options = Object.entries(GROUPS)
-    .map(([value, { label }]) => ({ value, label, count: counts[value] }))
+  const options = Object.entries(REVIEW_GROUP_NAMES)
+    .map(([value, label]) => ({ value, label, count: counts[value] }))
     .filter(({ value, count }) => count > 0 || value === group || value !== 'dropped');
 
   const header = (
@@ -40,21 +73,15 @@ export default function BatchReview({ batch, discard }) {
             variant="outline"
             size="small"
             icon="refresh"
-            onPress={() => setSheet({ name: 'reread' })}
+            onPress={() => setSheet('reread')}
           />
           <Button title="Discard" variant="plain" tone="danger" size="small" onPress={discard} />
         </Row>
       </BatchSummary>
       {!!batch.problem && <Banner tone="danger" title="Nothing was published" message={batch.problem} />}
       <Chips label="Review" options={options} value={group} onChange={setGroup} />
-      {group === 'unmatched' && counts.suggested > 1 && (
-        <Button
-          title={`Accept ${counts.suggested} suggestions`}
-          variant="tinted"
-          loading={isAccepting}
-          onPress={acceptSuggestions}
-        />
-      )}
+      {!!firstEntry && group === 'unmatched' && <HeldBackActions counts={counts} review={review} />}
+      {!!firstEntry && <Button title="Review one by one" variant="tinted" onPress={() => open(firstEntry)} />}
     </>
   );
 
@@ -63,10 +90,10 @@ export default function BatchReview({ batch, discard }) {
       <ListRow
         leading={<Avatar name={item.fullName} />}
         title={item.fullName}
-        subtitle={`${item.employeeNumber ?? 'No employee number'} · ${item.email}`}
+        subtitle={`${item.employeeNumber ?? 'No employee number'} · ${item.email ?? 'No email'}`}
       />
     ) : (
-      <EntryRow entry={item} onPress={() => setSheet({ entry: item })} />
+      <EntryRow entry={item} onPress={() => open(item)} />
     );
 
   return (
@@ -77,7 +104,7 @@ export default function BatchReview({ batch, discard }) {
         <Button
           title={`Publish ${plural(counts.documents, 'document')}`}
           disabled={counts.documents === 0}
-          onPress={() => setSheet({ name: 'publish' })}
+          onPress={() => setSheet('publish')}
         />
       }
     >
@@ -87,13 +114,12 @@ export default function BatchReview({ batch, discard }) {
         renderItem={drawRow}
         empty={{
           icon: 'checkmark-done-outline',
-          title: `None ${GROUPS[group].label.toLowerCase()}`,
-          message: GROUPS[group].empty,
+          title: `None ${group}`,
+          message: WHEN_EMPTY[group],
         }}
       />
-      {!!sheet?.entry && <EntrySheet batchId={batch.id} entry={sheet.entry} onClose={close} />}
-      {sheet?.name === 'reread' && <RereadSheet batch={batch} onClose={close} />}
-      {sheet?.name === 'publish' && <PublishBatchSheet batch={batch} onClose={close} />}
+      {sheet === 'reread' && <RereadSheet batch={batch} onClose={close} />}
+      {sheet === 'publish' && <PublishBatchSheet batch={batch} onClose={close} />}
     </Screen>
   );
 }

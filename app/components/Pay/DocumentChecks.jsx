@@ -1,32 +1,28 @@
+import useCompanyTime from '../../hooks/useCompanyTime';
+import { formatInstant } from '../../utils/format';
 import { documentTitle } from '../../utils/pay';
 import { Banner, Card, CheckField, ChoiceField } from '../common';
 import ModeField from './ModeField';
 
 // What the server found in the chosen PDF and period, and the choices that follow from it.
-export default function DocumentChecks({ form, check: { namesEmployee, otherPeople, existing } }) {
+export default function DocumentChecks({ form, check: { proof, problem, isSomeoneElses, existing } }) {
+  const { utcOffsetMinutes } = useCompanyTime();
   const { mode } = form.values;
   return (
     <>
-      {otherPeople.length > 0 ? (
+      {proof ? (
+        <Banner tone="success" title="It is this person’s" message={`Proof: ${proof}.`} />
+      ) : (
         <Banner
-          tone="danger"
-          title="This may be someone else’s"
-          message={`The PDF names ${otherPeople.join(', ')}.`}
+          tone={isSomeoneElses ? 'danger' : 'warning'}
+          title={isSomeoneElses ? 'This may be someone else’s' : 'Nothing proves whose it is'}
+          message={problem}
         >
           <CheckField
             label="I have read it, and all of it is for the person I chose"
-            {...form.field('despiteOtherNumber')}
+            {...form.field('isRead')}
           />
         </Banner>
-      ) : (
-        <Banner
-          tone={namesEmployee ? 'success' : 'warning'}
-          message={
-            namesEmployee
-              ? 'The PDF names this person.'
-              : 'Their name was not found in the PDF’s text. Look at it before you publish.'
-          }
-        />
       )}
       {existing.length > 0 && (
         <Card gap="lg">
@@ -41,7 +37,7 @@ export default function DocumentChecks({ form, check: { namesEmployee, otherPeop
               options={existing.map((one) => ({
                 value: one.id,
                 label: documentTitle(one),
-                description: `Published ${one.publishedAt.slice(0, 10)}`,
+                description: `Published ${formatInstant(one.publishedAt, utcOffsetMinutes)}`,
               }))}
               {...form.field('replacesId')}
             />

@@ -1,4 +1,4 @@
-import { entrySource, personLabel } from '../../utils/pay';
+import { entrySource, personLabel, proofOf } from '../../utils/pay';
 import { ListRow, Text } from '../common';
 
 const LOOKS = {
@@ -15,7 +15,7 @@ export default function EntryRow({ entry, onPress }) {
     <ListRow
       {...(isUsable ? LOOKS[group] : UNUSABLE)}
       title={employee ? personLabel(employee) : entrySource(entry)}
-      subtitle={employee ? entrySource(entry) : problem}
+      subtitle={employee ? `${entrySource(entry)}\n${proofOf(entry)}` : problem}
       onPress={isUsable ? onPress : undefined}
     >
       {!!suggestedEmployee && (

@@ -7,7 +7,7 @@ import ModeField from './ModeField';
 
 export default function PublishBatchSheet({ batch, onClose }) {
   const [publish] = usePublishPayBatchMutation();
-  const { documents, unmatched, dropped, doubled, missing, alreadyFilled } = batch.counts;
+  const { documents, unmatched, dropped, doubled, missing, alreadyFilled, replaceable } = batch.counts;
   const form = useForm({
     initialValues: { mode: '', allowsDoubled: false },
     validate: ({ mode, allowsDoubled }) => ({
@@ -44,6 +44,7 @@ export default function PublishBatchSheet({ batch, onClose }) {
       {alreadyFilled > 0 && (
         <ModeField
           label={`${plural(alreadyFilled, 'person has', 'people have')} one for this period already`}
+          hint={`Replacing supersedes the ${plural(replaceable, 'document')} with this form name and title. Any others stay.`}
           {...form.field('mode')}
         />
       )}

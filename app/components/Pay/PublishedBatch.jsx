@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { usePayBatchDocumentsInfiniteQuery, useWithdrawPayBatchMutation } from '../../services/api/pay';
+import { usePayBatchDocumentsInfiniteQuery } from '../../services/api/pay';
 import { formatNumber, plural } from '../../utils/format';
 import { personLabel } from '../../utils/pay';
 import { Banner, Button, Chips, ProgressBar, QueryList, Row, Screen, Text } from '../common';
 import BatchSummary from './BatchSummary';
 import DeliveredRow from './DeliveredRow';
-import WithdrawDocumentSheet from './WithdrawDocumentSheet';
 import WithdrawSheet from './WithdrawSheet';
 
 export default function PublishedBatch({ batch }) {
@@ -15,7 +14,6 @@ export default function PublishedBatch({ batch }) {
   const [show, setShow] = useState(withdrawnAt ? 'opened' : 'all');
   const [isWithdrawing, setWithdrawing] = useState(false);
   const [single, setSingle] = useState(null);
-  const [withdraw] = useWithdrawPayBatchMutation();
   const query = usePayBatchDocumentsInfiniteQuery({ id, opened: show === 'opened' });
 
   const startWithdrawing = () => {
@@ -73,19 +71,13 @@ export default function PublishedBatch({ batch }) {
         }}
       />
       {!!single && (
-        <WithdrawDocumentSheet document={single} fullName={single.fullName} onClose={() => setSingle(null)} />
-      )}
-      {isWithdrawing && (
         <WithdrawSheet
-          title={`Withdraw ${plural(counts.documents, 'document')}`}
-          opened={
-            counts.opened > 0 &&
-            `${plural(counts.opened, 'has', 'have')} been opened. The batch lists by whom.`
-          }
-          withdraw={(body) => withdraw({ id, ...body })}
-          onClose={() => setWithdrawing(false)}
+          path={`/pay-documents/${single.id}`}
+          fullName={single.fullName}
+          onClose={() => setSingle(null)}
         />
       )}
+      {isWithdrawing && <WithdrawSheet path={`/pay-batches/${id}`} onClose={() => setWithdrawing(false)} />}
     </Screen>
   );
 }

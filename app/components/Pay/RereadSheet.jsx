@@ -1,13 +1,16 @@
 import { rereadSchema } from '../../../core/pay/schemas';
 import useForm from '../../hooks/useForm';
 import { useRereadPayBatchMutation } from '../../services/api/pay';
-import { FormSheet, Text } from '../common';
+import { CheckField, FormSheet, Text } from '../common';
 import ReadingFields from './ReadingFields';
 
-export default function RereadSheet({ batch: { id, split, numberLabel, unnamedPagesFollow }, onClose }) {
+export default function RereadSheet({
+  batch: { id, split, numberLabel, unnamedPagesFollow, hasLayout },
+  onClose,
+}) {
   const [reread] = useRereadPayBatchMutation();
   const form = useForm({
-    initialValues: { numberLabel: numberLabel ?? '', unnamedPagesFollow },
+    initialValues: { numberLabel: numberLabel ?? '', unnamedPagesFollow, forgetLayout: false },
     schema: rereadSchema,
     async onSubmit(body) {
       await reread({ id, ...body }).unwrap();
@@ -20,6 +23,9 @@ export default function RereadSheet({ batch: { id, split, numberLabel, unnamedPa
         The files are matched afresh with today’s staff list. What you assigned or dropped is undone.
       </Text>
       <ReadingFields form={form} isSplit={split} />
+      {hasLayout && (
+        <CheckField label="Forget the places that were pointed to" {...form.field('forgetLayout')} />
+      )}
     </FormSheet>
   );
 }

@@ -1,14 +1,24 @@
+import { taxYearStartOf } from '../../../core/pay/rules/periods';
 import { TAX_FORMS } from '../../utils/pay';
-import { Card, CheckField, Chips, TextField } from '../common';
+import { Card, CheckField, Chips, SelectField, TextField } from '../common';
 import PeriodPager from './PeriodPager';
 
 const FORM_OPTIONS = TAX_FORMS.map(({ name }) => ({ value: name, label: name }));
 
-// The kind, period and form of what a form publishes.
+const YEAR_STARTS = [
+  { value: '03-01', label: '1 March' },
+  { value: '04-01', label: '1 April' },
+  { value: '04-06', label: '6 April' },
+  { value: '07-01', label: '1 July' },
+  { value: '10-01', label: '1 October' },
+];
+
+// The kind, period, form and title of what a form publishes.
 export default function WhatFields({ form }) {
   const chooseForm = (formName) =>
     form.setValues({
       formName,
+      taxYearStart: '',
       spansTwoYears: TAX_FORMS.find(({ name }) => name === formName).spansTwoYears,
     });
 
@@ -29,8 +39,23 @@ export default function WhatFields({ form }) {
             onChange={chooseForm}
           />
           <CheckField label="The tax year spans two years" {...form.field('spansTwoYears')} />
+          {form.values.spansTwoYears && (
+            <SelectField
+              label="The tax year starts on"
+              required
+              options={YEAR_STARTS}
+              {...form.field('taxYearStart')}
+              value={taxYearStartOf(form.values) ?? ''}
+            />
+          )}
         </>
       )}
+      <TextField
+        label="Title"
+        placeholder="Such as Bonus"
+        hint="Only to tell it from another document of the same period."
+        {...form.field('title')}
+      />
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { batchSchema } from '../../../core/pay/schemas';
 import { useStartPayBatchMutation } from '../../services/api/pay';
 import { FILE_TYPES } from '../../services/files';
-import { whatToBody, whatToPublish } from '../../utils/pay';
+import { whatIsMissing, whatToBody, whatToPublish } from '../../utils/pay';
 import useCompanyTime from '../useCompanyTime';
 import useForm from '../useForm';
 import useUnsavedPrompt from '../useUnsavedPrompt';
@@ -30,6 +30,7 @@ export default function useBatchForm(params) {
     },
     schema: batchSchema,
     toBody,
+    validate: whatIsMissing,
     fieldOf: (path) => (path.startsWith('fileIds') ? 'files' : path),
     async onSubmit(body, { idempotencyKey }) {
       const { id } = await start({ ...body, idempotencyKey }).unwrap();

@@ -39,6 +39,18 @@ export default {
       load: () => import('../../screens/Pay/PayBatch'),
     }),
     admin({
+      name: 'PayEntry',
+      path: 'admin/documents/batches/:id/entries/:entryId',
+      title: 'Review',
+      load: () => import('../../screens/Pay/PayEntry'),
+    }),
+    admin({
+      name: 'PayLayout',
+      path: 'admin/documents/batches/:id/entries/:entryId/point',
+      title: 'Point at the number and name',
+      load: () => import('../../screens/Pay/PayLayout'),
+    }),
+    admin({
       name: 'DeliveryReport',
       path: 'admin/documents/delivery',
       title: 'Delivery report',

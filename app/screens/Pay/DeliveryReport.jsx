@@ -18,17 +18,17 @@ const GROUPS = {
 export default function DeliveryReport({ navigation, route }) {
   const { what, changeWhat, counts, show, setShow, employeeId, setEmployeeId, query, chosen, choose } =
     useDeliveryReport(route.params);
-  const { everyone = 0, opened = 0, unopened = 0 } = counts ?? {};
+  const { everyone = 0, delivered = 0, opened = 0, unopened = 0 } = counts ?? {};
 
   const header = (
     <>
       <Card>
         <PeriodPager what={what} onChange={changeWhat} />
-        <ProgressBar tone="success" value={opened} pending={unopened} max={everyone || 1} />
+        <ProgressBar tone="success" value={opened} pending={delivered - opened} max={everyone || 1} />
         <Row>
           <Text tone="secondary" style={{ flex: 1 }}>
             {!!counts &&
-              `${formatNumber(opened + unopened)} of ${formatNumber(everyone)} delivered, ${formatNumber(opened)} opened`}
+              `${formatNumber(delivered)} of ${formatNumber(everyone)} delivered, ${formatNumber(opened)} opened`}
           </Text>
           <ExportButton
             size="small"

@@ -8,12 +8,12 @@ const SOURCES = [
   {
     value: 'separate',
     label: 'One PDF a person',
-    description: 'Loose or in a ZIP, with the employee number or email in each file’s name',
+    description: 'Loose or in a ZIP. Each gives a name, and a number or email in its text or file name',
   },
   {
     value: 'combined',
     label: 'One combined PDF',
-    description: 'Split by the employee number or email on each page',
+    description: 'Split by the name and the number or email on each statement',
   },
 ];
 

@@ -23,7 +23,7 @@ export default function PayDocument({ route }) {
       {!!document?.superseded && (
         <Banner
           tone="warning"
-          message="A corrected document has replaced this one. Use the newer one."
+          message="This document is superseded. Use the corrected one, or ask your employer for it."
           style={{ margin: SPACING.sm }}
         />
       )}

@@ -37,7 +37,7 @@ export default function PayDocuments() {
             renderItem={(document) => (
               <DocumentRow
                 document={document}
-                title={document.formName ? documentTitle(document) : periodLabel(document)}
+                title={document.formName || document.title ? documentTitle(document) : periodLabel(document)}
               />
             )}
             empty={nothingYet('payslip', 'No pay slips yet')}

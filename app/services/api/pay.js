@@ -10,6 +10,8 @@ const inBatch =
   (list) =>
   ({ id, ...params }) => ({ url: `/pay-batches/${id}/${list}`, params });
 
+const entryPath = ({ id, entryId }) => `/pay-batches/${id}/entries/${entryId}`;
+
 const batchAction = (build, action, invalidatesTags = ['PayAdmin']) =>
   build.mutation({
     query: sending('POST', `/pay-batches/:id/${action}`, WITHOUT_ENTRIES),
@@ -29,10 +31,14 @@ export const {
   useSetPayConsentMutation,
   useCheckPayDocumentQuery,
   usePublishPayDocumentMutation,
-  useWithdrawPayDocumentMutation,
+  usePayWithdrawalQuery,
+  useWithdrawPayMutation,
   usePayBatchesInfiniteQuery,
   usePayBatchQuery,
   usePayEntriesInfiniteQuery,
+  usePayEntryQuery,
+  usePayEntryTextQuery,
+  useTakePayPageOutMutation,
   usePayMissingInfiniteQuery,
   usePayBatchDocumentsInfiniteQuery,
   useStartPayBatchMutation,
@@ -40,7 +46,6 @@ export const {
   useAcceptPaySuggestionsMutation,
   useRereadPayBatchMutation,
   usePublishPayBatchMutation,
-  useWithdrawPayBatchMutation,
   useDiscardPayBatchMutation,
   usePayDeliveriesInfiniteQuery,
   usePayDeliveryCountsQuery,
@@ -63,8 +68,18 @@ export const {
       providesTags: [],
     }),
     publishPayDocument: creation(build, '/pay-documents', AFTER_PUBLISHING),
-    withdrawPayDocument: build.mutation({
-      query: sending('POST', '/pay-documents/:id/withdraw'),
+    payWithdrawal: build.query({
+      query: (path) => `${path}/withdrawal`,
+      ...ADMIN_DATA,
+      keepUnusedDataFor: 0,
+    }),
+    withdrawPay: build.mutation({
+      query: ({ path, ...body }) => ({
+        url: `${path}/withdraw`,
+        method: 'POST',
+        params: path.startsWith('/pay-batches') ? WITHOUT_ENTRIES : undefined,
+        body,
+      }),
       invalidatesTags: AFTER_PUBLISHING,
     }),
 
@@ -74,21 +89,41 @@ export const {
       ...ADMIN_DATA,
     }),
     payEntries: pagedList(build, inBatch('entries'), ADMIN_DATA),
+    payEntry: build.query({
+      query: ({ show, ...which }) => ({ url: entryPath(which), params: { show } }),
+      ...ADMIN_DATA,
+      keepUnusedDataFor: 0,
+    }),
+    payEntryText: build.query({ query: (which) => `${entryPath(which)}/text`, ...NOT_KEPT }),
+    takePayPageOut: build.mutation({
+      query: ({ page, ...which }) => ({
+        url: `${entryPath(which)}/take-out`,
+        method: 'POST',
+        body: { page },
+      }),
+      invalidatesTags: ['PayAdmin'],
+    }),
     payMissing: pagedList(build, inBatch('missing'), ADMIN_DATA),
     payBatchDocuments: pagedList(build, inBatch('documents'), ADMIN_DATA),
     startPayBatch: creation(build, '/pay-batches', ['PayAdmin']),
     changePayEntry: build.mutation({
       query: ({ id, entryId, ...body }) => ({
-        url: `/pay-batches/${id}/entries/${entryId}`,
+        url: entryPath({ id, entryId }),
         method: 'PUT',
         body,
       }),
       invalidatesTags: ['PayAdmin'],
     }),
-    acceptPaySuggestions: batchAction(build, 'accept-suggestions'),
+    acceptPaySuggestions: build.mutation({
+      query: ({ id, unchecked }) => ({
+        url: `/pay-batches/${id}/accept-suggestions`,
+        method: 'POST',
+        params: { ...WITHOUT_ENTRIES, unchecked },
+      }),
+      invalidatesTags: ['PayAdmin'],
+    }),
     rereadPayBatch: batchAction(build, 'reread'),
     publishPayBatch: batchAction(build, 'publish', AFTER_PUBLISHING),
-    withdrawPayBatch: batchAction(build, 'withdraw', AFTER_PUBLISHING),
     discardPayBatch: build.mutation({ query: (id) => ({ url: `/pay-batches/${id}`, method: 'DELETE' }) }),
 
     payDeliveries: pagedList(build, '/pay-deliveries', ADMIN_DATA),
@@ -104,4 +139,4 @@ const fetchLink = async (path) => (await client.get(`${path}/link`)).data;
 
 export const fetchDocumentLink = (id) => fetchLink(`/pay-documents/${id}`);
 
-export const fetchEntryLink = (batchId, entryId) => fetchLink(`/pay-batches/${batchId}/entries/${entryId}`);
+export const fetchEntryLink = (id, entryId) => fetchLink(entryPath({ id, entryId }));

@@ -1,18 +1,11 @@
-// Finds employees in a text. Each search is a map look-up, so its cost does not depend on their number.
+// Finds employees in a text. Each search is a map lookup, so its cost does not depend on their number.
 
 const WORD = /[\p{L}\p{N}\p{M}]+/gu;
-
-// Forms print these between the parts of a name: "Surname Novak Forenames Eli".
-const NAME_CAPTIONS = new Set([
-  'surname',
-  'forename',
-  'forenames',
-  'first',
-  'last',
-  'name',
-  'or',
-  'initials',
-]);
+// Chinese and Japanese names have no spaces, so each character is a word.
+const NAME_WORD = /\p{sc=Han}|(?:(?!\p{sc=Han})[\p{L}\p{N}])+/gu;
+const TITLES = new Set(['mr', 'mrs', 'ms', 'miss', 'mx', 'dr']);
+// Unicode does not take these apart into a letter and an accent.
+const PLAIN_LETTERS = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
 
 export const fold = (text) =>
   text
@@ -22,88 +15,122 @@ export const fold = (text) =>
 
 export const hasLetter = (text) => /\p{L}/u.test(text);
 
-const wordsOf = (text) => [...text.matchAll(WORD)].map((word) => [word.index, word.index + word[0].length]);
+export const nameWords = (text) =>
+  fold(text)
+    .normalize('NFD')
+    .replace(/[\p{M}'’]/gu, '')
+    .replace(/[øłđıßæœ]/g, (letter) => PLAIN_LETTERS[letter])
+    .match(NAME_WORD) ?? [];
 
-// Far enough to pass a row of figures.
-const CONTEXT_LENGTH = 200;
-const CONTEXT_WORDS = 2;
+export const isInitial = (word) => word.length === 1 && /\p{Ll}/u.test(word);
 
-const plainWords = (text) => (text.match(WORD) ?? []).filter((word) => !/\d/.test(word));
+const inAnyOrder = (words) => [...words].sort().join(' ');
 
-/** The nearest words `before` and `after` a part of a text, leaving out the figures, which vary. */
-export const wordsAround = (text, { start, end }) => ({
-  before: plainWords(text.slice(Math.max(start - CONTEXT_LENGTH, 0), start)).slice(-CONTEXT_WORDS),
-  after: plainWords(text.slice(end, end + CONTEXT_LENGTH)).slice(0, CONTEXT_WORDS),
-});
+function addTo(map, key, id) {
+  if (!map.has(key)) map.set(key, []);
+  if (map.get(key).at(-1) !== id) map.get(key).push(id);
+}
 
-/** A table of phrases that are found only whole: no letter or digit may touch them. */
-function phraseTable(entries) {
+const spansOf = (text) => [...text.matchAll(WORD)].map((word) => [word.index, word.index + word[0].length]);
+
+/** Finds `[phrase, id]` entries only whole: no letter or digit may touch them. */
+function phraseFinder(entries) {
   const people = new Map();
-  const longestFrom = new Map();
-  for (const [phrase, person] of entries) {
-    const words = wordsOf(phrase);
-    if (words.length === 0) continue;
-    const key = phrase.slice(words[0][0], words.at(-1)[1]);
-    const opening = phrase.slice(...words[0]);
-    if (!people.has(key)) people.set(key, new Set());
-    people.get(key).add(person);
-    longestFrom.set(opening, Math.max(longestFrom.get(opening) ?? 0, words.length));
+  let mostWords = 0;
+  for (const [phrase, id] of entries) {
+    const spans = spansOf(phrase);
+    if (spans.length > 0) addTo(people, phrase.slice(spans[0][0], spans.at(-1)[1]), id);
+    mostWords = Math.max(mostWords, spans.length);
   }
 
-  // The longest phrase wins: "ann.lee@acme.com" is not also "lee@acme.com", nor "Mary Ann Lee" "Ann Lee".
+  // The longest phrase wins: "HR-7-B" is not also "HR-7".
   return (text) => {
-    const words = wordsOf(text);
+    const spans = spansOf(text);
     const found = [];
-    for (const [index, [start, firstEnd]] of words.entries()) {
-      const reach = longestFrom.get(text.slice(start, firstEnd)) ?? 0;
-      const end = words
-        .slice(index, index + reach)
-        .findLast((word) => people.has(text.slice(start, word[1])))?.[1];
+    for (const [index, [start]] of spans.entries()) {
+      const end = spans
+        .slice(index, index + mostWords)
+        .findLast((span) => people.has(text.slice(start, span[1])))?.[1];
       if (end > (found.at(-1)?.end ?? 0)) {
         const phrase = text.slice(start, end);
-        found.push({ phrase, start, end, ids: [...people.get(phrase)] });
+        found.push({ phrase, start, end, ids: people.get(phrase) });
       }
     }
     return found;
   };
 }
 
-const nameWords = (text) =>
-  (fold(text).normalize('NFD').replace(/\p{M}/gu, '').match(WORD) ?? []).filter(
-    (word) => !NAME_CAPTIONS.has(word),
-  );
+function nameIndex(employees) {
+  const [spellings, initialled, partsOf, known] = [new Map(), new Map(), new Map(), new Set()];
+  let mostWords = 0;
+  for (const { id, fullName } of employees) {
+    const parts = nameWords(fullName).filter((word) => !isInitial(word));
+    if (parts.length === 0) continue;
+    partsOf.set(id, parts);
+    parts.forEach((word) => known.add(word));
+    mostWords = Math.max(mostWords, parts.length);
+    addTo(spellings, inAnyOrder(parts), id);
+    if (parts.length > 2) addTo(spellings, inAnyOrder([parts[0], parts.at(-1)]), id);
+    for (let from = 1; from < parts.length; from += 1)
+      addTo(initialled, [parts[0][0], ...parts.slice(from)].join(' '), id);
+  }
 
-/** "Eli Jan Novak" is also printed "Novak, Eli Jan". */
-function spellingsOf({ id, fullName }) {
-  const words = nameWords(fullName);
-  const orders = words.every(hasLetter) ? [words, [...words.slice(-1), ...words.slice(0, -1)]] : [words];
-  return orders.map((order) => [order.join(' '), id]);
+  /** The names among words that hold no initials, as `{ids, start, length}`. The longest wins. */
+  function findNames(words) {
+    const found = [];
+    for (let start = 0; start < words.length; start += 1) {
+      let length = 0;
+      while (length < mostWords && known.has(words[start + length])) length += 1;
+      while (length > 0 && !spellings.has(inAnyOrder(words.slice(start, start + length)))) length -= 1;
+      if (length > 0) {
+        found.push({ ids: spellings.get(inAnyOrder(words.slice(start, start + length))), start, length });
+        start += length - 1;
+      }
+    }
+    return found;
+  }
+
+  /** Whom words that are nothing but initials and a surname, such as "Mr E J Novak", may mean. */
+  function findInitialled(words) {
+    const initial = words.find(isInitial);
+    const surname = words.filter((word) => !isInitial(word) && !TITLES.has(word));
+    return (initial && initialled.get([initial, ...surname].join(' '))) || [];
+  }
+
+  const namesIn = (words) => findNames(words.filter((word) => !isInitial(word)));
+
+  return {
+    findNames,
+    findInitialled,
+    namesIn,
+    isNameWord: (word) => known.has(word),
+    /** Whether the words at a name's label are this person's name, perhaps with a middle name or a job title. */
+    isNameOf(id, words) {
+      const found = namesIn(words).filter(({ length }) => length > 1);
+      if (found.length > 0) return found.every(({ ids }) => ids.includes(id));
+      const parts = partsOf.get(id) ?? [];
+      return (words.includes(parts[0]) && words.includes(parts.at(-1))) || findInitialled(words).includes(id);
+    },
+  };
 }
 
 const withoutPadding = (number) => number.replace(/(?<!\d)0+(?=\d)/g, '');
 
-/** `employees` are `{id, fullName, email, employeeNumber}`. Finders take folded text and answer its matches. */
+/** `employees` are `{id, fullName, email, employeeNumber}`. Numbers and emails are sought in folded text. */
 export function createDirectory(employees) {
-  const numbers = employees
-    .filter(({ employeeNumber }) => employeeNumber)
-    .map(({ id, employeeNumber }) => [fold(employeeNumber), id]);
-  const emails = employees.map(({ id, email }) => [fold(email), id]);
-  const findSpellings = phraseTable(employees.flatMap(spellingsOf));
+  const listed = (key) => employees.filter((one) => one[key]).map((one) => [fold(one[key]), one.id]);
+  const [numbers, emails] = [listed('employeeNumber'), listed('email')];
   const names = new Map(employees.map(({ id, fullName }) => [id, fullName]));
   const owners = new Map(emails);
   const numberOf = new Map(numbers.map(([number, id]) => [id, number]));
   return {
-    findNumbers: phraseTable(numbers),
-    findNumbersAndEmails: phraseTable([...numbers, ...emails]),
-    findNames(text) {
-      const words = nameWords(text).join(' ');
-      return findSpellings(words).map((match) => ({ ...match, ...wordsAround(words, match) }));
-    },
+    ...nameIndex(employees),
+    findNumbers: phraseFinder(numbers),
+    findNumbersAndEmails: phraseFinder([...numbers, ...emails]),
     ownerOfEmail: (email) => owners.get(email),
     hasNumber: (id) => numberOf.has(id),
     /** Spreadsheets drop leading zeros, so "0042" in a PDF may be the "42" of the staff list. */
-    differsOnlyInZeros: (id, number) =>
-      numberOf.has(id) && withoutPadding(numberOf.get(id)) === withoutPadding(number),
+    differsOnlyInZeros: (id, number) => withoutPadding(numberOf.get(id)) === withoutPadding(number),
     nameOf: (id) => names.get(id),
   };
 }

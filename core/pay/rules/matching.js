@@ -1,121 +1,170 @@
-// Decides whose each file or page is. Any doubt holds it back: a wrong guess gives one person another's pay.
-import { distinct } from '../../common/lists.js';
-import { confirms, hintsBeside, holdsName, markIssuers, NO_MENTIONS, only, weighTexts } from './evidence.js';
-import { findInFileName } from './mentions.js';
+// Matches a batch: sets aside what the form prints for everyone, judges each page or file, and joins pages.
+import { distinct, groupBy } from '../../common/lists.js';
 import { heldBack } from './problems.js';
+import { judge, numbersOf } from './proof.js';
 
-const othersIn = (text, ownerId) =>
-  distinct([...text.identified, ...text.hints(ownerId)]).filter((id) => id !== ownerId);
+// What stands the same on this many people's statements is a manager's or a signatory's.
+const RECURS_FROM = 3;
+const ALWAYS_OWN = ['number', 'reference', 'namePart'];
 
-function namesOf(directory, ids) {
-  const names = ids.slice(0, 2).map(directory.nameOf);
-  return ids.length > 2 ? `${names.join(', ')} and ${ids.length - 2} more` : names.join(' and ');
+const marksOf = ({ fields, mentions, inName }) => [...fields, ...mentions, ...inName];
+
+/** A mark's key with its turn, so that a signatory who is on a page twice is overlooked only once. */
+function keysOf(marks) {
+  const turns = new Map();
+  return new Map(
+    marksOf(marks).map((mark) => {
+      turns.set(mark.key, (turns.get(mark.key) ?? 0) + 1);
+      return [mark, `${mark.key} ${turns.get(mark.key)}`];
+    }),
+  );
 }
 
-/** Beside a person's name, a single number that nobody has may simply be payroll's own number for them. */
-const mayBeTheirNumber = (text, id) =>
-  text.unknown.length === 1 && text.numbers.length === 0 && holdsName(text, id);
-
-function heldForNumber({ unknown }, suggestedEmployeeId, directory) {
-  const verdict =
-    unknown.length === 1 && directory.differsOnlyInZeros(suggestedEmployeeId, unknown[0])
-      ? heldBack('suggested', 'It gives their number, but for the leading zeros.')
-      : heldBack('unknown_number', unknown[0]);
-  return { ...verdict, suggestedEmployeeId };
+/** Tells one person's statement from the next, for counting. A page with no number or tax id is the last one's. */
+function statementKeys(texts) {
+  const valuesOf = (fields) => fields.map(({ value }) => value).join('');
+  const own = texts.map(
+    (text) =>
+      valuesOf(numbersOf(text)) ||
+      valuesOf(text.fields.filter(({ kind }) => kind === 'reference' || kind === 'taxId')),
+  );
+  if (new Set(own.filter(Boolean)).size < 2) return texts.map((text, index) => own[index] || index + 1);
+  let last;
+  return own.map((key) => {
+    last = key || last;
+    return last;
+  });
 }
 
-function judgePage(text, directory) {
-  if (!text.hasText) return heldBack('no_text');
-  const [ownerId] = text.identified;
-  if (ownerId) {
-    const others = othersIn(text, ownerId);
-    if (others.length > 0) return heldBack('several_people', namesOf(directory, [ownerId, ...others]));
-    const isTheirs =
-      text.unknown.length === 0 || (mayBeTheirNumber(text, ownerId) && !directory.hasNumber(ownerId));
-    return isTheirs ? { employeeId: ownerId } : heldBack('unknown_number', text.unknown[0]);
+/**
+ * What most statements have alike, such as the signatory's name or the employer's email, is part of the form: it
+ * neither proves nor casts doubt. A number never is, since a blank one marks a stranger's statement.
+ */
+function withoutForm(texts) {
+  const keys = texts.map(keysOf);
+  const statements = new Set();
+  const seenOn = new Map();
+  for (const [index, statement] of statementKeys(texts).entries()) {
+    for (const key of statement ? keys[index].values() : []) {
+      statements.add(statement);
+      seenOn.set(key, (seenOn.get(key) ?? new Set()).add(statement));
+    }
   }
-  const hints = text.hints();
-  if (text.unknown.length > 0) return heldForNumber(text, only(hints), directory);
-  if (hints.length > 1) return heldBack('several_people', namesOf(directory, hints));
-  if (hints.length === 0) return heldBack('unnamed_page');
-  return {
-    ...heldBack('suggested', 'The text mentions them, but with no labelled number or email.'),
-    suggestedEmployeeId: hints[0],
-  };
+  const emails = groupBy(
+    texts.flatMap(({ mentions }) => distinct(mentions.flatMap(({ value }) => value ?? []))),
+    (email) => email,
+  );
+
+  return texts.map((text, index) => {
+    const timesSeen = (mark) => seenOn.get(keys[index].get(mark))?.size ?? 0;
+    const isOwn = (mark) =>
+      ALWAYS_OWN.includes(mark.kind) ||
+      timesSeen(mark) < RECURS_FROM ||
+      timesSeen(mark) <= statements.size / 2;
+    return {
+      ...text,
+      fields: text.fields.filter(isOwn),
+      inName: text.inName.filter(isOwn),
+      mentions: text.mentions.filter(isOwn).map((mention) => ({
+        ...mention,
+        recurs: timesSeen(mention) >= RECURS_FROM,
+        isUnique: emails.get(mention.value)?.length === 1,
+      })),
+    };
+  });
 }
 
-/** `texts` holds what each page of one PDF mentions. Answers entries with `firstPage` and `lastPage`. */
-export function matchPages(directory, texts, { unnamedPagesFollow = false } = {}) {
+const personOf = (verdict) => verdict.employeeId ?? verdict.suggestedEmployeeId;
+
+/** Two tax ids under one name are two people, though only one of them is on the staff list. */
+function judgeAll(directory, texts, unnamedCode) {
+  const verdicts = texts.map((text) => judge(directory, { ...text, unnamedCode }));
+  const taxIds = groupBy(
+    texts.flatMap(({ fields }, index) =>
+      fields
+        .filter(({ kind, value }) => kind === 'taxId' && value)
+        .map(({ label, value }) => ({ id: personOf(verdicts[index]), label, value })),
+    ),
+    ({ id }) => id,
+  );
+  const hasTwoTaxIds = (id) => {
+    const [first, ...rest] = taxIds.get(id) ?? [];
+    return rest.some(({ label, value }) => label === first.label && value !== first.value);
+  };
+  return verdicts.map((verdict) =>
+    verdict.problemCode === 'suggested' && hasTwoTaxIds(personOf(verdict))
+      ? { ...verdict, ...heldBack('namesakes', directory.nameOf(personOf(verdict))) }
+      : verdict,
+  );
+}
+
+/** `files` are the marks of each file. Returns one verdict for each, in order. */
+export const matchFiles = (directory, files) => judgeAll(directory, withoutForm(files), 'unnamed_file');
+
+/**
+ * One file for a chosen person: its `proof`, or else the `problem`. It `isSomeoneElses` where the text speaks against
+ * them, rather than saying too little.
+ */
+export function matchSingle(directory, file, chosenId) {
+  const verdict = judge(directory, { ...withoutForm([file])[0], unnamedCode: 'unnamed_file', chosenId });
+  const otherIds = verdict.peopleIds.filter((id) => id !== chosenId);
+  if (verdict.employeeId === chosenId)
+    return { proof: verdict.proof, problem: null, isSomeoneElses: false, otherIds };
+  const problem =
+    otherIds.length > 0 && verdict.peopleIds.length === 1
+      ? `It points to ${directory.nameOf(otherIds[0])}.`
+      : verdict.problem;
+  const isSomeoneElses =
+    otherIds.length > 0 || ['several_statements', 'name_and_text_differ'].includes(verdict.problemCode);
+  return { proof: null, problem, isSomeoneElses, otherIds };
+}
+
+/** Groups pages into statements: one that says whose it is, then that person's next pages and any with no label. */
+function findStatements(texts, verdicts) {
+  const statements = [];
+  for (const [index, verdict] of verdicts.entries()) {
+    const { hasText, fields, mentions } = texts[index];
+    const head = statements.at(-1)?.[0];
+    const isPlain =
+      hasText &&
+      fields.length === 0 &&
+      mentions.every(({ isAside, ids }) => isAside || ids.includes(head && personOf(head)));
+    const page = { ...verdict, number: index + 1, isPlain, opens: hasText && !isPlain };
+    const isTheirs = verdict.employeeId && verdict.employeeId === head?.employeeId;
+    if (isTheirs || (isPlain && head?.opens)) statements.at(-1).push(page);
+    else statements.push([page]);
+  }
+  return statements;
+}
+
+/** The greatest length that more than half of the statements reach. */
+function usualLength(statements) {
+  const lengths = statements.filter(([{ opens }]) => opens).map(({ length }) => length);
+  return lengths.sort((a, b) => a - b)[Math.floor((lengths.length - 1) / 2)];
+}
+
+/** `pages` are the marks of each page of one PDF. Returns entries with `firstPage` and `lastPage`. */
+export function matchPages(directory, pages, { unnamedPagesFollow = false } = {}) {
+  const texts = withoutForm(pages);
+  const statements = findStatements(texts, judgeAll(directory, texts, 'unnamed_page'));
+  const longest = unnamedPagesFollow ? usualLength(statements) : 1;
   const entries = [];
-  const asItems = (pages) => pages.map((text) => ({ text }));
-  for (const [index, text] of weighTexts(asItems(markIssuers(asItems(texts)))).entries()) {
-    const verdict = judgePage(text, directory);
-    const before = entries.at(-1)?.employeeId;
-    // Even a signatory's name stops a page from following: the page may be the signatory's own statement.
-    const follows =
-      unnamedPagesFollow &&
-      text.hasText &&
-      [...text.identified, ...text.unknown, ...text.outOfPlace, ...hintsBeside(text, before)].length === 0;
-    if (before && (follows || verdict.employeeId === before)) entries.at(-1).lastPage = index + 1;
-    else entries.push({ ...verdict, firstPage: index + 1, lastPage: index + 1 });
+  for (const statement of statements) {
+    for (const [offset, { number, isPlain, opens, ...verdict }] of statement.entries()) {
+      const before = entries.at(-1);
+      const follows = verdict.employeeId
+        ? verdict.employeeId === before?.employeeId
+        : offset > 0 && offset < longest;
+      const goesOn =
+        verdict.problemCode === 'no_name' &&
+        verdict.suggestedEmployeeId === (before?.employeeId ?? before?.continuesFor);
+      const continuation = goesOn && {
+        ...heldBack('suggested', 'It repeats the number of the page before, without the name.'),
+        continuesFor: verdict.suggestedEmployeeId,
+      };
+      if (follows) before.lastPage = number;
+      else entries.push({ ...verdict, ...continuation, firstPage: number, lastPage: number });
+    }
   }
   return entries;
-}
-
-function judgeUnnamedFile({ text, inName, inFolder, isLocked }, directory) {
-  const inText =
-    text.identified.length > 0 ? othersIn(text, text.identified[0]).concat(text.identified[0]) : text.hints();
-  if (inText.length > 1) return heldBack('several_people', namesOf(directory, inText));
-  const clues = [
-    [inText, 'The text mentions them, but the file’s name does not.'],
-    [inFolder.sure, 'The folder’s name is theirs, but the file’s name is not.'],
-    [inName.leading, 'The file’s name starts with their number, but their name was not found in the text.'],
-  ].filter(([ids]) => ids.length > 0);
-  const suggestedEmployeeId = only(distinct(clues.flatMap(([ids]) => ids)));
-  if (text.unknown.length > 0) return heldForNumber(text, suggestedEmployeeId, directory);
-  if (suggestedEmployeeId) return { ...heldBack('suggested', clues[0][1]), suggestedEmployeeId };
-
-  const guess = only(inText) ?? only(inName.unsure);
-  if (isLocked) return { ...heldBack('locked'), suggestedEmployeeId: guess };
-  return { ...heldBack(text.hasText ? 'unnamed_file' : 'no_text'), suggestedEmployeeId: guess };
-}
-
-function judgeFile(file, directory) {
-  const { text, claimed, inFolder } = file;
-  if (claimed.length === 0) return judgeUnnamedFile(file, directory);
-  if (claimed.length > 1) return heldBack('several_people', namesOf(directory, claimed));
-
-  const [ownerId] = claimed;
-  const isConfirmed = confirms(text, ownerId);
-  // Where nothing in the text is the owner's, a signatory's name may be that of the real owner.
-  const others = distinct([
-    ...othersIn(text, ownerId),
-    ...(isConfirmed ? [] : hintsBeside(text, ownerId)),
-    ...inFolder.sure.filter((id) => id !== ownerId),
-  ]);
-  if (others.length > 0) {
-    return isConfirmed
-      ? heldBack('several_people', namesOf(directory, [ownerId, ...others]))
-      : heldBack('name_and_text_differ', namesOf(directory, claimed), namesOf(directory, others));
-  }
-  if (text.unknown.length > 0 && !mayBeTheirNumber(text, ownerId))
-    return heldForNumber(text, ownerId, directory);
-  return { employeeId: ownerId };
-}
-
-/** `files` are `{name, folder, text, isLocked}`. Answers one verdict for each, in order. */
-export function matchFiles(directory, files) {
-  const inNames = files.map(({ name }) => findInFileName(directory, name));
-  const texts = markIssuers(
-    files.map(({ text = NO_MENTIONS }, index) => ({
-      text,
-      vouchedFor: [...inNames[index].sure, ...inNames[index].leading],
-    })),
-  );
-  const items = files.map(({ folder, isLocked }, index) => {
-    const [text, inName] = [texts[index], inNames[index]];
-    const claimed = distinct([...inName.sure, ...inName.unsure.filter((id) => holdsName(text, id))]);
-    return { text, isLocked, inName, claimed, inFolder: findInFileName(directory, folder ?? '') };
-  });
-  return weighTexts(items).map((text, index) => judgeFile({ ...items[index], text }, directory));
 }

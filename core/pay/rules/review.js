@@ -26,8 +26,7 @@ export function reviewEntries(entries) {
   });
 }
 
-/** A replacement takes the place of the documents of its own form or, where there are none, of them all. */
-export function replacedBy({ formName }, current) {
-  const sameForm = current.filter((other) => other.formName?.toLowerCase() === formName?.toLowerCase());
-  return sameForm.length > 0 ? sameForm : current;
-}
+const formOf = ({ formName, title }) => JSON.stringify([formName || '', title || '']).toLowerCase();
+
+/** A replacement takes the place only of documents with its own form name and title. */
+export const replacedBy = (what, current = []) => current.filter((other) => formOf(other) === formOf(what));
