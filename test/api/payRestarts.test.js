@@ -29,7 +29,10 @@ for (const database of DATABASES) {
         servers.push(first);
         const admin = await createCompanyWithCli(storage, first.url);
         await admin.patch(`/employees/${admin.id}`, { employeeNumber: 'A1' });
-        const pages = Array.from({ length: PAGES }, (_, index) => `Employee No A1\nPage ${index + 1}`);
+        const pages = Array.from(
+          { length: PAGES },
+          (_, index) => `Ada Lim\nEmployee No A1\nPage ${index + 1}`,
+        );
         const fileIds = await uploadAll(admin, { 'all.pdf': await samplePdf(...pages) });
         const { id } = await admin.post('/pay-batches', { ...P60, fileIds, split: true });
         await eventually(async () =>
