@@ -123,6 +123,8 @@ describe('a submission whose answer is lost', () => {
     await type('Amount', '15');
     await press('Submit');
     expect(await screen.findByText(/already submitted, without your latest changes/)).toBeOnTheScreen();
+    await press('Stay here');
+    expect(await screen.findByDisplayValue('15')).toBeOnTheScreen();
     expect(await claimsOf(app)).toMatchObject([{ total: '12.50' }]);
   });
 });

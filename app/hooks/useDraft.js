@@ -3,9 +3,12 @@ import useEmployeeStore, { useStoredEntries } from './useEmployeeStore';
 
 const DRAFTS = 'drafts';
 
+const toEntry = (values) => ({ values, savedAt: new Date().toISOString() });
+
 /**
  * A form's draft on this device. `draft` is what was stored when the form opened (null for none), so build the
  * form once `isLoading` is false. `save(values)` and `discard()` resolve once written, and reject on failure.
+ * `update(change)` stores `change(stored)` unless that is undefined, and `watch(listener)` hears of every write.
  */
 export default function useDraft(name) {
   const store = useEmployeeStore(DRAFTS);
@@ -21,16 +24,24 @@ export default function useDraft(name) {
 
   // A draft that could not be read was never shown, so the form on screen must not replace it.
   const readable = Boolean(opened && !opened.error);
-  const put = useCallback(
-    (entry) =>
+  const update = useCallback(
+    (change) =>
       store.update(name, (stored) => {
         if (stored && !readable) throw new Error('An earlier draft could not be opened. Reopen this form.');
-        return entry;
+        const values = change(stored?.values ?? null);
+        return values && toEntry(values);
       }),
     [store, name, readable],
   );
-  const save = useCallback((values) => put({ values, savedAt: new Date().toISOString() }), [put]);
-  const discard = useCallback(() => put(null), [put]);
+  const save = useCallback((values) => update(() => values), [update]);
+  const discard = useCallback(() => update(() => null), [update]);
+  const watch = useCallback(
+    (listener) => {
+      const tell = (entry) => listener(entry?.values ?? null);
+      return store.subscribe((written) => written === name && store.read(name).then(tell, () => {}));
+    },
+    [store, name],
+  );
 
   return {
     draft: opened?.draft ?? null,
@@ -39,12 +50,13 @@ export default function useDraft(name) {
     error: opened?.error ?? null,
     save,
     discard,
+    update,
+    watch,
   };
 }
 
 /** The drafts whose names start with `prefix`, newest first, as `{name, values, savedAt}`; kept current. */
 export function useDrafts(prefix) {
-  const store = useEmployeeStore(DRAFTS);
   const { entries, isLoading, error } = useStoredEntries(DRAFTS, prefix);
   const drafts = useMemo(
     () =>
@@ -53,5 +65,15 @@ export function useDrafts(prefix) {
         .sort((a, b) => b.savedAt.localeCompare(a.savedAt)),
     [entries],
   );
-  return { drafts, isLoading, error, discard: store.remove };
+  return { drafts, isLoading, error };
+}
+
+/** Reads and writes drafts by name, outside their forms. */
+export function useDraftShelf() {
+  const store = useEmployeeStore(DRAFTS);
+  return {
+    list: async (prefix) => (await store.list(prefix)).map(({ value }) => value),
+    save: (name, values) => store.write(name, toEntry(values)),
+    discard: store.remove,
+  };
 }

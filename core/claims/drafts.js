@@ -5,6 +5,7 @@ import { fixCurrency } from '../company/settings.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { insertRow, insertRows, updateRow } from '../database/rows.js';
 import { holdFiles, releaseFiles, requireOwnFile } from '../files/uses.js';
+import { nextSavedAt, requireLatestCopy } from './draftCopies.js';
 import { selectItems } from './items.js';
 import { describeClaim, templatesOf } from './reading.js';
 import { inStatus, requireDraft, requireOwnClaim, toClaim, toItem } from './records.js';
@@ -98,6 +99,7 @@ function newDraft(ctx, draftKey) {
 
 /** Stores the body as a new draft, or over `draft`. */
 export async function saveDraft(ctx, body, { draft, draftKey } = {}) {
+  requireLatestCopy(draft, body.savedAt);
   const templates = await chooseTemplates(ctx, body, draft);
   const problems = findClaimProblems(body, templates.own, { currency: ctx.company.currency, isDraft: true });
   if (problems) throw invalid(problems);
@@ -113,7 +115,7 @@ export async function saveDraft(ctx, body, { draft, draftKey } = {}) {
     total: Number(sumMinor(items.map(({ amount }) => amount))),
     itemCount: items.length,
     description: described ? [...described.description].slice(0, LISTED_DESCRIPTION_LENGTH).join('') : null,
-    savedAt: ctx.instant,
+    savedAt: nextSavedAt(ctx, draft),
   };
   if (draft) await clearItems(ctx, draft);
   await (draft
@@ -135,6 +137,12 @@ export async function saveDraftByKey(ctx, draftKey, body) {
     throw invalid({ key: `Use at most ${LIMITS.nameLength} characters.` });
   const stored = await findByKey(ctx, { employeeId: ctx.caller.id, draftKey });
   return saveDraft(ctx, body, { draft: stored && requireDraft(stored), draftKey });
+}
+
+/** Answers `{claim}`, which is null where the caller has none with this key. */
+export async function readByKey(ctx, draftKey) {
+  const stored = await findByKey(ctx, { employeeId: ctx.caller.id, draftKey });
+  return { claim: stored ? await describeClaim(ctx, stored) : null };
 }
 
 export async function deleteDraft(ctx, id) {

@@ -2,6 +2,7 @@ import { openApproval, trailOf, withdrawApproval } from '../approvals/index.js';
 import { conflict, invalid } from '../common/errors.js';
 import { prepared } from '../database/prepared.js';
 import { updateRow } from '../database/rows.js';
+import { requireLatestCopy } from './draftCopies.js';
 import { requireInUse } from './drafts.js';
 import { describeClaim, templatesOf } from './reading.js';
 import { inStatus, requireClaim, requireDraft, requireOwnClaim } from './records.js';
@@ -12,8 +13,9 @@ const setItemsLive = prepared((db, p) =>
   db.updateTable('claimItems').set({ live: p.live }).where('claimId', '=', p.id),
 );
 
-export async function submitClaim(ctx, draft) {
+export async function submitClaim(ctx, draft, { savedAt } = {}) {
   const { id } = requireDraft(draft);
+  requireLatestCopy(draft, savedAt);
   const templates = await templatesOf(ctx, draft);
   requireInUse(templates.current);
   const claim = await describeClaim(ctx, draft, templates);

@@ -1,6 +1,6 @@
 import { pageQuery } from '../common/fields.js';
 import { lockCaller } from '../runtime/locks.js';
-import { copyToDraft, deleteDraft, saveDraft, saveDraftByKey } from './drafts.js';
+import { copyToDraft, deleteDraft, readByKey, saveDraft, saveDraftByKey } from './drafts.js';
 import { financeOperations } from './financeOperations.js';
 import { claimApproval, submitClaim, withdrawClaim } from './lifecycle.js';
 import { describeClaim, listOwnClaims } from './reading.js';
@@ -8,6 +8,7 @@ import { requireDraft, requireOwnClaim, requireVisibleClaim } from './records.js
 import {
   claimListQuery,
   claimSchema,
+  submissionSchema,
   templateChangeSchema,
   templateListQuery,
   templateSchema,
@@ -94,6 +95,13 @@ export const operations = [
     run: (ctx, { body }) => saveDraft(ctx, body),
   },
   {
+    method: 'GET',
+    path: '/claims/drafts/:key',
+    summary: "The caller's claim with this draft key, if there is one",
+    access: 'employee',
+    run: (ctx, { params }) => readByKey(ctx, params.key),
+  },
+  {
     ...ownWrite,
     method: 'PUT',
     path: '/claims/drafts/:key',
@@ -133,7 +141,8 @@ export const operations = [
     path: '/claims/:id/submit',
     summary: 'Submit a draft claim',
     action: 'claim_submitted',
-    run: async (ctx, { params }) => submitClaim(ctx, await requireOwnClaim(ctx, params.id)),
+    body: submissionSchema,
+    run: async (ctx, { params, body }) => submitClaim(ctx, await requireOwnClaim(ctx, params.id), body),
   },
   {
     ...ownWrite,

@@ -6,6 +6,7 @@ import {
   date,
   flag,
   id,
+  instant,
   integer,
   lastDate,
   listOf,
@@ -75,9 +76,12 @@ export const claimSchema = record({
   templateId: id().required(),
   templateVersion: version(),
   versionPass: text(),
+  savedAt: instant().nullable(),
   values: object(),
   items: listOf(itemSchema, LIMITS.claimItems),
 });
+
+export const submissionSchema = record({ savedAt: instant() });
 
 export const claimListQuery = pageQuery({ status: choice(CLAIM_STATUSES), grouped: flag() });
 

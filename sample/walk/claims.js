@@ -35,6 +35,7 @@ export async function createRecords({ admin, manager, employee }) {
     'PUT /claims/templates/:id': { ...managed(edited), body: templateBody({ ...settings, active: true }) },
     'GET /claims/templates/:id/versions': managed(template),
     'POST /claims': { as: employee, body },
+    'GET /claims/drafts/:key': { as: employee, params: { key: 'from-my-phone' } },
     'PUT /claims/drafts/:key': { as: employee, params: { key: 'from-my-phone' }, body },
     'GET /claims/:id': own(approved),
     'PUT /claims/:id': { ...own(await draftClaim(employee, ...claim)), body },

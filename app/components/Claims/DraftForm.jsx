@@ -6,12 +6,9 @@ import ClaimEditor from './ClaimEditor';
 import ClaimTotal from './ClaimTotal';
 import Sentences from './Sentences';
 
-export default function DraftForm({ draftKey, start, stored }) {
-  const { editor, versions, kept, error, isSaving, submit, saveDraft, deleteDraft } = useClaimForm({
-    draftKey,
-    start,
-    stored,
-  });
+export default function DraftForm(draft) {
+  const { draftKey, start } = draft;
+  const { editor, versions, kept, error, isSaving, submit, saveDraft, deleteDraft } = useClaimForm(draft);
   const { form, template } = editor;
   const isRetired = !versions.current.active;
   useHeader({

@@ -1,29 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { findClaimProblems } from '../../../core/claims/rules/checks';
-import { useDeleteClaimDraftMutation } from '../../services/api/claims';
 import { fieldAt, namePlaces, toClaimBody } from '../../utils/claimsForm';
-import { confirm } from '../../utils/confirm';
 import { showToast } from '../../utils/toast';
+import useAction from '../useAction';
 import useOnline from '../useOnline';
 import useClaimEditor from './useClaimEditor';
-import useClaimSending, { agreesDespiteDuplicates } from './useClaimSending';
+import useClaimSending, { agreesDespiteDuplicates, OVERTAKEN } from './useClaimSending';
+import useDraftCopies from './useDraftCopies';
 import useDraftTemplate from './useDraftTemplate';
-import useKeptDraft from './useKeptDraft';
 
 const OFFLINE = 'Submitting needs a connection. Your draft is saved on this device.';
-const CHANGED_SINCE =
-  'This claim was already submitted, without your latest changes. To change it, withdraw it from your claims and copy it.';
 
 /** What can be done with a draft: keep it, submit it or delete it. */
-export default function useClaimForm({ draftKey, start, stored }) {
+export default function useClaimForm(draft) {
+  const { start } = draft;
   const navigation = useNavigation();
   const isOnline = useOnline();
   const versions = useDraftTemplate(start.template);
   const { template } = versions;
-  const sending = useClaimSending(draftKey);
-  const [deleteOnServer] = useDeleteClaimDraftMutation();
-  const [isSaving, setSaving] = useState(false);
   const [hasTried, setTried] = useState(false);
 
   const latestSend = useRef();
@@ -34,25 +29,8 @@ export default function useClaimForm({ draftKey, start, stored }) {
     onSubmit: (values) => latestSend.current(values),
   });
   const { form } = editor;
-  const kept = useKeptDraft(stored, start, { template, values: form.values, openKey: editor.openKey });
-
-  async function store(values) {
-    const claim = await sending.store({ values, template });
-    await kept.noteSent(claim, { values, template });
-    return claim;
-  }
-
-  async function storeAndSubmit(values) {
-    try {
-      const claim = await store(values);
-      return (await agreesDespiteDuplicates(claim)) && (await sending.submit(claim.id)).id;
-    } catch (error) {
-      // An earlier try got through, though its answer never came.
-      if (error.code !== 'already_submitted') throw error;
-      if (!kept.isOnServer()) throw new Error(CHANGED_SINCE);
-      return error.claimId;
-    }
-  }
+  const kept = useDraftCopies(draft, { template, values: form.values, openKey: editor.openKey });
+  const sending = useClaimSending(draft.draftKey, kept);
 
   useLayoutEffect(() => {
     latestSend.current = async (values) => {
@@ -60,11 +38,12 @@ export default function useClaimForm({ draftKey, start, stored }) {
         await kept.saveNow();
         throw new Error(OFFLINE);
       }
-      const id = await storeAndSubmit(values);
-      if (!id) return;
+      const claim = await sending.store({ values, template });
+      if (!(await agreesDespiteDuplicates(claim))) return;
+      const { id } = await sending.submit(claim);
       await kept.end();
       showToast({ title: 'Claim submitted' });
-      if (navigation.isFocused()) navigation.replace('ClaimDetail', { id });
+      navigation.replace('ClaimDetail', { id });
     };
   });
 
@@ -84,49 +63,56 @@ export default function useClaimForm({ draftKey, start, stored }) {
       return;
     }
     if (isOnline) {
-      await store(form.values).then(
+      await sending.store({ values: form.values, template }).then(
         () => showToast({ title: 'Draft saved' }),
-        (error) => deviceOnly(`It is not on the server yet. ${error.message}`),
+        (error) => {
+          if (error === OVERTAKEN) throw error;
+          deviceOnly(`It may not be on the server yet. ${error.message}`);
+        },
       );
     } else deviceOnly('Save it again when you are online to store it on the server too.');
     leave();
   }
 
   async function deleteDraft() {
-    const question = {
-      title: 'Delete this draft?',
-      message: 'Its items and receipts will be deleted.',
-      confirmLabel: 'Delete',
-      tone: 'danger',
-    };
-    if (!(await confirm(question))) return;
-    const { error } = kept.claimId() ? await deleteOnServer(kept.claimId()) : {};
-    // Gone or submitted: either way the server has no draft left.
-    if (error && ![404, 409].includes(error.status)) throw error;
+    await sending.remove();
     await kept.end();
     showToast({ title: 'Draft deleted' });
     leave();
   }
 
-  const reporting = (title) => (error) => showToast({ tone: 'danger', title, message: error.message });
+  const unlessOvertaken = (error) => {
+    if (error !== OVERTAKEN) throw error;
+  };
+  const saving = useAction({
+    send: () => saveDraft().catch(unlessOvertaken),
+    failure: 'The draft was not saved',
+  });
+  const deleting = useAction({
+    question: {
+      title: 'Delete this draft?',
+      message: 'Its items and receipts will be deleted.',
+      confirmLabel: 'Delete',
+      tone: 'danger',
+    },
+    send: () => deleteDraft().catch(unlessOvertaken),
+    failure: 'The draft was not deleted',
+  });
+
   const places = hasTried && namePlaces(Object.keys(form.problems), form.values, template);
 
   return {
     editor,
     versions,
     kept,
-    isSaving,
+    isSaving: saving.isRunning,
     error: places ? `Check ${places}.` : form.error,
     submit() {
       setTried(true);
       editor.reveal(Object.keys(form.problems));
       return form.submit();
     },
-    async saveDraft() {
-      setSaving(true);
-      await saveDraft().catch(reporting('The draft was not saved'));
-      setSaving(false);
-    },
-    deleteDraft: () => deleteDraft().catch(reporting('The draft was not deleted')),
+    saveDraft: saving.run,
+    deleteDraft: deleting.run,
   };
 }

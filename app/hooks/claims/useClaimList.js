@@ -5,7 +5,7 @@ import { useActiveClaimTemplates, useClaimsInfiniteQuery } from '../../services/
 import { totalOf } from '../../utils/claimsForm';
 import useOnline from '../useOnline';
 import useSession from '../useSession';
-import useLocalDrafts from './useLocalDrafts';
+import useLocalDrafts, { useLocalDraftChanges } from './useLocalDrafts';
 
 function toRow({ draftKey, template, values, savedAt, isOnServer }, currency) {
   const items = Object.values(values.items);
@@ -31,15 +31,22 @@ export default function useClaimList() {
   const isOnline = useOnline();
   const [status, setStatus] = useState('');
   const query = useClaimsInfiniteQuery(status ? { status } : { grouped: true });
-  const { drafts, forget, error: draftsError } = useLocalDrafts();
+  const { drafts, error: draftsError } = useLocalDrafts();
+  const { forget } = useLocalDraftChanges();
   // Fetched ahead, so that a claim can be started without a connection.
   useActiveClaimTemplates();
 
-  // A copy that holds nothing new gives way once the claim is submitted, or saved again from elsewhere.
-  const onServer = new Map(itemsOf(query.currentData).map((claim) => [claim.draftKey, claim]));
-  const isSuperseded = ({ draftKey, isOnServer, serverSavedAt }) => {
+  // A copy that holds nothing new gives way once the claim is submitted, deleted or saved again from elsewhere.
+  const listed = itemsOf(query.currentData);
+  const onServer = new Map(listed.map((claim) => [claim.draftKey, claim]));
+  const showsDrafts = ['', 'draft'].includes(status);
+  const hasEveryDraft = showsDrafts && (!query.hasNextPage || listed.at(-1).status !== 'draft');
+  const isAnswered = query.isSuccess && !query.isFetching;
+  const isSuperseded = ({ draftKey, isOnServer, serverSavedAt, savedAt }) => {
     const claim = onServer.get(draftKey);
-    return isOnServer && claim && (claim.status !== 'draft' || (isOnline && claim.savedAt > serverSavedAt));
+    if (!claim)
+      return isOnServer && hasEveryDraft && isAnswered && Date.parse(savedAt) < query.startedTimeStamp;
+    return isOnServer && (claim.status !== 'draft' || (isOnline && claim.savedAt > serverSavedAt));
   };
   const tidy = useEffectEvent(
     () => navigation.isFocused() && Promise.allSettled(drafts.filter(isSuperseded).map(forget)),
@@ -50,12 +57,12 @@ export default function useClaimList() {
     return navigation.addListener('focus', () => tidy());
   }, [navigation, supersededCount]);
 
-  const local = ['', 'draft'].includes(status) ? drafts.filter((draft) => !isSuperseded(draft)) : [];
+  const local = showsDrafts ? drafts.filter((draft) => !isSuperseded(draft)) : [];
   const localKeys = new Set(local.map(({ draftKey }) => draftKey));
 
-  function open({ id, draftKey, isLocal, status: claimStatus }) {
+  function open({ id, draftKey, status: claimStatus }) {
     if (claimStatus !== 'draft') navigation.navigate('ClaimDetail', { id });
-    else navigation.navigate('ClaimForm', isLocal ? { draftKey } : { draftKey, claimId: id });
+    else navigation.navigate('ClaimForm', { draftKey });
   }
 
   return {

@@ -1,5 +1,10 @@
-import { useSaveClaimDraftMutation, useSubmitClaimMutation } from '../../services/api/claims';
+import {
+  useDeleteClaimDraftMutation,
+  useSaveClaimDraftMutation,
+  useSubmitClaimMutation,
+} from '../../services/api/claimDrafts';
 import { ensureUploaded } from '../../services/files';
+import { gistOf, signatureOf } from '../../utils/claimsCopies';
 import { receiptsOf, toClaimBody } from '../../utils/claimsForm';
 import { confirm } from '../../utils/confirm';
 
@@ -32,12 +37,27 @@ export function agreesDespiteDuplicates({ items }) {
   );
 }
 
-/** The two calls that make a claim. The draft's key makes the first safe to repeat. */
-export default function useClaimSending(draftKey) {
+/** Thrown once the person has been shown another copy of the draft, so it has nothing to add. */
+export const OVERTAKEN = new Error('');
+
+/** What the server is asked to do with a draft. `kept` is from useDraftCopies, and each call says what it was made from. */
+export default function useClaimSending(draftKey, kept) {
   const [saveDraft] = useSaveClaimDraftMutation();
   const [submit] = useSubmitClaimMutation();
+  const [remove] = useDeleteClaimDraftMutation();
+
+  async function requireLatest() {
+    if (!(await kept.isStillLatest())) throw OVERTAKEN;
+  }
+
+  async function explain(error) {
+    if ([404, 409].includes(error.status)) await requireLatest();
+    throw error;
+  }
+
   return {
     async store({ values, template }) {
+      if (kept.server().unanswered) await requireLatest();
       const fileIds = await Promise.all(receiptsOf(values).map(uploadReceipt));
       const { items, ...claim } = toClaimBody(values, template);
       const body = {
@@ -45,8 +65,23 @@ export default function useClaimSending(draftKey) {
         versionPass: template.versionPass,
         items: items.map((item, index) => ({ ...item, receiptFileId: fileIds[index] })),
       };
-      return saveDraft({ draftKey, body }).unwrap();
+      const signature = signatureOf({ values, template });
+      await kept.noteServer({ ...kept.server(), unanswered: { gist: gistOf(body), signature } });
+      if (kept.hasEnded()) throw OVERTAKEN;
+      const savedAt = kept.server().savedAt ?? null;
+      const saved = await saveDraft({ draftKey, body: { ...body, savedAt } })
+        .unwrap()
+        .catch(explain);
+      await kept.noteServer({ claimId: saved.id, savedAt: saved.savedAt, signature });
+      return saved;
     },
-    submit: (id) => submit(id).unwrap(),
+
+    submit: ({ id, savedAt }) => submit({ id, savedAt }).unwrap().catch(explain),
+
+    async remove() {
+      const { claimId, unanswered } = kept.server();
+      if (claimId || unanswered) await requireLatest();
+      if (kept.server().claimId) await remove(kept.server().claimId).unwrap().catch(explain);
+    },
   };
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import DraftForm from '../../components/Claims/DraftForm';
 import Opening from '../../components/Claims/Opening';
 import { EmptyState, Screen } from '../../components/common';
@@ -13,13 +14,13 @@ const UNREADABLE = {
 const GONE = {
   icon: 'search-outline',
   tone: 'neutral',
-  title: 'This draft is not on this device',
-  message: 'It was submitted or deleted, or it was begun elsewhere. Look for it among your claims.',
+  title: 'This draft is gone',
+  message: 'It was deleted, or it is kept only on the device where it was begun.',
 };
 
-function Draft({ params }) {
+function Draft({ params, reopen }) {
   const { start, stored, isLost, query } = useClaimStart(params);
-  if (start) return <DraftForm draftKey={params.draftKey} start={start} stored={stored} />;
+  if (start) return <DraftForm draftKey={params.draftKey} start={start} stored={stored} reopen={reopen} />;
   if (!stored.error && !isLost) return <Opening query={query} />;
   return (
     <Screen width="form">
@@ -28,6 +29,11 @@ function Draft({ params }) {
   );
 }
 
-export default function ClaimForm({ route: { params } }) {
-  return <Draft key={params.draftKey} params={params} />;
+export default function ClaimForm({ navigation, route: { params } }) {
+  const [openings, setOpenings] = useState(0);
+  const reopen = (draftKey) => {
+    navigation.setParams({ draftKey, templateId: undefined });
+    setOpenings((count) => count + 1);
+  };
+  return <Draft key={`${params.draftKey}/${openings}`} params={params} reopen={reopen} />;
 }

@@ -8,9 +8,6 @@ const post = (url) => ({ url, method: 'POST' });
 export const {
   useClaimsInfiniteQuery,
   useClaimQuery,
-  useSaveClaimDraftMutation,
-  useDeleteClaimDraftMutation,
-  useSubmitClaimMutation,
   useWithdrawClaimMutation,
   useCopyClaimMutation,
   useClaimTemplatesInfiniteQuery,
@@ -29,24 +26,6 @@ export const {
   endpoints: (build) => ({
     claims: pagedList(build, '/claims', { providesTags: ['Claims'] }),
     claim: build.query({ query: (id) => `/claims/${id}`, providesTags: ['Claims'] }),
-    saveClaimDraft: build.mutation({
-      query: ({ draftKey, body }) => ({
-        url: `/claims/drafts/${encodeURIComponent(draftKey)}`,
-        method: 'PUT',
-        // Axios would copy an object without its "constructor" and "prototype", which can be fields' keys.
-        body: JSON.stringify(body),
-        headers: { 'Content-Type': 'application/json' },
-      }),
-      invalidatesTags: ['Claims'],
-    }),
-    deleteClaimDraft: build.mutation({
-      query: (id) => ({ url: `/claims/${id}`, method: 'DELETE' }),
-      invalidatesTags: ['Claims'],
-    }),
-    submitClaim: build.mutation({
-      query: (id) => post(`/claims/${id}/submit`),
-      invalidatesTags: CHANGES_CLAIMS,
-    }),
     withdrawClaim: build.mutation({
       query: (id) => post(`/claims/${id}/withdraw`),
       invalidatesTags: CHANGES_CLAIMS,
@@ -64,7 +43,7 @@ export const {
     saveClaimTemplate: build.mutation({
       query: ({ id, body, idempotencyKey }) =>
         id
-          ? { url: `/claims/templates/${id}`, method: 'PUT', body }
+          ? { url: `/claims/templates/${id}`, method: 'PUT', body, idempotencyKey }
           : { ...post('/claims/templates'), body, idempotencyKey },
       invalidatesTags: ['ClaimTemplates', 'Session'],
     }),

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import createSignal from '../../utils/createSignal';
+import watchOtherTabs from './otherTabs';
 
 // Android writes a larger entry without complaint, and then cannot read it.
 const MAX_ENTRY_CHARACTERS = 600_000;
@@ -29,7 +30,7 @@ export default function employeeStore(employeeId, collection) {
     await (text === 'null'
       ? AsyncStorage.removeItem(prefix + name)
       : AsyncStorage.setItem(prefix + name, text));
-    changed.emit(prefix, name);
+    changed.emit(prefix + name);
     return value;
   }
 
@@ -38,8 +39,12 @@ export default function employeeStore(employeeId, collection) {
     read: (name) => inTurn(() => get(name)),
     /** Resolves once the value is stored. */
     write: (name, value) => inTurn(() => put(name, value)),
-    /** Stores `change(current)`; null removes the entry. After a failed read nothing is written. */
-    update: (name, change) => inTurn(async () => put(name, change(await get(name)))),
+    /** Stores `change(current)`; null removes the entry. After undefined or a failed read nothing is written. */
+    update: (name, change) =>
+      inTurn(async () => {
+        const value = change(await get(name));
+        return value === undefined ? value : put(name, value);
+      }),
     remove: (name) => inTurn(() => put(name, null)),
     /** Resolves to `[{name, value}]`, sorted by name: every entry, or those whose names start with `start`. */
     list: (start = '') =>
@@ -50,7 +55,11 @@ export default function employeeStore(employeeId, collection) {
           .filter(([, text]) => text !== null)
           .map(([key, text]) => ({ name: key.slice(prefix.length), value: JSON.parse(text) }));
       }),
-    /** Calls the listener with the entry's name after each write. Returns the function that removes it. */
-    subscribe: (listener) => changed.listen((where, name) => where === prefix && listener(name)),
+    /** Calls the listener with the entry's name after each write, in any tab. Returns the function that removes it. */
+    subscribe(listener) {
+      const onWrite = (key) => key.startsWith(prefix) && listener(key.slice(prefix.length));
+      const stops = [changed.listen(onWrite), watchOtherTabs(onWrite)];
+      return () => stops.forEach((stop) => stop());
+    },
   };
 }
