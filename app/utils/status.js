@@ -8,6 +8,7 @@ const STATUSES = {
   cancelled: { label: 'Cancelled', tone: 'neutral', icon: 'remove-circle' },
   cancel_pending: { label: 'Cancellation pending', tone: 'warning', icon: 'arrow-undo-circle' },
   withdrawn: { label: 'Withdrawn', tone: 'neutral', icon: 'remove-circle' },
+  superseded: { label: 'Replaced', tone: 'neutral', icon: 'archive' },
   submitted: { label: 'Submitted', tone: 'info', icon: 'paper-plane' },
   paid: { label: 'Paid', tone: 'success', icon: 'cash' },
   queued: { label: 'Queued', tone: 'info', icon: 'cloud-upload' },

@@ -1,6 +1,7 @@
 import { DAY_MS, toInstant } from '../common/dates.js';
 import { can } from '../common/permissions.js';
 import { prepared, preparedOne } from '../database/prepared.js';
+import { asTheyStand } from './present.js';
 import { queueOf } from './queue.js';
 import { MOST_COUNTED } from './rules/counts.js';
 
@@ -25,7 +26,9 @@ export async function countQueueByKind(ctx) {
 const selectOwn = prepared((db, p) => {
   const own = db.selectFrom('approvals').where('requesterId', '=', p.requesterId);
   const pending = own.where('closedAt', 'is', null);
-  const decided = own.where('closedAt', '>', p.since).where('status', 'in', ['approved', 'rejected']);
+  const decided = own
+    .where('closedAt', '>', p.since)
+    .where('status', 'in', ['approved', 'rejected', 'recorded']);
   const latest = (rows, name) =>
     db
       .selectFrom(
@@ -50,16 +53,21 @@ const toItem = ({ itemType, itemId, status, summary, createdAt, closedAt }) => (
   decidedAt: closedAt,
 });
 
+const isLatestOfItem = (row, index, rows) => rows.findIndex(({ itemId }) => itemId === row.itemId) === index;
+
 export async function homeSection(ctx) {
   const { id } = ctx.caller;
   const [queue, own] = await Promise.all([
     can(ctx.caller, 'approver') ? countQueue(ctx, { approverId: id, today: ctx.today }) : null,
     selectOwn(ctx, { requesterId: id, since: toInstant(ctx.now - RECENT_MS) }),
   ]);
+  const pending = own.filter(({ closedAt }) => !closedAt);
+  const decided = own.filter(({ closedAt }) => closedAt).filter(isLatestOfItem);
+  const items = await asTheyStand(ctx, [...pending, ...decided].map(toItem));
   return {
     approvalsWaiting: queue?.count ?? 0,
     pendingCount: own[0]?.pendingCount ?? 0,
-    pendingItems: own.filter(({ closedAt }) => !closedAt).map(toItem),
-    recentDecisions: own.filter(({ closedAt }) => closedAt).map(toItem),
+    pendingItems: items.filter(({ decidedAt }) => !decidedAt),
+    recentDecisions: items.filter(({ decidedAt, status }) => decidedAt && status !== 'pending'),
   };
 }

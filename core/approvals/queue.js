@@ -3,6 +3,7 @@ import { invalid, notFound } from '../common/errors.js';
 import { can } from '../common/permissions.js';
 import { pagedList } from '../database/paging.js';
 import { openDirectory } from './directory.js';
+import { asTheyStand } from './present.js';
 import { holdsToday, stepIdOf } from './rules/steps.js';
 import { requireStep } from './store.js';
 import { approvalsOf, canSee, showStep, trailOf } from './trail.js';
@@ -35,6 +36,7 @@ const toRow = (row, approverId) => ({
   stepCount: row.stepCount,
   approverId,
   decision: 'pending',
+  status: 'pending',
   requesterId: row.requesterId,
   requesterName: row.fullName,
   submittedAt: row.createdAt,
@@ -61,7 +63,13 @@ export async function listQueue(ctx, { order = 'newest', ...query }, approverId 
   }
   const list = QUEUES[order][query.itemType ? 'ofKind' : 'all'];
   const { items, nextCursor } = await list(ctx, { ...query, approverId, today: ctx.today });
-  return { items: items.map((row) => toRow(row, approverId)), nextCursor };
+  return {
+    items: await asTheyStand(
+      ctx,
+      items.map((row) => toRow(row, approverId)),
+    ),
+    nextCursor,
+  };
 }
 
 const selectOpen = oldestFirst(
@@ -83,15 +91,16 @@ export async function listOpenSteps(ctx, query) {
     const { approverId } = JSON.parse(row.steps)[row.stepIndex];
     items.push({ ...toRow(row, approverId), approverName: await directory.nameOf(approverId) });
   }
-  return { ...page, items };
+  return { ...page, items: await asTheyStand(ctx, items) };
 }
 
 /** All that an approver needs to decide a step, or to see how it was decided. */
 export async function readStep(ctx, stepId) {
   const { approval, step, stepIndex } = await requireStep(ctx, stepId);
-  const { itemType, itemId, requesterId, summary, status, stepCount } = approval;
+  const { itemType, itemId, requesterId, stepCount } = approval;
   const approvals = await approvalsOf(ctx, itemId);
   if (!(await canSee(ctx, requesterId, approvals))) throw notFound('approval');
+  const [{ status, summary }] = await asTheyStand(ctx, [approval]);
   return {
     ...showStep(ctx, approval, stepIndex),
     stepCount,

@@ -2,7 +2,7 @@ import { yearOf } from '../common/dates.js';
 import { updateRow } from '../database/rows.js';
 import { findEmployee } from '../people/records.js';
 import { readLedger } from './ledger.js';
-import { requireRequest } from './requests.js';
+import { requireRequest, summaryOf } from './requests.js';
 import { effectOf } from './rules/assessment.js';
 import { LEAVE_FLOW } from './rules/flow.js';
 import { overlapTest } from './rules/slots.js';
@@ -37,9 +37,23 @@ async function describe(ctx, { itemId, itemType }) {
   };
 }
 
+/** An admin can shorten or cancel leave after it was decided. A decided cancellation keeps its own outcome. */
+function present(ctx, rows) {
+  const changesOf = async (row) => {
+    const request = await requireRequest(ctx, row.itemId);
+    const isOfRequest = row.itemType === 'leave' || row.status === 'recorded';
+    return [
+      row,
+      { summary: summaryOf(request), ...(isOfRequest && { itemType: 'leave', status: request.status }) },
+    ];
+  };
+  return Promise.all(rows.filter(({ status }) => status !== 'pending').map(changesOf));
+}
+
 const kindWith = (statusAfter) => ({
   flow: LEAVE_FLOW,
   describe,
+  present,
   finish: (ctx, { itemId, decision, decidedBy, remark }) =>
     updateRow(ctx, 'leaveRequests', itemId, { status: statusAfter[decision], decidedBy, remark }),
 });

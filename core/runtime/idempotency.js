@@ -21,12 +21,14 @@ const insertAnswer = preparedOne((db, p) =>
     .returning('id'),
 );
 
+const REPEATABLE = ['POST', 'PUT'];
+
 const keyReused = () =>
   conflict('This Idempotency-Key was already used with another body.', 'idempotency_key_reused');
 
 /** What identifies a repeat of this request, or null where it carries no key. Only digests are stored. */
 export function repeatKeyOf(ctx, operation, key, { params, query, body, upload }) {
-  if (key === undefined || operation.method !== 'POST' || !ctx.caller || operation.carriesPassword)
+  if (key === undefined || !REPEATABLE.includes(operation.method) || !ctx.caller || operation.carriesPassword)
     return null;
   if (key.length < 1 || key.length > LIMITS.nameLength) {
     throw invalid({ 'Idempotency-Key': `Use 1 to ${LIMITS.nameLength} characters.` });

@@ -33,6 +33,7 @@ describeOnEachDatabase('the queue and its decisions', (server) => {
       stepCount: 1,
       approverId: manager.id,
       decision: 'pending',
+      status: 'pending',
       requesterId: employee.id,
       requesterName: 'Eli Novak',
       submittedAt: '2024-03-05T04:00:00.000Z',

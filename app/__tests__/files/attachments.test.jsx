@@ -116,8 +116,14 @@ describe('AttachmentField', () => {
     expect(await world.employee.get(`/files/${fileId}/link`)).toMatchObject({ mediaType: 'image/jpeg' });
 
     press('Remove Receipt');
-    await waitFor(() => expect(keptNames()).toEqual([]));
     expect(onValue).toHaveBeenLastCalledWith(null);
+    press('Undo removing Receipt');
+    await screen.findByText('Attached');
+    expect(keptNames()).toHaveLength(1);
+
+    press('Remove Receipt');
+    screen.unmount();
+    await waitFor(() => expect(keptNames()).toEqual([]));
   });
 
   test('shows a failed upload, and retries it', async () => {

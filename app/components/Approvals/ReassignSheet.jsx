@@ -1,21 +1,27 @@
+import useAction from '../../hooks/useAction';
 import { useReassignStepMutation } from '../../services/api/approvals';
-import { showToast } from '../../utils/toast';
-import { FormError, Sheet } from '../common';
+import { Sheet } from '../common';
 import PeopleSearch from '../People/PeopleSearch';
 
 export default function ReassignSheet({ step, onClose }) {
-  const [reassign, { error, isLoading }] = useReassignStepMutation();
-
-  const pick = async ({ id: approverId, fullName }) => {
-    if (isLoading || (await reassign({ id: step.id, approverId })).error) return;
-    onClose();
-    showToast({ title: `Reassigned to ${fullName}` });
-  };
+  const [reassign] = useReassignStepMutation();
+  const reassignment = useAction({
+    send: ({ id: approverId }) => reassign({ id: step.id, approverId }).unwrap(),
+    done(_answer, { fullName }) {
+      onClose();
+      return { title: `Reassigned to ${fullName}` };
+    },
+    failure: 'Not reassigned',
+  });
 
   return (
     <Sheet visible scroll={false} title="Reassign to" onClose={onClose}>
-      <FormError error={error} />
-      <PeopleSearch chosenIds={[step.approverId]} approversOnly exceptId={step.requesterId} onPick={pick} />
+      <PeopleSearch
+        chosenIds={[step.approverId]}
+        approversOnly
+        exceptId={step.requesterId}
+        onPick={reassignment.run}
+      />
     </Sheet>
   );
 }

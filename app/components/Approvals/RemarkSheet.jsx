@@ -11,6 +11,7 @@ export default function RemarkSheet({ decision, requesterName, onDecide, onClose
   const { title, button, tone } = WORDS[decision];
   const form = useForm({
     initialValues: { decision, remark: '' },
+    subject: [decision, requesterName],
     schema: decisionSchema,
     onSubmit: (body, { idempotencyKey }) => onDecide({ ...body, idempotencyKey }),
   });

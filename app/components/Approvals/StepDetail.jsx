@@ -23,7 +23,7 @@ function Request({ step }) {
         </Stack>
       </Row>
       <Suspense fallback={<SkeletonRows />}>
-        <Details item={step.item} />
+        <Details item={step.item} isWaiting={step.status === 'pending'} />
       </Suspense>
       <Trail trail={step.trail} />
     </Stack>

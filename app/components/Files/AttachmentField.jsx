@@ -3,7 +3,7 @@
 import { memo } from 'react';
 import { HEIGHT, SPACING } from '../../constants';
 import useAttachmentPicker from '../../hooks/files/useAttachmentPicker';
-import { Field, Icon, Text, Touchable, useField } from '../common';
+import { Button, Field, Icon, Row, Text, Touchable, useField } from '../common';
 import AttachedFile from './AttachedFile';
 import SourcesSheet from './SourcesSheet';
 
@@ -38,6 +38,20 @@ function AttachmentField({ value, onChange, compact, onBeforePick, recoveryKey, 
             {prompt}
           </Text>
         </Touchable>
+      )}
+      {!value && !!picker.removed && (
+        <Row gap="sm">
+          <Text variant="label" tone="secondary" numberOfLines={1} aria-live="polite" style={{ flex: 1 }}>
+            Removed {picker.removed.name ?? label.toLowerCase()}
+          </Text>
+          <Button
+            title="Undo"
+            label={`Undo removing ${label}`}
+            variant="plain"
+            size="small"
+            onPress={picker.undoRemoval}
+          />
+        </Row>
       )}
       <SourcesSheet title={prompt} picker={picker} />
     </Field>

@@ -8,6 +8,7 @@ export default function AdjustmentSheet({ person, balance: { leaveTypeId, year, 
   const [adjust] = useAdjustBalanceMutation();
   const form = useSheetForm({
     initialValues: { days: '', reason: '' },
+    subject: [person.id, leaveTypeId, year],
     schema: adjustmentSchema,
     toBody: ({ days, reason }) => ({
       employeeId: person.id,

@@ -4,8 +4,8 @@ import AbsenceRow from './AbsenceRow';
 import RequestFacts from './RequestFacts';
 
 // What an approver weighs: the request, the balance before and after, and who else is away.
-export default function ApprovalDetails({ item }) {
-  const limited = item.balances.filter(({ after }) => after !== null);
+export default function ApprovalDetails({ item, isWaiting }) {
+  const limited = item.balances.filter(({ after }) => isWaiting && after !== null);
   return (
     <Stack gap="xl">
       <RequestFacts request={item} />

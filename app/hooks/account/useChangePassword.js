@@ -10,8 +10,12 @@ export default function useChangePassword() {
   return useForm({
     initialValues: { currentPassword: '', newPassword: '' },
     schema: changePasswordSchema,
-    async onSubmit(body) {
-      await changePassword(body).unwrap();
+    async onSubmit(body, { unanswered }) {
+      const { error } = await changePassword(body);
+      // A try that got no answer may have made its new password the current one.
+      if (unanswered && error?.fields?.currentPassword) {
+        await changePassword({ ...body, currentPassword: unanswered.newPassword }).unwrap();
+      } else if (error) throw error;
       showToast({ title: 'Password changed', message: 'Your other devices have been signed out.' });
       navigation.goBack();
     },

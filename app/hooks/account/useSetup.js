@@ -6,6 +6,7 @@ export default function useSetup(setupToken) {
   const [send] = useSetUpCompanyMutation();
   return useEntryForm({
     send,
+    toSignIn: ({ code, adminEmail, password }) => ({ companyCode: code, email: adminEmail, password }),
     schema: setupSchema,
     initialValues: {
       name: '',

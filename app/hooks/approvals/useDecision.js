@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
+import { WhileLockedContext } from '../../components/common/contexts';
 import { useDecideStepMutation } from '../../services/api/approvals';
 import { showToast } from '../../utils/toast';
 
@@ -12,6 +13,7 @@ export default function useDecision(step, onDecided) {
   const [sheet, openSheet] = useState(null);
   const [error, setError] = useState(null);
   const [send, { isLoading }] = useDecideStepMutation();
+  const whileLocked = useContext(WhileLockedContext);
   const closeSheet = () => openSheet(null);
 
   async function decide(verdict) {
@@ -29,7 +31,7 @@ export default function useDecision(step, onDecided) {
     }
   }
 
-  const approve = () => decide({ decision: 'approved' }).catch(setError);
+  const approve = () => whileLocked(() => decide({ decision: 'approved' })).catch(setError);
 
   return { sheet, openSheet, closeSheet, decide, approve, isApproving: isLoading && !sheet, error };
 }

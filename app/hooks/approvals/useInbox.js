@@ -14,10 +14,13 @@ export default function useInbox(listQuery) {
   const { isWide } = useLayout();
   const [chosenId, choose] = useState(null);
   const [isSettling, setSettling] = useState(false);
+  const [shownSince, setShownSince] = useState(() => Date.now());
   const steps = itemsOf(listQuery.currentData);
 
-  // Once open, a step stays open, even if a refresh takes it off the list.
-  if (isWide && !chosenId && steps.length > 0 && !listQuery.isFetching) choose(steps[0].id);
+  // Once open, a step stays open, even if a refresh takes it off the list. So none is opened from a stored list.
+  const isCurrent =
+    !listQuery.isFetching && (listQuery.isError || listQuery.fulfilledTimeStamp >= shownSince);
+  if (isWide && !chosenId && steps.length > 0 && isCurrent) choose(steps[0].id);
   const shownId = isWide ? chosenId : null;
   const detail = useApprovalStepQuery(shownId ?? skipToken);
 
@@ -39,7 +42,10 @@ export default function useInbox(listQuery) {
     step: shownId ? detail.currentData : undefined,
     isSettling,
     moveOn,
-    startOver: () => choose(null),
+    startOver() {
+      choose(null);
+      setShownSince(Date.now());
+    },
     rowProps: ({ id }) =>
       isWide
         ? { selected: id === shownId, chevron: false, onPress: () => choose(id) }

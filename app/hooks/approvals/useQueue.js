@@ -8,6 +8,7 @@ import {
   useDecideStepsMutation,
 } from '../../services/api/approvals';
 import { useHomeQuery } from '../../services/api/home';
+import useAction from '../useAction';
 import useRefreshInView from '../useRefreshInView';
 import useInbox from './useInbox';
 
@@ -24,7 +25,7 @@ export default function useQueue() {
   const [results, setResults] = useState(null);
   const query = useApprovalQueueInfiniteQuery({ order: 'oldest', itemType: kind || undefined });
   const counts = useApprovalCountsQuery();
-  const [decideSteps, sending] = useDecideStepsMutation();
+  const [decideSteps] = useDecideStepsMutation();
   const inbox = useInbox(query);
   useRefreshInView(counts);
   // The badges count from Home, and must not lag behind this list.
@@ -41,18 +42,17 @@ export default function useQueue() {
     inbox.startOver();
   }
 
-  function stopSelecting() {
-    setCheckedIds(null);
-    sending.reset();
-  }
+  const stopSelecting = () => setCheckedIds(null);
 
-  async function approveChecked() {
-    const { data } = await decideSteps({ ids: checked.map(({ id }) => id), decision: 'approved' });
-    if (!data) return;
-    setResults(data.items.map((result, index) => ({ ...result, row: checked[index] })));
-    stopSelecting();
-    inbox.startOver();
-  }
+  const approval = useAction({
+    send: () => decideSteps({ ids: checked.map(({ id }) => id), decision: 'approved' }).unwrap(),
+    done({ items }) {
+      setResults(items.map((result, index) => ({ ...result, row: checked[index] })));
+      stopSelecting();
+      inbox.startOver();
+    },
+    failure: 'Nothing was approved',
+  });
 
   function checkboxProps({ id }) {
     const isChecked = checkedIds.includes(id);
@@ -75,9 +75,8 @@ export default function useQueue() {
       start: () => setCheckedIds([]),
       stop: stopSelecting,
       toggleAll: () => setCheckedIds(isEveryChecked ? [] : checkable.map(({ id }) => id)),
-      approve: approveChecked,
-      isSending: sending.isLoading,
-      error: sending.error,
+      approve: approval.run,
+      isSending: approval.isRunning,
     },
     results,
     closeResults: () => setResults(null),

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { accuracyProblem, needsSelfie, placeAmong } from '../../../core/attendance/rules/geofence';
 import { SEQUENCE_PROBLEMS, sequenceProblem } from '../../../core/attendance/rules/sequence';
 import { isOnline } from '../../services/connectivity';
-import { describePlace, EVENT_TYPES } from '../../utils/attendance';
+import { clockNow, describePlace, EVENT_TYPES } from '../../utils/attendance';
 import newId from '../../utils/newId';
 import { showToast } from '../../utils/toast';
 import useSession from '../useSession';
@@ -28,11 +28,8 @@ export default function usePunch({ clock, position, refreshStatus }) {
   const [busyWith, setBusyWith] = useState(null);
   const [error, setError] = useState(null);
 
-  function refuseOutOfTurn(code, action) {
+  const refuseOutOfTurn = (code, action) =>
     announce('Warning', { tone: 'warning', title: SEQUENCE_PROBLEMS[code], action });
-    // Another device may have clocked since this one last heard.
-    refreshStatus();
-  }
 
   function refuse(type, message) {
     announce('Error', { tone: 'danger', title: `Not ${EVENT_TYPES[type].done.toLowerCase()}`, message });
@@ -46,8 +43,10 @@ export default function usePunch({ clock, position, refreshStatus }) {
     } else if (state === 'queued') {
       const message = 'It is saved on this device, and will be sent by itself.';
       announce('Success', { tone: 'info', title: `${noun} queued`, message });
-    } else if (refusal.code in SEQUENCE_PROBLEMS) refuseOutOfTurn(refusal.code);
-    else {
+    } else if (refusal.code in SEQUENCE_PROBLEMS) {
+      refuseOutOfTurn(refusal.code);
+      refreshStatus();
+    } else {
       refuse(type);
       setError(refusal);
       refreshStatus();
@@ -70,13 +69,13 @@ export default function usePunch({ clock, position, refreshStatus }) {
     else report(type, await queue.add(event, photo));
   }
 
-  async function run(type) {
+  async function run(type, work) {
     if (isBusy.current) return;
     isBusy.current = true;
     setBusyWith(type);
     setError(null);
     try {
-      await attempt(type);
+      await work(type);
     } catch (failure) {
       refuse(type);
       setError(failure);
@@ -86,13 +85,22 @@ export default function usePunch({ clock, position, refreshStatus }) {
     }
   }
 
+  // Another device may have clocked since this one last heard, and that must not cost anyone a shift.
+  async function attemptIfInTurn(type, problem) {
+    const hasQueued = clock.queued.length > 0;
+    const { data: status, isSuccess } = isOnline() && !hasQueued ? await refreshStatus() : {};
+    if (!isSuccess) {
+      const insist = { label: `${EVENT_TYPES[type].action} anyway`, onPress: () => run(type, attempt) };
+      return refuseOutOfTurn(problem, hasQueued ? undefined : insist);
+    }
+    const { standing } = clockNow(status.clock, [], Date.parse(status.clock.asOf), status.utcOffsetMinutes);
+    const stillWrong = sequenceProblem(type, standing);
+    return stillWrong ? refuseOutOfTurn(stillWrong) : attempt(type);
+  }
+
   function punch(type) {
-    const problem = !isBusy.current && clock.isKnown && sequenceProblem(type, clock.standing);
-    if (!problem) return run(type);
-    // Offline, what this device last heard may be out of date, and must not cost anyone a shift.
-    const mayBeWrong = !isOnline() && clock.queued.length === 0;
-    const insist = { label: `${EVENT_TYPES[type].action} anyway`, onPress: () => run(type) };
-    return refuseOutOfTurn(problem, mayBeWrong ? insist : undefined);
+    const problem = clock.isKnown && sequenceProblem(type, clock.standing);
+    return run(type, problem ? () => attemptIfInTurn(type, problem) : attempt);
   }
 
   return { punch, busyWith, error };

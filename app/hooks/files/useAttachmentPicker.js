@@ -16,6 +16,7 @@ export default function useAttachmentPicker({ value, onChange, onBeforePick, rec
   const askedBy = recoveryKey && `${ownerId}/${recoveryKey}`;
   const [isChoosing, setIsChoosing] = useState(false);
   const [busySource, setBusySource] = useState(null);
+  const [removed, setRemoved] = useState(null);
   const [error, setError] = useState(null);
 
   // The form goes on changing while a picker is open.
@@ -24,8 +25,18 @@ export default function useAttachmentPicker({ value, onChange, onBeforePick, rec
     latest.current = { value, onChange };
   });
 
+  // A removed file stays on the device for as long as it can be put back.
+  const restored = useRef(null);
+  useEffect(() => {
+    restored.current = null;
+    return () => {
+      if (restored.current !== removed) discardAttachment(removed);
+    };
+  }, [removed]);
+
   function replaceWith(attachment) {
     const previous = latest.current.value;
+    setRemoved(null);
     latest.current.onChange(attachment);
     return discardAttachment(previous);
   }
@@ -74,6 +85,15 @@ export default function useAttachmentPicker({ value, onChange, onBeforePick, rec
       setIsChoosing(true);
     },
     close: () => setIsChoosing(false),
-    remove: () => replaceWith(null),
+    removed,
+    remove() {
+      setRemoved(value);
+      onChange(null);
+    },
+    undoRemoval() {
+      restored.current = removed;
+      setRemoved(null);
+      onChange(removed);
+    },
   };
 }

@@ -8,7 +8,7 @@ import {
   useHolidaySuggestionsQuery,
 } from '../../services/api/leave';
 import { plural } from '../../utils/format';
-import { showToast } from '../../utils/toast';
+import useAction from '../useAction';
 import useYearParam from './useYearParam';
 
 const toOptions = (places) => itemsOf(places).map(({ code, name }) => ({ value: code, label: name }));
@@ -18,7 +18,7 @@ export default function usePublicHolidays() {
   const [year, setYear] = useYearParam();
   const [{ country, region }, setPlace] = useState({ country: '', region: '' });
   const [ticks, setTicks] = useState({});
-  const [add, { isLoading, error }] = useAddHolidaysMutation();
+  const [add] = useAddHolidaysMutation();
 
   const countries = useHolidayPlacesQuery();
   const regions = useHolidayPlacesQuery({ country }, { skip: !country });
@@ -33,11 +33,14 @@ export default function usePublicHolidays() {
   });
   const holidays = rows.filter(({ isTicked }) => isTicked).map(({ date, name }) => ({ date, name }));
 
-  async function save() {
-    if (!(await add({ holidays })).data) return;
-    showToast({ tone: 'success', title: `${plural(holidays.length, 'holiday')} added` });
-    navigation.popTo('Holidays', { year });
-  }
+  const adding = useAction({
+    send: () => add({ holidays }).unwrap(),
+    done() {
+      navigation.popTo('Holidays', { year });
+      return { title: `${plural(holidays.length, 'holiday')} added` };
+    },
+    failure: 'The holidays were not added',
+  });
 
   return {
     year,
@@ -55,12 +58,11 @@ export default function usePublicHolidays() {
     },
     suggestions,
     rows,
-    error,
     saveButton: {
       title: `Add ${plural(holidays.length, 'holiday')}`,
       disabled: holidays.length === 0,
-      loading: isLoading,
-      onPress: save,
+      loading: adding.isRunning,
+      onPress: adding.run,
     },
   };
 }

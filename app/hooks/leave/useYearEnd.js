@@ -1,8 +1,7 @@
 import { addDays, yearOf } from '../../../core/common/dates';
 import { useRunYearEndMutation, useYearEndInfiniteQuery } from '../../services/api/leave';
-import { confirm } from '../../utils/confirm';
 import { plural } from '../../utils/format';
-import { showToast } from '../../utils/toast';
+import useAction from '../useAction';
 import useCompanyTime from '../useCompanyTime';
 import useYearParam from './useYearParam';
 
@@ -24,17 +23,17 @@ export default function useYearEnd() {
   const { today } = useCompanyTime();
   const [year, setYear] = useYearParam(yearToClose(today));
   const query = useYearEndInfiniteQuery({ year });
-  const [send, { isLoading, error }] = useRunYearEndMutation();
-
-  async function run() {
-    const agreed = await confirm({
+  const [send] = useRunYearEndMutation();
+  const closing = useAction({
+    question: {
       title: `Close ${year} for everyone?`,
       message: `The days in the preview become available in ${year + 1}. It is safe to run this again.`,
       confirmLabel: `Close ${year}`,
-    });
-    const { data } = agreed ? await send({ year }) : {};
-    if (data) showToast(describeOutcome(data));
-  }
+    },
+    send: () => send({ year }).unwrap(),
+    done: describeOutcome,
+    failure: `${year} was not closed`,
+  });
 
-  return { year, setYear, thisYear: yearOf(today), query, error, isRunning: isLoading, run };
+  return { year, setYear, thisYear: yearOf(today), query, ...closing };
 }

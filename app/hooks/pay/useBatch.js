@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDiscardPayBatchMutation, usePayBatchQuery } from '../../services/api/pay';
-import { confirm } from '../../utils/confirm';
-import { showToast } from '../../utils/toast';
+import useAction from '../useAction';
 
 const POLL_MS = 600;
 
@@ -14,18 +13,17 @@ export default function useBatch(id) {
   const isAtWork = ['reading', 'publishing'].includes(currentData?.status) && error?.status !== 404;
   usePayBatchQuery(id, { skip: !isAtWork, pollingInterval: POLL_MS });
 
-  async function discard() {
-    const isSure = await confirm({
+  const discarding = useAction({
+    question: {
       title: 'Discard this batch?',
       message: 'Nothing in it has been published. You can upload the files again.',
       confirmLabel: 'Discard batch',
       tone: 'danger',
-    });
-    if (!isSure) return;
-    const answer = await remove(id);
-    if (answer.error) showToast({ tone: 'danger', title: 'Not discarded', message: answer.error.message });
-    else navigation.goBack();
-  }
+    },
+    send: () => remove(id).unwrap(),
+    done: () => navigation.goBack(),
+    failure: 'Not discarded',
+  });
 
-  return { query, discard };
+  return { query, discard: discarding.run };
 }

@@ -1,7 +1,7 @@
 import Inbox from '../../components/Approvals/Inbox';
 import ResultsSheet from '../../components/Approvals/ResultsSheet';
 import StepRow from '../../components/Approvals/StepRow';
-import { Button, Chips, FormError, Row, Text } from '../../components/common';
+import { Button, Chips, Row, Text } from '../../components/common';
 import { SPACING } from '../../constants';
 import useQueue from '../../hooks/approvals/useQueue';
 import useHeader from '../../hooks/useHeader';
@@ -24,18 +24,15 @@ function Toolbar({ selection }) {
   );
 }
 
-function ApproveSelected({ selection: { count, approve, isSending, error } }) {
+function ApproveSelected({ selection: { count, approve, isSending } }) {
   return (
-    <>
-      <FormError error={error} />
-      <Button
-        title={count > 0 ? `Approve ${count} selected` : 'Approve selected'}
-        icon="checkmark-done"
-        disabled={count === 0}
-        loading={isSending}
-        onPress={approve}
-      />
-    </>
+    <Button
+      title={count > 0 ? `Approve ${count} selected` : 'Approve selected'}
+      icon="checkmark-done"
+      disabled={count === 0}
+      loading={isSending}
+      onPress={approve}
+    />
   );
 }
 

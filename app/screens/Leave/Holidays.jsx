@@ -1,26 +1,31 @@
 import { useState } from 'react';
-import { Button, FormError, Grid, IconButton, ListRow, QueryList, Screen } from '../../components/common';
+import { Button, Grid, IconButton, ListRow, QueryList, Screen } from '../../components/common';
 import DateTile from '../../components/Leave/DateTile';
 import HolidaySheet from '../../components/Leave/HolidaySheet';
 import RecountNotice from '../../components/Leave/RecountNotice';
 import YearPager from '../../components/Leave/YearPager';
 import useYearParam from '../../hooks/leave/useYearParam';
+import useAction from '../../hooks/useAction';
 import { useHolidaysQuery, useRemoveHolidayMutation } from '../../services/api/leave';
-import { confirm } from '../../utils/confirm';
 import { formatLongDate } from '../../utils/format';
 
 export default function Holidays({ navigation }) {
   const [year, setYear] = useYearParam();
   const [isAdding, setAdding] = useState(false);
   const query = useHolidaysQuery({ year });
-  const [remove, { error }] = useRemoveHolidayMutation();
+  const [remove] = useRemoveHolidayMutation();
   const load = () => navigation.navigate('PublicHolidays', { year });
 
-  async function askToRemove({ id, name, date }) {
-    const message = `${formatLongDate(date)} will count as leave in new requests.`;
-    if (await confirm({ title: `Remove ${name}?`, message, confirmLabel: 'Remove', tone: 'danger' }))
-      remove({ id });
-  }
+  const removal = useAction({
+    question: ({ name, date }) => ({
+      title: `Remove ${name}?`,
+      message: `${formatLongDate(date)} will count as leave in new requests.`,
+      confirmLabel: 'Remove',
+      tone: 'danger',
+    }),
+    send: ({ id }) => remove({ id }).unwrap(),
+    failure: 'The holiday was not removed',
+  });
 
   const showAdded = (itsYear) => {
     setAdding(false);
@@ -32,13 +37,10 @@ export default function Holidays({ navigation }) {
       width="form"
       onRefresh={query.refetch}
       footer={
-        <>
-          <FormError error={error} />
-          <Grid>
-            <Button title="Public holidays" variant="outline" icon="globe-outline" onPress={load} />
-            <Button title="Add holiday" icon="add" onPress={() => setAdding(true)} />
-          </Grid>
-        </>
+        <Grid>
+          <Button title="Public holidays" variant="outline" icon="globe-outline" onPress={load} />
+          <Button title="Add holiday" icon="add" onPress={() => setAdding(true)} />
+        </Grid>
       }
     >
       <YearPager year={year} onChange={setYear} />
@@ -54,7 +56,7 @@ export default function Holidays({ navigation }) {
               <IconButton
                 icon="trash-outline"
                 label={`Remove ${holiday.name}`}
-                onPress={() => askToRemove(holiday)}
+                onPress={() => removal.run(holiday)}
               />
             }
           />

@@ -1,18 +1,9 @@
 import { describeDays } from '../../../core/leave/rules/days';
-import {
-  Avatar,
-  Button,
-  FormError,
-  itemsOf,
-  ListRow,
-  QueryList,
-  Screen,
-  Text,
-} from '../../components/common';
+import { Avatar, Button, itemsOf, ListRow, QueryList, Screen, Text } from '../../components/common';
+import useAction from '../../hooks/useAction';
 import { useRecountQuery, useRunRecountMutation } from '../../services/api/leave';
 import { plural } from '../../utils/format';
 import { formatPeriod } from '../../utils/leaveText';
-import { showToast } from '../../utils/toast';
 
 const drawRequest = ({ employeeName, leaveTypeName, days, newDays, problem, ...period }) => (
   <ListRow
@@ -31,15 +22,16 @@ const drawRequest = ({ employeeName, leaveTypeName, days, newDays, problem, ...p
 
 export default function LeaveRecount({ route }) {
   const query = useRecountQuery({ employeeId: route.params?.employeeId });
-  const [send, { isLoading, error }] = useRunRecountMutation();
+  const [send] = useRunRecountMutation();
   const requestIds = itemsOf(query.data)
     .filter(({ problem }) => !problem)
     .map(({ id }) => id);
 
-  const recount = async () => {
-    const { data } = await send({ requestIds });
-    if (data) showToast({ tone: 'success', title: `${plural(data.recounted, 'request')} recounted` });
-  };
+  const recount = useAction({
+    send: () => send({ requestIds }).unwrap(),
+    done: ({ recounted }) => ({ title: `${plural(recounted, 'request')} recounted` }),
+    failure: 'Nothing was recounted',
+  });
 
   return (
     <Screen
@@ -47,14 +39,11 @@ export default function LeaveRecount({ route }) {
       width="form"
       footer={
         requestIds.length > 0 && (
-          <>
-            <FormError error={error} />
-            <Button
-              title={`Recount ${plural(requestIds.length, 'request')}`}
-              loading={isLoading}
-              onPress={recount}
-            />
-          </>
+          <Button
+            title={`Recount ${plural(requestIds.length, 'request')}`}
+            loading={recount.isRunning}
+            onPress={recount.run}
+          />
         )
       }
     >

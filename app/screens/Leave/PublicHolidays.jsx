@@ -3,7 +3,6 @@ import {
   Card,
   CheckField,
   EmptyState,
-  FormError,
   Grid,
   QueryView,
   Screen,
@@ -20,7 +19,7 @@ function describeRow({ date, isAdded, suggested }) {
 }
 
 export default function PublicHolidays() {
-  const { year, setYear, countries, countryField, regionField, suggestions, rows, error, saveButton } =
+  const { year, setYear, countries, countryField, regionField, suggestions, rows, saveButton } =
     usePublicHolidays();
 
   const drawRows = () =>
@@ -42,15 +41,7 @@ export default function PublicHolidays() {
     );
 
   return (
-    <Screen
-      width="form"
-      footer={
-        <>
-          <FormError error={error} />
-          <Button {...saveButton} />
-        </>
-      }
-    >
+    <Screen width="form" footer={<Button {...saveButton} />}>
       <YearPager year={year} onChange={setYear} />
       <QueryView query={countries}>
         {() => (

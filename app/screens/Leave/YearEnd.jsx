@@ -1,5 +1,5 @@
 import { monthOf, yearOf } from '../../../core/common/dates';
-import { Banner, Button, FormError, itemsOf, QueryList, Screen, Text } from '../../components/common';
+import { Banner, Button, itemsOf, QueryList, Screen, Text } from '../../components/common';
 import NoLeaveYet from '../../components/Leave/NoLeaveYet';
 import YearEndRow from '../../components/Leave/YearEndRow';
 import YearPager from '../../components/Leave/YearPager';
@@ -9,7 +9,7 @@ import { useLeaveTypesQuery } from '../../services/api/leave';
 import { formatMonth } from '../../utils/format';
 
 export default function YearEnd() {
-  const { year, setYear, thisYear, query, error, isRunning, run } = useYearEnd();
+  const { year, setYear, thisYear, query, isRunning, run } = useYearEnd();
   const { createdAt } = useSession().company;
   const { data: types } = useLeaveTypesQuery();
   const plans = itemsOf(query.currentData).flatMap((person) => person.types);
@@ -26,12 +26,7 @@ export default function YearEnd() {
     <Screen
       scroll={false}
       width="form"
-      footer={
-        <>
-          <FormError error={error} />
-          <Button title={`Carry over into ${year + 1}`} loading={isRunning} onPress={run} />
-        </>
-      }
+      footer={<Button title={`Carry over into ${year + 1}`} loading={isRunning} onPress={run} />}
     >
       <YearPager year={year} onChange={setYear} last={thisYear} title={`Closing ${year}`} />
       <QueryList

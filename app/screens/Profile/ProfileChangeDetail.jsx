@@ -1,5 +1,5 @@
 import Trail from '../../components/Approvals/Trail';
-import { Button, FormError, QueryView, Screen, Stack, StatusPill } from '../../components/common';
+import { Button, QueryView, Screen, Stack, StatusPill } from '../../components/common';
 import ChangeDetails from '../../components/Profile/ChangeDetails';
 import useWithdrawal from '../../hooks/profile/useWithdrawal';
 import useSession from '../../hooks/useSession';
@@ -9,7 +9,7 @@ export default function ProfileChangeDetail({ navigation, route }) {
   const { id } = route.params;
   const { employee } = useSession();
   const query = useProfileChangeQuery(id);
-  const { withdraw, isWithdrawing, error } = useWithdrawal(id);
+  const withdrawal = useWithdrawal(id);
   const change = query.currentData;
   const reopen = () =>
     navigation.navigate('ProfileChangeForm', { section: change.section, rowId: change.after.id, from: id });
@@ -20,8 +20,8 @@ export default function ProfileChangeDetail({ navigation, route }) {
         title="Withdraw request"
         variant="outline"
         tone="danger"
-        loading={isWithdrawing}
-        onPress={withdraw}
+        loading={withdrawal.isRunning}
+        onPress={withdrawal.run}
       />
     ) : (
       <Button title="Edit and send again" onPress={reopen} />
@@ -30,7 +30,6 @@ export default function ProfileChangeDetail({ navigation, route }) {
 
   return (
     <Screen width="form" onRefresh={query.refetch} footer={hasAction && action}>
-      <FormError error={error} />
       <QueryView query={query}>
         {(item) => (
           <Stack gap="xxl">

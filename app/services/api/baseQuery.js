@@ -19,6 +19,24 @@ async function post({ idempotencyKey, ...request }) {
   }
 }
 
+// What an unanswered removal took away is not there to remove again.
+async function remove(request) {
+  const removal = JSON.stringify([request.url, request.params]);
+  const wasUnanswered = unanswered.delete(removal);
+  try {
+    return await client(request);
+  } catch (error) {
+    if (error.status === 0) unanswered.set(removal, {});
+    if (wasUnanswered && error.status === 404) return { data: {} };
+    throw error;
+  }
+}
+
+const put = ({ idempotencyKey, headers, ...request }) =>
+  client({ ...request, headers: { ...headers, 'Idempotency-Key': idempotencyKey } });
+
+const SENDERS = { POST: post, PUT: put, DELETE: remove };
+
 export const forgetUnansweredPosts = () => unanswered.clear();
 
 const memoryOnlyEndpoints = new Set();
@@ -31,7 +49,7 @@ export default async function baseQuery(args, { signal, endpoint }, { memoryOnly
   const request = { ...rest, method, data: body, signal };
   if (memoryOnly) memoryOnlyEndpoints.add(endpoint);
   try {
-    const { data } = await (method.toUpperCase() === 'POST' ? post(request) : client(request));
+    const { data } = await (SENDERS[method.toUpperCase()] ?? client)(request);
     return { data };
   } catch (error) {
     return { error: { ...error, message: error.message } };
