@@ -82,6 +82,7 @@ test('an admin reviews a leaver, deactivates them, and takes them back', async (
   await expect(shown(page, /^10 days$/)).toBeVisible();
   await expectAccessible(page);
 
+  await page.getByRole('radio', { name: /^Only pay documents/ }).click();
   await button(page, 'End employment').click();
   await expect(shown(page, /1 leave request will be cancelled/)).toBeVisible();
   await button(page, 'Deactivate').click();

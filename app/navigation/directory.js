@@ -37,7 +37,7 @@ export function buildDirectory(features, person) {
     start: tabs.length ? TABS : (menu[0]?.screen ?? 'SignIn'),
     adminSections: gather('adminSections').filter(leadsSomewhere),
     adminHeader: gather('adminHeader')[0],
-    backgrounds: MAY_OPEN.employee(person) ? gather('background') : [],
+    backgrounds: gather('background').filter(mayOpen),
   };
 }
 

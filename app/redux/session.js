@@ -8,9 +8,11 @@ import { forgetInterruptedForms, keepOpenForms } from '../services/offline/inter
 import { announceSignOut } from '../services/session';
 import tokenStore from '../services/tokenStore';
 import { preferencesChanged, selectPreferences } from './preferences';
+import { queueSignOut } from './signOuts';
 
 const SIGNED_OUT = {
   signInId: null,
+  signOutKey: null,
   employee: null,
   company: null,
   codeUses: [],
@@ -63,27 +65,31 @@ export const endSession =
     await tokenStore.clear();
   };
 
-// Signing out works offline too: the token is then forgotten here, and lapses on the server.
-const revokeToken = () => client.post('/auth/sign-out').catch(() => {});
+function revokeToken(dispatch, getState) {
+  const { signOutKey } = selectSession(getState());
+  // A session stored by an earlier version has no key until it is next read.
+  if (signOutKey) dispatch(queueSignOut(signOutKey));
+  else client.post('/auth/sign-out').catch(() => {});
+}
 
 export const signOut = () => (dispatch) => {
-  revokeToken();
+  dispatch(revokeToken);
   return dispatch(endSession());
 };
 
 /** Takes the answer of a sign-in, an activation or the first-run setup. */
 export const startSession =
-  ({ token, employee, company }) =>
+  ({ token, signOutKey, employee, company }) =>
   async (dispatch, getState) => {
     await tokenStore.write(token);
     if (selectSession(getState()).lastEmployeeId !== employee.id) forgetInterruptedForms();
     if (selectSession(getState()).employee) {
-      revokeToken();
+      dispatch(revokeToken);
       dispatch(forgetSession());
     }
     setToken(token);
     dispatch(preferencesChanged({ companyCode: company.code }));
-    dispatch(started({ signInId: signInIdOf(token), employee, company }));
+    dispatch(started({ signInId: signInIdOf(token), signOutKey, employee, company }));
   };
 
 /** At launch, once the stored state is read: resumes the session from its cached copy, with no network. */

@@ -6,8 +6,10 @@ import { api } from '../services/api/api';
 import { onTokenRefused } from '../services/api/client';
 import { onConnectivityChange, watchConnectivity } from '../services/connectivity';
 import failureToasts from './failureToasts';
+import forgetOnLostAccess from './lostAccess';
 import { preferencesSlice } from './preferences';
 import { endSession, resumeSession, sessionSlice } from './session';
+import { sendSignOuts } from './signOuts';
 import { storedCache } from './storedCache';
 
 export function createAppStore() {
@@ -19,7 +21,11 @@ export function createAppStore() {
       combineSlices(api, sessionSlice, preferencesSlice),
     ),
     middleware: (defaults) =>
-      defaults({ serializableCheck: false, immutableCheck: false }).concat(api.middleware, failureToasts),
+      defaults({ serializableCheck: false, immutableCheck: false }).concat(
+        api.middleware,
+        failureToasts,
+        forgetOnLostAccess,
+      ),
   });
 }
 
@@ -29,17 +35,20 @@ export async function restore(store) {
     persistStore(store, null, resolve);
   });
   await store.dispatch(resumeSession());
+  store.dispatch(sendSignOuts());
 }
 
 /** Feeds the store what happens outside it, until the returned function is called. */
 export function connect({ dispatch }) {
   const { onFocus, onFocusLost, onOnline, onOffline } = api.internalActions;
-  const appState = AppState.addEventListener('change', (state) =>
-    dispatch(state === 'active' ? onFocus() : onFocusLost()),
-  );
+  const appState = AppState.addEventListener('change', (state) => {
+    dispatch(state === 'active' ? onFocus() : onFocusLost());
+    if (state === 'active') dispatch(sendSignOuts());
+  });
   const stops = [
     () => appState?.remove(),
     onConnectivityChange((online) => dispatch(online ? onOnline() : onOffline())),
+    onConnectivityChange((online) => online && dispatch(sendSignOuts())),
     onTokenRefused(() => dispatch(endSession({ expired: true }))),
     watchConnectivity(),
   ];

@@ -10,11 +10,10 @@ export const ROLE_OPTIONS = [
 export const roleName = (role) => ROLE_OPTIONS.find(({ value }) => value === role).label;
 
 /** StatusPill's props for anyone who is not simply at work, else null. */
-export function standingOf(employee, today) {
+export function standingOf(employee) {
   const { documentsOnly, endDate, activated } = employee;
   if (documentsOnly) return { label: 'Documents only', icon: 'document-text-outline' };
   if (!isWorking(employee)) return { label: 'Deactivated', icon: 'remove-circle-outline' };
-  if (endDate && endDate < today) return { label: 'Past end date', tone: 'danger' };
   if (endDate) return { label: `Leaves ${formatDate(endDate)}`, tone: 'warning' };
   return activated ? null : { label: 'Not activated', tone: 'info', icon: 'mail-outline' };
 }

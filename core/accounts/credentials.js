@@ -11,7 +11,7 @@ const CODE_USES_KEPT = 5;
 const CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 const CODE_LENGTH = 12;
 
-const NO_CODE = { codeDigest: null, codeExpiresAt: null };
+const NO_CODE = { codeDigest: null, codeExpiresAt: null, codeIssuerId: null };
 
 const findById = preparedOne((db, p) => db.selectFrom('credentials').selectAll().where('id', '=', p.id));
 
@@ -24,8 +24,8 @@ const saving = (...columns) =>
       .onConflict((clash) => clash.column('id').doUpdateSet(values));
   });
 
-const saveCode = saving('codeDigest', 'codeExpiresAt');
-const savePassword = saving('passwordHash', 'codeDigest', 'codeExpiresAt');
+const saveCode = saving('codeDigest', 'codeExpiresAt', 'codeIssuerId');
+const savePassword = saving('passwordHash', 'codeDigest', 'codeExpiresAt', 'codeIssuerId');
 
 const digestOfCode = (ctx, code) => ctx.services.crypto.digest(code.toUpperCase().replace(/[\s-]/g, ''));
 
@@ -42,14 +42,21 @@ export async function issueCode(ctx, employeeId) {
     id: employeeId,
     codeDigest: digestOfCode(ctx, code),
     codeExpiresAt: ctx.now + CODE_LIFE_MS,
+    codeIssuerId: ctx.caller?.id ?? null,
   });
   return code;
 }
 
 export const revokeCode = (ctx, employeeId) => saveCode(ctx, { id: employeeId, ...NO_CODE });
 
+export const revokeCodesIssuedBy = prepared((db, p) =>
+  db.updateTable('credentials').set(NO_CODE).where('codeIssuerId', '=', p.id),
+);
+
+export const hasOpenCode = (ctx, credentials) => ctx.now <= credentials.codeExpiresAt;
+
 export const acceptsCode = (ctx, credentials, code) =>
-  credentials.codeDigest === digestOfCode(ctx, code) && ctx.now <= credentials.codeExpiresAt;
+  credentials.codeDigest === digestOfCode(ctx, code) && hasOpenCode(ctx, credentials);
 
 const codeUsesOf = (credentials) => JSON.parse(credentials.codeUses ?? '[]');
 

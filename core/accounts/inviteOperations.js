@@ -2,6 +2,7 @@ import { createEmployee } from '../people/employees.js';
 import { invitesSchema, newEmployeeSchema } from '../people/schemas.js';
 import { issueCode } from './credentials.js';
 import { countInvites, invite, inviteMany } from './invites.js';
+import { inviteSchema } from './schemas.js';
 
 export const inviteOperations = [
   {
@@ -44,6 +45,7 @@ export const inviteOperations = [
     action: 'code_issued',
     access: 'admin',
     lock: (_, { params }) => params.id,
-    run: (ctx, { params }) => invite(ctx, params.id),
+    body: inviteSchema,
+    run: (ctx, { params, body }) => invite(ctx, params.id, body),
   },
 ].map((entry) => ({ feature: 'people', ...entry }));

@@ -1,4 +1,4 @@
-import { issueCode } from './credentials.js';
+import { findCredentials, hasOpenCode, issueCode } from './credentials.js';
 import { canSignIn } from './sessions.js';
 import { conflict } from '../common/errors.js';
 import { everyPage, pagedList } from '../database/paging.js';
@@ -10,9 +10,12 @@ import { invitePath } from '../people/rules.js';
 const HEADER = ['Employee number', 'Full name', 'Email', 'Company code', 'One-time code', 'Link'];
 const PEOPLE_BETWEEN_PAUSES = 200;
 
-export async function invite(ctx, id) {
+export async function invite(ctx, id, { keepOpenCode }) {
   if (!canSignIn(await requireEmployee(ctx, id))) {
     throw conflict('This person is deactivated. Reactivate them, or give them access to documents, first.');
+  }
+  if (keepOpenCode && hasOpenCode(ctx, await findCredentials(ctx, id))) {
+    throw conflict('This person has a code that is still unused.', 'code_open');
   }
   return { inviteCode: await issueCode(ctx, id) };
 }

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../common/dates.js';
 import { Refusal } from '../common/errors.js';
 import { prepared, preparedOne } from '../database/prepared.js';
+import { forgetLock, noteLock } from './lockNotices.js';
 
 const FAILURES_BEFORE_LOCK = 5;
 const LOCK_MS = 15 * MINUTE_MS;
@@ -34,11 +35,16 @@ export async function requireUnlocked(ctx, id) {
   });
 }
 
-export const clearFailures = (ctx, id) => deleteFailures(ctx, { id });
+export async function clearFailures(ctx, { key, credentials }) {
+  await deleteFailures(ctx, { id: key });
+  await forgetLock(ctx, credentials);
+}
 
 /** Counts one try under the lock, so that tries made in parallel count like tries made in turn. */
-export async function settleTry(ctx, id, succeeded) {
-  const count = await requireUnlocked(ctx, id);
-  await (succeeded ? clearFailures(ctx, id) : saveFailures(ctx, { id, count: count + 1, now: ctx.now }));
+export async function settleTry(ctx, account, succeeded) {
+  const count = (await requireUnlocked(ctx, account.key)) + 1;
+  if (succeeded) await clearFailures(ctx, account);
+  else await saveFailures(ctx, { id: account.key, count, now: ctx.now });
+  if (!succeeded && count === FAILURES_BEFORE_LOCK) await noteLock(ctx, account);
   return succeeded;
 }

@@ -4,8 +4,8 @@ import { lockCaller } from '../runtime/locks.js';
 import { codeUsesToShow, findCredentials } from './credentials.js';
 import { inviteOperations } from './inviteOperations.js';
 import { endLostAccess } from './lostAccess.js';
-import { activateSchema, changePasswordSchema, setupSchema, signInSchema } from './schemas.js';
-import { endSession } from './sessions.js';
+import { activateSchema, changePasswordSchema, revokeSchema, setupSchema, signInSchema } from './schemas.js';
+import { endSession, findSessionByKey, revokeSession } from './sessions.js';
 import { prepareSetup, setUp } from './setup.js';
 import {
   activate,
@@ -19,11 +19,14 @@ import {
 
 async function describeSession(ctx) {
   return {
+    signOutKey: ctx.sessionId,
     employee: ctx.caller,
     company: describeCompany(ctx.company, ctx.now),
     codeUses: codeUsesToShow(ctx, await findCredentials(ctx, ctx.caller.id)),
   };
 }
+
+export { homeSection } from './lockNotices.js';
 
 export const listeners = { [STAFF_CHANGED]: endLostAccess };
 
@@ -87,6 +90,18 @@ export const operations = [
     },
   },
   {
+    method: 'POST',
+    path: '/auth/revoke',
+    summary: 'End a token by its signOutKey, for a device that signed out while offline',
+    action: 'signed_out',
+    access: 'anyone',
+    rateLimit: 'signIn',
+    body: revokeSchema,
+    prepare: findSessionByKey,
+    lock: (_, { body, prepared }) => prepared.holder?.id ?? body.signOutKey,
+    run: revokeSession,
+  },
+  {
     method: 'GET',
     path: '/session',
     summary: 'Who is signed in, and their company',
@@ -100,6 +115,7 @@ export const auditActions = {
   server_set_up: 'Set up the server',
   signed_in: 'Signed in',
   signed_out: 'Signed out',
+  account_locked: 'Locked for 15 minutes after five wrong passwords',
   account_activated: 'Activated the account',
   password_changed: 'Changed the password',
   password_reset: 'Reset the password with a code',

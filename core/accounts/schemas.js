@@ -1,4 +1,4 @@
-import { name, record, text } from '../common/fields.js';
+import { flag, name, record, text } from '../common/fields.js';
 import { newCompanySchema } from '../company/schemas.js';
 
 const newPassword = () => text(200).required().min(10);
@@ -15,3 +15,7 @@ export const changePasswordSchema = record({
 });
 
 export const setupSchema = newCompanySchema.shape({ setupToken: name().required(), password: newPassword() });
+
+export const inviteSchema = record({ keepOpenCode: flag() });
+
+export const revokeSchema = record({ signOutKey: name().required() });

@@ -1,10 +1,12 @@
 import { DAY_MS, HOUR_MS } from '../common/dates.js';
 import { notSignedIn } from '../common/errors.js';
 import { can } from '../common/permissions.js';
-import { describeCompany, toCompany } from '../company/records.js';
+import { describeCompany, findCompanyById, toCompany } from '../company/records.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { insertRow, updateRow } from '../database/rows.js';
 import { toEmployee } from '../people/records.js';
+import { withAccessOn } from '../people/rules.js';
+import { localDate } from '../runtime/zone.js';
 
 export const SESSION_LIFE_MS = 30 * DAY_MS;
 
@@ -32,11 +34,20 @@ const deleteOtherSessions = prepared((db, p) =>
 /** A leaver with documents-only access can still sign in. */
 export const canSignIn = (employee) => can(employee, 'signedIn');
 
+/** A job stores the end of employment after midnight, but access must not wait for it. */
+const asOfNow = (ctx, person, company) =>
+  person.endDate ? withAccessOn(person, localDate(person.timezone ?? company.timezone, ctx.now)) : person;
+
 export async function readIdentity(ctx, sessionId) {
   const [row, company] = await Promise.all([findHolder(ctx, { sessionId }), findCompany(ctx, { sessionId })]);
   if (!row || !company || !canSignIn(row) || ctx.now - row.lastUsedAt > SESSION_LIFE_MS) throw notSignedIn();
   const { lastUsedAt, ...employee } = row;
-  return { sessionId, lastUsedAt, caller: toEmployee(employee), company: toCompany(company) };
+  return {
+    sessionId,
+    lastUsedAt,
+    caller: asOfNow(ctx, toEmployee(employee), company),
+    company: toCompany(company),
+  };
 }
 
 export async function authenticate(ctx, token) {
@@ -60,11 +71,24 @@ export async function startSession(ctx, company, employee) {
   const token = ctx.services.randomToken();
   const sessionId = ctx.services.crypto.digest(token);
   await insertRow(ctx, 'sessions', { id: sessionId, employeeId: employee.id, lastUsedAt: ctx.now });
-  ctx.actAs({ caller: employee, company, sessionId });
-  return { token, employee, company: describeCompany(company, ctx.now) };
+  ctx.actAs({ caller: asOfNow(ctx, employee, company), company, sessionId });
+  return { token, signOutKey: sessionId, employee: ctx.caller, company: describeCompany(company, ctx.now) };
 }
 
 export const endSession = (ctx) => deleteSession(ctx, ctx);
+
+/** The key ends a session and opens nothing, so a device that signs out offline keeps it in place of the token. */
+export async function findSessionByKey(ctx, { body: { signOutKey } }) {
+  const holder = await findHolder(ctx, { sessionId: signOutKey });
+  return { holder, company: holder && (await findCompanyById(ctx, holder.companyId)) };
+}
+
+export async function revokeSession(ctx, { body, prepared: { holder, company } }) {
+  ctx.actAs({ caller: holder, company, sessionId: body.signOutKey });
+  if (holder) await endSession(ctx);
+  else ctx.unchanged();
+  return {};
+}
 
 export const endSessionsOf = (ctx, employeeId, keptId = '') =>
   deleteOtherSessions(ctx, { employeeId, keptId });

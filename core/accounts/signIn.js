@@ -24,8 +24,8 @@ async function checkPassword(ctx, account, password) {
 }
 
 // The password may have been replaced since it was checked.
-const settlePassword = (ctx, { key, credentials }, { matchedHash }) =>
-  settleTry(ctx, key, matchedHash !== null && matchedHash === credentials.passwordHash);
+const settlePassword = (ctx, account, { matchedHash }) =>
+  settleTry(ctx, account, matchedHash !== null && matchedHash === account.credentials.passwordHash);
 
 export const lockAccount = (_, { prepared }) => prepared.employee?.id ?? prepared.key;
 
@@ -55,7 +55,7 @@ export const prepareActivation = async (ctx, { body }) => ({
 export async function activate(ctx, { body, prepared }) {
   const { company, employee, credentials, key } = await requireCode(ctx, body);
   await setPassword(ctx, employee.id, prepared.passwordHash);
-  await clearFailures(ctx, key);
+  await clearFailures(ctx, { key, credentials });
   await noteCodeUse(ctx, credentials);
   if (credentials.passwordHash) ctx.audit({ action: 'password_reset' });
   return startSession(ctx, company, employee);

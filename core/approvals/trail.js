@@ -15,7 +15,8 @@ const selectOpenItems = prepared((db, p) =>
     .selectFrom('approvals')
     .select(['itemType', 'itemId', 'summary', 'createdAt'])
     .where('requesterId', '=', p.employeeId)
-    .where('closedAt', 'is', null),
+    .where('closedAt', 'is', null)
+    .orderBy('id'),
 );
 
 export const approvalsOf = async (ctx, itemId) => (await selectOfItem(ctx, { itemId })).map(toApproval);

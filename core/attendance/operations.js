@@ -1,10 +1,12 @@
 import { choice, date, id, lastDate, pageQuery, queryOf } from '../common/fields.js';
+import { END_DATE_PROPOSED, STAFF_CHANGED } from '../people/events.js';
 import { lockCaller } from '../runtime/locks.js';
 import { recordEvent } from './clocking.js';
 import { requestCorrection } from './correctionRequests.js';
 import { correctionApproval, listCorrections, readCorrection, withdrawCorrection } from './corrections.js';
 import { listEvents, readClock, readClockStatus } from './history.js';
 import { EXPORT_LAYOUTS, exportHours } from './hoursExport.js';
+import { findOpenShift, noteDepartures, requireMayPunch, requireNoHoursAfter } from './leavers.js';
 import { clockEventSchema, correctionSchema } from './schemas.js';
 import { listFlagged, listPresence } from './team.js';
 import { readTimesheet } from './timesheet.js';
@@ -15,6 +17,8 @@ export const homeSection = async (ctx) => ({ clock: await readClock(ctx) });
 
 export const approvalKinds = { time_correction: correctionApproval };
 
+export const listeners = { [END_DATE_PROPOSED]: requireNoHoursAfter, [STAFF_CHANGED]: noteDepartures };
+
 export const operations = [
   {
     method: 'GET',
@@ -24,15 +28,25 @@ export const operations = [
     run: readClockStatus,
   },
   {
+    method: 'GET',
+    path: '/open-shift',
+    summary: 'The shift that the caller can still clock out of, also as a leaver',
+    access: 'signedIn',
+    run: async (ctx) => ({ openShift: await findOpenShift(ctx, ctx.caller) }),
+  },
+  {
     method: 'POST',
     path: '/clock-events',
     summary: 'Clock in or out; the same id again answers the stored event',
     action: 'clocked_in',
-    access: 'employee',
+    access: 'signedIn',
     status: 201,
     body: clockEventSchema,
     lock: lockCaller,
-    run: (ctx, { body }) => recordEvent(ctx, body),
+    async run(ctx, { body }) {
+      await requireMayPunch(ctx, body);
+      return recordEvent(ctx, body);
+    },
   },
   {
     method: 'GET',

@@ -60,3 +60,11 @@ export const isInstant = (text) =>
   /^.{10}T\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/.test(text) &&
   isDate(text.slice(0, 10)) &&
   !Number.isNaN(Date.parse(text));
+
+const DATES_NAMED = 3;
+
+/** The first few of some dates in order, for a message. */
+export function describeDates(dates) {
+  const named = dates.slice(0, DATES_NAMED).map(describeDate).join(', ');
+  return dates.length > DATES_NAMED ? `${named} and ${dates.length - DATES_NAMED} more` : named;
+}

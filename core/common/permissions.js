@@ -22,3 +22,6 @@ export function can(person, permission) {
   if (!isPermission(permission)) throw new Error(`There is no permission "${permission}".`);
   return HOLDERS[permission](person);
 }
+
+export const losesPermission = (before, after) =>
+  Object.values(HOLDERS).some((holds) => holds(before) && !holds(after));

@@ -5,6 +5,7 @@ import { requireEmployee } from '../people/records.js';
 import { describeChanges } from '../runtime/context.js';
 import { approvalItemOf, changeRequest, requireRequest, storeRequest, summaryOf } from './requests.js';
 import { countDays, HOLDING_STATUSES, isSameDates, narrowRequest, toPeriod } from './rules/slots.js';
+import { describePeriod } from './rules/wording.js';
 
 function requireSomeoneElse(ctx, employeeId) {
   if (employeeId === ctx.caller.id)
@@ -34,7 +35,7 @@ export async function cancelByAdmin(ctx, request, remark) {
   await withdrawApproval(ctx, request.id);
   const changed = await changeRequest(ctx, request, {
     status: 'cancelled',
-    decidedBy: ctx.caller.id,
+    decidedBy: ctx.caller?.id ?? null,
     remark,
   });
   await recordAdminAction(ctx, approvalItemOf(changed, 'leave_cancellation'), {

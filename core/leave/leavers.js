@@ -38,9 +38,9 @@ export async function reviewLeave(ctx, employee, endDate) {
   };
 }
 
-/** Cancels leave after the last day. A request that straddles it keeps its days up to then. */
+/** Cancels a leaver's leave after a date. A request that straddles it keeps its days up to then. */
 export async function cancelLeaveAfter(ctx, employee, endDate) {
-  const remark = `Employment ends on ${describeDate(endDate)}.`;
+  const remark = `Employment ends on ${describeDate(employee.endDate)}.`;
   for (const request of await listLeaveAfter(ctx, employee, endDate)) {
     const kept = keptUntil(request, endDate);
     if (kept.dates.length === 0) await cancelByAdmin(ctx, request, remark);

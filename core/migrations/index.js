@@ -15,6 +15,7 @@ import jobs from './013-jobs.js';
 import fileLimits from './014-fileLimits.js';
 import standIns from './015-standIns.js';
 import payProof from './016-payProof.js';
+import leaving from './017-leaving.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -34,6 +35,7 @@ const MIGRATIONS = [
   fileLimits,
   standIns,
   payProof,
+  leaving,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;

@@ -1,13 +1,15 @@
 import { can } from '../common/permissions.js';
 import { listSites } from '../company/sites.js';
 import { conflict, forbidden, invalid } from '../common/errors.js';
-import { EMPLOYEE_CHANGING } from './events.js';
+import { readToday } from './calendars.js';
+import { EMPLOYEE_CHANGING, END_DATE_PROPOSED } from './events.js';
 import { findNumberHolder } from './numbers.js';
 import {
   blankEmployee,
   findEmployee,
   findEmployeeByEmail,
   listAdminIds,
+  listAdmins,
   requireEmployee,
 } from './records.js';
 import {
@@ -17,6 +19,7 @@ import {
   isWorking,
   LAST_ADMIN,
   OWN_PARTICULARS,
+  staysAdmin,
   toStoredFields,
   withImpliedChanges,
 } from './rules.js';
@@ -28,12 +31,18 @@ export async function requireFreeEmail(ctx, employeeId, email, field = 'email') 
   if (holder && holder.id !== employeeId) throw invalid({ [field]: EMAIL_TAKEN });
 }
 
-async function reportsTo(ctx, person, employeeId) {
+export async function reportsTo(ctx, person, employeeId) {
   let above = person;
   while (above && above.id !== employeeId)
     above = above.approverId && (await findEmployee(ctx, above.approverId));
   return Boolean(above);
 }
+
+/** The staff changes, one or none, that let a person decide the steps that will now go to them. */
+export const promotionOf = (person) =>
+  isWorking(person) && !can(person, 'approver')
+    ? [{ before: person, after: { ...person, role: 'approver' } }]
+    : [];
 
 /** Refuses a change that breaks a rule. Answers the change that it brings to a named approver, if any. */
 async function checkChange(ctx, before, after, approverId) {
@@ -41,6 +50,7 @@ async function checkChange(ctx, before, after, approverId) {
   const approver = approverId && (await findEmployee(ctx, approverId));
   const problems = findEmployeeProblems(before, after, {
     today: ctx.today,
+    callerId: ctx.caller?.id,
     emailHolder: isSet('email') && (await findEmployeeByEmail(ctx, ctx.company.id, after.email)),
     numberHolder: isSet('employeeNumber') && (await findNumberHolder(ctx, after.employeeNumber)),
     approver,
@@ -48,9 +58,7 @@ async function checkChange(ctx, before, after, approverId) {
     sites: isSet('siteIds') && after.siteIds.length > 0 ? await listSites(ctx) : [],
   });
   if (Object.keys(problems).length > 0) throw invalid(problems);
-  return isWorking(approver) && !can(approver, 'approver')
-    ? [{ before: approver, after: { ...approver, role: 'approver' } }]
-    : [];
+  return promotionOf(approver);
 }
 
 export async function createEmployee(ctx, fields) {
@@ -63,10 +71,14 @@ export async function createEmployee(ctx, fields) {
 
 /** `fields` are as stored: see `toStoredFields`. */
 export async function updateEmployee(ctx, before, fields) {
-  const after = { ...before, ...withImpliedChanges(before, fields, ctx.today) };
-  const promotion = await checkChange(ctx, before, after, fields.approverId);
-  if (can(before, 'admin') && !can(after, 'admin') && (await listAdminIds(ctx)).length === 1) {
+  const today = await readToday(ctx, { ...before, ...fields });
+  const after = { ...before, ...withImpliedChanges(before, fields, today) };
+  if (staysAdmin(before) && !staysAdmin(after) && (await listAdmins(ctx)).filter(staysAdmin).length === 1) {
     throw conflict(LAST_ADMIN, 'last_admin');
+  }
+  const promotion = await checkChange(ctx, before, after, fields.approverId);
+  if (after.endDate && after.endDate !== before.endDate) {
+    await ctx.emit(END_DATE_PROPOSED, { employee: before, endDate: after.endDate });
   }
   await ctx.emit(EMPLOYEE_CHANGING, { before, after });
   await storeStaffChanges(ctx, [...promotion, { before, after }]);

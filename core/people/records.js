@@ -73,11 +73,13 @@ export async function findEmployeeByEmail(ctx, companyId, email) {
 const selectAdmins = prepared((db, p) =>
   db
     .selectFrom('employees')
-    .select('id')
+    .selectAll()
     .where('companyId', '=', p.companyId)
     .where('role', '=', 'admin')
     .$call(working),
 );
 
-export const listAdminIds = async (ctx) =>
-  (await selectAdmins(ctx, { companyId: ctx.company.id })).map(({ id }) => id);
+export const listAdmins = async (ctx) =>
+  (await selectAdmins(ctx, { companyId: ctx.company.id })).map(toEmployee);
+
+export const listAdminIds = async (ctx) => (await listAdmins(ctx)).map(({ id }) => id);

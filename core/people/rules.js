@@ -1,4 +1,4 @@
-import { isWorking } from '../common/permissions.js';
+import { can, isWorking } from '../common/permissions.js';
 
 /** Only the last four characters of a national ID are ever stored. */
 const maskNationalId = (nationalId) =>
@@ -30,7 +30,18 @@ export const numberKey = (employeeNumber) => employeeNumber.normalize('NFKC').to
 export const defaultEndDate = ({ endDate, joinDate }, today) =>
   endDate ?? (joinDate > today ? joinDate : today);
 
-/** Adds what a change of access implies: a leaver has an end date, and someone who returns has none. */
+const LEAVER_ACCESS = { active: false, documentsOnly: true };
+
+/** The employee with the access that they have on a date: from the day after their end date, documents only. */
+export const withAccessOn = (employee, date) =>
+  isWorking(employee) && employee.endDate && employee.endDate < date
+    ? { ...employee, ...LEAVER_ACCESS }
+    : employee;
+
+/**
+ * Adds what a change of access implies: a leaver has an end date, someone who returns has none, and someone who is
+ * given one that has passed is a leaver.
+ */
 export function withImpliedChanges(before, fields, today) {
   const changes = {
     ...(fields.active !== undefined && { documentsOnly: false }),
@@ -39,13 +50,17 @@ export function withImpliedChanges(before, fields, today) {
     ...fields,
   };
   const after = { ...before, ...changes };
+  if (isWorking(after) && fields.endDate && fields.endDate < today) return { ...changes, ...LEAVER_ACCESS };
   if (isWorking(before) === isWorking(after)) return changes;
   return isWorking(after)
     ? { endDate: null, ...changes }
     : { ...changes, endDate: defaultEndDate(after, today) };
 }
 
-export const LAST_ADMIN = 'This is the last active admin. Make someone else an admin first.';
+/** A company always has one of these, so that no date can leave it without an admin. */
+export const staysAdmin = (employee) => can(employee, 'admin') && !employee.endDate;
+
+export const LAST_ADMIN = 'This is the last active admin with no end date. Make someone else an admin first.';
 
 export const OWN_PARTICULARS =
   "Changes to your own particulars go through approval like anyone's. Use the Me tab, or ask another admin.";
@@ -83,13 +98,16 @@ export function findDateProblems(before, after, today) {
 
 /**
  * What forbids turning `before` into `after`, as `{field: message}`. The form and the import each look up the
- * `facts` in their own way: `today`, who has the email (`emailHolder`), who has or had the number
+ * `facts` in their own way: `today`, `callerId`, who has the email (`emailHolder`), who has or had the number
  * (`numberHolder`), the `approver`, whether that `closesLoop`, and the company's `sites`.
  */
 export function findEmployeeProblems(before, after, facts) {
-  const { today, emailHolder, numberHolder, approver, closesLoop, sites } = facts;
+  const { today, callerId, emailHolder, numberHolder, approver, closesLoop, sites } = facts;
   const isSomeoneElse = (holder) => holder && holder.id !== after.id;
   const problems = findDateProblems(before, after, today);
+  if (after.id === callerId && after.endDate !== before.endDate) {
+    problems.endDate = 'Nobody sets or clears their own end date. Ask another admin.';
+  }
   if (isSomeoneElse(emailHolder)) problems.email = EMAIL_TAKEN;
   if (isSomeoneElse(numberHolder)) {
     problems.employeeNumber = `This number was given to ${numberHolder.fullName}, and is never reused.`;

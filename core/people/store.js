@@ -8,11 +8,11 @@ const PEOPLE_BETWEEN_PAUSES = 100;
 
 const auditOn = (ctx, { id }, entry) => ctx.audit({ kind: 'people', subjectId: id, recordId: id, ...entry });
 
-async function storeChange(ctx, { before, after }) {
+async function storeChange(ctx, { before, after, action = 'employee_changed' }) {
   const changes = describeChanges(before, after);
   const columns = Object.keys(changes).map((column) => [column, after[column]]);
   await updateRow(ctx, 'employees', after.id, Object.fromEntries(columns));
-  auditOn(ctx, after, { action: 'employee_changed', changes });
+  auditOn(ctx, after, { action, changes });
 }
 
 /**

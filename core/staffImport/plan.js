@@ -1,5 +1,4 @@
 // What an import would do. A plan row is an entry with `before` (null for a new hire), `after` and its `errors`.
-import { can } from '../common/permissions.js';
 import { listSites } from '../company/sites.js';
 import { blankEmployee } from '../people/records.js';
 import {
@@ -9,6 +8,7 @@ import {
   LAST_ADMIN,
   numberKey,
   OWN_PARTICULARS,
+  staysAdmin,
 } from '../people/rules.js';
 import { quote } from './cells.js';
 import { withTitles } from './entries.js';
@@ -105,14 +105,14 @@ export async function draftImport(ctx, entries) {
   const afterOf = (id) => claims.byId.get(id)?.after ?? roster.byId.get(id);
   const { inLoops, topDown } = climb(claims.byId.keys(), (id) => afterOf(id)?.approverId);
   await ctx.pause();
-  const admins = [...roster.byId.values()].filter((person) => can(person, 'admin'));
-  const keepsAnAdmin = topDown.concat(admins.map(({ id }) => id)).some((id) => can(afterOf(id), 'admin'));
+  const admins = [...roster.byId.values()].filter(staysAdmin);
+  const keepsAnAdmin = topDown.concat(admins.map(({ id }) => id)).some((id) => staysAdmin(afterOf(id)));
   const facts = { today: ctx.today, sites: await listSites(ctx) };
   await mapWithPauses(ctx, rows, (row) => {
     const { base, after } = row;
     const approver = afterOf(after.approverId) ?? after;
     refuse(row, findEmployeeProblems(base, after, { ...facts, approver, closesLoop: inLoops.has(after.id) }));
-    if (!keepsAnAdmin && can(base, 'admin')) refuse(row, { role: LAST_ADMIN });
+    if (!keepsAnAdmin && staysAdmin(base)) refuse(row, { role: LAST_ADMIN });
   });
   const own = claims.byId.get(ctx.caller.id);
   if (own && changesParticulars(own.before, own.after) && admins.length > 1) own.errors.push(OWN_PARTICULARS);

@@ -33,6 +33,8 @@ export async function createRecords({ admin, manager, employee }) {
       params: { id: employee.id },
       query: { endDate: '2031-03-31' },
     },
-    'POST /employees/:id/invite': { as: admin, params: { id } },
+    'POST /employees/:id/handover': { as: admin, params: { id }, body: { successorId: manager.id } },
+    'POST /employees/:id/invite': { as: admin, params: { id }, body: { keepOpenCode: false } },
+    'POST /auth/revoke': { as: admin, body: { signOutKey: 'long since ended' } },
   };
 }

@@ -94,7 +94,7 @@ describeOnEachDatabase('leavers', (server) => {
     await assertRefused(employee.try.get('/pay-documents'), 401);
   });
 
-  it('only notes an end date that is set while the person still works', async () => {
+  it('changes nothing before an end date that is set ahead', async () => {
     const scene = await leaveScene(server);
     const path = `/employees/${scene.employee.id}`;
     const request = await scene.take('2027-03-01');

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { DAY_MS } from '../../core/common/dates.js';
 import { operations } from '../../core/operations.js';
 import { createClient } from '../../sample/client.js';
 import { describeOnEachDatabase } from '../support/suite.js';
@@ -13,7 +14,13 @@ import {
 } from '../../sample/walk.js';
 
 // Stated here, apart from the table, so that loosening an entry fails a test.
-const WITHOUT_TOKEN = ['GET /health', 'POST /setup', 'POST /auth/sign-in', 'POST /auth/activate'];
+const WITHOUT_TOKEN = [
+  'GET /health',
+  'POST /setup',
+  'POST /auth/sign-in',
+  'POST /auth/activate',
+  'POST /auth/revoke',
+];
 const ADMIN_READS = /^\/(employees|approval-flows|pay-batches|audit|error-reports)/;
 const ADMIN_WRITES =
   /^\/(employees|approval-flows|pay-batches|settings|holidays|leave\/(types|entitlements)|claims\/templates|sites|pay-documents($|.*withdraw))/;
@@ -106,6 +113,51 @@ describeOnEachDatabase('every route', (server) => {
         expect(answer.status === 403, answer, caller.fullName);
       }
     });
+  });
+
+  it('shows nobody’s items to a leaver, a demoted approver or an expired deputy', async (test) => {
+    test.after(() => server.setTime(null));
+    const { admin, manager, hire, examples } = await createFullCompany(server);
+    const { today } = await admin.get('/time');
+    const leaver = await hire({ fullName: 'Leaver', role: 'admin', endDate: today });
+    const deputy = await hire({ fullName: 'Deputy', role: 'approver' });
+    await manager.put('/deputy', { deputyId: deputy.id, startDate: today, endDate: today });
+    const { approvals, fileUses } = await readEveryTable(server.db);
+
+    async function routesShowingItems(caller) {
+      const items = approvals.filter(
+        (row) => row.companyId === admin.companyId && row.requesterId !== caller.id,
+      );
+      const itemIds = items.map(({ itemId }) => itemId);
+      const paths = [
+        ...items.map(({ id }) => `/approvals/${id}-0`),
+        ...fileUses
+          .filter(({ itemId }) => itemIds.includes(itemId))
+          .map(({ fileId }) => `/files/${fileId}/link`),
+      ];
+      const found = [];
+      for (const path of paths) if ((await caller.try.get(path)).status === 200) found.push(path);
+      return { found, itemIds };
+    }
+
+    const callers = [leaver, manager, deputy];
+    for (const caller of callers)
+      assert.notDeepEqual((await routesShowingItems(caller)).found, [], caller.fullName);
+    await server.setTime(Date.now() + 2 * DAY_MS);
+    await admin.patch(`/employees/${manager.id}`, { role: 'employee' });
+
+    for (const caller of callers) {
+      const { found, itemIds } = await routesShowingItems(caller);
+      for (const operation of guarded.filter(({ path }) => !path.startsWith('/auth/'))) {
+        const example = examples[routeOf(operation)];
+        const { status, body } = await send(caller, operation, example);
+        const text = Buffer.isBuffer(body) ? String(body) : JSON.stringify([body, example?.params]);
+        const isOpen = status < 400 && itemIds.some((id) => text.includes(id));
+        const isLetIn = caller === leaver && operation.access !== 'signedIn' && status !== 403;
+        if (isOpen || isLetIn) found.push(routeOf(operation));
+      }
+      assert.deepEqual(found, [], caller.fullName);
+    }
   });
 
   it('gives another company neither a record nor a glimpse of one', async () => {

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 import useClockQueue from '../../hooks/attendance/useClockQueue';
+import useSession from '../../hooks/useSession';
 import { showDelivered, useClockStatusQuery } from '../../services/api/attendance';
 import { onConnectivityChange } from '../../services/connectivity';
 import { onSignOut } from '../../services/session';
@@ -10,8 +11,9 @@ import { onSignOut } from '../../services/session';
 export default function ClockSync() {
   const dispatch = useDispatch();
   const queue = useClockQueue();
+  const { documentsOnly } = useSession();
   // Keeps the sites at hand for clocking offline, even if the Attendance screen has never been opened.
-  useClockStatusQuery();
+  useClockStatusQuery(undefined, { skip: documentsOnly });
 
   useEffect(() => {
     queue.start((event) => dispatch(showDelivered(event)));

@@ -78,7 +78,11 @@ export default function EmployeeFields({ employee, onAdded }) {
               hint="Pro-rates their first year’s leave."
               {...form.field('joinDate')}
             />
-            <DateField label="End date" hint="No leave can be booked past it." {...form.field('endDate')} />
+            <DateField
+              label="End date"
+              hint="After it, they can open only their pay documents."
+              {...form.field('endDate')}
+            />
           </Grid>
         </Card>
       </Section>

@@ -1,9 +1,8 @@
-import useCompanyTime from '../../hooks/useCompanyTime';
 import { standingOf } from '../../utils/peopleWording';
 import { Avatar, Card, Row, Stack, StatusPill, Text } from '../common';
 
 export default function EmployeeHeading({ employee }) {
-  const standing = standingOf(employee, useCompanyTime().today);
+  const standing = standingOf(employee);
   return (
     <Card>
       <Row gap="lg">

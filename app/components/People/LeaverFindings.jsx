@@ -1,6 +1,7 @@
-import { formatDateRange, formatDays, plural } from '../../utils/format';
+import { formatDateRange, formatDays } from '../../utils/format';
 import kinds from '../Approvals/kinds';
 import { Banner, Card, DetailRow, ListRow, Section, Text } from '../common';
+import Handover from './Handover';
 
 function Findings({ title, description, nothing, children }) {
   return (
@@ -10,16 +11,18 @@ function Findings({ title, description, nothing, children }) {
   );
 }
 
-export default function LeaverFindings({ review: { openItems, futureLeave, balances, reportCount } }) {
+export default function LeaverFindings({ employee, review }) {
+  const { openItems, openShift, futureLeave, balances, reportCount, waitingSteps } = review;
   return (
     <>
-      {reportCount > 0 && (
+      {!!openShift && (
         <Banner
           tone="warning"
-          title={`They manage ${plural(reportCount, 'person', 'people')}`}
-          message="Those people’s requests go to the admins until they have a new manager."
+          title="They are clocked in"
+          message="While they can sign in, they can still clock out. Otherwise, end the shift in their timesheet."
         />
       )}
+      {reportCount + waitingSteps.length > 0 && <Handover employee={employee} review={review} />}
       <Findings
         title="Open items"
         description="These stay to be decided, except leave after the last day."

@@ -14,13 +14,25 @@ export default function useEmployeeAccess({ id, fullName, activated }) {
       .unwrap()
       .then(() => showToast({ title }), showFailure);
 
+  async function issueCode() {
+    const { error } = await issue({ id, keepOpenCode: true });
+    if (!error) return;
+    if (error.code !== 'code_open') throw error;
+    const agreed = await confirm({
+      title: 'Replace their code?',
+      message: `${fullName} has a code that is still unused. It stops working if you issue another.`,
+      confirmLabel: 'Replace code',
+    });
+    if (agreed) await issue({ id }).unwrap();
+  }
+
   async function invite() {
     const question = {
       title: 'Issue a reset code?',
       message: `Whoever has the code can set a new password for ${fullName}. Its use is logged, and shown to them.`,
       confirmLabel: 'Issue code',
     };
-    if (!activated || (await confirm(question))) await issue(id).unwrap().catch(showFailure);
+    if (!activated || (await confirm(question))) await issueCode().catch(showFailure);
   }
 
   async function reactivate() {

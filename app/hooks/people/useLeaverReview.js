@@ -4,10 +4,50 @@ import { defaultEndDate } from '../../../core/people/rules';
 import { employeeChangesSchema } from '../../../core/people/schemas';
 import { useLeaverReviewQuery, useUpdateEmployeeMutation } from '../../services/api/people';
 import { confirm } from '../../utils/confirm';
-import { plural } from '../../utils/format';
+import { formatDate, plural } from '../../utils/format';
 import { showToast } from '../../utils/toast';
 import useCompanyTime from '../useCompanyTime';
 import useForm from '../useForm';
+
+const ACCESS = {
+  untilLastDay: {
+    label: 'Until the last day',
+    description: 'After it, they can open only their pay documents',
+    fields: {},
+  },
+  documentsOnly: {
+    label: 'Only pay documents, from now',
+    description: 'For their last pay slip and tax statement',
+    fields: { active: false, documentsOnly: true },
+    warning: 'From now on they can open only their pay documents.',
+  },
+  none: {
+    label: 'None, from now',
+    description: 'They are signed out, and cannot sign in',
+    fields: { active: false, documentsOnly: false },
+    warning: 'They are signed out now.',
+  },
+};
+
+export const ACCESS_OPTIONS = Object.entries(ACCESS).map(([value, { label, description }]) => ({
+  value,
+  label,
+  description,
+}));
+
+function questionFor(fullName, access, { endDate, hasPassed, futureLeave: { length } }) {
+  const warning = ACCESS[access].warning ?? (hasPassed ? ACCESS.documentsOnly.warning : null);
+  const leave = length > 0 ? ` ${plural(length, 'leave request')} will be cancelled or shortened` : '';
+  if (warning) {
+    const message = `${warning}${leave && `${leave}.`}`;
+    return { title: `Deactivate ${fullName}?`, message, confirmLabel: 'Deactivate', tone: 'danger' };
+  }
+  return {
+    title: `${fullName} leaves on ${formatDate(endDate)}?`,
+    message: `Their access ends by itself after that day.${leave && `${leave} then.`}`,
+    confirmLabel: 'Set last day',
+  };
+}
 
 export default function useLeaverReview(employee) {
   const { id, fullName } = employee;
@@ -16,39 +56,31 @@ export default function useLeaverReview(employee) {
   const [update] = useUpdateEmployeeMutation();
 
   const form = useForm({
-    initialValues: { endDate: defaultEndDate(employee, today), documentsOnly: true },
+    initialValues: { endDate: defaultEndDate(employee, today), access: 'untilLastDay' },
     schema: employeeChangesSchema,
-    toBody: (values) => ({ ...values, active: false }),
+    toBody: ({ endDate, access }) => ({ endDate, ...ACCESS[access].fields }),
     async onSubmit(body) {
-      await update({ id, ...body }).unwrap();
-      showToast({ title: `${fullName} is now a leaver` });
+      const { active, endDate } = await update({ id, ...body }).unwrap();
+      showToast({
+        title: active ? `${fullName} leaves on ${formatDate(endDate)}` : `${fullName} is now a leaver`,
+      });
       navigation.goBack();
     },
   });
 
-  const { endDate, documentsOnly } = form.values;
+  const { endDate, access } = form.values;
   const review = useLeaverReviewQuery({ id, endDate }, { skip: !isDate(endDate) });
+  const dateProblem = review.isFetching ? undefined : review.error?.fields?.endDate;
 
   async function end() {
-    const { length } = review.currentData.futureLeave;
-    const access = documentsOnly
-      ? 'From now on they can open only their pay documents.'
-      : 'They are signed out now.';
-    const agreed = await confirm({
-      title: `Deactivate ${fullName}?`,
-      message:
-        length > 0 ? `${access} ${plural(length, 'leave request')} will be cancelled or shortened.` : access,
-      confirmLabel: 'Deactivate',
-      tone: 'danger',
-    });
-    if (agreed) await form.submit();
+    if (await confirm(questionFor(fullName, access, review.currentData))) await form.submit();
   }
 
   return {
     form,
     review,
-    isReviewed: isDate(endDate) && Boolean(review.currentData),
-    endsLater: endDate > today,
+    dateProblem,
+    isReviewed: isDate(endDate) && Boolean(review.currentData) && !dateProblem,
     end,
   };
 }

@@ -5,7 +5,7 @@ import Timesheet from '../../screens/Attendance/Timesheet';
 
 export default {
   tab: { name: 'Attendance', path: 'attendance', title: 'Attendance', icon: 'time', component: Attendance },
-  background: { name: 'ClockSync', component: ClockSync },
+  background: { name: 'ClockSync', access: 'documentsOnly', component: ClockSync },
   screens: [
     { name: 'Timesheet', path: 'attendance/timesheet', title: 'Timesheet', component: Timesheet },
     {

@@ -1,3 +1,4 @@
+import LockNotice from '../../components/Account/LockNotice';
 import ResetNotice from '../../components/Account/ResetNotice';
 import HomeApprovals from '../../components/Approvals/HomeApprovals';
 import HomeWaiting from '../../components/Approvals/HomeWaiting';
@@ -36,6 +37,7 @@ export default function Home() {
               <Stack gap="xxl">
                 {isWide && <Shortcuts />}
                 {isWide && <HomeWaiting home={home} />}
+                <LockNotice lockedOut={home.lockedOut} />
                 <HomeDocuments home={home} />
                 <HomeApprovals home={home} />
               </Stack>

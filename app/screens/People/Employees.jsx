@@ -10,7 +10,6 @@ import {
   StatusPill,
 } from '../../components/common';
 import useEmployeeList from '../../hooks/people/useEmployeeList';
-import useCompanyTime from '../../hooks/useCompanyTime';
 import useHeader from '../../hooks/useHeader';
 import useLayout from '../../hooks/useLayout';
 import { dotted } from '../../utils/format';
@@ -35,7 +34,6 @@ const NO_LEAVERS = {
 
 export default function Employees({ navigation }) {
   const { text, setText, status, setStatus, search, query, isAlone } = useEmployeeList();
-  const { today } = useCompanyTime();
   const { isWide } = useLayout();
   const importStaff = () => navigation.navigate('StaffImport');
   useHeader({
@@ -44,7 +42,7 @@ export default function Employees({ navigation }) {
 
   const drawEmployee = (employee) => {
     const { id, fullName, employeeNumber, role, email } = employee;
-    const standing = standingOf(employee, today);
+    const standing = standingOf(employee);
     const pill = standing && <StatusPill {...standing} />;
     return (
       <ListRow

@@ -1,11 +1,11 @@
-import { Button, Card, DateField, FormError, QueryView, Screen, SwitchField } from '../../components/common';
+import { Button, Card, ChoiceField, DateField, FormError, QueryView, Screen } from '../../components/common';
 import EmployeeHeading from '../../components/People/EmployeeHeading';
 import LeaverFindings from '../../components/People/LeaverFindings';
-import useLeaverReview from '../../hooks/people/useLeaverReview';
+import useLeaverReview, { ACCESS_OPTIONS } from '../../hooks/people/useLeaverReview';
 import { useEmployeeQuery } from '../../services/api/people';
 
 function Review({ employee }) {
-  const { form, review, isReviewed, endsLater, end } = useLeaverReview(employee);
+  const { form, review, isReviewed, dateProblem, end } = useLeaverReview(employee);
   const footer = (
     <>
       <FormError error={form.error} />
@@ -25,22 +25,16 @@ function Review({ employee }) {
         <DateField
           label="Last day"
           required
-          hint={
-            endsLater
-              ? 'Their access ends now, not on that day. To only note the date, edit their record.'
-              : undefined
-          }
           {...form.field('endDate')}
+          error={form.errorOf('endDate') ?? dateProblem}
           onSubmitEditing={undefined}
         />
-        <SwitchField
-          label="Keep access to pay documents"
-          hint="For their last pay slip and tax statement, and nothing else."
-          {...form.field('documentsOnly')}
-        />
+        <ChoiceField label="Their access" options={ACCESS_OPTIONS} {...form.field('access')} />
       </Card>
-      {!review.isUninitialized && (
-        <QueryView query={review}>{(findings) => <LeaverFindings review={findings} />}</QueryView>
+      {!review.isUninitialized && !dateProblem && (
+        <QueryView query={review}>
+          {(findings) => <LeaverFindings employee={employee} review={findings} />}
+        </QueryView>
       )}
     </Screen>
   );

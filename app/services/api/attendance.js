@@ -35,6 +35,7 @@ const attendanceApi = api.enhanceEndpoints({ addTagTypes: ['Sites'] }).injectEnd
       },
       providesTags: ['Attendance'],
     }),
+    openShift: build.query({ query: () => '/open-shift', providesTags: ['Attendance'] }),
     clockEvents: pagedList(build, () => ({ url: '/clock-events', params: { limit: 10 } }), {
       providesTags: ['Attendance'],
     }),
@@ -63,6 +64,7 @@ export const {
   useSiteQuery,
   useSaveSiteMutation,
   useClockStatusQuery,
+  useOpenShiftQuery,
   useClockEventsInfiniteQuery,
   useClockHistoryInfiniteQuery,
   useTimesheetQuery,

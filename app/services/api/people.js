@@ -27,6 +27,7 @@ export const {
   useAddEmployeeMutation,
   useUpdateEmployeeMutation,
   useInviteEmployeeMutation,
+  useHandOverMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     searchPeople: pagedList(build, '/people', IN_MEMORY),
@@ -49,9 +50,18 @@ export const {
       query: sending('PATCH', '/employees/:id'),
       invalidatesTags: TOUCHED_BY_STAFF_CHANGES,
     }),
+    handOver: build.mutation({
+      query: sending('POST', '/employees/:id/handover'),
+      invalidatesTags: TOUCHED_BY_STAFF_CHANGES,
+    }),
     inviteEmployee: build.mutation({
       // A repeated key would answer without the code, so each try has its own.
-      query: (id) => ({ url: `/employees/${id}/invite`, method: 'POST', idempotencyKey: newId() }),
+      query: ({ id, ...body }) => ({
+        url: `/employees/${id}/invite`,
+        method: 'POST',
+        body,
+        idempotencyKey: newId(),
+      }),
       invalidatesTags: ['Employees'],
     }),
   }),

@@ -6,7 +6,8 @@ const STILL_LIVE_MS = 60_000;
 
 /** Only the server's own verdict on a punch ends it. A swept photo, or any other failure, is worth another try. */
 export const isRefusal = ({ status, code }) =>
-  [413, 422].includes(status) && !['unexpected_answer', 'unknown_file', 'quota_reached'].includes(code);
+  code === 'employment_ended' ||
+  ([413, 422].includes(status) && !['unexpected_answer', 'unknown_file', 'quota_reached'].includes(code));
 
 async function uploaded(photo) {
   try {
@@ -14,6 +15,8 @@ async function uploaded(photo) {
   } catch (error) {
     // The server may hold the event already; if not, it says whether the selfie was needed.
     if (error.code === 'file_missing') return undefined;
+    // A leaver can upload nothing, so their punch goes without.
+    if (error.status === 403) return undefined;
     throw error;
   }
 }

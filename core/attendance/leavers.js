@@ -1,0 +1,67 @@
+// A leaver's last hours: they can end an open shift, and send the punches that waited on their phone.
+import { addDays, describeDates } from '../common/dates.js';
+import { invalid, Refusal } from '../common/errors.js';
+import { distinct } from '../common/lists.js';
+import { prepared, preparedOne } from '../database/prepared.js';
+import { insertRow } from '../database/rows.js';
+import { readTimezone, readToday } from '../people/calendars.js';
+import { isWorking } from '../people/rules.js';
+import { localDate } from '../runtime/zone.js';
+import { pairUp, readShifts } from './records.js';
+import { describeClock } from './descriptions.js';
+import { statusOf } from './rules/pairs.js';
+import { phoneTimeOf } from './rules/sequence.js';
+
+const DAYS_TO_SEND_PUNCHES = 31;
+
+const findDeparture = preparedOne((db, p) =>
+  db.selectFrom('departures').select('leftAt').where('id', '=', p.id),
+);
+
+const deleteDeparture = prepared((db, p) => db.deleteFrom('departures').where('id', '=', p.id));
+
+/** Access can end in the middle of a day, or before the end date, so the moment is kept. */
+export async function noteDepartures(ctx, staffChanges) {
+  for (const { before, after } of staffChanges) {
+    if (!before || isWorking(before) === isWorking(after)) continue;
+    if (isWorking(after)) await deleteDeparture(ctx, after);
+    else await insertRow(ctx, 'departures', { id: after.id, leftAt: ctx.now });
+  }
+}
+
+async function wasMadeBeforeLeaving(ctx, body) {
+  const { caller } = ctx;
+  const at = Math.min(phoneTimeOf(body), ctx.now);
+  const { leftAt = Infinity } = (await findDeparture(ctx, caller)) ?? {};
+  return body.offline && at <= leftAt && localDate(await readTimezone(ctx, caller, at), at) <= caller.endDate;
+}
+
+/** A leaver may send a clock-in made before they left, and so clock out only of a shift that began in time. */
+export async function requireMayPunch(ctx, body) {
+  if (isWorking(ctx.caller)) return;
+  const isInTime = body.type === 'out' || (await wasMadeBeforeLeaving(ctx, body));
+  if (isInTime && ctx.today <= addDays(ctx.caller.endDate, DAYS_TO_SEND_PUNCHES)) return;
+  throw new Refusal(
+    403,
+    'employment_ended',
+    'Your employment has ended. Ask an admin to enter any missing hours.',
+  );
+}
+
+/** The shift that a person can still clock out of, or null. */
+export async function findOpenShift(ctx, employee) {
+  const shifts = await readShifts(ctx, employee.id, await readToday(ctx, employee));
+  const { standing, openShift } = describeClock(ctx, shifts, pairUp(ctx, shifts));
+  return standing === 'out' ? null : openShift;
+}
+
+export async function requireNoHoursAfter(ctx, { employee, endDate }) {
+  const today = await readToday(ctx, employee);
+  if (endDate >= today) return;
+  const pairs = pairUp(ctx, await readShifts(ctx, employee.id, endDate, today));
+  const dates = distinct(
+    pairs.filter((pair) => pair.date > endDate && statusOf(pair) !== 'rejected').map(({ date }) => date),
+  ).sort();
+  if (dates.length === 0) return;
+  throw invalid({ endDate: `They worked after this day: ${describeDates(dates)}. Check the date.` });
+}
