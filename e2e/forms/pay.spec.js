@@ -23,7 +23,7 @@ testForms({
   'publish one document': async (scene) => ({
     as: scene.admin,
     path: `admin/documents/one?employeeId=${scene.employee.id}`,
-    open: uploading('Choose a PDF', await statementFor(scene), 'The PDF names this person.'),
+    open: uploading('Choose a PDF', await statementFor(scene), /^Proof:/),
     submit: 'Publish',
     confirm: 'Publish now',
     stored: listed(scene.employee, '/pay-documents'),

@@ -5,6 +5,7 @@ import { LockedContext } from '../../components/common/contexts';
 import { fetchClaimByKey } from '../../services/api/claimDrafts';
 import { gistOfClaim } from '../../utils/claimsCopies';
 import { confirm } from '../../utils/confirm';
+import { formatMoney, plural } from '../../utils/format';
 import newId from '../../utils/newId';
 import { showToast } from '../../utils/toast';
 import useOnline from '../useOnline';
@@ -12,13 +13,15 @@ import useRefreshInView from '../useRefreshInView';
 import useKeptDraft from './useKeptDraft';
 import { useLocalDraftChanges } from './useLocalDrafts';
 
-const BOTH_CHANGED = {
+const bothChanged = (aboutOther = 'The other is from another tab.') => ({
   title: 'This draft was also changed elsewhere',
-  message:
-    'Both versions are kept among your drafts. Which do you want to go on with? Delete the other when you no longer need it.',
+  message: `Both versions are kept among your drafts. ${aboutOther} Which do you want to go on with?`,
   confirmLabel: 'The other one',
   cancelLabel: 'This one',
-};
+});
+
+const describeOther = ({ itemCount, total, currency }) =>
+  `The other has ${plural(itemCount, 'item')}, for ${formatMoney(total, currency)}.`;
 
 const SUBMITTED_WITHOUT = {
   title: 'This claim was already submitted, without your latest changes',
@@ -50,7 +53,7 @@ export default function useDraftCopies({ draftKey, start, stored, reopen }, cont
   useLayoutEffect(() => {
     onOtherTab.current = ({ hasChanges }) => {
       kept.stop();
-      return hasChanges ? setApart(BOTH_CHANGED, () => reopen(draftKey)) : reopen(draftKey);
+      return hasChanges ? setApart(bothChanged(), () => reopen(draftKey)) : reopen(draftKey);
     };
   });
 
@@ -73,7 +76,7 @@ export default function useDraftCopies({ draftKey, start, stored, reopen }, cont
     const isDraft = claim.status === 'draft';
     if (kept.hasUnsent()) {
       await (isDraft
-        ? setApart(BOTH_CHANGED, () => reopen(draftKey))
+        ? setApart(bothChanged(describeOther(claim)), () => reopen(draftKey))
         : setApart(SUBMITTED_WITHOUT, () => openClaim(claim.id)));
       await kept.end();
       return;
