@@ -1,6 +1,7 @@
 import { findSetupToken } from '../core/accounts/setup.js';
 import { button, fill } from './support/controls.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
+import { holdAnswer } from './support/forms.js';
 import { fillSetupForm } from './support/people.js';
 
 const NEW_PASSWORD = 'another long password';
@@ -19,7 +20,10 @@ async function reloadWithLapsedSession(page, server) {
   await page.reload();
 }
 
-test("the setup link creates the company, in the device's zone", async ({ page, server }) => {
+test("the setup link creates the company, in the device's zone, though its first answer is lost", async ({
+  page,
+  server,
+}) => {
   await page.goto(`/app/setup?token=${await findSetupToken(server.application.reading())}`);
   await fillSetupForm(page, NEW_PASSWORD);
   await button(page, 'Create company').click();
@@ -27,6 +31,12 @@ test("the setup link creates the company, in the device's zone", async ({ page, 
   await expectAccessible(page);
 
   await page.getByLabel('Currency').selectOption('SGD');
+  const answer = await holdAnswer(page);
+  await button(page, 'Create company').click();
+  await answer.arrived;
+  answer.lose();
+  answer.reconnect();
+  await expect(page.getByText(/The server cannot be reached/)).toBeVisible();
   await button(page, 'Create company').click();
   await expect(page).not.toHaveURL(/setup/);
   await page.goto('/app/admin/settings');

@@ -6,6 +6,8 @@ import { queueOf } from './queue.js';
 import { MOST_COUNTED } from './rules/counts.js';
 
 const ITEMS_SHOWN = 3;
+// One item can have several decisions, of which only the latest is shown.
+const DECISIONS_READ = 3 * ITEMS_SHOWN;
 const RECENT_MS = 14 * DAY_MS;
 
 const countOf = (db, rows) =>
@@ -29,19 +31,19 @@ const selectOwn = prepared((db, p) => {
   const decided = own
     .where('closedAt', '>', p.since)
     .where('status', 'in', ['approved', 'rejected', 'recorded']);
-  const latest = (rows, name) =>
+  const latest = (rows, name, limit) =>
     db
       .selectFrom(
         rows
           .select(['itemType', 'itemId', 'status', 'summary', 'createdAt', 'closedAt'])
           .orderBy('closedAt', 'desc')
           .orderBy('id', 'desc')
-          .limit(ITEMS_SHOWN)
+          .limit(limit)
           .as(name),
       )
       .selectAll()
       .select(countOf(db, pending.select('id')).as('pendingCount'));
-  return latest(pending, 'pending').unionAll(latest(decided, 'decided'));
+  return latest(pending, 'pending', ITEMS_SHOWN).unionAll(latest(decided, 'decided', DECISIONS_READ));
 });
 
 const toItem = ({ itemType, itemId, status, summary, createdAt, closedAt }) => ({
@@ -62,7 +64,10 @@ export async function homeSection(ctx) {
     selectOwn(ctx, { requesterId: id, since: toInstant(ctx.now - RECENT_MS) }),
   ]);
   const pending = own.filter(({ closedAt }) => !closedAt);
-  const decided = own.filter(({ closedAt }) => closedAt).filter(isLatestOfItem);
+  const decided = own
+    .filter(({ closedAt }) => closedAt)
+    .filter(isLatestOfItem)
+    .slice(0, ITEMS_SHOWN);
   const items = await asTheyStand(ctx, [...pending, ...decided].map(toItem));
   return {
     approvalsWaiting: queue?.count ?? 0,

@@ -30,6 +30,8 @@ function asRecorded(answer, recorded) {
 const CORRECTED = [
   // Someone who never activated their account needs paper.
   { path: /^\/pay-deliveries/, keys: ['needsPaper', 'paper'] },
+  // Home's decisions include what an admin did directly, and a waiting claim's flag is worked out afresh.
+  { path: /^\/(home|approvals|open-approvals)/, keys: ['recentDecisions', 'flagged'] },
 ];
 
 function withoutCorrected(path, body) {
