@@ -1,10 +1,41 @@
 import { readFile } from 'node:fs/promises';
-import { numberedCompany, openDocument, P60, publishOne, statementText } from '../sample/pay.js';
+import {
+  numberedCompany,
+  openDocument,
+  P60,
+  publishOne,
+  resetPassword,
+  statementText,
+} from '../sample/pay.js';
 import { lockedPdf } from '../test/support/payPdfs.js';
 import { samplePdf } from '../sample/samples.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
 
 const press = (page, name) => page.getByRole('button', { name }).click();
+
+test('after a reset, pay documents stay closed until the manager confirms it', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const { admin, manager, eli } = await numberedCompany(server);
+  await publishOne(admin, eli, { ...P60, text: statementText(eli) });
+  await resetPassword(server, admin, eli);
+  await signIn(page, eli, 'pay');
+  await expect(page.getByText('Closed until your password reset is confirmed')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /^P60/ }).click();
+  await expect(page.getByText(/Your pay documents open once your manager/)).toBeVisible();
+
+  const asManager = await openAs(manager, 'approvals');
+  await asManager.getByRole('button', { name: /Password reset/ }).click();
+  await expect(asManager.getByText('Ask them, in person or by phone')).toBeVisible();
+  await expectAccessible(asManager);
+  await asManager.getByRole('button', { name: 'Approve', exact: true }).click();
+  await expect.poll(() => manager.get('/approvals').then(({ items }) => items)).toEqual([]);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('Employee No: E12')).toBeAttached();
+});
 
 test('an employee finds a corrected statement from Home, and pages, zooms, saves and prints it', async ({
   page,

@@ -4,6 +4,7 @@ import { setTimeout } from 'node:timers/promises';
 import { decodePDFRawStream, PDFDocument, PDFHexString, PDFRawStream, PDFString } from 'pdf-lib';
 import { extractText, getDocumentProxy } from 'unpdf';
 import yazl from 'yazl';
+import { createClient } from './client.js';
 import { samplePdf } from './samples.js';
 
 export const P60 = { kind: 'tax_statement', period: '2026', spansTwoYears: true, formName: 'P60' };
@@ -103,4 +104,15 @@ export async function numberedCompany(server) {
     noor: await hire('Noor Haddad', 'E123'),
     tom: await hire('Tom Okafor', '2026'),
   };
+}
+
+/** Sets the person's password again, with `code` or one that the admin issues, and returns a client signed in by it. */
+export async function resetPassword({ url, anonymous }, admin, { id, companyCode, email, password }, code) {
+  const { token } = await anonymous.post('/auth/activate', {
+    companyCode,
+    email,
+    password,
+    code: code ?? (await admin.post(`/employees/${id}/invite`)).inviteCode,
+  });
+  return createClient(url, token);
 }

@@ -3,6 +3,9 @@ import { prepared, preparedOne } from '../database/prepared.js';
 import { updateRow } from '../database/rows.js';
 import { endSessionsOf } from './sessions.js';
 
+/** `{employee, isReset, seenBy}`: a password was set with a code, which the admin `seenBy` saw, or null if none did. */
+export const CODE_USED = 'codeUsed';
+
 const CODE_LIFE_MS = 7 * DAY_MS;
 const RESET_NOTICE_MS = 30 * DAY_MS;
 const CODE_USES_KEPT = 5;
@@ -31,8 +34,11 @@ const digestOfCode = (ctx, code) => ctx.services.crypto.digest(code.toUpperCase(
 
 export const findCredentials = async (ctx, employeeId) => (await findById(ctx, { id: employeeId })) ?? {};
 
-/** A new one-time code for a first or a forgotten password. It replaces any earlier one. */
-export async function issueCode(ctx, employeeId) {
+/**
+ * A new one-time code for a first or a forgotten password. It replaces any earlier one.
+ * `seenBy` is the admin who could use it. It is null for a code that reaches only the person or the server's operator.
+ */
+export async function issueCode(ctx, employeeId, { seenBy = ctx.caller?.id ?? null } = {}) {
   const letters = Array.from(
     ctx.services.crypto.randomBytes(CODE_LENGTH),
     (byte) => CODE_ALPHABET[byte % CODE_ALPHABET.length],
@@ -42,7 +48,7 @@ export async function issueCode(ctx, employeeId) {
     id: employeeId,
     codeDigest: digestOfCode(ctx, code),
     codeExpiresAt: ctx.now + CODE_LIFE_MS,
-    codeIssuerId: ctx.caller?.id ?? null,
+    codeIssuerId: seenBy,
   });
   return code;
 }
@@ -78,4 +84,10 @@ export function codeUsesToShow(ctx, credentials) {
 export async function setPassword(ctx, employeeId, passwordHash) {
   await savePassword(ctx, { id: employeeId, passwordHash, ...NO_CODE });
   await endSessionsOf(ctx, employeeId, ctx.sessionId ?? '');
+}
+
+/** Ends every sign-in and removes the password, so that only a new code lets anyone in. */
+export async function lockOut(ctx, employeeId) {
+  await savePassword(ctx, { id: employeeId, passwordHash: null, ...NO_CODE });
+  await endSessionsOf(ctx, employeeId);
 }

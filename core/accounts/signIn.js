@@ -2,7 +2,7 @@
 import { invalid, Refusal } from '../common/errors.js';
 import { findCompanyByCode } from '../company/records.js';
 import { findEmployeeByEmail } from '../people/records.js';
-import { acceptsCode, findCredentials, noteCodeUse, setPassword } from './credentials.js';
+import { acceptsCode, CODE_USED, findCredentials, noteCodeUse, setPassword } from './credentials.js';
 import { clearFailures, lockoutKey, requireUnlocked, settleTry } from './lockout.js';
 import { canSignIn, startSession } from './sessions.js';
 
@@ -57,8 +57,11 @@ export async function activate(ctx, { body, prepared }) {
   await setPassword(ctx, employee.id, prepared.passwordHash);
   await clearFailures(ctx, { key, credentials });
   await noteCodeUse(ctx, credentials);
-  if (credentials.passwordHash) ctx.audit({ action: 'password_reset' });
-  return startSession(ctx, company, employee);
+  const isReset = Boolean(credentials.passwordHash);
+  if (isReset) ctx.audit({ action: 'password_reset' });
+  const session = await startSession(ctx, company, employee);
+  await ctx.emit(CODE_USED, { employee, isReset, seenBy: credentials.codeIssuerId });
+  return session;
 }
 
 const findOwnAccount = (ctx) => findAccount(ctx, { companyCode: ctx.company.code, email: ctx.caller.email });

@@ -12,9 +12,10 @@ import {
 
 /** `requester` is `{id, managerId}`, and without `managerId` is looked up if the step needs it. */
 async function findCandidates(directory, step, requester) {
+  const isBarred = ({ id }) => step.barredIds && [requester.id, ...step.barredIds].includes(id);
   const toAdmins = async (notes) => ({
     approverId: null,
-    candidates: adminsFor(await directory.admins(), requester.id),
+    candidates: adminsFor(await directory.admins(), requester.id).filter((admin) => !isBarred(admin)),
     notes,
   });
   if (step.approverRule === 'admin' && !step.chosenId) return toAdmins([]);
@@ -24,13 +25,26 @@ async function findCandidates(directory, step, requester) {
   const person = await directory.person(step.chosenId ?? (await managerId()));
   const obstacle = findObstacle(person, requester.id);
   if (obstacle) return toAdmins([obstacle]);
+  if (isBarred(person)) return toAdmins([{ code: 'approver_barred', name: person.fullName }]);
   return { approverId: person.id, candidates: [person], notes: [] };
 }
 
 /** Who would decide a step now: `chooseHolders`'s answer, with `approverId` null where it is the admins. */
 export async function routeStep(directory, step, requester, earlierApproverIds) {
   const { approverId, candidates, notes } = await findCandidates(directory, step, requester);
-  const choice = chooseHolders({ candidates, requesterId: requester.id, earlierApproverIds });
+  if (candidates.length === 0)
+    return {
+      deciders: [],
+      holders: [],
+      passesAs: { id: null },
+      approverId,
+      notes: [{ code: 'nobody_else' }],
+    };
+  const choice = chooseHolders({
+    candidates,
+    requesterId: requester.id,
+    earlierApproverIds: [...earlierApproverIds, ...(step.barredIds ?? [])],
+  });
   return { ...choice, approverId, notes: [...notes, ...choice.notes] };
 }
 

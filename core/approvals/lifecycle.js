@@ -7,15 +7,18 @@ import { close, currentStep, newStep, settle, withCurrentStep, withNotes } from 
 import { findOpenApproval, insertApproval, newApproval, saveApproval } from './store.js';
 
 /**
- * Sends an item, already stored, on its way: `{itemType, itemId, requesterId, summary, section?}`.
- * `summary` is the few facts that a row in a queue shows; `section` picks a profile flow.
+ * Sends an item, already stored, on its way: `{itemType, itemId, requesterId, summary, section?, barredIds?}`.
+ * `summary` is the few facts that a row in a queue shows; `section` picks a profile flow. Neither `barredIds` nor the
+ * requester can decide an item that has them, and it is approved at once where that leaves nobody.
  */
 export async function openApproval(ctx, item) {
   const route = await stepsFor(ctx, ctx.services.approvalKinds[item.itemType].flow, item.section);
   const { caller } = ctx;
   const requester =
     caller?.id === item.requesterId ? { id: caller.id, managerId: caller.approverId } : undefined;
-  const unrouted = newApproval(ctx, item, route.map(newStep));
+  const { barredIds } = item;
+  const steps = route.map((step) => ({ ...newStep(step), ...(barredIds && { barredIds }) }));
+  const unrouted = newApproval(ctx, item, steps);
   const approval = await advance(ctx, openDirectory(ctx), unrouted, { requester });
   await insertApproval(ctx, approval);
   return approval;

@@ -80,6 +80,8 @@ export async function reassign(ctx, stepId, { approverId }) {
   const directory = openDirectory(ctx);
   const { fullName } = await requireApprover(directory, approverId, 'approverId');
   if (approverId === approval.requesterId) throw invalid({ approverId: 'Nobody decides their own request.' });
+  if (step.barredIds?.includes(approverId))
+    throw invalid({ approverId: `${fullName} had a part in this. Choose someone else.` });
   if (approverId === step.approverId) throw invalid({ approverId: `This is already with ${fullName}.` });
   if (approverIdsOf(approval.steps).includes(approverId)) {
     throw invalid({ approverId: `${fullName} approved an earlier step. Choose someone else.` });

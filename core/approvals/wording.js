@@ -35,6 +35,8 @@ export const trailNotes = {
   own_request: ({ name }) => toAdmins(`${name} cannot decide their own request`),
   approver_left: ({ name }) => toAdmins(`${name} is no longer on the staff`),
   not_an_approver: ({ name }) => toAdmins(`${name} is no longer an approver`),
+  approver_barred: ({ name }) => toAdmins(`${name} had a part in this`),
+  nobody_else: 'There is no second person to decide this, so it counts as approved.',
   only_admin: ({ name }) => `${name} is the only active admin, so may decide their own request.`,
   approved_earlier: ({ name }) => `${name} approved an earlier step, so another admin decides this one.`,
   step_passed: ({ name }) =>

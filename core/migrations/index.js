@@ -16,6 +16,7 @@ import fileLimits from './014-fileLimits.js';
 import standIns from './015-standIns.js';
 import payProof from './016-payProof.js';
 import leaving from './017-leaving.js';
+import resetChecks from './018-resetChecks.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -36,6 +37,7 @@ const MIGRATIONS = [
   standIns,
   payProof,
   leaving,
+  resetChecks,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;

@@ -1,5 +1,5 @@
 // The employee's side: their own documents, and their consent to getting them here.
-import { notFound } from '../common/errors.js';
+import { notFound, Refusal } from '../common/errors.js';
 import { DEFAULT_PAGE_SIZE, pagedList, rowLimit, toPage } from '../database/paging.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { findRow } from '../database/rows.js';
@@ -7,6 +7,7 @@ import { PDF } from '../files/rules.js';
 import { Download } from '../runtime/download.js';
 import { lockFor } from '../runtime/locks.js';
 import { signLink } from '../runtime/signedLinks.js';
+import { findHold } from './holds.js';
 import { current, DOCUMENT_COLUMNS, toDocument } from './records.js';
 import { savedFileName } from './rules/periods.js';
 
@@ -71,7 +72,12 @@ const markOpened = preparedOne((db, p) =>
 
 /** The first link counts as opening, so that a withdrawal never misses someone who may have read it. */
 export async function linkToDocument(ctx, id) {
-  const document = await requireOwnDocument(ctx, id);
+  const [document, hold] = await Promise.all([requireOwnDocument(ctx, id), findHold(ctx, ctx.caller.id)]);
+  if (hold) {
+    const message =
+      'Your password was reset. Your pay documents open once your manager or an admin confirms that it was you.';
+    throw new Refusal(403, 'reset_unconfirmed', message);
+  }
   if (!document.openedAt) {
     const lock = lockFor(ctx.company.id, ctx.caller.id);
     const stillStands = await ctx.services.database.write(lock, (connection) =>

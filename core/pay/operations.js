@@ -1,8 +1,10 @@
+import { CODE_USED } from '../accounts/index.js';
 import { flag, queryOf } from '../common/fields.js';
 import { lockCaller } from '../runtime/locks.js';
 import { batchOperations } from './batchOperations.js';
 import { countDeliveries, listDeliveries } from './deliveries.js';
 import { exportDeliveries } from './deliveryExport.js';
+import { findHold, holdAfterReset, resetApproval } from './holds.js';
 import {
   linkToDocument,
   listNewDocuments,
@@ -26,6 +28,10 @@ import { previewDocumentWithdrawal, withdrawDocument } from './withdrawals.js';
 export { jobs } from './batchWork.js';
 
 export { auditActions } from './wording.js';
+
+export const approvalKinds = { password_reset: resetApproval };
+
+export const listeners = { [CODE_USED]: holdAfterReset };
 
 export const homeSection = async (ctx) => ({ newDocuments: await listNewDocuments(ctx) });
 
@@ -88,6 +94,13 @@ export const operations = [
     access: 'admin',
     body: withdrawalSchema,
     run: (ctx, { params, body }) => withdrawDocument(ctx, params.id, body),
+  },
+  {
+    method: 'GET',
+    path: '/pay-hold',
+    summary: 'Whether your documents are closed until a password reset is confirmed',
+    access: 'signedIn',
+    run: async (ctx) => ({ isClosed: Boolean(await findHold(ctx, ctx.caller.id)) }),
   },
   {
     method: 'GET',

@@ -5,12 +5,13 @@ import { clockEvent } from '../../sample/attendance.js';
 import { createClient } from '../../sample/client.js';
 import { createCompany, decideItem } from '../../sample/company.js';
 import { eventually } from '../../sample/eventually.js';
+import { PAY_SLIP, readBatch, resetPassword } from '../../sample/pay.js';
 import { addRelative, SAMPLE_CONTACT } from '../../sample/profile.js';
-import { samplePhoto } from '../../sample/samples.js';
+import { samplePdf, samplePhoto } from '../../sample/samples.js';
 import { createFullCompany, readEveryTable, routeOf, send } from '../../sample/walk.js';
 
 /** What the walk's examples leave out. */
-async function addTheRest({ admin, manager, employee, code }, anonymous) {
+async function addTheRest({ admin, manager, employee, code, hire }, anonymous, url) {
   const particulars = { address: '12 Rue d’Été\n東京', dateOfBirth: '1991-08-14', nationalId: 'S0000417D' };
   await admin.patch(`/employees/${employee.id}`, { ...particulars, employeeNumber: 'E1' });
   await admin.patch(`/employees/${employee.id}`, { employeeNumber: 'E101' });
@@ -22,6 +23,19 @@ async function addTheRest({ admin, manager, employee, code }, anonymous) {
     '/holidays',
     { date: '2030-01-01', name: 'New Year' },
     { 'idempotency-key': randomUUID() },
+  );
+  const batch = await readBatch(
+    admin,
+    { 'slip.pdf': await samplePdf(`Karte E101\n${employee.fullName}`) },
+    PAY_SLIP,
+  );
+  await admin.post(`/pay-batches/${batch.id}/reread`, {
+    pointed: { entryId: batch.entries[0].id, number: 0, name: [1] },
+  });
+  await resetPassword(
+    { url, anonymous },
+    admin,
+    await hire({ fullName: 'Rosa Diaz', approverId: manager.id }),
   );
   await anonymous.try.post('/auth/sign-in', {
     companyCode: code,
@@ -43,7 +57,7 @@ export async function fillEveryTable(running) {
     const { status } = await send(example.as, operation, example);
     if (status >= 300) throw new Error(`${routeOf(operation)} gave ${status}.`);
   }
-  await addTheRest(company, anonymous);
+  await addTheRest(company, anonymous, running.url);
   await eventually(async () =>
     assert.ok((await company.admin.get('/pay-batches')).items.every(({ status }) => status !== 'reading')),
   );

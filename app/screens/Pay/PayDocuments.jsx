@@ -1,7 +1,8 @@
-import { Columns, QueryList, Screen, Section, EmptyState, Card } from '../../components/common';
+import { Banner, Columns, QueryList, Screen, Section, EmptyState, Card } from '../../components/common';
 import ConsentCard from '../../components/Pay/ConsentCard';
 import DocumentRow from '../../components/Pay/DocumentRow';
-import { usePayConsentQuery, usePayDocumentsInfiniteQuery } from '../../services/api/pay';
+import useRefreshInView from '../../hooks/useRefreshInView';
+import { usePayConsentQuery, usePayDocumentsInfiniteQuery, usePayHoldQuery } from '../../services/api/pay';
 import { documentTitle, KIND_ICONS, periodLabel } from '../../utils/pay';
 
 const nothingYet = (kind, title) => (
@@ -19,9 +20,19 @@ export default function PayDocuments() {
   const statements = usePayDocumentsInfiniteQuery({ kind: 'tax_statement', limit: 6 });
   const slips = usePayDocumentsInfiniteQuery({ kind: 'payslip', limit: 12 });
   const { data: consent } = usePayConsentQuery();
+  const hold = usePayHoldQuery();
+  useRefreshInView(hold);
 
   return (
-    <Screen onRefresh={() => Promise.all([statements.refetch(), slips.refetch()])}>
+    <Screen onRefresh={() => Promise.all([statements.refetch(), slips.refetch(), hold.refetch()])}>
+      {!!hold.data?.isClosed && (
+        <Banner
+          tone="warning"
+          icon="lock-closed"
+          title="Closed until your password reset is confirmed"
+          message="Tell your manager, or an admin who did not give you the code, that it was you. They confirm it under Approvals."
+        />
+      )}
       {!!consent?.required && !consent.given && <ConsentCard given={false} />}
       <Columns>
         <Section title="Tax statements">

@@ -27,6 +27,7 @@ const creation = (build, url, invalidatesTags) =>
 export const {
   usePayDocumentsInfiniteQuery,
   usePayDocumentQuery,
+  usePayHoldQuery,
   usePayConsentQuery,
   useSetPayConsentMutation,
   useCheckPayDocumentQuery,
@@ -56,6 +57,7 @@ export const {
       query: (id) => `/pay-documents/${id}`,
       ...NOT_KEPT,
     }),
+    payHold: build.query({ query: () => '/pay-hold', ...NOT_KEPT }),
     payConsent: build.query({ query: () => '/pay-consent', providesTags: ['PayConsent'] }),
     setPayConsent: build.mutation({
       query: sending('PUT', '/pay-consent'),
