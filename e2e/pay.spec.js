@@ -28,7 +28,7 @@ test('after a reset, pay documents stay closed until the manager confirms it', a
   await expect(page.getByText(/Your pay documents open once your manager/)).toBeVisible();
 
   const asManager = await openAs(manager, 'approvals');
-  await asManager.getByRole('button', { name: /Password reset/ }).click();
+  await asManager.getByRole('button', { name: /Eli Novak.*Password reset/ }).click();
   await expect(asManager.getByText('Ask them, in person or by phone')).toBeVisible();
   await expectAccessible(asManager);
   await asManager.getByRole('button', { name: 'Approve', exact: true }).click();

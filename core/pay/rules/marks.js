@@ -7,7 +7,9 @@ import { findPlaces } from './places.js';
 const EMAIL = /(?<![\p{L}\p{N}._%+'-])[\p{L}\p{N}._%+'-]+@[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)*/gu;
 // Whoever follows these words issued the statement, or manages its owner.
 const ASIDE =
-  /\b(quer(y|ies)|questions?|[ei]nquir(y|ies)|contact|signed|signatory|signature|(prepared|issued|approved|certified|authori[sz]ed) by|report(s|ing) to|approver|supervisor|manager(?=\s*(:|name|$)))\b/i;
+  /\b(quer(y|ies)|questions?|[ei]nquir(y|ies)|contact|signed|signatory|signature|pegawai|(prepared|issued|approved|certified|authori[sz]ed) by|report(s|ing) to|approver|supervisor|manager(?=\s*(:|name|$)))\b/i;
+// A form prints these under the line on which its issuer signs.
+const UNDER_A_SIGNATURE = /\b(signatory|signature|authori[sz]ed person)\b/i;
 const LONGEST_CAPTION = 30;
 
 function readEmail(directory, text) {
@@ -91,7 +93,7 @@ const toFields = (directory, found) =>
     key: `${nameWords(found.label).join('')} ${value}`,
   }));
 
-function mentionsInRow(directory, cells, rowAbove = []) {
+function mentionsInRow(directory, cells, rowAbove = [], rowsBelow = []) {
   const texts = cells.map(({ text }) => fold(text));
   const wordsOfCells = texts.map((text) => nameWords(text.includes('@') ? text.replace(EMAIL, '0') : text));
   // A name may run across neighbouring boxes, so the row is read as a whole.
@@ -109,7 +111,15 @@ function mentionsInRow(directory, cells, rowAbove = []) {
       wordsOfCells[column][0] === opening ? '' : before,
       ...captions.map(({ text }) => text),
     ].some((text) => ASIDE.test(text));
-    return { kind, ids, isAside, key: `${kind} ${ids[0]} ${Math.round(cell.left)}` };
+    const signs = rowsBelow
+      .flat()
+      .some(
+        (other) =>
+          overlaps(cell, other) &&
+          cell.line - other.line <= 2 * cell.height &&
+          UNDER_A_SIGNATURE.test(other.text),
+      );
+    return { kind, ids, isAside: isAside || signs, key: `${kind} ${ids[0]} ${Math.round(cell.left)}` };
   }
 
   return [
@@ -176,7 +186,9 @@ export function createMarkReader(directory, { numberLabel, layout } = {}) {
         .flatMap((rows) => [...findPlaces(rows, layout ?? []), ...findLabels(rows, pattern)])
         .flatMap((found) => toFields(directory, found)),
       mentions: tidied.flatMap((rows) =>
-        rows.flatMap((cells, row) => mentionsInRow(directory, cells, rows[row - 1])),
+        rows.flatMap((cells, row) =>
+          mentionsInRow(directory, cells, rows[row - 1], rows.slice(row + 1, row + 3)),
+        ),
       ),
       inName: [...findInName(directory, name, 'file'), ...findInName(directory, folder ?? '', 'folder')],
     };

@@ -24,7 +24,10 @@ export const numbersOf = ({ fields }) => ownersFields(fields, 'number');
 /** A label that appears again with another value, or with none, may open a second statement. */
 function findRepeatedLabel(marks) {
   const byLabel = groupBy(marks.fields, ({ label }) => nameWords(label).join(''));
-  return [...byLabel.values(), numbersOf(marks)].find((fields) => valuesOf(fields).length > 1)?.[0];
+  const isBlankAgain = (fields) => fields.length > 1 && fields[0].kind === 'number' && !fields[0].value;
+  return [...byLabel.values(), numbersOf(marks)].find(
+    (fields) => valuesOf(fields).length > 1 || isBlankAgain(fields),
+  )?.[0];
 }
 
 /** The owner's name as each label gives it, in words. A surname and forenames in their own boxes are one name. */
