@@ -82,7 +82,7 @@ test('an employee finds a corrected statement from Home, and pages, zooms, saves
   await expect(page.getByRole('button', { name: /P60 2026–27.*Corrected/ })).not.toContainText('New');
   await press(page, /P60 2026–27.*Superseded/);
   await expect(page.getByText('First figures')).toBeVisible();
-  await expect(page.getByText(/has replaced this one/)).toBeVisible();
+  await expect(page.getByText(/This document is superseded/)).toBeVisible();
 });
 
 test('the viewer renews a link that expired on the way, and asks for the password', async ({

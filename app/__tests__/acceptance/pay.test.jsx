@@ -20,7 +20,7 @@ test('acceptance 12: Pay slip access', async () => {
   app.pickNext(pdf({ text: 'Net pay 3,200.00' }));
   await press('Choose a PDF');
   expect(await screen.findByText('Net pay 3,200.00')).toBeOnTheScreen();
-  await screen.findByText(/Look at it before you publish/);
+  fireEvent.press(await screen.findByRole('checkbox', { name: /I have read it/ }));
   await press('Publish');
   await press('Publish now');
   expect(await screen.findByText(`Published to ${a.fullName}`)).toBeOnTheScreen();
