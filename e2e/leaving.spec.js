@@ -63,7 +63,7 @@ test('a leaver clocks out of their last night, and a sign-out made offline still
   await context.grantPermissions(['geolocation']);
   await standAt(page, 40);
   const signingIn = page.waitForResponse('**/auth/sign-in');
-  await signIn(page, employee, 'account');
+  await signIn(page, employee, 'pay');
   const device = createClient(server.url, (await (await signingIn).json()).token);
   await expect(shown(page, 'You are still clocked in')).toBeVisible();
   await expectAccessible(page);
@@ -73,6 +73,8 @@ test('a leaver clocks out of their last night, and a sign-out made offline still
     .poll(async () => (await company.admin.get(`/timesheet?employeeId=${employee.id}`)).minutes)
     .toBe(480);
 
+  await page.goto('/app/account');
+  await expect(button(page, 'Sign out')).toBeVisible();
   await context.setOffline(true);
   await press(page, 'Sign out');
   await expect(field(page, 'Company code')).toBeVisible();

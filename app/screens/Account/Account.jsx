@@ -1,5 +1,4 @@
 import ResetNotice from '../../components/Account/ResetNotice';
-import LastShift from '../../components/Attendance/LastShift';
 import {
   Avatar,
   Button,
@@ -33,7 +32,6 @@ export default function Account({ navigation }) {
         </ListRow>
       </Card>
       <ResetNotice />
-      {employee.documentsOnly && <LastShift />}
       <Section title="Theme">
         <SegmentedControl label="Theme" options={THEME_MODES} value={themeMode} onChange={setThemeMode} />
       </Section>

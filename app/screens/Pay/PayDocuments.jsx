@@ -1,7 +1,9 @@
+import LastShift from '../../components/Attendance/LastShift';
 import { Banner, Columns, QueryList, Screen, Section, EmptyState, Card } from '../../components/common';
 import ConsentCard from '../../components/Pay/ConsentCard';
 import DocumentRow from '../../components/Pay/DocumentRow';
 import useRefreshInView from '../../hooks/useRefreshInView';
+import useSession from '../../hooks/useSession';
 import { usePayConsentQuery, usePayDocumentsInfiniteQuery, usePayHoldQuery } from '../../services/api/pay';
 import { documentTitle, KIND_ICONS, periodLabel } from '../../utils/pay';
 
@@ -17,6 +19,7 @@ const nothingYet = (kind, title) => (
 );
 
 export default function PayDocuments() {
+  const { documentsOnly } = useSession();
   const statements = usePayDocumentsInfiniteQuery({ kind: 'tax_statement', limit: 6 });
   const slips = usePayDocumentsInfiniteQuery({ kind: 'payslip', limit: 12 });
   const { data: consent } = usePayConsentQuery();
@@ -25,6 +28,7 @@ export default function PayDocuments() {
 
   return (
     <Screen onRefresh={() => Promise.all([statements.refetch(), slips.refetch(), hold.refetch()])}>
+      {documentsOnly && <LastShift />}
       {!!hold.data?.isClosed && (
         <Banner
           tone="warning"
