@@ -1,14 +1,14 @@
+import { setImmediate } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { unavailable } from '../../core/common/errors.js';
 import { createConnection, withConnection } from '../../core/database/connection.js';
-import { openPool } from './postgresPool.js';
+import { LOCK_NOT_AVAILABLE, openPool } from './postgresPool.js';
 
 // Writes leave connections for reads, and one company's writes leave some for the others'.
 const MOST_WRITES = 14;
 const MOST_WRITES_PER_COMPANY = 8;
 
 const LOCK_WAIT_MS = 10_000;
-const LOCK_NOT_AVAILABLE = '55P03';
 
 // A write waits for its lock in short turns, so that waiters cannot keep the connections. The database ends
 // the transaction of a process that has stopped or been cut off, which frees its locks.
@@ -23,7 +23,7 @@ const SHARE = `select ${lockCall('pg_advisory_xact_lock_shared', '$1')}`;
 
 const REUSED = { isReused: true };
 
-/** Answers false where the lock was not free within one turn. The statements travel together, and run in order. */
+/** Answers false where the lock was not free within one turn. */
 const beginWithLock = (execute, { shared, exclusive, unhurried }) =>
   Promise.all([
     execute(unhurried ? 'begin' : BEGIN),
@@ -46,6 +46,27 @@ async function runAndCommit(execute, work) {
   const { command } = await execute('commit');
   if (command !== 'COMMIT') throw new Error('A statement failed unnoticed, so the write was undone.');
   return result;
+}
+
+/** Prepared reads are short, so those of one turn of the event loop are pipelined on one connection. */
+function readerOver(pool) {
+  let waiting;
+
+  async function readTogether(reads) {
+    await setImmediate();
+    waiting = undefined;
+    return pool.borrow((execute) => Promise.allSettled(reads.map((read) => execute(...read))));
+  }
+
+  return async (...read) => {
+    if (!read[2].isReused) return pool.borrow((execute) => execute(...read));
+    const reads = waiting?.reads ?? [];
+    waiting ??= { reads, outcomes: readTogether(reads) };
+    const place = reads.push(read) - 1;
+    const { value, reason } = (await waiting.outcomes)[place];
+    if (reason) throw reason;
+    return value;
+  };
 }
 
 export function openPostgres(connectionString) {
@@ -84,7 +105,7 @@ export function openPostgres(connectionString) {
   }
 
   return {
-    reader: createConnection('postgres', (...statement) => pool.borrow((execute) => execute(...statement))),
+    reader: createConnection('postgres', readerOver(pool)),
     write,
     snapshot: (work) =>
       pool.borrow(

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { Socket } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import pg from 'pg';
 import { unavailable } from '../../core/common/errors.js';
 
@@ -11,6 +12,8 @@ const MOST_CONNECTIONS = 20;
 const ANSWER_WAIT_MS = 10_000;
 
 const GOODBYE_WAIT_MS = 1000;
+
+export const LOCK_NOT_AVAILABLE = '55P03';
 
 // Connection lost, out of resources, shutting down, I/O failure, read-only after a failover, waited too long.
 const OUTAGE_STATES = /^(08|53|57|58|25006|25P03|3D000|55000|55P03)/;
@@ -56,6 +59,11 @@ export function openPool(connectionString) {
   }).on('error', ignore);
 
   async function run(client, text, values, { isReused, unhurried }) {
+    // Statements that are asked for side by side leave in one packet.
+    const { stream } = client.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+
     const name = isReused && direct.has(client) ? hash('sha256', text, 'base64url') : undefined;
     const query = { name, text, values, query_timeout: unhurried ? 0 : ANSWER_WAIT_MS };
     const { rows, rowCount, command } = await client.query(query).catch(explain);
@@ -67,13 +75,15 @@ export function openPool(connectionString) {
     async borrow(use, { unhurried = false } = {}) {
       const client = await pool.connect().catch(explain);
       let isLost = false;
+      // A pooler may hand its connection to another client in the middle of a pipeline.
+      const send = direct.has(client) ? (statement) => statement() : pLimit(1);
+      const execute = (sql, values = [], { isReused } = {}) =>
+        send(() => run(client, sql, values, { isReused, unhurried })).catch((error) => {
+          isLost ||= error.status === 503 && error.cause.code !== LOCK_NOT_AVAILABLE;
+          throw error;
+        });
       try {
-        return await use((sql, values = [], { isReused } = {}) =>
-          run(client, sql, values, { isReused, unhurried }),
-        );
-      } catch (error) {
-        isLost = error.status === 503 && Boolean(error.cause);
-        throw error;
+        return await use(execute);
       } finally {
         client.release(isLost || client.getTransactionStatus() !== 'I');
       }
