@@ -1,4 +1,5 @@
 import { invalid } from '../common/errors.js';
+import { requireExpected } from '../common/expected.js';
 import { describeChanges } from '../runtime/context.js';
 import { openDirectory, requireApprover } from './directory.js';
 import { rerouteQueueOf } from './rerouting.js';
@@ -26,7 +27,13 @@ async function changeDeputy(ctx, statement) {
   return after;
 }
 
-export async function nameDeputy(ctx, deputy) {
+export async function nameDeputy(ctx, { expected, ...deputy }) {
+  requireExpected(
+    (await readDeputy(ctx)).deputy ?? {},
+    expected,
+    'Your deputy was changed elsewhere.',
+    deputy,
+  );
   if (deputy.deputyId === ctx.caller.id) throw invalid({ deputyId: 'Choose someone other than yourself.' });
   if (deputy.endDate < ctx.today) throw invalid({ endDate: 'Choose today or a later day.' });
   await requireApprover(openDirectory(ctx), deputy.deputyId, 'deputyId');

@@ -1,4 +1,5 @@
 import { invalid, notFound } from '../common/errors.js';
+import { requireExpected } from '../common/expected.js';
 import { onlyPage } from '../common/lists.js';
 import { prepared } from '../database/prepared.js';
 import { routeStep } from './advance.js';
@@ -73,8 +74,10 @@ async function changeFlow(ctx, module, section, statement) {
   return { ...flow, steps: await withNames(directory, flow.steps) };
 }
 
-export async function saveFlow(ctx, module, { section, steps }) {
+export async function saveFlow(ctx, module, { section, steps, expected }) {
   requireScope(ctx, module, section);
+  const inForce = { steps: await stepsFor(ctx, requireFlowModule(ctx, module), section) };
+  requireExpected(inForce, expected, 'Someone else changed this flow while you were editing it.', { steps });
   const directory = openDirectory(ctx);
   for (const [index, { approverId }] of steps.entries()) {
     if (approverId) await requireApprover(directory, approverId, `steps.${index}.approverId`);

@@ -11,9 +11,12 @@ const stepSchema = record({
   }),
 });
 
+const steps = () => listOf(stepSchema, LIMITS.flowSteps).required().min(1, 'A flow needs at least one step.');
+
 export const flowSchema = record({
   section: text().min(1).nullable(),
-  steps: listOf(stepSchema, LIMITS.flowSteps).required().min(1, 'A flow needs at least one step.'),
+  steps: steps(),
+  expected: record({ steps: steps() }),
 });
 
 export const decisionSchema = record({
@@ -33,4 +36,5 @@ export const deputySchema = record({
   deputyId: id().required('Choose who stands in for you.'),
   startDate: date().required(),
   endDate: lastDate('startDate').required(),
+  expected: record({ deputyId: id().nullable(), startDate: date(), endDate: date() }),
 });

@@ -138,6 +138,15 @@ export async function listCorrections(ctx, query) {
 
 export const correctionApproval = {
   describe: async (ctx, { itemId }) => describeInFull(ctx, await requireCorrection(ctx, itemId)),
+  async present(ctx, rows) {
+    const standing = async (row) => {
+      const { status, superseded } = await requireCorrection(ctx, row.itemId);
+      return [row, { status: superseded ? 'superseded' : status }];
+    };
+    return Promise.all(
+      rows.filter(({ status }) => status === 'approved' || status === 'recorded').map(standing),
+    );
+  },
   async finish(ctx, { itemId, decision, remark }) {
     await updateRow(ctx, 'timeCorrections', itemId, { status: decision, remark });
     if (decision === 'approved') await supersedeEarlier(ctx, await requireCorrection(ctx, itemId));

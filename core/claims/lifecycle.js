@@ -4,6 +4,7 @@ import { prepared } from '../database/prepared.js';
 import { updateRow } from '../database/rows.js';
 import { requireLatestCopy } from './draftCopies.js';
 import { requireInUse } from './drafts.js';
+import { presentClaims } from './present.js';
 import { describeClaim, templatesOf } from './reading.js';
 import { inStatus, requireClaim, requireDraft, requireOwnClaim } from './records.js';
 import { findClaimProblems, RECEIPT_REQUIRED } from './rules/checks.js';
@@ -52,6 +53,7 @@ export async function withdrawClaim(ctx, id) {
 }
 
 export const claimApproval = {
+  present: presentClaims,
   flow: CLAIM_FLOW,
   describe: async (ctx, { itemId }) => describeClaim(ctx, await requireClaim(ctx, itemId)),
   async finish(ctx, { itemId, decision, remark = null }) {

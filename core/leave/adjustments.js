@@ -31,10 +31,10 @@ export async function setEntitlement(ctx, body) {
   return changeEntitlement(ctx, body, type, {
     field: 'entitledDays',
     changesFor(before, current) {
-      const { carriedDays = before.carried } = body;
+      const { entitledDays: typed = current?.entitledDays, carriedDays = before.carried } = body;
       // Sending back the figure that stands, such as 0 before the year end, is not typing one.
       const isFixed = body.carriedFixed ?? (before.carriedFixed || carriedDays !== before.carried);
-      const entitledDays = body.entitledDays ?? (isClosed(current) ? before.granted : null);
+      const entitledDays = typed ?? (isClosed(current) ? before.granted : null);
       return { entitledDays, carriedDays: isFixed ? carriedDays : null };
     },
   });

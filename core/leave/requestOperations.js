@@ -14,7 +14,13 @@ import {
   requireVisibleRequest,
 } from './requests.js';
 import { STATUSES } from './rules/slots.js';
-import { recordedLeaveSchema, requestSchema, revokeSchema, shortenSchema } from './schemas.js';
+import {
+  cancellationSchema,
+  recordedLeaveSchema,
+  requestSchema,
+  revokeSchema,
+  shortenSchema,
+} from './schemas.js';
 import { readTeamMonth } from './team.js';
 
 const month = () => satisfying(text(), (value) => isDate(`${value}-01`), 'Enter a month, as YYYY-MM.');
@@ -90,7 +96,8 @@ export const requestOperations = [
     action: 'leave_withdrawn',
     access: 'employee',
     lock: lockCaller,
-    run: (ctx, { params }) => cancelOwnRequest(ctx, params.id),
+    body: cancellationSchema,
+    run: (ctx, { params, body }) => cancelOwnRequest(ctx, params.id, body.expected),
   },
   {
     method: 'POST',

@@ -1,5 +1,6 @@
 import { openApproval, requireVisible, trailOf, withdrawApproval, withTrail } from '../approvals/index.js';
 import { conflict, forbidden, invalid, notFound } from '../common/errors.js';
+import { requireExpected } from '../common/expected.js';
 import { pagedList } from '../database/paging.js';
 import { preparedOne } from '../database/prepared.js';
 import { insertRow, updateRow } from '../database/rows.js';
@@ -123,11 +124,12 @@ const CANNOT_CANCEL = {
 };
 
 /** Cancels a pending request at once. Approved leave keeps its days until the cancellation is approved. */
-export async function cancelOwnRequest(ctx, id) {
+export async function cancelOwnRequest(ctx, id, expected) {
   const request = await requireVisibleRequest(ctx, id);
   if (request.employeeId !== ctx.caller.id)
     throw forbidden('Only the person who asked for leave can cancel it.');
   if (CANNOT_CANCEL[request.status]) throw conflict(CANNOT_CANCEL[request.status]);
+  requireExpected(request, expected, `This request is now ${request.status}, and was left as it is.`);
   if (request.status === 'pending') {
     await withdrawApproval(ctx, id);
     return withTrail(ctx, await changeRequest(ctx, request, { status: 'cancelled' }));

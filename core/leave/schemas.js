@@ -48,10 +48,12 @@ export const newTypeSchema = typeChangesSchema.shape({ name: name().required() }
 
 const typeAndYear = { leaveTypeId: id().required(), year: year().required() };
 
+export const cancellationSchema = record({ expected: record({ status: text().required() }) });
+
 export const entitlementSchema = record({
   employeeId: id().required(),
   ...typeAndYear,
-  entitledDays: days().defined().nullable(),
+  entitledDays: days().nullable(),
   carriedDays: days(),
   carriedFixed: flag(),
 });

@@ -14,6 +14,7 @@ function emptyMeans({ grantSource, granted }) {
 export default function EntitlementSheet({ person, balance, onClose }) {
   const { leaveTypeId, year, name, adjusted } = balance;
   const [save] = useSetEntitlementMutation();
+  const target = { employeeId: person.id, leaveTypeId, year };
   const form = useSheetForm({
     initialValues: {
       entitledDays: balance.grantSource === 'own' ? String(balance.granted) : '',
@@ -22,13 +23,12 @@ export default function EntitlementSheet({ person, balance, onClose }) {
     },
     schema: entitlementSchema,
     toBody: ({ entitledDays, carriedFixed, carriedDays }) => ({
-      employeeId: person.id,
-      leaveTypeId,
-      year,
+      ...target,
       entitledDays: toNumber(entitledDays, null),
       carriedFixed,
       carriedDays: carriedFixed ? toNumber(carriedDays, 0) : undefined,
     }),
+    target,
     mutate: save,
     done: () => 'Entitlement saved',
     onClose,

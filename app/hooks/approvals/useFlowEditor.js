@@ -9,7 +9,7 @@ import { showToast } from '../../utils/toast';
 import useForm from '../useForm';
 import useUnsavedPrompt from '../useUnsavedPrompt';
 
-const toEditable = ({ approverRule, approverId = '' }) => ({ key: newId(), approverRule, approverId });
+const toEditable = ({ approverRule, approverId = '' }, key) => ({ key, approverRule, approverId });
 
 const toSent = ({ approverRule, approverId }) =>
   approverRule === 'person' && approverId ? { approverRule, approverId } : { approverRule };
@@ -27,11 +27,15 @@ export default function useFlowEditor(flows, module, section) {
 
   const form = useForm({
     initialValues: { steps: inForce.steps.map(toEditable) },
+    isEdit: true,
     schema: flowSchema,
     toBody,
-    async onSubmit(body, { intent }) {
+    async onSubmit(body, { intent, original }) {
+      const expected = { steps: original.steps };
       await (
-        intent === 'inherit' ? removeSectionFlow({ module, section }) : saveFlow({ module, ...body })
+        intent === 'inherit'
+          ? removeSectionFlow({ module, section })
+          : saveFlow({ module, ...body, expected })
       ).unwrap();
       showToast({ title: 'Flow saved', message: 'Requests that are already open keep their route.' });
       navigation.goBack();
@@ -61,7 +65,7 @@ export default function useFlowEditor(flows, module, section) {
       })),
     completeFlow: Object.keys(form.problems).length === 0 ? { module, ...toBody(form.values) } : null,
     canAdd: steps.length < LIMITS.flowSteps,
-    add: () => setSteps([...steps, toEditable({ approverRule: nextRule(steps) })]),
+    add: () => setSteps([...steps, toEditable({ approverRule: nextRule(steps) }, newId())]),
     remove: (index) => setSteps(without(index)),
     move,
   };

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { findTemplatePriceProblems, templateChangeSchema } from '../../../core/claims/schemas';
 import { useSaveClaimTemplateMutation } from '../../services/api/claims';
 import { toBuilderValues, toTemplateBody } from '../../utils/claimsTemplates';
@@ -10,22 +9,26 @@ import useForm from '../useForm';
 import useSession from '../useSession';
 import useUnsavedPrompt from '../useUnsavedPrompt';
 
+const CHANGED =
+  'Someone changed this template while you were editing it. Check it with their changes, and save again.';
+
 /** The builder's form, from a stored template (which has an `id`), a copy, a starter or nothing. */
 export default function useTemplateBuilder(source) {
   const navigation = useNavigation();
   const { currency } = useSession().company;
   const [save] = useSaveClaimTemplateMutation();
-  const [initialValues] = useState(() => toBuilderValues(source));
 
   const form = useForm({
-    initialValues,
+    initialValues: toBuilderValues(source),
+    isEdit: Boolean(source.id),
     schema: templateChangeSchema,
     toBody: (values) => ({ ...toTemplateBody(values), version: source.version }),
     validate: (values) => findTemplatePriceProblems(toTemplateBody(values), currency),
     fieldOf: builderInputAt,
     async onSubmit(body, { idempotencyKey }) {
-      const { version } = await save({ id: source.id, body, idempotencyKey }).unwrap();
-      showToast({ title: source.id ? `Saved as version ${version}` : 'Template saved' });
+      const { data, error } = await save({ id: source.id, body, idempotencyKey });
+      if (error) throw error.code === 'template_changed' ? new Error(CHANGED) : error;
+      showToast({ title: source.id ? `Saved as version ${data.version}` : 'Template saved' });
       navigation.goBack();
     },
   });

@@ -6,7 +6,7 @@ import { useDeputyQuery } from '../../services/api/approvals';
 
 function DeputyForm({ deputy }) {
   const { employee } = useSession();
-  const { form, today, remove, removal } = useDeputyForm(deputy);
+  const { form, today, removal } = useDeputyForm(deputy);
   return (
     <>
       <Text tone="secondary">
@@ -28,15 +28,15 @@ function DeputyForm({ deputy }) {
           <DateField label="Last day" required min={today} {...form.field('endDate')} />
         </Grid>
       </Card>
-      <FormError error={form.error ?? removal.error} />
+      <FormError error={form.error} />
       <Button title="Save deputy" loading={form.submitting} onPress={form.submit} />
       {!!deputy && (
         <Button
           title="Remove deputy"
           variant="outline"
           tone="danger"
-          loading={removal.isLoading}
-          onPress={remove}
+          loading={removal.isRunning}
+          onPress={removal.run}
         />
       )}
     </>
@@ -46,9 +46,7 @@ function DeputyForm({ deputy }) {
 export default function Deputy() {
   return (
     <Screen width="form">
-      <QueryView query={useDeputyQuery()}>
-        {({ deputy }) => <DeputyForm key={JSON.stringify(deputy)} deputy={deputy} />}
-      </QueryView>
+      <QueryView query={useDeputyQuery()}>{({ deputy }) => <DeputyForm deputy={deputy} />}</QueryView>
     </Screen>
   );
 }

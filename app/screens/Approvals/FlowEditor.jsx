@@ -5,6 +5,7 @@ import { Banner, Button, Columns, FormError, QueryView, Screen, Stack, Text } fr
 import { SPACING } from '../../constants';
 import useFlowEditor from '../../hooks/approvals/useFlowEditor';
 import useHeader from '../../hooks/useHeader';
+import useRefreshInView from '../../hooks/useRefreshInView';
 import { useApprovalFlowsQuery } from '../../services/api/approvals';
 import { flowTitle, isFlowScope } from '../../utils/approvals';
 import NotFound from '../Account/NotFound';
@@ -78,11 +79,11 @@ function Editor({ flows, module, section }) {
 export default function FlowEditor({ route, ...screen }) {
   const { module, section } = route.params;
   const query = useApprovalFlowsQuery();
+  useRefreshInView(query);
   if (!isFlowScope(module, section)) return <NotFound {...screen} />;
 
-  // The editor starts again if a refresh shows that the stored flows are not the ones it opened with.
   const flows = query.data?.items.filter((flow) => flow.module === module);
-  if (flows) return <Editor key={JSON.stringify([module, section, flows])} {...{ flows, module, section }} />;
+  if (flows) return <Editor key={`${module}/${section}`} {...{ flows, module, section }} />;
   return (
     <Screen>
       <QueryView query={query}>{() => null}</QueryView>

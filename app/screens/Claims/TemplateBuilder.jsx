@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import Builder from '../../components/Claims/Builder';
 import Opening from '../../components/Claims/Opening';
 import useFreshAnswer from '../../hooks/claims/useFreshAnswer';
+import useRefreshInView from '../../hooks/useRefreshInView';
 import { useClaimTemplateQuery } from '../../services/api/claims';
 import { STARTERS } from '../../utils/claimsTemplates';
 
@@ -15,7 +16,8 @@ export default function TemplateBuilder({ route }) {
   const { id, copyOf, starter } = route.params ?? {};
   const query = useClaimTemplateQuery(id ?? copyOf ?? skipToken);
   const stored = useFreshAnswer(query);
+  useRefreshInView(query);
   if (!id && !copyOf) return <Builder source={STARTERS[starter] ?? {}} />;
   if (!stored) return <Opening query={query} />;
-  return <Builder source={id ? stored : copyOfTemplate(stored)} />;
+  return <Builder source={id ? query.currentData : copyOfTemplate(stored)} />;
 }

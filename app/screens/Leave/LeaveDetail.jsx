@@ -1,5 +1,5 @@
 import Trail from '../../components/Approvals/Trail';
-import { Button, FormError, Grid, QueryView, Screen, Text } from '../../components/common';
+import { Button, Grid, QueryView, Screen, Text } from '../../components/common';
 import RequestFacts from '../../components/Leave/RequestFacts';
 import RevokeSheet from '../../components/Leave/RevokeSheet';
 import ShortenSheet from '../../components/Leave/ShortenSheet';
@@ -8,17 +8,10 @@ import { useLeaveRequestQuery } from '../../services/api/leave';
 
 export default function LeaveDetail({ route }) {
   const query = useLeaveRequestQuery(route.params.id);
-  const { isOwn, hasStarted, error, cancelButton, canCorrect, sheet, setSheet } = useLeaveDetail(
-    query.currentData,
-  );
+  const { isOwn, hasStarted, cancelButton, canCorrect, sheet, setSheet } = useLeaveDetail(query.currentData);
   const close = () => setSheet(null);
 
-  const ownActions = cancelButton && (
-    <>
-      <FormError error={error} />
-      <Button variant="outline" tone="danger" {...cancelButton} />
-    </>
-  );
+  const ownActions = cancelButton && <Button variant="outline" tone="danger" {...cancelButton} />;
   const adminActions = canCorrect && (
     <Grid minWidth={120}>
       <Button title="Shorten" variant="outline" onPress={() => setSheet('shorten')} />
