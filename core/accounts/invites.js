@@ -49,10 +49,11 @@ export async function inviteMany(ctx, { replaceOpenCodes = false, serverUrl = ''
   const batches = [];
   for await (const people of everyPage(ctx, listNotActivated, { companyId }, PEOPLE_BETWEEN_PAUSES)) {
     const rows = [];
-    for (const { id, employeeNumber, fullName, email, codeExpiresAt } of people) {
+    for (const person of people) {
+      const { id, employeeNumber, fullName, email, codeExpiresAt } = person;
       if (codeExpiresAt >= ctx.now && !replaceOpenCodes) continue;
       const code = await issueCode(ctx, id);
-      const link = serverUrl.replace(/\/$/, '') + invitePath({ companyCode, email, code });
+      const link = serverUrl.replace(/\/$/, '') + invitePath({ companyCode, person, code });
       rows.unshift([employeeNumber, fullName, email, companyCode, code, link]);
       ctx.audit({ action: 'code_issued', subjectId: id, recordId: id });
     }

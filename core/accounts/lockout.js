@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../common/dates.js';
 import { Refusal } from '../common/errors.js';
 import { prepared, preparedOne } from '../database/prepared.js';
+import { numberKey } from '../people/rules.js';
 import { forgetLock, noteLock } from './lockNotices.js';
 
 const FAILURES_BEFORE_LOCK = 5;
@@ -20,8 +21,8 @@ const saveFailures = prepared((db, p) =>
 const deleteFailures = prepared((db, p) => db.deleteFrom('signInFailures').where('id', '=', p.id));
 
 /** Failures count against what was typed, so an unknown account locks like a real one. */
-export const lockoutKey = (ctx, companyCode, email) =>
-  ctx.services.crypto.digest(JSON.stringify([companyCode.toLowerCase(), email.toLowerCase()]));
+export const lockoutKey = (ctx, companyCode, signInName) =>
+  ctx.services.crypto.digest(JSON.stringify([companyCode.toLowerCase(), numberKey(signInName)]));
 
 /** Answers the failures in a row so far, or throws 423 while the account is locked. */
 export async function requireUnlocked(ctx, id) {

@@ -21,7 +21,7 @@ async function describeSession(ctx) {
   return {
     signOutKey: ctx.sessionId,
     employee: ctx.caller,
-    company: describeCompany(ctx.company, ctx.now),
+    company: describeCompany(ctx),
     codeUses: codeUsesToShow(ctx, await findCredentials(ctx, ctx.caller.id)),
   };
 }

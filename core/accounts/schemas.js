@@ -1,9 +1,14 @@
-import { flag, name, record, text } from '../common/fields.js';
+import { flag, name, record, REQUIRED, text } from '../common/fields.js';
 import { newCompanySchema } from '../company/schemas.js';
 
 const newPassword = () => text(200).required().min(10);
 
-const account = { companyCode: name().required(), email: name().required() };
+// Someone with no email gives their number, in either field.
+const account = {
+  companyCode: name().required(),
+  email: name().test('or-number', REQUIRED, (email, { parent }) => Boolean(email ?? parent.employeeNumber)),
+  employeeNumber: name(),
+};
 
 export const signInSchema = record({ ...account, password: text(200).required() });
 

@@ -4,6 +4,7 @@ import { can } from '../common/permissions.js';
 import { describeCompany, findCompanyById, toCompany } from '../company/records.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { insertRow, updateRow } from '../database/rows.js';
+import { withPresentTerms } from '../people/calendars.js';
 import { toEmployee } from '../people/records.js';
 import { withAccessOn } from '../people/rules.js';
 import { localDate } from '../runtime/zone.js';
@@ -35,19 +36,21 @@ const deleteOtherSessions = prepared((db, p) =>
 export const canSignIn = (employee) => can(employee, 'signedIn');
 
 /** A job stores the end of employment after midnight, but access must not wait for it. */
-const asOfNow = (ctx, person, company) =>
-  person.endDate ? withAccessOn(person, localDate(person.timezone ?? company.timezone, ctx.now)) : person;
+async function asOfNow(ctx, employee, company) {
+  const person = await withPresentTerms(ctx, employee, company);
+  return person.endDate ? withAccessOn(person, localDate(person.timezone, ctx.now)) : person;
+}
 
 export async function readIdentity(ctx, sessionId) {
-  const [row, company] = await Promise.all([findHolder(ctx, { sessionId }), findCompany(ctx, { sessionId })]);
-  if (!row || !company || !canSignIn(row) || ctx.now - row.lastUsedAt > SESSION_LIFE_MS) throw notSignedIn();
+  const [row, companyRow] = await Promise.all([
+    findHolder(ctx, { sessionId }),
+    findCompany(ctx, { sessionId }),
+  ]);
+  if (!row || !companyRow || !canSignIn(row) || ctx.now - row.lastUsedAt > SESSION_LIFE_MS)
+    throw notSignedIn();
   const { lastUsedAt, ...employee } = row;
-  return {
-    sessionId,
-    lastUsedAt,
-    caller: asOfNow(ctx, toEmployee(employee), company),
-    company: toCompany(company),
-  };
+  const company = toCompany(companyRow, ctx.now);
+  return { sessionId, lastUsedAt, company, caller: await asOfNow(ctx, toEmployee(employee), company) };
 }
 
 export async function authenticate(ctx, token) {
@@ -71,8 +74,8 @@ export async function startSession(ctx, company, employee) {
   const token = ctx.services.randomToken();
   const sessionId = ctx.services.crypto.digest(token);
   await insertRow(ctx, 'sessions', { id: sessionId, employeeId: employee.id, lastUsedAt: ctx.now });
-  ctx.actAs({ caller: asOfNow(ctx, employee, company), company, sessionId });
-  return { token, signOutKey: sessionId, employee: ctx.caller, company: describeCompany(company, ctx.now) };
+  ctx.actAs({ caller: await asOfNow(ctx, employee, company), company, sessionId });
+  return { token, signOutKey: sessionId, employee: ctx.caller, company: describeCompany(ctx) };
 }
 
 export const endSession = (ctx) => deleteSession(ctx, ctx);

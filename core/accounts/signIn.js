@@ -1,7 +1,9 @@
 // Hashing is slow, so each use case has two halves: `prepare…` before the transaction, and the rest in it.
 import { invalid, Refusal } from '../common/errors.js';
 import { findCompanyByCode } from '../company/records.js';
+import { findEmployeeWithoutEmail } from '../people/numbers.js';
 import { findEmployeeByEmail } from '../people/records.js';
+import { signInNameOf } from '../people/rules.js';
 import { acceptsCode, CODE_USED, findCredentials, noteCodeUse, setPassword } from './credentials.js';
 import { clearFailures, lockoutKey, requireUnlocked, settleTry } from './lockout.js';
 import { canSignIn, startSession } from './sessions.js';
@@ -9,11 +11,15 @@ import { canSignIn, startSession } from './sessions.js';
 const invalidCredentials = (message = 'Invalid credentials') =>
   new Refusal(401, 'invalid_credentials', message);
 
-async function findAccount(ctx, { companyCode, email }) {
+async function findAccount(ctx, { companyCode, email, employeeNumber }) {
+  const name = email ?? employeeNumber;
   const company = await findCompanyByCode(ctx, companyCode);
-  const employee = company && (await findEmployeeByEmail(ctx, company.id, email));
+  const employee =
+    company &&
+    ((await findEmployeeByEmail(ctx, company.id, name)) ??
+      (await findEmployeeWithoutEmail(ctx, company.id, name)));
   const credentials = employee && canSignIn(employee) ? await findCredentials(ctx, employee.id) : {};
-  return { company, employee, credentials, key: lockoutKey(ctx, companyCode, email) };
+  return { company, employee, credentials, key: lockoutKey(ctx, companyCode, name) };
 }
 
 async function checkPassword(ctx, account, password) {
@@ -64,7 +70,8 @@ export async function activate(ctx, { body, prepared }) {
   return session;
 }
 
-const findOwnAccount = (ctx) => findAccount(ctx, { companyCode: ctx.company.code, email: ctx.caller.email });
+const findOwnAccount = (ctx) =>
+  findAccount(ctx, { companyCode: ctx.company.code, email: signInNameOf(ctx.caller) });
 
 export const preparePasswordChange = async (ctx, { body }) => ({
   ...(await checkPassword(ctx, await findOwnAccount(ctx), body.currentPassword)),

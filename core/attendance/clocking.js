@@ -1,8 +1,10 @@
 import { toInstant } from '../common/dates.js';
 import { invalid } from '../common/errors.js';
-import { offsetMinutesAt } from '../runtime/zone.js';
+import { localDate, offsetMinutesAt } from '../runtime/zone.js';
+import { workOn } from '../company/rules/calendar.js';
 import { insertRow } from '../database/rows.js';
 import { holdFiles, requireOwnFile } from '../files/uses.js';
+import { readCalendar, readTimezone } from '../people/calendars.js';
 import { sendForReview } from './corrections.js';
 import { describeClock, describeEvent } from './descriptions.js';
 import { readClock } from './history.js';
@@ -18,8 +20,8 @@ import { withNewest } from './rules/shifts.js';
 async function answerWith(ctx, event, knownShifts) {
   const shifts = knownShifts ?? (await readShifts(ctx, event.employeeId, event.day));
   const pairs = pairUp(ctx, shifts);
-  const pair = await findPairOfShift(ctx, event.employeeId, pairs, event.inEventId ?? event.id);
-  const answer = describeEvent(ctx, event, pair);
+  const pair = await findPairOfShift(ctx, ctx.caller, pairs, event.inEventId ?? event.id);
+  const answer = describeEvent(event, pair);
   answer.clock = event.day === ctx.today ? describeClock(ctx, shifts, pairs) : await readClock(ctx);
   return answer;
 }
@@ -34,19 +36,28 @@ async function judgePlace(ctx, body) {
   return place;
 }
 
-function newEvent(ctx, body, { at, tied, clockIn, now }, { inside, site, distanceM }) {
-  const { caller, company } = ctx;
-  const day = clockIn?.day ?? dateReader(ctx)(at);
+/** These are fixed now, as the site is, so that a later change of settings does not rewrite the past. */
+async function clockOf(ctx, { at, clockIn, lastDay }, timezone) {
+  if (clockIn) return { day: clockIn.day, timezone: clockIn.timezone, lateAfter: null };
+  // After a move to the west the date goes back, but events are kept in the order of their days.
+  const day = [localDate(timezone, at), lastDay ?? ''].sort().at(-1);
+  const work = workOn(await readCalendar(ctx, ctx.caller, day, day), day);
   return {
-    employeeId: caller.id,
-    sortKey: sortKeyOf(day, at, tied),
+    day,
+    timezone,
+    lateAfter: lateAfter(work, ctx.company.graceMinutes, offsetMinutesAt(timezone, at)),
+  };
+}
+
+function newEvent(ctx, body, { at, tied, clockIn, now }, clock, { inside, site, distanceM }) {
+  return {
+    employeeId: ctx.caller.id,
+    sortKey: sortKeyOf(clock.day, at, tied),
     id: body.id,
     type: body.type,
     inEventId: clockIn?.id ?? null,
-    day,
+    ...clock,
     at,
-    // Fixed now, as the site is, so that a later change of settings does not rewrite the past.
-    lateAfter: clockIn ? null : lateAfter(caller, company, day, offsetMinutesAt(company.timezone, at)),
     serverTime: toInstant(now),
     deviceTime: toInstant(Date.parse(body.deviceTime)),
     clockOffsetMs: Math.round(body.clockOffsetMs ?? 0),
@@ -67,15 +78,16 @@ async function reviewIfNeeded(ctx, paired, clockOut) {
   const { employeeId } = clockOut;
   // Only an offline pair needs the phone's own times, which pairing does not read.
   const clockIn = paired.offline ? await findEvent(ctx, { employeeId, id: paired.id }) : paired;
-  const review = reviewFor({ clockIn, clockOut }, dateReader(ctx), ctx.now);
+  const review = reviewFor({ clockIn, clockOut }, dateReader(clockIn.timezone), ctx.now);
   if (review) await sendForReview(ctx, employeeId, clockIn, review);
   return Boolean(review);
 }
 
 export async function recordEvent(ctx, body) {
   const employeeId = ctx.caller.id;
-  const dateOf = dateReader(ctx);
   const claimed = (now) => (body.offline ? Math.min(Math.round(phoneTimeOf(body)), now) : now);
+  const timezone = body.offline ? await readTimezone(ctx, ctx.caller, claimed(ctx.now)) : ctx.timezone;
+  const dateOf = dateReader(timezone);
   const [stored, shifts] = await Promise.all([
     findEvent(ctx, { employeeId, id: body.id }),
     readShifts(ctx, employeeId, dateOf(claimed(ctx.now))),
@@ -92,7 +104,8 @@ export async function recordEvent(ctx, body) {
   const fit = { ...fitIntoSequence(shifts, { type: body.type, at: claimed(now) }, dateOf), now };
   if (fit.problem) throw invalid({ type: SEQUENCE_PROBLEMS[fit.problem] }, fit.problem);
 
-  const event = await insertRow(ctx, 'clockEvents', newEvent(ctx, body, fit, await judgePlace(ctx, body)));
+  const [clock, place] = [await clockOf(ctx, fit, timezone), await judgePlace(ctx, body)];
+  const event = await insertRow(ctx, 'clockEvents', newEvent(ctx, body, fit, clock, place));
   ctx.audit({ action: `clocked_${event.type}` });
   if (event.photoFileId) {
     await holdFiles(ctx, { itemId: `${employeeId}/${event.id}`, ownerId: employeeId, purpose: 'selfie' }, [

@@ -11,8 +11,10 @@ import { conflict, notFound } from '../common/errors.js';
 import { pagedList } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
 import { insertRow, requireRow, updateRow } from '../database/rows.js';
+import { findEmployee } from '../people/records.js';
+import { localDate } from '../runtime/zone.js';
 import { describeCorrection, describeEvent, describeSpan } from './descriptions.js';
-import { dateReader, findPairOfShift, pairUp, readShiftsOfMany } from './records.js';
+import { findPairOfShift, pairUp, readShiftsOfMany } from './records.js';
 import { settledSpan } from './rules/pairs.js';
 import { eventsOf } from './rules/shifts.js';
 import { minutesIn } from './rules/spans.js';
@@ -33,15 +35,21 @@ const listOfEmployee = pagedList((db, p) =>
   db.selectFrom('timeCorrections').selectAll().where('employeeId', '=', p.employeeId),
 );
 
-function insertCorrection(ctx, { employeeId, span, reason, shift, voidsShift = false }, source, status) {
+function insertCorrection(
+  ctx,
+  { employeeId, span, timezone, reason, shift, voidsShift = false },
+  source,
+  status,
+) {
   const id = ctx.newId();
-  const day = dateReader(ctx)(span.from);
+  const day = localDate(timezone, span.from);
   return insertRow(ctx, 'timeCorrections', {
     id,
     companyId: ctx.company.id,
     employeeId,
     ...(shift ?? { shiftId: id, shiftDay: day, inEventId: null }),
     day,
+    timezone,
     inAt: toInstant(span.from),
     outAt: toInstant(span.to),
     reason,
@@ -54,8 +62,8 @@ function insertCorrection(ctx, { employeeId, span, reason, shift, voidsShift = f
   });
 }
 
-function toApprovalItem(ctx, correction) {
-  const { inDate, inTime, outDate, outTime, minutes, source } = describeCorrection(ctx, correction);
+function toApprovalItem(correction) {
+  const { inDate, inTime, outDate, outTime, minutes, source } = describeCorrection(correction);
   return {
     itemType: 'time_correction',
     itemId: correction.id,
@@ -66,13 +74,13 @@ function toApprovalItem(ctx, correction) {
 
 export async function submitCorrection(ctx, request, source = 'employee') {
   const correction = await insertCorrection(ctx, request, source, 'pending');
-  await openApproval(ctx, toApprovalItem(ctx, correction));
+  await openApproval(ctx, toApprovalItem(correction));
   return correction;
 }
 
-export function sendForReview(ctx, employeeId, { id, day }, review) {
+export function sendForReview(ctx, employeeId, { id, day, timezone }, review) {
   const shift = { shiftId: id, shiftDay: day, inEventId: id };
-  return submitCorrection(ctx, { ...review, employeeId, shift }, 'automatic');
+  return submitCorrection(ctx, { ...review, employeeId, timezone, shift }, 'automatic');
 }
 
 async function withdraw(ctx, id) {
@@ -91,7 +99,7 @@ async function supersedeEarlier(ctx, correction) {
 export async function enterAsAdmin(ctx, request) {
   const correction = await insertCorrection(ctx, request, 'admin', 'approved');
   await supersedeEarlier(ctx, correction);
-  await recordAdminAction(ctx, toApprovalItem(ctx, correction), {
+  await recordAdminAction(ctx, toApprovalItem(correction), {
     note: { code: 'time_correction_entered' },
     remark: correction.reason,
   });
@@ -107,22 +115,25 @@ export async function withdrawCorrection(ctx, id) {
     throw conflict('This shift needs a review. If its times are wrong, ask for a correction.');
   }
   await withdraw(ctx, id);
-  return describeCorrection(ctx, { ...correction, status: 'withdrawn' });
+  return describeCorrection({ ...correction, status: 'withdrawn' });
 }
 
 /** A correction beside what was clocked, and what counts without it. */
 async function describeInFull(ctx, correction) {
   const { employeeId, shiftId, shiftDay, status, source } = correction;
   const shifts = await readShiftsOfMany(ctx, [employeeId], shiftDay, shiftDay, { inFull: true });
-  const pair = await findPairOfShift(ctx, employeeId, pairUp(ctx, shifts.get(employeeId)), shiftId);
+  const employee = await findEmployee(ctx, employeeId);
+  const pair = await findPairOfShift(ctx, employee, pairUp(ctx, shifts.get(employeeId)), shiftId);
   const events = pair ? eventsOf(pair.shift) : [];
   const asRejected = source === 'automatic' && { automatic: { ...correction, status: 'rejected' } };
   const otherwise = status === 'pending' && pair && settledSpan({ ...pair.shift, ...asRejected });
   return {
-    ...describeCorrection(ctx, correction),
+    ...describeCorrection(correction),
     superseded: Boolean(correction.superseded),
-    events: events.map((event) => describeEvent(ctx, event, pair)),
-    ifRejected: otherwise ? { ...describeSpan(ctx, otherwise), minutes: minutesIn(otherwise) } : null,
+    events: events.map((event) => describeEvent(event, pair)),
+    ifRejected: otherwise
+      ? { ...describeSpan(pair.timezone, otherwise), minutes: minutesIn(otherwise) }
+      : null,
   };
 }
 
@@ -133,7 +144,7 @@ export async function readCorrection(ctx, id) {
 
 export async function listCorrections(ctx, query) {
   const { items, nextCursor } = await listOfEmployee(ctx, { ...query, employeeId: ctx.caller.id });
-  return { items: items.map((correction) => describeCorrection(ctx, correction)), nextCursor };
+  return { items: items.map((correction) => describeCorrection(correction)), nextCursor };
 }
 
 export const correctionApproval = {

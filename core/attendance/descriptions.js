@@ -1,6 +1,6 @@
-// Records as the API answers them. Each moment comes with its time on the company's clock.
+// Records as the API answers them. Each moment comes with its time on the clock that the record was made on.
 import { dateAtOffset, timeAtOffset, toInstant } from '../common/dates.js';
-import { localTime, offsetMinutesAt } from '../runtime/zone.js';
+import { localDate, localTime, offsetMinutesAt } from '../runtime/zone.js';
 import { eventFlags, pairFlags } from './rules/flags.js';
 import { statusOf, totalOf } from './rules/pairs.js';
 import { recordedSpan } from './rules/review.js';
@@ -8,14 +8,14 @@ import { standingOf, unclosedClockIn } from './rules/sequence.js';
 import { lastClockedShift } from './rules/shifts.js';
 import { minutesIn, spanBetween } from './rules/spans.js';
 
-function onCompanyClock({ company }, ms) {
-  const offset = offsetMinutesAt(company.timezone, ms);
+function onClock(timezone, ms) {
+  const offset = offsetMinutesAt(timezone, ms);
   return { date: dateAtOffset(ms, offset), time: timeAtOffset(ms, offset) };
 }
 
-export function describeSpan(ctx, { from, to }) {
-  const start = onCompanyClock(ctx, from);
-  const end = to === null ? null : onCompanyClock(ctx, to);
+export function describeSpan(timezone, { from, to }) {
+  const start = onClock(timezone, from);
+  const end = to === null ? null : onClock(timezone, to);
   return {
     inAt: toInstant(from),
     inDate: start.date,
@@ -26,9 +26,9 @@ export function describeSpan(ctx, { from, to }) {
   };
 }
 
-export function describeEvent(ctx, event, pair) {
-  const happened = onCompanyClock(ctx, event.at);
-  const recorded = event.offline ? onCompanyClock(ctx, Date.parse(event.serverTime)) : happened;
+export function describeEvent(event, pair) {
+  const happened = onClock(event.timezone, event.at);
+  const recorded = event.offline ? onClock(event.timezone, Date.parse(event.serverTime)) : happened;
   return {
     id: event.id,
     employeeId: event.employeeId,
@@ -54,18 +54,18 @@ export function describeEvent(ctx, event, pair) {
   };
 }
 
-export function describeCorrection(ctx, correction) {
+export function describeCorrection(correction) {
   const { id, employeeId, inEventId, reason, source, status, remark, createdAt } = correction;
   const span = spanBetween(correction.inAt, correction.outAt);
-  const times = { ...describeSpan(ctx, span), minutes: minutesIn(span) };
+  const times = { ...describeSpan(correction.timezone, span), minutes: minutesIn(span) };
   return { id, employeeId, inEventId, ...times, reason, source, status, remark, createdAt };
 }
 
-export function describePair(ctx, pair) {
+export function describePair(pair) {
   const { shift, pending, settled, proposed, worked } = pair;
   const { clockIn, clockOut, approved, automatic } = shift;
   const correction = pending ?? shift.pending ?? approved ?? automatic;
-  const described = describeSpan(ctx, settled ?? proposed ?? worked);
+  const described = describeSpan(pair.timezone, settled ?? proposed ?? worked);
   return Object.assign(described, {
     id: worked ? shift.id : pending.id,
     inEventId: clockIn?.id ?? null,
@@ -75,31 +75,32 @@ export function describePair(ctx, pair) {
     minutes: pair.minutes,
     proposedMinutes: pair.proposedMinutes,
     flags: pairFlags(pair),
-    recorded: clockOut && correction ? describeSpan(ctx, recordedSpan(shift)) : null,
-    correction: correction ? describeCorrection(ctx, correction) : null,
+    recorded: clockOut && correction ? describeSpan(pair.timezone, recordedSpan(shift)) : null,
+    correction: correction ? describeCorrection(correction) : null,
   });
 }
 
 /** Where a person stands now, from the shifts around today and their pairs. */
-export function describeClock(ctx, shifts, pairs) {
-  const { now, today, company } = ctx;
+export function describeClock({ now, timezone }, shifts, pairs) {
+  const today = localDate(timezone, now);
   const unclosed = unclosedClockIn(lastClockedShift(shifts));
-  const standing = standingOf(unclosed, { now, today });
+  const standing = standingOf(unclosed, { now, today: localDate(unclosed?.timezone ?? timezone, now) });
   const todays = pairs.filter(({ date }) => date === today);
-  const timeOf = (ms) => (ms ? localTime(company.timezone, ms) : null);
+  const lastEnded = todays.findLast(({ worked }) => worked?.to);
+  const timeOf = (record, ms) => (ms ? localTime(record.timezone, ms) : null);
   return {
-    asOf: ctx.instant,
+    asOf: toInstant(now),
     today,
     standing,
     openShift: unclosed && {
       inEventId: unclosed.id,
       day: unclosed.day,
       inAt: toInstant(unclosed.at),
-      inTime: timeOf(unclosed.at),
+      inTime: timeOf(unclosed, unclosed.at),
       siteName: unclosed.siteId ? unclosed.siteName : null,
     },
-    firstInTime: timeOf(todays[0]?.start),
-    lastOutTime: timeOf(todays.findLast(({ worked }) => worked?.to)?.worked.to),
+    firstInTime: timeOf(todays[0], todays[0]?.start),
+    lastOutTime: timeOf(lastEnded, lastEnded?.worked.to),
     minutes: totalOf(todays, 'minutes'),
     proposedMinutes: totalOf(todays, 'proposedMinutes'),
   };

@@ -23,9 +23,9 @@ export async function listEvents(ctx, { limit = DEFAULT_PAGE_SIZE, cursor = AFTE
   const rows = await selectPage(ctx, { employeeId, cursor, limit: limit + 1 });
   const isLatest = cursor === AFTER_NEWEST;
   const shifts = rows.length > 0 ? await readShiftsAround(ctx, [...rows].reverse(), { isLatest }) : [];
-  const pairs = await withLatenessExcused(ctx, employeeId, pairUp(ctx, shifts));
+  const pairs = await withLatenessExcused(ctx, ctx.caller, pairUp(ctx, shifts));
   const byShift = new Map(pairs.filter(({ worked }) => worked).map((pair) => [pair.shift.id, pair]));
-  const toItem = (event) => describeEvent(ctx, event, byShift.get(event.inEventId ?? event.id));
+  const toItem = (event) => describeEvent(event, byShift.get(event.inEventId ?? event.id));
   return toPage(rows, limit, toItem, ({ sortKey }) => sortKey);
 }
 

@@ -59,7 +59,7 @@ async function* rowBatches(ctx, { from, to }, layout) {
     const rows = [];
     for (const person of people) {
       const inPeriod = datesWithin(pairUp(ctx, shiftsById.get(person.id)), from, to);
-      const pairs = await withLatenessExcused(ctx, person.id, inPeriod);
+      const pairs = await withLatenessExcused(ctx, person, inPeriod);
 
       rows.push(...layout.rowsOf(pairs, person, { from, to }).map((row) => [...personCells(person), ...row]));
     }

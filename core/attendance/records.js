@@ -1,8 +1,10 @@
 // Reads a person's events and corrections, and makes pairs of them.
 import { addDays, toInstant } from '../common/dates.js';
 import { localDate } from '../runtime/zone.js';
+import { workOn } from '../company/rules/calendar.js';
 import { prepared, preparedOne } from '../database/prepared.js';
-import { listApprovedLeave, listHolidays } from '../leave/presence.js';
+import { listApprovedLeave } from '../leave/index.js';
+import { readCalendar } from '../people/calendars.js';
 import { toPairs } from './rules/pairs.js';
 import { SHIFT_REACH_DAYS } from './rules/review.js';
 import { toShifts } from './rules/shifts.js';
@@ -13,6 +15,7 @@ const PAIRING_COLUMNS = [
   'type',
   'inEventId',
   'day',
+  'timezone',
   'at',
   'lateAfter',
   'serverTime',
@@ -111,31 +114,44 @@ export async function readShiftsOfMany(ctx, employeeIds, from, to, { inFull = fa
   return new Map(employeeIds.map((id) => [id, toShifts(records.get(id))]));
 }
 
-export const dateReader = (ctx) => (ms) => localDate(ctx.company.timezone, ms);
+/** A shift keeps the zone that it was clocked in, so the reader takes that; `usual` serves where there is no shift. */
+export const dateReader =
+  (usual) =>
+  (ms, timezone = usual) =>
+    localDate(timezone, ms);
 
-export const pairUp = (ctx, shifts) => toPairs(shifts, { today: ctx.today, dateOf: dateReader(ctx) });
+export const pairUp = (ctx, shifts) => toPairs(shifts, { now: ctx.now, dateOf: dateReader() });
 
-/** Leave can be approved after the day, so it excuses lateness when read and not when clocked. */
-export function excuseLateness(pairs, { leave, holidays }) {
-  const isExcused = (date) =>
-    holidays.some((holiday) => holiday.date === date) || leave.some((day) => day.date === date && day.am);
+/** Leave and holidays can be added after the day, so they excuse lateness when read and not when clocked. */
+export function excuseLateness(pairs, { leave, calendar }) {
+  function isExcused(date) {
+    const { partOff, part } = workOn(calendar, date);
+    if (partOff && part !== 'am') return true;
+    return leave.some((day) => day.date === date && day[part === 'pm' ? 'pm' : 'am']);
+  }
   return pairs.map((pair) => (pair.late && isExcused(pair.date) ? { ...pair, late: false } : pair));
 }
 
-export const readDaysOff = async (ctx, employeeId, from, to) => ({
-  leave: await listApprovedLeave(ctx, employeeId, from, to),
-  holidays: await listHolidays(ctx, from, to),
-});
+export async function readDaysOff(ctx, employee, from, to) {
+  const [leave, calendar] = await Promise.all([
+    listApprovedLeave(ctx, employee.id, from, to),
+    readCalendar(ctx, employee, from, to),
+  ]);
+  return { leave, calendar };
+}
 
-/** `excuseLateness` for callers that need leave and holidays for nothing else. */
-export async function withLatenessExcused(ctx, employeeId, pairs) {
-  const late = pairs.filter((pair) => pair.late);
-  if (late.length === 0) return pairs;
-  return excuseLateness(pairs, await readDaysOff(ctx, employeeId, late[0].date, late.at(-1).date));
+/** `excuseLateness` for callers that need leave and the calendar for nothing else. */
+export async function withLatenessExcused(ctx, employee, pairs) {
+  const dates = pairs
+    .filter((pair) => pair.late)
+    .map(({ date }) => date)
+    .sort();
+  if (dates.length === 0) return pairs;
+  return excuseLateness(pairs, await readDaysOff(ctx, employee, dates[0], dates.at(-1)));
 }
 
 /** The pair that shows a shift's own times, with its lateness excused, if it has one. */
-export async function findPairOfShift(ctx, employeeId, pairs, shiftId) {
+export async function findPairOfShift(ctx, employee, pairs, shiftId) {
   const own = pairs.filter(({ shift, worked }) => worked && shift.id === shiftId);
-  return (await withLatenessExcused(ctx, employeeId, own))[0];
+  return (await withLatenessExcused(ctx, employee, own))[0];
 }

@@ -1,3 +1,4 @@
+import { GROUPS } from '../company/groups.js';
 import { listSites } from '../company/sites.js';
 import { DEFAULT_PAGE_SIZE, pagedList } from '../database/paging.js';
 import { findEmployee, requireEmployee } from '../people/records.js';
@@ -49,14 +50,25 @@ function inWords(ctx, { details, ...entry }) {
   return { ...entry, action: text, changes };
 }
 
-/** An approver and sites are stored as ids, and read as names. */
+/** People, sites and groups are stored as ids, and read as names. */
 async function withNames(ctx, entry, sites) {
   if (!entry.changes) return entry;
-  const { approverId, siteIds, ...changes } = entry.changes;
-  const named = async ({ from, to }, nameOf) => ({ from: await nameOf(from), to: await nameOf(to) });
-  if (approverId)
-    changes.approver = await named(approverId, async (id) => id && (await findEmployee(ctx, id)).fullName);
-  if (siteIds) changes.sites = await named(siteIds, (ids) => ids.map((id) => sites.get(id)));
+  const changes = { ...entry.changes };
+  const personName = async (id) => id && (await findEmployee(ctx, id)).fullName;
+  const groupName = (field) => async (id) => id && (await GROUPS[field].require(ctx, id)).name;
+  const names = {
+    approverId: ['approver', personName],
+    headId: ['head', personName],
+    siteIds: ['sites', (ids) => ids.map((id) => sites.get(id))],
+    regionIds: ['regions', (ids) => Promise.all(ids.map(groupName('regionId')))],
+    ...Object.fromEntries(
+      Object.keys(GROUPS).map((field) => [field, [field.slice(0, -2), groupName(field)]]),
+    ),
+  };
+  for (const [field, [label, nameOf]] of Object.entries(names).filter(([key]) => changes[key])) {
+    changes[label] = { from: await nameOf(changes[field].from), to: await nameOf(changes[field].to) };
+    delete changes[field];
+  }
   return { ...entry, changes };
 }
 

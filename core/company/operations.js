@@ -1,7 +1,12 @@
+import { flag, queryOf } from '../common/fields.js';
+import { groupOperations } from './groupOperations.js';
+import { holidayOperations } from './holidayOperations.js';
 import { companyTime, describeCompany } from './records.js';
 import { settingsSchema } from './schemas.js';
-import { updateSettings } from './settings.js';
+import { previewSettings, updateSettings } from './settings.js';
 import { siteOperations } from './siteOperations.js';
+
+export { auditActions } from './wording.js';
 
 export const operations = [
   {
@@ -17,7 +22,7 @@ export const operations = [
   {
     method: 'GET',
     path: '/time',
-    summary: "The server's time and the company's date",
+    summary: "The server's time and the caller's date",
     access: 'signedIn',
     run: (ctx) => ({ now: ctx.instant, ...companyTime(ctx) }),
   },
@@ -26,7 +31,7 @@ export const operations = [
     path: '/settings',
     summary: "The company's settings",
     access: 'employee',
-    run: (ctx) => describeCompany(ctx.company, ctx.now),
+    run: (ctx) => describeCompany(ctx),
   },
   {
     method: 'PATCH',
@@ -34,15 +39,12 @@ export const operations = [
     summary: 'Change settings',
     action: 'settings_changed',
     access: 'admin',
+    query: queryOf({ dryRun: flag() }),
     body: settingsSchema,
+    preview: (ctx, { body }) => previewSettings(ctx, body),
     run: (ctx, { body }) => updateSettings(ctx, body),
   },
   ...siteOperations,
+  ...groupOperations,
+  ...holidayOperations,
 ];
-
-export const auditActions = {
-  company_created: 'Created the company',
-  settings_changed: 'Changed the settings',
-  site_added: ({ name }) => `Added the site ${name}`,
-  site_changed: ({ name }) => `Changed the site ${name}`,
-};

@@ -1,14 +1,38 @@
+import { isDate } from '../common/dates.js';
 import {
+  choice,
   currency,
+  date,
   decimal,
   email,
   flag,
+  id,
   integer,
+  listOf,
   name,
   record,
+  satisfying,
+  text,
   timeOfDay,
   weekdays,
 } from '../common/fields.js';
+import { LONGEST_CYCLE_DAYS, shiftMinutes } from './rules/shifts.js';
+import { ALWAYS } from './rules/terms.js';
+
+const MOST_REGIONS_OF_HOLIDAY = 200;
+const MOST_HOLIDAYS_AT_ONCE = 366;
+
+const effectiveFrom = satisfying(
+  text(),
+  (value) => value === ALWAYS || isDate(value),
+  `Enter a real date, as YYYY-MM-DD, or "${ALWAYS}".`,
+);
+
+/** For a change to what people work: from when it holds, and whether to recount the leave that it touches. */
+export const datingShape = { effectiveFrom, recount: flag() };
+
+const requiring = (schema, ...keys) =>
+  schema.shape(Object.fromEntries(keys.map((key) => [key, schema.fields[key].required()])));
 
 export const newCompanySchema = record({
   code: name()
@@ -31,6 +55,7 @@ export const settingsSchema = record({
   workStart: timeOfDay(),
   graceMinutes: integer(0, 720),
   requireDeliveryConsent: flag(),
+  ...datingShape,
 });
 
 const SMALLEST_RADIUS_M = 1;
@@ -48,8 +73,55 @@ export const siteChangesSchema = record({
   active: flag(),
 });
 
-export const newSiteSchema = siteChangesSchema.shape(
-  Object.fromEntries(
-    ['name', 'lat', 'lng', 'radiusM'].map((key) => [key, siteChangesSchema.fields[key].required()]),
-  ),
-);
+export const newSiteSchema = requiring(siteChangesSchema, 'name', 'lat', 'lng', 'radiusM');
+
+const groupShape = { name: name(), active: flag() };
+
+const regionSchema = record({ ...groupShape, timezone: name() });
+
+export const newRegionSchema = requiring(regionSchema, 'name', 'timezone');
+
+export const regionChangesSchema = regionSchema.shape({ effectiveFrom });
+
+export const departmentChangesSchema = record({ ...groupShape, headId: id().nullable() });
+
+export const newDepartmentSchema = requiring(departmentChangesSchema, 'name');
+
+const hasTimes = ({ start, end }) => [start, end].every((time) => typeof time === 'string');
+
+const fitsInShift = (minutes, { parent }) =>
+  !(minutes && hasTimes(parent) && minutes >= shiftMinutes(parent));
+
+/** Null is a day off. */
+export const shiftSchema = record({
+  start: timeOfDay().required(),
+  end: timeOfDay()
+    .nullable()
+    .test('has-length', 'Must differ from the start.', (end, { parent }) => !end || end !== parent.start),
+  breakMinutes: integer(0, 720).test('fits', 'Must be shorter than the shift.', fitsInShift),
+  leaveDays: decimal(0.5, 1).oneOf([1, 0.5]),
+}).nullable();
+
+const scheduleSchema = record({
+  ...groupShape,
+  days: listOf(shiftSchema, LONGEST_CYCLE_DAYS).min(1),
+  startsOn: date().nullable(),
+  worksHolidays: flag(),
+});
+
+export const newScheduleSchema = requiring(scheduleSchema, 'name', 'days');
+
+export const scheduleChangesSchema = scheduleSchema.shape(datingShape);
+
+export const holidayChangesSchema = record({
+  date: date(),
+  name: name(),
+  regionIds: listOf(id(), MOST_REGIONS_OF_HOLIDAY).nullable(),
+  part: choice(['am', 'pm']).nullable(),
+});
+
+export const holidaySchema = requiring(holidayChangesSchema, 'date', 'name');
+
+export const holidayBatchSchema = record({
+  holidays: listOf(holidaySchema, MOST_HOLIDAYS_AT_ONCE).required().min(1),
+});

@@ -1,26 +1,49 @@
-import { conflict, invalid } from '../common/errors.js';
+import { conflict } from '../common/errors.js';
 import { updateRow } from '../database/rows.js';
 import { describeChanges } from '../runtime/context.js';
-import { describeCompany } from './records.js';
-import { isTimezone } from '../runtime/zone.js';
+import { effectiveFromOf, previewRecounts, recountIfAsked } from './calendarChanges.js';
+import { presentDateOf, requireTimezone } from './clock.js';
+import { describeCompany, withPresentSettings } from './records.js';
+import { changeEachTerm, describeTermsChange } from './rules/terms.js';
 
-export function requireTimezone(timezone) {
-  if (!isTimezone(timezone))
-    throw invalid({ timezone: 'Enter a time zone such as Europe/London or Asia/Singapore.' });
-}
-
-export async function updateSettings(ctx, changes) {
+async function planSettings(
+  ctx,
+  { timezone, workdays, workStart, effectiveFrom: given, recount, ...fields },
+) {
   const { company } = ctx;
-  if (changes.timezone) requireTimezone(changes.timezone);
-  if (company.currencyFixed && changes.currency && changes.currency !== company.currency) {
+  if (timezone) requireTimezone(timezone);
+  if (company.currencyFixed && fields.currency && fields.currency !== company.currency) {
     throw conflict(
       `Amounts are already stored in ${company.currency}, so the currency cannot change.`,
       'currency_fixed',
     );
   }
-  await updateRow(ctx, 'companies', company.id, changes);
-  ctx.audit({ changes: describeChanges(company, changes) });
-  return describeCompany({ ...company, ...changes }, ctx.now);
+  if (!timezone && !workdays && !workStart) return { fields, terms: company.terms, change: null };
+
+  const today = presentDateOf(company.terms, ctx.now);
+  const effectiveFrom = await effectiveFromOf(ctx, { effectiveFrom: given }, today);
+  const terms = changeEachTerm(company.terms, { timezone, workdays, workStart }, effectiveFrom);
+  const revise = (calendar) => ({ ...calendar, company: terms });
+  return { fields, terms, change: workdays ? { effectiveFrom, revise } : null };
+}
+
+export const previewSettings = async (ctx, body) =>
+  previewRecounts(ctx, (await planSettings(ctx, body)).change);
+
+export async function updateSettings(ctx, body) {
+  const { company, caller, now } = ctx;
+  const { fields, terms, change } = await planSettings(ctx, body);
+  await updateRow(ctx, 'companies', company.id, { ...fields, terms });
+  ctx.audit({
+    changes: { ...describeChanges(company, fields), ...describeTermsChange(company.terms, terms) },
+  });
+  await recountIfAsked(ctx, change, body);
+  const after = withPresentSettings({ ...company, ...fields, terms }, now);
+  return describeCompany({
+    company: after,
+    timezone: caller.regionId ? caller.timezone : after.timezone,
+    now,
+  });
 }
 
 /** Called by whatever stores an amount: minor units mean nothing in another currency. */

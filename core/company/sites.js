@@ -2,6 +2,7 @@ import { pagedList } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
 import { decoder, insertRow, requireRow, updateRow } from '../database/rows.js';
 import { describeChanges } from '../runtime/context.js';
+import { requireFreeName } from './names.js';
 
 const toSite = decoder({ flags: ['selfieRequired', 'active'] });
 
@@ -16,7 +17,8 @@ export const pageOfSites = (ctx, query) => listPage(ctx, { ...query, companyId: 
 
 export const requireSite = async (ctx, id) => toSite(await requireRow(ctx, 'sites', id, 'site'));
 
-export function createSite(ctx, { name, lat, lng, radiusM, selfieRequired = false, active = true }) {
+export async function createSite(ctx, { name, lat, lng, radiusM, selfieRequired = false, active = true }) {
+  requireFreeName(await listSites(ctx), name, 'site');
   const site = { name, lat, lng, radiusM, selfieRequired, active };
   ctx.audit({ details: { name }, changes: describeChanges({}, site) });
   return insertRow(ctx, 'sites', { id: ctx.newId(), companyId: ctx.company.id, ...site });
@@ -24,6 +26,7 @@ export function createSite(ctx, { name, lat, lng, radiusM, selfieRequired = fals
 
 export async function updateSite(ctx, id, changes) {
   const site = await requireSite(ctx, id);
+  requireFreeName(await listSites(ctx), changes.name, 'site', site);
   await updateRow(ctx, 'sites', id, changes);
   ctx.audit({ details: { name: site.name }, changes: describeChanges(site, changes) });
   return { ...site, ...changes };

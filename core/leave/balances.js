@@ -1,7 +1,6 @@
 import { yearOf } from '../common/dates.js';
-import { workdaysOf } from '../people/rules.js';
+import { readCalendar } from '../people/calendars.js';
 import { listLeaveTypes, listStaff, readLedger, readLedgerOfType, readLedgers } from './ledger.js';
-import { listHolidays } from './presence.js';
 import { balancesOf } from './rules/balance.js';
 import { statementOf } from './rules/statement.js';
 import { requireType } from './types.js';
@@ -21,8 +20,7 @@ export async function readStatement(ctx, employee, { leaveTypeId, year = yearOf(
 export const readPlanner = async (ctx, employee, { startDate, endDate } = {}) => ({
   types: await listLeaveTypes(ctx),
   ledger: await readLedger(ctx, employee, startDate && yearOf(startDate)),
-  workdays: workdaysOf(employee, ctx.company),
-  holidays: await listHolidays(ctx, startDate ?? '0', endDate ?? '9'),
+  calendar: await readCalendar(ctx, employee, startDate, endDate),
 });
 
 export const namedPerson = ({ id, fullName, employeeNumber }) => ({ id, fullName, employeeNumber });

@@ -60,7 +60,13 @@ function holdingRequests(db, narrow, { year, firstDay }) {
     .$call(narrow);
 }
 
-const emptyLedger = ({ joinDate, endDate }) => ({ joinDate, endDate, entitlements: [], requests: [] });
+const emptyLedger = ({ joinDate, endDate, earlierSpells }) => ({
+  joinDate,
+  endDate,
+  earlierSpells,
+  entitlements: [],
+  requests: [],
+});
 
 function ledgerReader(narrow) {
   const selectEntitlements = prepared((db, p) => narrow(entitlementRows(db), p));

@@ -1,8 +1,10 @@
+import { CALENDAR_CHANGING } from '../company/calendarChanges.js';
 import { EMPLOYEE_CHANGING } from '../people/events.js';
 import { readBalances } from './balances.js';
 import { calendarOperations } from './calendarOperations.js';
 import { followEmployeeChange } from './employeeChanges.js';
 import { entitlementOperations } from './entitlementOperations.js';
+import { followCalendarChange } from './recount.js';
 import { requestOperations } from './requestOperations.js';
 
 export { auditActions, trailNotes } from './wording.js';
@@ -12,4 +14,7 @@ export const operations = [...calendarOperations, ...entitlementOperations, ...r
 
 export const homeSection = async (ctx) => ({ balances: await readBalances(ctx, ctx.caller) });
 
-export const listeners = { [EMPLOYEE_CHANGING]: followEmployeeChange };
+export const listeners = {
+  [EMPLOYEE_CHANGING]: followEmployeeChange,
+  [CALENDAR_CHANGING]: followCalendarChange,
+};

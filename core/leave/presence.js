@@ -5,19 +5,6 @@ import { prepared } from '../database/prepared.js';
 import { toRequest, withStatus } from './ledger.js';
 import { TAKEN_STATUSES } from './rules/slots.js';
 
-const selectHolidays = prepared((db, p) =>
-  db
-    .selectFrom('holidays')
-    .select(['date', 'name'])
-    .where('companyId', '=', p.companyId)
-    .where('date', '>=', p.from)
-    .where('date', '<=', p.to)
-    .orderBy('date'),
-);
-
-/** `[{date, name}]`, earliest first. */
-export const listHolidays = (ctx, from, to) => selectHolidays(ctx, { companyId: ctx.company.id, from, to });
-
 const takenWithin = (db, from, to) =>
   db
     .selectFrom('leaveRequests')

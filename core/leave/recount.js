@@ -1,25 +1,22 @@
 // A request keeps the days that it was submitted with until an admin confirms a recount.
 import { sql } from 'kysely';
 import { yearOf } from '../common/dates.js';
-import { groupBy, onlyPage } from '../common/lists.js';
+import { distinct, groupBy, onlyPage } from '../common/lists.js';
 import { prepared } from '../database/prepared.js';
-import { findEmployee, requireEmployee } from '../people/records.js';
-import { workdaysOf } from '../people/rules.js';
+import { readCalendars } from '../people/calendars.js';
+import { findEmployees, requireEmployee } from '../people/records.js';
 import { cancelByAdmin, redateByAdmin } from './corrections.js';
 import { listLeaveTypes, readLedger, toRequest, withStatus } from './ledger.js';
-import { listHolidays } from './presence.js';
 import { namedRequests, summaryOf } from './requests.js';
 import { findConflict } from './rules/assessment.js';
 import { withRequest } from './rules/balance.js';
-import { countDays, HOLDING_STATUSES, isSameDates, listDates, workingDayTest } from './rules/slots.js';
+import { countDays, HOLDING_STATUSES, isSameDates, listDates } from './rules/slots.js';
 
 const REQUESTS_PER_PAGE = 250;
 const REMARK = 'Holidays or working days changed.';
 
 const candidates = (db, p) =>
   namedRequests(db)
-    .innerJoin('employees', 'employees.id', 'employeeId')
-    .select('employees.workdays')
     .where(
       sql`("leaveRequests"."endDate", "leaveRequests"."id")`,
       '>',
@@ -39,11 +36,11 @@ const selectOfPerson = prepared((db, p) =>
     .$call(withStatus([p.status])),
 );
 
-/** Every pending request, and approved leave that has not ended: the company's, or one person's. */
-async function* openAndFutureRequests(ctx, employeeId) {
+/** Every pending request, and approved leave that runs to `since` or later: the company's, or one person's. */
+async function* requestsSince(ctx, since, employeeId) {
   const select = employeeId ? selectOfPerson : selectOfCompany;
   for (const status of HOLDING_STATUSES) {
-    let last = { endDate: status === 'pending' ? '' : ctx.today, id: '' };
+    let last = { endDate: status === 'pending' ? '' : since, id: '' };
     while (last) {
       const rows = await select(ctx, { ...last, companyId: ctx.company.id, employeeId, status });
       yield rows.map(toRequest);
@@ -53,39 +50,44 @@ async function* openAndFutureRequests(ctx, employeeId) {
   }
 }
 
-/** Days of approved leave that have passed stay as they were taken. */
-function recountDates(request, isWorkingDay, today) {
-  const isPast = ({ date }) => request.status !== 'pending' && date < today;
-  return [...request.dates.filter(isPast), ...listDates(request, isWorkingDay).filter((day) => !isPast(day))];
+/** Days of approved leave before `since` stay as they were taken. */
+function recountDates(request, calendar, since) {
+  const stays = ({ date }) => request.status !== 'pending' && date < since;
+  return [...request.dates.filter(stays), ...listDates(request, calendar).filter((day) => !stays(day))];
 }
 
-async function touchedByEmployee(ctx, employeeId) {
-  const { today } = ctx;
-  const holidays = await listHolidays(ctx, '0', '9');
-  const tests = new Map();
+async function touchedIn(ctx, requests, { since, people, revise = (calendar) => calendar }) {
+  if (requests.length === 0) return [];
+  const owners = people ?? (await findEmployees(ctx, distinct(requests.map(({ employeeId }) => employeeId))));
+  const dates = requests.flatMap(({ startDate, endDate }) => [startDate, endDate]).sort();
+  const calendars = await readCalendars(ctx, owners, dates[0], dates.at(-1));
+  return requests
+    .map((request) => ({
+      employee: owners.find(({ id }) => id === request.employeeId),
+      request,
+      dates: recountDates(request, revise(calendars.get(request.employeeId)), since),
+    }))
+    .filter((touched) => !isSameDates(touched.dates, touched.request.dates));
+}
+
+async function touchedByEmployee(ctx, { people, ...change }) {
   const touched = [];
-  for await (const page of openAndFutureRequests(ctx, employeeId)) {
-    for (const { workdays: stored, ...request } of page) {
-      if (!tests.has(stored)) {
-        const workdays = workdaysOf({ workdays: JSON.parse(stored) }, ctx.company);
-        tests.set(stored, workingDayTest({ workdays, holidays }));
-      }
-      const dates = recountDates(request, tests.get(stored), today);
-      if (!isSameDates(dates, request.dates)) touched.push({ request, dates });
-    }
+  for (const person of people ?? [null]) {
+    for await (const page of requestsSince(ctx, change.since, person?.id))
+      touched.push(...(await touchedIn(ctx, page, { ...change, people: person && [person] })));
   }
-  return groupBy(touched, ({ request }) => request.employeeId);
+  return groupBy(touched, ({ employee }) => employee.id);
 }
 
 const daysGained = ({ request, dates }) => countDays(dates) - request.days;
 
 /** Requests that give days back go first, since they may pay for those that grow. */
-async function planRecount(ctx, { onlyEmployeeId, requestIds }) {
+async function planRecount(ctx, { requestIds, ...change }) {
   const types = await listLeaveTypes(ctx);
   const wanted = requestIds && new Set(requestIds);
   const plans = [];
-  for (const [employeeId, touched] of await touchedByEmployee(ctx, onlyEmployeeId)) {
-    const employee = await findEmployee(ctx, employeeId);
+  for (const touched of (await touchedByEmployee(ctx, change)).values()) {
+    const [{ employee }] = touched;
     const fromYear = Math.min(...touched.map(({ request }) => yearOf(request.startDate)));
     let ledger = await readLedger(ctx, employee, fromYear);
     for (const { request, dates } of touched.sort((one, other) => daysGained(one) - daysGained(other))) {
@@ -109,20 +111,30 @@ const toItem = ({ employee, request, dates, problem }) => ({
   problem,
 });
 
-export async function previewRecount(ctx, { employeeId }) {
-  const onlyEmployeeId = employeeId && (await requireEmployee(ctx, employeeId)).id;
-  return onlyPage((await planRecount(ctx, { onlyEmployeeId })).map(toItem));
+export async function previewRecount(ctx, { employeeId, since = ctx.today }) {
+  const people = employeeId && [await requireEmployee(ctx, employeeId)];
+  return onlyPage((await planRecount(ctx, { people, since })).map(toItem));
 }
 
 /** A request left with no day is cancelled. One that would overdraw or overlap stays as it is. */
-export async function runRecount(ctx, { requestIds }) {
-  const plans = await planRecount(ctx, { requestIds });
+async function applyPlans(ctx, plans) {
   const possible = plans.filter(({ problem }) => !problem);
   for (const { request, dates } of possible) {
     if (dates.length === 0) await cancelByAdmin(ctx, request, `${REMARK} No working day is left in it.`);
     else await redateByAdmin(ctx, request, { dates }, { code: 'leave_recounted', remark: REMARK });
     await ctx.pause();
   }
-  if (possible.length === 0) ctx.unchanged();
   return { recounted: possible.length, heldBack: plans.filter(({ problem }) => problem).map(toItem) };
+}
+
+export async function runRecount(ctx, { requestIds, since = ctx.today }) {
+  const result = await applyPlans(ctx, await planRecount(ctx, { requestIds, since }));
+  if (result.recounted === 0) ctx.unchanged();
+  return result;
+}
+
+export async function followCalendarChange(ctx, { apply, recounts, ...change }) {
+  const plans = await planRecount(ctx, change);
+  for (const plan of plans) recounts.push(toItem(plan));
+  if (apply) await applyPlans(ctx, plans);
 }

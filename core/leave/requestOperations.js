@@ -2,6 +2,7 @@ import { withTrail } from '../approvals/index.js';
 import { isDate } from '../common/dates.js';
 import { choice, id, pageQuery, queryOf, satisfying, text, year } from '../common/fields.js';
 import { onlyPage } from '../common/lists.js';
+import { workdaysOn } from '../company/rules/calendar.js';
 import { lockCaller } from '../runtime/locks.js';
 import { readBalances, readPlanner, readStatement } from './balances.js';
 import { recordLeave, revokeLeave, shortenLeave } from './corrections.js';
@@ -54,10 +55,16 @@ export const requestOperations = [
     '/leave/planner',
     'All that a form needs to count a request',
     queryOf({}),
-    async (ctx, employee) => ({
-      employeeName: employee.fullName,
-      ...(await readPlanner(ctx, employee)),
-    }),
+    async (ctx, employee) => {
+      const planner = await readPlanner(ctx, employee);
+      const { calendar } = planner;
+      return {
+        employeeName: employee.fullName,
+        ...planner,
+        workdays: workdaysOn(calendar, ctx.today),
+        holidays: calendar.holidays,
+      };
+    },
   ),
   personalRead(
     '/leave/team',

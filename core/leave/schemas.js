@@ -19,19 +19,12 @@ import { isExact } from './rules/days.js';
 import { PARTS } from './rules/slots.js';
 
 const MOST_DAYS = 1000;
-const MOST_HOLIDAYS_AT_ONCE = 366;
 
 export const days = (least = 0) =>
   satisfying(decimal(least, MOST_DAYS), isExact, 'Use at most three decimals.');
 
 const monthDay = () =>
   satisfying(text(), (value) => isDate(`2000-${value}`), 'Enter a month and day as MM-DD, such as 03-31.');
-
-export const holidaySchema = record({ date: date().required(), name: name().required() });
-
-export const holidayBatchSchema = record({
-  holidays: listOf(holidaySchema, MOST_HOLIDAYS_AT_ONCE).required().min(1),
-});
 
 export const typeChangesSchema = record({
   name: name(),
@@ -79,7 +72,7 @@ export const grantSchema = record({
 
 export const yearEndSchema = record({ year: year().required() });
 
-export const recountSchema = record({ requestIds: listOf(id(), 20_000) });
+export const recountSchema = record({ requestIds: listOf(id(), 20_000), since: date() });
 
 const isWithinSpan = (endDate, { parent: { startDate } }) =>
   ![startDate, endDate].every((value) => typeof value === 'string' && isDate(value)) ||

@@ -1,10 +1,10 @@
 // Who is away. Nothing here reads a leave type or a reason, so neither can reach a colleague.
-import { addDays, addMonths, datesWithin, monthOf } from '../common/dates.js';
+import { addDays, addMonths, datesWithin, eachDate, monthOf } from '../common/dates.js';
 import { byText } from '../common/lists.js';
-import { workdaysOf } from '../people/rules.js';
+import { workdaysOn, workOn } from '../company/rules/calendar.js';
+import { readCalendar } from '../people/calendars.js';
 import { aboutTeammates, maySee } from '../people/visibility.js';
 import { toRequest, withStatus } from './ledger.js';
-import { listHolidays } from './presence.js';
 import { HOLDING_STATUSES } from './rules/slots.js';
 
 const selectAbsences = aboutTeammates((teammates, p) =>
@@ -40,10 +40,12 @@ export async function readAbsences(ctx, employee, from, to) {
 export async function readTeamMonth(ctx, employee, month = monthOf(ctx.today)) {
   const from = `${month}-01`;
   const to = addDays(`${addMonths(month, 1)}-01`, -1);
+  const calendar = await readCalendar(ctx, employee, from, to);
   return {
     month,
-    workdays: workdaysOf(employee, ctx.company),
-    holidays: await listHolidays(ctx, from, to),
+    workdays: workdaysOn(calendar, from),
+    daysOff: eachDate(from, to).filter((date) => !workOn(calendar, date).shift),
+    holidays: calendar.holidays,
     ...(await readAbsences(ctx, employee, from, to)),
   };
 }

@@ -1,5 +1,6 @@
 import { FIRST_YEAR, yearOf } from '../common/dates.js';
 import { invalid, notFound } from '../common/errors.js';
+import { requireFreeName } from '../company/names.js';
 import { pagedList } from '../database/paging.js';
 import { insertRow, updateRow } from '../database/rows.js';
 import { describeChanges } from '../runtime/context.js';
@@ -31,7 +32,8 @@ export async function requireType(ctx, id) {
   return type;
 }
 
-export function createType(ctx, fields) {
+export async function createType(ctx, fields) {
+  requireFreeName(await listLeaveTypes(ctx), fields.name, 'leave type');
   ctx.audit({ details: { name: fields.name } });
   return insertRow(ctx, 'leaveTypes', {
     id: ctx.newId(),
@@ -63,6 +65,7 @@ function keepPastTerms({ termsSince, earlierTerms, defaultDays, carryExpiresOn }
 
 export async function updateType(ctx, id, fields) {
   const before = await requireType(ctx, id);
+  requireFreeName(await listLeaveTypes(ctx), fields.name, 'leave type', before);
   const changes = describeChanges(before, fields);
   const balanceField = BALANCE_FIELDS.find((field) => changes[field]);
   const stored = { ...fields, ...(balanceField && keepPastTerms(before, yearOf(ctx.today))) };

@@ -9,16 +9,10 @@ export const auditActions = {
   leave_shortened: "Shortened someone's leave",
   leave_recounted: "Recounted someone's leave",
   leave_revoked: "Cancelled someone's leave",
-  holiday_added: 'Added a holiday',
-  holidays_added: 'Added holidays',
   entitlement_set: 'Set an entitlement',
   balance_adjusted: 'Adjusted a leave balance',
   leave_type_added: ({ name }) => `Added the leave type ${name}`,
   leave_type_changed: ({ name }) => `Changed the leave type ${name}`,
-  holiday_removed: ({ date, name }) => ({
-    text: 'Removed a holiday',
-    changes: { holiday: { from: `${date} ${name}`, to: null } },
-  }),
   entitlement_imported: ({ typeName, year, from, to }) => ({
     text: 'Imported an entitlement',
     changes: { [`${typeName} ${year}`]: { from, to } },

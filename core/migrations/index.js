@@ -17,6 +17,7 @@ import standIns from './015-standIns.js';
 import payProof from './016-payProof.js';
 import leaving from './017-leaving.js';
 import resetChecks from './018-resetChecks.js';
+import employment from './019-employment.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -38,6 +39,7 @@ const MIGRATIONS = [
   payProof,
   leaving,
   resetChecks,
+  employment,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;

@@ -1,26 +1,20 @@
 import { can } from '../common/permissions.js';
 import { listSites } from '../company/sites.js';
-import { conflict, forbidden, invalid } from '../common/errors.js';
-import { readToday } from './calendars.js';
+import { conflict, invalid } from '../common/errors.js';
+import { GROUPS } from '../company/groups.js';
+import { ALWAYS } from '../company/rules/terms.js';
+import { readToday, withPresentTerms } from './calendars.js';
 import { EMPLOYEE_CHANGING, END_DATE_PROPOSED } from './events.js';
 import { findNumberHolder } from './numbers.js';
+import { blankEmployee, findEmployee, findEmployeeByEmail, listAdmins } from './records.js';
 import {
-  blankEmployee,
-  findEmployee,
-  findEmployeeByEmail,
-  listAdminIds,
-  listAdmins,
-  requireEmployee,
-} from './records.js';
-import {
-  changesParticulars,
   EMAIL_TAKEN,
   findEmployeeProblems,
   isWorking,
   LAST_ADMIN,
-  OWN_PARTICULARS,
   staysAdmin,
   toStoredFields,
+  withDatedTerms,
   withImpliedChanges,
 } from './rules.js';
 import { storeStaffChanges } from './store.js';
@@ -36,6 +30,15 @@ export async function reportsTo(ctx, person, employeeId) {
   while (above && above.id !== employeeId)
     above = above.approverId && (await findEmployee(ctx, above.approverId));
   return Boolean(above);
+}
+
+/** A region, department or schedule that the person has had may stay, though it is retired. */
+export async function requireGroupsInUse(ctx, before, after) {
+  for (const [field, group] of Object.entries(GROUPS)) {
+    const idsOf = ({ terms }) => terms.flatMap((entry) => entry[field] ?? []);
+    const added = idsOf(after).filter((id) => !idsOf(before).includes(id));
+    await group.requireInUse(ctx, field, added);
+  }
 }
 
 /** The staff changes, one or none, that let a person decide the steps that will now go to them. */
@@ -58,18 +61,20 @@ async function checkChange(ctx, before, after, approverId) {
     sites: isSet('siteIds') && after.siteIds.length > 0 ? await listSites(ctx) : [],
   });
   if (Object.keys(problems).length > 0) throw invalid(problems);
+  await requireGroupsInUse(ctx, before, after);
   return promotionOf(approver);
 }
 
 export async function createEmployee(ctx, fields) {
   const blank = blankEmployee(ctx);
-  const employee = { ...blank, ...withImpliedChanges(blank, toStoredFields(fields), ctx.today) };
+  const stored = withDatedTerms(blank, toStoredFields(fields), ALWAYS, ctx.today);
+  const employee = { ...blank, ...withImpliedChanges(blank, stored, ctx.today) };
   const promotion = await checkChange(ctx, blank, employee, fields.approverId);
   await storeStaffChanges(ctx, [...promotion, { before: null, after: employee }]);
-  return { ...employee, authUserId: employee.id };
+  return withPresentTerms(ctx, { ...employee, authUserId: employee.id });
 }
 
-/** `fields` are as stored: see `toStoredFields`. */
+/** `fields` are as stored: see `toStoredFields` and `withDatedTerms`. */
 export async function updateEmployee(ctx, before, fields) {
   const today = await readToday(ctx, { ...before, ...fields });
   const after = { ...before, ...withImpliedChanges(before, fields, today) };
@@ -83,13 +88,4 @@ export async function updateEmployee(ctx, before, fields) {
   await ctx.emit(EMPLOYEE_CHANGING, { before, after });
   await storeStaffChanges(ctx, [...promotion, { before, after }]);
   return after;
-}
-
-/** An admin's own edit. Only a sole admin, whom nobody could check, may change their own particulars by it. */
-export async function editEmployee(ctx, id, body) {
-  const before = await requireEmployee(ctx, id);
-  const fields = toStoredFields(body);
-  const isOwn = id === ctx.caller.id && changesParticulars(before, { ...before, ...fields });
-  if (isOwn && (await listAdminIds(ctx)).length > 1) throw forbidden(OWN_PARTICULARS);
-  return updateEmployee(ctx, before, fields);
 }

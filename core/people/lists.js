@@ -1,7 +1,10 @@
 import { sql } from 'kysely';
 import { notFound } from '../common/errors.js';
 import { can } from '../common/permissions.js';
+import { GROUPS } from '../company/groups.js';
 import { preparedOne } from '../database/prepared.js';
+import { withPresentTerms, withTermsAt } from './calendars.js';
+import { memberOf } from './memberships.js';
 import { toEmployee, working } from './records.js';
 import { searchableList } from './search.js';
 
@@ -22,13 +25,33 @@ function toFullRecord(row) {
   return employee;
 }
 
-const fullList = (narrow) => searchableList((query) => narrow(inFull(query)), toFullRecord);
+const NARROWINGS = {
+  all: everyone,
+  current: working,
+  left: leavers,
+  approverId: (query, p) => query.where('employees.approverId', '=', p.approverId),
+  ...Object.fromEntries(
+    Object.keys(GROUPS).map((field) => [field, (query, p) => memberOf(query, p[field], p.today)]),
+  ),
+};
 
-const FULL_LISTS = { all: fullList(everyone), current: fullList(working), left: fullList(leavers) };
+const fullLists = new Map();
 
-// Leavers are few among many, and only their own index, which is by age, finds them quickly.
-export const listEmployees = (ctx, { status = 'all', order, ...query }) =>
-  FULL_LISTS[status](ctx, { ...query, newestFirst: order !== 'name' || status === 'left' });
+/** The list that is narrowed in each of the named ways. Each combination is prepared when it is first asked for. */
+function fullList(names) {
+  const shape = (query, p) => names.reduce((narrowed, name) => NARROWINGS[name](narrowed, p), inFull(query));
+  if (!fullLists.has(names.join())) fullLists.set(names.join(), searchableList(shape, toFullRecord));
+  return fullLists.get(names.join());
+}
+
+export async function listEmployees(ctx, { status = 'all', order, ...query }) {
+  const filters = Object.keys(NARROWINGS).filter((name) => query[name]);
+  // Leavers are few among many, and only their own index, which is by age, finds them quickly.
+  const newestFirst = order !== 'name' || status === 'left';
+  const list = fullList([status, ...filters]);
+  const { items, nextCursor } = await list(ctx, { ...query, today: ctx.today, newestFirst });
+  return { items: await withTermsAt(ctx, items), nextCursor };
+}
 
 const selectInFull = preparedOne((db, p) =>
   inFull(db.selectFrom('employees'))
@@ -39,7 +62,7 @@ const selectInFull = preparedOne((db, p) =>
 export async function readEmployee(ctx, id) {
   const row = await selectInFull(ctx, { id, companyId: ctx.company.id });
   if (!row) throw notFound('employee');
-  return toFullRecord(row);
+  return withPresentTerms(ctx, toFullRecord(row));
 }
 
 const briefList = (narrow) =>

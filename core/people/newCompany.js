@@ -1,15 +1,13 @@
 import { invalid } from '../common/errors.js';
 import { insertRow } from '../database/rows.js';
 import { createEmployee } from './employees.js';
-import { findCompanyByCode } from '../company/records.js';
-import { requireTimezone } from '../company/settings.js';
+import { findCompanyByCode, withPresentSettings } from '../company/records.js';
+import { requireTimezone } from '../company/clock.js';
 
 const DEFAULT_SETTINGS = {
   currencyFixed: false,
   showServerTime: true,
   selfieRequired: false,
-  workdays: [1, 2, 3, 4, 5],
-  workStart: '09:00',
   graceMinutes: 10,
   requireDeliveryConsent: false,
 };
@@ -22,11 +20,12 @@ export async function createCompany(ctx, { code, name, timezone, currency, admin
     id: ctx.newId(),
     code: code.toLowerCase(),
     name,
-    timezone,
+    terms: [{ from: null, timezone, workdays: [1, 2, 3, 4, 5], workStart: '09:00' }],
     currency,
     createdAt: ctx.instant,
   };
-  ctx.actAs({ company: await insertRow(ctx, 'companies', { ...company, ...DEFAULT_SETTINGS }) });
+  const stored = await insertRow(ctx, 'companies', { ...company, ...DEFAULT_SETTINGS });
+  ctx.actAs({ company: withPresentSettings(stored, ctx.now) });
   ctx.audit({ kind: 'company', action: 'company_created', recordId: company.id });
   return createEmployee(ctx, { fullName: adminName, email: adminEmail, role: 'admin' });
 }

@@ -1,4 +1,5 @@
 import { prepared, preparedOne } from '../database/prepared.js';
+import { toEmployee } from './records.js';
 import { numberKey } from './rules.js';
 
 const givenNumbers = (db, p) =>
@@ -7,7 +8,7 @@ const givenNumbers = (db, p) =>
 const selectHolder = preparedOne((db, p) =>
   givenNumbers(db, p)
     .innerJoin('employees', 'employees.id', 'employeeId')
-    .select(['id', 'fullName'])
+    .selectAll('employees')
     .where('number', '=', p.number),
 );
 
@@ -24,6 +25,13 @@ const insertNumber = prepared((db, p) =>
 /** Who has this number, or once had it. */
 export const findNumberHolder = (ctx, employeeNumber) =>
   selectHolder(ctx, { companyId: ctx.company.id, number: numberKey(employeeNumber) });
+
+/** Only someone with no email signs in by number, so that no account has two names to guess passwords under. */
+export async function findEmployeeWithoutEmail(ctx, companyId, employeeNumber) {
+  const number = numberKey(employeeNumber);
+  const row = await selectHolder(ctx, { companyId, number });
+  return row && !row.email && numberKey(row.employeeNumber) === number ? toEmployee(row) : undefined;
+}
 
 export const listGivenNumbers = (ctx) => selectAll(ctx, { companyId: ctx.company.id });
 

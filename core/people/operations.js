@@ -1,7 +1,9 @@
-import { editEmployee } from './employees.js';
+import { flag, queryOf } from '../common/fields.js';
+import { editEmployee, previewEdit } from './edits.js';
 import { listEmployees, listPeople, readEmployee } from './lists.js';
 import { concernsNobodyElse } from './rules.js';
 import { employeeChangesSchema, employeeListQuery, peopleQuery } from './schemas.js';
+import { termsOperations } from './termsOperations.js';
 
 export { auditActions } from './wording.js';
 
@@ -35,8 +37,11 @@ export const operations = [
     summary: 'Change, deactivate or reactivate an employee',
     action: 'employee_changed',
     access: 'admin',
+    query: queryOf({ dryRun: flag() }),
     body: employeeChangesSchema,
+    preview: (ctx, { params, body }) => previewEdit(ctx, [params.id], body),
     lock: (_, { params, body }) => (concernsNobodyElse(body) ? params.id : null),
     run: (ctx, { params, body }) => editEmployee(ctx, params.id, body),
   },
+  ...termsOperations,
 ];

@@ -1,4 +1,5 @@
 import { notFound } from '../common/errors.js';
+import { forIds } from '../database/idLists.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { decoder, findRow } from '../database/rows.js';
 
@@ -17,8 +18,8 @@ const EMPLOYEE_COLUMNS = [
   'endDate',
   'approverId',
   'siteIds',
-  'workdays',
-  'workStart',
+  'terms',
+  'earlierSpells',
   'active',
   'documentsOnly',
   'createdAt',
@@ -26,7 +27,7 @@ const EMPLOYEE_COLUMNS = [
 
 const NO_VALUES = Object.fromEntries(EMPLOYEE_COLUMNS.map((column) => [column, null]));
 
-const decode = decoder({ flags: ['active', 'documentsOnly'], json: ['siteIds', 'workdays'] });
+const decode = decoder({ flags: ['active', 'documentsOnly'], json: ['siteIds', 'terms', 'earlierSpells'] });
 
 export function toEmployee(row) {
   const employee = decode(row);
@@ -41,6 +42,8 @@ export const blankEmployee = (ctx) => ({
   companyId: ctx.company.id,
   role: 'employee',
   siteIds: [],
+  terms: [],
+  earlierSpells: [],
   active: true,
   documentsOnly: false,
   createdAt: ctx.instant,
@@ -54,6 +57,12 @@ export async function findEmployee(ctx, id) {
   const row = await findRow(ctx, 'employees', id);
   return row && toEmployee(row);
 }
+
+/** The ids must come from rows of the caller's company. */
+export const findEmployees = async (ctx, ids) =>
+  (
+    await forIds(ctx, ids, (chunk) => ctx.db.selectFrom('employees').selectAll().where('id', 'in', chunk))
+  ).map(toEmployee);
 
 export async function requireEmployee(ctx, id) {
   const employee = await findEmployee(ctx, id);

@@ -1,4 +1,6 @@
+import { describeDate } from '../common/dates.js';
 import { can, isWorking } from '../common/permissions.js';
+import { ALWAYS, changeEachTerm, changeTerms, termsOn } from '../company/rules/terms.js';
 
 /** Only the last four characters of a national ID are ever stored. */
 const maskNationalId = (nationalId) =>
@@ -8,7 +10,7 @@ const maskNationalId = (nationalId) =>
 export function toStoredFields({ nationalId, email, siteIds, ...rest }) {
   return {
     ...rest,
-    ...(email !== undefined && { email: email.toLowerCase() }),
+    ...(email !== undefined && { email: email && email.toLowerCase() }),
     ...(siteIds !== undefined && { siteIds: [...new Set(siteIds)] }),
     ...(nationalId !== undefined && { nationalIdMasked: maskNationalId(nationalId) }),
   };
@@ -16,7 +18,46 @@ export function toStoredFields({ nationalId, email, siteIds, ...rest }) {
 
 export { isWorking };
 
-export const workdaysOf = (employee, company) => employee.workdays ?? company.workdays;
+/** The terms of someone who is in no region or department, and works the company's week. */
+export const NO_TERMS = {
+  regionId: null,
+  departmentId: null,
+  scheduleId: null,
+  workdays: null,
+  workStart: null,
+};
+
+/** A person follows a schedule or a week of their own, so setting either ends the other. */
+function weekAfter(held, { scheduleId, workdays, workStart }) {
+  if (scheduleId) return { scheduleId, workdays: null, workStart: null };
+  const keptUnlessGiven = (field, value) => (value === undefined ? (held[field] ?? null) : value);
+  return {
+    scheduleId: workdays || workStart ? null : keptUnlessGiven('scheduleId', scheduleId),
+    workdays: keptUnlessGiven('workdays', workdays),
+    workStart: keptUnlessGiven('workStart', workStart),
+  };
+}
+
+/**
+ * Turns the fields of `NO_TERMS` among `fields` into the person's new `terms`, which are left out if nothing changes.
+ * `effectiveFrom` is a date or `ALWAYS`.
+ */
+export function withDatedTerms(before, fields, effectiveFrom, today) {
+  const { regionId, departmentId, scheduleId, workdays, workStart, ...undated } = fields;
+  const week = { scheduleId, workdays, workStart };
+  let terms = changeEachTerm(before.terms, { regionId, departmentId }, effectiveFrom);
+  if (Object.values(week).some((value) => value !== undefined)) {
+    const held = termsOn(terms, effectiveFrom === ALWAYS ? today : effectiveFrom);
+    terms = changeTerms(terms, weekAfter(held, week), effectiveFrom);
+  }
+  return JSON.stringify(terms) === JSON.stringify(before.terms) ? undated : { ...undated, terms };
+}
+
+/** Every spell of employment, as `{joinDate, endDate}`. The last is the present one. */
+export const spellsOf = ({ earlierSpells, joinDate, endDate }) => [...earlierSpells, { joinDate, endDate }];
+
+/** What a person types to sign in. */
+export const signInNameOf = ({ email, employeeNumber }) => email ?? employeeNumber;
 
 /** How a report's CSV file starts each row about a person. */
 export const PERSON_HEADER = ['Employee number', 'Name', 'Email'];
@@ -92,6 +133,10 @@ export function findDateProblems(before, after, today) {
     if (changes('endDate')) problems.endDate = 'Cannot be before the join date.';
     else problems.joinDate = 'Cannot be after the end date.';
   }
+  const lastSpell = after.earlierSpells.at(-1);
+  if (lastSpell && !(joinDate > lastSpell.endDate)) {
+    problems.joinDate = `Must be after ${describeDate(lastSpell.endDate)}, when their last spell ended.`;
+  }
   if (!endDate && !isWorking(after)) problems.endDate = 'A leaver needs an end date.';
   return problems;
 }
@@ -108,6 +153,10 @@ export function findEmployeeProblems(before, after, facts) {
   if (after.id === callerId && after.endDate !== before.endDate) {
     problems.endDate = 'Nobody sets or clears their own end date. Ask another admin.';
   }
+  if (!signInNameOf(after)) {
+    const field = before.email || !before.employeeNumber ? 'email' : 'employeeNumber';
+    problems[field] = 'Give an email or an employee number, to sign in with.';
+  }
   if (isSomeoneElse(emailHolder)) problems.email = EMAIL_TAKEN;
   if (isSomeoneElse(numberHolder)) {
     problems.employeeNumber = `This number was given to ${numberHolder.fullName}, and is never reused.`;
@@ -123,5 +172,5 @@ export function findEmployeeProblems(before, after, facts) {
 }
 
 /** The path that opens activation with everything but the password filled in. */
-export const invitePath = ({ companyCode, email, code }) =>
-  `/app/activate?companyCode=${encodeURIComponent(companyCode)}&email=${encodeURIComponent(email)}&code=${code}`;
+export const invitePath = ({ companyCode, person, code }) =>
+  `/app/activate?companyCode=${encodeURIComponent(companyCode)}&email=${encodeURIComponent(signInNameOf(person))}&code=${code}`;

@@ -10,10 +10,16 @@ import {
   pageQuery,
   queryOf,
   record,
+  REQUIRED,
   text,
   timeOfDay,
   weekdays,
 } from '../common/fields.js';
+import { datingShape, shiftSchema } from '../company/schemas.js';
+
+const MOST_PEOPLE_AT_ONCE = 1000;
+
+export const MOST_ROSTER_ENTRIES = 5000;
 
 export const ROLES = ['employee', 'approver', 'admin'];
 
@@ -27,29 +33,74 @@ export const particularsShape = {
   nationalId: text().nullable(),
 };
 
-export const employeeChangesSchema = record({
+const groupsShape = { regionId: id().nullable(), departmentId: id().nullable(), scheduleId: id().nullable() };
+
+const withoutSchedule = (field) =>
+  field
+    .nullable()
+    .test(
+      'one-week',
+      'A schedule has its own days and times.',
+      (value, { parent }) => !value || !parent.scheduleId,
+    );
+
+const employeeSchema = record({
   ...particularsShape,
+  ...groupsShape,
+  email: email().nullable(),
   role: choice(ROLES),
   employeeNumber: name().nullable(),
   joinDate: date().nullable(),
   endDate: date().nullable(),
   approverId: id().nullable(),
   siteIds: listOf(id(), 200),
-  workdays: weekdays().nullable(),
-  workStart: timeOfDay().nullable(),
+  workdays: withoutSchedule(weekdays()),
+  workStart: withoutSchedule(timeOfDay()),
   active: flag(),
   documentsOnly: flag(),
 });
 
-export const newEmployeeSchema = employeeChangesSchema.shape({
+export const employeeChangesSchema = employeeSchema.shape(datingShape);
+
+export const newEmployeeSchema = employeeSchema.shape({
   fullName: name().required(),
-  email: email().required(),
+  email: email()
+    .nullable()
+    .test('signs-in', 'Give an email or an employee number, to sign in with.', (value, { parent }) =>
+      Boolean(value || parent.employeeNumber),
+    ),
 });
+
+export const manyChangesSchema = record({
+  employeeIds: listOf(id(), MOST_PEOPLE_AT_ONCE).required().min(1, 'Choose at least one person.'),
+  ...groupsShape,
+  approverId: id().nullable(),
+  ...datingShape,
+});
+
+export const rehireSchema = record({ joinDate: date().required() });
+
+const rosterEntry = record({
+  employeeId: id().required(),
+  date: date().required(),
+  shift: shiftSchema.test('or-reset', (shift, { parent, createError }) => {
+    if (parent.reset)
+      return shift === undefined || createError({ message: 'Give a shift or reset, not both.' });
+    return shift !== undefined || createError({ message: REQUIRED });
+  }),
+  reset: flag(),
+});
+
+export const rosterSchema = record({ entries: listOf(rosterEntry, MOST_ROSTER_ENTRIES).required().min(1) });
 
 export const employeeListQuery = pageQuery({
   search: text(),
   status: choice(['current', 'left']),
   order: choice(['name']),
+  regionId: id(),
+  departmentId: id(),
+  scheduleId: id(),
+  approverId: id(),
 });
 
 export const peopleQuery = pageQuery({ search: text(), includeLeavers: flag(), approversOnly: flag() });

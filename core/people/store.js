@@ -1,6 +1,8 @@
+import { describeTermsChange } from '../company/rules/terms.js';
 import { chunksOf, insertRows, updateRow } from '../database/rows.js';
 import { describeChanges } from '../runtime/context.js';
 import { STAFF_CHANGED } from './events.js';
+import { updateMemberships } from './memberships.js';
 import { reserveNumbers } from './numbers.js';
 import { updateWords } from './search.js';
 
@@ -12,7 +14,11 @@ async function storeChange(ctx, { before, after, action = 'employee_changed' }) 
   const changes = describeChanges(before, after);
   const columns = Object.keys(changes).map((column) => [column, after[column]]);
   await updateRow(ctx, 'employees', after.id, Object.fromEntries(columns));
-  auditOn(ctx, after, { action, changes });
+  const { terms, earlierSpells, ...undated } = changes;
+  auditOn(ctx, after, {
+    action,
+    changes: { ...undated, ...(terms && describeTermsChange(terms.from, terms.to)) },
+  });
 }
 
 /**
@@ -27,6 +33,7 @@ export async function storeStaffChanges(ctx, staffChanges) {
     for (const change of chunk.filter(({ before }) => before)) await storeChange(ctx, change);
     await reserveNumbers(ctx, chunk);
     await updateWords(ctx, chunk);
+    await updateMemberships(ctx, chunk);
     if (staffChanges.length > PEOPLE_BETWEEN_PAUSES) {
       // Left for the end, the audit rows of a large import would be one long stretch of work.
       await ctx.saveAudit({});

@@ -31,7 +31,7 @@ const tailsOf = (token) => [...token.matchAll(WORD)].map(({ index }) => toWord(t
 /** What finds this person, sorted. A search matches the start of any of them. */
 export function wordsOf({ fullName, email, employeeNumber }) {
   const digits = /\d+$/.exec(employeeNumber ?? '')?.[0] ?? '';
-  const texts = [`${employeeNumber ?? ''} ${digits} ${digits.replace(/^0+/, '')}`, fullName, email];
+  const texts = [`${employeeNumber ?? ''} ${digits} ${digits.replace(/^0+/, '')}`, fullName, email ?? ''];
   const words = texts.flatMap((text) => tokensOf(text).flatMap(tailsOf).slice(0, MOST_WORDS));
   return [...new Set(words)].sort();
 }

@@ -51,8 +51,13 @@ export class Context {
     return this.#instant;
   }
 
+  /** The caller's own clock: their region's, or else the company's. */
+  get timezone() {
+    return this.caller?.timezone ?? this.company.timezone;
+  }
+
   get today() {
-    return localDate(this.company.timezone, this.now);
+    return localDate(this.timezone, this.now);
   }
 
   /**

@@ -78,7 +78,7 @@ test('however shifts overlap, each minute counts once, as settled if any settled
           .filter(({ kind }) => kinds.includes(kind))
           .flatMap(({ first, length }) => Array.from({ length }, (_, index) => first + index)),
       ).size;
-    const pairs = toPairs(toShifts(records), { today: '2027-04-01', dateOf });
+    const pairs = toPairs(toShifts(records), { now: Date.parse('2027-04-01'), dateOf });
     const settled = minutesOf('clocked', 'approved');
     assert.equal(totalOf(pairs, 'minutes'), settled);
     assert.equal(totalOf(pairs, 'proposedMinutes'), minutesOf('clocked', 'approved', 'pending') - settled);

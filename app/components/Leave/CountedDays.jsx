@@ -1,6 +1,7 @@
-import { daysBetween } from '../../../core/common/dates';
+import { eachDate } from '../../../core/common/dates';
+import { workOn } from '../../../core/company/rules/calendar';
 import { formatDay, plural } from '../../utils/format';
-import { formatRuns } from '../../utils/leaveText';
+import { formatRuns, withPart } from '../../utils/leaveText';
 import { Card, Icon, Row, Stack, Text } from '../common';
 
 const LINES_SHOWN = 6;
@@ -23,12 +24,13 @@ function Lines({ icon, tone, title, lines }) {
 }
 
 // Which of a request's dates count, and why the others do not.
-export default function CountedDays({ request: { startDate, endDate, dates }, holidays }) {
-  const within = holidays.filter(({ date }) => date >= startDate && date <= endDate);
-  const daysOff =
-    daysBetween(startDate, endDate) + 1 - dates.length - new Set(within.map(({ date }) => date)).size;
+export default function CountedDays({ request: { startDate, endDate, dates }, calendar }) {
+  const days = eachDate(startDate, endDate).map((date) => workOn(calendar, date));
+  const daysOff = days.filter(({ shift, partOff }) => !shift && !partOff).length;
   const free = [
-    ...within.map(({ date, name }) => `${formatDay(date)}, ${name}`),
+    ...days
+      .filter(({ partOff }) => partOff)
+      .map(({ date, holiday, partOff }) => withPart(`${formatDay(date)}, ${holiday.name}`, partOff)),
     ...(daysOff > 0 ? [plural(daysOff, 'day off', 'days off')] : []),
   ];
   return (

@@ -1,5 +1,5 @@
 import { yearOf } from '../../../core/common/dates';
-import { holidaySchema } from '../../../core/leave/schemas';
+import { holidaySchema } from '../../../core/company/schemas';
 import useSheetForm from '../../hooks/leave/useSheetForm';
 import { useAddHolidaysMutation } from '../../services/api/leave';
 import { DateField, FormSheet, TextField } from '../common';

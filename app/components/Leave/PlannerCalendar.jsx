@@ -1,4 +1,4 @@
-import { isoWeekday } from '../../../core/common/dates';
+import { workOn } from '../../../core/company/rules/calendar';
 import { withPart } from '../../utils/leaveText';
 import { Icon, MonthGrid, Text } from '../common';
 import CalendarCard from './CalendarCard';
@@ -32,8 +32,8 @@ function toneOfHalf(holds, otherHalf) {
 
 export default function PlannerCalendar({ count: { planner, request, today }, picker }) {
   const holds = holdsByDate(planner.ledger.requests, request, picker.month);
-  const holidayOn = (date) => planner.holidays.find((holiday) => holiday.date === date);
-  const isDayOff = (date) => !planner.workdays.includes(isoWeekday(date));
+  const holidayOn = (date) => workOn(planner.calendar, date).holiday;
+  const isDayOff = (date) => !workOn(planner.calendar, date).shift;
 
   const renderDay = (date) => {
     if (holds[date]) return <DayMark am={toneOfHalf(holds[date], 'pm')} pm={toneOfHalf(holds[date], 'am')} />;
@@ -58,7 +58,7 @@ export default function PlannerCalendar({ count: { planner, request, today }, pi
         onSelect={picker.pickDay}
         renderDay={renderDay}
         describeDay={describeDay}
-        isMuted={(date) => isDayOff(date) || Boolean(holidayOn(date))}
+        isMuted={isDayOff}
       />
       <Legend
         justify="center"

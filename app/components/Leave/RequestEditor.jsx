@@ -41,7 +41,7 @@ export default function RequestEditor({ plan, submitTitle, attachmentProps, noti
         </Stack>
         <Stack>
           <PeriodFields form={form} allowHalfDay={!!type?.allowHalfDay} onStartChange={picker.typeStart} />
-          {!!request && <CountedDays request={request} holidays={planner.holidays} />}
+          {!!request && <CountedDays request={request} calendar={planner.calendar} />}
           {children}
           <AttachmentField label="Attachment" {...attachmentProps} {...form.field('attachment')} />
         </Stack>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { isoWeekday } from '../../../core/common/dates';
 import { SPACING } from '../../constants';
 import { formatLongDate, formatMonth } from '../../utils/format';
 import { Avatar, Card, Columns, Icon, ListRow, MonthGrid, Row, Section, Text } from '../common';
@@ -30,7 +29,7 @@ function Faces({ people }) {
 }
 
 export default function TeamMonth({
-  team: { people, holidays, workdays, withoutPeers },
+  team: { people, holidays, daysOff, withoutPeers },
   month,
   onMonthChange,
   today,
@@ -57,7 +56,7 @@ export default function TeamMonth({
           {...{ month, onMonthChange, today, renderDay, describeDay }}
           selected={day}
           onSelect={(date) => setPicked(date === day ? null : date)}
-          isMuted={(date) => !workdays.includes(isoWeekday(date)) || Boolean(holidayOn(date))}
+          isMuted={(date) => daysOff.includes(date)}
         />
       </CalendarCard>
       <Section

@@ -23,7 +23,7 @@ function drawQrCode(text) {
 export default function InviteCard({ person, code }) {
   const { company } = useSession();
   const [copied, setCopied] = useState(null);
-  const link = serverUrl() + invitePath({ companyCode: company.code, email: person.email, code });
+  const link = serverUrl() + invitePath({ companyCode: company.code, person, code });
   const qrCode = useMemo(() => drawQrCode(link), [link]);
 
   const copyButton = (what, text) => (

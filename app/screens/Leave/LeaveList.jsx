@@ -2,12 +2,12 @@ import { Card, ListRow, StatusPill } from '../../components/common';
 import Overview from '../../components/Leave/Overview';
 import { LEAVE_DRAFT } from '../../hooks/leave/useApplication';
 import { useDrafts } from '../../hooks/useDraft';
-import { useLeavePlannerQuery } from '../../services/api/leave';
+import { useRequestPlannerQuery } from '../../services/api/leave';
 
 export default function LeaveList({ navigation }) {
   const { drafts } = useDrafts(LEAVE_DRAFT);
   // Fetched ahead, so that the form opens at once and counts days offline.
-  useLeavePlannerQuery({});
+  useRequestPlannerQuery({});
   const apply = () => navigation.navigate('LeaveForm');
 
   return (

@@ -1,20 +1,16 @@
 // A pair is a shift as the timesheet shows it: on one date, with the time that counts and the time asked for.
-import { isoWeekday, MINUTE_MS } from '../../common/dates.js';
-import { workdaysOf } from '../../people/rules.js';
+import { MINUTE_MS } from '../../common/dates.js';
 import { isOvernight, recordedSpan } from './review.js';
 import { lastClockedShift } from './shifts.js';
 import { minutesOutside, spanBetween } from './spans.js';
 
 const REST_OF_SECOND_MS = 999;
 
-export const isWorkday = (employee, company, date) =>
-  workdaysOf(employee, company).includes(isoWeekday(date));
-
-/** The last moment of a date at which a clock-in is on time, or null on a day off. */
-export function lateAfter(employee, company, date, utcOffsetMinutes) {
-  if (!isWorkday(employee, company, date)) return null;
-  const start = Date.parse(`${date}T${employee.workStart ?? company.workStart}Z`);
-  return start + (company.graceMinutes - utcOffsetMinutes) * MINUTE_MS + REST_OF_SECOND_MS;
+/** The last moment at which a clock-in is on time for what `workOn` answered, or null on a day off. */
+export function lateAfter({ date, shift }, graceMinutes, utcOffsetMinutes) {
+  if (!shift) return null;
+  const start = Date.parse(`${date}T${shift.start}Z`);
+  return start + (graceMinutes - utcOffsetMinutes) * MINUTE_MS + REST_OF_SECOND_MS;
 }
 
 const spanOf = (correction) => correction && spanBetween(correction.inAt, correction.outAt);
@@ -37,6 +33,7 @@ function pairOf(shift, pending, date) {
     shift,
     pending,
     date,
+    timezone: (clockIn ?? approved ?? pending).timezone,
     settled,
     proposed,
     worked,
@@ -77,16 +74,16 @@ function shareOutMinutes(pairs) {
 }
 
 /** One person's pairs in order. `late` is before any allowance for leave and holidays. */
-export function toPairs(shifts, { today, dateOf }) {
+export function toPairs(shifts, { now, dateOf }) {
   const pairs = shifts.flatMap(pairsOf).sort((one, other) => one.start - other.start);
   shareOutMinutes(pairs);
   const last = lastClockedShift(shifts);
   const begunDates = new Set();
   for (const pair of pairs) {
-    const { shift, date, worked, proposed } = pair;
+    const { shift, date, timezone, worked, proposed } = pair;
     const shown = worked ?? proposed;
-    pair.missing = shown.to === null && (date < today || shift !== last);
-    pair.overnight = shown.to !== null && isOvernight(shown, dateOf);
+    pair.missing = shown.to === null && (date < dateOf(now, timezone) || shift !== last);
+    pair.overnight = shown.to !== null && isOvernight(shown, (ms) => dateOf(ms, timezone));
     if (!worked) continue;
     const limit = shift.clockIn?.day === date ? shift.clockIn.lateAfter : null;
     pair.late = !begunDates.has(date) && limit !== null && worked.from > limit;

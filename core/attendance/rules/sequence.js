@@ -43,13 +43,15 @@ export function recordingTime(shifts, now) {
 function fitAt(shifts, type, at, dateOf) {
   const shift = lastClockedShift(shifts, at);
   if (shift?.clockOut?.at > at) return { problem: type === 'in' ? 'already_clocked_in' : 'not_clocked_in' };
-  const problem = sequenceProblem(type, standingOf(unclosedClockIn(shift), { now: at, today: dateOf(at) }));
-  return { problem, at, clockIn: type === 'out' ? shift?.clockIn : null };
+  const today = dateOf(at, shift?.clockIn.timezone);
+  const problem = sequenceProblem(type, standingOf(unclosedClockIn(shift), { now: at, today }));
+  return { problem, at, clockIn: type === 'out' ? shift?.clockIn : null, lastDay: shift?.clockIn.day };
 }
 
 /**
  * Finds an event's place among the shifts around it, which for an offline event need not be the end.
- * Answers `{problem}`, or the moment `at` which it stands, how many are `tied` there, and the `clockIn` it closes.
+ * Answers `{problem}`, or the moment `at` which it stands, how many are `tied` there, the `clockIn` it closes,
+ * and the `lastDay` on which a shift began before it.
  */
 export function fitIntoSequence(shifts, { type, at }, dateOf) {
   const moments = shifts.flatMap(({ clockIn, clockOut }) => [clockIn?.at, clockOut?.at]);

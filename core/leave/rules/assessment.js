@@ -1,7 +1,8 @@
 import { datesWithin, describeDate, yearOf } from '../../common/dates.js';
+import { spellOn, workOn } from '../../company/rules/calendar.js';
 import { balanceOf, findOverdrawn, withoutRequest, withRequest } from './balance.js';
 import { firstDayOf, lastDayOf } from './days.js';
-import { countDays, findClash, listDates, toPeriod, workingDayTest } from './slots.js';
+import { countDays, findClash, listDates, toPeriod } from './slots.js';
 import { describeClash, describeShortfall } from './wording.js';
 
 /**
@@ -46,11 +47,11 @@ export function findConflict(ledger, types, request) {
   };
 }
 
-function findFault(type, { startDate, dates }) {
+function findFault(calendar, type, { startDate, dates }) {
   if (dates.length === 0) {
     return { code: 'no_working_days', field: 'endDate', message: 'These dates hold no working day.' };
   }
-  const half = dates.find(({ part }) => part !== 'full');
+  const half = dates.find(({ date, part }) => part !== workOn(calendar, date).part);
   if (half && !type.allowHalfDay) {
     const field = half.date === startDate ? 'startHalf' : 'endHalf';
     return { code: 'invalid', field, message: `${type.name} is taken in whole days.` };
@@ -58,7 +59,10 @@ function findFault(type, { startDate, dates }) {
   return null;
 }
 
-function findOutsideEmployment({ joinDate, endDate }, request) {
+function findOutsideEmployment({ spells }, request) {
+  const spell =
+    spellOn(spells, request.startDate) ?? spells.find(({ joinDate }) => joinDate > request.startDate);
+  const { joinDate, endDate } = spell ?? spells.at(-1);
   if (joinDate && request.startDate < joinDate) {
     const message = `Leave cannot start before the join date, ${describeDate(joinDate)}.`;
     return { code: 'invalid', field: 'startDate', message };
@@ -72,16 +76,16 @@ function findOutsideEmployment({ joinDate, endDate }, request) {
 
 /**
  * Counts a new request and says whether it can be made. The form and the server both ask this.
- * A planner is `{ledger, types, workdays, holidays}`.
+ * A planner is `{ledger, types, calendar}`.
  */
 export function assessRequest(planner, type, asked) {
-  const { ledger, types } = planner;
+  const { ledger, types, calendar } = planner;
   const period = toPeriod(asked);
-  const dates = listDates(period, workingDayTest(planner));
+  const dates = listDates(period, calendar);
   const request = { leaveTypeId: type.id, status: 'pending', ...period, days: countDays(dates), dates };
   const problem =
-    findFault(type, request) ??
-    findConflict(ledger, types, request) ??
-    findOutsideEmployment(ledger, request);
+    findOutsideEmployment(calendar, request) ??
+    findFault(calendar, type, request) ??
+    findConflict(ledger, types, request);
   return { request, problem };
 }

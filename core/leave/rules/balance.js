@@ -1,4 +1,4 @@
-// A ledger is one person's `{joinDate, entitlements, requests}`, with only the requests that hold days.
+// A ledger is one person's `{joinDate, endDate, earlierSpells, entitlements, requests}`, with only the requests that hold days.
 import { isDate, yearOf } from '../../common/dates.js';
 import { firstDayOf, lastDayOf, prorate, total } from './days.js';
 import { dayShare } from './slots.js';
@@ -8,10 +8,26 @@ export const findEntitlement = ({ entitlements }, leaveTypeId, year) =>
 
 export const isClosed = (entitlement) => (entitlement?.closedCapDays ?? null) !== null;
 
+/** The spell of employment that a year's balance is about: the last to have begun by its end. */
+function spellOf(ledger, year) {
+  const spells = [...ledger.earlierSpells, ledger];
+  const index = Math.max(
+    0,
+    spells.findLastIndex(({ joinDate }) => (joinDate ?? '') <= lastDayOf(year)),
+  );
+  const { joinDate, endDate } = spells[index];
+  return {
+    joinDate,
+    isRehire: index > 0 && yearOf(joinDate) === year,
+    isInGap: index < spells.length - 1 && yearOf(endDate) < year,
+  };
+}
+
 /** Days that the admin typed are kept, whatever the year before has left. */
 function takesCarry(ledger, leaveTypeId, year) {
   const typed = findEntitlement(ledger, leaveTypeId, year)?.carriedDays ?? null;
-  return typed === null && findEntitlement(ledger, leaveTypeId, year - 1)?.closedCapDays > 0;
+  const carries = typed === null && findEntitlement(ledger, leaveTypeId, year - 1)?.closedCapDays > 0;
+  return carries && !spellOf(ledger, year).isRehire;
 }
 
 /** A type's `defaultDays` and `carryExpiresOn` as they stood in a year: an edit leaves past years alone. */
@@ -23,10 +39,11 @@ function expiryDate(type, entitlement, year) {
   return monthDay === '02-29' && !isDate(`${year}-02-29`) ? `${year}-02-28` : `${year}-${monthDay}`;
 }
 
-function daysHeld({ requests }, leaveTypeId, year, expiresOn) {
-  const [from, to] = [firstDayOf(year), lastDayOf(year)];
+function daysHeld(ledger, leaveTypeId, year, expiresOn) {
+  const { joinDate, isRehire } = spellOf(ledger, year);
+  const [from, to] = [isRehire ? joinDate : firstDayOf(year), lastDayOf(year)];
   const held = { taken: 0, pending: 0, untilExpiry: 0 };
-  for (const request of requests) {
+  for (const request of ledger.requests) {
     if (request.leaveTypeId !== leaveTypeId) continue;
     for (const { date, part } of request.dates) {
       if (date < from || date > to) continue;
@@ -43,7 +60,8 @@ function grantOf(ledger, type, entitlement, year) {
     return { grantSource: 'own', granted: entitlement.entitledDays };
   const { defaultDays } = termsOf(type, year);
   if (defaultDays === null) return { grantSource: 'none', granted: 0 };
-  return { grantSource: 'default', granted: prorate(defaultDays, ledger.joinDate, year) };
+  const { joinDate, isInGap } = spellOf(ledger, year);
+  return { grantSource: 'default', granted: isInGap ? 0 : prorate(defaultDays, joinDate, year) };
 }
 
 /**

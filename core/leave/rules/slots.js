@@ -1,5 +1,6 @@
 // A request's `dates` are `[{date, part}]`, where a part is `full`, `am` or `pm`: the half-day slots it holds.
-import { datesWithin, eachDate, isoWeekday } from '../../common/dates.js';
+import { datesWithin, eachDate } from '../../common/dates.js';
+import { workOn } from '../../company/rules/calendar.js';
 
 export const PARTS = ['full', 'am', 'pm'];
 
@@ -20,27 +21,24 @@ export function toPeriod({ startDate, endDate, startHalf, endHalf }) {
   return { startDate, endDate, startHalf: startHalf ?? fallback, endHalf: endHalf ?? fallback };
 }
 
-/** Answers `(date) => boolean` for ISO `workdays` and `holidays` of `[{date}]`. */
-export function workingDayTest({ workdays, holidays }) {
-  const closed = new Set(holidays.map(({ date }) => date));
-  return (date) => !closed.has(date) && workdays.includes(isoWeekday(date));
-}
-
 function partOn({ startDate, endDate, startHalf, endHalf }, date) {
   if (date === startDate) return startHalf;
   return date === endDate ? endHalf : 'full';
 }
-
-export const listDates = (period, isWorkingDay) =>
-  eachDate(period.startDate, period.endDate)
-    .filter(isWorkingDay)
-    .map((date) => ({ date, part: partOn(period, date) }));
 
 /** The part of a day that two parts have in common, or null. */
 function sharedPart(one, other) {
   if (one === 'full') return other;
   return other === 'full' || other === one ? one : null;
 }
+
+/** The slots of a period in which the person works. */
+export const listDates = (period, calendar) =>
+  eachDate(period.startDate, period.endDate).flatMap((date) => {
+    const worked = workOn(calendar, date).part;
+    const part = worked && sharedPart(worked, partOn(period, date));
+    return part ? [{ date, part }] : [];
+  });
 
 /** Answers the test of whether a `{date, part}` shares a slot with these `dates`. */
 export function overlapTest(dates) {
