@@ -5,7 +5,6 @@ import { samplePhoto } from '../sample/samples.js';
 import { eventRow, openAttendance, setUpWorkplace, standAt, storedEvents } from './support/attendance.js';
 import { button, shown } from './support/controls.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
-import { tabsPrepared } from './support/screens.js';
 
 /** Sets the server's clock and the browser's, which then runs on. */
 async function travelTo({ server, page }, moment) {
@@ -22,7 +21,6 @@ test('a burst of taps is one clock-in and one request', async ({ page, company }
   await expect(page.getByText(/^08:0\d:\d\d$/)).toBeVisible();
   await expectAccessible(page);
 
-  await tabsPrepared(page);
   const asked = [];
   page.on('request', (request) => asked.push(`${request.method()} ${new URL(request.url()).pathname}`));
   const before = await button(page, 'Clock In').boundingBox();

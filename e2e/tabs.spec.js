@@ -1,9 +1,8 @@
 import { clockEvent } from '../sample/attendance.js';
-import { setUpWorkplace } from './support/attendance.js';
-import { shown } from './support/controls.js';
+import { setUpWorkplace, standAt } from './support/attendance.js';
+import { button, shown } from './support/controls.js';
 import { expect, signIn, test } from './support/fixtures.js';
 import { expectTabReachesAll } from './support/keyboard.js';
-import { tabsPrepared } from './support/screens.js';
 
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 
@@ -16,56 +15,59 @@ function watchSensors() {
   navigator.mediaDevices.getUserMedia = note('camera');
 }
 
-test('tabs that are prepared unseen sense, write, tick and say nothing', async ({ page, company }) => {
+test('a tab starts at its first visit, and once left is still and out of reach', async ({
+  page,
+  company,
+}) => {
   const { employee } = await setUpWorkplace(company);
   await employee.post('/clock-events', clockEvent('in'));
   await page.addInitScript(watchSensors);
-  await signIn(page, employee);
   const asked = [];
-  page.on('request', (request) => asked.push(`${request.method()} ${new URL(request.url()).pathname}`));
-  await page.reload();
-  await tabsPrepared(page);
-
-  expect(asked).toContain('GET /leave/requests');
-  expect(asked.filter((request) => !request.startsWith('GET') || request === 'GET /time')).toEqual([]);
+  page.on('request', (request) => asked.push(new URL(request.url()).pathname));
+  await signIn(page, employee);
+  await expect(page.getByRole('timer')).toBeVisible();
   expect(await page.evaluate(() => window.sensed)).toEqual([]);
-  expect(await page.evaluate(() => document.activeElement === document.body)).toBe(true);
-  await expect(page).toHaveTitle('Home · Leave Claims');
-
-  const unseenTimer = page.locator('[aria-hidden=true] [role=timer]');
-  const stoppedAt = await unseenTimer.textContent();
-  for (let tick = 0; tick < 2; tick += 1) {
-    await expect(page.getByRole('timer')).not.toHaveText(await page.getByRole('timer').textContent());
-  }
-  await expect(unseenTimer).toHaveText(stoppedAt);
-
-  await expect(page.getByRole('heading', { level: 1 })).toHaveCount(1);
-  await expectTabReachesAll(page);
 
   await tab(page, 'Attendance').click();
   await expect.poll(() => page.evaluate(() => window.sensed)).toEqual(['position']);
-  await expect(page.getByRole('timer')).not.toHaveText(stoppedAt);
+  await tab(page, 'Home').click();
+  await expect(page).toHaveTitle('Home · Leave Claims');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveCount(1);
+  await expectTabReachesAll(page);
+
+  const coveredTimer = page.locator('[aria-hidden=true] [role=timer]');
+  const stoppedAt = await coveredTimer.textContent();
+  for (let tick = 0; tick < 2; tick += 1) {
+    await expect(page.getByRole('timer')).not.toHaveText(await page.getByRole('timer').textContent());
+  }
+  await expect(coveredTimer).toHaveText(stoppedAt);
+  expect(asked).not.toContain('/leave/requests');
 });
 
-test('a prepared tab opens with no connection', async ({ page, context, company }) => {
-  await signIn(page, await company.hire());
-  await tabsPrepared(page);
+test('a tab that is returned to is scrolled as it was left', async ({ page, company }) => {
+  await signIn(page, await company.hire(), 'me');
+  await expect(shown(page, 'Personal particulars')).toBeVisible();
+  const row = button(page, /^Account/);
+  await row.scrollIntoViewIfNeeded();
+  await expect(shown(page, 'Personal particulars')).not.toBeInViewport();
+
+  await tab(page, 'Home').click();
+  await expect(row).toBeHidden();
+  await tab(page, 'Me').click();
+  await expect(row).toBeInViewport();
+  await row.click();
+  await button(page, 'Back').click();
+  await expect(row).toBeInViewport();
+});
+
+test('someone who has only seen Home can clock in with no connection', async ({ page, context, company }) => {
+  const { employee } = await setUpWorkplace(company);
+  await context.grantPermissions(['geolocation']);
+  await standAt(page, 0);
+  await signIn(page, employee);
+  await expect(shown(page, /clocked in/i)).toBeVisible();
   await context.setOffline(true);
-  await tab(page, 'Claims').click();
-  await expect(shown(page, 'No claims yet')).toBeVisible();
-});
-
-test("a tab's failure is told only once the tab is opened", async ({ page, company }) => {
-  const refusal = { status: 403, json: { error: { code: 'forbidden', message: 'Not yours.' } } };
-  await page.route(
-    ({ pathname }) => pathname === '/leave/requests',
-    (route) => route.fulfill(refusal),
-  );
-  await signIn(page, await company.hire());
-  await expect(page.getByText('No access')).toBeAttached();
-  const toast = page.getByText('You do not have permission', { exact: true });
-  expect(await toast.count()).toBe(0);
-
-  await tab(page, 'Leave').click();
-  await expect(toast).toBeVisible();
+  await tab(page, 'Attendance').click();
+  await button(page, 'Clock In').click();
+  await expect(shown(page, /^Queued$/)).toBeVisible();
 });

@@ -1,9 +1,11 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo } from 'react';
 import { TABS, useDirectory } from './directory';
-import { Stack } from './navigators';
 import { drawHeader, frameScreen, screenProps } from './screenProps';
 import tabAwareRouter from './tabAwareRouter';
 import Tabs from './Tabs';
+
+const Stack = createNativeStackNavigator();
 
 // One stack over the tabs holds every other screen, so any screen can open any other and Back retraces the way.
 function RootStack() {

@@ -18,13 +18,7 @@ async function retry(dispatch, { type, endpointName, originalArgs }) {
 
 const hushed = new Set();
 
-/** Keeps the reads now on their way from raising a toast, until the function that it answers is called. */
-export const hushRunningReads = () => (dispatch) => {
-  dispatch(api.util.getRunningQueriesThunk()).forEach(({ requestId }) => hushed.add(requestId));
-  return () => hushed.clear();
-};
-
-/** The same for one read, given what `refetch()` returned. */
+/** Keeps one read from raising a toast, given what `refetch()` returned. */
 export function hushRead(read) {
   if (!read?.requestId) return;
   hushed.add(read.requestId);

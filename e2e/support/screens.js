@@ -53,6 +53,3 @@ export async function expectAccessible(page) {
       .toBeLessThanOrEqual(NARROWEST.width),
   );
 }
-
-/** Waits until the tabs behind the one in view have been drawn, with their answers. Me is the last of them. */
-export const tabsPrepared = (page) => expect(page.getByText('Personal particulars')).toBeAttached();

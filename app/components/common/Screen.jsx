@@ -1,3 +1,6 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { HeaderHeightContext, HeaderShownContext } from '@react-navigation/elements';
+import { useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, WIDTH } from '../../constants';
@@ -8,14 +11,14 @@ import { ScrollingContext } from './contexts';
 import OfflineBanner from './OfflineBanner';
 import ScrollArea from './ScrollArea';
 import Stack from './Stack';
-import useBars from './useBars';
 import useRefreshControl from './useRefreshControl';
 
 // The edges that no header or tab bar already keeps clear.
 function useUncoveredInsets() {
   const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
-  const { hasHeader, hasTabBar } = useBars();
+  const hasHeader = useContext(HeaderShownContext);
+  const hasTabBar = Boolean(useContext(BottomTabBarHeightContext));
   return {
     paddingTop: hasHeader ? 0 : insets.top,
     paddingBottom: hasTabBar && !isWide ? 0 : insets.bottom,
@@ -39,7 +42,7 @@ export default function Screen({
   const { isWide } = useLayout();
   const isOnline = useOnline();
   const insets = useUncoveredInsets();
-  const { headerHeight } = useBars();
+  const headerHeight = useContext(HeaderHeightContext) ?? 0;
   const refreshControl = useRefreshControl(onRefresh);
 
   const spacing = gap ?? (scroll && width === 'wide' ? 'xxl' : 'lg');

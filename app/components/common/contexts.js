@@ -9,9 +9,6 @@ export const ScrollingContext = createContext(false);
 // Scrolls a view into sight, on a phone.
 export const RevealContext = createContext(() => {});
 
-// Whether a header and a tab bar frame the screen, in a browser.
-export const BarsContext = createContext({ hasHeader: false, hasTabBar: false });
-
 // True while the screen is sending something, when nothing on it may be pressed or edited.
 export const LockedContext = createContext(false);
 
