@@ -2,7 +2,7 @@ import { id, pageQuery, text } from '../common/fields.js';
 import { listAuditLog } from './log.js';
 
 // What a migration could not turn into a code keeps its words.
-export const auditActions = { verbatim: ({ text }) => text };
+export const auditActions = { verbatim: (details) => details.text };
 export const trailNotes = auditActions;
 
 // Reading is all that the product can do to the log: each write adds its own rows.
