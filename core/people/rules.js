@@ -133,7 +133,7 @@ export function findDateProblems(before, after, today) {
     if (changes('endDate')) problems.endDate = 'Cannot be before the join date.';
     else problems.joinDate = 'Cannot be after the end date.';
   }
-  const lastSpell = after.earlierSpells.at(-1);
+  const lastSpell = after.earlierSpells?.at(-1);
   if (lastSpell && !(joinDate > lastSpell.endDate)) {
     problems.joinDate = `Must be after ${describeDate(lastSpell.endDate)}, when their last spell ended.`;
   }
