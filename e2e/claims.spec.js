@@ -232,7 +232,7 @@ test('finance exports approved claims and marks them paid, which the employee se
   await button(page, 'Export 1 claim').click();
 
   const downloading = page.waitForEvent('download');
-  await button(page, 'Download CSV').click();
+  await button(page, 'Download items as CSV').click();
   expect(await readFile(await (await downloading).path(), 'utf8')).toContain(
     'Mileage,2025-03-03,Taxi,15.00,USD,30,km',
   );

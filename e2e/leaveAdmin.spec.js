@@ -148,8 +148,10 @@ test('an admin exports balances and leave taken', async ({ page, scene, open }) 
     await button(page, title).click();
     return readFile(await (await download).path(), 'utf8');
   }
-  expect(await exported('Export balances')).toContain(`${scene.employee.email},Annual,2027,10,0,0,0,3,0,7`);
+  expect(await exported('Export balances as CSV')).toContain(
+    `${scene.employee.email},Annual,2027,10,0,0,0,3,0,7`,
+  );
   await fill(page, { To: '2027-03-02' });
-  expect(await exported('Export leave taken')).toContain('Annual,2027-03-01,2027-03-02,2');
+  expect(await exported('Export leave taken as CSV')).toContain('Annual,2027-03-01,2027-03-02,2');
   await expectAccessible(page);
 });

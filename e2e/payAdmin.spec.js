@@ -128,7 +128,7 @@ test('the delivery report exports, withdraws, and leads to a correction that is 
   await expect(page.getByText(/Withdrawn .*: Wrong figures/)).toBeVisible();
   await press(page, 'Close');
   const saving = page.waitForEvent('download');
-  await press(page, 'Export');
+  await press(page, 'Export as CSV');
   expect(await readFile(await (await saving).path(), 'utf8')).toMatch(/Noor Haddad.*Withdrawn/);
 
   await choosePerson(page, /^Find a person/, 'Eli Novak');

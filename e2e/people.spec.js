@@ -135,6 +135,6 @@ test('an import shows its errors by row, and asks how dates are meant', async ({
   expect((await company.admin.get('/employees')).items[0].joinDate).toBe('2020-03-04');
 
   await button(page, 'Invite them').click();
-  await expect(button(page, 'Export 1 code')).toBeVisible();
+  await expect(button(page, 'Export 1 code for Excel')).toBeVisible();
   await expectAccessible(page);
 });

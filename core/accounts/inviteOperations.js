@@ -1,5 +1,6 @@
 import { createEmployee } from '../people/employees.js';
 import { invitesSchema, newEmployeeSchema } from '../people/schemas.js';
+import { exportQuery } from '../runtime/exports.js';
 import { issueCode } from './credentials.js';
 import { countInvites, invite, inviteMany } from './invites.js';
 import { inviteSchema } from './schemas.js';
@@ -29,13 +30,14 @@ export const inviteOperations = [
   {
     method: 'POST',
     path: '/employees/invites',
-    summary: 'Issue one-time codes to the staff who have not activated, as a CSV file',
+    summary: 'Issue one-time codes to the staff who have not activated, as CSV or XLSX',
     action: 'codes_exported',
     access: 'admin',
     // The answer is nothing but codes, so it is never stored for a repeat.
     carriesPassword: true,
+    query: exportQuery(),
     body: invitesSchema,
-    run: (ctx, { body }) => inviteMany(ctx, body),
+    run: (ctx, { query, body }) => inviteMany(ctx, { ...query, ...body }),
   },
   {
     method: 'POST',

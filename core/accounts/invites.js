@@ -3,11 +3,11 @@ import { canSignIn } from './sessions.js';
 import { conflict } from '../common/errors.js';
 import { everyPage, pagedList } from '../database/paging.js';
 import { preparedOne } from '../database/prepared.js';
-import { csvDownload } from '../runtime/download.js';
+import { exportDownload } from '../runtime/exports.js';
 import { requireEmployee, working } from '../people/records.js';
 import { invitePath } from '../people/rules.js';
 
-const HEADER = ['Employee number', 'Full name', 'Email', 'Company code', 'One-time code', 'Link'];
+const COLUMNS = ['Employee number', 'Full name', 'Email', 'Company code', 'One-time code', 'Link'];
 const PEOPLE_BETWEEN_PAUSES = 200;
 
 export async function invite(ctx, id, { keepOpenCode }) {
@@ -44,7 +44,7 @@ const listNotActivated = pagedList(
 );
 
 /** Codes for those of the staff who have no password, so the file can never reset one. */
-export async function inviteMany(ctx, { replaceOpenCodes = false, serverUrl = '' }) {
+export async function inviteMany(ctx, { replaceOpenCodes = false, serverUrl = '', format }) {
   const { id: companyId, code: companyCode } = ctx.company;
   const batches = [];
   for await (const people of everyPage(ctx, listNotActivated, { companyId }, PEOPLE_BETWEEN_PAUSES)) {
@@ -59,5 +59,9 @@ export async function inviteMany(ctx, { replaceOpenCodes = false, serverUrl = ''
     }
     batches.unshift(rows);
   }
-  return csvDownload(`invites-${ctx.today}.csv`, HEADER, batches);
+  return exportDownload(ctx, {
+    name: `invites-${ctx.today}`,
+    format,
+    sheets: [{ name: 'Invites', columns: COLUMNS, batches }],
+  });
 }

@@ -3,7 +3,7 @@ import { invalid } from '../common/errors.js';
 import { everyPage } from '../database/paging.js';
 import { PERSON_HEADER, personCells } from '../people/rules.js';
 import { listVisibleEmployees } from '../people/visibility.js';
-import { csvDownload } from '../runtime/download.js';
+import { dateColumn, exportDownload, numberColumn } from '../runtime/exports.js';
 import { pairUp, readShiftsOfMany, withLatenessExcused } from './records.js';
 import { totalOf } from './rules/pairs.js';
 import { isOnStaff } from './team.js';
@@ -13,13 +13,10 @@ const LONGEST_PERIOD_DAYS = 366;
 const PERSON_DAYS_PER_PAGE = 1500;
 
 const FIGURES = [
-  'Settled hours',
-  'Unsettled hours',
-  'Settled minutes',
-  'Unsettled minutes',
-  'Settled days',
-  'Late days',
-  'Missing clock-outs',
+  ...['Settled hours', 'Unsettled hours'].map((title) => numberColumn(title, { decimals: 2 })),
+  ...['Settled minutes', 'Unsettled minutes', 'Settled days', 'Late days', 'Missing clock-outs'].map(
+    (title) => numberColumn(title),
+  ),
 ];
 
 function figuresOf(pairs) {
@@ -35,12 +32,12 @@ function figuresOf(pairs) {
 
 const LAYOUTS = {
   person: {
-    columns: ['From', 'To'],
+    columns: [dateColumn('From'), dateColumn('To')],
     rowsOf: (pairs, person, { from, to }) =>
       pairs.length > 0 || isOnStaff(person, from, to) ? [[from, to, ...figuresOf(pairs)]] : [],
   },
   day: {
-    columns: ['Date'],
+    columns: [dateColumn('Date')],
     rowsOf: (pairs) =>
       [...new Set(pairs.map(({ date }) => date))].map((date) => [
         date,
@@ -67,10 +64,14 @@ async function* rowBatches(ctx, { from, to }, layout) {
   }
 }
 
-export function exportHours(ctx, { from, to, by = 'person' }) {
+export function exportHours(ctx, { from, to, by = 'person', format }) {
   if (daysBetween(from, to) >= LONGEST_PERIOD_DAYS) {
     throw invalid({ to: `Export at most ${LONGEST_PERIOD_DAYS} days at a time.` });
   }
-  const header = [...PERSON_HEADER, ...LAYOUTS[by].columns, ...FIGURES];
-  return csvDownload(`hours-${from}-to-${to}.csv`, header, rowBatches(ctx, { from, to }, LAYOUTS[by]));
+  const columns = [...PERSON_HEADER, ...LAYOUTS[by].columns, ...FIGURES];
+  return exportDownload(ctx, {
+    name: `hours-${from}-to-${to}`,
+    format,
+    sheets: [{ name: 'Hours', columns, batches: rowBatches(ctx, { from, to }, LAYOUTS[by]) }],
+  });
 }

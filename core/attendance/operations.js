@@ -1,4 +1,5 @@
 import { choice, date, id, lastDate, pageQuery, queryOf } from '../common/fields.js';
+import { exportQuery } from '../runtime/exports.js';
 import { END_DATE_PROPOSED, STAFF_CHANGED } from '../people/events.js';
 import { lockCaller } from '../runtime/locks.js';
 import { recordEvent } from './clocking.js';
@@ -118,9 +119,13 @@ export const operations = [
   {
     method: 'GET',
     path: '/attendance/export',
-    summary: "A period's hours of the caller's people, as CSV",
+    summary: "A period's hours of the caller's people, as CSV or XLSX",
     access: 'approver',
-    query: queryOf({ from: date().required(), to: lastDate('from').required(), by: choice(EXPORT_LAYOUTS) }),
+    query: exportQuery({
+      from: date().required(),
+      to: lastDate('from').required(),
+      by: choice(EXPORT_LAYOUTS),
+    }),
     run: (ctx, { query }) => exportHours(ctx, query),
   },
 ];

@@ -1,17 +1,17 @@
 import { localDate, localTime } from '../runtime/zone.js';
 import { everyPage } from '../database/paging.js';
 import { PERSON_HEADER, personCells } from '../people/rules.js';
-import { csvDownload } from '../runtime/download.js';
+import { dateTimeColumn, exportDownload } from '../runtime/exports.js';
 import { listDeliveries, slotsOf } from './deliveries.js';
 import { documentName, KINDS, taxYearLabel } from './rules/periods.js';
 
-const HEADER = [
+const COLUMNS = [
   ...PERSON_HEADER,
   'Document',
   'Period',
   'Status',
-  'Published',
-  'Opened',
+  dateTimeColumn('Published'),
+  dateTimeColumn('Opened'),
   'Consent',
   'Needs paper',
   'Withdrawal reason',
@@ -24,7 +24,7 @@ function statusOf({ withdrawnAt, superseded, openedAt }) {
 }
 
 /** One line for each document, and one for each person who has none that stands. Times are the company's. */
-export async function exportDeliveries(ctx, query) {
+export async function exportDeliveries(ctx, { format, ...query }) {
   const what = await slotsOf(ctx, query);
   const { timezone } = ctx.company;
   const shown = (at) => at && `${localDate(timezone, Date.parse(at))} ${localTime(timezone, Date.parse(at))}`;
@@ -52,5 +52,9 @@ export async function exportDeliveries(ctx, query) {
   async function* lines() {
     for await (const people of everyPage(ctx, listDeliveries, query)) yield people.flatMap(linesOf);
   }
-  return csvDownload(`${KINDS[query.kind]} delivery ${query.period}.csv`, HEADER, lines());
+  return exportDownload(ctx, {
+    name: `${KINDS[query.kind]} delivery ${query.period}`,
+    format,
+    sheets: [{ name: 'Delivery', columns: COLUMNS, batches: lines() }],
+  });
 }

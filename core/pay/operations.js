@@ -1,6 +1,7 @@
 import { CODE_USED } from '../accounts/index.js';
 import { flag, queryOf } from '../common/fields.js';
 import { lockCaller } from '../runtime/locks.js';
+import { exportQuery } from '../runtime/exports.js';
 import { batchOperations } from './batchOperations.js';
 import { countDeliveries, listDeliveries } from './deliveries.js';
 import { exportDeliveries } from './deliveryExport.js';
@@ -138,9 +139,9 @@ export const operations = [
   {
     method: 'GET',
     path: '/pay-deliveries/export',
-    summary: 'The delivery report as CSV',
+    summary: 'The delivery report as CSV or XLSX',
     access: 'admin',
-    query: periodQuery,
+    query: exportQuery(periodQuery.fields),
     run: (ctx, { query }) => exportDeliveries(ctx, query),
   },
   ...batchOperations,

@@ -1,7 +1,7 @@
 import { Refusal } from '../common/errors.js';
 import { listLeaveTypes } from '../leave/ledger.js';
 import { describeChanges } from '../runtime/context.js';
-import { csvDownload } from '../runtime/download.js';
+import { exportDownload } from '../runtime/exports.js';
 import { searchWordsOf } from '../people/search.js';
 import { storeStaffChanges } from '../people/store.js';
 import { COLUMN_TITLES, templateHeader } from './columns.js';
@@ -123,5 +123,9 @@ export async function commitImport(ctx, { prepared: { sheet, draft } }) {
   return describePlan(ctx, plan, sheet, { isStored: true });
 }
 
-export const downloadTemplate = async (ctx) =>
-  csvDownload('staff-template.csv', templateHeader(await listLeaveTypes(ctx)), []);
+export const downloadTemplate = async (ctx, { format }) =>
+  exportDownload(ctx, {
+    name: 'staff-template',
+    format,
+    sheets: [{ name: 'Staff', columns: templateHeader(await listLeaveTypes(ctx)), batches: [] }],
+  });

@@ -1,5 +1,6 @@
 import { LIMITS } from '../common/limits.js';
 import { importQuery } from '../people/schemas.js';
+import { exportQuery } from '../runtime/exports.js';
 import { commitImport, downloadTemplate, prepareImport, previewImport } from './index.js';
 
 export const operations = [
@@ -19,8 +20,9 @@ export const operations = [
   {
     method: 'GET',
     path: '/employees/import/template',
-    summary: "A CSV header for the import, with the company's leave types",
+    summary: "A header for the import, with the company's leave types",
     access: 'admin',
-    run: downloadTemplate,
+    query: exportQuery(),
+    run: (ctx, { query }) => downloadTemplate(ctx, query),
   },
 ].map((entry) => ({ feature: 'people', ...entry }));

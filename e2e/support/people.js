@@ -14,7 +14,11 @@ export const fillSetupForm = (page, password = PASSWORD) =>
   });
 
 export const chooseSheet = (page, buffer, buttonName = 'Choose a file') =>
-  chooseFiles(page, button(page, buttonName), { name: 'staff.csv', mimeType: 'text/csv', buffer });
+  chooseFiles(page, button(page, `${buttonName} as CSV`), {
+    name: 'staff.csv',
+    mimeType: 'text/csv',
+    buffer,
+  });
 
 /** Presses a button that saves a CSV file, and answers it as Papa Parse does. */
 export async function downloadCsv(page, buttonName) {

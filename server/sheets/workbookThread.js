@@ -10,8 +10,12 @@ const FILTER_BUTTON_WIDTH = 4;
 // A spreadsheet keeps 15 digits and no leading zero, so any other figure stays text.
 const isExactNumber = (text) => /^-?(0|[1-9]\d*)(\.\d+)?$/.test(text) && text.replace(/\D/g, '').length <= 15;
 
-// In a workbook _x0041_ stands for "A", unless its underscore is itself written that way.
-const toText = (value) => String(value).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+// Only "rich" text is written in place with its spaces. In it _x0041_ stands for "A", unless the underscore is itself
+// written that way. ExcelJS lets through two characters that XML forbids, and they would cut the sheet short.
+function toText(value) {
+  const text = String(value).replace(/[\uFFFE\uFFFF]/g, '\uFFFD');
+  return { richText: [{ text: text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_') }] };
+}
 
 // Excel has no dates before 1900, and miscounts the first two months of that year.
 const toDate = (text, suffix) => (text < '1900-03' ? text : new Date(text.replace(' ', 'T') + suffix));

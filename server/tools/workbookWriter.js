@@ -15,7 +15,8 @@ async function* stepsOf(sheets) {
   for (const { name, columns, batches } of sheets) {
     yield ['addSheet', { name, columns }];
     for await (const rows of batches) {
-      for (const some of chunksOf(rows, Math.ceil(CELLS_PER_MESSAGE / columns.length))) yield ['addRows', some];
+      for (const some of chunksOf(rows, Math.ceil(CELLS_PER_MESSAGE / columns.length)))
+        yield ['addRows', some];
     }
   }
   yield ['finish'];

@@ -37,7 +37,7 @@ export default function HoursExport({ today }) {
           Settled hours are ready for payroll. Hours that await review are in a column of their own.
         </Text>
         <ExportButton
-          title="Export hours as CSV"
+          title="Export hours"
           variant="filled"
           disabled={!from || !to}
           url="/attendance/export"

@@ -50,15 +50,15 @@ export default function ClaimExport({ route }) {
               <Banner
                 tone="warning"
                 title={`${plural(made.paidElsewhere, 'claim was', 'claims were')} paid with another export`}
-                message="The “Paid on” column of the CSV shows which. They keep their own date."
+                message="The “Paid on” column of the sheet shows which. They keep their own date."
               />
             )}
             <Section
               title="Files"
-              description="The CSV has a row for each item, and names its receipt in the ZIP."
+              description="The sheet has a row for each item, and names its receipt in the ZIP."
             >
               <Grid minWidth={200}>
-                <ExportButton title="Download CSV" url={`/claims/exports/${made.id}/csv`} />
+                <ExportButton title="Download items" url={`/claims/exports/${made.id}/csv`} />
                 <ReceiptsButton exportId={made.id} />
               </Grid>
             </Section>

@@ -25,8 +25,8 @@ export default function DeliveryReport({ navigation, route }) {
       <Card>
         <PeriodPager what={what} onChange={changeWhat} />
         <ProgressBar tone="success" value={opened} pending={delivered - opened} max={everyone || 1} />
-        <Row>
-          <Text tone="secondary" style={{ flex: 1 }}>
+        <Row wrap justify="space-between">
+          <Text tone="secondary">
             {!!counts &&
               `${formatNumber(delivered)} of ${formatNumber(everyone)} delivered, ${formatNumber(opened)} opened`}
           </Text>
