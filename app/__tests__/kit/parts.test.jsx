@@ -1,5 +1,7 @@
+import { TZDate } from '@date-fns/tz';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { format } from 'date-fns/format';
 import { Platform } from 'react-native';
 import {
   DateField,
@@ -10,6 +12,7 @@ import {
   Screen,
   SelectField,
   Sheet,
+  TimeField,
 } from '../../components/common';
 import { confirm } from '../../utils/confirm';
 
@@ -78,24 +81,29 @@ test('a question is asked once above an open sheet, and outlives it', async () =
   expect(await answer).toBe(true);
 });
 
-test("DateField reports the picker's calendar day, whatever the hour", async () => {
-  const lateEvening = new Date(2027, 0, 5, 23, 30);
-  const onChange = jest.fn();
-  const onAndroid = Platform.OS === 'android';
-  if (onAndroid)
-    jest
-      .spyOn(DateTimePickerAndroid, 'open')
-      .mockImplementation((picker) => picker.onValueChange({}, lateEvening));
+// As the native pickers do, it reckons in the zone that it is given, or else in the phone's.
+const wallClockIn = ({ timeZoneName = 'Europe/Istanbul' }, ...parts) => new TZDate(...parts, timeZoneName);
 
-  await show(<DateField label="Start date" value="2027-01-04" onChange={onChange} />);
-  expect(screen.getByText('4 Jan 2027')).toBeOnTheScreen();
-  await press('Start date');
-  if (!onAndroid) {
-    fireEvent(screen.UNSAFE_getByProps({ display: 'inline' }), 'valueChange', {}, lateEvening);
-    await press('Done');
-  }
-  expect(onChange).toHaveBeenCalledWith('2027-01-05');
-});
+test.each([
+  [DateField, '1969-12-14', 'yyyy-MM-dd', [1969, 11, 15, 0, 0], '1969-12-15'],
+  [DateField, '2027-01-04', 'yyyy-MM-dd', [2027, 0, 5, 23, 30], '2027-01-05'],
+  [TimeField, '23:30', 'HH:mm', [2001, 0, 10, 9, 0], '09:00'],
+])(
+  'a picker opens on its value and reports what was picked (%#)',
+  async (Moment, value, pattern, parts, picked) => {
+    const onChange = jest.fn();
+    const open = jest.spyOn(DateTimePickerAndroid, 'open');
+    await show(<Moment label="Start" value={value} onChange={onChange} />);
+    await press('Start');
+    const picker =
+      Platform.OS === 'android' ? open.mock.lastCall[0] : screen.UNSAFE_getByType('DateTimePicker').props;
+    expect(format(wallClockIn(picker, picker.value), pattern)).toBe(value);
+
+    act(() => picker.onValueChange({}, new Date(+wallClockIn(picker, ...parts))));
+    if (Platform.OS === 'ios') await press('Done');
+    expect(onChange).toHaveBeenCalledWith(picked);
+  },
+);
 
 test("SelectField reports an option's own value", async () => {
   const onChange = jest.fn();

@@ -1,10 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import useTheme from '../../hooks/useTheme';
 import { formatDate } from '../../utils/format';
+import { fromPickerDate, PICKER_ZONE, readDeviceClock, toPickerDate } from '../../utils/pickerDates';
 import Button from './Button';
 import Field from './Field';
 import PickerButton from './PickerButton';
@@ -13,22 +12,17 @@ import useField from './useField';
 
 const MONDAY = 1;
 
-// A time is put on a day without a clock change, so that every HH:mm exists.
 const MODES = {
   date: {
     icon: 'calendar-outline',
     placeholder: 'Choose a date',
-    pattern: 'yyyy-MM-dd',
     display: 'inline',
-    toDate: parseISO,
     toText: formatDate,
   },
   time: {
     icon: 'time-outline',
     placeholder: 'Choose a time',
-    pattern: 'HH:mm',
     display: 'spinner',
-    toDate: (time) => parseISO(`2001-01-10T${time}`),
     toText: (time) => time,
   },
 };
@@ -38,22 +32,24 @@ export default function MomentField({ mode, value, onChange, min, max, ...props 
   const { colors, isDark } = useTheme();
   const field = useField(props);
   const [draft, setDraft] = useState(null);
-  const { icon, placeholder, pattern, display, toDate, toText } = MODES[mode];
+  const { icon, placeholder, display, toText } = MODES[mode];
   const picker = {
     mode,
-    minimumDate: min ? toDate(min) : undefined,
-    maximumDate: max ? toDate(max) : undefined,
+    timeZoneName: PICKER_ZONE,
+    minimumDate: min ? toPickerDate(mode, min) : undefined,
+    maximumDate: max ? toPickerDate(mode, max) : undefined,
   };
 
-  function startingPoint() {
-    const wanted = value || format(new Date(), pattern);
-    if (min && wanted < min) return toDate(min);
-    return toDate(max && wanted > max ? max : wanted);
+  function withinBounds(wanted) {
+    if (min && wanted < min) return min;
+    return max && wanted > max ? max : wanted;
   }
+
+  const startingPoint = () => toPickerDate(mode, withinBounds(value || readDeviceClock(mode)));
 
   function choose(date) {
     setDraft(null);
-    onChange(format(date, pattern));
+    onChange(fromPickerDate(mode, date));
   }
 
   const open = () => {
