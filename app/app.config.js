@@ -1,7 +1,15 @@
-const { withGradleProperties } = require('expo/config-plugins');
 const { version } = require('./package.json');
+const withUploadKey = require('./plugins/withUploadKey');
 
-const APP_ID = process.env.LEAVE_CLAIMS_APP_ID ?? 'app.leaveclaims';
+// A company's settings belong in app/.env. Xcode reads this file again as it archives, without the shell's variables.
+const APP_ID = process.env.LEAVE_CLAIMS_APP_ID || 'app.leaveclaims';
+const SERVER = process.env.LEAVE_CLAIMS_SERVER_URL ? new URL(process.env.LEAVE_CLAIMS_SERVER_URL) : null;
+const REBUILD = process.env.LEAVE_CLAIMS_REBUILD || '0';
+if (!/^\d\d?$/.test(REBUILD)) throw new Error('LEAVE_CLAIMS_REBUILD is a number from 0 to 99.');
+
+// A store wants a higher number with each upload. Version 1.2.3, rebuilt 4 times, is 1020304.
+const BUILD_NUMBER = [...version.split('.'), REBUILD].reduce((sum, part) => sum * 100 + Number(part), 0);
+const LINKED_HOSTS = SERVER?.protocol === 'https:' ? [SERVER.hostname] : [];
 
 // What the company's own server stores about a signed-in person. None of it serves tracking.
 const COLLECTED = [
@@ -31,14 +39,6 @@ const API_REASONS = {
   DiskSpace: ['E174.1'],
 };
 
-// Before Android 10 the image picker opens the camera only with access to external storage, which we block.
-const fromAndroid10 = (config) =>
-  withGradleProperties(config, (gradle) => {
-    const key = 'android.minSdkVersion';
-    const others = gradle.modResults.filter((entry) => entry.key !== key);
-    return { ...gradle, modResults: [...others, { type: 'property', key, value: '29' }] };
-  });
-
 module.exports = {
   name: 'Leave Claims',
   slug: 'leave-claims',
@@ -49,6 +49,9 @@ module.exports = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
+    appleTeamId: process.env.LEAVE_CLAIMS_APPLE_TEAM,
+    associatedDomains: LINKED_HOSTS.map((host) => `applinks:${host}`),
     supportsTablet: true,
     infoPlist: {
       // The share sheet's "Save Image" needs this text, or iOS ends the app.
@@ -71,6 +74,13 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
+    intentFilters: LINKED_HOSTS.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, path: '/app/activate' },
+    })),
     // Cached records, drafts and selfies stay out of the phone maker's cloud.
     allowBackup: false,
     adaptiveIcon: {
@@ -107,7 +117,8 @@ module.exports = {
           'Your position is read when you clock in or out, to record whether you are at a work site.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The module links Core Motion, and Apple refuses an upload that has no text for it (ITMS-90683).
+        motionUsagePermission: 'Leave Claims does not read your motion or fitness activity.',
       },
     ],
     [
@@ -120,9 +131,18 @@ module.exports = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    fromAndroid10,
+    [
+      'expo-build-properties',
+      {
+        // Built with Xcode 27, an app without scenes does not launch. Expo SDK 58 has them by default.
+        ios: { enableSceneSupport: true },
+        // Before Android 10 the image picker opens the camera only with access to external storage, which we block.
+        android: { minSdkVersion: 29 },
+      },
+    ],
+    withUploadKey,
   ],
   // Only the web app is served under a path.
   experiments: { baseUrl: process.env.LEAVE_CLAIMS_BASE_PATH, reactCompiler: true },
-  extra: { serverUrl: process.env.LEAVE_CLAIMS_SERVER_URL ?? '' },
+  extra: { serverUrl: SERVER?.origin ?? '' },
 };

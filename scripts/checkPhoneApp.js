@@ -1,15 +1,17 @@
-// Checks what can be checked of the phone app without a phone: its permissions, and its two bundles.
+// Checks what can be checked of the phone app without a phone: its permissions, native projects and bundles.
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { runExpo } from './support/expo.js';
+import { checkNativeProjects } from './support/nativeProjects.js';
 
 const IOS_PERMISSIONS = [
   'NSCameraUsageDescription',
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
   'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
@@ -94,6 +96,7 @@ async function checkBundles(folder) {
 }
 
 await checkConfiguration();
+await checkNativeProjects();
 const folder = await mkdtemp(path.join(os.tmpdir(), 'leave-claims-phone-'));
 try {
   await checkBundles(folder);

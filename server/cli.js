@@ -13,6 +13,23 @@ function toMegabytes(text) {
   return Number(text);
 }
 
+function toIosApp(text) {
+  if (!/^[A-Z\d]{10}\.[\w.-]+$/.test(text))
+    throw new InvalidArgumentError(
+      'Give the team and the bundle identifier, such as A1B2C3D4E5.com.example.hr.',
+    );
+  return text;
+}
+
+function toAndroidApp(text) {
+  if (!/^[\w.]+(,[\dA-F]{2}(:[\dA-F]{2}){31})+$/i.test(text))
+    throw new InvalidArgumentError(
+      'Give the package and its SHA-256 fingerprints, such as com.example.hr,14:6D:…:E5.',
+    );
+  const [name, ...fingerprints] = text.split(',');
+  return { name, fingerprints: fingerprints.map((fingerprint) => fingerprint.toUpperCase()) };
+}
+
 const setting = (flags, variable, description) => new Option(flags, description).env(variable);
 
 const withStorage = (command) =>
@@ -54,6 +71,20 @@ withStorage(program.command('serve').description('serve the API and the web app'
       'LEAVE_CLAIMS_DISK_RESERVE',
       'free space that files may not take (default: a tenth of the disk, up to 1024)',
     ).argParser(toMegabytes),
+  )
+  .addOption(
+    setting(
+      '--ios-app <team.bundle>',
+      'LEAVE_CLAIMS_IOS_APP',
+      'your iOS app, for invite links to open',
+    ).argParser(toIosApp),
+  )
+  .addOption(
+    setting(
+      '--android-app <package,fingerprint>',
+      'LEAVE_CLAIMS_ANDROID_APP',
+      'your Android app, for invite links to open',
+    ).argParser(toAndroidApp),
   )
   .action(run('serve', 'serve'));
 

@@ -5,9 +5,9 @@ import { openApplication } from './services.js';
 import { sweeperJobs } from './sweeper.js';
 
 /** A listening server. `stop` finishes the requests in flight before it closes the database. */
-export async function runServer({ port, host, trustProxy, logStream, ...storage }) {
+export async function runServer({ port, host, trustProxy, logStream, iosApp, androidApp, ...storage }) {
   const application = await openApplication(storage);
-  const http = await createHttpServer(application, { trustProxy, logStream });
+  const http = await createHttpServer(application, { trustProxy, logStream, iosApp, androidApp });
   const reportFault = (error) => http.log.error({ fault: describeFault(error) }, 'background_work_failed');
   let jobs;
   try {

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { toServerUrl } from '../hooks/account/useServerAddress';
 import { serverUrl } from '../services/api/client';
 import employeeStore from '../services/offline/employeeStore';
 import { SEED } from '../services/standIn/seed';
 import tokenStore from '../services/tokenStore';
+import { toServerUrl } from '../utils/serverLinks';
 import { renderApp } from './support';
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -1,6 +1,8 @@
 import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { serverUrl } from '../services/api/client';
 import { TABS } from './directory';
 
+const SCHEME = 'leaveclaims://';
 const BASE_PATH = '/app';
 const LEADING_BASE = new RegExp(`^/?${BASE_PATH.slice(1)}(?=[/?]|$)`);
 
@@ -52,7 +54,9 @@ export function stateAfterSessionChange(directory, lastState, { expired, isSomeo
 }
 
 export const linkingFor = (directory) => ({
-  prefixes: ['leaveclaims://'],
+  prefixes: [SCHEME, 'https://*'],
+  // Another server's one-time code must not be sent to the one in use.
+  filter: (url) => url.startsWith(SCHEME) || url.startsWith(`${serverUrl()}/`),
   getStateFromPath: (link) => stateForLink(directory, link),
   getPathFromState: (state) => BASE_PATH + getPathFromState(state, configFor(directory)),
   // With no action, a link replaces the whole stack, and so brings its way back with it.

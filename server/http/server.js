@@ -3,6 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { notFound } from '../../core/common/errors.js';
 import { LIMITS } from '../../core/common/limits.js';
+import { appLinks } from './appLinks.js';
 import { endStalledRequests } from './bodies.js';
 import { sendError } from './errors.js';
 import { mountOperations } from './routes.js';
@@ -32,7 +33,7 @@ function acceptJson(server) {
 /** Requests are not logged, since their addresses can hold signed links and names. */
 export async function createHttpServer(
   application,
-  { trustProxy = false, logStream = process.stderr, progressMs } = {},
+  { trustProxy = false, logStream = process.stderr, progressMs, iosApp, androidApp } = {},
 ) {
   const server = Fastify({
     logger: {
@@ -67,6 +68,7 @@ export async function createHttpServer(
     description ??= (await import('./openapi.js')).describeApi(application.operations);
     return description;
   });
+  await server.register(appLinks, { iosApp, androidApp });
   await server.register(webApp);
   return server;
 }

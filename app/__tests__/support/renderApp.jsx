@@ -56,14 +56,14 @@ async function signIn({ handle }, { email }) {
 /**
  * Launches the whole app against this test's stand-in, starting one if need be, and answers its handles.
  * `as` is 'employee', 'admin', a person from `addPerson`, or null to sign nobody in. `path` is a link such as
- * '/leave/new'. A second call quits the app and launches it again on the same phone.
+ * '/leave/new', and `url` a whole address. A second call quits the app and launches it again on the same phone.
  */
-export async function renderApp({ as = 'employee', path, screen, params } = {}) {
+export async function renderApp({ as = 'employee', path, url = null, screen, params } = {}) {
   await quitApp();
   const standIn = await currentStandIn();
   if (as) await signIn(standIn, typeof as === 'string' ? standIn[as] : as);
 
-  Linking.getInitialURL.mockResolvedValue(path ? `leaveclaims://${path.replace(/^\//, '')}` : null);
+  Linking.getInitialURL.mockResolvedValue(path ? `leaveclaims://${path.replace(/^\//, '')}` : url);
   running = render(<App />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 

@@ -1,8 +1,7 @@
-import useServerAddress from '../../hooks/account/useServerAddress';
 import { Button, Card, FormError, ListRow, Sheet, TextField } from '../common';
 
-export default function ServerAddress() {
-  const { address, form, isOpen, open, close } = useServerAddress();
+// `server` is what useServerAddress returns.
+export default function ServerAddress({ server: { address, form, isOpen, open, close } }) {
   return (
     <>
       <Card divided>
@@ -10,7 +9,7 @@ export default function ServerAddress() {
           icon="server-outline"
           title="Server"
           subtitle={address || 'Enter your company’s address first'}
-          onPress={open}
+          onPress={() => open(address)}
         />
       </Card>
       <Sheet

@@ -1,17 +1,14 @@
 import axios from 'axios';
 import { useState } from 'react';
 import client, { serverUrl, setServerUrl } from '../../services/api/client';
+import { readInviteLink, toServerUrl } from '../../utils/serverLinks';
 import useForm from '../useForm';
 import usePreferences from '../usePreferences';
 
-/** The server's address from what people type or paste: a bare host, or any link into the web app. */
-export function toServerUrl(text) {
-  const [, scheme = 'https://', host] =
-    text.trim().match(/^(https?:\/\/)?((?:[\w.-]+|\[[\da-f:]+\])(?::\d+)?)(?:[/?#]\S*)?$/i) ?? [];
-  return host && (scheme + host).toLowerCase();
-}
+const serverIn = (text) => readInviteLink(text)?.server ?? toServerUrl(text);
 
-export default function useServerAddress() {
+/** `onInvite(params)` follows an invite link once its server is in use. */
+export default function useServerAddress(onInvite) {
   const [, changePreferences] = usePreferences();
   const [isOpen, setOpen] = useState(false);
   const [inUse, setInUse] = useState(serverUrl);
@@ -19,10 +16,10 @@ export default function useServerAddress() {
   const form = useForm({
     initialValues: { address: inUse },
     validate: ({ address }) => ({
-      address: !toServerUrl(address) && 'Enter an address such as hr.example.com.',
+      address: !serverIn(address) && 'Enter an address such as hr.example.com.',
     }),
     async onSubmit({ address }) {
-      const url = toServerUrl(address);
+      const url = serverIn(address);
       // Asked apart from the client, so that a wrong address does not put the app offline.
       const { timeout, adapter } = client.defaults;
       await axios.get(`${url}/health`, { timeout, adapter }).catch(() => {
@@ -33,8 +30,15 @@ export default function useServerAddress() {
       setInUse(url);
       changePreferences({ serverUrl: url });
       setOpen(false);
+      const invite = readInviteLink(address);
+      if (invite) onInvite(invite.params);
     },
   });
 
-  return { address: inUse, form, isOpen, open: () => setOpen(true), close: () => setOpen(false) };
+  function open(address) {
+    form.reset({ address });
+    setOpen(true);
+  }
+
+  return { address: inUse, form, isOpen, open, close: () => setOpen(false) };
 }

@@ -4,10 +4,12 @@ import ServerAddress from '../../components/Auth/ServerAddress';
 import { Banner, Button, Card, FormError, Screen, Stack, Text, TextField } from '../../components/common';
 import Logo from '../../components/Logo';
 import { SPACING } from '../../constants';
+import usePastedInvite from '../../hooks/account/usePastedInvite';
 import useSignIn from '../../hooks/account/useSignIn';
 
 export default function SignIn({ navigation }) {
   const { form, expired } = useSignIn();
+  const { server, companyCodeField } = usePastedInvite(form.field('companyCode'));
   const { companyCode, email } = form.values;
 
   return (
@@ -22,9 +24,9 @@ export default function SignIn({ navigation }) {
         </Text>
       </Stack>
       {expired && <Banner message="Your session has ended. Sign in to carry on where you were." />}
-      {Platform.OS !== 'web' && <ServerAddress />}
+      {Platform.OS !== 'web' && <ServerAddress server={server} />}
       <Card gap="lg">
-        <TextField {...COMPANY_CODE} {...form.field('companyCode')} />
+        <TextField {...COMPANY_CODE} {...companyCodeField} />
         <TextField {...EMAIL} {...form.field('email')} />
         <TextField label="Password" {...CURRENT_PASSWORD} {...form.field('password')} />
         <FormError error={form.error} />
