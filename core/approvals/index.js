@@ -3,3 +3,4 @@ export { openApproval, recordAdminAction, updateApprovalSummary, withdrawApprova
 export { listQueue } from './queue.js';
 export { handOverSteps } from './rerouting.js';
 export { canSeeItem, listOpenItems, readTrail, requireVisible, trailOf, withTrail } from './trail.js';
+export { APPROVAL_MOVED } from './store.js';

@@ -4,6 +4,9 @@ import { prepared, preparedOne } from '../database/prepared.js';
 import { decoder, findRow, insertRow, insertRows, updateRow } from '../database/rows.js';
 import { currentStep, parseStepId } from './rules/steps.js';
 
+/** `{before, after}`: an approval was stored. `before` is null for a new one. */
+export const APPROVAL_MOVED = 'approvalMoved';
+
 export const toApproval = decoder({ json: ['summary', 'steps'] });
 
 const selectOpen = preparedOne((db, p) =>
@@ -71,6 +74,7 @@ const addEntries = (ctx, { id: approvalId, itemType }, holders) =>
 export async function insertApproval(ctx, approval) {
   await insertRow(ctx, 'approvals', approval);
   await addEntries(ctx, approval, holdersOf(approval));
+  await ctx.emit(APPROVAL_MOVED, { before: null, after: approval });
 }
 
 /** Stores how an approval moved on. If that decided it, its feature finishes the item, and may refuse to. */
@@ -82,6 +86,8 @@ export async function saveApproval(ctx, before, after) {
     await deleteEntry(ctx, { approverId: holder.id, approvalId: id });
   }
   await addEntries(ctx, after, without(holdersOf(after), holdersOf(before)));
+
+  await ctx.emit(APPROVAL_MOVED, { before, after });
 
   if (status !== 'approved' && status !== 'rejected') return;
   await ctx.services.approvalKinds[after.itemType].finish(ctx, {

@@ -1,7 +1,7 @@
 // The delivery report: for one period, who has a document, who opened it, who is missing and who needs paper.
 import { can } from '../common/permissions.js';
 import { forIds } from '../database/idLists.js';
-import { preparedOne } from '../database/prepared.js';
+import { prepared, preparedOne } from '../database/prepared.js';
 import { searchableList } from '../people/search.js';
 import { current, PERSON_COLUMNS, toAdminDocument } from './records.js';
 import { periodBounds } from './rules/periods.js';
@@ -151,3 +151,19 @@ export async function countDeliveries(ctx, query) {
   const slots = await slotsOf(ctx, query);
   return { ...(await selectCounts(ctx, slots)), spansTwoYears: slots.spansTwoYears };
 }
+
+const selectUnopened = prepared((db, p) =>
+  db
+    .selectFrom('payDocuments')
+    .innerJoin('employees', 'employees.id', 'employeeId')
+    .select(['payDocuments.id', 'employeeId', 'kind'])
+    .where('payDocuments.companyId', '=', p.companyId)
+    .where('kind', '=', p.kind)
+    .where('period', '=', p.period)
+    .where('openedAt', 'is', null)
+    .where(isReachable)
+    .$call(current),
+);
+
+/** A period's documents that their owners could open, and have not. */
+export const listUnopened = (ctx, period) => selectUnopened(ctx, { ...period, companyId: ctx.company.id });

@@ -4,6 +4,7 @@ import { distinct, groupBy } from '../common/lists.js';
 import { forIds } from '../database/idLists.js';
 import { insertRows, updateRow } from '../database/rows.js';
 import { sealFiles } from '../files/uses.js';
+import { DOCUMENTS_PUBLISHED } from './events.js';
 import { current, describeWhat } from './records.js';
 
 export const modeRequired = (message) =>
@@ -50,5 +51,6 @@ export async function publishDocuments(ctx, { what, replacedFor, batchId = null,
       await updateRow(ctx, 'payDocuments', old.id, { supersededById: id });
     if (index % 500 === 499) await ctx.pause();
   }
+  await ctx.emit(DOCUMENTS_PUBLISHED, documents);
   return documents;
 }

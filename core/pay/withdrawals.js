@@ -2,6 +2,7 @@ import { conflict } from '../common/errors.js';
 import { forIds } from '../database/idLists.js';
 import { prepared } from '../database/prepared.js';
 import { requireRow, updateRow } from '../database/rows.js';
+import { DOCUMENTS_WITHDRAWN } from './events.js';
 import { requireBatch, toAdminDocument } from './records.js';
 
 const handOver = prepared((db, p) =>
@@ -13,7 +14,7 @@ const requireDocument = (ctx, id) => requireRow(ctx, 'payDocuments', id, 'docume
 const standingIn = (ctx, batchId) =>
   ctx.db
     .selectFrom('payDocuments')
-    .select(['id', 'corrected', 'supersededById', 'openedAt'])
+    .select(['id', 'employeeId', 'kind', 'corrected', 'supersededById', 'openedAt'])
     .where('batchId', '=', batchId)
     .where('withdrawnAt', 'is', null)
     .execute();
@@ -62,6 +63,7 @@ async function withdraw(ctx, documents, { reason, restoreReplaced }) {
   for (const document of documents) {
     if (document.corrected && (restoreReplaced || document.supersededById)) await handOver(ctx, document);
   }
+  await ctx.emit(DOCUMENTS_WITHDRAWN, documents);
   return withdrawal;
 }
 
