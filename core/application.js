@@ -14,9 +14,9 @@ import { requireSignedLink } from './runtime/signedLinks.js';
 const EMPTY_BODY = record({});
 
 /** Migrates the database and answers the key that signs links, which every process shares through it. */
-const prepareDatabase = ({ database, randomToken }) =>
+const prepareDatabase = ({ database, randomToken, clock }) =>
   database.write(SCHEMA_LOCK, async (connection) => {
-    await applyMigrations(connection);
+    await applyMigrations(connection, { now: clock() });
     const { db } = connection;
     const stored = await db
       .selectFrom('secrets')

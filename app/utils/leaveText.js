@@ -46,3 +46,9 @@ export function describeType(type) {
     type.requiresAttachment && 'needs an attachment',
   ]);
 }
+
+export const NOBODY_MATCHES = {
+  icon: 'search-outline',
+  title: 'Nobody matches',
+  message: 'Try a name, email or employee number.',
+};

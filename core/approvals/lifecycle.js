@@ -37,11 +37,14 @@ export async function updateApprovalSummary(ctx, itemId, summary) {
   if (approval) await updateRow(ctx, 'approvals', approval.id, { summary });
 }
 
-/** Puts in an item's trail what the calling admin did to it directly: `note` (`{code, ...values}`) says what, and `remark` why. */
-export async function recordAdminAction(ctx, item, { note, remark }) {
+/**
+ * Puts in an item's trail what the caller did to it directly: `note` (`{code, ...values}`) says what, and `remark` why.
+ * Approvers among `reachedIds` can see the item from then on.
+ */
+export async function recordAdminAction(ctx, item, { note, remark, reachedIds = [] }) {
   const id = ctx.caller?.id ?? null;
   ctx.services.wording.trailNotes.requireCode(note.code);
-  const noted = withNotes(newStep({ approverRule: 'admin_action' }), ctx.instant, [note]);
+  const noted = withNotes({ ...newStep({ approverRule: 'admin_action' }), reachedIds }, ctx.instant, [note]);
   const outcome = { decision: 'approved', approverId: id, decidedBy: id, remark, reachedAt: ctx.instant };
   await insertApproval(
     ctx,

@@ -1,37 +1,79 @@
-import { yearOf } from '../common/dates.js';
+import { startOfMonth } from '../common/dates.js';
+import { workdaysOn } from '../company/rules/calendar.js';
+import { chunksOf } from '../database/rows.js';
 import { readCalendar } from '../people/calendars.js';
-import { listLeaveTypes, listStaff, readLedger, readLedgerOfType, readLedgers } from './ledger.js';
+import { readLedger, readLedgers } from './ledger.js';
+import { listStaff, namedPerson, PEOPLE_PER_PAGE, requireTypeAmong } from './records.js';
 import { balancesOf } from './rules/balance.js';
+import { periodOn } from './rules/policy.js';
 import { statementOf } from './rules/statement.js';
-import { requireType } from './types.js';
+import { yearEndOf } from './rules/yearEnd.js';
+import { typesSeenBy } from './typeViews.js';
 
-export async function readBalances(ctx, employee, year = yearOf(ctx.today), asOf = ctx.today) {
-  const types = await listLeaveTypes(ctx);
-  return types.length === 0 ? [] : balancesOf(await readLedger(ctx, employee, year), types, year, asOf);
+/** The year that a query asks about, as `findPeriod` takes it. */
+export const whenOf = (ctx, { asOf = ctx.today, year, yearOffset } = {}) => ({ asOf, year, yearOffset });
+
+export async function readBalances(ctx, employee, query) {
+  const when = whenOf(ctx, query);
+  return balancesOf(await readLedger(ctx, employee, when), when);
 }
 
-export async function readStatement(ctx, employee, { leaveTypeId, year = yearOf(ctx.today) }) {
-  const type = await requireType(ctx, leaveTypeId);
-  const statement = statementOf(await readLedgerOfType(ctx, employee, year, type.id), type, year, ctx.today);
+/** `[{employee, balances}]` for any number of whole employee records. `query` is `{asOf?, year?}`. */
+export async function readBalancesOf(ctx, employees, query) {
+  const when = whenOf(ctx, query);
+  const rows = [];
+  for (const people of chunksOf(employees, PEOPLE_PER_PAGE)) {
+    for (const { employee, ledger } of await readLedgers(ctx, people, when))
+      rows.push({ employee, balances: balancesOf(ledger, when) });
+    await ctx.pause();
+  }
+  return rows;
+}
+
+export async function readStatement(ctx, employee, query) {
+  const when = whenOf(ctx, query);
+  const ledger = await readLedger(ctx, employee, when);
+  const statement = statementOf(ledger, requireTypeAmong(ledger.types, query.leaveTypeId), when);
   return Object.assign(statement, { employeeId: employee.id, employeeName: employee.fullName });
 }
 
-/** All that `assessRequest` needs: for any dates, or only for those of one request. */
-export const readPlanner = async (ctx, employee, { startDate, endDate } = {}) => ({
-  types: await listLeaveTypes(ctx),
-  ledger: await readLedger(ctx, employee, startDate && yearOf(startDate)),
-  calendar: await readCalendar(ctx, employee, startDate, endDate),
-});
-
-export const namedPerson = ({ id, fullName, employeeNumber }) => ({ id, fullName, employeeNumber });
-
-/** A page of the staff, each with their balances. */
-export async function readGrid(ctx, { year = yearOf(ctx.today), ...page }) {
-  const types = await listLeaveTypes(ctx);
-  const { items, nextCursor } = await listStaff(ctx, page);
-  const rows = (await readLedgers(ctx, items, year)).map(({ employee, ledger }) => ({
-    ...namedPerson(employee),
-    balances: balancesOf(ledger, types, year, ctx.today),
-  }));
-  return { items: rows, nextCursor };
+/** All that `assessRequest` needs for a request that starts on the date `since` or later, which `from` does. */
+export async function readPlanner(ctx, employee, { from = ctx.today }) {
+  const whole = await readLedger(ctx, employee, { asOf: from });
+  const periods = whole.types.map((type) => periodOn(whole, type, from));
+  const starts = periods
+    .map((period) => (period.spell > 0 && period.joinDate > period.from ? period.joinDate : period.from))
+    .sort();
+  const [earliest] = [...starts, startOfMonth(from)].sort();
+  const calendar = await readCalendar(ctx, employee, earliest);
+  const { employeeId, addedOn, entitlements, credits, openings } = whole;
+  const requests = whole.requests.filter(({ endDate, eventDate }) => eventDate || endDate >= earliest);
+  return {
+    employeeName: employee.fullName,
+    since: starts.at(-1) ?? from,
+    types: typesSeenBy(whole, earliest),
+    ledger: { employeeId, addedOn, entitlements, requests, credits, openings },
+    calendar,
+    workdays: workdaysOn(calendar, from > ctx.today ? from : ctx.today),
+    holidays: calendar.holidays,
+  };
 }
+
+/** A page of the staff, each with what `describe(ledger, when)` says of them. */
+export async function pageOfLedgers(ctx, { limit, cursor, search, ...query }, describe) {
+  const when = whenOf(ctx, query);
+  const { items, nextCursor } = await listStaff(ctx, { limit, cursor, search });
+  const rows = await readLedgers(ctx, items, when);
+  return {
+    items: rows.map(({ employee, ledger }) => ({ ...namedPerson(employee), ...describe(ledger, when) })),
+    nextCursor,
+  };
+}
+
+export const readGrid = (ctx, query) =>
+  pageOfLedgers(ctx, query, (ledger, when) => ({ balances: balancesOf(ledger, when) }));
+
+export const readYearEnd = (ctx, query) =>
+  pageOfLedgers(ctx, query, (ledger, when) => ({
+    types: ledger.types.map((type) => yearEndOf(ledger, type, when)).filter(Boolean),
+  }));

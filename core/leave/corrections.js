@@ -1,23 +1,16 @@
 // What an admin does to someone else's leave. Each act goes in the request's trail, with its reason.
 import { recordAdminAction, updateApprovalSummary, withdrawApproval, withTrail } from '../approvals/index.js';
 import { conflict, forbidden, invalid } from '../common/errors.js';
-import { requireEmployee } from '../people/records.js';
 import { describeChanges } from '../runtime/context.js';
-import { approvalItemOf, changeRequest, requireRequest, storeRequest, summaryOf } from './requests.js';
+import { requireType } from './records.js';
+import { approvalItemOf, changeRequest, requireRequest, summaryOf } from './requests.js';
 import { countDays, HOLDING_STATUSES, isSameDates, narrowRequest, toPeriod } from './rules/slots.js';
 import { describePeriod } from './rules/wording.js';
 
-function requireSomeoneElse(ctx, employeeId) {
-  if (employeeId === ctx.caller.id)
-    throw forbidden("Your own leave goes through approval like anyone's. Use the Leave tab.");
-}
+export const OWN_LEAVE = "Your own leave goes through approval like anyone's. Use the Leave tab.";
 
-export async function recordLeave(ctx, { employeeId, remark, ...asked }) {
-  requireSomeoneElse(ctx, employeeId);
-  const decision = { status: 'approved', decidedBy: ctx.caller.id, remark };
-  const request = await storeRequest(ctx, await requireEmployee(ctx, employeeId), asked, decision);
-  await recordAdminAction(ctx, approvalItemOf(request), { note: { code: 'leave_recorded' }, remark });
-  return withTrail(ctx, request);
+export function requireSomeoneElse(ctx, employeeId) {
+  if (employeeId === ctx.caller.id) throw forbidden(OWN_LEAVE);
 }
 
 function auditChange(ctx, request, action, changes) {
@@ -79,6 +72,13 @@ export async function shortenLeave(ctx, id, { remark, ...asked }) {
   const { period, dates } = narrowRequest(request, toPeriod(asked));
   if (dates.length === 0)
     throw invalid({ endDate: 'That would leave no day. Cancel the leave instead.' }, 'no_working_days');
+  const split = dates.find(({ date, part }) =>
+    request.dates.some((day) => day.date === date && day.part !== part),
+  );
+  if (split && !(await requireType(ctx, request.leaveTypeId)).allowHalfDay) {
+    const field = split.date === asked.startDate ? 'startHalf' : 'endHalf';
+    throw invalid({ [field]: `${request.leaveTypeName} is taken in whole days.` });
+  }
   if (isSameDates(dates, request.dates)) throw invalid({ endDate: 'These dates give back no days.' });
   return withTrail(
     ctx,

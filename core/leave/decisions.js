@@ -1,13 +1,15 @@
-import { yearOf } from '../common/dates.js';
 import { updateRow } from '../database/rows.js';
 import { findEmployee } from '../people/records.js';
+import { ownBalanceKind } from './balanceChanges.js';
+import { creditKind } from './credits.js';
+import { giveBackDisplaced } from './displacement.js';
 import { readLedger } from './ledger.js';
 import { requireRequest, summaryOf } from './requests.js';
 import { effectOf } from './rules/assessment.js';
 import { LEAVE_FLOW } from './rules/flow.js';
 import { overlapTest } from './rules/slots.js';
+import { warningsOf } from './rules/warnings.js';
 import { readAbsences } from './team.js';
-import { requireType } from './types.js';
 
 async function othersAwayDuring(ctx, employee, request) {
   const coincides = overlapTest(request.dates);
@@ -18,21 +20,23 @@ async function othersAwayDuring(ctx, employee, request) {
   return { othersAway, withoutPeers };
 }
 
-/** The request, each year's balance `before` and `after` an approval, and who else is away then. */
+/** The request, each year's balance `before` and `after` an approval, what to beware of, and who else is away then. */
 async function describe(ctx, { itemId, itemType }) {
   const request = await requireRequest(ctx, itemId);
   const employee = await findEmployee(ctx, request.employeeId);
-  const type = await requireType(ctx, request.leaveTypeId);
-  const ledger = await readLedger(ctx, employee, yearOf(request.startDate));
+  const ledger = await readLedger(ctx, employee, { asOf: request.startDate });
   const [before, after] = itemType === 'leave' ? ['without', 'with'] : ['with', 'without'];
   return {
     ...request,
-    balances: effectOf(ledger, type, request, ctx.today).map((effect) => ({
+    balances: effectOf(ledger, request, ctx.today).map((effect) => ({
+      name: effect.name,
       year: effect.year,
+      yearName: effect.yearName,
       days: effect.days,
       before: effect[before],
       after: effect[after],
     })),
+    warnings: warningsOf(employee, ledger, request, ctx.today),
     ...(await othersAwayDuring(ctx, employee, request)),
   };
 }
@@ -50,15 +54,21 @@ function present(ctx, rows) {
   return Promise.all(rows.filter(({ status }) => status !== 'pending').map(changesOf));
 }
 
-const kindWith = (statusAfter) => ({
+const kindWith = (statusAfter, afterApproval = () => {}) => ({
   flow: LEAVE_FLOW,
   describe,
   present,
-  finish: (ctx, { itemId, decision, decidedBy, remark }) =>
-    updateRow(ctx, 'leaveRequests', itemId, { status: statusAfter[decision], decidedBy, remark }),
+  async finish(ctx, { itemId, decision, decidedBy, remark }) {
+    await updateRow(ctx, 'leaveRequests', itemId, { status: statusAfter[decision], decidedBy, remark });
+    if (decision === 'approved') await afterApproval(ctx, itemId);
+  },
 });
 
 export const approvalKinds = {
-  leave: kindWith({ approved: 'approved', rejected: 'rejected' }),
+  leave: kindWith({ approved: 'approved', rejected: 'rejected' }, async (ctx, id) =>
+    giveBackDisplaced(ctx, await requireRequest(ctx, id)),
+  ),
   leave_cancellation: kindWith({ approved: 'cancelled', rejected: 'approved' }),
+  leave_credit: creditKind,
+  leave_balance: ownBalanceKind,
 };

@@ -1,18 +1,18 @@
-import { date, lastDate, pageQuery, queryOf, text, year } from '../common/fields.js';
-import { adjustEntitlement, setEntitlement } from './adjustments.js';
-import { readGrid } from './balances.js';
-import { grantDays } from './entitlements.js';
+import { date, flag, id, lastDate, pageQuery, queryOf, text } from '../common/fields.js';
+import { exportQuery } from '../runtime/exports.js';
+import { readGrid, readYearEnd } from './balances.js';
+import { adjustBalance, giveOpenings, grantDays, pageOfOpenings, setEntitlement } from './entitlements.js';
 import { exportBalances, exportTaken } from './exports.js';
 import {
   adjustmentSchema,
   entitlementSchema,
   grantSchema,
   newTypeSchema,
+  openingsSchema,
   typeChangesSchema,
-  yearEndSchema,
+  yearQuery,
 } from './schemas.js';
-import { createType, pageOfTypes, updateType } from './types.js';
-import { previewYearEnd, runYearEnd } from './yearEnd.js';
+import { createType, pageOfTypes, previewTypeEdit, updateType } from './types.js';
 
 const lockEmployee = (_, { body }) => body.employeeId;
 
@@ -22,8 +22,8 @@ export const entitlementOperations = [
     path: '/leave/types',
     summary: 'List leave types',
     access: 'employee',
-    query: pageQuery(),
-    run: (ctx, { query }) => pageOfTypes(ctx, { ...query, companyId: ctx.company.id }),
+    query: pageQuery({ forTeam: flag() }),
+    run: (ctx, { query }) => pageOfTypes(ctx, query),
   },
   {
     method: 'POST',
@@ -41,7 +41,9 @@ export const entitlementOperations = [
     summary: 'Change a leave type',
     action: 'leave_type_changed',
     access: 'admin',
+    query: queryOf({ dryRun: flag() }),
     body: typeChangesSchema,
+    preview: (ctx, { params, body }) => previewTypeEdit(ctx, params.id, body),
     run: (ctx, { params, body }) => updateType(ctx, params.id, body),
   },
   {
@@ -49,7 +51,7 @@ export const entitlementOperations = [
     path: '/leave/entitlements',
     summary: "The staff, each with a year's balances",
     access: 'admin',
-    query: pageQuery({ year: year(), search: text() }),
+    query: pageQuery({ ...yearQuery, search: text() }),
     run: (ctx, { query }) => readGrid(ctx, query),
   },
   {
@@ -71,7 +73,7 @@ export const entitlementOperations = [
     status: 201,
     body: adjustmentSchema,
     lock: lockEmployee,
-    run: (ctx, { body }) => adjustEntitlement(ctx, body),
+    run: (ctx, { body }) => adjustBalance(ctx, body),
   },
   {
     method: 'POST',
@@ -85,26 +87,34 @@ export const entitlementOperations = [
   {
     method: 'GET',
     path: '/leave/year-end',
-    summary: 'What closing a year carries over, for each person',
+    summary: "What a year's end carries over and loses, for each person",
     access: 'admin',
-    query: pageQuery({ year: year().required(), search: text() }),
-    run: (ctx, { query }) => previewYearEnd(ctx, query),
+    query: pageQuery({ ...yearQuery, search: text() }),
+    run: (ctx, { query }) => readYearEnd(ctx, query),
+  },
+  {
+    method: 'GET',
+    path: '/leave/openings',
+    summary: 'The staff, each with the days that they have left of a type',
+    access: 'admin',
+    query: pageQuery({ leaveTypeId: id().required(), search: text() }),
+    run: (ctx, { query }) => pageOfOpenings(ctx, query),
   },
   {
     method: 'POST',
-    path: '/leave/year-end',
-    summary: 'Close a year and carry days over',
-    action: 'leave_year_closed',
+    path: '/leave/openings',
+    summary: 'Give the days that people had taken, or had left, before leave was kept here',
+    action: 'leave_opening_given',
     access: 'admin',
-    body: yearEndSchema,
-    run: (ctx, { body }) => runYearEnd(ctx, body),
+    body: openingsSchema,
+    run: (ctx, { body }) => giveOpenings(ctx, body),
   },
   {
     method: 'GET',
     path: '/leave/exports/balances',
     summary: "Everyone's balances for a year, as CSV",
     access: 'admin',
-    query: queryOf({ year: year() }),
+    query: exportQuery(yearQuery),
     run: (ctx, { query }) => exportBalances(ctx, query),
   },
   {
@@ -112,7 +122,7 @@ export const entitlementOperations = [
     path: '/leave/exports/taken',
     summary: 'Leave taken in a period, as CSV',
     access: 'admin',
-    query: queryOf({ from: date().required(), to: lastDate('from').required() }),
+    query: exportQuery({ from: date().required(), to: lastDate('from').required() }),
     run: (ctx, { query }) => exportTaken(ctx, query),
   },
 ];

@@ -1,92 +1,61 @@
-// Entitlements for many people at once: grants, the year end and the staff import.
+// What an admin sets by hand: one person's figures, a grant to many, and where people stood at the start.
 import { invalid } from '../common/errors.js';
-import { forIds } from '../database/idLists.js';
-import { chunksOf } from '../database/rows.js';
+import { updateRow } from '../database/rows.js';
 import { requireEmployee } from '../people/records.js';
-import { ENTITLEMENT_COLUMNS, listLeaveTypes, readLedgers, staffPages } from './ledger.js';
-import { findEntitlement, findOverdrawn, withEntitlement } from './rules/balance.js';
-import { prorate } from './rules/days.js';
-import { describeOverdraft } from './rules/wording.js';
-import { requireType } from './types.js';
+import { describeChanges } from '../runtime/context.js';
+import { planBalanceChanges, requireNoProblem, saveBalanceChanges } from './balanceChanges.js';
+import { pageOfLedgers } from './balances.js';
+import { requireType, staffPages } from './records.js';
+import { balanceOf, isOnOffer } from './rules/balance.js';
+import { entitlementOf } from './rules/ledger.js';
+import { periodOn } from './rules/policy.js';
 
-const ROWS_PER_STATEMENT = 200;
-
-const incoming = ({ ref }) =>
-  Object.fromEntries(ENTITLEMENT_COLUMNS.map((column) => [column, ref(`excluded.${column}`)]));
-
-/** Stores whole rows of `leaveEntitlements`, and answers them with their ids. */
-export async function saveEntitlements(ctx, entitlements) {
-  const rows = entitlements.map((row) => ({ ...row, id: row.id ?? ctx.newId() }));
-  for (const chunk of chunksOf(rows, ROWS_PER_STATEMENT)) {
-    await ctx.db
-      .insertInto('leaveEntitlements')
-      .values(chunk)
-      .onConflict((clash) => clash.columns(['employeeId', 'leaveTypeId', 'year']).doUpdateSet(incoming))
-      .execute();
-  }
-  return rows;
-}
-
-export async function requireLimitedType(ctx, id) {
+async function requireYearlyType(ctx, id) {
   const type = await requireType(ctx, id);
   if (type.unlimited)
     throw invalid({ leaveTypeId: `${type.name} is unlimited, so it needs no entitlement.` });
+  if (type.earning === 'per_event')
+    throw invalid({ leaveTypeId: `${type.name} is given for each event, so it has no yearly balance.` });
   return type;
 }
 
-/** The row that these changes make, and the `problem` that forbids it or null. */
-export function planEntitlement({ employee, ledger }, type, year, changes) {
-  const after = withEntitlement(ledger, type.id, year, changes);
-  const overdrawn = findOverdrawn({ before: ledger, after, type, fromYear: year });
+const figuresOf = ({ name, yearName, entitled, carried }) => ({
+  [`${name} ${yearName} entitled`]: entitled,
+  [`${name} ${yearName} carried`]: carried,
+});
+
+async function changeBalance(ctx, { employeeId, ...change }, field) {
+  const plans = await planBalanceChanges(ctx, [
+    { employee: await requireEmployee(ctx, employeeId), ...change },
+  ]);
+  requireNoProblem(plans, field);
+  const [{ row, before, after }] = plans;
+  const isWaiting = (await saveBalanceChanges(ctx, plans)).length > 0;
+  ctx.audit({
+    recordId: row.id,
+    changes: describeChanges(figuresOf(before), figuresOf(after)),
+    ...(isWaiting && { action: 'own_balance_change_requested' }),
+  });
+  const balance = isWaiting ? before : after;
   return {
-    after,
-    row: { ...findEntitlement(after, type.id, year), employeeId: employee.id },
-    problem: overdrawn ? describeOverdraft(employee.fullName, overdrawn) : null,
+    id: row.id,
+    employeeId,
+    leaveTypeId: row.leaveTypeId,
+    year: row.year,
+    entitledDays: (!isWaiting && change.entitledDays) || balance.granted,
+    carriedDays: balance.carried,
+    continuing: balance.grantSource === 'continuing',
+    status: isWaiting ? 'pending' : 'approved',
+    balance,
   };
 }
 
-export function requireNoProblem(plans, field) {
-  const problem = plans.find((plan) => plan.problem)?.problem;
-  if (problem) throw invalid({ [field]: problem }, 'insufficient_balance');
-}
+export const setEntitlement = (ctx, body) => changeBalance(ctx, body, 'entitledDays');
 
-/** `planEntitlement` for each of `[{employee, leaveTypeId, entitledDays}]`. */
-export async function planEntitledDays(ctx, year, entries) {
-  const types = new Map((await listLeaveTypes(ctx)).map((type) => [type.id, type]));
-  const plans = [];
-  for (const chunk of chunksOf(entries, ROWS_PER_STATEMENT)) {
-    const people = await readLedgers(
-      ctx,
-      chunk.map(({ employee }) => employee),
-      year,
-    );
-    chunk.forEach(({ leaveTypeId, entitledDays }, index) => {
-      plans.push(planEntitlement(people[index], types.get(leaveTypeId), year, { entitledDays }));
-    });
-    await ctx.pause();
-  }
-  return plans;
-}
-
-/** The days that these people were given for the year: `[{employeeId, leaveTypeId, entitledDays}]`. */
-export const readEntitledDays = (ctx, year, employeeIds) =>
-  forIds(ctx, employeeIds, (ids) =>
-    ctx.db
-      .selectFrom('leaveEntitlements')
-      .select(['employeeId', 'leaveTypeId', 'entitledDays'])
-      .where('employeeId', 'in', ids)
-      .where('year', '=', year)
-      .where('entitledDays', 'is not', null),
-  );
-
-/** Sets each of `[{employee, leaveTypeId, entitledDays}]`, or none. Carried days and adjustments stay. */
-async function setEntitledDays(ctx, year, entries) {
-  const plans = await planEntitledDays(ctx, year, entries);
-  requireNoProblem(plans, 'entitledDays');
-  await saveEntitlements(
-    ctx,
-    plans.map(({ row }) => row),
-  );
+export async function adjustBalance(ctx, { days, reason, ...target }) {
+  await requireYearlyType(ctx, target.leaveTypeId);
+  const adjustment = { days, reason, date: ctx.today, byName: ctx.caller.fullName };
+  return changeBalance(ctx, { ...target, adjustment }, 'days');
 }
 
 async function listGrantees(ctx, employeeIds) {
@@ -97,22 +66,56 @@ async function listGrantees(ctx, employeeIds) {
 }
 
 /** Gives days to the named people, or to all the staff. Those with a figure of their own keep it unless `replace`. */
-export async function grantDays(ctx, { leaveTypeId, year, entitledDays, employeeIds, ...options }) {
-  const type = await requireLimitedType(ctx, leaveTypeId);
+export async function grantDays(ctx, { employeeIds, replace, ...change }) {
+  const type = await requireYearlyType(ctx, change.leaveTypeId);
   const people = await listGrantees(ctx, employeeIds);
-  const given = await readEntitledDays(ctx, year, options.replace ? [] : people.map(({ id }) => id));
-  const keeping = new Set(given.filter((row) => row.leaveTypeId === type.id).map((row) => row.employeeId));
-  const entries = people
-    .filter(({ id }) => !keeping.has(id))
-    .map((employee) => ({
-      employee,
-      leaveTypeId,
-      entitledDays: options.prorate ? prorate(entitledDays, employee.joinDate, year) : entitledDays,
-    }));
-  await setEntitledDays(ctx, year, entries);
+  const plans = (
+    await planBalanceChanges(
+      ctx,
+      people.map((employee) => ({ employee, ...change })),
+    )
+  ).filter(({ before }) => replace || !['own', 'continuing'].includes(before.grantSource));
+  requireNoProblem(plans, 'entitledDays');
+  const waiting = (await saveBalanceChanges(ctx, plans)).length;
+  const granted = plans.length - waiting;
   ctx.audit({
     recordId: type.id,
-    details: { typeName: type.name, year, days: entitledDays, people: entries.length },
+    details: { typeName: type.name, year: change.year, days: change.entitledDays, people: granted },
   });
-  return { granted: entries.length, kept: keeping.size };
+  return { granted, kept: people.length - plans.length, ...(waiting > 0 && { waiting }) };
+}
+
+/** A page of the staff, each with what they have left of a type today, and what was `given` for its start. */
+export async function pageOfOpenings(ctx, { leaveTypeId, ...page }) {
+  const type = await requireYearlyType(ctx, leaveTypeId);
+  const { items, nextCursor } = await pageOfLedgers(ctx, page, (ledger, when) => {
+    const balance = balanceOf(ledger, type, when);
+    return {
+      isOffered: isOnOffer(ledger, type, balance, when.asOf),
+      daysLeft: balance.usable,
+      given: entitlementOf(ledger, periodOn(ledger, type, when.asOf)).takenBefore,
+    };
+  });
+  return { items: items.filter(({ isOffered }) => isOffered), nextCursor };
+}
+
+/** With no entries, it says that nobody had taken any. */
+export async function giveOpenings(ctx, { leaveTypeId, on = ctx.today, entries }) {
+  const type = await requireYearlyType(ctx, leaveTypeId);
+  const changes = [];
+  for (const { employeeId, ...figure } of entries)
+    changes.push({ employee: await requireEmployee(ctx, employeeId), leaveTypeId, on, ...figure });
+  const plans = await planBalanceChanges(ctx, changes);
+  plans.forEach((plan, index) => requireNoProblem([plan], `entries.${index}`));
+  const waiting = await saveBalanceChanges(ctx, plans);
+  await updateRow(ctx, 'leaveTypes', type.id, { needsOpening: false });
+
+  const entry = { recordId: type.id, details: { typeName: type.name } };
+  const saved = plans.filter((plan) => plan.isChanged && !waiting.includes(plan));
+  for (const { row, before, after } of saved) {
+    const remaining = { from: before.available, to: after.available };
+    ctx.audit({ ...entry, subjectId: row.employeeId, changes: { remaining } });
+  }
+  if (saved.length === 0) ctx.audit(entry);
+  return { saved: saved.length, waiting: waiting.length };
 }

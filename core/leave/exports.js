@@ -1,55 +1,87 @@
-import { datesWithin, yearOf } from '../common/dates.js';
+import { yearOf } from '../common/dates.js';
+import { groupBy } from '../common/lists.js';
 import { PERSON_HEADER, personCells } from '../people/rules.js';
-import { csvDownload } from '../runtime/download.js';
-import { listLeaveTypes, readLedgers, staffPages } from './ledger.js';
-import { balancesOf, hasFigures } from './rules/balance.js';
-import { countDays, TAKEN_STATUSES } from './rules/slots.js';
+import { dateColumn, exportDownload, numberColumn } from '../runtime/exports.js';
+import { readBalancesOf } from './balances.js';
+import { listLeaveTaken } from './presence.js';
+import { listLeaveTypes, staffPages } from './records.js';
+import { hasFigures } from './rules/balance.js';
+import { totalDays } from './rules/days.js';
 
-async function* rowsByPerson(ctx, fromYear, rowsOf) {
-  const types = await listLeaveTypes(ctx);
+const BALANCE_COLUMNS = {
+  name: 'Leave type',
+  year: numberColumn('Year'),
+  granted: numberColumn('Granted'),
+  adjusted: numberColumn('Adjusted'),
+  carried: numberColumn('Carried'),
+  expired: numberColumn('Expired'),
+  taken: numberColumn('Taken'),
+  pending: numberColumn('Pending'),
+  available: numberColumn('Remaining'),
+  credited: numberColumn('In lieu'),
+  earned: numberColumn('Earned so far'),
+  from: dateColumn('Year starts'),
+  to: dateColumn('Year ends'),
+};
+
+async function* balanceRows(ctx, query) {
   for await (const people of staffPages(ctx, { includeLeavers: true })) {
-    yield (await readLedgers(ctx, people, fromYear)).flatMap(({ employee, ledger }) =>
-      rowsOf(ledger, types, employee).map((row) => [...personCells(employee), ...row]),
+    yield (await readBalancesOf(ctx, people, query)).flatMap(({ employee, balances }) =>
+      balances
+        .filter((balance) => hasFigures(balance) && !(employee.endDate && employee.endDate < balance.from))
+        .map((balance) => [
+          ...personCells(employee),
+          ...Object.keys(BALANCE_COLUMNS).map((key) => balance[key]),
+        ]),
     );
   }
 }
 
-const BALANCE_COLUMNS = {
-  'Leave type': 'name',
-  Year: 'year',
-  Granted: 'granted',
-  Adjusted: 'adjusted',
-  Carried: 'carried',
-  Expired: 'expired',
-  Taken: 'taken',
-  Pending: 'pending',
-  Remaining: 'available',
-};
+/** A row for each person and type that has a figure, if only 0. Those who left before the year are left out. */
+export function exportBalances(ctx, query) {
+  const year = query.year ?? yearOf(ctx.today) + (query.yearOffset ?? 0);
+  const columns = [...PERSON_HEADER, ...Object.values(BALANCE_COLUMNS)];
+  return exportDownload(ctx, {
+    name: `leave-balances-${year}`,
+    format: query.format,
+    sheets: [{ name: 'Balances', columns, batches: balanceRows(ctx, query) }],
+  });
+}
 
-/** A row for each person and type that has a figure. Those who left before the year are left out. */
-export function exportBalances(ctx, { year = yearOf(ctx.today) }) {
-  const rowsOf = (ledger, types, { endDate }) =>
-    (endDate && yearOf(endDate) < year ? [] : balancesOf(ledger, types, year, ctx.today))
-      .filter(hasFigures)
-      .map((balance) => Object.values(BALANCE_COLUMNS).map((key) => balance[key]));
-  const header = [...PERSON_HEADER, ...Object.keys(BALANCE_COLUMNS)];
-  return csvDownload(`leave-balances-${year}.csv`, header, rowsByPerson(ctx, year, rowsOf));
+async function* takenRows(ctx, from, to) {
+  const names = new Map((await listLeaveTypes(ctx)).map(({ id, name }) => [id, name]));
+  for await (const people of staffPages(ctx, { includeLeavers: true })) {
+    const taken = await listLeaveTaken(
+      ctx,
+      people.map(({ id }) => id),
+      from,
+      to,
+    );
+    const takenBy = groupBy(taken, ({ employeeId }) => employeeId);
+    yield people.flatMap((employee) =>
+      [...groupBy(takenBy.get(employee.id) ?? [], ({ requestId }) => requestId).values()].map((days) => [
+        ...personCells(employee),
+        names.get(days[0].leaveTypeId),
+        days[0].date,
+        days.at(-1).date,
+        totalDays(days),
+      ]),
+    );
+  }
 }
 
 /** A row for each approved request, holding only its days within the period. */
-export function exportTaken(ctx, { from, to }) {
-  const rowsOf = ({ requests }, types) =>
-    requests
-      .filter(({ status }) => TAKEN_STATUSES.includes(status))
-      .map(({ leaveTypeId, dates }) => ({ leaveTypeId, dates: datesWithin(dates, from, to) }))
-      .filter(({ dates }) => dates.length > 0)
-      .sort((one, other) => one.dates[0].date.localeCompare(other.dates[0].date))
-      .map(({ leaveTypeId, dates }) => [
-        types.find(({ id }) => id === leaveTypeId).name,
-        dates[0].date,
-        dates.at(-1).date,
-        countDays(dates),
-      ]);
-  const header = [...PERSON_HEADER, 'Leave type', 'First day', 'Last day', 'Days'];
-  return csvDownload(`leave-taken-${from}-to-${to}.csv`, header, rowsByPerson(ctx, yearOf(from), rowsOf));
+export function exportTaken(ctx, { from, to, format }) {
+  const columns = [
+    ...PERSON_HEADER,
+    'Leave type',
+    dateColumn('First day'),
+    dateColumn('Last day'),
+    numberColumn('Days'),
+  ];
+  return exportDownload(ctx, {
+    name: `leave-taken-${from}-to-${to}`,
+    format,
+    sheets: [{ name: 'Leave taken', columns, batches: takenRows(ctx, from, to) }],
+  });
 }

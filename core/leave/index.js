@@ -1,2 +1,6 @@
 // What other features may use of leave.
-export { listApprovedLeave, listApprovedLeaveOn } from './presence.js';
+export { planBalanceChanges, saveBalanceChanges } from './balanceChanges.js';
+export { readBalancesOf } from './balances.js';
+export { findOverdrafts } from './joinDates.js';
+export { listApprovedLeave, listApprovedLeaveOn, listLeaveTaken } from './presence.js';
+export { listLeaveTypes } from './records.js';

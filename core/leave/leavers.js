@@ -1,8 +1,9 @@
-import { describeDate, yearOf } from '../common/dates.js';
+import { describeDate } from '../common/dates.js';
 import { prepared } from '../database/prepared.js';
 import { cancelByAdmin, redateByAdmin } from './corrections.js';
-import { listLeaveTypes, readLedger, toRequest, withStatus } from './ledger.js';
-import { namedRequests } from './requests.js';
+import { readLedger } from './ledger.js';
+import { withStatus } from './records.js';
+import { namedRequests, toWholeRequest } from './requests.js';
 import { balancesOf } from './rules/balance.js';
 import { countDays, HOLDING_STATUSES, narrowRequest } from './rules/slots.js';
 
@@ -15,26 +16,26 @@ const selectAfter = prepared((db, p) =>
 );
 
 const listLeaveAfter = async (ctx, employee, endDate) =>
-  (await selectAfter(ctx, { employeeId: employee.id, endDate })).map(toRequest);
+  (await selectAfter(ctx, { employeeId: employee.id, endDate })).map(toWholeRequest);
 
 const keptUntil = (request, endDate) =>
   narrowRequest(request, { startDate: request.startDate, endDate, startHalf: 'full', endHalf: 'full' });
 
-/** The requests that run past the last day, each with its `daysAfter`, and the balances once those are given back. */
+/** The requests that run past the last day, each with its `daysAfter`, and that day's balances without them. */
 export async function reviewLeave(ctx, employee, endDate) {
-  const year = yearOf(endDate);
-  const ledger = await readLedger(ctx, employee, year);
+  const ledger = await readLedger(ctx, { ...employee, endDate }, { asOf: endDate });
   const requests = ledger.requests.map((request) => ({
     ...request,
     dates: keptUntil(request, endDate).dates,
   }));
-  const asOf = endDate > ctx.today ? endDate : ctx.today;
   return {
     futureLeave: (await listLeaveAfter(ctx, employee, endDate)).map((request) => ({
       ...request,
       daysAfter: request.days - countDays(keptUntil(request, endDate).dates),
     })),
-    balances: balancesOf({ ...ledger, requests }, await listLeaveTypes(ctx), year, asOf),
+    balances: balancesOf({ ...ledger, requests }, { asOf: endDate }).filter(
+      ({ earning }) => earning !== 'per_event',
+    ),
   };
 }
 

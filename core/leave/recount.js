@@ -1,16 +1,16 @@
 // A request keeps the days that it was submitted with until an admin confirms a recount.
 import { sql } from 'kysely';
-import { yearOf } from '../common/dates.js';
 import { distinct, groupBy, onlyPage } from '../common/lists.js';
 import { prepared } from '../database/prepared.js';
 import { readCalendars } from '../people/calendars.js';
 import { findEmployees, requireEmployee } from '../people/records.js';
 import { cancelByAdmin, redateByAdmin } from './corrections.js';
-import { listLeaveTypes, readLedger, toRequest, withStatus } from './ledger.js';
-import { namedRequests, summaryOf } from './requests.js';
+import { readLedger } from './ledger.js';
+import { listLeaveTypes, requireTypeAmong, withStatus } from './records.js';
+import { namedRequests, summaryOf, toWholeRequest } from './requests.js';
 import { findConflict } from './rules/assessment.js';
-import { withRequest } from './rules/balance.js';
-import { countDays, HOLDING_STATUSES, isSameDates, listDates } from './rules/slots.js';
+import { withRequest } from './rules/ledger.js';
+import { countDays, HOLDING_STATUSES, isSameDates, listDates, withoutSlots } from './rules/slots.js';
 
 const REQUESTS_PER_PAGE = 250;
 const REMARK = 'Holidays or working days changed.';
@@ -43,7 +43,7 @@ async function* requestsSince(ctx, since, employeeId) {
     let last = { endDate: status === 'pending' ? '' : since, id: '' };
     while (last) {
       const rows = await select(ctx, { ...last, companyId: ctx.company.id, employeeId, status });
-      yield rows.map(toRequest);
+      yield rows.map(toWholeRequest);
       await ctx.pause();
       last = rows[REQUESTS_PER_PAGE - 1];
     }
@@ -51,12 +51,16 @@ async function* requestsSince(ctx, since, employeeId) {
 }
 
 /** Days of approved leave before `since` stay as they were taken. */
-function recountDates(request, calendar, since) {
+function recountDates(request, calendar, { since, types }) {
   const stays = ({ date }) => request.status !== 'pending' && date < since;
-  return [...request.dates.filter(stays), ...listDates(request, calendar).filter((day) => !stays(day))];
+  const counted = listDates(request, calendar, requireTypeAmong(types, request.leaveTypeId));
+  return [
+    ...request.dates.filter(stays),
+    ...withoutSlots(counted, request.givenBack).filter((day) => !stays(day)),
+  ];
 }
 
-async function touchedIn(ctx, requests, { since, people, revise = (calendar) => calendar }) {
+async function touchedIn(ctx, requests, { since, types, people, revise = (calendar) => calendar }) {
   if (requests.length === 0) return [];
   const owners = people ?? (await findEmployees(ctx, distinct(requests.map(({ employeeId }) => employeeId))));
   const dates = requests.flatMap(({ startDate, endDate }) => [startDate, endDate]).sort();
@@ -65,7 +69,7 @@ async function touchedIn(ctx, requests, { since, people, revise = (calendar) => 
     .map((request) => ({
       employee: owners.find(({ id }) => id === request.employeeId),
       request,
-      dates: recountDates(request, revise(calendars.get(request.employeeId)), since),
+      dates: recountDates(request, revise(calendars.get(request.employeeId)), { since, types }),
     }))
     .filter((touched) => !isSameDates(touched.dates, touched.request.dates));
 }
@@ -86,13 +90,13 @@ async function planRecount(ctx, { requestIds, ...change }) {
   const types = await listLeaveTypes(ctx);
   const wanted = requestIds && new Set(requestIds);
   const plans = [];
-  for (const touched of (await touchedByEmployee(ctx, change)).values()) {
+  for (const touched of (await touchedByEmployee(ctx, { ...change, types })).values()) {
     const [{ employee }] = touched;
-    const fromYear = Math.min(...touched.map(({ request }) => yearOf(request.startDate)));
-    let ledger = await readLedger(ctx, employee, fromYear);
+    const [asOf] = touched.map(({ request }) => request.startDate).sort();
+    let ledger = await readLedger(ctx, employee, { asOf }, types);
     for (const { request, dates } of touched.sort((one, other) => daysGained(one) - daysGained(other))) {
       if (wanted && !wanted.has(request.id)) continue;
-      const problem = findConflict(ledger, types, { ...request, dates })?.message ?? null;
+      const problem = findConflict(ledger, { ...request, dates })?.message ?? null;
       if (!problem) ledger = withRequest(ledger, { ...request, dates });
       plans.push({ employee, request, dates, problem });
     }

@@ -3,10 +3,11 @@ import { conflict, forbidden, invalid, notFound } from '../common/errors.js';
 import { requireExpected } from '../common/expected.js';
 import { pagedList } from '../database/paging.js';
 import { preparedOne } from '../database/prepared.js';
-import { insertRow, updateRow } from '../database/rows.js';
+import { decoder, insertRow, updateRow } from '../database/rows.js';
 import { holdFiles, requireOwnFile } from '../files/uses.js';
-import { readPlanner } from './balances.js';
-import { toRequest, withStatus } from './ledger.js';
+import { readCalendars } from '../people/calendars.js';
+import { readLedgers } from './ledger.js';
+import { listLeaveTypes, withStatus } from './records.js';
 import { assessRequest } from './rules/assessment.js';
 import { STATUSES } from './rules/slots.js';
 
@@ -20,6 +21,7 @@ const LISTED_COLUMNS = [
   'endDate',
   'startHalf',
   'endHalf',
+  'eventDate',
   'days',
   'reason',
   'attachmentId',
@@ -34,7 +36,9 @@ const listedRequests = (db) =>
     .innerJoin('leaveTypes', 'leaveTypes.id', 'leaveTypeId')
     .select([...LISTED_COLUMNS, 'leaveTypes.name as leaveTypeName']);
 
-export const namedRequests = (db) => listedRequests(db).select('dates');
+export const namedRequests = (db) => listedRequests(db).select(['dates', 'givenBack']);
+
+export const toWholeRequest = decoder({ json: ['dates', 'givenBack'] });
 
 const listWith = (filter) =>
   pagedList((db, p) => listedRequests(db).where('employeeId', '=', p.employeeId).$call(filter), {
@@ -58,7 +62,7 @@ const selectRequest = preparedOne((db, p) =>
 export async function requireRequest(ctx, id) {
   const row = await selectRequest(ctx, { id, companyId: ctx.company.id });
   if (!row) throw notFound('leave request');
-  return toRequest(row);
+  return toWholeRequest(row);
 }
 
 export const requireVisibleRequest = async (ctx, id) =>
@@ -75,26 +79,43 @@ export const approvalItemOf = (request, itemType = 'leave') => ({
   summary: summaryOf(request),
 });
 
-/** Checks a request against the person's calendar and balance, and stores it with `decision` if it has one. */
-export async function storeRequest(ctx, employee, asked, decision = null) {
-  const planner = await readPlanner(ctx, employee, asked);
-  const type = planner.types.find(({ id }) => id === asked.leaveTypeId);
+/** `[{employee, type, request, problem}]`: the same request, judged by each person's calendar and balance. */
+export async function assessForEach(ctx, employees, asked) {
+  const { leaveTypeId, startDate, endDate } = asked;
+  const [types, calendars] = await Promise.all([
+    listLeaveTypes(ctx),
+    readCalendars(ctx, employees, startDate, endDate),
+  ]);
+  const type = types.find(({ id }) => id === leaveTypeId);
   if (!type) throw invalid({ leaveTypeId: 'Choose one of the leave types.' });
   if (!type.active) throw invalid({ leaveTypeId: `${type.name} is no longer offered. Choose another type.` });
 
-  const { request, problem } = assessRequest(planner, type, asked);
-  if (problem) throw invalid({ [problem.field]: problem.message }, problem.code);
+  return (await readLedgers(ctx, employees, { asOf: startDate }, types)).map(({ employee, ledger }) => {
+    // The calendar has the schedules of the request's dates only, and the balance needs those of its years.
+    const calendar = { ...calendars.get(employee.id), schedules: ledger.calendar.schedules };
+    return { employee, type, ...assessRequest({ ...ledger, calendar }, type, asked) };
+  });
+}
 
+export async function requireAssessed(ctx, employee, asked) {
+  const [assessed] = await assessForEach(ctx, [employee], asked);
+  const { problem } = assessed;
+  if (!problem) return assessed;
+  const refusal = invalid({ [problem.field]: problem.message }, problem.code);
+  if (problem.fitsFrom) refusal.details.fitsFrom = problem.fitsFrom;
+  throw refusal;
+}
+
+/** Stores an assessed request, with its `decision` if it has one. */
+export async function insertRequest(ctx, { employee, type, request }, asked, decision = null) {
   const { attachmentId = null } = asked;
   if (attachmentId) await requireOwnFile(ctx, attachmentId, 'attachmentId');
-  else if (type.requiresAttachment && !decision)
-    throw invalid({ attachmentId: `${type.name} needs a photo or a PDF attached.` });
-
   const row = await insertRow(ctx, 'leaveRequests', {
     id: ctx.newId(),
     companyId: ctx.company.id,
     employeeId: employee.id,
     ...request,
+    givenBack: [],
     reason: asked.reason ?? '',
     attachmentId,
     decidedBy: null,
@@ -107,7 +128,10 @@ export async function storeRequest(ctx, employee, asked, decision = null) {
 }
 
 export async function applyForLeave(ctx, asked) {
-  const request = await storeRequest(ctx, ctx.caller, asked);
+  const assessed = await requireAssessed(ctx, ctx.caller, asked);
+  if (assessed.type.requiresAttachment && !asked.attachmentId)
+    throw invalid({ attachmentId: `${assessed.type.name} needs a photo or a PDF attached.` });
+  const request = await insertRequest(ctx, assessed, asked);
   const approval = await openApproval(ctx, approvalItemOf(request));
   return Object.assign(request, { trail: await trailOf(ctx, [approval]) });
 }

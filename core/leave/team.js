@@ -4,7 +4,7 @@ import { byText } from '../common/lists.js';
 import { workdaysOn, workOn } from '../company/rules/calendar.js';
 import { readCalendar } from '../people/calendars.js';
 import { aboutTeammates, maySee } from '../people/visibility.js';
-import { toRequest, withStatus } from './ledger.js';
+import { toRequest, withStatus } from './records.js';
 import { HOLDING_STATUSES } from './rules/slots.js';
 
 const selectAbsences = aboutTeammates((teammates, p) =>

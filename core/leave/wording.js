@@ -9,6 +9,11 @@ export const auditActions = {
   leave_shortened: "Shortened someone's leave",
   leave_recounted: "Recounted someone's leave",
   leave_revoked: "Cancelled someone's leave",
+  leave_displaced: "Gave back days of someone's leave",
+  leave_credit_requested: 'Asked for days in lieu',
+  leave_credit_withdrawn: 'Cancelled a request for days in lieu',
+  own_balance_change_requested: 'Asked to change their own leave balance',
+  leave_opening_given: ({ typeName }) => `Gave the starting balance of ${typeName}`,
   entitlement_set: 'Set an entitlement',
   balance_adjusted: 'Adjusted a leave balance',
   leave_type_added: ({ name }) => `Added the leave type ${name}`,
@@ -32,6 +37,8 @@ const describeLeave = (leave) => `${describeDays(leave.days)} (${describePeriod(
 export const trailNotes = {
   leave_recorded: 'Recorded this leave',
   leave_revoked: 'Cancelled this leave',
+  leave_displaced: ({ from, to }) =>
+    `Gave back ${describeDays(from.days - to.days)}, which leaves ${to.days}`,
   leave_shortened: ({ from, to }) => `Shortened from ${describeLeave(from)} to ${describeLeave(to)}`,
   leave_recounted: ({ from, to }) => `Recounted from ${describeLeave(from)} to ${describeLeave(to)}`,
 };

@@ -18,6 +18,7 @@ import payProof from './016-payProof.js';
 import leaving from './017-leaving.js';
 import resetChecks from './018-resetChecks.js';
 import employment from './019-employment.js';
+import leavePolicies from './020-leavePolicies.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -40,6 +41,7 @@ const MIGRATIONS = [
   leaving,
   resetChecks,
   employment,
+  leavePolicies,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;
@@ -58,11 +60,11 @@ export async function readVersion({ db }) {
   return version ?? 0;
 }
 
-/** Applies what is missing, inside the caller's transaction. */
-export async function applyMigrations(connection, toVersion = LATEST_VERSION) {
+/** Applies what is missing, inside the caller's transaction. One that converts rows may need the time, `now`. */
+export async function applyMigrations(connection, { toVersion = LATEST_VERSION, now }) {
   await connection.query('create table if not exists migrations (version integer primary key)');
   for (let version = (await readVersion(connection)) + 1; version <= toVersion; version += 1) {
-    await MIGRATIONS[version - 1](tableBuilder(connection));
+    await MIGRATIONS[version - 1]({ ...tableBuilder(connection), now });
     await connection.db.insertInto('migrations').values({ version }).execute();
   }
 }

@@ -3,7 +3,7 @@ import { listSites } from '../company/sites.js';
 import { invalid, tooLarge } from '../common/errors.js';
 import { LIMITS } from '../common/limits.js';
 import { findProblems } from '../common/validation.js';
-import { listLeaveTypes } from '../leave/ledger.js';
+import { listLeaveTypes } from '../leave/index.js';
 import { toStoredFields } from '../people/rules.js';
 import { employeeChangesSchema } from '../people/schemas.js';
 import { isBlank, readDays, readDigits, readEmail, readRole, readText, sitesReader } from './cells.js';

@@ -1,5 +1,5 @@
 import { Refusal } from '../common/errors.js';
-import { listLeaveTypes } from '../leave/ledger.js';
+import { listLeaveTypes } from '../leave/index.js';
 import { describeChanges } from '../runtime/context.js';
 import { exportDownload } from '../runtime/exports.js';
 import { searchWordsOf } from '../people/search.js';

@@ -1,13 +1,15 @@
-import { yearOf } from '../../core/common/dates.js';
+import { addDays, yearOf } from '../../core/common/dates.js';
 
 export async function createRecords({ admin, employee }) {
-  const year = yearOf((await admin.get('/time')).today);
+  const { today } = await admin.get('/time');
+  const year = yearOf(today);
   const type = {
     name: 'Annual',
     allowHalfDay: true,
     requiresAttachment: false,
     defaultDays: 100,
     carryCapDays: 5,
+    creditLastsMonths: 3,
   };
   const { id: leaveTypeId } = await admin.post('/leave/types', type);
   const own = { employeeId: employee.id, leaveTypeId, year };
@@ -21,6 +23,13 @@ export async function createRecords({ admin, employee }) {
   });
   const applied = async (month) => ({ id: (await employee.post('/leave/requests', asking(month))).id });
   const holiday = (day) => ({ date: `${year}-12-${day}`, name: 'Winter break' });
+  const inLieuOf = (daysAgo) => ({
+    leaveTypeId,
+    workedOn: addDays(today, -daysAgo),
+    days: 1,
+    reason: 'Stock-take',
+  });
+  const credited = async (daysAgo) => ({ id: (await employee.post('/leave/credits', inLieuOf(daysAgo))).id });
   const remark = 'Agreed by phone';
   const viewed = await applied(2);
 
@@ -40,7 +49,18 @@ export async function createRecords({ admin, employee }) {
       body: { leaveTypeId, year, entitledDays: 14, employeeIds: [employee.id] },
     },
     'GET /leave/year-end': { as: admin, query: { year: year - 1 } },
-    'POST /leave/year-end': { as: admin, body: { year: year - 1 } },
+    'GET /leave/openings': { as: admin, query: { leaveTypeId } },
+    'POST /leave/openings': {
+      as: admin,
+      body: { leaveTypeId, entries: [{ employeeId: employee.id, daysTaken: 2 }] },
+    },
+    'POST /leave/credits': { as: employee, body: inLieuOf(1) },
+    'GET /leave/credits/:id': { as: employee, params: await credited(2) },
+    'POST /leave/credits/:id/cancel': { as: employee, params: await credited(3) },
+    'POST /leave/records/batch': {
+      as: admin,
+      body: { leaveTypeId, ...inMonth(8), employeeIds: [employee.id], remark },
+    },
     'GET /leave/exports/taken': { as: admin, query: { from: `${year}-01-01`, to: `${year}-12-31` } },
     'GET /leave/statement': { as: admin, query: own },
     'GET /leave/team': { as: employee, query: { month: `${year + 1}-02` } },

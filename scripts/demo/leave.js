@@ -16,8 +16,9 @@ export async function seed({ admin, manager, employee, colleagues, today }) {
   const addType = (type) =>
     admin.post('/leave/types', { allowHalfDay: true, requiresAttachment: false, ...type });
   const annual = await addType({ name: 'Annual', defaultDays: 18, carryCapDays: 5, carryExpiresOn: '06-30' });
-  const sick = await addType({ name: 'Sick', defaultDays: 14 });
+  const sick = await addType({ name: 'Sick', defaultDays: 14, earning: 'fixed', displacesLeave: true });
   await addType({ name: 'Unpaid', unlimited: true, allowHalfDay: false });
+  const inLieu = await addType({ name: 'Time in lieu', creditLastsMonths: 3 });
 
   // Days are counted from this week's Monday, and a single day moves a week on while it is a holiday.
   function periodOf(offset, length) {
@@ -42,7 +43,22 @@ export async function seed({ admin, manager, employee, colleagues, today }) {
   await take(third, sick, periodOf(-6, 1), 'Dentist');
   await ask(fourth, annual, periodOf(9, 3), 'Moving house');
 
-  await admin.post('/leave/year-end', { year: year - 1 });
+  await employee
+    .post('/leave/credits', {
+      leaveTypeId: inLieu.id,
+      workedOn: addDays(startOfWeek(today), -9),
+      days: 1,
+      reason: 'Saturday at the trade fair',
+    })
+    .then(({ id }) => decideItem(manager, id));
+
+  for (const { id } of [annual, sick]) await admin.post('/leave/openings', { leaveTypeId: id, entries: [] });
+  await admin.put('/leave/entitlements', {
+    employeeId: employee.id,
+    leaveTypeId: annual.id,
+    year,
+    carriedDays: 5,
+  });
   await admin.post('/leave/adjustments', {
     employeeId: employee.id,
     leaveTypeId: annual.id,

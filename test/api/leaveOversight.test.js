@@ -23,7 +23,9 @@ describeOnEachDatabase('leave seen by others', (server) => {
       (await manager.get(`/approvals/${(await manager.get('/approvals')).items[0].id}`)).item;
     const request = await apply('2027-03-01', '2027-03-03');
     const { balances, othersAway } = await waiting();
-    assert.deepEqual(balances, [{ year: 2027, days: 3, before: 10, after: 7 }]);
+    assert.deepEqual(balances, [
+      { name: 'Annual', year: 2027, yearName: '2027', days: 3, before: 10, after: 7 },
+    ]);
     assert.deepEqual(
       othersAway.map(({ fullName, dates }) => [fullName, dates]),
       [['Priya Raman', [{ date: '2027-03-03', part: 'full', pending: false }]]],
@@ -150,8 +152,8 @@ describeOnEachDatabase('leave seen by others', (server) => {
     const person = `E7,Eli Novak,${employee.email},"'=Année, ""1"""`;
     const linesOf = async (path) => (await admin.get(`/leave/exports/${path}`)).toString().split('\r\n');
     assert.deepEqual(await linesOf('balances?year=2027'), [
-      '\uFEFFEmployee number,Name,Email,Leave type,Year,Granted,Adjusted,Carried,Expired,Taken,Pending,Remaining',
-      `${person},2027,7.25,-1,2,0,3.5,1,3.75`,
+      '\uFEFFEmployee number,Name,Email,Leave type,Year,Granted,Adjusted,Carried,Expired,Taken,Pending,Remaining,In lieu,Earned so far,Year starts,Year ends',
+      `${person},2027,7.25,-1,2,0,3.5,1,3.75,0,-0.5,2027-01-01,2027-12-31`,
       '',
     ]);
     assert.deepEqual((await linesOf('taken?from=2027-04-01&to=2027-04-30')).slice(1), [

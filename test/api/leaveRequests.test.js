@@ -24,7 +24,7 @@ describeOnEachDatabase('leave requests', (server) => {
   });
 
   it("counts the company's or the person's weekdays, less holidays", async () => {
-    const { admin, employee, apply } = await leaveScene(server, { type: { defaultDays: 30 } });
+    const { admin, employee, apply } = await leaveScene(server, { type: { defaultDays: 40 } });
     assert.equal((await apply('2027-03-01', '2027-03-07')).days, 5);
     await admin.post('/holidays', { date: '2027-03-10', name: 'Hari Raya Puasa' });
     await admin.patch('/settings', { workdays: [1, 2, 3, 4, 5, 6] });

@@ -38,7 +38,7 @@ describeOnEachDatabase('leavers', (server) => {
         [later.id, 2],
       ],
     );
-    assert.equal(review.balances[0].available, 7);
+    assertHas(review.balances[0], { entitled: 1, taken: 3, available: -2 });
     assert.equal((await scene.balance()).available, 3);
     assert.equal((await admin.get(`/employees/${manager.id}/leaver-review`)).reportCount, 1);
 

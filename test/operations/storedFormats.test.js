@@ -28,6 +28,10 @@ function asRecorded(answer, recorded) {
 
 // The parts of recorded answers that later rules correct.
 const CORRECTED = [
+  // A final balance is earned up to the last day. The waiting leave is next year's, which now counts on its carried days.
+  { path: /leaver-review|^\/approvals\//, keys: ['balances'] },
+  // Years end by themselves, and a type's history is kept by date.
+  { path: /^\/leave\/(year-end|types)/, keys: ['isDone', 'problem', 'termsSince', 'earlierTerms'] },
   // Someone who never activated their account needs paper.
   { path: /^\/pay-deliveries/, keys: ['needsPaper', 'paper'] },
   // Home's decisions include what an admin did directly, and a waiting claim's flag is worked out afresh.

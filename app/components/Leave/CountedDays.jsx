@@ -24,8 +24,10 @@ function Lines({ icon, tone, title, lines }) {
 }
 
 // Which of a request's dates count, and why the others do not.
-export default function CountedDays({ request: { startDate, endDate, dates }, calendar }) {
-  const days = eachDate(startDate, endDate).map((date) => workOn(calendar, date));
+export default function CountedDays({ request: { startDate, endDate, dates }, type, calendar }) {
+  const days = type.countsCalendarDays
+    ? []
+    : eachDate(startDate, endDate).map((date) => workOn(calendar, date));
   const daysOff = days.filter(({ shift, partOff }) => !shift && !partOff).length;
   const free = [
     ...days

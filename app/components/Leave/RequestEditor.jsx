@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
+import { needsEventDate } from '../../../core/leave/rules/policy';
 import useRangePicker from '../../hooks/leave/useRangePicker';
 import { offeredTypes } from '../../hooks/leave/useRequestForm';
-import { Button, ChoiceField, Columns, FormError, Screen, SelectField, Stack } from '../common';
+import { Button, ChoiceField, Columns, DateField, FormError, Screen, SelectField, Stack } from '../common';
 import { AttachmentField } from '../Files';
 import CountedDays from './CountedDays';
 import PeriodFields from './PeriodFields';
@@ -41,7 +42,15 @@ export default function RequestEditor({ plan, submitTitle, attachmentProps, noti
         </Stack>
         <Stack>
           <PeriodFields form={form} allowHalfDay={!!type?.allowHalfDay} onStartChange={picker.typeStart} />
-          {!!request && <CountedDays request={request} calendar={planner.calendar} />}
+          {!!type && needsEventDate(type) && (
+            <DateField
+              label="Date of the event"
+              required
+              hint="Such as the birth or the due date. Give the same date for all leave of one event."
+              {...form.field('eventDate')}
+            />
+          )}
+          {!!request && <CountedDays request={request} type={type} calendar={planner.calendar} />}
           {children}
           <AttachmentField label="Attachment" {...attachmentProps} {...form.field('attachment')} />
         </Stack>

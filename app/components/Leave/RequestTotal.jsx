@@ -1,4 +1,3 @@
-import { yearOf } from '../../../core/common/dates';
 import { balanceOf } from '../../../core/leave/rules/balance';
 import { describeDays } from '../../../core/leave/rules/days';
 import { Row, Text } from '../common';
@@ -8,24 +7,28 @@ function describeLeft(left) {
   return left < 0 ? `${-left} short` : `${left} remaining`;
 }
 
-function linesOf({ planner, type, effects, today }) {
-  const thisYear = yearOf(today);
+function linesOf({ ledger, type, effects, today }) {
+  const present = type && balanceOf(ledger, type, { asOf: today });
   if (effects.length === 0) {
-    const left = type ? describeLeft(balanceOf(planner.ledger, type, thisYear, today).available) : '';
+    const left = present && present.earning !== 'per_event' ? describeLeft(present.available) : '';
     return [{ asked: 'No days chosen', left }];
   }
-  return effects.map(({ year, days, with: left }) => ({
+  const isThisYear = effects.every(
+    ({ leaveTypeId, year }) => leaveTypeId !== type.id || year === present.year,
+  );
+  return effects.map(({ leaveTypeId, name, yearName, days, with: left }) => ({
     asked:
-      effects.length === 1 && year === thisYear ? describeDays(days) : `${describeDays(days)} in ${year}`,
+      (leaveTypeId === type.id ? describeDays(days) : name) +
+      (isThisYear || !yearName ? '' : ` in ${yearName}`),
     left: describeLeft(left),
     tone: left < 0 ? 'danger' : 'accent',
   }));
 }
 
-// The days asked for and the balance left after them: a line for each year that they draw on.
+// The days asked for and the balance left after them: a line for each type and year that they draw on.
 export default function RequestTotal({ count }) {
   return linesOf(count).map(({ asked, left, tone = 'secondary' }) => (
-    <Row key={asked} justify="space-between" aria-live="polite">
+    <Row key={asked} wrap style={{ rowGap: 0 }} justify="space-between" aria-live="polite">
       <Text variant="heading" tone={tone === 'secondary' ? tone : undefined}>
         {asked}
       </Text>

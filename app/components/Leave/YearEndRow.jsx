@@ -1,25 +1,29 @@
-import { formatDate } from '../../utils/format';
-import { Avatar, ListRow, StatusPill, Text } from '../common';
+import { dotted, formatDate } from '../../utils/format';
+import { Avatar, ListRow, Text } from '../common';
 
-function describePlan({ name, available, pending, carried, carriedFixed, expiresOn }) {
+function describeCarry({ name, yearName, hasEnded, available, pending, carried, carriedFixed, expiresOn }) {
   const held = pending ? ` (${pending} pending stay held)` : '';
+  const how = carriedFixed ? ', as an admin typed' : '';
   const until = expiresOn ? ` until ${formatDate(expiresOn)}` : '';
-  const outcome = carriedFixed ? `keeps the typed ${carried}` : `carries ${carried || 'nothing'}`;
-  return `${name}: ${available} unused${held}, ${outcome}${until}`;
+  const outcome = carried > 0 && `${carried} ${hasEnded ? 'carried' : 'will carry'}${until}${how}`;
+  return dotted([`${name} ${yearName}: ${available} unused${held}`, outcome]);
 }
 
 export default function YearEndRow({ person: { fullName, types } }) {
-  const isClosed = types.length > 0 && types.every(({ isDone }) => isDone);
   return (
     <ListRow
       leading={<Avatar name={fullName} />}
       title={fullName}
-      subtitle={types.length === 0 && 'No entitlement in this year, or added after it with no join date'}
-      trailing={isClosed && <StatusPill tone="success" label="Closed" />}
+      subtitle={types.length === 0 && 'Nothing to carry from this year'}
     >
-      {types.map((plan) => (
-        <Text key={plan.leaveTypeId} variant="label" tone={plan.problem ? 'danger' : 'secondary'}>
-          {plan.problem ?? describePlan(plan)}
+      {types.map((yearEnd) => (
+        <Text key={yearEnd.leaveTypeId} variant="label" tone="secondary">
+          {describeCarry(yearEnd)}
+          {yearEnd.lost > 0 && (
+            <Text variant="label" tone="warning">
+              {` · ${yearEnd.lost} ${yearEnd.hasEnded ? 'lost' : 'will be lost'}`}
+            </Text>
+          )}
         </Text>
       ))}
     </ListRow>

@@ -1,13 +1,22 @@
 import { useMemo } from 'react';
+import { isDate } from '../../../core/common/dates';
 import { findProblems } from '../../../core/common/validation';
 import { assessRequest, effectOf } from '../../../core/leave/rules/assessment';
+import { ledgerOf } from '../../../core/leave/rules/ledger';
+import { needsEventDate } from '../../../core/leave/rules/policy';
 import { periodSchema } from '../../../core/leave/schemas';
+import { useRequestPlannerQuery } from '../../services/api/leave';
 import { discardAttachment, ensureUploaded } from '../../services/files';
 import useCompanyTime from '../useCompanyTime';
 import useForm from '../useForm';
 
 // These are about the request as a whole, so they show beside its total and not under one date.
-const WHOLE_REQUEST_CODES = ['insufficient_balance', 'overlapping_leave', 'no_working_days'];
+const WHOLE_REQUEST_CODES = [
+  'insufficient_balance',
+  'overlapping_leave',
+  'no_working_days',
+  'not_yet_eligible',
+];
 
 export const offeredTypes = ({ types }) => types.filter(({ active }) => active);
 
@@ -17,6 +26,7 @@ export const blankRequest = (planner) => ({
   endDate: '',
   startHalf: 'full',
   endHalf: 'full',
+  eventDate: '',
   reason: '',
   attachment: null,
 });
@@ -25,6 +35,18 @@ export const blankRequest = (planner) => ({
 export function periodOf({ startDate, endDate, startHalf, endHalf }, allowHalfDay) {
   const halves = { startHalf, endHalf: startDate === endDate ? startHalf : endHalf };
   return { startDate: startDate || undefined, endDate: endDate || undefined, ...(allowHalfDay && halves) };
+}
+
+const eventDateFor = (type, eventDate) => (type && needsEventDate(type) && eventDate) || undefined;
+
+/** The planner holds the present leave years. For an earlier date one that reaches back is fetched, if it can be. */
+function usePlannerFor(planner, startDate) {
+  const isCovered = !isDate(startDate) || startDate >= planner.since;
+  const earlier = useRequestPlannerQuery(
+    { employeeId: planner.ledger.employeeId, from: `${startDate.slice(0, 4)}-01-01` },
+    { skip: isCovered },
+  );
+  return isCovered ? planner : earlier.currentData;
 }
 
 /**
@@ -50,6 +72,7 @@ export default function useRequestForm({
     toBody: (values) => ({
       leaveTypeId: typeOf(values)?.id,
       ...periodOf(values, typeOf(values)?.allowHalfDay),
+      eventDate: eventDateFor(typeOf(values), values.eventDate),
       reason: values.reason,
       ...extraBody?.(values),
     }),
@@ -68,12 +91,17 @@ export default function useRequestForm({
 
   const type = typeOf(form.values);
   const { startDate, endDate, startHalf, endHalf } = form.values;
+  const eventDate = eventDateFor(type, isDate(form.values.eventDate) && form.values.eventDate);
+  const covering = usePlannerFor(planner, startDate);
   const count = useMemo(() => {
+    const ledger = ledgerOf(covering ?? planner);
     const period = periodOf({ startDate, endDate, startHalf, endHalf }, type?.allowHalfDay);
-    const { request = null, problem = null } =
-      type && !findProblems(periodSchema, period) ? assessRequest(planner, type, period) : {};
-    const effects = request ? effectOf(planner.ledger, type, request, today) : [];
-    return { planner, today, type, request, problem, effects };
-  }, [planner, today, type, startDate, endDate, startHalf, endHalf]);
+    const canCount = covering?.types.some(({ id }) => id === type?.id) && !findProblems(periodSchema, period);
+    const { request = null, problem = null } = canCount
+      ? assessRequest(ledger, type, { ...period, eventDate })
+      : {};
+    const effects = request ? effectOf(ledger, request, today) : [];
+    return { planner: covering ?? planner, ledger, today, type, request, problem, effects };
+  }, [planner, covering, today, type, startDate, endDate, startHalf, endHalf, eventDate]);
   return { form, count };
 }

@@ -1,6 +1,5 @@
 import { createElement, Suspense } from 'react';
 import { Columns, Screen, Section, Stack } from '../../components/common';
-import YearEndNotice from '../../components/Leave/YearEndNotice';
 import MenuRows from '../../components/Navigation/MenuRows';
 import componentOf from '../../navigation/componentOf';
 import { useDirectory } from '../../navigation/directory';
@@ -22,7 +21,6 @@ export default function AdminConsole() {
   return (
     <Screen>
       <Suspense>{!!adminHeader && createElement(componentOf(adminHeader))}</Suspense>
-      <YearEndNotice />
       <Columns>
         {inTwoColumns(adminSections).map(([column, groups]) => (
           <Stack key={column} gap="xxl">

@@ -1,20 +1,20 @@
 import { useState } from 'react';
-import { firstDayOf, lastDayOf } from '../../../core/leave/rules/days';
 import { Card, DateField, Grid, Screen, Section } from '../../components/common';
 import { ExportButton } from '../../components/Files';
-import YearPager from '../../components/Leave/YearPager';
+import YearOffsetPager from '../../components/Leave/YearOffsetPager';
 import useThisYear from '../../hooks/leave/useThisYear';
 
 export default function LeaveExports() {
-  const [year, setYear] = useState(useThisYear());
-  const [from, setFrom] = useState(firstDayOf(year));
-  const [to, setTo] = useState(lastDayOf(year));
+  const year = useThisYear();
+  const [yearOffset, setYearOffset] = useState(0);
+  const [from, setFrom] = useState(`${year}-01-01`);
+  const [to, setTo] = useState(`${year}-12-31`);
   return (
     <Screen width="form" gap="xxl">
       <Section title="Balances" description="A row for each person and leave type, as of today.">
         <Card>
-          <YearPager year={year} onChange={setYear} />
-          <ExportButton title="Export balances" url="/leave/exports/balances" params={{ year }} />
+          <YearOffsetPager offset={yearOffset} onChange={setYearOffset} />
+          <ExportButton title="Export balances" url="/leave/exports/balances" params={{ yearOffset }} />
         </Card>
       </Section>
       <Section

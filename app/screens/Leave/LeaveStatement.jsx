@@ -8,7 +8,7 @@ import StatementLine from '../../components/Leave/StatementLine';
 import YearPager from '../../components/Leave/YearPager';
 import useYearParam from '../../hooks/leave/useYearParam';
 import useHeader from '../../hooks/useHeader';
-import { useLeaveStatementQuery } from '../../services/api/leave';
+import { useBalanceStatementQuery } from '../../services/api/leave';
 import { describeExpiring } from '../../utils/leaveText';
 
 const SHEETS = { entitlement: EntitlementSheet, adjustment: AdjustmentSheet };
@@ -18,7 +18,7 @@ export default function LeaveStatement({ route }) {
   const { leaveTypeId, employeeId } = route.params;
   const [year, setYear] = useYearParam();
   const [sheet, setSheet] = useState(null);
-  const query = useLeaveStatementQuery({ leaveTypeId, year, employeeId });
+  const query = useBalanceStatementQuery({ leaveTypeId, year, employeeId });
   const { employeeName, unlimited = true } = query.currentData ?? {};
   useHeader({ title: employeeId && employeeName });
   const OpenSheet = SHEETS[sheet];

@@ -1,19 +1,18 @@
-import { monthOf, yearOf } from '../../../core/common/dates';
-import { Banner, Button, itemsOf, QueryList, Screen, Text } from '../../components/common';
+import { useState } from 'react';
+import { Grid, itemsOf, QueryList, Screen, SearchField, Text } from '../../components/common';
 import NoLeaveYet from '../../components/Leave/NoLeaveYet';
 import YearEndRow from '../../components/Leave/YearEndRow';
-import YearPager from '../../components/Leave/YearPager';
-import useYearEnd from '../../hooks/leave/useYearEnd';
-import useSession from '../../hooks/useSession';
-import { useLeaveTypesQuery } from '../../services/api/leave';
-import { formatMonth } from '../../utils/format';
+import YearOffsetPager from '../../components/Leave/YearOffsetPager';
+import useYearOffset from '../../hooks/leave/useYearOffset';
+import useDebounced from '../../hooks/useDebounced';
+import { useLeaveTypesQuery, useYearEndInfiniteQuery } from '../../services/api/leave';
+import { NOBODY_MATCHES } from '../../utils/leaveText';
 
 export default function YearEnd() {
-  const { year, setYear, thisYear, query, isRunning, run } = useYearEnd();
-  const { createdAt } = useSession().company;
+  const [yearOffset, setYearOffset] = useYearOffset();
+  const [search, setSearch] = useState('');
+  const query = useYearEndInfiniteQuery({ yearOffset, search: useDebounced(search) });
   const { data: types } = useLeaveTypesQuery();
-  const plans = itemsOf(query.currentData).flatMap((person) => person.types);
-  const isClosed = plans.length > 0 && plans.every(({ isDone }) => isDone);
 
   if (types?.length === 0) {
     return (
@@ -23,32 +22,25 @@ export default function YearEnd() {
     );
   }
   return (
-    <Screen
-      scroll={false}
-      width="form"
-      footer={<Button title={`Carry over into ${year + 1}`} loading={isRunning} onPress={run} />}
-    >
-      <YearPager year={year} onChange={setYear} last={thisYear} title={`Closing ${year}`} />
+    <Screen scroll={false} width="form">
+      <Grid minWidth={260}>
+        <YearOffsetPager
+          offset={yearOffset}
+          onChange={setYearOffset}
+          shown={itemsOf(query.currentData).flatMap((person) => person.types)}
+        />
+        <SearchField label="Search people" value={search} onChange={setSearch} />
+      </Grid>
       <QueryList
         query={query}
         header={
-          <>
-            <Text tone="secondary">
-              {isClosed ? `${year} is closed.` : 'This is a preview.'} Unused days carry up to each type’s
-              cap, and later changes to {year} keep the carried figure right. Days granted for {year + 1} are
-              set under Entitlements.
-            </Text>
-            {!isClosed && year <= yearOf(createdAt) && (
-              <Banner
-                tone="warning"
-                title={`You started here in ${formatMonth(monthOf(createdAt))}`}
-                message="Leave taken before then counts as unused, unless you have recorded it or adjusted the balance."
-              />
-            )}
-          </>
+          <Text tone="secondary">
+            A year ends by itself. Unused days carry over up to each type’s cap, and the rest are lost. Until
+            then, these figures assume that no more leave is booked.
+          </Text>
         }
         renderItem={(person) => <YearEndRow person={person} />}
-        empty={{ title: 'Nobody is on the staff' }}
+        empty={NOBODY_MATCHES}
       />
     </Screen>
   );

@@ -7,7 +7,7 @@ const READS_LEAVE = { providesTags: ['Leave'] };
 export const {
   useLeaveTypesQuery,
   useLeaveBalancesQuery,
-  useLeaveStatementQuery,
+  useBalanceStatementQuery,
   useRequestPlannerQuery,
   useTeamMonthQuery,
   useLeaveRequestsInfiniteQuery,
@@ -24,7 +24,6 @@ export const {
   useAdjustBalanceMutation,
   useGrantLeaveMutation,
   useYearEndInfiniteQuery,
-  useRunYearEndMutation,
   useHolidaysQuery,
   useHolidayPlacesQuery,
   useHolidaySuggestionsQuery,
@@ -46,7 +45,7 @@ export const {
     return {
       leaveTypes: readAll('/leave/types', (types) => types.reverse()),
       leaveBalances: read('/leave/balances'),
-      leaveStatement: read('/leave/statement'),
+      balanceStatement: read('/leave/statement'),
       requestPlanner: read('/leave/planner'),
       teamMonth: read('/leave/team'),
       leaveRequests: pagedList(build, '/leave/requests', READS_LEAVE),
@@ -66,7 +65,6 @@ export const {
       adjustBalance: write('POST', '/leave/adjustments'),
       grantLeave: write('POST', '/leave/grants'),
       yearEnd: pagedList(build, '/leave/year-end', { ...READS_LEAVE, ...NOT_KEPT }),
-      runYearEnd: write('POST', '/leave/year-end'),
       holidays: readAll('/holidays', (days) => days.sort(byText('date'))),
       holidayPlaces: read('/holidays/places', NOT_KEPT),
       holidaySuggestions: read('/holidays/suggestions', NOT_KEPT),

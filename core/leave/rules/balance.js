@@ -1,170 +1,99 @@
-// A ledger is one person's `{joinDate, endDate, earlierSpells, entitlements, requests}`, with only the requests that hold days.
-import { isDate, yearOf } from '../../common/dates.js';
-import { firstDayOf, lastDayOf, prorate, total } from './days.js';
-import { dayShare } from './slots.js';
+import { nameYear } from '../../common/years.js';
+import { accountOf } from './account.js';
+import { total, totalDays } from './days.js';
+import { findPeriod, isOffered } from './policy.js';
+import { monthsAfter } from './service.js';
 
-export const findEntitlement = ({ entitlements }, leaveTypeId, year) =>
-  entitlements.find((row) => row.year === year && row.leaveTypeId === leaveTypeId);
+const isPending = ({ request }) => request?.status === 'pending';
 
-export const isClosed = (entitlement) => (entitlement?.closedCapDays ?? null) !== null;
-
-/** The spell of employment that a year's balance is about: the last to have begun by its end. */
-function spellOf(ledger, year) {
-  const spells = [...ledger.earlierSpells, ledger];
-  const index = Math.max(
-    0,
-    spells.findLastIndex(({ joinDate }) => (joinDate ?? '') <= lastDayOf(year)),
-  );
-  const { joinDate, endDate } = spells[index];
-  return {
-    joinDate,
-    isRehire: index > 0 && yearOf(joinDate) === year,
-    isInGap: index < spells.length - 1 && yearOf(endDate) < year,
-  };
-}
-
-/** Days that the admin typed are kept, whatever the year before has left. */
-function takesCarry(ledger, leaveTypeId, year) {
-  const typed = findEntitlement(ledger, leaveTypeId, year)?.carriedDays ?? null;
-  const carries = typed === null && findEntitlement(ledger, leaveTypeId, year - 1)?.closedCapDays > 0;
-  return carries && !spellOf(ledger, year).isRehire;
-}
-
-/** A type's `defaultDays` and `carryExpiresOn` as they stood in a year: an edit leaves past years alone. */
-export const termsOf = (type, year) => type.earlierTerms.find(({ until }) => year <= until) ?? type;
-
-function expiryDate(type, entitlement, year) {
-  const monthDay = isClosed(entitlement) ? entitlement.closedExpiresOn : termsOf(type, year).carryExpiresOn;
-  if (!monthDay) return null;
-  return monthDay === '02-29' && !isDate(`${year}-02-29`) ? `${year}-02-28` : `${year}-${monthDay}`;
-}
-
-function daysHeld(ledger, leaveTypeId, year, expiresOn) {
-  const { joinDate, isRehire } = spellOf(ledger, year);
-  const [from, to] = [isRehire ? joinDate : firstDayOf(year), lastDayOf(year)];
-  const held = { taken: 0, pending: 0, untilExpiry: 0 };
-  for (const request of ledger.requests) {
-    if (request.leaveTypeId !== leaveTypeId) continue;
-    for (const { date, part } of request.dates) {
-      if (date < from || date > to) continue;
-      held[request.status === 'pending' ? 'pending' : 'taken'] += dayShare(part);
-      if (expiresOn && date <= expiresOn) held.untilExpiry += dayShare(part);
-    }
-  }
-  return held;
-}
-
-function grantOf(ledger, type, entitlement, year) {
-  if (type.unlimited) return { grantSource: 'unlimited', granted: 0 };
-  if ((entitlement?.entitledDays ?? null) !== null)
-    return { grantSource: 'own', granted: entitlement.entitledDays };
-  const { defaultDays } = termsOf(type, year);
-  if (defaultDays === null) return { grantSource: 'none', granted: 0 };
-  const { joinDate, isInGap } = spellOf(ledger, year);
-  return { grantSource: 'default', granted: isInGap ? 0 : prorate(defaultDays, joinDate, year) };
-}
+/** The first date that can be taken in a spell, for a type with a waiting time; or null. */
+export const eligibleFrom = ({ waitMonths }, { joinDate }) =>
+  waitMonths && joinDate ? monthsAfter(joinDate, waitMonths) : null;
 
 /**
- * One type's balance for a year, as it stands on the date `asOf`. Every figure in the product comes from here.
- *
- * `available` is `entitled + carried - expired - taken - pending`. `lasting` is what will be left once
- * unspent carried days have expired: it may not fall below 0, and it is what the year end carries.
+ * One type's balance as it stands on a date. Every figure in the product comes from here, and docs/leave.md says what
+ * each means. `when` is `{asOf, year?, yearOffset?}`, as for `findPeriod`.
  */
-export function balanceOf(ledger, type, year, asOf = lastDayOf(year)) {
-  const entitlement = type.unlimited ? undefined : findEntitlement(ledger, type.id, year);
-  const { grantSource, granted } = grantOf(ledger, type, entitlement, year);
-  const adjusted = total(...(entitlement?.adjustments ?? []).map(({ days }) => days));
+export function balanceOf(ledger, type, when) {
+  const { asOf } = when;
+  const period = findPeriod(ledger, type, when);
+  const { policy, from, to } = period;
+  const account = accountOf(ledger, period);
+  const { grant, adjusted, carried, credits, spendings } = account;
 
-  let carried = entitlement?.carriedDays ?? 0;
-  if (!type.unlimited && takesCarry(ledger, type.id, year)) {
-    const cap = findEntitlement(ledger, type.id, year - 1).closedCapDays;
-    carried = Math.max(0, Math.min(cap, balanceOf(ledger, type, year - 1).lasting));
-  }
+  const unspent = account.expiring.filter(({ left }) => left > 0);
+  const leftOf = (isCounted) => total(...unspent.filter(isCounted).map(({ left }) => left));
+  const lapsing = leftOf(({ expiresOn }) => expiresOn <= to);
+  const expired = leftOf(({ expiresOn }) => expiresOn <= to && expiresOn < asOf);
+  const nextExpiry = unspent.find(({ expiresOn }) => expiresOn >= asOf)?.expiresOn;
 
-  const expiresOn = carried > 0 ? expiryDate(type, entitlement, year) : null;
-  const { taken, pending, untilExpiry } = daysHeld(ledger, type.id, year, expiresOn);
-  const lapsing = expiresOn ? Math.max(0, total(carried, -untilExpiry)) : 0;
-  const expired = expiresOn && asOf > expiresOn ? lapsing : 0;
-  const left = (...changes) =>
-    type.unlimited ? null : total(granted, adjusted, carried, -taken, ...changes);
+  const granted = grant.grantedOn(asOf);
+  const credited = totalDays(credits);
+  const entitled = total(granted, adjusted, credited);
+  const pending = totalDays(spendings.filter(isPending));
+  const taken = total(totalDays(spendings), -pending);
+
+  const soFar = ({ date }) => date <= asOf;
+  const addedSoFar = total(adjusted, totalDays(credits.filter(soFar)));
+  const earned = total(grant.earnedBy(asOf), addedSoFar);
+  const spentSoFar = spendings.filter(soFar);
+  const heldSoFar = totalDays(spentSoFar);
+  const limited = (...days) => (policy.unlimited ? null : total(...days));
+  const waitEnds = eligibleFrom(type, period);
 
   return {
     leaveTypeId: type.id,
     name: type.name,
-    year,
-    unlimited: type.unlimited,
-    grantSource,
+    year: period.year,
+    yearName: nameYear(period),
+    from,
+    to,
+    unlimited: policy.unlimited,
+    earning: policy.earning,
+    grantSource: grant.source,
     granted,
     adjusted,
-    entitled: total(granted, adjusted),
+    credited,
+    entitled,
+    earned: limited(earned),
     carried,
-    carriedFixed: (entitlement?.carriedDays ?? null) !== null,
+    carriedFixed: account.entitlement.carriedDays !== null,
     expired,
-    expiring: total(lapsing, -expired),
-    expiresOn,
+    expiring: leftOf(({ expiresOn }) => expiresOn === nextExpiry),
+    expiresOn: nextExpiry ?? account.carryExpiresOn,
     taken,
     pending,
-    available: left(-expired, -pending),
-    beforePending: left(-expired),
-    lasting: left(-lapsing, -pending),
+    available: limited(entitled, carried, -expired, -taken, -pending),
+    beforePending: limited(entitled, carried, -expired, -taken),
+    lasting: limited(grant.grantedOn(to), adjusted, credited, carried, -lapsing, -taken, -pending),
+    usable: limited(grant.usableBy(asOf), addedSoFar, carried, -expired, -heldSoFar),
+    accrued:
+      policy.earning === 'per_event'
+        ? null
+        : limited(earned, carried, -expired, -heldSoFar, totalDays(spentSoFar.filter(isPending))),
+    eligibleFrom: waitEnds > asOf ? waitEnds : null,
   };
 }
 
-export const hasFigures = ({ entitled, carried, taken, pending }) =>
-  Boolean(entitled || carried || taken || pending);
+/** Whether a balance says anything, if only that it is 0. */
+export const hasFigures = ({ grantSource, adjusted, credited, carried, taken, pending }) =>
+  Boolean(
+    !['none', 'unlimited'].includes(grantSource) || adjusted || credited || carried || taken || pending,
+  );
 
-/** Every active type's balance, and a retired type's for the years in which it was used. */
-export const balancesOf = (ledger, types, year, asOf) =>
-  types
-    .map((type) => balanceOf(ledger, type, year, asOf))
-    .filter((balance, index) => types[index].active || balance.taken > 0 || balance.pending > 0);
-
-function yearsInUse({ entitlements, requests }, leaveTypeId) {
-  const years = new Set();
-  for (const row of entitlements) if (row.leaveTypeId === leaveTypeId) years.add(row.year);
-  for (const request of requests) {
-    if (request.leaveTypeId !== leaveTypeId) continue;
-    for (let year = yearOf(request.startDate); year <= yearOf(request.endDate); year += 1) years.add(year);
-  }
-  return [...years].sort((one, other) => one - other);
+/** Whether a type is in use and for this person, on the date of a balance's year that is nearest to `asOf`. */
+export function isOnOffer(ledger, type, { from, to }, asOf) {
+  const earliest = [asOf, from, ledger.calendar.spells[0].joinDate ?? from].sort().at(-1);
+  return type.active && isOffered(ledger, type, earliest < to ? earliest : to);
 }
 
-/**
- * The balance of the first year, from `fromYear` on, that a change to the ledger or the type overdraws.
- * A year that was already overdrawn, as a returning leaver's can be, only may not get worse.
- */
-export function findOverdrawn({ before, after = before, type, typeAfter = type, fromYear }) {
-  if (typeAfter.unlimited) return undefined;
-  return yearsInUse(after, type.id)
-    .filter((year) => year >= fromYear)
-    .map((year) => balanceOf(after, typeAfter, year))
-    .find(({ year, lasting }) => lasting < 0 && lasting < (balanceOf(before, type, year).lasting ?? 0));
-}
-
-export const withoutRequest = (ledger, id) => ({
-  ...ledger,
-  requests: ledger.requests.filter((request) => request.id !== id),
-});
-
-/** The ledger with this request added, or put in place of its earlier self. */
-export const withRequest = (ledger, request) => ({
-  ...ledger,
-  requests: [...withoutRequest(ledger, request.id).requests, request],
-});
-
-const BLANK_ENTITLEMENT = {
-  id: null,
-  entitledDays: null,
-  carriedDays: null,
-  adjustments: [],
-  closedCapDays: null,
-  closedExpiresOn: null,
-};
-
-/** The ledger with these fields of one type's year changed. */
-export function withEntitlement(ledger, leaveTypeId, year, changes) {
-  const current = findEntitlement(ledger, leaveTypeId, year);
-  const others = ledger.entitlements.filter((row) => row !== current);
-  const changed = { ...BLANK_ENTITLEMENT, ...current, leaveTypeId, year, ...changes };
-  return { ...ledger, entitlements: [...others, changed] };
-}
+/** The balance of each type that the person is offered, and of any other for the years in which they used it. */
+export const balancesOf = (ledger, when) =>
+  ledger.types
+    .map((type) => balanceOf(ledger, type, when))
+    .filter(
+      (balance, index) =>
+        balance.taken > 0 ||
+        balance.pending > 0 ||
+        isOnOffer(ledger, ledger.types[index], balance, when.asOf),
+    );

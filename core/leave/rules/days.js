@@ -1,26 +1,27 @@
-import { daysBetween, yearOf } from '../../common/dates.js';
-
 // Days have at most three decimals, and are added as whole thousandths, so 0.1 + 0.2 is 0.3.
 const PARTS_PER_DAY = 1000;
 
+// A share of a year is a floating-point number, so an exact tie can come out a hair too low.
+const TIE_TOLERANCE = 1e-9;
+
 export const total = (...days) =>
   days.reduce((parts, value) => parts + Math.round(value * PARTS_PER_DAY), 0) / PARTS_PER_DAY;
+
+/** The sum of `[{days}]`. */
+export const totalDays = (entries) => entries.reduce((sum, { days }) => total(sum, days), 0);
 
 export const isExact = (days) => total(days) === days;
 
 export const describeDays = (days) => `${days} ${Math.abs(days) === 1 ? 'day' : 'days'}`;
 
-export const firstDayOf = (year) => `${year}-01-01`;
+export const ROUNDINGS = ['half', 'whole', 'none'];
 
-export const lastDayOf = (year) => `${year}-12-31`;
+// earning.js explains the last.
+const STEPS_PER_DAY = { half: 2, whole: 1, none: 100, half_if_partial: 2 };
 
-/** A year's days for someone who joins during it: the share of the year that is left, to the nearest half day. */
-export function prorate(days, joinDate, year) {
-  if (!joinDate || joinDate <= firstDayOf(year)) return days;
-  if (yearOf(joinDate) > year) return 0;
-  const daysFrom = (date) => daysBetween(date, lastDayOf(year)) + 1;
-  return Math.min(days, Math.round((2 * days * daysFrom(joinDate)) / daysFrom(firstDayOf(year))) / 2);
-}
+/** To the nearest half day, whole day or hundredth. A tie goes up. */
+export const roundDays = (days, rounding) =>
+  Math.floor(days * STEPS_PER_DAY[rounding] + 0.5 + TIE_TOLERANCE) / STEPS_PER_DAY[rounding];
 
-/** Whether days can be granted in a type, or carried over. */
-export const takesDays = ({ active, unlimited }) => active && !unlimited;
+/** Whether a type has a yearly balance, in which days can be granted and carried. */
+export const takesDays = ({ active, unlimited, earning }) => active && !unlimited && earning !== 'per_event';

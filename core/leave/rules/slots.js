@@ -32,11 +32,26 @@ function sharedPart(one, other) {
   return other === 'full' || other === one ? one : null;
 }
 
-/** The slots of a period in which the person works. */
-export const listDates = (period, calendar) =>
+/** The part of a date that leave of a type can take, or null. */
+export const countedPart = (calendar, type, date) =>
+  type.countsCalendarDays ? 'full' : workOn(calendar, date).part;
+
+/** The slots of a period that leave of a type takes. */
+export const listDates = (period, calendar, type) =>
   eachDate(period.startDate, period.endDate).flatMap((date) => {
-    const worked = workOn(calendar, date).part;
-    const part = worked && sharedPart(worked, partOn(period, date));
+    const counted = countedPart(calendar, type, date);
+    const part = counted && sharedPart(counted, partOn(period, date));
+    return part ? [{ date, part }] : [];
+  });
+
+const OTHER_HALF = { am: 'pm', pm: 'am' };
+
+/** The slots of `dates` that are not among `removed`. */
+export const withoutSlots = (dates, removed) =>
+  dates.flatMap(({ date, part: whole }) => {
+    const part = removed
+      .filter((slot) => slot.date === date)
+      .reduce((left, slot) => left && slot.part !== 'full' && sharedPart(left, OTHER_HALF[slot.part]), whole);
     return part ? [{ date, part }] : [];
   });
 
@@ -46,10 +61,10 @@ export function overlapTest(dates) {
   return ({ date, part }) => parts.has(date) && sharedPart(parts.get(date), part);
 }
 
-/** The first of `requests` that holds a slot of `dates`. */
-export function findClash(requests, dates) {
+/** Those of `requests` that hold a slot of `dates`. */
+export function findOverlapping(requests, dates) {
   const overlaps = overlapTest(dates);
-  return requests.find((request) => request.dates.some(overlaps));
+  return requests.filter((request) => request.dates.some(overlaps));
 }
 
 /** The `period` and `dates` that a request keeps when it is cut down to `wanted`. It never gains a slot. */

@@ -1,42 +1,32 @@
-import { balanceOf, findEntitlement, findOverdrawn, isClosed, termsOf, withEntitlement } from './balance.js';
+import { accountOf, wasNotYetHired } from './account.js';
+import { balanceOf, isOnOffer } from './balance.js';
+import { total, totalDays } from './days.js';
+import { findPeriod, periodOf } from './policy.js';
 
-/**
- * What closing `year` does for one person and type, or null where they have nothing of it.
- * Closing fixes the year's entitled days, expiry date and cap, so later edits of the type leave it alone.
- * `entitlement` is the row to store, or null when it is already so or would overdraw the next year.
- */
-export function planYearEnd(ledger, type, year, addedInYear) {
-  const old = balanceOf(ledger, type, year);
-  if (!old.granted && !old.adjusted && !old.carried) return null;
+/** What a year's end carries and loses for one person and type; or null where they have nothing of it by then. */
+export function yearEndOf(ledger, type, when) {
+  const period = findPeriod(ledger, type, when);
+  if (period.policy.earning === 'per_event') return null;
+  const account = accountOf(ledger, period);
+  const balance = balanceOf(ledger, type, { asOf: period.to });
+  const hasLeft = period.endDate && period.endDate <= period.to;
+  if (hasLeft || wasNotYetHired(ledger, account) || !isOnOffer(ledger, type, period, period.to)) return null;
+  if (!balance.entitled && !balance.carried) return null;
 
-  const current = findEntitlement(ledger, type.id, year);
-  // With no join date and no trace in the year, someone added after it is taken for a new hire.
-  if (!ledger.joinDate && addedInYear > year && !current && !old.taken && !old.pending) return null;
-
-  const cap = type.carryCapDays ?? 0;
-  const closed = withEntitlement(ledger, type.id, year, {
-    entitledDays: old.granted,
-    closedCapDays: cap,
-    closedExpiresOn: isClosed(current) ? current.closedExpiresOn : termsOf(type, year).carryExpiresOn,
-  });
-  const lowersCap = isClosed(current) && cap < current.closedCapDays;
-  const overdrawn = lowersCap
-    ? findOverdrawn({ before: ledger, after: closed, type, fromYear: year })
-    : undefined;
-  const next = balanceOf(overdrawn ? ledger : closed, type, year + 1);
-  const isDone = current?.closedCapDays === cap;
+  const next = accountOf(ledger, periodOf(ledger, type, period.year + 1, period.spell));
+  const carried = total(next.carried, totalDays(account.leaves.credits));
   return {
-    overdrawn,
-    entitlement: isDone || overdrawn ? null : findEntitlement(closed, type.id, year),
-    figures: {
-      leaveTypeId: type.id,
-      name: type.name,
-      available: old.lasting,
-      pending: old.pending,
-      carried: next.carried,
-      carriedFixed: next.carriedFixed,
-      expiresOn: next.expiresOn,
-      isDone,
-    },
+    leaveTypeId: type.id,
+    name: type.name,
+    year: period.year,
+    yearName: balance.yearName,
+    endsOn: period.to,
+    hasEnded: period.to < when.asOf,
+    available: balance.lasting,
+    pending: balance.pending,
+    carried,
+    carriedFixed: next.entitlement.carriedDays !== null,
+    expiresOn: next.carryExpiresOn,
+    lost: Math.max(0, total(balance.lasting, -carried)),
   };
 }
