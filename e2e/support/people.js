@@ -14,7 +14,7 @@ export const fillSetupForm = (page, password = PASSWORD) =>
   });
 
 export const chooseSheet = (page, buffer, buttonName = 'Choose a file') =>
-  chooseFiles(page, button(page, `${buttonName} as CSV`), {
+  chooseFiles(page, button(page, buttonName), {
     name: 'staff.csv',
     mimeType: 'text/csv',
     buffer,
@@ -23,7 +23,7 @@ export const chooseSheet = (page, buffer, buttonName = 'Choose a file') =>
 /** Presses a button that saves a CSV file, and answers it as Papa Parse does. */
 export async function downloadCsv(page, buttonName) {
   const downloading = page.waitForEvent('download');
-  await button(page, buttonName).click();
+  await button(page, `${buttonName} as CSV`).click();
   return Papa.parse(await readFile(await (await downloading).path(), 'utf8'), {
     header: true,
     skipEmptyLines: true,

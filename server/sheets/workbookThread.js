@@ -57,12 +57,12 @@ const STEPS = {
   addRows(rows) {
     for (const values of rows) {
       const row = sheet.addRow([]);
-      values.forEach((value, index) => {
-        if ((value ?? '') === '') return;
+      for (const [index, value] of values.entries()) {
+        if ((value ?? '') === '') continue;
         // ExcelJS recognises a style by identity, so a column's cells share one object.
         const { toValue, style } = cellKinds[index];
         Object.assign(row.getCell(index + 1), { value: toValue(value), style });
-      });
+      }
       row.commit();
     }
   },
