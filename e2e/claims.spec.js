@@ -219,6 +219,7 @@ test('finance exports approved claims and marks them paid, which the employee se
   server,
   openAs,
 }) => {
+  await server.setTime('2026-02-25T04:00:00Z');
   const team = await claimsCompany(server);
   const mileage = await addTemplate(team.admin, { name: 'Mileage', unitName: 'km', unitRate: '0.50' });
   const { fileId } = await team.employee.upload(await samplePhoto());

@@ -1,4 +1,5 @@
-import { decideItem, staffedCompany } from './company.js';
+import Papa from 'papaparse';
+import { decideItem, findInQueue, staffedCompany } from './company.js';
 
 export const PROJECT = {
   key: 'project',
@@ -49,4 +50,17 @@ export async function approvedClaim({ employee, manager }, ...claim) {
 export async function claimsCompany(server, { template, ...settings } = {}) {
   const company = await staffedCompany(server, settings);
   return { ...company, template: await addTemplate(company.admin, template) };
+}
+
+/** The rows of one of an export's CSV files, by heading. */
+export async function readCsv(clerk, { id }, file = 'csv') {
+  const text = new TextDecoder().decode(await clerk.get(`/claims/exports/${id}/${file}`));
+  return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
+}
+
+/** Approves a claim with lower `amounts`, listed by item. */
+export async function approveLess(approver, claim, amounts, remark = 'Above the guideline') {
+  const byId = Object.fromEntries(claim.items.map(({ id }, index) => [id, amounts[index]]));
+  const { id } = await findInQueue(approver, claim);
+  return approver.try.post(`/approvals/${id}/decision`, { decision: 'approved', remark, amounts: byId });
 }

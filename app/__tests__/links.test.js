@@ -1,12 +1,14 @@
+import { permissionsOf } from '../../core/common/permissions';
 import { buildDirectory } from '../navigation/directory';
 import { linkingFor, stateAfterSessionChange, stateForLink } from '../navigation/links';
 import features from '../navigation/registry';
 import account from '../navigation/routes/account';
 
-const SIGNED_OUT = { signedIn: false };
-const EMPLOYEE = { signedIn: true };
-const LEAVER = { signedIn: true, documentsOnly: true };
-const ADMIN = { signedIn: true, isApprover: true, isAdmin: true };
+const SIGNED_OUT = permissionsOf(null);
+const EMPLOYEE = permissionsOf({ active: true });
+const LEAVER = permissionsOf({ documentsOnly: true });
+const CLERK = permissionsOf({ active: true, permissions: ['finance'] });
+const ADMIN = permissionsOf({ active: true, role: 'admin' });
 
 const SAMPLE = [
   { tab: { name: 'Home', path: '' } },
@@ -27,6 +29,8 @@ test.each([
   [EMPLOYEE, '/app/leave/%E0', ['Home', 'NotFound']],
   [EMPLOYEE, '/app/sign-in', ['Home']],
   [ADMIN, '/app/admin/settings', ['Me', 'AdminConsole', 'Settings']],
+  [CLERK, '/app/admin', ['Me', 'AdminConsole']],
+  [CLERK, '/app/admin/settings', ['Home', 'NotFound']],
   [LEAVER, '/app/', ['Pay']],
   [LEAVER, '/app/account', ['Pay', 'Account']],
   [LEAVER, '/app/leave', ['Pay', 'NotFound']],

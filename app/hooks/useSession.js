@@ -10,6 +10,7 @@ export default function useSession() {
     ...session,
     documentsOnly,
     isAdmin: can(session.employee, 'admin'),
+    hasConsole: can(session.employee, 'console'),
     isApprover: can(session.employee, 'approver'),
   };
 }

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { permissionsOf } from '../../core/common/permissions';
 import SideRail from '../components/Navigation/SideRail';
 import useLayout from '../hooks/useLayout';
 import useSession from '../hooks/useSession';
@@ -34,14 +35,13 @@ export default function AppNavigator() {
   const dispatch = useDispatch();
   const theme = useNavigationTheme();
   const { isWide } = useLayout();
-  const { employee, documentsOnly, isApprover, isAdmin, expired, lastEmployeeId } = useSession();
+  const { employee, expired, lastEmployeeId } = useSession();
   const signedIn = Boolean(employee);
   useGetSessionQuery(undefined, { skip: !signedIn, selectFromResult: () => ({}) });
 
-  const directory = useMemo(
-    () => buildDirectory(features, { signedIn, documentsOnly, isApprover, isAdmin }),
-    [signedIn, documentsOnly, isApprover, isAdmin],
-  );
+  // As text, so that a change to the rest of the record keeps the same directory.
+  const permissions = permissionsOf(employee).join();
+  const directory = useMemo(() => buildDirectory(features, permissions.split(',')), [permissions]);
   const linking = useMemo(() => linkingFor(directory), [directory]);
   // While this first renders, the ref still points at the navigator that it replaces.
   const [initialState] = useState(() =>

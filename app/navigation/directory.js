@@ -2,18 +2,14 @@ import { createContext, useContext } from 'react';
 
 export const TABS = 'Tabs';
 
-const MAY_OPEN = {
-  public: () => true,
-  signedOut: ({ signedIn }) => !signedIn,
-  documentsOnly: ({ signedIn }) => signedIn,
-  employee: ({ signedIn, documentsOnly }) => signedIn && !documentsOnly,
-  approver: ({ isApprover }) => isApprover,
-  admin: ({ isAdmin }) => isAdmin,
-};
-
-/** What one person may open, gathered from every feature's routes. */
-export function buildDirectory(features, person) {
-  const mayOpen = ({ access = 'employee' }) => MAY_OPEN[access](person);
+/**
+ * What the holder of these `permissions` may open, gathered from every feature's routes. An entry's `access` is a
+ * permission, or `public`, `signedOut` or `documentsOnly`.
+ */
+export function buildDirectory(features, permissions) {
+  const signedIn = permissions.includes('signedIn');
+  const states = { public: true, signedOut: !signedIn, documentsOnly: signedIn };
+  const mayOpen = ({ access = 'employee' }) => states[access] ?? permissions.includes(access);
   const gather = (part) => features.flatMap((feature) => feature[part] ?? []);
 
   const everyScreen = features.flatMap(({ tab, screens = [] }) =>
@@ -26,7 +22,7 @@ export function buildDirectory(features, person) {
   const menu = gather('menu').filter(leadsSomewhere);
 
   return {
-    signedIn: person.signedIn,
+    signedIn,
     everyTab: gather('tab'),
     everyScreen,
     tabs,
@@ -36,7 +32,7 @@ export function buildDirectory(features, person) {
     rail: menu.filter((row) => row.rail || !tabs.length),
     start: tabs.length ? TABS : (menu[0]?.screen ?? 'SignIn'),
     adminSections: gather('adminSections').filter(leadsSomewhere),
-    adminHeader: gather('adminHeader')[0],
+    adminHeader: gather('adminHeader').find(mayOpen),
     backgrounds: gather('background').filter(mayOpen),
   };
 }

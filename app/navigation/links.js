@@ -26,7 +26,7 @@ function stackTo(directory, { name, params }) {
   const screen = directory.screens.find((entry) => entry.name === name);
   if (!screen) return [startRoute(directory, name, params)];
   if (name === directory.start) return [{ name, params }];
-  const parent = screen.parent ?? (screen.access === 'admin' ? 'AdminConsole' : screen.tab);
+  const parent = screen.parent ?? (screen.path?.startsWith('admin/') ? 'AdminConsole' : screen.tab);
   return [...stackTo(directory, { name: parent }), { name, params }];
 }
 

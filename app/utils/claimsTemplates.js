@@ -1,4 +1,6 @@
 // Between a template and the builder's form.
+import { ALWAYS } from '../../core/claims/rules/rates';
+import { NEW_YEAR } from '../../core/common/years';
 import { toBuilderField, toFieldBody } from './customFields';
 
 /** Offered in the builder, and stored only when the admin saves one. Rates and limits are the company's to type. */
@@ -12,6 +14,7 @@ export const STARTERS = {
       { label: 'Destination', type: 'text', required: true },
       { label: 'Purpose of the trip', type: 'text', required: true },
       { label: 'Departure date', type: 'date' },
+      { label: 'Category', type: 'select', perItem: true, options: ['Fare', 'Hotel', 'Meal', 'Other'] },
     ],
   },
   meals: {
@@ -54,6 +57,10 @@ export const toBuilderValues = ({
   active = true,
   unitName,
   unitRate,
+  yearlyLimit,
+  yearStartsOn = NEW_YEAR,
+  asksTax = false,
+  taxRates = [],
 } = {}) => ({
   name,
   fields: fields.map(toBuilderField),
@@ -63,6 +70,12 @@ export const toBuilderValues = ({
   isPriced: Boolean(unitName),
   unitName: unitName ?? '',
   unitRate: unitRate ?? '',
+  rateFrom: '',
+  isRateForAlways: false,
+  yearlyLimit: yearlyLimit ?? '',
+  yearStartsOn,
+  asksTax,
+  taxRates: taxRates.join('\n'),
 });
 
 export const toTemplateBody = ({
@@ -74,6 +87,12 @@ export const toTemplateBody = ({
   isPriced,
   unitName,
   unitRate,
+  rateFrom,
+  isRateForAlways,
+  yearlyLimit,
+  yearStartsOn,
+  asksTax,
+  taxRates,
 }) => ({
   name,
   fields: fields.map(toFieldBody),
@@ -82,4 +101,9 @@ export const toTemplateBody = ({
   active: !retired,
   unitName: isPriced ? unitName : null,
   unitRate: (isPriced && unitRate) || null,
+  rateFrom: isRateForAlways ? ALWAYS : rateFrom || null,
+  yearlyLimit: yearlyLimit || null,
+  yearStartsOn,
+  asksTax,
+  taxRates: asksTax ? (taxRates.replace(/,(?=\d)/g, '.').match(/[^\s%,;]+/g) ?? []) : [],
 });

@@ -32,8 +32,8 @@ export const toFieldBody = ({ options, ...field }) => ({
   options: field.type === 'select' ? linesOf(options) : null,
 });
 
-/** The builder types all options into one input, which so takes the problem of any. */
-export const builderInputAt = (path) => path.replace(/\.options\.\d+$/, '.options');
+/** The builder takes a list, such as options, in one input, which so shows the problem of any entry. */
+export const builderInputAt = (path) => path.replace(/\.\d+$/, '');
 
 /** A field's name in a form. Its key may be "constructor" or "a.b", neither of which a form can use. */
 export const slotOf = (key) =>

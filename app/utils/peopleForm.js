@@ -15,6 +15,7 @@ export const formValuesOf = (employee, company) => ({
   ...Object.fromEntries(TEXT_FIELDS.map((field) => [field, employee?.[field] ?? ''])),
   nationalId: '',
   role: employee?.role ?? 'employee',
+  permissions: employee?.permissions ?? [],
   siteIds: employee?.siteIds ?? [],
   hasOwnWorkdays: Boolean(employee?.workdays),
   workdays: employee?.workdays ?? company.workdays,
@@ -23,6 +24,7 @@ export const formValuesOf = (employee, company) => ({
 const fieldsOf = (values) => ({
   ...Object.fromEntries([...TEXT_FIELDS, 'nationalId'].map((field) => [field, values[field].trim() || null])),
   role: values.role,
+  permissions: values.permissions,
   siteIds: values.siteIds,
   workdays: values.hasOwnWorkdays ? values.workdays : null,
 });

@@ -7,6 +7,16 @@ export const ROLE_OPTIONS = [
   { value: 'admin', label: 'Admin', description: 'Also sets up and runs the company' },
 ];
 
+export const PERMISSION_OPTIONS = [
+  { value: 'finance', label: 'Finance', description: 'Exports and pays approved claims' },
+  { value: 'payroll', label: 'Payroll', description: 'Publishes pay documents and exports hours' },
+];
+
+export const permissionNames = ({ role, permissions }) =>
+  PERMISSION_OPTIONS.filter(({ value }) => role !== 'admin' && permissions?.includes(value)).map(
+    ({ label }) => label,
+  );
+
 export const roleName = (role) => ROLE_OPTIONS.find(({ value }) => value === role).label;
 
 /** StatusPill's props for anyone who is not simply at work, else null. */

@@ -1,4 +1,5 @@
-import { conflict, notFound } from '../common/errors.js';
+import { conflict, invalid, notFound } from '../common/errors.js';
+import { updateRow } from '../database/rows.js';
 import { advance } from './advance.js';
 import { attempt } from './attempt.js';
 import { openDirectory } from './directory.js';
@@ -28,13 +29,23 @@ export async function lockForDecision(ctx, stepId) {
   return ctx.services.approvalKinds[approval.itemType].locksCompany?.(approval) ? null : approval.requesterId;
 }
 
-export async function decide(ctx, { approval, step, stepIndex }, { decision, remark }) {
+/** Approving less: the item's kind applies the lower amounts, and answers its new summary. */
+async function amend(ctx, approval, verdict) {
+  const kind = ctx.services.approvalKinds[approval.itemType];
+  if (!kind.amend || verdict.decision !== 'approved') {
+    throw invalid({ amounts: 'Amounts go only with the approval of a claim.' });
+  }
+  await updateRow(ctx, 'approvals', approval.id, { summary: await kind.amend(ctx, approval, verdict) });
+}
+
+export async function decide(ctx, { approval, step, stepIndex }, { decision, remark, amounts = {} }) {
   const { caller, today } = ctx;
   if (!holdsToday(step, caller.id, today)) {
     throw hasReached(step, caller.id, today)
       ? conflict(WHY_NOT_OPEN[step.decision], 'step_closed')
       : notFound('approval');
   }
+  if (Object.keys(amounts).length > 0) await amend(ctx, approval, { decision, remark, amounts });
 
   const outcome = { decision, approverId: caller.id, decidedBy: caller.id, remark: remark || undefined };
   const decided = withCurrentStep(approval, settle(step, outcome, ctx));

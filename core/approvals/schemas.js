@@ -1,4 +1,5 @@
-import { choice, date, id, lastDate, listOf, note, record, text } from '../common/fields.js';
+import { object } from 'yup';
+import { choice, date, id, lastDate, listOf, note, record, satisfying, text } from '../common/fields.js';
 import { LIMITS } from '../common/limits.js';
 import { APPROVER_RULES } from './rules/flows.js';
 
@@ -19,14 +20,22 @@ export const flowSchema = record({
   expected: record({ steps: steps() }),
 });
 
-export const decisionSchema = record({
+const verdictSchema = record({
   decision: choice(['approved', 'rejected']).required(),
   remark: note()
     .nullable()
     .when('decision', { is: 'rejected', then: (remark) => remark.required('Say why you reject this.') }),
 });
 
-export const severalDecisionsSchema = decisionSchema.shape({
+export const decisionSchema = verdictSchema.shape({
+  amounts: satisfying(
+    object(),
+    (amounts) => Object.values(amounts).every((amount) => typeof amount === 'string'),
+    'Send money as text, such as "12.50".',
+  ),
+});
+
+export const severalDecisionsSchema = verdictSchema.shape({
   ids: listOf(id(), LIMITS.pageSize).required().min(1),
 });
 

@@ -67,15 +67,21 @@ async function standsInToday(ctx, approverId) {
   return deputy?.id === ctx.caller.id && deputy.startDate <= ctx.today;
 }
 
+function isOpenToCaller(ctx, { itemType, status }) {
+  const permission = ctx.services.approvalKinds[itemType].seenOnceApprovedBy;
+  return status === 'approved' && Boolean(permission) && can(ctx.caller, permission);
+}
+
 /**
  * An item is seen by its owner, by admins once it is submitted, and by those whom it has reached for as long as
- * they are approvers or, if it reached them as a deputy, still stand in.
+ * they are approvers or, if it reached them as a deputy, still stand in. Its kind may open it to others once approved.
  */
 export async function canSee(ctx, ownerId, approvals) {
   const { caller } = ctx;
   if (ownerId === caller.id) return true;
   const ofCompany = approvals.filter(({ companyId }) => companyId === ctx.company.id);
   if (can(caller, 'admin')) return ofCompany.length > 0;
+  if (ofCompany.some((approval) => isOpenToCaller(ctx, approval))) return true;
   if (!can(caller, 'approver')) return false;
 
   const reaches = ofCompany.flatMap(({ steps }) => steps.map((step) => reachOf(step, ctx.today)));

@@ -50,7 +50,8 @@ export const EXPORT_LAYOUTS = Object.keys(LAYOUTS);
 
 async function* rowBatches(ctx, { from, to }, layout) {
   const pageSize = Math.ceil(PERSON_DAYS_PER_PAGE / (daysBetween(from, to) + 5));
-  for await (const people of everyPage(ctx, listVisibleEmployees, {}, pageSize)) {
+  const listPeople = (_, page) => listVisibleEmployees(ctx, page, 'payroll');
+  for await (const people of everyPage(ctx, listPeople, {}, pageSize)) {
     const ids = people.map(({ id }) => id);
     const shiftsById = await readShiftsOfMany(ctx, ids, from, to);
     const rows = [];

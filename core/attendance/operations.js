@@ -120,7 +120,7 @@ export const operations = [
     method: 'GET',
     path: '/attendance/export',
     summary: "A period's hours of the caller's people, as CSV or XLSX",
-    access: 'approver',
+    access: 'approverOrPayroll',
     query: exportQuery({
       from: date().required(),
       to: lastDate('from').required(),

@@ -1,30 +1,31 @@
 import { conflict, invalid } from '../common/errors.js';
 import { LIMITS } from '../common/limits.js';
-import { sumMinor, toMinor } from '../common/money.js';
+import { toMinor } from '../common/money.js';
 import { fixCurrency } from '../company/settings.js';
-import { prepared, preparedOne } from '../database/prepared.js';
+import { prepared } from '../database/prepared.js';
 import { insertRow, insertRows, updateRow } from '../database/rows.js';
 import { holdFiles, releaseFiles, requireOwnFile } from '../files/uses.js';
 import { nextSavedAt, requireLatestCopy } from './draftCopies.js';
 import { selectItems } from './items.js';
 import { describeClaim, templatesOf } from './reading.js';
-import { inStatus, requireDraft, requireOwnClaim, toClaim, toItem } from './records.js';
-import { findClaimProblems, retiredMessage } from './rules/checks.js';
+import {
+  findByKey,
+  inStatus,
+  keyOfCopy,
+  requireDraft,
+  requireOwnClaim,
+  sumOf,
+  toClaim,
+  toItem,
+} from './records.js';
+import { checkClaim, retiredMessage } from './rules/checks.js';
 import { isClosed, toItemInput } from './rules/claims.js';
 import { isBlank } from '../common/customFields.js';
-import { priceItem } from './rules/pricing.js';
+import { rateOn, withCurrentRates } from './rules/rates.js';
 import { moveToVersion } from './rules/versions.js';
 import { findTemplate, hasPass } from './templates.js';
 
 const LISTED_DESCRIPTION_LENGTH = 80;
-
-const findByKey = preparedOne((db, p) =>
-  db
-    .selectFrom('claims')
-    .selectAll()
-    .where('employeeId', '=', p.employeeId)
-    .where('draftKey', '=', p.draftKey),
-);
 
 const deleteItems = prepared((db, p) => db.deleteFrom('claimItems').where('claimId', '=', p.id));
 
@@ -47,36 +48,41 @@ async function chooseTemplates(ctx, body, draft) {
       templateVersion: `This template is now at version ${current.version}. Move the draft to it.`,
     });
   }
-  return { own: await findTemplate(ctx, current.id, version), current };
+  return { own: withCurrentRates(await findTemplate(ctx, current.id, version), current), current };
 }
 
 const figureText = (figure) => (isBlank(figure) ? null : String(figure));
 
-async function toItemRows(ctx, claimId, items, template) {
-  const rows = [];
-  for (const [position, item] of items.entries()) {
-    const receipt =
-      item.receiptFileId &&
-      (await requireOwnFile(ctx, item.receiptFileId, `items.${position}.receiptFileId`));
-    rows.push({
-      claimId,
-      position,
-      id: ctx.newId(),
-      companyId: ctx.company.id,
-      employeeId: ctx.caller.id,
-      live: false,
-      date: item.date,
-      amount: priceItem(item, template, ctx.company.currency).minor,
-      quantity: figureText(item.quantity),
-      originalAmount: item.originalAmount ? toMinor(item.originalAmount, item.originalCurrency) : null,
-      originalCurrency: item.originalCurrency,
-      rate: figureText(item.rate),
-      receiptFileId: receipt?.id,
-      receiptSha256: receipt?.sha256,
-      description: item.description ?? '',
-    });
+/** `prices` are the items' checks. */
+async function toItemRows(ctx, claimId, items, prices, template) {
+  const receipts = [];
+  for (const [position, { receiptFileId }] of items.entries()) {
+    receipts.push(
+      receiptFileId && (await requireOwnFile(ctx, receiptFileId, `items.${position}.receiptFileId`)),
+    );
   }
-  return rows;
+  return items.map((item, position) => ({
+    claimId,
+    position,
+    id: ctx.newId(),
+    companyId: ctx.company.id,
+    employeeId: ctx.caller.id,
+    live: false,
+    date: item.date ?? null,
+    amount: prices[position].minor,
+    payable: prices[position].minor,
+    quantity: figureText(item.quantity),
+    unitRate: rateOn(template, item.date),
+    originalAmount: item.originalAmount ? toMinor(item.originalAmount, item.originalCurrency) : null,
+    originalCurrency: item.originalCurrency ?? null,
+    rate: figureText(item.rate),
+    taxRate: figureText(item.taxRate),
+    taxAmount: prices[position].tax,
+    values: item.values ? JSON.stringify(item.values) : null,
+    receiptFileId: receipts[position]?.id ?? null,
+    receiptSha256: receipts[position]?.sha256 ?? null,
+    description: item.description ?? '',
+  }));
 }
 
 async function clearItems(ctx, draft) {
@@ -101,18 +107,22 @@ function newDraft(ctx, draftKey) {
 export async function saveDraft(ctx, body, { draft, draftKey } = {}) {
   requireLatestCopy(draft, body.savedAt);
   const templates = await chooseTemplates(ctx, body, draft);
-  const problems = findClaimProblems(body, templates.own, { currency: ctx.company.currency, isDraft: true });
+  const { prices, problems } = checkClaim(body, templates.own, {
+    currency: ctx.company.currency,
+    isDraft: true,
+  });
   if (problems) throw invalid(problems);
 
   const claim = draft ?? newDraft(ctx, draftKey);
-  const items = await toItemRows(ctx, claim.id, body.items ?? [], templates.own);
+  const items = await toItemRows(ctx, claim.id, body.items ?? [], prices, templates.own);
   const described = items.find(({ description }) => description);
   const contents = {
     templateId: templates.own.id,
     templateVersion: templates.own.version,
     templateName: templates.own.name,
     values: JSON.stringify(body.values ?? {}),
-    total: Number(sumMinor(items.map(({ amount }) => amount))),
+    total: sumOf(items, 'amount'),
+    payable: sumOf(items, 'amount'),
     itemCount: items.length,
     description: described ? [...described.description].slice(0, LISTED_DESCRIPTION_LENGTH).join('') : null,
     savedAt: nextSavedAt(ctx, draft),
@@ -127,7 +137,7 @@ export async function saveDraft(ctx, body, { draft, draftKey } = {}) {
     { itemId: claim.id, ownerId: ctx.caller.id },
     items.flatMap(({ receiptFileId }) => receiptFileId ?? []),
   );
-  if (items.some(({ amount, rate }) => amount || rate)) await fixCurrency(ctx);
+  if (items.some(({ amount, rate, taxAmount }) => amount || rate || taxAmount)) await fixCurrency(ctx);
   return describeClaim(ctx, { ...claim, ...contents }, templates);
 }
 
@@ -152,15 +162,22 @@ export async function deleteDraft(ctx, id) {
   return { id };
 }
 
+/** Answers the copy that was already made, if there is one. */
 export async function copyToDraft(ctx, id) {
   const { currency } = ctx.company;
   const row = await requireOwnClaim(ctx, id);
   if (!isClosed(row)) throw conflict('Only a rejected or withdrawn claim can be copied.');
+  const draftKey = keyOfCopy(row);
+  const copy = await findByKey(ctx, { employeeId: row.employeeId, draftKey });
+  if (copy) {
+    ctx.unchanged();
+    return { ...(await describeClaim(ctx, copy)), notCopied: [] };
+  }
   const { own, current } = await templatesOf(ctx, row);
   const original = {
     values: toClaim(row, currency).values,
     items: (await selectItems(ctx, row)).map((item) => toItemInput(toItem(item, currency))),
   };
   const { lost, ...moved } = moveToVersion(original, own, current, currency);
-  return { ...(await saveDraft(ctx, { templateId: current.id, ...moved })), notCopied: lost };
+  return { ...(await saveDraft(ctx, { templateId: current.id, ...moved }, { draftKey })), notCopied: lost };
 }

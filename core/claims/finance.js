@@ -1,6 +1,7 @@
-// Approved claims on their way to being paid. An export fixes a set of claims; its files and its payment use that set.
+// Approved claims on their way to being paid. An export lists a fixed set of claims. A claim's `exportId` names
+// the one export that pays it, so no claim is paid twice. A report lists claims, and pays none.
 import { sql } from 'kysely';
-import { FIRST_YEAR, LAST_YEAR } from '../common/dates.js';
+import { describeDate, FIRST_YEAR, LAST_YEAR } from '../common/dates.js';
 import { conflict, invalid } from '../common/errors.js';
 import { fromMinor } from '../common/money.js';
 import { DEFAULT_PAGE_SIZE, pagedList, rowLimit, toPage } from '../database/paging.js';
@@ -10,97 +11,118 @@ import { toClaim } from './records.js';
 
 const BILLION = 1_000_000_000;
 
-/** Prepares a query over a period's approved claims twice: each of its forms has its own index. */
+const approved = (query, p) =>
+  query.where('claims.companyId', '=', p.companyId).where('status', '=', 'approved');
+
+const inPeriod = (query, p) =>
+  approved(query, p).where('approvedOn', '>=', p.from).where('approvedOn', '<=', p.to);
+
+const periodOf = (ctx, { from = `${FIRST_YEAR}`, to = `${LAST_YEAR + 1}` }) => ({
+  companyId: ctx.company.id,
+  from,
+  to,
+});
+
+/** Prepares a query over a period's approved claims twice: over all, and over those that no export pays. */
 function overPeriod(build) {
-  const inPeriod = (db, p) =>
-    db
-      .selectFrom('claims')
-      .where('claims.companyId', '=', p.companyId)
-      .where('status', '=', 'approved')
-      .where('approvedOn', '>=', p.from)
-      .where('approvedOn', '<=', p.to);
-  const all = prepared((db, p) => build(inPeriod(db, p), p, db));
-  const unpaid = prepared((db, p) => build(inPeriod(db, p).where('paidOn', 'is', null), p, db));
-  return (ctx, { includePaid, from = `${FIRST_YEAR}`, to = `${LAST_YEAR + 1}`, ...values }) =>
-    (includePaid ? all : unpaid)(ctx, { ...values, from, to, companyId: ctx.company.id });
+  const all = prepared((db, p) => build(inPeriod(db.selectFrom('claims'), p), p, db));
+  const waiting = prepared((db, p) =>
+    build(inPeriod(db.selectFrom('claims'), p).where('exportId', 'is', null), p, db),
+  );
+  return (ctx, values) => (values.includePaid ? all : waiting)(ctx, { ...values, ...periodOf(ctx, values) });
 }
 
-const wasExported = sql`case when exists (select 1 from "exportedClaims" where "claimId" = claims.id) then 1 else 0 end`;
+/** The claims that the export `p.id` pays. */
+export const paidThrough = (query, p) => approved(query, p).where('claims.exportId', '=', p.id);
+
+// A sum is taken in two parts, each of which stays an exact number in both databases.
+export const PAYABLE_SUM = [
+  sql`coalesce(sum(payable / ${sql.lit(BILLION)}), 0)`.as('billions'),
+  sql`coalesce(sum(payable % ${sql.lit(BILLION)}), 0)`.as('remainder'),
+];
+
+export const payableOf = ({ billions, remainder }, currency) =>
+  fromMinor(BigInt(billions) * BigInt(BILLION) + BigInt(remainder), currency);
 
 const selectApproved = overPeriod((claims, p) =>
   claims
     .innerJoin('employees', 'employees.id', 'claims.employeeId')
     .selectAll('claims')
-    .select(['fullName', wasExported.as('exported')])
+    .select('fullName')
     .where(sql`("approvedOn", claims.id) < (${p.beforeDate}, ${p.beforeId})`)
     .orderBy('approvedOn', 'desc')
     .orderBy('claims.id', 'desc')
     .limit(rowLimit(p.limit)),
 );
 
-// Totals are summed in two parts, each of which stays an exact number in both databases.
 const selectSums = overPeriod((claims) =>
   claims.select([
     sql`count(*)`.as('claimCount'),
     sql`coalesce(sum("itemCount"), 0)`.as('itemCount'),
-    sql`coalesce(sum(total / ${sql.lit(BILLION)}), 0)`.as('billions'),
-    sql`coalesce(sum(total % ${sql.lit(BILLION)}), 0)`.as('remainder'),
-    sql`coalesce(sum(case when "paidOn" is null then ${wasExported} else 0 end), 0)`.as('exportedUnpaid'),
+    ...PAYABLE_SUM,
   ]),
+);
+
+const countExportedUnpaid = preparedOne((db, p) =>
+  inPeriod(db.selectFrom('claims'), p)
+    .select(sql`count("exportId")`.as('exportedUnpaid'))
+    .where('paidOn', 'is', null),
 );
 
 const enterClaims = overPeriod((claims, p, db) =>
   db
     .insertInto('exportedClaims')
     .columns(['exportId', 'claimId'])
-    .expression(claims.select([sql`cast(${p.exportId} as text)`.as('exportId'), 'id'])),
+    .expression(claims.select([sql`cast(${p.id} as text)`.as('exportId'), 'id'])),
 );
 
-const inExport = (db, p) => db.selectFrom('exportedClaims').select('claimId').where('exportId', '=', p.id);
-
-const payClaims = prepared((db, p) =>
-  db
-    .updateTable('claims')
-    .set({ paidOn: p.paidOn, paidByExportId: p.id })
-    .where('id', 'in', inExport(db, p))
-    .where('paidOn', 'is', null),
+const takeClaims = prepared((db, p) =>
+  inPeriod(db.updateTable('claims'), p).set({ exportId: p.id }).where('exportId', 'is', null),
 );
 
-const otherPayment = (eb, p, column) =>
-  eb
-    .selectFrom('exportedClaims as entry')
+const freeClaims = prepared((db, p) => paidThrough(db.updateTable('claims'), p).set({ exportId: null }));
+
+const payClaims = prepared((db, p) => paidThrough(db.updateTable('claims'), p).set({ paidOn: p.paidOn }));
+
+const findLastApproval = preparedOne((db, p) =>
+  paidThrough(db.selectFrom('claims'), p).select(({ fn }) => fn.max('approvedOn').as('approvedOn')),
+);
+
+// Exports that were stored before a claim was kept to one of them can overlap, and both be marked as paid.
+const findOtherPayment = preparedOne((db, p) =>
+  paidThrough(db.selectFrom('claims'), p)
+    .innerJoin('exportedClaims as entry', 'entry.claimId', 'claims.id')
     .innerJoin('claimExports as other', 'other.id', 'entry.exportId')
-    .select(`other.${column}`)
-    .whereRef('entry.claimId', '=', 'claims.id')
+    .select('other.paidOn')
     .where('other.id', '<>', p.id)
     .where('other.paidOn', 'is not', null)
-    .orderBy('entry.exportId')
-    .limit(1);
-
-// A claim that another paid export also holds stays paid, now by that one.
-const unpayClaims = prepared((db, p) =>
-  db
-    .updateTable('claims')
-    .set((eb) => ({ paidOn: otherPayment(eb, p, 'paidOn'), paidByExportId: otherPayment(eb, p, 'id') }))
-    .where('id', 'in', inExport(db, p))
-    .where('paidByExportId', '=', p.id),
+    .limit(1),
 );
 
 const countPaidElsewhere = preparedOne((db, p) =>
   db
-    .selectFrom('claims')
+    .selectFrom('exportedClaims as entry')
+    .innerJoin('claims', 'claims.id', 'entry.claimId')
     .select(sql`count(*)`.as('paidElsewhere'))
-    .where('id', 'in', inExport(db, p))
-    .where('paidByExportId', '<>', p.id),
+    .where('entry.exportId', '=', p.id)
+    .where('claims.exportId', '<>', p.id)
+    .where('paidOn', 'is not', null),
 );
 
 const selectExports = pagedList((db, p) =>
   db.selectFrom('claimExports').selectAll().where('companyId', '=', p.companyId),
 );
 
+function statusOf({ voidedAt, paidOn, owedCount }) {
+  if (voidedAt) return 'voided';
+  if (paidOn) return 'paid';
+  return owedCount > 0 ? 'unpaid' : 'report';
+}
+
 const toExport = ({ company: { currency } }, row) => ({
   ...row,
   includePaid: Boolean(row.includePaid),
+  status: statusOf(row),
   currency,
 });
 
@@ -112,40 +134,43 @@ export async function listApproved(ctx, { limit = DEFAULT_PAGE_SIZE, cursor = ''
     (row) => ({
       ...toClaim(row, ctx.company.currency),
       employeeName: row.fullName,
-      exported: Boolean(row.exported),
+      exported: Boolean(row.exportId),
     }),
     ({ approvedOn, id }) => `${approvedOn}:${id}`,
   );
 }
 
-export async function summarizeApproved(ctx, period) {
-  const { currency } = ctx.company;
-  const [{ billions, remainder, ...counts }] = await selectSums(ctx, period);
-  return {
-    ...counts,
-    total: fromMinor(BigInt(billions) * BigInt(BILLION) + BigInt(remainder), currency),
-    currency,
-  };
+async function sumApproved(ctx, period) {
+  const [{ claimCount, itemCount, ...sum }] = await selectSums(ctx, period);
+  return { claimCount, itemCount, total: payableOf(sum, ctx.company.currency) };
 }
 
+export const summarizeApproved = async (ctx, period) => ({
+  ...(await sumApproved(ctx, period)),
+  ...(await countExportedUnpaid(ctx, periodOf(ctx, period))),
+  currency: ctx.company.currency,
+});
+
 export async function createExport(ctx, period) {
-  const { claimCount, itemCount, total } = await summarizeApproved(ctx, period);
-  if (claimCount === 0)
+  const { from = null, to = null, includePaid = false } = period;
+  const sums = await sumApproved(ctx, period);
+  if (sums.claimCount === 0)
     throw invalid({ from: 'No claims in this period wait to be exported.' }, 'nothing_to_export');
   const row = await insertRow(ctx, 'claimExports', {
     id: ctx.newId(),
     companyId: ctx.company.id,
-    from: period.from ?? null,
-    to: period.to ?? null,
-    includePaid: period.includePaid ?? false,
-    claimCount,
-    itemCount,
-    total,
+    from,
+    to,
+    includePaid,
+    ...sums,
+    owedCount: includePaid ? 0 : sums.claimCount,
     createdBy: ctx.caller.id,
     createdAt: ctx.instant,
     paidOn: null,
+    voidedAt: null,
   });
-  await enterClaims(ctx, { ...period, exportId: row.id });
+  await enterClaims(ctx, { ...period, id: row.id });
+  if (!includePaid) await takeClaims(ctx, { ...periodOf(ctx, period), id: row.id });
   return toExport(ctx, row);
 }
 
@@ -154,29 +179,62 @@ export async function listExports(ctx, query) {
   return { ...page, items: page.items.map((row) => toExport(ctx, row)) };
 }
 
-export const requireExport = (ctx, id) => requireRow(ctx, 'claimExports', id, 'export');
+const WHY_NOT = {
+  unpaid: 'This export is not marked as paid.',
+  paid: 'This export is already marked as paid.',
+  voided: 'This export has been voided.',
+  report: 'This is a report. Each of its claims is paid through its own export.',
+};
 
-/** `paidElsewhere` counts its claims that another export paid, which must not be paid again. */
+/** The export, which must have one of `statuses` where they are given. */
+export async function requireExport(ctx, id, statuses) {
+  const row = await requireRow(ctx, 'claimExports', id, 'export');
+  if (statuses && !statuses.includes(statusOf(row))) throw conflict(WHY_NOT[statusOf(row)]);
+  return row;
+}
+
+/** `paidElsewhere` counts the claims that it lists and another export paid. */
 export const describeExport = async (ctx, row) => ({
   ...toExport(ctx, row),
   ...(await countPaidElsewhere(ctx, row)),
 });
 
+async function changeExport(ctx, row, changes) {
+  await updateRow(ctx, 'claimExports', row.id, changes);
+  return describeExport(ctx, { ...row, ...changes });
+}
+
 async function recordPayment(ctx, row, paidOn) {
-  await (paidOn ? payClaims : unpayClaims)(ctx, { id: row.id, paidOn });
-  await updateRow(ctx, 'claimExports', row.id, { paidOn });
+  await payClaims(ctx, { ...row, paidOn });
   ctx.audit({ changes: { paidOn: { from: row.paidOn, to: paidOn } } });
-  return describeExport(ctx, { ...row, paidOn });
+  return changeExport(ctx, row, { paidOn });
 }
 
 export async function markPaid(ctx, id, paidOn) {
-  const row = await requireExport(ctx, id);
-  if (row.paidOn) throw conflict(`This export is already marked as paid on ${row.paidOn}.`);
+  const row = await requireExport(ctx, id, ['unpaid']);
+  if (paidOn > ctx.today) throw invalid({ paidOn: 'The date cannot be in the future.' });
+  const { approvedOn } = await findLastApproval(ctx, row);
+  if (paidOn < approvedOn) {
+    throw invalid({
+      paidOn: `The date cannot be before ${describeDate(approvedOn)}, when its last claim was approved.`,
+    });
+  }
   return recordPayment(ctx, row, paidOn);
 }
 
 export async function unmarkPaid(ctx, id) {
-  const row = await requireExport(ctx, id);
-  if (!row.paidOn) throw conflict('This export is not marked as paid.');
+  const row = await requireExport(ctx, id, ['paid']);
+  const other = await findOtherPayment(ctx, row);
+  if (other) {
+    throw conflict(
+      `The export paid on ${describeDate(other.paidOn)} holds some of these claims too. Undo that one first.`,
+    );
+  }
   return recordPayment(ctx, row, null);
+}
+
+export async function voidExport(ctx, id) {
+  const row = await requireExport(ctx, id, ['unpaid']);
+  await freeClaims(ctx, row);
+  return changeExport(ctx, row, { voidedAt: ctx.instant, owedCount: 0 });
 }

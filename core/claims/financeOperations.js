@@ -1,5 +1,6 @@
 import { pageQuery } from '../common/fields.js';
-import { downloadCsv, downloadLinkedReceipts, linkToReceipts } from './exportFiles.js';
+import { exportQuery } from '../runtime/exports.js';
+import { downloadItems, downloadLinkedReceipts, downloadOwed, linkToReceipts } from './exportFiles.js';
 import {
   createExport,
   describeExport,
@@ -9,6 +10,7 @@ import {
   requireExport,
   summarizeApproved,
   unmarkPaid,
+  voidExport,
 } from './finance.js';
 import { approvedListQuery, exportSchema, paymentSchema, periodQuery } from './schemas.js';
 
@@ -17,7 +19,7 @@ export const financeOperations = [
     method: 'GET',
     path: '/claims/approved',
     summary: 'Claims approved in a period',
-    access: 'admin',
+    access: 'finance',
     query: approvedListQuery,
     run: (ctx, { query }) => listApproved(ctx, query),
   },
@@ -25,7 +27,7 @@ export const financeOperations = [
     method: 'GET',
     path: '/claims/approved/summary',
     summary: 'The count and total of claims approved in a period',
-    access: 'admin',
+    access: 'finance',
     query: periodQuery,
     run: (ctx, { query }) => summarizeApproved(ctx, query),
   },
@@ -33,7 +35,7 @@ export const financeOperations = [
     method: 'GET',
     path: '/claims/exports',
     summary: 'List exports of claims',
-    access: 'admin',
+    access: 'finance',
     query: pageQuery(),
     run: (ctx, { query }) => listExports(ctx, query),
   },
@@ -42,7 +44,7 @@ export const financeOperations = [
     path: '/claims/exports',
     summary: 'Fix the claims approved in a period as an export',
     action: 'claims_exported',
-    access: 'admin',
+    access: 'finance',
     status: 201,
     body: exportSchema,
     run: (ctx, { body }) => createExport(ctx, body),
@@ -51,21 +53,30 @@ export const financeOperations = [
     method: 'GET',
     path: '/claims/exports/:id',
     summary: 'An export of claims',
-    access: 'admin',
+    access: 'finance',
     run: async (ctx, { params }) => describeExport(ctx, await requireExport(ctx, params.id)),
   },
   {
     method: 'GET',
     path: '/claims/exports/:id/csv',
-    summary: "An export's items as CSV",
-    access: 'admin',
-    run: (ctx, { params }) => downloadCsv(ctx, params.id),
+    summary: "An export's items, as CSV or a workbook",
+    access: 'finance',
+    query: exportQuery(),
+    run: (ctx, { params, query }) => downloadItems(ctx, params.id, query),
+  },
+  {
+    method: 'GET',
+    path: '/claims/exports/:id/owed',
+    summary: 'What an export owes each person, as CSV or a workbook',
+    access: 'finance',
+    query: exportQuery(),
+    run: (ctx, { params, query }) => downloadOwed(ctx, params.id, query),
   },
   {
     method: 'GET',
     path: '/claims/exports/:id/receipts/link',
     summary: "A link to an export's receipts, which lives 60 seconds",
-    access: 'admin',
+    access: 'finance',
     run: (ctx, { params }) => linkToReceipts(ctx, params.id),
   },
   {
@@ -78,10 +89,18 @@ export const financeOperations = [
   },
   {
     method: 'POST',
+    path: '/claims/exports/:id/void',
+    summary: 'Void an unpaid export, which frees its claims for the next',
+    action: 'claims_export_voided',
+    access: 'finance',
+    run: (ctx, { params }) => voidExport(ctx, params.id),
+  },
+  {
+    method: 'POST',
     path: '/claims/exports/:id/payment',
     summary: "Mark an export's claims as paid",
     action: 'claims_marked_paid',
-    access: 'admin',
+    access: 'finance',
     body: paymentSchema,
     run: (ctx, { params, body }) => markPaid(ctx, params.id, body.paidOn),
   },
@@ -90,7 +109,7 @@ export const financeOperations = [
     path: '/claims/exports/:id/payment',
     summary: "Undo the marking of an export's claims as paid",
     action: 'claims_marked_unpaid',
-    access: 'admin',
+    access: 'finance',
     run: (ctx, { params }) => unmarkPaid(ctx, params.id),
   },
 ];

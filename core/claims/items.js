@@ -1,5 +1,7 @@
 // A claim's items as they are shown, each with its flags.
 import { canSeeItem } from '../approvals/index.js';
+import { distinct, groupBy } from '../common/lists.js';
+import { fromMinor } from '../common/money.js';
 import { prepared } from '../database/prepared.js';
 import { findRow } from '../database/rows.js';
 import { findEmployee } from '../people/records.js';
@@ -28,6 +30,15 @@ export const selectItems = prepared((db, p) =>
     ])
     .where('item.claimId', '=', p.id)
     .orderBy('item.position'),
+);
+
+/** Stores the figures of an item that can change after its draft was saved. */
+export const updateItem = prepared((db, p) =>
+  db
+    .updateTable('claimItems')
+    .set({ amount: p.amount, payable: p.payable, unitRate: p.unitRate, taxAmount: p.taxAmount, cuts: p.cuts })
+    .where('claimId', '=', p.claimId)
+    .where('position', '=', p.position),
 );
 
 /** A claimant is never told of a colleague's claim, and an approver only of one that they may open. */
@@ -59,47 +70,63 @@ const duplicate = (start, { words, claimId = null }) => ({
   claimId,
 });
 
-/** Makes the function that answers another item of the same claim with a row's date and amount. */
-function twinFinder(rows) {
-  const spendOf = ({ date, amount }) => `${date} ${amount}`;
-  const firsts = new Map([...rows].reverse().map((row) => [spendOf(row), row]));
-  const lasts = new Map(rows.map((row) => [spendOf(row), row]));
-  return (row) =>
-    row.date &&
-    row.amount &&
-    [firsts, lasts].map((ends) => ends.get(spendOf(row))).find((twin) => twin !== row);
+/** Makes the function that names another item of the same claim with a row's key, if it has one. */
+function twinFinder(rows, keyOf) {
+  const groups = groupBy(rows, keyOf);
+  return (row) => {
+    const twin = keyOf(row) && groups.get(keyOf(row)).find((other) => other !== row);
+    return twin && { words: `item ${twin.position + 1} of this claim` };
+  };
 }
 
 async function findClashes(ctx, claim, rows, currentTemplate) {
   const { currency } = ctx.company;
   const others = await nameOtherClaims(ctx, claim, rows);
-  const twinOf = twinFinder(rows);
+  const receiptTwinOf = twinFinder(rows, ({ receiptSha256 }) => receiptSha256);
+  const spendTwinOf = twinFinder(rows, ({ date, amount }) => date && amount && `${date} ${amount}`);
   const overLimit = {
     flag: 'over_current_limit',
     message: `Above today’s limit of ${currency} ${currentTemplate.maxPerItem} for one item.`,
     claimId: null,
   };
   return rows.map((row) => {
-    const twin = twinOf(row);
+    const [receiptTwin, spendTwin] = [receiptTwinOf(row), spendTwinOf(row)];
     return [
       row.sameReceiptIn && duplicate('The same receipt is in', others.get(row.sameReceiptIn)),
       row.sameSpendIn && duplicate('The same date and amount are in', others.get(row.sameSpendIn)),
-      twin && duplicate('The same date and amount as', { words: `item ${twin.position + 1} of this claim` }),
+      receiptTwin && duplicate('The same receipt as', receiptTwin),
+      spendTwin && duplicate('The same date and amount as', spendTwin),
       claim.status !== 'approved' && isOverLimit(row.amount, currentTemplate, currency) && overLimit,
     ].filter(Boolean);
   });
 }
 
+async function describeCuts(ctx, cuts) {
+  const { currency } = ctx.company;
+  const described = [];
+  for (const { approverId, from, to, remark } of JSON.parse(cuts)) {
+    const approverName = (await findEmployee(ctx, approverId)).fullName;
+    described.push({
+      approverId,
+      approverName,
+      from: fromMinor(from, currency),
+      to: fromMinor(to, currency),
+      remark,
+    });
+  }
+  return described;
+}
+
 /** `flags` holds the codes, and `clashes` says what each is about. */
-export async function describeItems(ctx, claim, currentTemplate) {
-  const rows = await selectItems(ctx, claim);
+export async function describeItems(ctx, claim, rows, currentTemplate) {
   const found = isClosed(claim) ? [] : await findClashes(ctx, claim, rows, currentTemplate);
-  return rows.map((row, index) => {
-    const clashes = found[index] ?? [];
-    return {
-      ...toItem(row, ctx.company.currency),
-      flags: [...new Set(clashes.map(({ flag }) => flag))],
-      clashes,
-    };
-  });
+  const items = [];
+  for (const [index, row] of rows.entries()) {
+    const item = toItem(row, ctx.company.currency);
+    item.cuts = row.cuts ? await describeCuts(ctx, row.cuts) : [];
+    item.clashes = found[index] ?? [];
+    item.flags = distinct(item.clashes.map(({ flag }) => flag));
+    items.push(item);
+  }
+  return items;
 }

@@ -1,11 +1,13 @@
 import { pageQuery } from '../common/fields.js';
 import { lockCaller } from '../runtime/locks.js';
+import { listAllowances } from './allowances.js';
 import { copyToDraft, deleteDraft, readByKey, saveDraft, saveDraftByKey } from './drafts.js';
 import { financeOperations } from './financeOperations.js';
 import { claimApproval, submitClaim, withdrawClaim } from './lifecycle.js';
 import { describeClaim, listOwnClaims } from './reading.js';
 import { requireDraft, requireOwnClaim, requireVisibleClaim } from './records.js';
 import {
+  allowanceQuery,
   claimListQuery,
   claimSchema,
   submissionSchema,
@@ -83,6 +85,14 @@ export const operations = [
     access: 'employee',
     query: claimListQuery,
     run: (ctx, { query }) => listOwnClaims(ctx, query),
+  },
+  {
+    method: 'GET',
+    path: '/claims/allowances',
+    summary: "What is left of the caller's yearly limits",
+    access: 'employee',
+    query: allowanceQuery,
+    run: (ctx, { query }) => listAllowances(ctx, query),
   },
   {
     ...ownWrite,

@@ -1,9 +1,14 @@
 import { sql } from 'kysely';
-import { readTrail } from '../approvals/index.js';
+import { canSeeItem, readTrail } from '../approvals/index.js';
 import { DEFAULT_PAGE_SIZE, pagedList, rowLimit, toPage } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
+import { findEmployee } from '../people/records.js';
+import { toAllowance } from './allowances.js';
 import { describeItems } from './items.js';
-import { CLAIM_COLUMNS, inStatus, toClaim } from './records.js';
+import { readFigures } from './payable.js';
+import { CLAIM_COLUMNS, findByKey, inStatus, keyOfCopy, sumOf, toClaim } from './records.js';
+import { isClosed, referenceOf } from './rules/claims.js';
+import { withCurrentRates } from './rules/rates.js';
 import { describeDifferences } from './rules/versions.js';
 import { findTemplate, withPass } from './templates.js';
 
@@ -44,23 +49,32 @@ export async function templatesOf(ctx, { templateId, templateVersion }) {
   const current = await findTemplate(ctx, templateId);
   const own =
     current.version === templateVersion ? current : await findTemplate(ctx, templateId, templateVersion);
-  return { own, current };
+  return { own: withCurrentRates(own, current), current };
 }
 
-/** A claim in full. A caller that has already read its `templates` hands them in. */
-export async function describeClaim(ctx, row, templates) {
-  const { currency } = ctx.company;
+/** The claim that a rejected or withdrawn one was copied into, if the caller may open it. */
+async function findSuccessor(ctx, claim) {
+  const { employeeId } = claim;
+  const copy = isClosed(claim) && (await findByKey(ctx, { employeeId, draftKey: keyOfCopy(claim) }));
+  if (!copy || !(await canSeeItem(ctx, copy.id, employeeId))) return null;
+  return { id: copy.id, reference: referenceOf(copy.id), draftKey: copy.draftKey, status: copy.status };
+}
+
+/** A claim in full. A caller that has already read its `templates` or `figures` hands them in. */
+export async function describeClaim(ctx, row, templates, figures) {
+  const { caller, company } = ctx;
   const { own, current } = templates ?? (await templatesOf(ctx, row));
+  const { rows, allowances } = figures ?? (await readFigures(ctx, row, { own, current }));
   const isDraft = row.status === 'draft';
-  const [items, trail] = await Promise.all([
-    describeItems(ctx, row, current),
-    isDraft ? [] : readTrail(ctx, row.id),
-  ]);
+  const claimant = row.employeeId === caller.id ? caller : await findEmployee(ctx, row.employeeId);
   return {
-    ...toClaim(row, currency),
+    ...toClaim({ ...row, total: sumOf(rows, 'amount'), payable: sumOf(rows, 'payable') }, company.currency),
+    employeeName: claimant.fullName,
     template: isDraft ? withPass(ctx, own) : own,
-    templateChanges: own === current ? [] : describeDifferences(own, current, currency),
-    items,
-    trail,
+    templateChanges: own === current ? [] : describeDifferences(own, current, company.currency),
+    items: await describeItems(ctx, row, rows, current),
+    allowances: allowances.map((allowance) => toAllowance(allowance, company.currency)),
+    successor: await findSuccessor(ctx, row),
+    trail: isDraft ? [] : await readTrail(ctx, row.id),
   };
 }

@@ -1,8 +1,10 @@
 import { requireVisible } from '../approvals/index.js';
 import { conflict, notFound } from '../common/errors.js';
-import { fromMinor } from '../common/money.js';
+import { fromMinor, sumMinor } from '../common/money.js';
+import { preparedOne } from '../database/prepared.js';
 import { requireRow } from '../database/rows.js';
 import { CLAIM_STATUSES, referenceOf } from './rules/claims.js';
+import { taxPaid } from './rules/tax.js';
 
 /** The columns of a status. Its rank lets one index serve the grouped list, highest first. */
 export const inStatus = (status) => ({
@@ -20,6 +22,7 @@ export const CLAIM_COLUMNS = [
   'templateName',
   'values',
   'total',
+  'payable',
   'itemCount',
   'description',
   'status',
@@ -40,6 +43,7 @@ export const toClaim = (row, currency) => ({
   templateName: row.templateName,
   values: JSON.parse(row.values),
   total: fromMinor(row.total, currency),
+  payable: fromMinor(row.payable, currency),
   currency,
   itemCount: row.itemCount,
   description: row.description,
@@ -51,17 +55,39 @@ export const toClaim = (row, currency) => ({
   paidOn: row.paidOn,
 });
 
+/** A claim's 200 amounts add up to a safe number. */
+export const sumOf = (rows, column) => Number(sumMinor(rows.map((row) => row[column])));
+
+/** A copy's key names its original, so a claim has one copy however often it is asked for. */
+export const keyOfCopy = ({ id }) => `copy-${id}`;
+
+export const findByKey = preparedOne((db, p) =>
+  db
+    .selectFrom('claims')
+    .selectAll()
+    .where('employeeId', '=', p.employeeId)
+    .where('draftKey', '=', p.draftKey),
+);
+
+const toMoney = (minor, currency) => (minor === null ? null : fromMinor(minor, currency));
+
 export const toItem = (row, currency) => ({
   id: row.id,
   claimId: row.claimId,
   date: row.date,
-  amount: row.amount && fromMinor(row.amount, currency),
+  amount: toMoney(row.amount, currency),
+  payable: toMoney(row.payable, currency),
   description: row.description,
   receiptFileId: row.receiptFileId,
   quantity: row.quantity,
-  originalAmount: row.originalAmount && fromMinor(row.originalAmount, row.originalCurrency),
+  originalAmount: toMoney(row.originalAmount, row.originalCurrency),
   originalCurrency: row.originalCurrency,
   rate: row.rate,
+  unitRate: row.unitRate,
+  taxRate: row.taxRate,
+  taxAmount: toMoney(row.taxAmount, currency),
+  taxPaid: toMoney(taxPaid(row), currency),
+  values: row.values ? JSON.parse(row.values) : {},
 });
 
 export const requireClaim = (ctx, id) => requireRow(ctx, 'claims', id, 'claim');

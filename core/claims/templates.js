@@ -1,12 +1,16 @@
 import { conflict, invalid, notFound } from '../common/errors.js';
+import { distinct } from '../common/lists.js';
 import { fromMinor, toMinor } from '../common/money.js';
 import { can } from '../common/permissions.js';
+import { NEW_YEAR } from '../common/years.js';
 import { fixCurrency } from '../company/settings.js';
 import { DEFAULT_PAGE_SIZE, pagedList, rowLimit, toPage } from '../database/paging.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { decoder, insertRow, updateRow } from '../database/rows.js';
 import { describeChanges } from '../runtime/context.js';
 import { toStoredFields } from '../common/customFields.js';
+import { nextLimits } from './rules/limits.js';
+import { nextRates } from './rules/rates.js';
 import { describeDifferences } from './rules/versions.js';
 import { findTemplatePriceProblems } from './schemas.js';
 
@@ -20,16 +24,27 @@ const COLUMNS = [
   'versions.active',
   'unitName',
   'unitRate',
+  'rates',
+  'yearlyLimits',
+  'yearStartsOn',
+  'asksTax',
+  'taxRates',
   'savedAt',
 ];
 
-const decode = decoder({ flags: ['receiptRequired', 'active'], json: ['fields'] });
-
-const toTemplate = ({ company }, row) => ({
-  ...decode(row),
-  companyId: company.id,
-  maxPerItem: row.maxPerItem && fromMinor(row.maxPerItem, company.currency),
+const decode = decoder({
+  flags: ['receiptRequired', 'active', 'asksTax'],
+  json: ['fields', 'rates', 'yearlyLimits', 'taxRates'],
 });
+
+function toTemplate({ company }, row) {
+  const template = decode(row);
+  template.companyId = company.id;
+  template.maxPerItem &&= fromMinor(template.maxPerItem, company.currency);
+  template.rateFrom = template.rates.at(-1)?.from ?? null;
+  template.yearlyLimit = template.yearlyLimits.at(-1)?.limit ?? null;
+  return template;
+}
 
 const allVersions = (db, p) =>
   db
@@ -49,6 +64,10 @@ const selectVersion = preparedOne((db, p) =>
 const selectPage = pagedList(
   (db, p) => currentVersions(db, p).where('versions.active', 'in', [p.active, p.orActive]),
   { idColumn: 'templates.id' },
+);
+
+const selectLimited = prepared((db, p) =>
+  currentVersions(db, p).where('versions.active', '=', 1).where('yearlyLimits', '<>', '[]'),
 );
 
 const selectHistory = prepared((db, p) =>
@@ -100,6 +119,10 @@ export async function listTemplates(ctx, { active, ...query }) {
   return { ...page, items: page.items.map((row) => withPass(ctx, toTemplate(ctx, row))) };
 }
 
+/** The templates in use that have, or once had, a yearly limit. */
+export const listLimitedTemplates = async (ctx) =>
+  (await selectLimited(ctx, { companyId: ctx.company.id })).map((row) => toTemplate(ctx, row));
+
 export async function listVersions(ctx, id, { limit = DEFAULT_PAGE_SIZE, cursor }) {
   const newest = (await requireTemplate(ctx, id)).version;
   const before = /^\d{1,9}$/.test(cursor) ? Number(cursor) : newest + 1;
@@ -118,7 +141,13 @@ async function addVersion(ctx, previous, body) {
   const { currency } = ctx.company;
   const problems = findTemplatePriceProblems(body, currency);
   if (problems) throw invalid(problems);
-  if (body.maxPerItem || body.unitRate) await fixCurrency(ctx);
+  if (body.maxPerItem || body.unitRate || body.yearlyLimit) await fixCurrency(ctx);
+  const pricing = {
+    unitName: body.unitRate ? (body.unitName ?? 'unit') : null,
+    unitRate: body.unitRate ? String(body.unitRate) : null,
+  };
+  const yearlyLimit = body.yearlyLimit ? fromMinor(toMinor(body.yearlyLimit, currency), currency) : null;
+  const taxRates = distinct((body.taxRates ?? []).map((rate) => String(Number(rate))));
   const version = previous.version + 1;
   await insertRow(ctx, 'claimTemplateVersions', {
     templateId: previous.id,
@@ -128,8 +157,12 @@ async function addVersion(ctx, previous, body) {
     maxPerItem: body.maxPerItem ? toMinor(body.maxPerItem, currency) : null,
     receiptRequired: body.receiptRequired,
     active: body.active ?? previous.active,
-    unitName: body.unitRate ? (body.unitName ?? 'unit') : null,
-    unitRate: body.unitRate ? String(body.unitRate) : null,
+    ...pricing,
+    rates: nextRates(previous, { ...pricing, rateFrom: body.rateFrom }, ctx.today),
+    yearlyLimits: nextLimits(previous, yearlyLimit, ctx.today),
+    yearStartsOn: body.yearStartsOn ?? NEW_YEAR,
+    asksTax: Boolean(body.asksTax) || taxRates.length > 0,
+    taxRates,
     savedBy: ctx.caller.id,
     savedAt: ctx.instant,
   });
@@ -143,7 +176,11 @@ export async function createTemplate(ctx, body) {
     version: 1,
   });
   ctx.audit({ details: { name: body.name } });
-  return addVersion(ctx, { id, version: 0, fields: [], active: true }, body);
+  return addVersion(
+    ctx,
+    { id, version: 0, fields: [], active: true, yearlyLimit: null, yearlyLimits: [] },
+    body,
+  );
 }
 
 export async function changeTemplate(ctx, id, body) {
@@ -156,7 +193,7 @@ export async function changeTemplate(ctx, id, body) {
   }
   const template = await addVersion(ctx, previous, body);
   await updateRow(ctx, 'claimTemplates', id, { version: template.version });
-  const { fields, savedAt, ...settings } = template;
+  const { fields, rates, yearlyLimits, savedAt, ...settings } = template;
   ctx.audit({
     details: { name: previous.name },
     changes: describeChanges(previous, settings),

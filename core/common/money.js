@@ -33,6 +33,10 @@ export function multiplyToMinor(left, right, currency) {
   return Number((scaled * 2n + divisor) / (divisor * 2n));
 }
 
+/** `minor` × `part` ÷ `whole`, all whole numbers, rounded half up. */
+export const shareOf = (minor, part, whole) =>
+  Number((BigInt(minor) * BigInt(part) * 2n + BigInt(whole)) / (BigInt(whole) * 2n));
+
 /** For text in which `findAmountProblem` finds none. */
 export const toMinor = (text, currency) => multiplyToMinor(text, '1', currency);
 

@@ -6,13 +6,29 @@ const hasRole =
   (person) =>
     isWorking(person) && roles.includes(person.role);
 
+const isAdmin = hasRole('admin');
+const isApprover = hasRole('approver', 'admin');
+
+/** What an admin can give to anyone on the staff, whatever their role. */
+export const GRANTABLE_PERMISSIONS = ['finance', 'payroll'];
+
+const isGranted = (permission) => (person) =>
+  isAdmin(person) || (isWorking(person) && Boolean(person.permissions?.includes(permission)));
+
+const isFinance = isGranted('finance');
+const isPayroll = isGranted('payroll');
+
 /** `anyone` needs no token, and `signedIn` also admits documents-only leavers. */
 const HOLDERS = {
   anyone: () => true,
   signedIn: (person) => Boolean(person?.active || person?.documentsOnly),
   employee: isWorking,
-  approver: hasRole('approver', 'admin'),
-  admin: hasRole('admin'),
+  approver: isApprover,
+  finance: isFinance,
+  payroll: isPayroll,
+  approverOrPayroll: (person) => isApprover(person) || isPayroll(person),
+  console: (person) => isFinance(person) || isPayroll(person),
+  admin: isAdmin,
 };
 
 export const isPermission = (name) => Object.hasOwn(HOLDERS, name);
@@ -22,6 +38,8 @@ export function can(person, permission) {
   if (!isPermission(permission)) throw new Error(`There is no permission "${permission}".`);
   return HOLDERS[permission](person);
 }
+
+export const permissionsOf = (person) => Object.keys(HOLDERS).filter((permission) => can(person, permission));
 
 export const losesPermission = (before, after) =>
   Object.values(HOLDERS).some((holds) => holds(before) && !holds(after));

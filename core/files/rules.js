@@ -25,7 +25,7 @@ export const CUT_OFF_PDF = 'This PDF is cut off. Download or save it again.';
 export const isPhotoUpload = (mediaType) => PHOTO_TYPES.includes(mediaType) || HEIC_TYPES.includes(mediaType);
 
 /** Those who publish pay documents upload ZIPs, larger files and more of them. */
-export const publishesPay = (person) => can(person, 'admin');
+export const publishesPay = (person) => can(person, 'payroll');
 
 export const uploadLimitFor = (uploader) =>
   publishesPay(uploader) ? LIMITS.adminFileBytes : LIMITS.attachmentBytes;

@@ -19,6 +19,7 @@ import leaving from './017-leaving.js';
 import resetChecks from './018-resetChecks.js';
 import employment from './019-employment.js';
 import leavePolicies from './020-leavePolicies.js';
+import claimPolicies from './021-claimPolicies.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -42,6 +43,7 @@ const MIGRATIONS = [
   resetChecks,
   employment,
   leavePolicies,
+  claimPolicies,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;

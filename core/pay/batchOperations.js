@@ -174,4 +174,4 @@ export const batchOperations = [
     body: withdrawalSchema,
     ...changingBatch(withdrawBatch),
   },
-].map((operation) => ({ ...operation, access: 'admin' }));
+].map((operation) => ({ ...operation, access: 'payroll' }));

@@ -81,6 +81,7 @@ export async function rehire(ctx, id, { joinDate }) {
     active: true,
     documentsOnly: false,
     role: 'employee',
+    permissions: [],
   };
   await storeStaffChanges(ctx, [{ before, after, action: 'employee_rehired' }]);
   return withPresentTerms(ctx, after);

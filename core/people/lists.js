@@ -5,7 +5,7 @@ import { GROUPS } from '../company/groups.js';
 import { preparedOne } from '../database/prepared.js';
 import { withPresentTerms, withTermsAt } from './calendars.js';
 import { memberOf } from './memberships.js';
-import { toEmployee, working } from './records.js';
+import { requireEmployee, toEmployee, working } from './records.js';
 import { searchableList } from './search.js';
 
 const everyone = (query) => query;
@@ -76,5 +76,10 @@ const listApprovers = briefList((query) => working(query).where('role', '<>', 'e
 
 export function listPeople(ctx, query) {
   if (query.approversOnly) return listApprovers(ctx, query);
-  return (query.includeLeavers && can(ctx.caller, 'admin') ? listWithLeavers : listColleagues)(ctx, query);
+  return (query.includeLeavers && can(ctx.caller, 'payroll') ? listWithLeavers : listColleagues)(ctx, query);
+}
+
+export async function readPerson(ctx, id) {
+  const { fullName, email, employeeNumber, role } = await requireEmployee(ctx, id);
+  return { id, fullName, email, employeeNumber, role };
 }

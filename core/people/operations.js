@@ -1,6 +1,6 @@
 import { flag, queryOf } from '../common/fields.js';
 import { editEmployee, previewEdit } from './edits.js';
-import { listEmployees, listPeople, readEmployee } from './lists.js';
+import { listEmployees, listPeople, readEmployee, readPerson } from './lists.js';
 import { concernsNobodyElse } from './rules.js';
 import { employeeChangesSchema, employeeListQuery, peopleQuery } from './schemas.js';
 import { termsOperations } from './termsOperations.js';
@@ -20,9 +20,16 @@ export const operations = [
     method: 'GET',
     path: '/people',
     summary: 'Find colleagues by name, email or number, for a picker',
-    access: 'approver',
+    access: 'approverOrPayroll',
     query: peopleQuery,
     run: (ctx, { query }) => listPeople(ctx, query),
+  },
+  {
+    method: 'GET',
+    path: '/people/:id',
+    summary: "One person's name, email and number",
+    access: 'payroll',
+    run: (ctx, { params }) => readPerson(ctx, params.id),
   },
   {
     method: 'GET',

@@ -7,6 +7,7 @@ const EMPLOYEE_COLUMNS = [
   'id',
   'companyId',
   'role',
+  'permissions',
   'fullName',
   'email',
   'employeeNumber',
@@ -27,7 +28,10 @@ const EMPLOYEE_COLUMNS = [
 
 const NO_VALUES = Object.fromEntries(EMPLOYEE_COLUMNS.map((column) => [column, null]));
 
-const decode = decoder({ flags: ['active', 'documentsOnly'], json: ['siteIds', 'terms', 'earlierSpells'] });
+const decode = decoder({
+  flags: ['active', 'documentsOnly'],
+  json: ['permissions', 'siteIds', 'terms', 'earlierSpells'],
+});
 
 export function toEmployee(row) {
   const employee = decode(row);
@@ -41,6 +45,7 @@ export const blankEmployee = (ctx) => ({
   id: ctx.newId(),
   companyId: ctx.company.id,
   role: 'employee',
+  permissions: [],
   siteIds: [],
   terms: [],
   earlierSpells: [],

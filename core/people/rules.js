@@ -7,10 +7,11 @@ const maskNationalId = (nationalId) =>
   nationalId ? `••••${[...nationalId.replace(/[\s-]/g, '')].slice(-4).join('')}` : null;
 
 /** Turns fields as they are sent into fields as they are stored. */
-export function toStoredFields({ nationalId, email, siteIds, ...rest }) {
+export function toStoredFields({ nationalId, email, siteIds, permissions, ...rest }) {
   return {
     ...rest,
     ...(email !== undefined && { email: email && email.toLowerCase() }),
+    ...(permissions !== undefined && { permissions: [...new Set(permissions)].sort() }),
     ...(siteIds !== undefined && { siteIds: [...new Set(siteIds)] }),
     ...(nationalId !== undefined && { nationalIdMasked: maskNationalId(nationalId) }),
   };

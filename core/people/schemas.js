@@ -15,6 +15,7 @@ import {
   timeOfDay,
   weekdays,
 } from '../common/fields.js';
+import { GRANTABLE_PERMISSIONS } from '../common/permissions.js';
 import { datingShape, shiftSchema } from '../company/schemas.js';
 
 const MOST_PEOPLE_AT_ONCE = 1000;
@@ -49,6 +50,7 @@ const employeeSchema = record({
   ...groupsShape,
   email: email().nullable(),
   role: choice(ROLES),
+  permissions: listOf(choice(GRANTABLE_PERMISSIONS).required(), GRANTABLE_PERMISSIONS.length),
   employeeNumber: name().nullable(),
   joinDate: date().nullable(),
   endDate: date().nullable(),

@@ -11,17 +11,40 @@ import {
 import { samplePhoto } from '../samples.js';
 
 export async function createRecords({ admin, manager, employee }) {
-  const settings = { fields: [{ ...PROJECT, help: 'Who pays' }], maxPerItem: '500.00' };
+  const settings = {
+    fields: [
+      { ...PROJECT, help: 'Who pays' },
+      { key: 'kind', label: 'Kind', type: 'text', perItem: true },
+    ],
+    maxPerItem: '500.00',
+    yearlyLimit: '90000.00',
+    yearStartsOn: '04-01',
+    taxRates: ['9'],
+  };
   const template = await addTemplate(admin, settings);
   const edited = await addTemplate(admin, settings);
   const { fileId } = await employee.upload(await samplePhoto());
-  const foreign = item(undefined, { originalAmount: '20.00', originalCurrency: 'EUR', rate: '1.1' });
-  const claim = [template, [item('12.50', { receiptFileId: fileId }), foreign], { project: 'Apollo' }];
+  const foreign = item(undefined, {
+    originalAmount: '20.00',
+    originalCurrency: 'EUR',
+    rate: '1.1',
+    taxAmount: '1.00',
+  });
+  const claim = [
+    template,
+    [item('12.50', { receiptFileId: fileId, taxRate: '9', values: { kind: 'Fare' } }), foreign],
+    { project: 'Apollo' },
+  ];
   const body = claimBody(...claim);
 
   const approved = await approvedClaim({ employee, manager }, ...claim);
-  const [unpaid, paid] = [await admin.post('/claims/exports', {}), await admin.post('/claims/exports', {})];
-  await admin.post(`/claims/exports/${paid.id}/payment`, { paidOn: '2025-04-01' });
+  const exportOne = async () => {
+    await approvedClaim({ employee, manager }, ...claim);
+    return admin.post('/claims/exports', {});
+  };
+  const [paid, unpaid, voidable] = [await exportOne(), await exportOne(), await exportOne()];
+  const { approvedOn: paidOn } = (await admin.get('/claims/approved?includePaid=true')).items[0];
+  await admin.post(`/claims/exports/${paid.id}/payment`, { paidOn });
   const withdrawn = await employee.post(`/claims/${(await submitClaim(employee, ...claim)).id}/withdraw`);
   const own = ({ id }) => ({ as: employee, params: { id } });
   const managed = ({ id }) => ({ as: admin, params: { id } });
@@ -29,7 +52,7 @@ export async function createRecords({ admin, manager, employee }) {
   return {
     'POST /claims/templates': {
       as: admin,
-      body: templateBody({ ...settings, unitName: 'km', unitRate: '0.45' }),
+      body: templateBody({ ...settings, unitName: 'km', unitRate: '0.45', rateFrom: '2025-01-01' }),
     },
     'GET /claims/templates/:id': own(template),
     'PUT /claims/templates/:id': { ...managed(edited), body: templateBody({ ...settings, active: true }) },
@@ -46,9 +69,11 @@ export async function createRecords({ admin, manager, employee }) {
     'POST /claims/exports': { as: admin, body: { from: '2020-01-01', to: '2199-12-31', includePaid: true } },
     'GET /claims/exports/:id': managed(unpaid),
     'GET /claims/exports/:id/csv': managed(unpaid),
+    'GET /claims/exports/:id/owed': managed(unpaid),
+    'POST /claims/exports/:id/void': managed(voidable),
     'GET /claims/exports/:id/receipts/link': managed(unpaid),
     'GET /claims/exports/:id/receipts': managed(unpaid),
-    'POST /claims/exports/:id/payment': { ...managed(unpaid), body: { paidOn: '2025-04-02' } },
+    'POST /claims/exports/:id/payment': { ...managed(unpaid), body: { paidOn } },
     'DELETE /claims/exports/:id/payment': managed(paid),
   };
 }

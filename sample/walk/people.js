@@ -26,6 +26,7 @@ export async function createRecords({ admin, manager, employee }) {
       as: admin,
       body: { replaceOpenCodes: false, serverUrl: 'https://hr.example.com' },
     },
+    'GET /people/:id': { as: admin, params: { id } },
     'GET /employees/:id': { as: admin, params: { id } },
     'PATCH /employees/:id': { as: admin, params: { id }, body: { ...fields, fullName: 'Hana Ito-Lee' } },
     'GET /employees/:id/leaver-review': {

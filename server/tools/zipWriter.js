@@ -1,9 +1,12 @@
 import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 
+const MISSING_LIST = 'Missing files.txt';
+const MISSING_INTRO = 'These files are no longer on the server. A backup may still hold them.';
+
 /**
  * Yields a ZIP of stored files, given as `{fileId, path}`, with one of them open at a time.
- * Photos and PDFs are compressed already, so they are only copied.
+ * Photos and PDFs are compressed already, so they are only copied. Files that are gone are named in a list.
  */
 export async function* zipStoredFiles(fileStore, entries) {
   const zip = new ZipFile();
@@ -13,12 +16,19 @@ export async function* zipStoredFiles(fileStore, entries) {
   const handOver = (receive) => receive(null, open);
 
   async function addEntries() {
+    const missing = [];
     for await (const { fileId, path } of entries) {
-      open = await fileStore.read(fileId);
+      open = await fileStore.read(fileId).catch((error) => {
+        if (error.code !== 'ENOENT') throw error;
+        missing.push(path);
+      });
+      if (!open) continue;
       if (zip.outputStream.destroyed) open.destroy();
       else zip.addReadStreamLazy(path, { compress: false }, handOver);
       await finished(open);
     }
+    if (missing.length > 0)
+      zip.addBuffer(Buffer.from([MISSING_INTRO, ...missing].join('\r\n')), MISSING_LIST);
     zip.end();
   }
 

@@ -50,12 +50,12 @@ describeOnEachDatabase('flags on claim items', (server) => {
     assert.deepEqual(flagsOf(await submitClaim(manager, template, [item('5')])), [[]]);
   });
 
-  it('lets one receipt cover several items of a claim', async () => {
+  it('flags one photo on two items of a claim', async () => {
     const { employee, template } = await claimsCompany(server);
     const room = await withSamePhoto(employee, '100');
     assert.deepEqual(flagsOf(await submitClaim(employee, template, [room, { ...room, amount: '12' }])), [
-      [],
-      [],
+      DUPLICATE,
+      DUPLICATE,
     ]);
   });
 

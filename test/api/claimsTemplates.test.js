@@ -154,7 +154,9 @@ describeOnEachDatabase('claim templates', (server) => {
       const template = await addTemplate(admin);
       const made = [];
       for (const [settings, action] of steps) {
-        await changeTemplate(admin, template, settings);
+        // Each rate has a unit of its own, so that it holds for every date.
+        const unitName = settings.unitRate && `unit of ${settings.unitRate}`;
+        await changeTemplate(admin, template, { ...settings, unitName });
         if (action === 'no claim') continue;
         const values = Object.fromEntries(settings.fields.map((field) => [field.key, valueFor(field)]));
         const items = [settings.unitRate ? item(undefined, { quantity: 10 }) : item('10')];

@@ -21,9 +21,20 @@ const WITHOUT_TOKEN = [
   'POST /auth/activate',
   'POST /auth/revoke',
 ];
-const ADMIN_READS = /^\/(employees|approval-flows|pay-batches|audit|error-reports)/;
-const ADMIN_WRITES =
-  /^\/(employees|approval-flows|pay-batches|settings|holidays|leave\/(types|entitlements)|claims\/templates|sites|pay-documents($|.*withdraw))/;
+const ROUTES_NEEDING = {
+  admin: [
+    / \/(employees|approval-flows|audit)/,
+    /^GET \/error-reports/,
+    /^(?!GET)\w+ \/(settings|holidays|leave\/(types|entitlements)|claims\/templates|sites)/,
+  ],
+  finance: [/ \/claims\/(approved|exports)/],
+  payroll: [/ \/(pay-batches|pay-deliveries|periods)/, /^POST \/pay-documents($|.*withdraw)/],
+};
+
+const permissionFor = (operation) =>
+  Object.keys(ROUTES_NEEDING).find((permission) =>
+    ROUTES_NEEDING[permission].some((pattern) => pattern.test(routeOf(operation))),
+  ) ?? operation.access;
 
 const nested = (depth) => (depth === 0 ? 1 : { a: nested(depth - 1) });
 const NEVER_VALID = ['a\0b', 'a\ud800b', nested(40), [[[]]], 'x'.repeat(100_000)];
@@ -96,24 +107,61 @@ describeOnEachDatabase('every route', (server) => {
 
   it('refuses a role that may not', async () => {
     let leaver;
+    let finance;
+    let payroll;
     await walk(guarded, async ({ operation, example, home, expect }) => {
       if (!leaver) {
-        leaver = await home.hire({ role: 'admin' });
+        finance = await home.hire({ fullName: 'Finance', permissions: ['finance'] });
+        payroll = await home.hire({ fullName: 'Payroll', permissions: ['payroll'] });
+        leaver = await home.hire({ role: 'admin', permissions: ['finance', 'payroll'] });
         await home.admin.patch(`/employees/${leaver.id}`, { documentsOnly: true });
       }
-      const isAdmins = (operation.method === 'GET' ? ADMIN_READS : ADMIN_WRITES).test(operation.path);
       const barred = {
         signedIn: [],
         employee: [leaver],
-        approver: [leaver, home.employee],
-        admin: [leaver, home.employee, home.manager],
+        approver: [leaver, home.employee, finance, payroll],
+        approverOrPayroll: [leaver, home.employee, finance],
+        finance: [leaver, home.employee, home.manager, payroll],
+        payroll: [leaver, home.employee, home.manager, finance],
+        console: [leaver, home.employee, home.manager],
+        admin: [leaver, home.employee, home.manager, finance, payroll],
       };
-      for (const caller of barred[isAdmins ? 'admin' : operation.access]) {
+      for (const caller of barred[permissionFor(operation)]) {
         const answer = await send(caller, operation, example);
         expect(answer.status === 403, answer, caller.fullName);
       }
     });
   });
+
+  for (const permission of ['finance', 'payroll']) {
+    it(`lets ${permission} use its own routes, and open nobody’s other items`, async () => {
+      let clerk;
+      let closedIds;
+      await walk(
+        guarded.filter(({ path }) => !path.startsWith('/auth/')),
+        async ({ operation, example, home, expect }) => {
+          clerk ??= await home.hire({ permissions: [permission] });
+          const isOpen = ({ itemType, status }) =>
+            permission === 'finance' && itemType === 'claim' && status === 'approved';
+          closedIds ??= (await readEveryTable(server.db)).approvals
+            .filter((row) => !isOpen(row))
+            .map(({ itemId }) => itemId);
+          const answer = await send(clerk, operation, example);
+          if (permissionFor(operation).toLowerCase().endsWith(permission)) {
+            // A write's example may name the admin's uploads, which are nobody else's to use.
+            expect(
+              answer.status !== 403 && (operation.method !== 'GET' || answer.status === 200),
+              answer,
+              'its own',
+            );
+          } else {
+            const text = Buffer.isBuffer(answer.body) ? String(answer.body) : JSON.stringify(answer.body);
+            expect(answer.status >= 400 || !closedIds.some((id) => text.includes(id)), answer, 'another');
+          }
+        },
+      );
+    });
+  }
 
   it('shows nobody’s items to a leaver, a demoted approver or an expired deputy', async (test) => {
     test.after(() => server.setTime(null));

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { describeDifferences, moveToVersion } from '../../core/claims/rules/versions.js';
+import { CURRENCIES } from '../../core/common/currencies.js';
 import { LIMITS } from '../../core/common/limits.js';
 import {
   findAmountProblem,
@@ -42,6 +43,15 @@ describe('money', () => {
   it("keeps a full claim's total a safe number, and any sum exact", () => {
     assert.ok(Number.isSafeInteger(MAX_MINOR_UNITS * LIMITS.claimItems));
     assert.equal(fromMinor(sumMinor(Array(10_001).fill(MAX_MINOR_UNITS)), 'USD'), '1000099999999899.99');
+  });
+
+  it('offers the currencies that people pay in', () => {
+    const offered = (code) => CURRENCIES.some((currency) => currency.code === code);
+    assert.deepEqual(['XCG', 'XOF', 'CHF', 'XXX', 'XTS', 'XAU', 'USN'].filter(offered), [
+      'XCG',
+      'XOF',
+      'CHF',
+    ]);
   });
 
   it('counts no zeros at the end as decimals', () => {
@@ -90,8 +100,20 @@ describe('moving a draft to another version', () => {
       return [amount, quantity, lost];
     };
     assert.deepEqual(move({ unitName: 'km', unitRate: '0.6' }), [null, '10', []]);
+    assert.deepEqual(move({ unitName: 'KM', unitRate: '0.5' }), [null, '10', []]);
     assert.deepEqual(move({ unitName: 'mile', unitRate: '0.8' }), [null, null, ['Item amounts']]);
     assert.deepEqual(move({}), ['5.00', null, []]);
+  });
+
+  it('keeps the fields of items, and tax at a rate that is no longer offered', () => {
+    const [a, b] = ['a', 'b'].map((key) => ({ ...field(key, 'text'), perItem: true }));
+    const items = [{ amount: '109', taxRate: '9', values: { a: 'x', b: 'y' } }];
+    const [from, to] = [version({ fields: [a, b], taxRates: ['9'] }), version({ fields: [a] })];
+    assert.deepEqual(moveToVersion({ values: {}, items }, from, to, 'USD'), {
+      values: {},
+      items: [{ amount: '109', taxRate: null, taxAmount: '9.00', values: { a: 'x' } }],
+      lost: ['B'],
+    });
   });
 
   it('says what differs', () => {

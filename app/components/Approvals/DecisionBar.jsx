@@ -1,5 +1,6 @@
 import useDecision from '../../hooks/approvals/useDecision';
 import { Button, FormError, IconButton, Row } from '../common';
+import kinds from './kinds';
 import ReassignSheet from './ReassignSheet';
 import RemarkSheet from './RemarkSheet';
 
@@ -9,10 +10,21 @@ const SHARE = { flexGrow: 1 };
 export default function DecisionBar({ step, disabled, onDecided }) {
   const { sheet, openSheet, closeSheet, decide, approve, isApproving, error } = useDecision(step, onDecided);
   const { canDecide, canReassign } = step;
+  const { amendment } = kinds[step.itemType];
 
   return (
     <>
       <FormError error={error} />
+      {canDecide && !!amendment && (
+        <Button
+          title={amendment.title}
+          icon={amendment.icon}
+          variant="plain"
+          size="small"
+          disabled={disabled}
+          onPress={() => openSheet('amend')}
+        />
+      )}
       {canDecide ? (
         <Row wrap gap="xs">
           {canReassign && (
@@ -46,6 +58,7 @@ export default function DecisionBar({ step, disabled, onDecided }) {
           <Button title="Reassign" icon="swap-horizontal" onPress={() => openSheet('reassign')} />
         )
       )}
+      {sheet === 'amend' && <amendment.Sheet step={step} onDecide={decide} onClose={closeSheet} />}
       {sheet === 'reassign' && <ReassignSheet step={step} onClose={closeSheet} />}
       {(sheet === 'approved' || sheet === 'rejected') && (
         <RemarkSheet

@@ -50,13 +50,16 @@ export default function ApprovedClaims({ switcher }) {
           <DateField label="Approved from" {...dateField('from')} />
           <DateField label="Approved to" {...dateField('to')} />
         </Grid>
-        <SwitchField label="Include paid claims" {...form.field('includePaid')} />
+        <SwitchField
+          label="Include paid claims"
+          hint="And those in other exports. This makes a report, which is not paid."
+          {...form.field('includePaid')}
+        />
       </Card>
-      {summary?.exportedUnpaid > 0 && (
+      {!form.values.includePaid && summary?.exportedUnpaid > 0 && (
         <Banner
-          tone="warning"
-          title={`${plural(summary.exportedUnpaid, 'claim is', 'claims are')} in an earlier export`}
-          message="If that export has been paid, mark it as paid first, so that nobody is paid twice."
+          title={`${plural(summary.exportedUnpaid, 'claim is', 'claims are')} in an export that is not paid yet`}
+          message="A claim is paid through one export only. Mark that one as paid, or void it to export its claims again."
         />
       )}
     </>
@@ -69,7 +72,7 @@ export default function ApprovedClaims({ switcher }) {
         <Text variant="title">{formatMoney(summary.total, summary.currency)}</Text>
       </Row>
       <Button
-        title={`Export ${plural(summary.claimCount, 'claim')}`}
+        title={`${form.values.includePaid ? 'Report on' : 'Export'} ${plural(summary.claimCount, 'claim')}`}
         loading={form.submitting}
         onPress={form.submit}
       />

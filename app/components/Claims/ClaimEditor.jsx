@@ -1,17 +1,19 @@
 import { useState } from 'react';
+import { claimFieldsOf } from '../../../core/claims/rules/claims';
 import { LIMITS } from '../../../core/common/limits';
 import { fieldName } from '../../utils/claimsForm';
 import { describeRules } from '../../utils/claimsText';
-import { Button, Card, Section, Stack, Text } from '../common';
+import { Button, Card, Grid, Section, Stack, Text } from '../common';
 import CustomField from '../CustomFields/CustomField';
 import ItemEditor from './ItemEditor';
 import ItemRow from './ItemRow';
+import SeveralPhotosButton from './SeveralPhotosButton';
 
 // A long claim shows its newest items and folds the rest away. Those get no thumbnail, which holds a whole photo.
 const NEWEST_SHOWN = 20;
 
 /** What an employee fills in. `receiptProps(itemKey)` adds to each receipt field's props. */
-export default function ClaimEditor({ editor, receiptProps }) {
+export default function ClaimEditor({ editor, receiptProps, isPreview }) {
   const { form, template, currency, openKey } = editor;
   const [isUnfolded, setUnfolded] = useState(false);
   const items = Object.entries(form.values.items).map(([key, item], index) => ({ key, item, index }));
@@ -20,9 +22,9 @@ export default function ClaimEditor({ editor, receiptProps }) {
 
   return (
     <Stack gap="xxl">
-      {template.fields.length > 0 && (
+      {claimFieldsOf(template).length > 0 && (
         <Card gap="lg">
-          {template.fields.map((definition) => (
+          {claimFieldsOf(template).map((definition) => (
             <CustomField
               key={definition.key}
               definition={definition}
@@ -65,12 +67,15 @@ export default function ClaimEditor({ editor, receiptProps }) {
             )}
           </Card>
         )}
-        {editor.isFull ? (
+        {editor.roomLeft <= 0 ? (
           <Text tone="secondary">
             A claim holds at most {LIMITS.claimItems} items. Start another for the rest.
           </Text>
         ) : (
-          <Button title="Add item" icon="add" variant="outline" onPress={editor.addItem} />
+          <Grid minWidth={200}>
+            <Button title="Add item" icon="add" variant="outline" onPress={editor.addItem} />
+            {!isPreview && <SeveralPhotosButton limit={editor.roomLeft} onPicked={editor.addItemsFor} />}
+          </Grid>
         )}
       </Section>
     </Stack>

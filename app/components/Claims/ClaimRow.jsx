@@ -1,5 +1,5 @@
-import { describeContents, shownStatusOf } from '../../utils/claimsText';
-import { formatMoney } from '../../utils/format';
+import { describeContents, isReduced, shownStatusOf } from '../../utils/claimsText';
+import { dotted, formatMoney } from '../../utils/format';
 import { ListRow, StatusPill, Text } from '../common';
 
 /** A claim in a list. `note` is a last line, and `pill` replaces the status. */
@@ -7,7 +7,7 @@ export default function ClaimRow({ claim, title, note, pill, onPress }) {
   return (
     <ListRow
       title={title ?? claim.templateName}
-      value={formatMoney(claim.total, claim.currency)}
+      value={formatMoney(isReduced(claim) ? claim.payable : claim.total, claim.currency)}
       trailing={<StatusPill {...(pill || { status: shownStatusOf(claim) })} />}
       chevron={false}
       onPress={onPress}
@@ -16,7 +16,7 @@ export default function ClaimRow({ claim, title, note, pill, onPress }) {
         {describeContents(claim)}
       </Text>
       <Text variant="caption" tone="secondary">
-        {note}
+        {dotted([note, isReduced(claim) && `${formatMoney(claim.total, claim.currency)} claimed`])}
       </Text>
     </ListRow>
   );

@@ -1,7 +1,10 @@
 import { retiredMessage } from '../../../core/claims/rules/checks';
+import useAllowance from '../../hooks/claims/useAllowance';
 import useClaimForm from '../../hooks/claims/useClaimForm';
 import useHeader from '../../hooks/useHeader';
-import { Banner, Button, FormError, Grid, Screen } from '../common';
+import { describeExcess } from '../../utils/claimsText';
+import { Banner, Button, Card, FormError, Grid, Screen, Text } from '../common';
+import Allowance from './Allowance';
 import ClaimEditor from './ClaimEditor';
 import ClaimTotal from './ClaimTotal';
 import Sentences from './Sentences';
@@ -10,6 +13,7 @@ export default function DraftForm(draft) {
   const { draftKey, start } = draft;
   const { editor, versions, kept, error, isSaving, submit, saveDraft, deleteDraft } = useClaimForm(draft);
   const { form, template } = editor;
+  const { years, payable } = useAllowance(editor, versions.current);
   const isRetired = !versions.current.active;
   useHeader({
     title: template.name,
@@ -23,6 +27,11 @@ export default function DraftForm(draft) {
     <>
       <FormError error={error} />
       <ClaimTotal editor={editor} note={kept.isKept && !kept.failure && 'Saved on this device'} />
+      {payable !== editor.total && (
+        <Text role="status" variant="label" tone="warning">
+          {describeExcess(payable, editor.currency)}
+        </Text>
+      )}
       <Grid minWidth={120}>
         <Button
           title="Save draft"
@@ -54,6 +63,13 @@ export default function DraftForm(draft) {
         >
           <Sentences list={versions.changes} />
         </Banner>
+      )}
+      {years.length > 0 && (
+        <Card>
+          {years.map((year) => (
+            <Allowance key={year.from} allowance={year} pending={year.pending} currency={editor.currency} />
+          ))}
+        </Card>
       )}
       <ClaimEditor
         editor={editor}

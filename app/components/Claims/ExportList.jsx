@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import useCompanyTime from '../../hooks/useCompanyTime';
 import { useClaimExportsInfiniteQuery } from '../../services/api/claims';
-import { paymentPillOf } from '../../utils/claimsText';
+import { EXPORT_PILLS } from '../../utils/claimsText';
 import { formatInstant, formatMoney, plural } from '../../utils/format';
 import { ListRow, QueryList, Screen, StatusPill } from '../common';
 
@@ -27,7 +27,7 @@ export default function ExportList({ switcher, onStart }) {
             title={plural(made.claimCount, 'claim')}
             subtitle={formatInstant(made.createdAt, utcOffsetMinutes)}
             value={formatMoney(made.total, made.currency)}
-            trailing={<StatusPill {...paymentPillOf(made)} />}
+            trailing={<StatusPill {...EXPORT_PILLS[made.status]} />}
             onPress={() => navigation.navigate('ClaimExport', { id: made.id })}
           />
         )}

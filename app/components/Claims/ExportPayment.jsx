@@ -2,10 +2,8 @@ import useExportPayment from '../../hooks/claims/useExportPayment';
 import { formatDate, plural } from '../../utils/format';
 import { Button, Card, DateField, DetailRow, FormError, Section } from '../common';
 
-export default function ExportPayment({ made: { id, paidOn, claimCount, paidElsewhere } }) {
-  const { form, undo, undoing } = useExportPayment(id);
-  const payable = claimCount - paidElsewhere;
-  if (!paidOn && payable === 0) return null;
+export default function ExportPayment({ made: { id, paidOn, owedCount } }) {
+  const { form, today, undo, undoing, askToVoid, voiding } = useExportPayment(id);
 
   return (
     <Section title="Payment" description="Employees see this date on their claims.">
@@ -17,12 +15,19 @@ export default function ExportPayment({ made: { id, paidOn, claimCount, paidElse
         </Card>
       ) : (
         <Card gap="lg">
-          <DateField label="Paid on" required {...form.field('paidOn')} />
-          <FormError error={form.error} />
+          <DateField label="Paid on" required max={today} {...form.field('paidOn')} />
+          <FormError error={form.error ?? voiding.error} />
           <Button
-            title={`Mark ${plural(payable, 'claim')} as paid`}
+            title={`Mark ${plural(owedCount, 'claim')} as paid`}
             loading={form.submitting}
             onPress={form.submit}
+          />
+          <Button
+            title="Void this export"
+            variant="plain"
+            tone="danger"
+            loading={voiding.isLoading}
+            onPress={askToVoid}
           />
         </Card>
       )}

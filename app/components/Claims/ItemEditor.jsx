@@ -1,9 +1,11 @@
+import { itemFieldsOf } from '../../../core/claims/rules/claims';
 import { LIMITS } from '../../../core/common/limits';
 import { SPACING } from '../../constants';
-import { itemFieldName } from '../../utils/claimsForm';
+import { itemFieldName, partOfField } from '../../utils/claimsForm';
 import { DateField, IconButton, Row, Stack, Text, TextField } from '../common';
+import CustomField from '../CustomFields/CustomField';
 import { AttachmentField } from '../Files';
-import ItemPrice from './ItemPrice';
+import ItemPrice, { ItemTax } from './ItemPrice';
 
 export default function ItemEditor({ editor, itemKey, number, receiptProps }) {
   const part = (name) => editor.field(itemFieldName(itemKey, name));
@@ -33,7 +35,11 @@ export default function ItemEditor({ editor, itemKey, number, receiptProps }) {
         {...receiptProps}
       />
       <ItemPrice editor={editor} itemKey={itemKey} part={part} />
+      {editor.template.asksTax && <ItemTax editor={editor} itemKey={itemKey} part={part} />}
       <DateField label="Date" required max={editor.today} {...part('date')} />
+      {itemFieldsOf(editor.template).map((definition) => (
+        <CustomField key={definition.key} definition={definition} {...part(partOfField(definition))} />
+      ))}
       <TextField
         label="Description"
         placeholder="What was it for?"

@@ -18,6 +18,8 @@ function toPreviewed(values, currency) {
     ...template,
     maxPerItem: problems.maxPerItem ? null : template.maxPerItem,
     unitRate: problems.unitRate ? null : template.unitRate,
+    taxRates: [...new Set(template.taxRates.filter((_, index) => !problems[`taxRates.${index}`]))],
+    rateFrom: null,
     unitName: template.unitName || 'unit',
     fields: template.fields.map((field) => ({
       ...field,
@@ -33,7 +35,7 @@ function TrialForm({ template }) {
   const editor = useClaimEditor({ template, initialValues });
   return (
     <>
-      <ClaimEditor editor={editor} receiptProps={noUploads} />
+      <ClaimEditor editor={editor} receiptProps={noUploads} isPreview />
       <Card>
         <ClaimTotal editor={editor} />
       </Card>

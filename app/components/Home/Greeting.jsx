@@ -16,7 +16,7 @@ function greetingAt(hour) {
 
 export default function Greeting({ approvalsWaiting }) {
   const navigation = useNavigation();
-  const { employee, company, isAdmin } = useSession();
+  const { employee, company, hasConsole } = useSession();
   const { today } = useCompanyTime();
   const greeting = useClockReading(() => greetingAt(new Date().getHours()));
   return (
@@ -46,7 +46,7 @@ export default function Greeting({ approvalsWaiting }) {
               </View>
             </View>
           )}
-          {isAdmin && (
+          {hasConsole && (
             <IconButton
               icon="options-outline"
               label="Manage the company"

@@ -1,7 +1,7 @@
 import useSession from '../../hooks/useSession';
 import { useSitesQuery } from '../../services/api/attendance';
 import { formatDate, formatWeekdays } from '../../utils/format';
-import { roleName } from '../../utils/peopleWording';
+import { permissionNames, roleName } from '../../utils/peopleWording';
 import { Card, DetailRow, Section, Stack } from '../common';
 
 export default function EmployeeDetails({ employee }) {
@@ -14,7 +14,10 @@ export default function EmployeeDetails({ employee }) {
       <Section title="Employment">
         <Card divided>
           <DetailRow label="Employee number" value={employee.employeeNumber} />
-          <DetailRow label="Role" value={roleName(employee.role)} />
+          <DetailRow
+            label="Role"
+            value={[roleName(employee.role), ...permissionNames(employee)].join(', ')}
+          />
           <DetailRow label="Manager" value={employee.approverName} />
           <DetailRow label="Join date" value={formatDate(employee.joinDate)} />
           {!!employee.endDate && <DetailRow label="End date" value={formatDate(employee.endDate)} />}

@@ -1,6 +1,6 @@
 import useEmployeeForm from '../../hooks/people/useEmployeeForm';
 import useSession from '../../hooks/useSession';
-import { ROLE_OPTIONS } from '../../utils/peopleWording';
+import { PERMISSION_OPTIONS, ROLE_OPTIONS } from '../../utils/peopleWording';
 import {
   Button,
   Card,
@@ -8,6 +8,7 @@ import {
   DateField,
   FormError,
   Grid,
+  MultiChoiceField,
   Screen,
   Section,
   SwitchField,
@@ -65,6 +66,14 @@ export default function EmployeeFields({ employee, onAdded }) {
       <Section title="Employment">
         <Card gap="lg">
           <ChoiceField label="Role" options={ROLE_OPTIONS} {...form.field('role')} />
+          {form.values.role !== 'admin' && (
+            <MultiChoiceField
+              label="Permissions"
+              hint="Neither opens anyone’s employee record."
+              options={PERMISSION_OPTIONS}
+              {...form.field('permissions')}
+            />
+          )}
           <EmployeePicker
             label="Manager"
             hint="Approves their requests. With none, the admins do."

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { isClosed } from '../../../core/claims/rules/claims';
 import { useCopyClaimMutation, useWithdrawClaimMutation } from '../../services/api/claims';
 import { confirm } from '../../utils/confirm';
+import { formatMoney } from '../../utils/format';
 import { showToast } from '../../utils/toast';
 import useSession from '../useSession';
 
@@ -26,15 +27,27 @@ export default function useClaimActions(claim) {
 
   async function copyToDraft() {
     const { data: draft } = await copy(claim.id);
-    if (!draft) return;
-    const message =
-      draft.notCopied.length > 0
-        ? `The form has changed. Left out: ${draft.notCopied.join(', ')}.`
-        : undefined;
-    showToast({ title: 'Copied into a new draft', message });
-    edit(draft);
+    if (!draft) return undefined;
+    const changes = [
+      draft.notCopied.length > 0 && `The form has changed. Left out: ${draft.notCopied.join(', ')}.`,
+      draft.total !== claim.total && `It now comes to ${formatMoney(draft.total, draft.currency)}.`,
+    ];
+    if (draft.status !== 'draft') return navigation.push('ClaimDetail', { id: draft.id });
+    showToast({ title: 'Copied into a new draft', message: changes.filter(Boolean).join(' ') || undefined });
+    return edit(draft);
   }
 
+  if (claim?.successor) {
+    const { successor } = claim;
+    const isDraft = successor.status === 'draft';
+    return {
+      action: {
+        title: isDraft ? 'Continue the new draft' : `Open its successor, ${successor.reference}`,
+        variant: isDraft ? undefined : 'outline',
+        onPress: () => (isDraft ? edit(successor) : navigation.push('ClaimDetail', { id: successor.id })),
+      },
+    };
+  }
   if (claim?.employeeId !== employee.id) return {};
   if (claim.status === 'draft') return { action: { title: 'Edit draft', onPress: () => edit(claim) } };
   if (isClosed(claim)) {

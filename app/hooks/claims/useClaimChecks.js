@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { checkItem, NO_ITEMS } from '../../../core/claims/rules/checks';
+import { claimFieldsOf } from '../../../core/claims/rules/claims';
 import { checkValues } from '../../../core/common/customFields';
 import { fromMinor, sumMinor } from '../../../core/common/money';
 import { fieldName, itemFieldName, toClaimValues, toItemBody } from '../../utils/claimsForm';
@@ -7,7 +8,7 @@ import { fieldName, itemFieldName, toClaimValues, toItemBody } from '../../utils
 function createChecks(template, terms) {
   const checked = new WeakMap();
   const check = (item) => {
-    if (!checked.has(item)) checked.set(item, checkItem(toItemBody(item), template, terms));
+    if (!checked.has(item)) checked.set(item, checkItem(toItemBody(item, template), template, terms));
     return checked.get(item);
   };
 
@@ -17,7 +18,7 @@ function createChecks(template, terms) {
       fromMinor(sumMinor(Object.values(items).map((item) => check(item).minor)), terms.currency),
     problemsByField: ({ fields, items }) =>
       Object.fromEntries([
-        ...checkValues(toClaimValues(fields, template), template.fields).map(([key, message]) => [
+        ...checkValues(toClaimValues(fields, template), claimFieldsOf(template)).map(([key, message]) => [
           fieldName({ key }),
           message,
         ]),

@@ -1,4 +1,5 @@
 import { useLayoutEffect, useRef, useState } from 'react';
+import { itemFieldsOf } from '../../../core/claims/rules/claims';
 import { LIMITS } from '../../../core/common/limits';
 import { discardAttachment } from '../../services/files';
 import {
@@ -9,6 +10,7 @@ import {
   itemFieldName,
   itemKeysOf,
   newItemKey,
+  partOfField,
 } from '../../utils/claimsForm';
 import { confirm } from '../../utils/confirm';
 import useCompanyTime from '../useCompanyTime';
@@ -16,7 +18,15 @@ import useForm from '../useForm';
 import useSession from '../useSession';
 import useClaimChecks from './useClaimChecks';
 
-const hasEntries = ({ date, ...parts }) => Object.values(parts).some(Boolean);
+const hasEntries = ({ date, values, ...parts }) => Object.values({ ...values, ...parts }).some(Boolean);
+
+/** The next receipt of a trip is mostly of the same day, currency and tax rate. */
+const itemAfter = ({ date, originalCurrency = '', rate = '', taxRate = '' }) => ({
+  ...blankItem(date),
+  originalCurrency,
+  rate,
+  taxRate,
+});
 
 /** A claim being filled in, on the claim form or in the builder's preview. One item is open at a time. */
 export default function useClaimEditor({ template, initialValues, initialOpenKey, onSubmit }) {
@@ -54,6 +64,10 @@ export default function useClaimEditor({ template, initialValues, initialOpenKey
   });
   const [handlers] = useState(() => ({
     setReceipt: (key, receipt) => latestForm.current.setValue(itemFieldName(key, 'receipt'), receipt),
+    setParts(key, parts) {
+      const { values, setValues } = latestForm.current;
+      setValues({ items: { ...values.items, [key]: { ...values.items[key], ...parts } } });
+    },
     setCurrency(key, code) {
       const { values, setValue } = latestForm.current;
       setValue(`items.${key}`, inCurrency(values.items[key], code));
@@ -70,7 +84,7 @@ export default function useClaimEditor({ template, initialValues, initialOpenKey
     setOpenKey,
     reveal,
     total: checks.totalOf(form.values),
-    isFull: Object.keys(items).length >= LIMITS.claimItems,
+    roomLeft: LIMITS.claimItems - Object.keys(items).length,
 
     // A claim is long, so Enter in one of its fields must not send it.
     field: (name) => ({ ...form.field(name), onSubmitEditing: undefined }),
@@ -78,16 +92,29 @@ export default function useClaimEditor({ template, initialValues, initialOpenKey
     problemOfItem(key) {
       if (!checks.isFaulty(items[key]) && !refusedKeys.includes(key)) return undefined;
       const errorOf = (part) => form.errorOf(itemFieldName(key, part));
-      const part = Object.keys(ITEM_PARTS).find(errorOf);
-      return part && `${ITEM_PARTS[part]}: ${errorOf(part)}`;
+      const ownParts = itemFieldsOf(template).map((field) => [partOfField(field), field.label]);
+      const [part, label] =
+        [...Object.entries(ITEM_PARTS), ...ownParts].find(([name]) => errorOf(name)) ?? [];
+      return part && `${label}: ${errorOf(part)}`;
     },
 
-    /** The next receipt of a trip is mostly of the same day and currency. */
     addItem() {
-      const { date = today, originalCurrency = '', rate = '' } = Object.values(items).at(-1) ?? {};
       const key = newItemKey();
-      form.setValues({ items: { ...items, [key]: { ...blankItem(date), originalCurrency, rate } } });
+      form.setValues({
+        items: { ...items, [key]: itemAfter(Object.values(items).at(-1) ?? { date: today }) },
+      });
       setOpenKey(key);
+    },
+
+    /** An item for each receipt. They take the place of a last item in which nothing was entered. */
+    addItemsFor(receipts) {
+      const entries = Object.entries(items);
+      const [, last = blankItem(today)] = entries.at(-1) ?? [];
+      const added = receipts.map((receipt) => [newItemKey(), { ...itemAfter(last), receipt }]);
+      form.setValues({
+        items: Object.fromEntries([...(hasEntries(last) ? entries : entries.slice(0, -1)), ...added]),
+      });
+      setOpenKey(added[0][0]);
     },
 
     async removeItem(key) {

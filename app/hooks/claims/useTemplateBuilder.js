@@ -23,7 +23,12 @@ export default function useTemplateBuilder(source) {
     isEdit: Boolean(source.id),
     schema: templateChangeSchema,
     toBody: (values) => ({ ...toTemplateBody(values), version: source.version }),
-    validate: (values) => findTemplatePriceProblems(toTemplateBody(values), currency),
+    validate: (values) =>
+      Object.fromEntries(
+        Object.entries(findTemplatePriceProblems(toTemplateBody(values), currency) ?? {}).map(
+          ([path, message]) => [builderInputAt(path), message],
+        ),
+      ),
     fieldOf: builderInputAt,
     async onSubmit(body, { idempotencyKey }) {
       const { data, error } = await save({ id: source.id, body, idempotencyKey });
@@ -34,5 +39,5 @@ export default function useTemplateBuilder(source) {
   });
   useUnsavedPrompt(form);
 
-  return { ...useFieldBuilder(form), currency };
+  return { ...useFieldBuilder(form), currency, earlierRates: (source.id && source.rates) || [] };
 }

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { documentSchema } from '../../../core/pay/schemas';
 import { useCheckPayDocumentQuery, usePublishPayDocumentMutation } from '../../services/api/pay';
-import { useEmployeeQuery } from '../../services/api/people';
+import { usePersonQuery } from '../../services/api/people';
 import { FILE_TYPES } from '../../services/files';
 import { confirm } from '../../utils/confirm';
 import { documentTitle, personLabel, whatIsMissing, whatToBody, whatToPublish } from '../../utils/pay';
@@ -43,7 +43,7 @@ export default function usePublishOne(params) {
   const [publish] = usePublishPayDocumentMutation();
   const [subject, setSubject] = useState(skipToken);
   const checking = useCheckPayDocumentQuery(subject);
-  const { data: given } = useEmployeeQuery(params?.employeeId ?? skipToken);
+  const { data: given } = usePersonQuery(params?.employeeId ?? skipToken);
   const check = checking.currentData;
 
   const form = useForm({

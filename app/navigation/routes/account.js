@@ -51,7 +51,7 @@ export default {
       name: 'AdminConsole',
       path: 'admin',
       title: 'Admin console',
-      access: 'admin',
+      access: 'console',
       parent: 'Me',
       load: () => import('../../screens/Admin/AdminConsole'),
     },

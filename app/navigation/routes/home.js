@@ -9,5 +9,5 @@ export default {
     component: Home,
     options: { headerShown: false },
   },
-  adminHeader: { load: () => import('../../components/Home/SetupChecklist') },
+  adminHeader: { access: 'admin', load: () => import('../../components/Home/SetupChecklist') },
 };

@@ -1,7 +1,7 @@
 import PayDocuments from '../../screens/Pay/PayDocuments';
 
 const own = (screen) => ({ access: 'documentsOnly', ...screen });
-const admin = (screen) => ({ access: 'admin', parent: 'PublishDocuments', ...screen });
+const payroll = (screen) => ({ access: 'payroll', parent: 'PublishDocuments', ...screen });
 
 export default {
   screens: [
@@ -13,44 +13,44 @@ export default {
       parent: 'PayDocuments',
       load: () => import('../../screens/Pay/PayDocument'),
     }),
-    admin({
+    payroll({
       name: 'PublishDocuments',
       path: 'admin/documents',
       title: 'Publish documents',
       parent: 'AdminConsole',
       load: () => import('../../screens/Pay/PublishDocuments'),
     }),
-    admin({
+    payroll({
       name: 'PublishOne',
       path: 'admin/documents/one',
       title: 'Publish one document',
       load: () => import('../../screens/Pay/PublishOne'),
     }),
-    admin({
+    payroll({
       name: 'PayBatchForm',
       path: 'admin/documents/batch',
       title: 'Publish for everyone',
       load: () => import('../../screens/Pay/PayBatchForm'),
     }),
-    admin({
+    payroll({
       name: 'PayBatch',
       path: 'admin/documents/batches/:id',
       title: 'Batch',
       load: () => import('../../screens/Pay/PayBatch'),
     }),
-    admin({
+    payroll({
       name: 'PayEntry',
       path: 'admin/documents/batches/:id/entries/:entryId',
       title: 'Review',
       load: () => import('../../screens/Pay/PayEntry'),
     }),
-    admin({
+    payroll({
       name: 'PayLayout',
       path: 'admin/documents/batches/:id/entries/:entryId/point',
       title: 'Point at the number and name',
       load: () => import('../../screens/Pay/PayLayout'),
     }),
-    admin({
+    payroll({
       name: 'DeliveryReport',
       path: 'admin/documents/delivery',
       title: 'Delivery report',

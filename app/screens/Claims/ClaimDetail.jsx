@@ -24,7 +24,7 @@ export default function ClaimDetail({ route }) {
               {claim.status === 'rejected' && (
                 <Banner tone="danger" title="Why it was rejected" message={claim.remark} />
               )}
-              <ClaimSummary claim={claim} />
+              <ClaimSummary claim={claim} namesClaimant />
               <ClaimItems key={claim.id} claim={claim} />
             </Stack>
             {claim.trail.length > 0 && <Trail trail={claim.trail} />}

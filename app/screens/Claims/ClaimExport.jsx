@@ -3,18 +3,18 @@ import ReceiptsButton from '../../components/Claims/ReceiptsButton';
 import {
   Banner,
   Card,
-  Grid,
   QueryView,
   Row,
   Screen,
   Section,
+  Stack,
   StatusPill,
   Text,
 } from '../../components/common';
 import { ExportButton } from '../../components/Files';
 import useCompanyTime from '../../hooks/useCompanyTime';
 import { useClaimExportQuery } from '../../services/api/claims';
-import { paymentPillOf } from '../../utils/claimsText';
+import { EXPORT_PILLS } from '../../utils/claimsText';
 import { formatDate, formatInstant, formatMoney, plural } from '../../utils/format';
 
 const describePeriod = ({ from, to }) =>
@@ -25,6 +25,23 @@ const describePeriod = ({ from, to }) =>
   ]
     .filter(Boolean)
     .join(' ');
+
+const NOTES = {
+  voided: 'Do not pay this export. Its claims were set free for the next one.',
+  report: 'Do not pay from this report. Each claim is paid through its own export.',
+};
+
+function Files({ made: { id, owedCount } }) {
+  return (
+    <Section title="Files" description="The sheet has a row for each item, and names its receipt in the ZIP.">
+      <Stack>
+        {owedCount > 0 && <ExportButton title="Download amounts owed" url={`/claims/exports/${id}/owed`} />}
+        <ExportButton title="Download items" url={`/claims/exports/${id}/csv`} />
+        <ReceiptsButton exportId={id} />
+      </Stack>
+    </Section>
+  );
+}
 
 export default function ClaimExport({ route }) {
   const query = useClaimExportQuery(route.params.id);
@@ -39,30 +56,23 @@ export default function ClaimExport({ route }) {
                 <Text variant="strong" tone="secondary">
                   {plural(made.claimCount, 'claim')} · {plural(made.itemCount, 'item')}
                 </Text>
-                <StatusPill {...paymentPillOf(made)} />
+                <StatusPill {...EXPORT_PILLS[made.status]} />
               </Row>
               <Text variant="display">{formatMoney(made.total, made.currency)}</Text>
               <Text variant="label" tone="secondary">
                 {describePeriod(made)} · Exported {formatInstant(made.createdAt, utcOffsetMinutes)}
               </Text>
             </Card>
-            {made.paidElsewhere > 0 && (
+            {!!NOTES[made.status] && <Banner message={NOTES[made.status]} />}
+            {made.owedCount > 0 && made.owedCount < made.claimCount && (
               <Banner
                 tone="warning"
-                title={`${plural(made.paidElsewhere, 'claim was', 'claims were')} paid with another export`}
-                message="The “Paid on” column of the sheet shows which. They keep their own date."
+                title={`${plural(made.claimCount - made.owedCount, 'claim belongs', 'claims belong')} to another export`}
+                message="Pay by the amounts owed, which leave them out."
               />
             )}
-            <Section
-              title="Files"
-              description="The sheet has a row for each item, and names its receipt in the ZIP."
-            >
-              <Grid minWidth={200}>
-                <ExportButton title="Download items" url={`/claims/exports/${made.id}/csv`} />
-                <ReceiptsButton exportId={made.id} />
-              </Grid>
-            </Section>
-            <ExportPayment made={made} />
+            {made.status !== 'voided' && <Files made={made} />}
+            {made.owedCount > 0 && <ExportPayment made={made} />}
           </>
         )}
       </QueryView>

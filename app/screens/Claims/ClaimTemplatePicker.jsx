@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { byText } from '../../../core/common/lists';
+import Allowance from '../../components/Claims/Allowance';
 import { ListRow, QueryList, Screen } from '../../components/common';
 import useSession from '../../hooks/useSession';
-import { useActiveClaimTemplates } from '../../services/api/claims';
+import { useActiveClaimTemplates, useClaimAllowancesQuery } from '../../services/api/claims';
 import { describeRules, templateIcon } from '../../utils/claimsText';
 import newId from '../../utils/newId';
 
@@ -10,6 +11,7 @@ export default function ClaimTemplatePicker() {
   const navigation = useNavigation();
   const { company, isAdmin } = useSession();
   const query = useActiveClaimTemplates();
+  const allowances = useClaimAllowancesQuery().data?.items ?? [];
   const empty = {
     icon: 'receipt-outline',
     title: 'No claim forms yet',
@@ -32,7 +34,13 @@ export default function ClaimTemplatePicker() {
             title={template.name}
             subtitle={describeRules(template, company.currency)}
             onPress={() => navigation.replace('ClaimForm', { draftKey: newId(), templateId: template.id })}
-          />
+          >
+            {allowances
+              .filter(({ templateId }) => templateId === template.id)
+              .map((allowance) => (
+                <Allowance key={allowance.from} allowance={allowance} currency={company.currency} />
+              ))}
+          </ListRow>
         )}
       />
     </Screen>

@@ -8,6 +8,7 @@ const post = (url) => ({ url, method: 'POST' });
 export const {
   useClaimsInfiniteQuery,
   useClaimQuery,
+  useClaimAllowancesQuery,
   useWithdrawClaimMutation,
   useCopyClaimMutation,
   useClaimTemplatesInfiniteQuery,
@@ -20,12 +21,17 @@ export const {
   useClaimExportQuery,
   useLazyClaimReceiptsLinkQuery,
   useExportClaimsMutation,
+  useVoidClaimExportMutation,
   useMarkClaimsPaidMutation,
   useUnmarkClaimsPaidMutation,
 } = api.enhanceEndpoints({ addTagTypes: ['ClaimTemplates', 'ClaimExports'] }).injectEndpoints({
   endpoints: (build) => ({
     claims: pagedList(build, '/claims', { providesTags: ['Claims'] }),
     claim: build.query({ query: (id) => `/claims/${id}`, providesTags: ['Claims'] }),
+    claimAllowances: build.query({
+      query: () => '/claims/allowances',
+      providesTags: ['Claims', 'ClaimTemplates'],
+    }),
     withdrawClaim: build.mutation({
       query: (id) => post(`/claims/${id}/withdraw`),
       invalidatesTags: CHANGES_CLAIMS,
@@ -61,6 +67,10 @@ export const {
     }),
     exportClaims: build.mutation({
       query: (body) => ({ ...post('/claims/exports'), body }),
+      invalidatesTags: ['ClaimExports'],
+    }),
+    voidClaimExport: build.mutation({
+      query: (id) => post(`/claims/exports/${id}/void`),
       invalidatesTags: ['ClaimExports'],
     }),
     markClaimsPaid: build.mutation({

@@ -22,6 +22,7 @@ export const {
   useSearchPeopleInfiniteQuery,
   useEmployeesInfiniteQuery,
   useEmployeeQuery,
+  usePersonQuery,
   useLeaverReviewQuery,
   useInviteCountsQuery,
   useAddEmployeeMutation,
@@ -36,6 +37,7 @@ export const {
       (query) => ({ url: '/employees', params: { ...query, order: 'name' } }),
       IN_MEMORY,
     ),
+    person: build.query({ query: (id) => `/people/${id}`, ...IN_MEMORY }),
     employee: build.query({ query: (id) => `/employees/${id}`, ...IN_MEMORY }),
     leaverReview: build.query({
       query: ({ id, endDate }) => ({ url: `/employees/${id}/leaver-review`, params: { endDate } }),

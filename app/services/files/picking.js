@@ -69,6 +69,13 @@ export async function choosePhoto({ askedBy } = {}) {
   return photoFrom(result, 'document');
 }
 
+/** Resolves to a function for each chosen photo, which reads it. A browser does not keep to the `limit`. */
+export async function choosePhotos(limit) {
+  const options = { mediaTypes: 'images', allowsMultipleSelection: true, selectionLimit: limit };
+  const { assets } = await untilPickerHasLeft(launchImageLibraryAsync(options));
+  return (assets ?? []).map((asset) => () => photoFrom({ assets: [asset] }, 'document'));
+}
+
 /** The photo that `askedBy` was waiting for when Android killed the app, if any. */
 export async function recoverPhoto({ kind = 'document', askedBy }) {
   if (Platform.OS !== 'android' || (await AsyncStorage.getItem(ASKER_KEY)) !== askedBy) return null;

@@ -6,6 +6,7 @@ import {
   toMinor,
 } from '../../common/money.js';
 import { isBlank } from '../../common/customFields.js';
+import { rateOn } from './rates.js';
 
 export const UNIT_RATE_PLACES = 6;
 const QUANTITY_PLACES = 3;
@@ -19,22 +20,26 @@ const isForeign = (item) => given(item, FOREIGN_PARTS).length > 0;
 
 // Each way of pricing says which parts it `needs`, what is wrong with each, and its two `factors`.
 
-const byQuantity = ({ unitRate }) => ({
+const byQuantity = (template) => ({
   needs: ['quantity'],
   refuses: { parts: FOREIGN_PARTS, message: 'This template is priced by quantity.' },
   problemWith: { quantity: (text) => findFigureProblem(text, QUANTITY_PLACES) },
-  factors: ({ quantity }) => [quantity, unitRate],
+  factors: ({ quantity, date }) => [quantity, rateOn(template, date)],
 });
 
 const NO_QUANTITY = { parts: ['quantity'], message: 'This template has no rate per unit. Enter an amount.' };
 
-const byExchange = ({ originalCurrency }, currency) => ({
+const problemsWithOriginal = ({ originalCurrency }, currency) => ({
+  originalAmount: (text) =>
+    originalCurrency ? findAmountProblem(text, originalCurrency) : 'Choose the currency of this amount.',
+  originalCurrency: (code) => code === currency && `Enter ${currency} as a plain amount, without a rate.`,
+});
+
+const byExchange = (item, currency) => ({
   needs: FOREIGN_PARTS,
   refuses: NO_QUANTITY,
   problemWith: {
-    originalAmount: (text) =>
-      originalCurrency ? findAmountProblem(text, originalCurrency) : 'Choose the currency of this amount.',
-    originalCurrency: (code) => code === currency && `Enter ${currency} as a plain amount, without a rate.`,
+    ...problemsWithOriginal(item, currency),
     rate: (text) => findFigureProblem(text, EXCHANGE_RATE_PLACES),
   },
   factors: ({ originalAmount, rate }) => [originalAmount, rate],
@@ -47,9 +52,19 @@ const byAmount = (currency) => ({
   factors: ({ amount }) => [amount, '1'],
 });
 
+function byCardCharge(item, currency) {
+  const plain = byAmount(currency);
+  return {
+    ...plain,
+    needs: ['originalAmount', 'originalCurrency', 'amount'],
+    problemWith: { ...plain.problemWith, ...problemsWithOriginal(item, currency) },
+  };
+}
+
 function wayOfPricing(item, template, currency) {
   if (template.unitRate) return byQuantity(template);
-  return isForeign(item) ? byExchange(item, currency) : byAmount(currency);
+  if (!isForeign(item)) return byAmount(currency);
+  return (isBlank(item.rate) && !isBlank(item.amount) ? byCardCharge : byExchange)(item, currency);
 }
 
 /** An `amount` sent beside the parts that it is worked out from must agree with them. */
@@ -73,7 +88,9 @@ export function priceItem(item, template, currency) {
   if (faultyParts.length > 0) return { minor: null, missing, problems: faultyParts };
 
   const minor = missing.length > 0 ? null : multiplyToMinor(...factors(item).map(String), currency);
-  const problem = findSizeProblem(minor, currency) ?? findStatedAmountProblem(item.amount, minor, currency);
+  const problem =
+    !needs.includes('amount') &&
+    (findSizeProblem(minor, currency) ?? findStatedAmountProblem(item.amount, minor, currency));
   return problem
     ? { minor: null, missing, problems: [['amount', problem]] }
     : { minor, missing, problems: [] };

@@ -1,0 +1,76 @@
+import { readFile } from 'node:fs/promises';
+import { approvedClaim, item } from '../sample/claims.js';
+import { staffedCompany } from '../sample/company.js';
+import { samplePhoto } from '../sample/samples.js';
+import { button, chooseFiles, field, fill, press, shown } from './support/controls.js';
+import { DESKTOP, expect, expectAccessible, signIn, test } from './support/fixtures.js';
+
+test('a benefit with a limit, tax and categories is built, claimed, cut, exported and voided', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  test.slow();
+  await server.setTime('2026-05-06T04:00:00Z');
+  const team = await staffedCompany(server);
+  const admin = await openAs(team.admin, 'admin/claim-templates/builder', { viewport: DESKTOP });
+  await field(admin, 'Template name').fill('Medical');
+  await press(admin, 'Add field');
+  await field(admin, 'Label').fill('Patient');
+  await admin.getByRole('switch', { name: 'Ask for each item' }).click();
+  await admin.getByRole('switch', { name: 'Ask for tax' }).click();
+  await fill(admin, { 'Tax rates, in percent': '9%\n5,5', 'Yearly limit': '500' });
+  await field(admin, 'Year starts').selectOption('04');
+  await expectAccessible(admin);
+  await press(admin, 'Save template');
+  await expect(shown(admin, /Version 1/)).toBeVisible();
+  const [template] = (await team.admin.get('/claims/templates')).items;
+  expect(template).toMatchObject({ yearStartsOn: '04-01', taxRates: ['9', '5.5'] });
+  await approvedClaim(team, template, [item('300', { date: '2026-04-02' })]);
+
+  await signIn(page, team.employee, 'claims/new');
+  await expect(shown(page, 'USD 200.00 of USD 500.00 left for 2026–27')).toBeVisible();
+  await press(page, /^Medical/);
+  const photo = { buffer: await samplePhoto(), mimeType: 'image/jpeg' };
+  await chooseFiles(
+    page,
+    button(page, 'Add several photos'),
+    ['a.jpg', 'b.jpg'].map((name) => ({ ...photo, name })),
+  );
+  await expect(shown(page, 'Total · 2 items')).toBeVisible();
+  await fill(page, { Amount: '109', Patient: 'Myself' });
+  await field(page, 'Tax rate').selectOption('9');
+  await expect(field(page, 'Tax included')).toHaveValue('9.00');
+  await press(page, /^Item 2/);
+  await field(page, 'Currency').selectOption('JPY');
+  await fill(page, { Amount: '25000', 'Or charged': '171' });
+  await expect(shown(page, 'Only USD 200.00 is within your yearly limit')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Submit');
+  await expect(shown(page, /The same receipt as item 2/)).toBeVisible();
+  await press(page, 'Submit anyway');
+  await expect(shown(page, 'USD 91.00 of USD 171.00 was within it.')).toBeVisible();
+
+  const manager = await openAs(team.manager, 'approvals');
+  await press(manager, /Medical · USD 200.00/);
+  await expect(shown(manager, 'USD 0.00 of USD 500.00 left')).toBeVisible();
+  await press(manager, 'Approve less');
+  await fill(manager, { 'Item 1': '54.50', Reason: 'Vitamins are not covered' });
+  await expectAccessible(manager);
+  await press(manager, 'Approve USD 145.50');
+  await expect(shown(manager, /Approved Eli Novak/)).toBeVisible();
+  await page.reload();
+  await expect(shown(page, 'Mei Tan approved USD 54.50 of USD 109.00')).toBeVisible();
+  await expectAccessible(page);
+
+  await admin.goto('/app/admin/claim-payments');
+  await press(admin, 'Export 2 claims');
+  const downloading = admin.waitForEvent('download');
+  await press(admin, 'Download amounts owed');
+  expect(await readFile(await (await downloading).path(), 'utf8')).toContain(',2,445.50,USD');
+  await press(admin, 'Void this export');
+  await press(admin, 'Void it');
+  await expect(shown(admin, /Do not pay this export/)).toBeVisible();
+  await press(admin, 'Back');
+  await expect(button(admin, 'Export 2 claims')).toBeVisible();
+});
