@@ -101,7 +101,7 @@ withStorage(program.command('company').description('manage companies').command('
 
 withStorage(program.command('invite').description('issue a new one-time code, as for a locked-out admin'))
   .requiredOption('--company <code>', "the company's code")
-  .requiredOption('--email <email>', "the person's email")
+  .requiredOption('--email <email>', "the person's email, or their number if they have none")
   .option('--json', 'print only {"inviteCode": "…"}')
   .action(run('accounts', 'invite'));
 

@@ -1,8 +1,10 @@
+import { flag, queryOf } from '../common/fields.js';
+import { onlyPage } from '../common/lists.js';
 import { createEmployee } from '../people/employees.js';
 import { invitesSchema, newEmployeeSchema } from '../people/schemas.js';
 import { exportQuery } from '../runtime/exports.js';
 import { issueCode } from './credentials.js';
-import { countInvites, invite, inviteMany } from './invites.js';
+import { countInvites, invite, inviteMany, issueCodes } from './invites.js';
 import { inviteSchema } from './schemas.js';
 
 export const inviteOperations = [
@@ -25,7 +27,8 @@ export const inviteOperations = [
     path: '/employees/invites',
     summary: 'Count the staff who have not activated their account',
     access: 'admin',
-    run: countInvites,
+    query: queryOf({ withoutEmail: flag() }),
+    run: (ctx, { query }) => countInvites(ctx, query),
   },
   {
     method: 'POST',
@@ -38,6 +41,16 @@ export const inviteOperations = [
     query: exportQuery(),
     body: invitesSchema,
     run: (ctx, { query, body }) => inviteMany(ctx, { ...query, ...body }),
+  },
+  {
+    method: 'POST',
+    path: '/employees/invites/slips',
+    summary: 'Issue one-time codes to the staff who have not activated, as a list to print',
+    action: 'codes_exported',
+    access: 'admin',
+    carriesPassword: true,
+    body: invitesSchema,
+    run: async (ctx, { body }) => onlyPage(await issueCodes(ctx, body)),
   },
   {
     method: 'POST',

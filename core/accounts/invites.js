@@ -3,6 +3,7 @@ import { canSignIn } from './sessions.js';
 import { conflict } from '../common/errors.js';
 import { everyPage, pagedList } from '../database/paging.js';
 import { preparedOne } from '../database/prepared.js';
+import { chunksOf } from '../database/rows.js';
 import { exportDownload } from '../runtime/exports.js';
 import { requireEmployee, working } from '../people/records.js';
 import { invitePath } from '../people/rules.js';
@@ -28,14 +29,17 @@ const notActivated = (db, p) =>
     .where('passwordHash', 'is', null)
     .$call(working);
 
-const selectCounts = preparedOne((db, p) =>
-  notActivated(db, p).select(({ fn }) => [
+const countAmong = (narrow) => preparedOne((db, p) =>
+  narrow(notActivated(db, p)).select(({ fn }) => [
     fn.countAll().as('notActivated'),
     fn.countAll().filterWhere('codeExpiresAt', '>=', p.now).as('withOpenCode'),
   ]),
 );
 
-export const countInvites = (ctx) => selectCounts(ctx, { companyId: ctx.company.id, now: ctx.now });
+const countAll = countAmong((query) => query);
+const countWithoutEmail = countAmong((query) => query.where('email', 'is', null));
+
+export const countInvites = (ctx, { withoutEmail } = {}) => (withoutEmail ? countWithoutEmail : countAll)(ctx, { companyId: ctx.company.id, now: ctx.now });
 
 const listNotActivated = pagedList(
   (db, p) =>
@@ -43,25 +47,30 @@ const listNotActivated = pagedList(
   { idColumn: 'employees.id' },
 );
 
-/** Codes for those of the staff who have no password, so the file can never reset one. */
-export async function inviteMany(ctx, { replaceOpenCodes = false, serverUrl = '', format }) {
+/** Codes for those of the staff who have no password, so these can never reset one. */
+export async function issueCodes(ctx, { replaceOpenCodes, withoutEmail, serverUrl = '' }) {
   const { id: companyId, code: companyCode } = ctx.company;
   const batches = [];
   for await (const people of everyPage(ctx, listNotActivated, { companyId }, PEOPLE_BETWEEN_PAUSES)) {
     const rows = [];
     for (const person of people) {
       const { id, employeeNumber, fullName, email, codeExpiresAt } = person;
-      if (codeExpiresAt >= ctx.now && !replaceOpenCodes) continue;
+      if ((codeExpiresAt >= ctx.now && !replaceOpenCodes) || (withoutEmail && email)) continue;
       const code = await issueCode(ctx, id);
       const link = serverUrl.replace(/\/$/, '') + invitePath({ companyCode, person, code });
-      rows.unshift([employeeNumber, fullName, email, companyCode, code, link]);
+      rows.unshift({ employeeNumber, fullName, email, companyCode, code, link });
       ctx.audit({ action: 'code_issued', subjectId: id, recordId: id });
     }
     batches.unshift(rows);
   }
+  return batches.flat();
+}
+
+export async function inviteMany(ctx, { format, ...options }) {
+  const rows = (await issueCodes(ctx, options)).map(Object.values);
   return exportDownload(ctx, {
     name: `invites-${ctx.today}`,
     format,
-    sheets: [{ name: 'Invites', columns: COLUMNS, batches }],
+    sheets: [{ name: 'Invites', columns: COLUMNS, batches: chunksOf(rows, PEOPLE_BETWEEN_PAUSES) }],
   });
 }

@@ -1,8 +1,7 @@
 // Hashing is slow, so each use case has two halves: `prepare…` before the transaction, and the rest in it.
 import { invalid, Refusal } from '../common/errors.js';
 import { findCompanyByCode } from '../company/records.js';
-import { findEmployeeWithoutEmail } from '../people/numbers.js';
-import { findEmployeeByEmail } from '../people/records.js';
+import { findBySignInName } from '../people/numbers.js';
 import { signInNameOf } from '../people/rules.js';
 import { acceptsCode, CODE_USED, findCredentials, noteCodeUse, setPassword } from './credentials.js';
 import { clearFailures, lockoutKey, requireUnlocked, settleTry } from './lockout.js';
@@ -16,8 +15,7 @@ async function findAccount(ctx, { companyCode, email, employeeNumber }) {
   const company = await findCompanyByCode(ctx, companyCode);
   const employee =
     company &&
-    ((await findEmployeeByEmail(ctx, company.id, name)) ??
-      (await findEmployeeWithoutEmail(ctx, company.id, name)));
+    (await findBySignInName(ctx, company.id, name));
   const credentials = employee && canSignIn(employee) ? await findCredentials(ctx, employee.id) : {};
   return { company, employee, credentials, key: lockoutKey(ctx, companyCode, name) };
 }

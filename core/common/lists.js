@@ -19,3 +19,7 @@ export const inUseFirst = (one, other) => other.active - one.active || one.name.
 
 /** A list of the API that is always answered whole. */
 export const onlyPage = (items) => ({ items, nextCursor: null });
+
+/** The first texts of a list, and then "and 3 more" if any are left out. */
+export const firstFew = (texts, most) =>
+  texts.length > most ? [...texts.slice(0, most), `and ${texts.length - most} more`] : texts;

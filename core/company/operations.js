@@ -1,4 +1,6 @@
 import { flag, queryOf } from '../common/fields.js';
+import { can } from '../common/permissions.js';
+import { hasHistory } from './calendarChanges.js';
 import { groupOperations } from './groupOperations.js';
 import { holidayOperations } from './holidayOperations.js';
 import { companyTime, describeCompany } from './records.js';
@@ -31,7 +33,8 @@ export const operations = [
     path: '/settings',
     summary: "The company's settings",
     access: 'employee',
-    run: (ctx) => describeCompany(ctx),
+    run: async (ctx) => ({
+...describeCompany(ctx), ...(can(ctx.caller, 'admin') && { hasHistory: await hasHistory(ctx) }) }),
   },
   {
     method: 'PATCH',

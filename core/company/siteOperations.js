@@ -1,6 +1,6 @@
-import { pageQuery } from '../common/fields.js';
+import { flag, pageQuery, queryOf } from '../common/fields.js';
 import { newSiteSchema, siteChangesSchema } from './schemas.js';
-import { createSite, pageOfSites, requireSite, updateSite } from './sites.js';
+import { createSite, pageOfSites, previewSiteChange, requireSite, updateSite } from './sites.js';
 
 // The audit log and the API's description list sites with clocking.
 export const siteOperations = [
@@ -35,7 +35,9 @@ export const siteOperations = [
     summary: 'Change or retire a site',
     action: 'site_changed',
     access: 'admin',
+    query: queryOf({ dryRun: flag() }),
     body: siteChangesSchema,
+    preview: (ctx, { params, body }) => previewSiteChange(ctx, params.id, body),
     run: (ctx, { params, body }) => updateSite(ctx, params.id, body),
   },
 ].map((entry) => ({ feature: 'attendance', ...entry }));

@@ -3,6 +3,7 @@ import { prepared } from '../database/prepared.js';
 import { decoder, insertRow, requireRow, updateRow } from '../database/rows.js';
 import { describeChanges } from '../runtime/context.js';
 import { requireFreeName } from './names.js';
+import { isSiteOf } from './rules/sites.js';
 
 const toSite = decoder({ flags: ['selfieRequired', 'active'] });
 
@@ -30,4 +31,24 @@ export async function updateSite(ctx, id, changes) {
   await updateRow(ctx, 'sites', id, changes);
   ctx.audit({ details: { name: site.name }, changes: describeChanges(site, changes) });
   return { ...site, ...changes };
+}
+
+const selectStaff = prepared((db, p) =>
+  db
+    .selectFrom('employees')
+    .select(['id', 'fullName', 'siteIds'])
+    .where('companyId', '=', p.companyId)
+    .where('active', '=', 1),
+);
+
+/** The staff whom this change would leave with no site to clock at. */
+export async function previewSiteChange(ctx, id, { active }) {
+  const site = await requireSite(ctx, id);
+  if (active !== false || !site.active) return { leftWithoutSite: [] };
+  const others = (await listSites(ctx)).filter((other) => other.active && other.id !== id);
+  const leftWithoutSite = (await selectStaff(ctx, { companyId: ctx.company.id }))
+    .map((row) => ({ ...row, siteIds: JSON.parse(row.siteIds) }))
+    .filter((person) => isSiteOf(person, site) && !others.some((other) => isSiteOf(person, other)))
+    .map(({ siteIds, ...person }) => person);
+  return { leftWithoutSite };
 }

@@ -2,10 +2,11 @@
 import { describeDate } from '../common/dates.js';
 import { conflict, forbidden, invalid } from '../common/errors.js';
 import { distinct, onlyPage } from '../common/lists.js';
+import { can } from '../common/permissions.js';
 import { previewRecounts, recountIfAsked } from '../company/calendarChanges.js';
-import { withPresentTerms } from './calendars.js';
+import { readToday, withPresentTerms } from './calendars.js';
 import { requireGroupsInUse, updateEmployee } from './employees.js';
-import { listAdminIds, requireEmployee } from './records.js';
+import { findEmployee, listAdminIds, requireEmployee } from './records.js';
 import { changesParticulars, OWN_PARTICULARS, toStoredFields, withDatedTerms } from './rules.js';
 import { storeStaffChanges } from './store.js';
 
@@ -69,12 +70,14 @@ export async function editMany(ctx, ids, body) {
 export async function rehire(ctx, id, { joinDate }) {
   const before = await requireEmployee(ctx, id);
   const { endDate, active } = before;
-  if (!endDate || (active && endDate >= ctx.today))
+  if (!endDate || (active && endDate >= (await readToday(ctx, before))))
     throw conflict('This person has not left, so cannot be rehired.');
   if (joinDate <= endDate)
     throw invalid({ joinDate: `Must be after their last day, ${describeDate(endDate)}.` });
+  const manager = before.approverId && (await findEmployee(ctx, before.approverId));
   const after = {
     ...before,
+    approverId: manager && can(manager, 'approver') ? manager.id : null,
     earlierSpells: [...before.earlierSpells, { joinDate: before.joinDate, endDate }],
     joinDate,
     endDate: null,

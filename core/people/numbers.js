@@ -1,5 +1,5 @@
 import { prepared, preparedOne } from '../database/prepared.js';
-import { toEmployee } from './records.js';
+import { findEmployeeByEmail, toEmployee } from './records.js';
 import { numberKey } from './rules.js';
 
 const givenNumbers = (db, p) =>
@@ -27,11 +27,14 @@ export const findNumberHolder = (ctx, employeeNumber) =>
   selectHolder(ctx, { companyId: ctx.company.id, number: numberKey(employeeNumber) });
 
 /** Only someone with no email signs in by number, so that no account has two names to guess passwords under. */
-export async function findEmployeeWithoutEmail(ctx, companyId, employeeNumber) {
+async function findEmployeeWithoutEmail(ctx, companyId, employeeNumber) {
   const number = numberKey(employeeNumber);
   const row = await selectHolder(ctx, { companyId, number });
   return row && !row.email && numberKey(row.employeeNumber) === number ? toEmployee(row) : undefined;
 }
+
+export const findBySignInName = async (ctx, companyId, name) =>
+  (await findEmployeeByEmail(ctx, companyId, name)) ?? findEmployeeWithoutEmail(ctx, companyId, name);
 
 export const listGivenNumbers = (ctx) => selectAll(ctx, { companyId: ctx.company.id });
 

@@ -7,6 +7,7 @@ import { changeMonth } from '../company/rules/roster.js';
 import { toShift } from '../company/rules/shifts.js';
 import { prepared } from '../database/prepared.js';
 import { readCalendar, readCalendars, readRosters } from './calendars.js';
+import { listEmployees } from './lists.js';
 import { isWorking } from './rules.js';
 import { listVisibleEmployees, requireVisibleEmployee } from './visibility.js';
 
@@ -47,11 +48,12 @@ export async function setRoster(ctx, body) {
 
 const daysOf = (calendar, from, to) => eachDate(from, to).map((date) => workOn(calendar, date));
 
-/** A week of the caller's people, paged by person. */
+/** A week of the caller's people, paged by person. An admin's are everyone, so only they can narrow them. */
 export async function readRosterWeek(ctx, { week = ctx.today, ...query }) {
   const from = startOfWeek(week);
   const to = addDays(from, 6);
-  const { items: people, nextCursor } = await listVisibleEmployees(ctx, query);
+  const { items: people, nextCursor } = await (can(ctx.caller, 'admin')
+ ? listEmployees(ctx, { ...query, status: 'current', order: 'name' }) : listVisibleEmployees(ctx, query));
   const calendars = await readCalendars(ctx, people.filter(isWorking), from, to);
   const items = people
     .filter(isWorking)

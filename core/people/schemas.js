@@ -4,6 +4,7 @@ import {
   email,
   flag,
   id,
+  integer,
   listOf,
   name,
   note,
@@ -18,7 +19,9 @@ import {
 import { GRANTABLE_PERMISSIONS } from '../common/permissions.js';
 import { datingShape, shiftSchema } from '../company/schemas.js';
 
-const MOST_PEOPLE_AT_ONCE = 1000;
+const LONGEST_PASTE = 200_000;
+
+export const MOST_PEOPLE_AT_ONCE = 1000;
 
 export const MOST_ROSTER_ENTRIES = 5000;
 
@@ -34,8 +37,6 @@ export const particularsShape = {
   nationalId: text().nullable(),
 };
 
-const groupsShape = { regionId: id().nullable(), departmentId: id().nullable(), scheduleId: id().nullable() };
-
 const withoutSchedule = (field) =>
   field
     .nullable()
@@ -45,9 +46,17 @@ const withoutSchedule = (field) =>
       (value, { parent }) => !value || !parent.scheduleId,
     );
 
+const termsShape = {
+  regionId: id().nullable(),
+  departmentId: id().nullable(),
+  scheduleId: id().nullable(),
+  workdays: withoutSchedule(weekdays()),
+  workStart: withoutSchedule(timeOfDay()),
+};
+
 const employeeSchema = record({
   ...particularsShape,
-  ...groupsShape,
+  ...termsShape,
   email: email().nullable(),
   role: choice(ROLES),
   permissions: listOf(choice(GRANTABLE_PERMISSIONS).required(), GRANTABLE_PERMISSIONS.length),
@@ -56,8 +65,6 @@ const employeeSchema = record({
   endDate: date().nullable(),
   approverId: id().nullable(),
   siteIds: listOf(id(), 200),
-  workdays: withoutSchedule(weekdays()),
-  workStart: withoutSchedule(timeOfDay()),
   active: flag(),
   documentsOnly: flag(),
 });
@@ -75,7 +82,7 @@ export const newEmployeeSchema = employeeSchema.shape({
 
 export const manyChangesSchema = record({
   employeeIds: listOf(id(), MOST_PEOPLE_AT_ONCE).required().min(1, 'Choose at least one person.'),
-  ...groupsShape,
+  ...termsShape,
   approverId: id().nullable(),
   ...datingShape,
 });
@@ -95,6 +102,14 @@ const rosterEntry = record({
 
 export const rosterSchema = record({ entries: listOf(rosterEntry, MOST_ROSTER_ENTRIES).required().min(1) });
 
+export const rosterPasteSchema = record({
+  week: date().required(),
+  text: text(LONGEST_PASTE).required(),
+  breakMinutes: integer(0, 720),
+});
+
+export const rosterQuery = pageQuery({ week: date(), search: text(), regionId: id(), departmentId: id() });
+
 export const employeeListQuery = pageQuery({
   search: text(),
   status: choice(['current', 'left']),
@@ -113,5 +128,6 @@ export const importQuery = queryOf({ dryRun: flag(), dateOrder: choice(['dmy', '
 
 export const invitesSchema = record({
   replaceOpenCodes: flag(),
+  withoutEmail: flag(),
   serverUrl: text().matches(/^https?:\/\/[^\s?#]+$/, 'Enter an address such as https://hr.example.com.'),
 });

@@ -1,4 +1,4 @@
-import { date, flag, pageQuery, queryOf } from '../common/fields.js';
+import { flag, queryOf } from '../common/fields.js';
 import { onlyPage } from '../common/lists.js';
 import { operationsOfGroup } from '../company/groupOperations.js';
 import { departments } from '../company/groups.js';
@@ -6,7 +6,8 @@ import { departmentChangesSchema, newDepartmentSchema } from '../company/schemas
 import { createDepartment, describeDepartment, updateDepartment } from './departments.js';
 import { editMany, previewEdit, rehire } from './edits.js';
 import { listComingDays, readRosterWeek, setRoster } from './roster.js';
-import { manyChangesSchema, rehireSchema, rosterSchema } from './schemas.js';
+import { readPastedRoster } from './rosterPaste.js';
+import { manyChangesSchema, rehireSchema, rosterPasteSchema, rosterQuery, rosterSchema } from './schemas.js';
 
 export const termsOperations = [
   ...operationsOfGroup('department', {
@@ -42,7 +43,7 @@ export const termsOperations = [
     path: '/roster',
     summary: "What each of the caller's people works in a week",
     access: 'approver',
-    query: pageQuery({ week: date() }),
+    query: rosterQuery,
     run: (ctx, { query }) => readRosterWeek(ctx, query),
   },
   {
@@ -53,6 +54,18 @@ export const termsOperations = [
     access: 'approver',
     body: rosterSchema,
     run: (ctx, { body }) => setRoster(ctx, body),
+  },
+  {
+    method: 'PUT',
+    path: '/roster/cells',
+    summary: 'Set the roster from cells copied out of a spreadsheet',
+    action: 'roster_changed',
+    access: 'approver',
+    query: queryOf({ dryRun: flag() }),
+    body: rosterPasteSchema,
+    preview: (ctx, { body }) => readPastedRoster(ctx, body),
+    prepare: (ctx, { body }) => readPastedRoster(ctx, body),
+    run: (ctx, { prepared }) => setRoster(ctx, prepared),
   },
   {
     method: 'GET',

@@ -30,6 +30,7 @@ export async function createRecords({ admin, manager, employee }) {
     },
     'POST /employees/:id/rehire': one(leaver, { joinDate: '2022-07-01' }),
     'GET /roster': { as: manager, query: { week: '2033-07-01' } },
+    'PUT /roster/cells': { as: manager, body: { week: '2033-07-11', text: `${employee.email}\t9-17` } },
     'PUT /roster': {
       as: manager,
       body: { entries: [{ employeeId: employee.id, date: '2033-07-03', shift: NINE_TO_SIX }] },

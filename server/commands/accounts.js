@@ -5,7 +5,7 @@ import { validate } from '../../core/common/validation.js';
 import { createCompany } from '../../core/people/newCompany.js';
 import { findCompanyByCode } from '../../core/company/records.js';
 import { newCompanySchema } from '../../core/company/schemas.js';
-import { findEmployeeByEmail } from '../../core/people/records.js';
+import { findBySignInName } from '../../core/people/numbers.js';
 import { requireExistingDatabase } from '../database/open.js';
 import { openApplication } from '../services.js';
 
@@ -41,7 +41,7 @@ export function invite({ company: code, email, ...options }) {
     const company = await findCompanyByCode(application.reading(), code);
     if (!company) throw notFound('company');
     return application.write({ company }, async (ctx) => {
-      const employee = await findEmployeeByEmail(ctx, company.id, email);
+      const employee = await findBySignInName(ctx, company.id, email);
       if (!employee || !canSignIn(employee)) throw notFound('active employee');
       ctx.audit({
         kind: 'people',
