@@ -7,6 +7,7 @@ import leave from './routes/leave';
 import pay from './routes/pay';
 import people from './routes/people';
 import profile from './routes/profile';
+import terms from './routes/terms';
 
 /** Every feature's routes, in the order of the tabs and menus. docs/app.md describes an entry. */
-export default [home, people, leave, claims, attendance, profile, pay, approvals, account];
+export default [home, people, terms, leave, claims, attendance, profile, pay, approvals, account];

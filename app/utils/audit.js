@@ -1,6 +1,7 @@
 import { isDate } from '../../core/common/dates';
 import { capitalised, formatDate, formatWeekdays } from './format';
 import { FIELD_LABELS } from './profile';
+import { describeShift } from './terms';
 
 export const AUDIT_KINDS = {
   people: { label: 'Employees', icon: 'people-outline' },
@@ -43,6 +44,8 @@ export const labelOf = (field) => LABELS[field] ?? capitalised(spacedOut(field))
 export function showValue(field, value) {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (field === 'workdays') return value ? formatWeekdays(value) : 'The company’s';
+  if (field === 'days' && Array.isArray(value)) return value.map(describeShift).join('; ');
+  if (field === 'regions') return value.join(', ') || 'Everyone';
   if (field === 'sites') return value.join(', ') || 'All sites';
   if (Array.isArray(value)) return value.join(', ') || 'None';
   if ((value ?? '') === '') return 'Empty';

@@ -31,3 +31,8 @@ export function confirm(options) {
     update({ question: { ...options, answer } });
   });
 }
+
+// For a form's `onSubmit`: declining leaves the form as it was, with no error to show.
+export async function confirmOrStay(options) {
+  if (!(await confirm({ cancelLabel: 'Keep editing', ...options }))) throw new Error();
+}

@@ -10,6 +10,7 @@ const calendar = (pattern) => (date) => (date ? format(parseISO(date), pattern) 
 // '2027-01-04' as '4 Jan 2027', 'Mon 4 Jan' and 'Monday 4 January 2027'; '2027-01' as 'January 2027'.
 export const formatDate = calendar('d MMM yyyy');
 export const formatDay = calendar('EEE d MMM');
+export const formatShortDay = calendar('EEEEEE d');
 export const formatLongDate = calendar('EEEE d MMMM yyyy');
 export const formatMonth = calendar('MMMM yyyy');
 

@@ -1,3 +1,5 @@
+import { weekOf, weekValuesOf } from './terms';
+
 const TEXT_FIELDS = [
   'fullName',
   'email',
@@ -8,7 +10,8 @@ const TEXT_FIELDS = [
   'joinDate',
   'endDate',
   'approverId',
-  'workStart',
+  'regionId',
+  'departmentId',
 ];
 
 export const formValuesOf = (employee, company) => ({
@@ -17,24 +20,13 @@ export const formValuesOf = (employee, company) => ({
   role: employee?.role ?? 'employee',
   permissions: employee?.permissions ?? [],
   siteIds: employee?.siteIds ?? [],
-  hasOwnWorkdays: Boolean(employee?.workdays),
-  workdays: employee?.workdays ?? company.workdays,
+  ...weekValuesOf(employee, company),
 });
 
-const fieldsOf = (values) => ({
+export const fieldsOf = (values) => ({
   ...Object.fromEntries([...TEXT_FIELDS, 'nationalId'].map((field) => [field, values[field].trim() || null])),
   role: values.role,
   permissions: values.permissions,
   siteIds: values.siteIds,
-  workdays: values.hasOwnWorkdays ? values.workdays : null,
+  ...weekOf(values),
 });
-
-/** Only what was edited is sent, so a change that someone else made meanwhile is not written over. */
-export function changedFields(values, openedWith) {
-  const original = fieldsOf(openedWith);
-  return Object.fromEntries(
-    Object.entries(fieldsOf(values)).filter(
-      ([field, value]) => JSON.stringify(value) !== JSON.stringify(original[field]),
-    ),
-  );
-}

@@ -29,17 +29,19 @@ const notActivated = (db, p) =>
     .where('passwordHash', 'is', null)
     .$call(working);
 
-const countAmong = (narrow) => preparedOne((db, p) =>
-  narrow(notActivated(db, p)).select(({ fn }) => [
-    fn.countAll().as('notActivated'),
-    fn.countAll().filterWhere('codeExpiresAt', '>=', p.now).as('withOpenCode'),
-  ]),
-);
+const countAmong = (narrow) =>
+  preparedOne((db, p) =>
+    narrow(notActivated(db, p)).select(({ fn }) => [
+      fn.countAll().as('notActivated'),
+      fn.countAll().filterWhere('codeExpiresAt', '>=', p.now).as('withOpenCode'),
+    ]),
+  );
 
 const countAll = countAmong((query) => query);
 const countWithoutEmail = countAmong((query) => query.where('email', 'is', null));
 
-export const countInvites = (ctx, { withoutEmail } = {}) => (withoutEmail ? countWithoutEmail : countAll)(ctx, { companyId: ctx.company.id, now: ctx.now });
+export const countInvites = (ctx, { withoutEmail } = {}) =>
+  (withoutEmail ? countWithoutEmail : countAll)(ctx, { companyId: ctx.company.id, now: ctx.now });
 
 const listNotActivated = pagedList(
   (db, p) =>

@@ -13,9 +13,7 @@ const invalidCredentials = (message = 'Invalid credentials') =>
 async function findAccount(ctx, { companyCode, email, employeeNumber }) {
   const name = email ?? employeeNumber;
   const company = await findCompanyByCode(ctx, companyCode);
-  const employee =
-    company &&
-    (await findBySignInName(ctx, company.id, name));
+  const employee = company && (await findBySignInName(ctx, company.id, name));
   const credentials = employee && canSignIn(employee) ? await findCredentials(ctx, employee.id) : {};
   return { company, employee, credentials, key: lockoutKey(ctx, companyCode, name) };
 }

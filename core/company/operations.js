@@ -34,7 +34,9 @@ export const operations = [
     summary: "The company's settings",
     access: 'employee',
     run: async (ctx) => ({
-...describeCompany(ctx), ...(can(ctx.caller, 'admin') && { hasHistory: await hasHistory(ctx) }) }),
+      ...describeCompany(ctx),
+      ...(can(ctx.caller, 'admin') && { hasHistory: await hasHistory(ctx) }),
+    }),
   },
   {
     method: 'PATCH',

@@ -53,7 +53,8 @@ export async function readRosterWeek(ctx, { week = ctx.today, ...query }) {
   const from = startOfWeek(week);
   const to = addDays(from, 6);
   const { items: people, nextCursor } = await (can(ctx.caller, 'admin')
- ? listEmployees(ctx, { ...query, status: 'current', order: 'name' }) : listVisibleEmployees(ctx, query));
+    ? listEmployees(ctx, { ...query, status: 'current', order: 'name' })
+    : listVisibleEmployees(ctx, query));
   const calendars = await readCalendars(ctx, people.filter(isWorking), from, to);
   const items = people
     .filter(isWorking)

@@ -34,9 +34,10 @@ const datesFrom = (first, length) => Array.from({ length }, (_, index) => addDay
 /** Where the days begin and which dates they are. Without headings they are Monday to Sunday, after one cell. */
 function readLayout(firstRow, monday) {
   const headings = firstRow.slice(0, firstRow.findLastIndex(Boolean) + 1);
-  const firstDay = Math.max(1, headings.findLastIndex((cell) => !isDayHeading(cell)) + 1);
-  const days = headings.slice(firstDay);
-  if (days.length < 2) return { headingRows: 0, firstDay: 1, dates: datesFrom(monday, DAYS_WITHOUT_HEADINGS) };
+  const nameColumns = headings.findLastIndex((cell) => !isDayHeading(cell)) + 1;
+  const days = headings.slice(nameColumns);
+  if (days.length < 2)
+    return { headingRows: 0, firstDay: 1, dates: datesFrom(monday, DAYS_WITHOUT_HEADINGS) };
 
   // A sheet whose weeks start on Sunday begins the day before ours.
   const dates = datesFrom(addDays(monday, ((weekdayIn(days[0]) || 1) % 7) - 1), days.length);
@@ -46,7 +47,8 @@ function readLayout(firstRow, monday) {
       text: `The column “${days[misfit]}” would fall on ${describeDate(dates[misfit])}. Turn to the week that the cells are for, and leave no day out.`,
     });
   }
-  return { headingRows: 1, firstDay, dates };
+  // An empty cell above the names is lost when the text is trimmed.
+  return { headingRows: 1, firstDay: nameColumns || 1, dates };
 }
 
 function findPerson(peopleByKey, cells) {

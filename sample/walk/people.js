@@ -22,6 +22,7 @@ export async function createRecords({ admin, manager, employee }) {
       as: admin,
       file: csv('Employee number,Full name,Email', 'W2,Jia Kim,jia@example.com'),
     },
+    'POST /employees/invites/slips': { as: admin, body: { withoutEmail: true } },
     'POST /employees/invites': {
       as: admin,
       body: { replaceOpenCodes: false, serverUrl: 'https://hr.example.com' },

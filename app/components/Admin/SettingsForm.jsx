@@ -1,5 +1,7 @@
 import useSettingsForm from '../../hooks/account/useSettingsForm';
-import { CurrencyField, TimeZoneField } from '../Account/RegionFields';
+import { dotted, formatWeekdays } from '../../utils/format';
+import CurrencyField from '../Account/CurrencyField';
+import TimeZoneField from '../Account/TimeZoneField';
 import {
   Button,
   Card,
@@ -14,6 +16,11 @@ import {
   WeekdaysField,
 } from '../common';
 import RecountNotice from '../Leave/RecountNotice';
+import DatedChanges from '../Terms/DatedChanges';
+import DatingFields from '../Terms/DatingFields';
+
+const describeChange = ({ workdays, workStart, timezone }) =>
+  dotted([workdays && formatWeekdays(workdays), workStart && `Start at ${workStart}`, timezone]);
 
 export default function SettingsForm({ settings }) {
   const form = useSettingsForm(settings);
@@ -30,21 +37,18 @@ export default function SettingsForm({ settings }) {
       <Section title="Company" description={`Staff sign in with the company code ${settings.code}.`}>
         <Card gap="lg">
           <TextField label="Company name" {...form.field('name')} />
-          <Grid minWidth={240} gap="lg">
-            <TimeZoneField {...form.field('timezone')} />
-            <CurrencyField
-              disabled={settings.currencyFixed}
-              hint={
-                settings.currencyFixed
-                  ? 'Fixed, since amounts are stored in it.'
-                  : 'Fixed once an amount is stored.'
-              }
-              {...form.field('currency')}
-            />
-          </Grid>
+          <CurrencyField
+            disabled={settings.currencyFixed}
+            hint={
+              settings.currencyFixed
+                ? 'Fixed, since amounts are stored in it.'
+                : 'Fixed once an amount is stored.'
+            }
+            {...form.field('currency')}
+          />
         </Card>
       </Section>
-      <Section title="Working week" description="An employee’s own days and start time come before these.">
+      <Section title="Working week" description="An employee’s own schedule and region come before these.">
         <Card gap="lg">
           <WeekdaysField
             label="Working days"
@@ -55,8 +59,11 @@ export default function SettingsForm({ settings }) {
             <TimeField label="Work starts at" {...form.field('workStart')} />
             <NumberField label="Grace before late" integer suffix="minutes" {...form.field('graceMinutes')} />
           </Grid>
+          <TimeZoneField {...form.field('timezone')} />
+          {form.asksSince && <DatingFields form={form} />}
         </Card>
       </Section>
+      <DatedChanges terms={settings.terms} describe={describeChange} />
       <Section title="Clocking">
         <Card divided>
           <SwitchField

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { isWorking } from '../../../core/people/rules.js';
 import useEmployeeAccess from '../../hooks/people/useEmployeeAccess';
 import { Card, ListRow, Section, Sheet, SwitchField } from '../common';
+import RehireSheet from '../Terms/RehireSheet';
 import InviteCard from './InviteCard';
 
 export default function EmployeeActions({ employee }) {
   const navigation = useNavigation();
   const { inviteCode, invite, closeInvite, reactivate, allowDocuments } = useEmployeeAccess(employee);
   const { id, activated, documentsOnly } = employee;
+  const [isRehiring, setRehiring] = useState(false);
   const works = isWorking(employee);
   const inviteTitle = activated ? 'Reset password' : 'Invite';
 
@@ -45,8 +48,16 @@ export default function EmployeeActions({ employee }) {
           <ListRow
             icon="refresh-outline"
             title="Reactivate"
-            subtitle="For someone who returns"
+            subtitle="Undo their leaving, as if they had stayed"
             onPress={reactivate}
+          />
+        )}
+        {!works && (
+          <ListRow
+            icon="enter-outline"
+            title="Rehire"
+            subtitle="For someone who returns after a gap"
+            onPress={() => setRehiring(true)}
           />
         )}
         {!works && (
@@ -61,6 +72,7 @@ export default function EmployeeActions({ employee }) {
       <Sheet visible={!!inviteCode} title={inviteTitle} onClose={closeInvite}>
         <InviteCard person={employee} code={inviteCode} />
       </Sheet>
+      {isRehiring && <RehireSheet employee={employee} onClose={() => setRehiring(false)} />}
     </Section>
   );
 }

@@ -1,3 +1,4 @@
+import useGroups from '../../hooks/terms/useGroups';
 import useSession from '../../hooks/useSession';
 import { useSitesQuery } from '../../services/api/attendance';
 import { formatDate, formatWeekdays } from '../../utils/format';
@@ -6,6 +7,8 @@ import { Card, DetailRow, Section, Stack } from '../common';
 
 export default function EmployeeDetails({ employee }) {
   const { company } = useSession();
+  const { nameOf } = useGroups();
+  const { regionId, departmentId, scheduleId } = employee;
   const { data: sites = [] } = useSitesQuery();
   const siteNames = sites.filter(({ id }) => employee.siteIds.includes(id)).map(({ name }) => name);
 
@@ -21,8 +24,13 @@ export default function EmployeeDetails({ employee }) {
           <DetailRow label="Manager" value={employee.approverName} />
           <DetailRow label="Join date" value={formatDate(employee.joinDate)} />
           {!!employee.endDate && <DetailRow label="End date" value={formatDate(employee.endDate)} />}
-          <DetailRow label="Working days" value={formatWeekdays(employee.workdays ?? company.workdays)} />
-          <DetailRow label="Start time" value={employee.workStart ?? company.workStart} />
+          {!!regionId && <DetailRow label="Region" value={nameOf(regionId)} />}
+          {!!departmentId && <DetailRow label="Department" value={nameOf(departmentId)} />}
+          {!!scheduleId && <DetailRow label="Schedule" value={nameOf(scheduleId)} />}
+          {!scheduleId && (
+            <DetailRow label="Working days" value={formatWeekdays(employee.workdays ?? company.workdays)} />
+          )}
+          {!scheduleId && <DetailRow label="Start time" value={employee.workStart ?? company.workStart} />}
           <DetailRow label="Sites" value={employee.siteIds.length > 0 ? siteNames.join(', ') : 'All sites'} />
         </Card>
       </Section>

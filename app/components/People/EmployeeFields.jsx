@@ -1,21 +1,6 @@
 import useEmployeeForm from '../../hooks/people/useEmployeeForm';
-import useSession from '../../hooks/useSession';
+import useGroups from '../../hooks/terms/useGroups';
 import { PERMISSION_OPTIONS, ROLE_OPTIONS } from '../../utils/peopleWording';
-import {
-  Button,
-  Card,
-  ChoiceField,
-  DateField,
-  FormError,
-  Grid,
-  MultiChoiceField,
-  Screen,
-  Section,
-  SwitchField,
-  TextField,
-  TimeField,
-  WeekdaysField,
-} from '../common';
 import EmployeePicker from './EmployeePicker';
 import SitesField from './SitesField';
 
@@ -23,7 +8,7 @@ import SitesField from './SitesField';
 const LITERAL = { autoComplete: 'off', autoCorrect: false };
 
 export default function EmployeeFields({ employee, onAdded }) {
-  const { company } = useSession();
+  const groups = useGroups();
   const form = useEmployeeForm(employee, onAdded);
   const footer = (
     <>
@@ -48,8 +33,7 @@ export default function EmployeeFields({ employee, onAdded }) {
         />
         <TextField
           label="Email"
-          required
-          hint="They sign in with it. No mail is sent."
+          hint="They sign in with it or, if they have none, with their number."
           inputMode="email"
           autoCapitalize="none"
           {...LITERAL}
@@ -95,19 +79,12 @@ export default function EmployeeFields({ employee, onAdded }) {
           </Grid>
         </Card>
       </Section>
-      <Section title="Hours and sites">
+      <Section title="Hours and places">
         <Card gap="lg">
-          <SwitchField
-            label="Own working days"
-            hint="For someone whose week is not the company’s."
-            {...form.field('hasOwnWorkdays')}
-          />
-          {form.values.hasOwnWorkdays && <WeekdaysField label="Days worked" {...form.field('workdays')} />}
-          <TimeField
-            label="Own start time"
-            hint={`Leave empty for the company’s ${company.workStart}.`}
-            {...form.field('workStart')}
-          />
+          <GroupField label="Region" groups={groups.regionId} {...form.field('regionId')} />
+          <GroupField label="Department" groups={groups.departmentId} {...form.field('departmentId')} />
+          <WeekFields form={form} schedules={groups.scheduleId} />
+          {form.asksSince && <DatingFields form={form} />}
           <SitesField {...form.field('siteIds')} />
         </Card>
       </Section>

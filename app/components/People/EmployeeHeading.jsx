@@ -12,7 +12,7 @@ export default function EmployeeHeading({ employee }) {
             {employee.fullName}
           </Text>
           <Text tone="secondary" selectable>
-            {employee.email}
+            {employee.email ?? `Signs in with the number ${employee.employeeNumber}`}
           </Text>
           {!!standing && <StatusPill {...standing} />}
         </Stack>

@@ -1,23 +1,15 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Image } from 'expo-image';
-import qrcode from 'qrcode-generator';
 import { useMemo, useState } from 'react';
 import { Platform, Share } from 'react-native';
 import { invitePath } from '../../../core/people/rules';
 import { RADIUS } from '../../constants';
 import useSession from '../../hooks/useSession';
 import { serverUrl } from '../../services/api/client';
+import { drawQrCode, printSlips } from '../../utils/inviteSlips';
 import { Button, Grid, Stack, Text } from '../common';
 
 const QR_SIDE = 208;
-const PIXELS_PER_MODULE = 8;
-
-function drawQrCode(text) {
-  const code = qrcode(0, 'M');
-  code.addData(text);
-  code.make();
-  return code.createDataURL(PIXELS_PER_MODULE);
-}
 
 // One invite three ways: a QR code, a link, and the code to type.
 export default function InviteCard({ person, code }) {
@@ -54,6 +46,12 @@ export default function InviteCard({ person, code }) {
       <Grid minWidth={130} gap="sm">
         {copyButton('link', link)}
         {copyButton('code', code)}
+        <Button
+          variant="outline"
+          title="Print slip"
+          icon="print-outline"
+          onPress={() => printSlips([{ ...person, companyCode: company.code, code, link }])}
+        />
         {Platform.OS !== 'web' && (
           <Button
             variant="outline"

@@ -2,7 +2,7 @@ import { settingsSchema } from '../../../core/company/schemas';
 import { useUpdateSettingsMutation } from '../../services/api/session';
 import { toNumber } from '../../utils/numberText';
 import { showToast } from '../../utils/toast';
-import useForm from '../useForm';
+import useDatedForm from '../terms/useDatedForm';
 import useUnsavedPrompt from '../useUnsavedPrompt';
 
 const valuesOf = (settings) => ({
@@ -12,9 +12,11 @@ const valuesOf = (settings) => ({
 
 export default function useSettingsForm(settings) {
   const [update] = useUpdateSettingsMutation();
-  const form = useForm({
+  const form = useDatedForm({
     initialValues: valuesOf(settings),
     isEdit: true,
+    datedFields: settings.hasHistory === false ? [] : ['timezone', 'workdays', 'workStart'],
+    recountsAt: '/settings',
     schema: settingsSchema,
     toBody: (values) => ({ ...values, graceMinutes: toNumber(values.graceMinutes) }),
     validate: ({ graceMinutes }) => ({

@@ -7,6 +7,7 @@ import {
   useHolidaysQuery,
   useHolidaySuggestionsQuery,
 } from '../../services/api/leave';
+import { useRegionsQuery } from '../../services/api/terms';
 import { plural } from '../../utils/format';
 import useAction from '../useAction';
 import useYearParam from './useYearParam';
@@ -17,21 +18,28 @@ export default function usePublicHolidays() {
   const navigation = useNavigation();
   const [year, setYear] = useYearParam();
   const [{ country, region }, setPlace] = useState({ country: '', region: '' });
+  const [regionId, setRegionId] = useState('');
   const [ticks, setTicks] = useState({});
   const [add] = useAddHolidaysMutation();
 
   const countries = useHolidayPlacesQuery();
   const regions = useHolidayPlacesQuery({ country }, { skip: !country });
   const suggestions = useHolidaySuggestionsQuery({ country, region, year }, { skip: !country });
-  const existing = new Set(itemsOf(useHolidaysQuery({ year }).currentData).map(({ date }) => date));
+  const { data: ownRegions = [] } = useRegionsQuery();
+  const existing = itemsOf(useHolidaysQuery({ year }).currentData)
+    .filter(({ regionIds = [] }) => regionIds.length === 0 || regionIds.includes(regionId))
+    .map(({ date }) => date);
 
-  const rows = itemsOf(suggestions.currentData).map(({ date, name, suggested }) => {
+  const rows = itemsOf(suggestions.currentData).map((holiday) => {
+    const { date, name, suggested } = holiday;
     const key = `${date} ${name}`;
-    const isAdded = existing.has(date);
+    const isAdded = existing.includes(date);
     const toggle = (value) => setTicks({ ...ticks, [key]: value });
-    return { key, date, name, suggested, isAdded, isTicked: !isAdded && (ticks[key] ?? suggested), toggle };
+    return { ...holiday, key, isAdded, isTicked: !isAdded && (ticks[key] ?? suggested), toggle };
   });
-  const holidays = rows.filter(({ isTicked }) => isTicked).map(({ date, name }) => ({ date, name }));
+  const holidays = rows
+    .filter(({ isTicked }) => isTicked)
+    .map(({ date, name, part }) => ({ date, name, part, regionIds: regionId ? [regionId] : [] }));
 
   const adding = useAction({
     send: () => add({ holidays }).unwrap(),
@@ -56,6 +64,7 @@ export default function usePublicHolidays() {
       value: region,
       onChange: (code) => setPlace({ country, region: code }),
     },
+    audienceField: { groups: ownRegions, value: regionId, onChange: setRegionId },
     suggestions,
     rows,
     saveButton: {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { NO_TERMS } from '../../../core/people/rules';
 import { employeeChangesSchema, newEmployeeSchema } from '../../../core/people/schemas';
 import { useAddEmployeeMutation, useUpdateEmployeeMutation } from '../../services/api/people';
-import { changedFields, formValuesOf } from '../../utils/peopleForm';
+import { fieldsOf, formValuesOf } from '../../utils/peopleForm';
 import { showToast } from '../../utils/toast';
-import useForm from '../useForm';
+import useDatedForm from '../terms/useDatedForm';
 import useSession from '../useSession';
 import useUnsavedPrompt from '../useUnsavedPrompt';
 
@@ -14,10 +14,9 @@ export default function useEmployeeForm(employee, onAdded) {
   const { company } = useSession();
   const [add] = useAddEmployeeMutation();
   const [update] = useUpdateEmployeeMutation();
-  const [initialValues] = useState(() => formValuesOf(employee, company));
 
-  async function saveChanges(body) {
-    await update({ ...body, id: employee.id }).unwrap();
+  async function saveChanges(_body, { changes }) {
+    await update({ ...changes, id: employee.id }).unwrap();
     showToast({ title: 'Changes saved' });
     navigation.goBack();
   }
@@ -25,10 +24,13 @@ export default function useEmployeeForm(employee, onAdded) {
   const saveNew = async (body, { idempotencyKey }) =>
     onAdded(await add({ ...body, idempotencyKey }).unwrap());
 
-  const form = useForm({
-    initialValues,
+  const form = useDatedForm({
+    initialValues: formValuesOf(employee, company),
+    isEdit: Boolean(employee),
+    datedFields: Object.keys(NO_TERMS),
+    recountsAt: employee && `/employees/${employee.id}`,
     schema: employee ? employeeChangesSchema : newEmployeeSchema,
-    toBody: (values) => changedFields(values, initialValues),
+    toBody: fieldsOf,
     onSubmit: employee ? saveChanges : saveNew,
   });
   useUnsavedPrompt(form);

@@ -62,7 +62,7 @@ export default {
     },
     {
       title: 'Invite staff',
-      description: 'One-time codes for everyone, in one file',
+      description: 'One-time codes for everyone, as a file or printed slips',
       icon: 'mail-open-outline',
       group: 'People',
       screen: 'Invites',

@@ -26,7 +26,7 @@ export default function Account({ navigation }) {
         <ListRow
           leading={<Avatar name={employee.fullName} size={48} />}
           title={employee.fullName}
-          subtitle={employee.email}
+          subtitle={employee.email ?? employee.employeeNumber}
         >
           <Text variant="label" tone="secondary">{`${company.name} · company code ${company.code}`}</Text>
         </ListRow>

@@ -6,6 +6,7 @@ import WeekChart from '../../components/Attendance/WeekChart';
 import Whereabouts from '../../components/Attendance/Whereabouts';
 import { Card, Columns, ListRow, Screen, Stack } from '../../components/common';
 import { PickingError } from '../../components/Files';
+import ComingShifts from '../../components/Terms/ComingShifts';
 import { SPACING } from '../../constants';
 import useAttendance from '../../hooks/attendance/useAttendance';
 import useLayout from '../../hooks/useLayout';
@@ -42,6 +43,7 @@ export default function Attendance({ navigation }) {
           <Whereabouts position={position} place={place} wantsSelfie={wantsSelfie} onCorrect={correct} />
         </Stack>
         <Stack gap="xl">
+          <ComingShifts />
           <Card divided>
             <ListRow
               icon="calendar-outline"
@@ -60,6 +62,14 @@ export default function Attendance({ navigation }) {
                 title="Team attendance"
                 subtitle="Who is in, flagged events and hours"
                 onPress={() => navigation.navigate('TeamAttendance')}
+              />
+            )}
+            {isApprover && (
+              <ListRow
+                icon="grid-outline"
+                title="Roster"
+                subtitle="Your team’s shifts, week by week"
+                onPress={() => navigation.navigate('Roster')}
               />
             )}
           </Card>

@@ -1,4 +1,4 @@
-import { COMPANY_CODE, EMAIL, NEW_PASSWORD } from '../../components/Auth/fields';
+import { COMPANY_CODE, SIGN_IN_NAME, NEW_PASSWORD } from '../../components/Auth/fields';
 import { Banner, Button, Card, FormError, Screen, Text, TextField } from '../../components/common';
 import useActivate from '../../hooks/account/useActivate';
 import useSession from '../../hooks/useSession';
@@ -17,7 +17,7 @@ export default function Activate({ route }) {
       {!!employee && <Banner message={`${employee.fullName} is signed in here, and will be signed out.`} />}
       <Card gap="lg">
         <TextField {...COMPANY_CODE} {...form.field('companyCode')} />
-        <TextField {...EMAIL} {...form.field('email')} />
+        <TextField {...SIGN_IN_NAME} {...form.field('email')} />
         <TextField
           label="One-time code"
           autoCapitalize="none"

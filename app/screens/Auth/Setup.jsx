@@ -1,4 +1,5 @@
-import { CurrencyField, TimeZoneField } from '../../components/Account/RegionFields';
+import CurrencyField from '../../components/Account/CurrencyField';
+import TimeZoneField from '../../components/Account/TimeZoneField';
 import { COMPANY_CODE, EMAIL, NEW_PASSWORD } from '../../components/Auth/fields';
 import {
   Button,

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { COMPANY_CODE, CURRENT_PASSWORD, EMAIL } from '../../components/Auth/fields';
+import { COMPANY_CODE, CURRENT_PASSWORD, SIGN_IN_NAME } from '../../components/Auth/fields';
 import ServerAddress from '../../components/Auth/ServerAddress';
 import { Banner, Button, Card, FormError, Screen, Stack, Text, TextField } from '../../components/common';
 import Logo from '../../components/Logo';
@@ -27,7 +27,7 @@ export default function SignIn({ navigation }) {
       {Platform.OS !== 'web' && <ServerAddress server={server} />}
       <Card gap="lg">
         <TextField {...COMPANY_CODE} {...companyCodeField} />
-        <TextField {...EMAIL} {...form.field('email')} />
+        <TextField {...SIGN_IN_NAME} {...form.field('email')} />
         <TextField label="Password" {...CURRENT_PASSWORD} {...form.field('password')} />
         <FormError error={form.error} />
         <Button title="Sign in" size="large" loading={form.submitting} onPress={form.submit} />

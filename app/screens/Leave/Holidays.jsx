@@ -5,13 +5,16 @@ import HolidaySheet from '../../components/Leave/HolidaySheet';
 import RecountNotice from '../../components/Leave/RecountNotice';
 import YearPager from '../../components/Leave/YearPager';
 import useYearParam from '../../hooks/leave/useYearParam';
+import useGroups from '../../hooks/terms/useGroups';
 import useAction from '../../hooks/useAction';
 import { useHolidaysQuery, useRemoveHolidayMutation } from '../../services/api/leave';
-import { formatLongDate } from '../../utils/format';
+import { dotted, formatLongDate } from '../../utils/format';
+import { HOLIDAY_PARTS } from '../../utils/terms';
 
 export default function Holidays({ navigation }) {
   const [year, setYear] = useYearParam();
-  const [isAdding, setAdding] = useState(false);
+  const [opened, setOpened] = useState(null);
+  const { nameOf } = useGroups();
   const query = useHolidaysQuery({ year });
   const [remove] = useRemoveHolidayMutation();
   const load = () => navigation.navigate('PublicHolidays', { year });
@@ -27,8 +30,8 @@ export default function Holidays({ navigation }) {
     failure: 'The holiday was not removed',
   });
 
-  const showAdded = (itsYear) => {
-    setAdding(false);
+  const showSaved = (itsYear) => {
+    setOpened(null);
     setYear(itsYear);
   };
 
@@ -39,7 +42,7 @@ export default function Holidays({ navigation }) {
       footer={
         <Grid>
           <Button title="Public holidays" variant="outline" icon="globe-outline" onPress={load} />
-          <Button title="Add holiday" icon="add" onPress={() => setAdding(true)} />
+          <Button title="Add holiday" icon="add" onPress={() => setOpened({})} />
         </Grid>
       }
     >
@@ -51,7 +54,12 @@ export default function Holidays({ navigation }) {
           <ListRow
             leading={<DateTile date={holiday.date} tone="info" />}
             title={holiday.name}
-            subtitle={formatLongDate(holiday.date)}
+            subtitle={dotted([
+              formatLongDate(holiday.date),
+              HOLIDAY_PARTS[holiday.part],
+              holiday.regionIds?.map(nameOf).join(', '),
+            ])}
+            onPress={() => setOpened({ id: holiday.id })}
             actions={
               <IconButton
                 icon="trash-outline"
@@ -68,7 +76,13 @@ export default function Holidays({ navigation }) {
           action: { title: 'Load them for your country', onPress: load },
         }}
       />
-      {isAdding && <HolidaySheet onAdded={showAdded} onClose={() => setAdding(false)} />}
+      {!!opened && (
+        <HolidaySheet
+          holiday={query.data?.find(({ id }) => id === opened.id)}
+          onSaved={showSaved}
+          onClose={() => setOpened(null)}
+        />
+      )}
     </Screen>
   );
 }

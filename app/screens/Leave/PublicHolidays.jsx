@@ -1,4 +1,5 @@
 import {
+  Banner,
   Button,
   Card,
   CheckField,
@@ -10,17 +11,33 @@ import {
   Text,
 } from '../../components/common';
 import YearPager from '../../components/Leave/YearPager';
+import GroupField from '../../components/Terms/GroupField';
 import usePublicHolidays from '../../hooks/leave/usePublicHolidays';
-import { formatLongDate } from '../../utils/format';
+import { dotted, formatLongDate } from '../../utils/format';
+import { HOLIDAY_PARTS } from '../../utils/terms';
 
-function describeRow({ date, isAdded, suggested }) {
-  if (isAdded) return `${formatLongDate(date)} · already a holiday`;
-  return suggested ? formatLongDate(date) : `${formatLongDate(date)} · banks only, or part of the day`;
-}
+const describeRow = ({ date, part, isAdded, suggested, estimated }) =>
+  dotted([
+    formatLongDate(date),
+    isAdded && 'already a holiday',
+    part ? HOLIDAY_PARTS[part].toLowerCase() : !suggested && 'banks only',
+    estimated && 'an estimate, until the moon is sighted',
+  ]);
 
 export default function PublicHolidays() {
-  const { year, setYear, countries, countryField, regionField, suggestions, rows, saveButton } =
-    usePublicHolidays();
+  const {
+    year,
+    setYear,
+    countries,
+    countryField,
+    regionField,
+    audienceField,
+    suggestions,
+    rows,
+    saveButton,
+  } = usePublicHolidays();
+
+  const missing = suggestions.currentData?.missing ?? [];
 
   const drawRows = () =>
     rows.length === 0 ? (
@@ -48,11 +65,19 @@ export default function PublicHolidays() {
           <Grid minWidth={200}>
             <SelectField label="Country" required {...countryField} />
             {regionField.options.length > 0 && (
-              <SelectField label="Region" placeholder="Whole country" {...regionField} />
+              <SelectField label="State or province" placeholder="Whole country" {...regionField} />
             )}
           </Grid>
         )}
       </QueryView>
+      <GroupField label="Add them for" placeholder="Everyone" {...audienceField} />
+      {missing.length > 0 && (
+        <Banner
+          tone="warning"
+          title={`This list is not complete for ${year}`}
+          message={`It has no date for ${missing.join(', ')}. Add those that you observe by hand.`}
+        />
+      )}
       {!!countryField.value && <QueryView query={suggestions}>{drawRows}</QueryView>}
       <Text variant="caption" tone="secondary">
         Check these against the official list: dates that follow the moon or a decree can move. The data is

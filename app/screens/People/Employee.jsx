@@ -4,6 +4,7 @@ import EmployeeActions from '../../components/People/EmployeeActions';
 import EmployeeDetails from '../../components/People/EmployeeDetails';
 import EmployeeHeading from '../../components/People/EmployeeHeading';
 import EmployeeRelatives from '../../components/Profile/EmployeeRelatives';
+import TermsTimeline from '../../components/Terms/TermsTimeline';
 import useHeader from '../../hooks/useHeader';
 import { useEmployeeQuery } from '../../services/api/people';
 
@@ -21,7 +22,10 @@ export default function Employee({ navigation, route }) {
             <EmployeeHeading employee={employee} />
             <RecountNotice employeeId={id} />
             <Columns weights={[2, 3]}>
-              <EmployeeActions employee={employee} />
+              <Stack gap="xxl">
+                <EmployeeActions employee={employee} />
+                <TermsTimeline employee={employee} />
+              </Stack>
               <Stack gap="xxl">
                 <EmployeeDetails employee={employee} />
                 <EmployeeRelatives employeeId={id} />

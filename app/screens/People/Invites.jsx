@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import {
   Banner,
+  Button,
   Card,
   DetailRow,
   EmptyState,
@@ -11,18 +12,36 @@ import {
   Text,
 } from '../../components/common';
 import { ExportButton } from '../../components/Files';
+import useAction from '../../hooks/useAction';
 import { serverUrl } from '../../services/api/client';
-import { refreshEmployees, useInviteCountsQuery } from '../../services/api/people';
+import { refreshEmployees, useInviteCountsQuery, useIssueSlipsMutation } from '../../services/api/people';
 import { plural } from '../../utils/format';
+import { printSlips } from '../../utils/inviteSlips';
 import { showToast } from '../../utils/toast';
 
-function CodesExport({ notActivated, withOpenCode }) {
+function CodesExport({ everyone }) {
   const dispatch = useDispatch();
+  const [withoutEmail, setWithoutEmail] = useState(false);
+  const { data: thoseWithoutEmail } = useInviteCountsQuery({ withoutEmail: true });
+  const { notActivated, withOpenCode } = withoutEmail ? thoseWithoutEmail : everyone;
+  const [issue, { data: slips, reset: forgetSlips }] = useIssueSlipsMutation();
   const [replaceOpenCodes, setReplaceOpenCodes] = useState(false);
   const count = replaceOpenCodes ? notActivated : notActivated - withOpenCode;
 
+  const request = { replaceOpenCodes, withoutEmail, serverUrl: serverUrl() || undefined };
+
+  const printing = useAction({
+    send: () => issue(request).unwrap(),
+    async done({ items }) {
+      setReplaceOpenCodes(false);
+      await printSlips(items);
+    },
+    failure: 'No codes were issued',
+  });
+
   const noteSaved = () => {
     setReplaceOpenCodes(false);
+    if (replaceOpenCodes) forgetSlips();
     dispatch(refreshEmployees());
     showToast({ title: `${plural(count, 'code')} issued` });
   };
@@ -30,12 +49,15 @@ function CodesExport({ notActivated, withOpenCode }) {
   return (
     <>
       <Text tone="secondary">
-        The file has a row for each person, with their one-time code and a link that opens activation. It
-        suits a mail merge. A code works once, for 7 days.
+        Each person gets a one-time code and a link that opens activation. Export them for a mail merge, or
+        print them as slips with a QR code, eight to a page. A code works once, for 7 days.
       </Text>
       <Card divided>
         <DetailRow label="Need a code" value={notActivated - withOpenCode} strong />
         <DetailRow label="Have a code, not yet used" value={withOpenCode} strong />
+        {(withoutEmail || thoseWithoutEmail?.notActivated > 0) && (
+          <SwitchField label="Only people with no email" value={withoutEmail} onChange={setWithoutEmail} />
+        )}
         {withOpenCode > 0 && (
           <SwitchField
             label="Replace unused codes too"
@@ -55,9 +77,20 @@ function CodesExport({ notActivated, withOpenCode }) {
         disabled={count === 0}
         url="/employees/invites"
         method="post"
-        data={{ replaceOpenCodes, serverUrl: serverUrl() || undefined }}
+        data={request}
         onSaved={noteSaved}
       />
+      <Button
+        title={count > 0 ? `Print ${plural(count, 'slip')}` : 'Print slips'}
+        variant="outline"
+        icon="print-outline"
+        disabled={count === 0}
+        loading={printing.isRunning}
+        onPress={printing.run}
+      />
+      {!!slips && (
+        <Button title="Print the same slips again" variant="plain" onPress={() => printSlips(slips.items)} />
+      )}
     </>
   );
 }
@@ -69,7 +102,7 @@ export default function Invites({ navigation }) {
       <QueryView query={query}>
         {(counts) =>
           counts.notActivated > 0 ? (
-            <CodesExport {...counts} />
+            <CodesExport everyone={counts} />
           ) : (
             <EmptyState
               icon="mail-open-outline"

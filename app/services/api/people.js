@@ -4,7 +4,7 @@ import { api, NOT_KEPT, pagedList, sending } from './api';
 // Other people's records are never written to the device.
 const IN_MEMORY = { providesTags: ['Employees'], ...NOT_KEPT };
 
-const TOUCHED_BY_STAFF_CHANGES = [
+export const TOUCHED_BY_STAFF_CHANGES = [
   'Employees',
   'Session',
   'Home',
@@ -28,6 +28,7 @@ export const {
   useAddEmployeeMutation,
   useUpdateEmployeeMutation,
   useInviteEmployeeMutation,
+  useIssueSlipsMutation,
   useHandOverMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -43,7 +44,7 @@ export const {
       query: ({ id, endDate }) => ({ url: `/employees/${id}/leaver-review`, params: { endDate } }),
       ...IN_MEMORY,
     }),
-    inviteCounts: build.query({ query: () => '/employees/invites', ...IN_MEMORY }),
+    inviteCounts: build.query({ query: (params) => ({ url: '/employees/invites', params }), ...IN_MEMORY }),
     addEmployee: build.mutation({
       query: sending('POST', '/employees'),
       invalidatesTags: TOUCHED_BY_STAFF_CHANGES,
@@ -55,6 +56,10 @@ export const {
     handOver: build.mutation({
       query: sending('POST', '/employees/:id/handover'),
       invalidatesTags: TOUCHED_BY_STAFF_CHANGES,
+    }),
+    issueSlips: build.mutation({
+      query: sending('POST', '/employees/invites/slips'),
+      invalidatesTags: ['Employees'],
     }),
     inviteEmployee: build.mutation({
       // A repeated key would answer without the code, so each try has its own.

@@ -8,13 +8,17 @@ async function pictureAsPage({ uri }) {
   return { html: `<img src="${source}" style="max-width: 100%; max-height: 95vh">` };
 }
 
-export default async function printFile(file, password) {
-  // Neither system's print service takes a password.
-  if (password) throw fileError('print_protected');
+export async function print(content) {
   try {
-    await printAsync(file.mediaType === PDF ? { uri: file.uri } : await pictureAsPage(file));
+    await printAsync(content);
   } catch (error) {
     // iOS reports a closed print dialog as a failure.
     if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
   }
+}
+
+export default async function printFile(file, password) {
+  // Neither system's print service takes a password.
+  if (password) throw fileError('print_protected');
+  await print(file.mediaType === PDF ? { uri: file.uri } : await pictureAsPage(file));
 }

@@ -1,19 +1,12 @@
 // Pages are printed as pictures: phone browsers cannot print an embedded PDF, and none takes its password.
 import { PDF } from '../../../core/files/rules';
 import { openPdf } from './pdfJs.web';
+import printElements from './printElements.web';
 
 const DOTS_PER_POINT = 200 / 72;
-const PRINT_RULES = `
-  #printout { display: none }
-  @media print {
-    @page { margin: 0 }
-    html, body { height: auto !important; overflow: visible !important; background: white !important }
-    body > :not(#printout) { display: none !important }
-    #printout { display: block }
-    #printout > * { display: block; width: 100%; height: 99vh; object-fit: contain; break-inside: avoid }
-  }`;
-
-let clearPrintout;
+const PAGE_RULES = `
+  @page { margin: 0 }
+  #printout > * { display: block; width: 100%; height: 99vh; object-fit: contain; break-inside: avoid }`;
 
 async function drawPdfPages(file, password) {
   const pdf = await openPdf(file, password);
@@ -41,19 +34,5 @@ async function drawPicture({ uri }) {
 
 export default async function printFile(file, password) {
   const pages = await (file.mediaType === PDF ? drawPdfPages(file, password) : drawPicture(file));
-  clearPrintout?.();
-  const printout = Object.assign(document.createElement('div'), { id: 'printout' });
-  const rules = new CSSStyleSheet();
-  rules.replaceSync(PRINT_RULES);
-  printout.append(...pages);
-  document.body.append(printout);
-  document.adoptedStyleSheets.push(rules);
-
-  clearPrintout = () => {
-    printout.remove();
-    document.adoptedStyleSheets = document.adoptedStyleSheets.filter((sheet) => sheet !== rules);
-  };
-  window.print();
-  // Phone browsers fire `afterprint` before they have drawn the pages, so wait for the person's return.
-  ['pointerdown', 'keydown'].forEach((type) => window.addEventListener(type, clearPrintout, { once: true }));
+  printElements(pages, PAGE_RULES);
 }

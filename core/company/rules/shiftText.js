@@ -1,10 +1,11 @@
 // Reads a shift as people type it in a spreadsheet's cell, and the heading above such cells.
-import { isoWeekday } from '../../common/dates.js';
+import { describeDate, isoWeekday } from '../../common/dates.js';
 
 const DAY_OFF = /^(|off|day off|rest|x|[-–—])$/;
 const TIME = String.raw`(\d{1,2})(?:[:.h]?(\d\d))?h? ?(am|pm)?`;
 const SHIFT = new RegExp(String.raw`^${TIME} ?(?:[-–—]|to) ?${TIME}(?: ?\((\d+) ?(?:min)?\))? ?(half|½)?$`);
 const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
+const MONTH = /\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/;
 const EARLIEST_PLAIN_START = 6;
 
 const NOT_A_SHIFT = 'is not a shift. Write it as 09:00-17:00, or as Off.';
@@ -46,5 +47,9 @@ export function headingFits(heading, date) {
   const [, month, day] = date.split('-').map(Number);
   const expected = /\d[./-]\d/.test(heading) ? [day, month] : [day];
   const fitsWeekday = [0, isoWeekday(date)].includes(weekdayIn(heading));
-  return fitsWeekday && (numbers.length === 0 || expected.every((number) => numbers.includes(number)));
+  const [monthName = ''] = MONTH.exec(heading.toLowerCase()) ?? [];
+  const fitsMonth = describeDate(date).toLowerCase().includes(monthName);
+  return (
+    fitsWeekday && fitsMonth && (numbers.length === 0 || expected.every((number) => numbers.includes(number)))
+  );
 }
