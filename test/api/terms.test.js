@@ -198,6 +198,7 @@ describeOnEachDatabase('dated terms and leave', (server) => {
     const { admin, employee, addRegion } = await termsScene();
     const records = {
       '/leave/types': {},
+      '/claims/templates': { fields: [], receiptRequired: false },
       '/sites': { lat: 1, lng: 1, radiusM: 50 },
       '/schedules': { days: weekOf(NINE_TO_SIX) },
       '/regions': { timezone: 'Europe/Rome' },
@@ -234,6 +235,36 @@ describeOnEachDatabase('dated terms and leave', (server) => {
     for (const employeeNumber of ['w7', 'W7', 'Ｗ7', 'w７', 'ｗ７'])
       await assertRefused(signIn({ ...account, employeeNumber, password: 'wrong' }), 401);
     await assertRefused(signIn(account), 423);
+  });
+
+  it('issues slips only to those with no email, when asked to', async () => {
+    const { admin, code: companyCode } = await termsScene();
+    await admin.post('/employees', { fullName: 'Sari', email: 'sari@example.com' });
+    await admin.post('/employees', { fullName: 'Budi', employeeNumber: 'W/7' });
+    assertHas(await admin.get('/employees/invites?withoutEmail=true'), { notActivated: 1 });
+    const { items } = await admin.post('/employees/invites/slips', {
+      withoutEmail: true,
+      replaceOpenCodes: true,
+    });
+    assert.deepEqual(
+      items.map(({ fullName }) => fullName),
+      ['Budi'],
+    );
+    const inLink = Object.fromEntries(new URL(items[0].link, server.url).searchParams);
+    assertHas(inLink, { companyCode, email: 'W/7' });
+    await server.anonymous.post('/auth/activate', { ...inLink, password: PASSWORD });
+  });
+
+  it('says whom retiring a site leaves with none', async () => {
+    const { admin, manager, employee, edit } = await termsScene();
+    const addSite = (name) => admin.post('/sites', { name, lat: 1, lng: 1, radiusM: 50 });
+    const [depot, office] = [await addSite('Depot'), await addSite('Office')];
+    await edit({ siteIds: [depot.id] });
+    await admin.patch(`/employees/${manager.id}`, { siteIds: [depot.id, office.id] });
+    assert.deepEqual(await admin.patch(`/sites/${depot.id}?dryRun=true`, { active: false }), {
+      leftWithoutSite: [{ id: employee.id, fullName: employee.fullName }],
+    });
+    assertHas(await admin.get(`/sites/${depot.id}`), { active: true });
   });
 
   it('says which holidays its data lacks, and names countries as people do', async () => {

@@ -5,6 +5,7 @@ import { addDays, eachDate, monthOf } from '../../core/common/dates.js';
 import { ownHolidays, workOn } from '../../core/company/rules/calendar.js';
 import { changeMonth, rosteredShift } from '../../core/company/rules/roster.js';
 import { toShift } from '../../core/company/rules/shifts.js';
+import { readShift } from '../../core/company/rules/shiftText.js';
 import { changeEachTerm, changeTerms, termsOn } from '../../core/company/rules/terms.js';
 import { withDatedTerms } from '../../core/people/rules.js';
 
@@ -98,6 +99,22 @@ describe('dated terms', () => {
 });
 
 describe('a roster', () => {
+  it('reads times as people type them, and guesses no half of the day', () => {
+    const timesOf = (cell) => {
+      const { shift } = readShift(cell);
+      return shift && `${shift.start} ${shift.end}`;
+    };
+    for (const cell of ['9-17', '0900-1700', '9.00 – 17.00', '9h-17h', '9:00 AM to 5:00 PM', '900-1700'])
+      assert.equal(timesOf(cell), '09:00 17:00', cell);
+    assert.deepEqual(['12am-12pm', '16-24', '9-12'].map(timesOf), [
+      '00:00 12:00',
+      '16:00 00:00',
+      '09:00 12:00',
+    ]);
+    for (const cell of ['9-5', '2-10', '6-10pm', '12-8'])
+      assert.match(readShift(cell).problem, /morning or evening/);
+  });
+
   it('gives each date the last shift that was put there, through JSON', () => {
     const entry = fc.record({ date, shift: fc.oneof(shift, fc.constant(undefined)) });
     const holds = fc.property(fc.array(entry, { maxLength: 60 }), (entries) => {
