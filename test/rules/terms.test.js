@@ -101,8 +101,8 @@ describe('dated terms', () => {
 describe('a roster', () => {
   it('reads times as people type them, and guesses no half of the day', () => {
     const timesOf = (cell) => {
-      const { shift } = readShift(cell);
-      return shift && `${shift.start} ${shift.end}`;
+      const { start, end } = readShift(cell).shift;
+      return `${start} ${end}`;
     };
     for (const cell of ['9-17', '0900-1700', '9.00 – 17.00', '9h-17h', '9:00 AM to 5:00 PM', '900-1700'])
       assert.equal(timesOf(cell), '09:00 17:00', cell);
