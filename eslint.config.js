@@ -11,7 +11,7 @@ const testCode = {
   message: 'Only tests import test code. What they share with the demo and the bench is in sample/.',
 };
 const coreUseCases = {
-  regex: '/core/(?!common/|[a-z]+/(rules|schemas)(/|\\.js$|$))',
+  regex: '/core/(?!common/|[a-z]+/(rules|schemas|words)(/|\\.js$|$))',
   message: 'The app imports only rules and schemas from core/. Use cases belong to the stand-in.',
 };
 const platformCode = {

@@ -100,16 +100,16 @@ test('a manager pastes a roster and mends a day, and the employee sees it', asyn
   await press(page, 'Continue');
   await expect(shown(page, '5 shifts and 2 days off')).toBeVisible();
   await press(page, 'Save roster');
-  await press(page, /Wed 3 Feb · Off · Rostered/);
+  await press(page, /We 3 · Off · Rostered/);
   await choose(page, 'tab', 'As scheduled');
   await press(page, 'Save');
-  await expect(button(page, 'Eli Novak · Wed 3 Feb · From 09:00')).toBeVisible();
+  await expect(button(page, 'Eli Novak · We 3 · 09:00')).toBeVisible();
   await expectAccessible(page);
 
   const own = await openAs(scene.employee, 'attendance');
   await own.clock.setSystemTime((await scene.employee.get('/time')).now);
   await own.reload();
-  await expect(own.getByRole('img', { name: 'Sun 7 Feb · 08:00 – 16:00' })).toBeVisible();
+  await expect(own.getByRole('img', { name: 'Su 7 · 08:00 – 16:00' })).toBeVisible();
 });
 
 test('someone with no email gets a printed slip, and signs in with their number', async ({
@@ -124,12 +124,12 @@ test('someone with no email gets a printed slip, and signs in with their number'
   await fill(page, { 'Full name': 'Budi <b>Santoso</b>', 'Employee number': 'W7' });
   await press(page, 'Add employee');
   await expect(button(page, 'Print slip')).toBeVisible();
-  for (let number = 1; number <= 8; number += 1)
+  for (let number = 1; number <= 15; number += 1)
     await scene.admin.post('/employees', { fullName: 'Sari Dewi', employeeNumber: `X${number}` });
 
   await page.goto('/app/admin/employees/invites');
   await choose(page, 'switch', 'Replace unused codes too');
-  await press(page, 'Print 9 slips');
+  await press(page, 'Print 16 slips');
   const slip = page.locator('.slip', { hasText: 'Budi <b>Santoso</b>' });
   const code = await slip.locator('b').last().textContent();
   const printed = await PDFDocument.load(await page.pdf({ format: 'Letter' }));

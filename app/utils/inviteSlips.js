@@ -9,6 +9,7 @@ const PIXELS_PER_MODULE = 8;
 // Eight slips fit a sheet of A4 or Letter.
 const SLIP_RULES = `
   @page { margin: 10mm }
+  .slips { widows: 1 }
   .slip { display: inline-flex; vertical-align: top; align-items: center; gap: 2mm; box-sizing: border-box;
     width: 50%; min-height: 62mm; padding: 3mm; border: 0.2mm dashed #888; break-inside: avoid;
     font: 9pt/1.3 sans-serif; color: black; background: white; overflow-wrap: anywhere }
@@ -38,6 +39,6 @@ const slipOf = ({ link, code, companyCode, ...person }) => `<div class="slip">
 
 /** Prints `[{fullName, email, employeeNumber, companyCode, code, link}]` as slips to cut apart. */
 export const printSlips = (invites) =>
-  printHtml(invites.map(slipOf).join(''), SLIP_RULES).catch((error) =>
+  printHtml(`<div class="slips">${invites.map(slipOf).join('')}</div>`, SLIP_RULES).catch((error) =>
     showToast({ tone: 'danger', title: 'Nothing was printed', message: error.message }),
   );

@@ -3,6 +3,7 @@ import { distinct } from '../common/lists.js';
 import { fromMinor, toMinor } from '../common/money.js';
 import { can } from '../common/permissions.js';
 import { NEW_YEAR } from '../common/years.js';
+import { requireFreeName } from '../company/names.js';
 import { fixCurrency } from '../company/settings.js';
 import { DEFAULT_PAGE_SIZE, pagedList, rowLimit, toPage } from '../database/paging.js';
 import { prepared, preparedOne } from '../database/prepared.js';
@@ -56,6 +57,8 @@ const allVersions = (db, p) =>
 const currentVersions = (db, p) => allVersions(db, p).whereRef('versions.version', '=', 'templates.version');
 
 const selectCurrent = preparedOne((db, p) => currentVersions(db, p).where('templates.id', '=', p.id));
+
+const selectAllCurrent = prepared(currentVersions);
 
 const selectVersion = preparedOne((db, p) =>
   allVersions(db, p).where('templates.id', '=', p.id).where('versions.version', '=', p.version),
@@ -141,6 +144,8 @@ async function addVersion(ctx, previous, body) {
   const { currency } = ctx.company;
   const problems = findTemplatePriceProblems(body, currency);
   if (problems) throw invalid(problems);
+  const others = await selectAllCurrent(ctx, { companyId: ctx.company.id });
+  requireFreeName(others, body.name, 'template', previous);
   if (body.maxPerItem || body.unitRate || body.yearlyLimit) await fixCurrency(ctx);
   const pricing = {
     unitName: body.unitRate ? (body.unitName ?? 'unit') : null,

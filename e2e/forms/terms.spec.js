@@ -62,7 +62,7 @@ testForms({
   'rostered shift': ({ manager }) => ({
     as: manager,
     path: 'attendance/roster',
-    open: pressing(/Eli Novak · Mon/),
+    open: pressing(/Eli Novak · Mo 1/),
     type: { Start: '07:00', End: '15:00' },
     submit: 'Save',
     stored: mondayOf(manager),

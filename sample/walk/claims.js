@@ -22,7 +22,7 @@ export async function createRecords({ admin, manager, employee }) {
     taxRates: ['9'],
   };
   const template = await addTemplate(admin, settings);
-  const edited = await addTemplate(admin, settings);
+  const edited = await addTemplate(admin, { ...settings, name: 'Meals' });
   const { fileId } = await employee.upload(await samplePhoto());
   const foreign = item(undefined, {
     originalAmount: '20.00',
@@ -52,10 +52,13 @@ export async function createRecords({ admin, manager, employee }) {
   return {
     'POST /claims/templates': {
       as: admin,
-      body: templateBody({ ...settings, unitName: 'km', unitRate: '0.45', rateFrom: '2025-01-01' }),
+      body: templateBody({ ...settings, name: 'Mileage', unitName: 'km', unitRate: '0.45', rateFrom: '2025-01-01' }),
     },
     'GET /claims/templates/:id': own(template),
-    'PUT /claims/templates/:id': { ...managed(edited), body: templateBody({ ...settings, active: true }) },
+    'PUT /claims/templates/:id': {
+      ...managed(edited),
+      body: templateBody({ ...settings, name: 'Meals', active: true }),
+    },
     'GET /claims/templates/:id/versions': managed(template),
     'POST /claims': { as: employee, body },
     'GET /claims/drafts/:key': { as: employee, params: { key: 'from-my-phone' } },

@@ -95,7 +95,7 @@ describeOnEachDatabase('claim amounts', (server) => {
 
   it('prices a quantity by the rate per unit, which a typed amount cannot get round', async () => {
     const { admin, employee, template } = await claimsCompany(server);
-    const mileage = await addTemplate(admin, { unitName: 'mile', unitRate: '0.655' });
+    const mileage = await addTemplate(admin, { name: 'Mileage', unitName: 'mile', unitRate: '0.655' });
     const claim = await submitClaim(employee, mileage, [
       item(undefined, { quantity: 3 }),
       item(undefined, { quantity: '10.5' }),
@@ -110,8 +110,8 @@ describeOnEachDatabase('claim amounts', (server) => {
   it("fixes the company's currency with the first stored amount, limit or rate", async () => {
     const stores = [
       ({ employee, template }) => draftClaim(employee, template),
-      ({ admin }) => addTemplate(admin, { maxPerItem: '5' }),
-      ({ admin }) => addTemplate(admin, { unitName: 'km', unitRate: '1' }),
+      ({ admin }) => addTemplate(admin, { name: 'Meals', maxPerItem: '5' }),
+      ({ admin }) => addTemplate(admin, { name: 'Mileage', unitName: 'km', unitRate: '1' }),
     ];
     for (const store of stores) {
       const company = await claimsCompany(server);

@@ -151,7 +151,7 @@ describeOnEachDatabase('claim templates', (server) => {
     });
 
     async function holdsFor(steps) {
-      const template = await addTemplate(admin);
+      const template = await addTemplate(admin, { name: 'Unedited' });
       const made = [];
       for (const [settings, action] of steps) {
         // Each rate has a unit of its own, so that it holds for every date.
@@ -178,6 +178,8 @@ describeOnEachDatabase('claim templates', (server) => {
         const { name, fields, maxPerItem, unitRate } = own;
         assert.deepEqual({ name, fields, maxPerItem, unitRate, values, total }, expected);
       }
+      // The next run may want this one's name.
+      await changeTemplate(admin, template, { name: template.id });
     }
     await fc.assert(fc.asyncProperty(edits, holdsFor), { seed: 9, numRuns: 15 });
   });

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { HEIGHT, RADIUS, SPACING } from '../../constants';
 import useTheme from '../../hooks/useTheme';
-import { dotted, formatDay, formatShortDay } from '../../utils/format';
-import { describeShift } from '../../utils/terms';
+import { dotted, formatShortDay } from '../../utils/format';
 import { Row, Text, Touchable, useTextScale } from '../common';
 
 const styles = StyleSheet.create({
@@ -21,12 +20,14 @@ function linesOf({ employed, shift, holiday }) {
   return [holiday ? 'Hol.' : 'Off'];
 }
 
-const describeDay = ({ date, employed, shift, holiday, rostered }) =>
+// It starts with the words that are shown, so that voice control finds the day by them.
+const describeDay = (day) =>
   dotted([
-    formatDay(date),
-    employed ? describeShift(shift) : 'Not employed',
-    holiday?.name,
-    rostered && 'Rostered',
+    formatShortDay(day.date),
+    linesOf(day).join(' – '),
+    !day.employed && 'Not employed',
+    day.holiday?.name,
+    day.rostered && 'Rostered',
   ]);
 
 // Days from `workOn`, side by side. One that the roster sets is tinted and bold. `owner` is whose they are, for a

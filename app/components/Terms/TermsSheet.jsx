@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { manyChangesSchema } from '../../../core/people/schemas';
 import useGroups from '../../hooks/terms/useGroups';
 import useRecountCheck from '../../hooks/terms/useRecountCheck';
 import useForm from '../../hooks/useForm';
 import useSession from '../../hooks/useSession';
 import { useChangeTermsMutation } from '../../services/api/terms';
+import { differ } from '../../utils/formChanges';
 import { plural } from '../../utils/format';
 import { datingOf, NO_DATING, weekOf, weekValuesOf } from '../../utils/terms';
 import { showToast } from '../../utils/toast';
@@ -13,13 +15,19 @@ import DatingFields from './DatingFields';
 import GroupField from './GroupField';
 import WeekFields from './WeekFields';
 
-function changeOf({ subject, ...values }) {
-  if (subject === 'approverId') return { approverId: values.approverId || null };
-  const fields = subject === 'scheduleId' ? weekOf(values) : { [subject]: values[subject] || null };
-  return { ...fields, ...datingOf(values) };
-}
+const SUBJECTS = ['scheduleId', 'regionId', 'departmentId', 'approverId'];
 
-// Changes one thing for the people with these ids. For one person, `employee` gives the values to start from.
+const fieldsOf = (subject, values) =>
+  subject === 'scheduleId' ? weekOf(values) : { [subject]: values[subject] || null };
+
+/** What is in view counts even if it was not edited, since its date may be the change. */
+const changingSubjects = (values, initialValues) =>
+  SUBJECTS.filter(
+    (subject) =>
+      subject === values.subject || differ(fieldsOf(subject, values), fieldsOf(subject, initialValues)),
+  );
+
+// Changes the terms of the people with these ids. For one person, `employee` gives the values to start from.
 export default function TermsSheet({ employeeIds, employee, onSaved, onClose }) {
   const { company } = useSession();
   const groups = useGroups();
@@ -27,18 +35,23 @@ export default function TermsSheet({ employeeIds, employee, onSaved, onClose }) 
   const [change] = useChangeTermsMutation();
   const who = employee?.fullName ?? plural(employeeIds.length, 'person', 'people');
 
+  const [initialValues] = useState({
+    subject: 'scheduleId',
+    regionId: employee?.regionId ?? '',
+    departmentId: employee?.departmentId ?? '',
+    approverId: '',
+    ...weekValuesOf(employee, company),
+    ...NO_DATING,
+  });
   const form = useForm({
     subject: employeeIds.join(),
-    initialValues: {
-      subject: 'scheduleId',
-      regionId: employee?.regionId ?? '',
-      departmentId: employee?.departmentId ?? '',
-      approverId: '',
-      ...weekValuesOf(employee, company),
-      ...NO_DATING,
-    },
+    initialValues,
     schema: manyChangesSchema,
-    toBody: (values) => ({ employeeIds, ...changeOf(values) }),
+    toBody: (values) =>
+      Object.assign(
+        { employeeIds, ...datingOf(values) },
+        ...changingSubjects(values, initialValues).map((subject) => fieldsOf(subject, values)),
+      ),
     async onSubmit(body) {
       await change(await checkRecounts('POST', '/employees/terms', body)).unwrap();
       showToast({ title: `Saved for ${who}` });
@@ -65,13 +78,14 @@ export default function TermsSheet({ employeeIds, employee, onSaved, onClose }) 
       {subject === 'departmentId' && (
         <GroupField label="Department" groups={groups.departmentId} {...form.field(subject)} />
       )}
-      {subject === 'approverId' ? (
+      {subject === 'approverId' && (
         <EmployeePicker
           label="Manager"
           hint="Approves their requests from now on. With none, the admins do."
           {...form.field(subject)}
         />
-      ) : (
+      )}
+      {changingSubjects(form.values, initialValues).some((each) => each !== 'approverId') && (
         <DatingFields form={form} />
       )}
     </FormSheet>
