@@ -52,7 +52,13 @@ export async function createRecords({ admin, manager, employee }) {
   return {
     'POST /claims/templates': {
       as: admin,
-      body: templateBody({ ...settings, name: 'Mileage', unitName: 'km', unitRate: '0.45', rateFrom: '2025-01-01' }),
+      body: templateBody({
+        ...settings,
+        name: 'Mileage',
+        unitName: 'km',
+        unitRate: '0.45',
+        rateFrom: '2025-01-01',
+      }),
     },
     'GET /claims/templates/:id': own(template),
     'PUT /claims/templates/:id': {
