@@ -10,6 +10,23 @@ import {
   withNotes,
 } from './rules/steps.js';
 
+const findManagerId = async (directory, person) =>
+  ('managerId' in person ? person : await directory.person(person.id))?.managerId;
+
+/** The rules that find a person from the requester, each with the trail's note for when there is none. */
+const REPORTING_LINES = {
+  direct_manager: { findId: findManagerId, missing: 'no_manager' },
+  managers_manager: {
+    findId: async (directory, requester) =>
+      findManagerId(directory, { id: await findManagerId(directory, requester) }),
+    missing: 'no_managers_manager',
+  },
+  department_head: {
+    findId: (directory, { id }) => directory.departmentHeadId(id),
+    missing: 'no_department_head',
+  },
+};
+
 /** `requester` is `{id, managerId}`, and without `managerId` is looked up if the step needs it. */
 async function findCandidates(directory, step, requester) {
   const isBarred = ({ id }) => step.barredIds && [requester.id, ...step.barredIds].includes(id);
@@ -20,9 +37,9 @@ async function findCandidates(directory, step, requester) {
   });
   if (step.approverRule === 'admin' && !step.chosenId) return toAdmins([]);
 
-  const managerId = async () =>
-    ('managerId' in requester ? requester : await directory.person(requester.id)).managerId;
-  const person = await directory.person(step.chosenId ?? (await managerId()));
+  const rule = REPORTING_LINES[step.approverRule];
+  const person = await directory.person(step.chosenId ?? (await rule.findId(directory, requester)));
+  if (!person) return toAdmins([{ code: rule.missing }]);
   const obstacle = findObstacle(person, requester.id);
   if (obstacle) return toAdmins([obstacle]);
   if (isBarred(person)) return toAdmins([{ code: 'approver_barred', name: person.fullName }]);

@@ -1,7 +1,8 @@
 import { invalid } from '../common/errors.js';
 import { can } from '../common/permissions.js';
 import { prepared, preparedOne } from '../database/prepared.js';
-import { working } from '../people/records.js';
+import { findDepartmentHeadId } from '../people/departments.js';
+import { findEmployee, working } from '../people/records.js';
 import { isWorking } from '../people/rules.js';
 import { canApprove } from './rules/routing.js';
 
@@ -57,6 +58,9 @@ export function openDirectory(ctx) {
     },
     async nameOf(id) {
       return id ? (await rowOf(id)).fullName : null;
+    },
+    async departmentHeadId(id) {
+      return findDepartmentHeadId(ctx, await findEmployee(ctx, id));
     },
     admins() {
       admins ??= readAdmins();

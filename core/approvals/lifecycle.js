@@ -3,13 +3,15 @@ import { updateRow } from '../database/rows.js';
 import { advance } from './advance.js';
 import { openDirectory } from './directory.js';
 import { stepsFor } from './flows.js';
+import { stepApplies } from './rules/flows.js';
 import { close, currentStep, newStep, settle, withCurrentStep, withNotes } from './rules/steps.js';
 import { findOpenApproval, insertApproval, newApproval, saveApproval } from './store.js';
 
 /**
- * Sends an item, already stored, on its way: `{itemType, itemId, requesterId, summary, section?, barredIds?}`.
- * `summary` is the few facts that a row in a queue shows; `section` picks a profile flow. Neither `barredIds` nor the
- * requester can decide an item that has them, and it is approved at once where that leaves nobody.
+ * Sends an item, already stored, on its way: `{itemType, itemId, requesterId, summary, section?, figure?, barredIds?}`.
+ * `summary` is the few facts that a row in a queue shows; `section` picks the flow, and `figure` is what its steps'
+ * `above` is compared with. Neither `barredIds` nor the requester can decide an item that has them, and it is approved
+ * at once where that leaves nobody.
  */
 export async function openApproval(ctx, item) {
   const route = await stepsFor(ctx, ctx.services.approvalKinds[item.itemType].flow, item.section);
@@ -17,7 +19,9 @@ export async function openApproval(ctx, item) {
   const requester =
     caller?.id === item.requesterId ? { id: caller.id, managerId: caller.approverId } : undefined;
   const { barredIds } = item;
-  const steps = route.map((step) => ({ ...newStep(step), ...(barredIds && { barredIds }) }));
+  const steps = route
+    .filter((step) => stepApplies(step, item.figure))
+    .map((step) => ({ ...newStep(step), ...(barredIds && { barredIds }) }));
   const unrouted = newApproval(ctx, item, steps);
   const approval = await advance(ctx, openDirectory(ctx), unrouted, { requester });
   await insertApproval(ctx, approval);

@@ -1,11 +1,11 @@
 import { choice, flag, id, pageQuery, queryOf, text } from '../common/fields.js';
-import { STAFF_CHANGED } from '../people/events.js';
+import { DEPARTMENT_HEAD_CHANGED, STAFF_CHANGED } from '../people/events.js';
 import { decide, decideSeveral, lockForDecision } from './decisions.js';
 import { nameDeputy, readDeputy, removeDeputy } from './deputies.js';
-import { listFlows, previewRoute, removeSectionFlow, saveFlow } from './flows.js';
+import { listFlows, listFlowSections, previewRoute, removeSectionFlow, saveFlow } from './flows.js';
 import { countQueueByKind } from './overview.js';
 import { listOpenSteps, listQueue, readStep } from './queue.js';
-import { reassign, rerouteOpenSteps } from './rerouting.js';
+import { reassign, rerouteDepartment, rerouteOpenSteps } from './rerouting.js';
 import {
   decisionSchema,
   deputySchema,
@@ -18,7 +18,7 @@ import { requireStep } from './store.js';
 export { auditActions, trailNotes } from './wording.js';
 export { homeSection } from './overview.js';
 
-export const listeners = { [STAFF_CHANGED]: rerouteOpenSteps };
+export const listeners = { [STAFF_CHANGED]: rerouteOpenSteps, [DEPARTMENT_HEAD_CHANGED]: rerouteDepartment };
 
 export const operations = [
   {
@@ -29,14 +29,21 @@ export const operations = [
     run: listFlows,
   },
   {
+    method: 'GET',
+    path: '/approval-flows/sections',
+    summary: 'The leave types, claim templates and own profile sections that can have a flow',
+    access: 'admin',
+    run: listFlowSections,
+  },
+  {
     method: 'PUT',
     path: '/approval-flows/:module',
     summary: "Set a module's or a section's flow; with dryRun, show its route for one employee",
     action: 'flow_changed',
     access: 'admin',
-    query: queryOf({ dryRun: flag(), employeeId: id() }),
+    query: queryOf({ dryRun: flag(), employeeId: id(), figure: text() }),
     body: flowSchema,
-    preview: (ctx, { params, query, body }) => previewRoute(ctx, params.module, body, query.employeeId),
+    preview: (ctx, { params, query, body }) => previewRoute(ctx, params.module, body, query),
     run: (ctx, { params, body }) => saveFlow(ctx, params.module, body),
   },
   {

@@ -20,13 +20,30 @@ const openApprovals = (db) => db.selectFrom('approvals').select('approvals.id').
 
 const askedBy = prepared((db, p) => openApprovals(db).where('requesterId', '=', p.id));
 
-const askedByReportsOf = prepared((db, p) =>
-  openApprovals(db).where(
-    'requesterId',
+const askedByAnyOf = (people) =>
+  prepared((db, p) => openApprovals(db).where('requesterId', 'in', people(db, p)));
+
+const reportsOf = (db, p) => db.selectFrom('employees').select('id').where('approverId', '=', p.id);
+
+const askedByReportsOf = askedByAnyOf(reportsOf);
+
+const askedByReportsOfReportsOf = askedByAnyOf((db, p) =>
+  db.selectFrom('employees').select('id').where('approverId', 'in', reportsOf(db, p)),
+);
+
+const members = (db) => db.selectFrom('memberships').select('employeeId');
+
+const askedInDepartment = askedByAnyOf((db, p) => members(db).where('groupId', '=', p.id));
+
+const askedInDepartmentsOf = askedByAnyOf((db, p) =>
+  members(db).where(
+    'groupId',
     'in',
-    db.selectFrom('employees').select('id').where('approverId', '=', p.id),
+    db.selectFrom('departments').select('id').where('companyId', '=', p.companyId).where('headId', '=', p.id),
   ),
 );
+
+const ASKED_BELOW = [askedByReportsOf, askedByReportsOfReportsOf, askedInDepartmentsOf];
 
 async function reroute(ctx, directory, approval) {
   const after = await advance(ctx, directory, approval);
@@ -44,7 +61,7 @@ async function reroute(ctx, directory, approval) {
 async function rerouteFound(ctx, directory, searches) {
   const ids = new Set();
   for (const [search, id] of searches) {
-    for (const found of await search(ctx, { id })) ids.add(found.id);
+    for (const found of await search(ctx, { id, companyId: ctx.company.id })) ids.add(found.id);
   }
   for (const [index, id] of [...ids].entries()) {
     const approval = await findApproval(ctx, id);
@@ -56,6 +73,15 @@ async function rerouteFound(ctx, directory, searches) {
 export const rerouteQueueOf = (ctx, approverId) =>
   rerouteFound(ctx, openDirectory(ctx), [[heldBy, approverId]]);
 
+export const rerouteDepartment = (ctx, { id }) =>
+  rerouteFound(ctx, openDirectory(ctx), [[askedInDepartment, id]]);
+
+const departmentsOf = ({ terms }) =>
+  terms
+    .filter((entry) => 'departmentId' in entry)
+    .map(({ from, departmentId }) => `${from} ${departmentId}`)
+    .join();
+
 const rankOf = (employee) => ['approver', 'admin'].filter((permission) => can(employee, permission)).length;
 
 /** Moves open steps after changes to staff, given as `[{before, after}]`; `before` is null for a new hire. */
@@ -63,9 +89,11 @@ export async function rerouteOpenSteps(ctx, staffChanges) {
   const directory = openDirectory(ctx);
   const searches = [];
   for (const { before, after } of staffChanges.filter((change) => change.before)) {
-    if (before.approverId !== after.approverId) searches.push([askedBy, after.id]);
+    if (before.approverId !== after.approverId)
+      searches.push([askedBy, after.id], [askedByReportsOf, after.id]);
+    if (departmentsOf(before) !== departmentsOf(after)) searches.push([askedBy, after.id]);
     if (rankOf(after) < rankOf(before)) searches.push([heldBy, after.id]);
-    if (rankOf(after) > rankOf(before)) searches.push([askedByReportsOf, after.id]);
+    if (rankOf(after) > rankOf(before)) searches.push(...ASKED_BELOW.map((search) => [search, after.id]));
   }
   if (staffChanges.some(({ before, after }) => can(after, 'admin') && !can(before, 'admin'))) {
     searches.push(...(await directory.admins()).map(({ id }) => [heldBy, id]));

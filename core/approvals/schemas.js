@@ -1,9 +1,15 @@
-import { object } from 'yup';
+import { object, mixed } from 'yup';
 import { choice, date, id, lastDate, listOf, note, record, satisfying, text } from '../common/fields.js';
 import { LIMITS } from '../common/limits.js';
 import { APPROVER_RULES } from './rules/flows.js';
 
+const FIGURE_LENGTH = 30;
+
+const isFigure = (value) =>
+  ['string', 'number'].includes(typeof value) && String(value).length <= FIGURE_LENGTH;
+
 const stepSchema = record({
+  above: mixed(isFigure).nullable().typeError('Enter a number such as 12.50.'),
   approverRule: choice(APPROVER_RULES).required(),
   approverId: id().when('approverRule', {
     is: 'person',
@@ -16,7 +22,12 @@ const steps = () => listOf(stepSchema, LIMITS.flowSteps).required().min(1, 'A fl
 
 export const flowSchema = record({
   section: text().min(1).nullable(),
-  steps: steps(),
+  steps: steps().test(
+    'always',
+    'One step must apply to every request.',
+    (list) =>
+      !Array.isArray(list) || list.length === 0 || list.some((step) => (step?.above ?? null) === null),
+  ),
   expected: record({ steps: steps() }),
 });
 

@@ -1,15 +1,23 @@
 import { describeDate } from '../common/dates.js';
 import { describeChanges } from '../runtime/context.js';
 
-const RULE_NAMES = { direct_manager: 'Direct manager', admin: 'Any admin' };
+const RULE_NAMES = {
+  direct_manager: 'Direct manager',
+  managers_manager: "Manager's manager",
+  department_head: 'Department head',
+  admin: 'Any admin',
+};
 
 const aRequest = (itemType) => `a ${itemType.replaceAll('_', ' ')} request`;
 
 const holder = (name) => name ?? 'the admins';
 
+const stepInWords = ({ approverName, approverRule, above }) =>
+  `${approverName ?? RULE_NAMES[approverRule]}${above ? ` (above ${above})` : ''}`;
+
 function flowChanges({ scope, from, to }) {
   const inWords = (steps) => ({
-    [`${scope}Flow`]: steps.map((step) => step.approverName ?? RULE_NAMES[step.approverRule]).join(' → '),
+    [`${scope}Flow`]: steps.map(stepInWords).join(' → '),
   });
   return describeChanges(inWords(from), inWords(to));
 }
@@ -17,8 +25,14 @@ function flowChanges({ scope, from, to }) {
 export const auditActions = {
   deputy_named: 'Named a deputy',
   deputy_removed: 'Removed a deputy',
-  flow_changed: (details) => ({ text: 'Changed an approval flow', changes: flowChanges(details) }),
-  flow_removed: (details) => ({ text: "Removed a section's approval flow", changes: flowChanges(details) }),
+  flow_changed: (details) => ({
+    text: details.name ? `Changed the approval flow of ${details.name}` : 'Changed an approval flow',
+    changes: flowChanges(details),
+  }),
+  flow_removed: (details) => ({
+    text: details.name ? `Removed the approval flow of ${details.name}` : "Removed a section's approval flow",
+    changes: flowChanges(details),
+  }),
   step_decided: ({ itemType, decision }) =>
     `${decision === 'approved' ? 'Approved' : 'Rejected'} ${aRequest(itemType)}`,
   last_step_passed: ({ itemType }) => `Passed the last step of ${aRequest(itemType)}`,
@@ -32,6 +46,8 @@ const toAdmins = (obstacle) => `${obstacle}, so this goes to the admins.`;
 
 export const trailNotes = {
   no_manager: toAdmins('No manager is set'),
+  no_managers_manager: toAdmins("No manager's manager is set"),
+  no_department_head: toAdmins('No department head is set'),
   own_request: ({ name }) => toAdmins(`${name} cannot decide their own request`),
   approver_left: ({ name }) => toAdmins(`${name} is no longer on the staff`),
   not_an_approver: ({ name }) => toAdmins(`${name} is no longer an approver`),

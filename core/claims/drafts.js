@@ -80,7 +80,7 @@ async function toItemRows(ctx, claimId, items, prices, template) {
     taxAmount: prices[position].tax,
     values: item.values ? JSON.stringify(item.values) : null,
     receiptFileId: receipts[position]?.id ?? null,
-    receiptSha256: receipts[position]?.sha256 ?? null,
+    receiptKey: receipts[position]?.contentKey ?? null,
     description: item.description ?? '',
   }));
 }

@@ -7,6 +7,7 @@ import { fromMinor } from '../common/money.js';
 import { DEFAULT_PAGE_SIZE, pagedList, rowLimit, toPage } from '../database/paging.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { insertRow, requireRow, updateRow } from '../database/rows.js';
+import { CLAIMS_PAID } from './events.js';
 import { toClaim } from './records.js';
 
 const BILLION = 1_000_000_000;
@@ -82,7 +83,9 @@ const takeClaims = prepared((db, p) =>
 
 const freeClaims = prepared((db, p) => paidThrough(db.updateTable('claims'), p).set({ exportId: null }));
 
-const payClaims = prepared((db, p) => paidThrough(db.updateTable('claims'), p).set({ paidOn: p.paidOn }));
+const payClaims = prepared((db, p) =>
+  paidThrough(db.updateTable('claims'), p).set({ paidOn: p.paidOn }).returning(['id', 'employeeId']),
+);
 
 const findLastApproval = preparedOne((db, p) =>
   paidThrough(db.selectFrom('claims'), p).select(({ fn }) => fn.max('approvedOn').as('approvedOn')),
@@ -205,7 +208,8 @@ async function changeExport(ctx, row, changes) {
 }
 
 async function recordPayment(ctx, row, paidOn) {
-  await payClaims(ctx, { ...row, paidOn });
+  const claims = await payClaims(ctx, { ...row, paidOn });
+  if (paidOn) await ctx.emit(CLAIMS_PAID, claims);
   ctx.audit({ changes: { paidOn: { from: row.paidOn, to: paidOn } } });
   return changeExport(ctx, row, { paidOn });
 }
@@ -214,7 +218,8 @@ export async function markPaid(ctx, id, paidOn) {
   const row = await requireExport(ctx, id, ['unpaid']);
   if (paidOn > ctx.today) throw invalid({ paidOn: 'The date cannot be in the future.' });
   const { approvedOn } = await findLastApproval(ctx, row);
-  if (paidOn < approvedOn) {
+  // Approvals have the company's date, which can be a day ahead of the payer's.
+  if (paidOn < approvedOn && paidOn < ctx.today) {
     throw invalid({
       paidOn: `The date cannot be before ${describeDate(approvedOn)}, when its last claim was approved.`,
     });

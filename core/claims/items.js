@@ -25,7 +25,7 @@ export const selectItems = prepared((db, p) =>
     .selectFrom('claimItems as item')
     .selectAll('item')
     .select((eb) => [
-      anotherClaimAlikeIn(eb, ['companyId', 'receiptSha256']).as('sameReceiptIn'),
+      anotherClaimAlikeIn(eb, ['companyId', 'receiptKey']).as('sameReceiptIn'),
       anotherClaimAlikeIn(eb, ['employeeId', 'date', 'amount']).as('sameSpendIn'),
     ])
     .where('item.claimId', '=', p.id)
@@ -82,7 +82,7 @@ function twinFinder(rows, keyOf) {
 async function findClashes(ctx, claim, rows, currentTemplate) {
   const { currency } = ctx.company;
   const others = await nameOtherClaims(ctx, claim, rows);
-  const receiptTwinOf = twinFinder(rows, ({ receiptSha256 }) => receiptSha256);
+  const receiptTwinOf = twinFinder(rows, ({ receiptKey }) => receiptKey);
   const spendTwinOf = twinFinder(rows, ({ date, amount }) => date && amount && `${date} ${amount}`);
   const overLimit = {
     flag: 'over_current_limit',

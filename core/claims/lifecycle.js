@@ -3,6 +3,7 @@ import { conflict, invalid } from '../common/errors.js';
 import { nameYear } from '../common/years.js';
 import { prepared } from '../database/prepared.js';
 import { updateRow } from '../database/rows.js';
+import { localDate } from '../runtime/zone.js';
 import { readAllowances, toAllowance } from './allowances.js';
 import { cutItems } from './cuts.js';
 import { requireLatestCopy } from './draftCopies.js';
@@ -13,8 +14,9 @@ import { readFigures } from './payable.js';
 import { describeClaim, templatesOf } from './reading.js';
 import { inStatus, requireClaim, requireDraft, requireOwnClaim, sumOf } from './records.js';
 import { findClaimProblems, RECEIPT_REQUIRED } from './rules/checks.js';
-import { CLAIM_FLOW } from './rules/flow.js';
 import { toItemInput } from './rules/claims.js';
+import { CLAIM_FLOW } from './rules/flow.js';
+import { listTemplateNames } from './templates.js';
 
 const setItemsLive = prepared((db, p) =>
   db.updateTable('claimItems').set({ live: p.live }).where('claimId', '=', p.id),
@@ -60,6 +62,8 @@ export async function submitClaim(ctx, draft, { savedAt } = {}) {
     itemType: 'claim',
     itemId: id,
     requesterId: ctx.caller.id,
+    section: claim.templateId,
+    figure: total,
     summary,
   });
   const dates = figures.rows.map(({ date }) => date);
@@ -83,6 +87,7 @@ export async function withdrawClaim(ctx, id) {
 export const claimApproval = {
   present: presentClaims,
   flow: CLAIM_FLOW,
+  listSections: listTemplateNames,
   describe: async (ctx, { itemId }) => describeClaim(ctx, await requireClaim(ctx, itemId)),
   amend: cutItems,
   seenOnceApprovedBy: 'finance',
@@ -91,7 +96,7 @@ export const claimApproval = {
     await updateRow(ctx, 'claims', itemId, {
       ...inStatus(decision),
       remark,
-      approvedOn: isApproved ? ctx.today : null,
+      approvedOn: isApproved ? localDate(ctx.company.timezone, ctx.now) : null,
     });
     if (!isApproved) await setItemsLive(ctx, { id: itemId, live: false });
   },

@@ -16,7 +16,7 @@ const hasAnotherAlikeIn = (eb, columns) =>
 
 const isDuplicate = (eb) =>
   eb.or([
-    hasAnotherAlikeIn(eb, ['companyId', 'receiptSha256']),
+    hasAnotherAlikeIn(eb, ['companyId', 'receiptKey']),
     hasAnotherAlikeIn(eb, ['employeeId', 'date', 'amount']),
   ]);
 

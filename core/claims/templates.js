@@ -69,6 +69,13 @@ const selectPage = pagedList(
   { idColumn: 'templates.id' },
 );
 
+const selectNames = prepared((db, p) =>
+  currentVersions(db, p)
+    .clearSelect()
+    .select(['templates.id', 'name', 'versions.active'])
+    .orderBy('templates.id'),
+);
+
 const selectLimited = prepared((db, p) =>
   currentVersions(db, p).where('versions.active', '=', 1).where('yearlyLimits', '<>', '[]'),
 );
@@ -121,6 +128,9 @@ export async function listTemplates(ctx, { active, ...query }) {
   });
   return { ...page, items: page.items.map((row) => withPass(ctx, toTemplate(ctx, row))) };
 }
+
+export const listTemplateNames = async (ctx) =>
+  (await selectNames(ctx, { companyId: ctx.company.id })).map(decoder({ flags: ['active'] }));
 
 /** The templates in use that have, or once had, a yearly limit. */
 export const listLimitedTemplates = async (ctx) =>

@@ -81,6 +81,7 @@ export async function askForCredit(ctx, asked) {
     itemId: credit.id,
     requesterId: employeeId,
     section: type.id,
+    figure: days,
     summary: { leaveTypeName: type.name, workedOn, days },
   });
   return withTrail(ctx, { ...credit, leaveTypeName: type.name });

@@ -6,6 +6,7 @@ import { giveBackDisplaced } from './displacement.js';
 import { readLedger } from './ledger.js';
 import { requireRequest, summaryOf } from './requests.js';
 import { effectOf } from './rules/assessment.js';
+import { listLeaveTypes } from './records.js';
 import { LEAVE_FLOW } from './rules/flow.js';
 import { overlapTest } from './rules/slots.js';
 import { warningsOf } from './rules/warnings.js';
@@ -56,6 +57,7 @@ function present(ctx, rows) {
 
 const kindWith = (statusAfter, afterApproval = () => {}) => ({
   flow: LEAVE_FLOW,
+  listSections: listLeaveTypes,
   describe,
   present,
   async finish(ctx, { itemId, decision, decidedBy, remark }) {

@@ -76,6 +76,8 @@ export const approvalItemOf = (request, itemType = 'leave') => ({
   itemType,
   itemId: request.id,
   requesterId: request.employeeId,
+  section: request.leaveTypeId,
+  figure: request.days,
   summary: summaryOf(request),
 });
 

@@ -57,6 +57,9 @@ async function dateRates(db) {
 export default async function claimPolicies({ db, addColumns, createIndex }) {
   for (const [table, columns] of Object.entries(NEW_COLUMNS)) await addColumns(table, columns);
 
+  // It holds the file's `contentKey`, which every copy of one picture shares.
+  await sql`alter table "claimItems" rename column "receiptSha256" to "receiptKey"`.execute(db);
+
   // `exportId` is the one export that pays a claim: the one that paid it, or else the first that listed it.
   await sql`alter table claims rename column "paidByExportId" to "exportId"`.execute(db);
   await createIndex('claimsByExport', 'claims', ['companyId', 'exportId', 'approvedOn', 'id'], {

@@ -3,6 +3,7 @@ import { departments } from '../company/groups.js';
 import { findRow } from '../database/rows.js';
 import { withPresentTerms } from './calendars.js';
 import { promotionOf } from './employees.js';
+import { DEPARTMENT_HEAD_CHANGED } from './events.js';
 import { findEmployee } from './records.js';
 import { isWorking } from './rules.js';
 import { storeStaffChanges } from './store.js';
@@ -33,5 +34,7 @@ export async function createDepartment(ctx, { headId = null, ...fields }) {
 export async function updateDepartment(ctx, id, fields) {
   const before = await departments.require(ctx, id);
   if (fields.headId && fields.headId !== before.headId) await appoint(ctx, fields.headId);
-  return describeDepartment(ctx, await departments.update(ctx, before, fields));
+  const after = await departments.update(ctx, before, fields);
+  if (after.headId !== before.headId) await ctx.emit(DEPARTMENT_HEAD_CHANGED, { id });
+  return describeDepartment(ctx, after);
 }

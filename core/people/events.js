@@ -9,3 +9,6 @@ export const EMPLOYEE_CHANGING = 'employeeChanging';
 
 /** `[{before, after}]` were stored, by a form or an import. `before` is null for a new hire. */
 export const STAFF_CHANGED = 'staffChanged';
+
+/** `{id}`: a department has another head, or none. */
+export const DEPARTMENT_HEAD_CHANGED = 'departmentHeadChanged';

@@ -16,6 +16,7 @@ import {
   submitClaim,
 } from '../../sample/claims.js';
 import { assertRefused } from '../../sample/client.js';
+import { decideItem } from '../../sample/company.js';
 import { samplePdf } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
@@ -205,6 +206,30 @@ describeOnEachDatabase('claims for finance', (server) => {
         ['6.70', 'Taxi', '1000', '', 'Apollo', '', `'@SUM(A1),\n"x"`],
       ],
     );
+  });
+
+  it('lets a finance clerk open and pay approved claims alone, until the permission is taken away', async () => {
+    const { admin, manager, employee, hire, template } = await claimsCompany(server);
+    const clerk = await hire({ permissions: ['finance'] });
+    const { fileId } = await employee.upload(await samplePdf('Receipt'));
+    const { id } = await submitClaim(employee, template, [item('5', { receiptFileId: fileId })]);
+    const statuses = () =>
+      Promise.all(
+        [`/claims/${id}`, `/files/${fileId}/link`, `/employees/${employee.id}`].map(
+          async (path) => (await clerk.try.get(path)).status,
+        ),
+      );
+    assert.deepEqual(await statuses(), [404, 404, 403]);
+    await decideItem(manager, id);
+    assert.deepEqual(await statuses(), [200, 200, 403]);
+
+    const { today } = await clerk.get('/time');
+    await clerk.post(`/claims/exports/${(await clerk.post('/claims/exports', {})).id}/payment`, {
+      paidOn: today,
+    });
+    assert.equal((await employee.get(`/claims/${id}`)).paidOn, today);
+    await admin.patch(`/employees/${clerk.id}`, { permissions: [] });
+    assert.deepEqual(await statuses(), [404, 404, 403]);
   });
 
   it('zips each receipt once, under the path that the CSV names', async () => {

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { it } from 'node:test';
+import sharp from 'sharp';
 import {
   approvedClaim,
   changeTemplate,
@@ -8,8 +10,8 @@ import {
   item,
   submitClaim,
 } from '../../sample/claims.js';
-import { decideItem } from '../../sample/company.js';
-import { samplePhoto } from '../../sample/samples.js';
+import { decideItem, findInQueue } from '../../sample/company.js';
+import { samplePhoto, sampleReceipt } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 const DUPLICATE = ['possible_duplicate'];
@@ -48,6 +50,23 @@ describeOnEachDatabase('flags on claim items', (server) => {
       DUPLICATE,
     ]);
     assert.deepEqual(flagsOf(await submitClaim(manager, template, [item('5')])), [[]]);
+  });
+
+  it('flags a receipt that was saved from the app, compressed and attached again', async () => {
+    const team = await claimsCompany(server);
+    const { employee, manager, template } = team;
+    const withReceipt = async (amount, bytes) =>
+      item(amount, { receiptFileId: (await employee.upload(bytes)).fileId });
+    const original = await withReceipt('5', await sampleReceipt([40, 25, 52, 31]));
+    await approvedClaim(team, template, [original]);
+    const saved = await employee.get((await employee.get(`/files/${original.receiptFileId}/link`)).url);
+    const again = await submitClaim(employee, template, [
+      await withReceipt('6', await sharp(saved).resize(700).jpeg({ quality: 50 }).toBuffer()),
+      await withReceipt('7', await sampleReceipt([40, 25, 52, 34])),
+      await withReceipt('8', await readFile(new URL('../fixtures/red-blue.heic', import.meta.url))),
+    ]);
+    assert.deepEqual(flagsOf(again), [DUPLICATE, [], []]);
+    assert.equal((await findInQueue(manager, again)).summary.flagged, true);
   });
 
   it('flags one photo on two items of a claim', async () => {

@@ -1,19 +1,29 @@
-import { APPROVER_RULES } from '../../utils/approvals';
+import useSession from '../../hooks/useSession';
+import { APPROVER_RULES, describeFigure } from '../../utils/approvals';
 import { Icon, Row, StatusPill } from '../common';
 
 // A flow's steps along a line.
-export default function FlowChain({ steps }) {
+export default function FlowChain({ module, steps }) {
+  const { currency } = useSession().company;
+  const labelOf = ({ approverRule, approverName, canApprove, above }) =>
+    [
+      approverName ?? APPROVER_RULES[approverRule].label,
+      canApprove === false && '(unavailable)',
+      above && `above ${describeFigure(module, above, currency)}`,
+    ]
+      .filter(Boolean)
+      .join(' ');
   return (
     <Row wrap gap="xs" style={{ paddingTop: 4 }}>
       {steps
         .map((step, index) => ({ ...step, number: index + 1 }))
-        .map(({ approverRule, approverName, canApprove, number }) => (
-          <Row key={number} gap="xs" style={{ maxWidth: '100%' }}>
-            {number > 1 && <Icon name="arrow-forward" size="xs" tone="secondary" />}
+        .map((step) => (
+          <Row key={step.number} gap="xs" style={{ maxWidth: '100%' }}>
+            {step.number > 1 && <Icon name="arrow-forward" size="xs" tone="secondary" />}
             <StatusPill
-              {...APPROVER_RULES[approverRule]}
-              {...(approverName && { label: approverName })}
-              {...(canApprove === false && { label: `${approverName} (unavailable)`, tone: 'warning' })}
+              icon={APPROVER_RULES[step.approverRule].icon}
+              label={labelOf(step)}
+              {...(step.canApprove === false && { tone: 'warning' })}
             />
           </Row>
         ))}

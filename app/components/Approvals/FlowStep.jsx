@@ -3,11 +3,14 @@ import { APPROVER_RULES } from '../../utils/approvals';
 import { Banner, Card, IconButton, MoveButtons, Row, SelectField, Text } from '../common';
 import EmployeePicker from '../People/EmployeePicker';
 import ChainLink from './ChainLink';
+import FigureField from './FigureField';
 
 const RULE_OPTIONS = Object.entries(APPROVER_RULES).map(([value, { label }]) => ({ value, label }));
 
 const HINTS = {
   direct_manager: 'The approver on the employee’s record.',
+  managers_manager: 'The approver on their manager’s record.',
+  department_head: 'The head of the employee’s department.',
   admin: 'Every admin sees it, and one of them decides.',
 };
 
@@ -15,8 +18,8 @@ const TITLE_BAR = { marginTop: -SPACING.sm, marginBottom: -SPACING.md, marginEnd
 
 // One step in the flow editor. `editor` is from useFlowEditor.
 export default function FlowStep({ editor, index }) {
-  const { form, steps, namedPeople, move, remove } = editor;
-  const { approverRule, approverId } = steps[index];
+  const { form, steps, measure, namedPeople, move, remove } = editor;
+  const { approverRule, approverId, above } = steps[index];
   const number = index + 1;
   const isNamed = approverRule === 'person';
   const unavailable = isNamed && namedPeople.find(({ id, canApprove }) => id === approverId && !canApprove);
@@ -51,6 +54,14 @@ export default function FlowStep({ editor, index }) {
             known={namedPeople}
             approversOnly
             {...form.field(`steps.${index}.approverId`)}
+          />
+        )}
+        {!!measure && (steps.length > 1 || !!above) && (
+          <FigureField
+            measure={measure}
+            label="Only above"
+            hint="Left empty, the step applies to every request."
+            {...form.field(`steps.${index}.above`)}
           />
         )}
         {!!unavailable && (

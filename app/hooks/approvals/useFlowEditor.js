@@ -1,18 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { flowInForce } from '../../../core/approvals/rules/flows';
+import { flowInForce, MEASURES } from '../../../core/approvals/rules/flows';
 import { flowSchema } from '../../../core/approvals/schemas';
 import { LIMITS } from '../../../core/common/limits';
 import { useRemoveSectionFlowMutation, useSaveFlowMutation } from '../../services/api/approvals';
 import { MODULES } from '../../utils/approvals';
 import newId from '../../utils/newId';
+import { toNumber } from '../../utils/numberText';
 import { showToast } from '../../utils/toast';
 import useForm from '../useForm';
+import useSession from '../useSession';
 import useUnsavedPrompt from '../useUnsavedPrompt';
 
-const toEditable = ({ approverRule, approverId = '' }, key) => ({ key, approverRule, approverId });
+const toEditable = ({ approverRule, approverId = '', above = '' }, key) => ({
+  key,
+  approverRule,
+  approverId,
+  above: String(above),
+});
 
-const toSent = ({ approverRule, approverId }) =>
-  approverRule === 'person' && approverId ? { approverRule, approverId } : { approverRule };
+const toSent = ({ approverRule, approverId, above }, { measure }) => ({
+  approverRule,
+  ...(approverRule === 'person' && approverId && { approverId }),
+  ...(above && { above: measure === 'days' ? toNumber(above) : above }),
+});
 
 const nextRule = (steps) =>
   ['direct_manager', 'admin'].find((rule) => !steps.some(({ approverRule }) => approverRule === rule)) ??
@@ -23,13 +33,22 @@ export default function useFlowEditor(flows, module, section) {
   const [saveFlow] = useSaveFlowMutation();
   const [removeSectionFlow] = useRemoveSectionFlowMutation();
   const inForce = flowInForce(flows, MODULES[module], section);
-  const toBody = ({ steps }) => ({ section, steps: steps.map(toSent) });
+  const toBody = ({ steps }) => ({ section, steps: steps.map((step) => toSent(step, MODULES[module])) });
+  const { measure } = MODULES[module];
+  const { currency } = useSession().company;
 
   const form = useForm({
     initialValues: { steps: inForce.steps.map(toEditable) },
     isEdit: true,
     schema: flowSchema,
     toBody,
+    validate: ({ steps }) =>
+      Object.fromEntries(
+        steps.map(({ above }, index) => [
+          `steps.${index}.above`,
+          above && MEASURES[measure].findProblem(above, currency),
+        ]),
+      ),
     async onSubmit(body, { intent, original }) {
       const expected = { steps: original.steps };
       await (
@@ -55,6 +74,7 @@ export default function useFlowEditor(flows, module, section) {
   return {
     form,
     steps,
+    measure,
     source: inForce.source,
     namedPeople: inForce.steps
       .filter(({ approverId }) => approverId)

@@ -4,10 +4,10 @@ import RoutePreview from '../../components/Approvals/RoutePreview';
 import { Banner, Button, Columns, FormError, QueryView, Screen, Stack, Text } from '../../components/common';
 import { SPACING } from '../../constants';
 import useFlowEditor from '../../hooks/approvals/useFlowEditor';
+import useFlows from '../../hooks/approvals/useFlows';
 import useHeader from '../../hooks/useHeader';
 import useRefreshInView from '../../hooks/useRefreshInView';
-import { useApprovalFlowsQuery } from '../../services/api/approvals';
-import { flowTitle, isFlowScope } from '../../utils/approvals';
+import { MODULES, sectionsOf } from '../../utils/approvals';
 import NotFound from '../Account/NotFound';
 
 function Chain({ editor }) {
@@ -43,29 +43,29 @@ function Chain({ editor }) {
   );
 }
 
-function Editor({ flows, module, section }) {
+function Editor({ flows, module, section, title }) {
   const editor = useFlowEditor(flows, module, section);
   const { form, source, completeFlow } = editor;
-  useHeader({ title: `${flowTitle(module, section)} flow` });
+  useHeader({ title: `${title} flow` });
   return (
     <Screen
       footer={
         <>
-          <FormError error={form.error} />
+          <FormError error={form.field('steps').error || form.error} />
           <Button title="Save flow" loading={form.submitting} onPress={form.submit} />
         </>
       }
     >
       {!!section && source !== 'section' && (
-        <Banner message="This section follows the profile flow. Saving gives it a flow of its own." />
+        <Banner message={`${title} follows the ${module} flow. Saving gives it a flow of its own.`} />
       )}
       <Columns weights={[3, 2]}>
         <Chain editor={editor} />
         <Stack gap="xxl">
-          <RoutePreview flow={completeFlow} />
+          <RoutePreview flow={completeFlow} measure={editor.measure} />
           {source === 'section' && (
             <Button
-              title="Follow the profile flow instead"
+              title={`Follow the ${module} flow instead`}
               variant="outline"
               onPress={() => form.submit('inherit')}
             />
@@ -78,12 +78,21 @@ function Editor({ flows, module, section }) {
 
 export default function FlowEditor({ route, ...screen }) {
   const { module, section } = route.params;
-  const query = useApprovalFlowsQuery();
+  const query = useFlows();
   useRefreshInView(query);
-  if (!isFlowScope(module, section)) return <NotFound {...screen} />;
+  if (!Object.hasOwn(MODULES, module)) return <NotFound {...screen} />;
 
-  const flows = query.data?.items.filter((flow) => flow.module === module);
-  if (flows) return <Editor key={`${module}/${section}`} {...{ flows, module, section }} />;
+  if (query.data) {
+    const { flows, sections } = query.data;
+    const title = section
+      ? sectionsOf(module, sections).find(({ id }) => id === section)?.name
+      : MODULES[module].title;
+    return title ? (
+      <Editor key={`${module}/${section}`} {...{ flows, module, section, title }} />
+    ) : (
+      <NotFound {...screen} />
+    );
+  }
   return (
     <Screen>
       <QueryView query={query}>{() => null}</QueryView>

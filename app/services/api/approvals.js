@@ -31,6 +31,7 @@ export const {
   useNameDeputyMutation,
   useRemoveDeputyMutation,
   useApprovalFlowsQuery,
+  useFlowSectionsQuery,
   useRoutePreviewQuery,
   useSaveFlowMutation,
   useRemoveSectionFlowMutation,
@@ -64,8 +65,9 @@ export const {
     }),
 
     approvalFlows: build.query({ query: () => '/approval-flows', providesTags: ['Flows', 'Employees'] }),
+    flowSections: build.query({ query: () => '/approval-flows/sections', ...NOT_KEPT }),
     routePreview: build.query({
-      query: ({ employeeId, ...flow }) => toFlow(flow, { dryRun: true, employeeId }),
+      query: ({ employeeId, figure, ...flow }) => toFlow(flow, { dryRun: true, employeeId, figure }),
       ...NOT_KEPT,
     }),
     saveFlow: build.mutation({ query: (flow) => toFlow(flow), invalidatesTags: ['Flows', 'Home'] }),

@@ -7,7 +7,6 @@ const noteOn = (code, { fullName }) => ({ code, name: fullName });
 
 /** A note of why the person to whom a step points cannot decide it, or null if they can. */
 export function findObstacle(person, requesterId) {
-  if (!person) return { code: 'no_manager' };
   if (person.id === requesterId) return noteOn('own_request', person);
   if (!person.isWorking) return noteOn('approver_left', person);
   return canApprove(person) ? null : noteOn('not_an_approver', person);

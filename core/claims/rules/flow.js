@@ -1,1 +1,1 @@
-export const CLAIM_FLOW = { module: 'claim', defaultRule: 'direct_manager', sections: [] };
+export const CLAIM_FLOW = { module: 'claim', defaultRule: 'direct_manager', sections: [], measure: 'money' };

@@ -1,1 +1,1 @@
-export const LEAVE_FLOW = { module: 'leave', defaultRule: 'direct_manager', sections: [] };
+export const LEAVE_FLOW = { module: 'leave', defaultRule: 'direct_manager', sections: [], measure: 'days' };

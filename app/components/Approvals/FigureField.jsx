@@ -1,0 +1,13 @@
+import useSession from '../../hooks/useSession';
+import { NumberField } from '../common';
+
+// An amount or a number of days, by a flow's `measure`.
+export default function FigureField({ measure, ...props }) {
+  const { currency } = useSession().company;
+  return (
+    <NumberField
+      {...(measure === 'money' ? { currency, prefix: currency } : { suffix: 'days' })}
+      {...props}
+    />
+  );
+}
