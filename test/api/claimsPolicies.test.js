@@ -70,7 +70,11 @@ describeOnEachDatabase('yearly limits', (server) => {
       );
     const expected = ['400.00', '400.00', '100.00'];
     assert.deepEqual(await payables(template, ['2025-03-31', '2025-04-01', '2024-04-01']), expected);
-    const byAnniversary = await addTemplate(admin, { ...MEDICAL, yearStartsOn: 'anniversary' });
+    const byAnniversary = await addTemplate(admin, {
+      ...MEDICAL,
+      name: 'Dental',
+      yearStartsOn: 'anniversary',
+    });
     assert.deepEqual(await payables(byAnniversary, ['2025-02-28', '2025-03-01', '2024-02-29']), expected);
   });
 

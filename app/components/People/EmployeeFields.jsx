@@ -1,6 +1,21 @@
 import useEmployeeForm from '../../hooks/people/useEmployeeForm';
 import useGroups from '../../hooks/terms/useGroups';
 import { PERMISSION_OPTIONS, ROLE_OPTIONS } from '../../utils/peopleWording';
+import {
+  Button,
+  Card,
+  ChoiceField,
+  DateField,
+  FormError,
+  Grid,
+  MultiChoiceField,
+  Screen,
+  Section,
+  TextField,
+} from '../common';
+import DatingFields from '../Terms/DatingFields';
+import GroupField from '../Terms/GroupField';
+import WeekFields from '../Terms/WeekFields';
 import EmployeePicker from './EmployeePicker';
 import SitesField from './SitesField';
 
