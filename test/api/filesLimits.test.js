@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { it } from 'node:test';
+import sharp from 'sharp';
 import { LIMITS, MEGABYTE } from '../../core/common/limits.js';
 import { assertRefused } from '../../sample/client.js';
-import { paddedPdf, samplePdf, samplePhoto } from '../../sample/samples.js';
+import { paddedPdf, samplePdf, samplePhoto, sampleReceipt } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('what one person can store', (server) => {
@@ -75,6 +76,38 @@ describeOnEachDatabase('what one person can store', (server) => {
     await server.setTime('2027-03-01T10:00:01Z');
     await employee.upload(paddedPdf(11 * MEGABYTE));
     assert.equal(unused.some(isStored), false);
+  });
+
+  it('stops drafts and their items at the quota, and still saves one that does not grow', async () => {
+    const { manager, employee, claimOf } = await startClaiming();
+    const withItems = (count) => claimOf(...Array(count).fill({}));
+    const drafts = await Promise.all(
+      Array.from({ length: LIMITS.drafts + 2 }, () => employee.try.post('/claims', withItems(1))),
+    );
+    assert.equal(drafts.filter(({ body }) => body.error?.code === 'quota_reached').length, 2);
+    const { id } = drafts.find(({ status }) => status === 201).body;
+    await employee.put(`/claims/${id}`, withItems(2));
+    await employee.delete(`/claims/${id}`);
+    await employee.post('/claims', withItems(1));
+
+    for (let count = 0; count < 24; count += 1) await manager.post('/claims', withItems(200));
+    await manager.post('/claims', withItems(1));
+    const path = `/claims/${(await manager.post('/claims', withItems(199))).id}`;
+    assert.match((await assertRefused(manager.try.put(path, withItems(200)), 413)).message, /5,000 items/);
+    await manager.put(path, withItems(199));
+  });
+
+  it('flags a receipt that was saved from the app, compressed and attached again', async () => {
+    const { manager, employee, claimOf } = await startClaiming();
+    const file = await employee.upload(await sampleReceipt([40, 25, 52]));
+    await employee.post(`/claims/${(await employee.post('/claims', claimOf(file))).id}/submit`);
+    const saved = await manager.get((await manager.get(`/files/${file.fileId}/link`)).url);
+    const flagsOf = async (bytes) =>
+      (await manager.post('/claims', claimOf(await manager.upload(bytes)))).items[0].flags;
+    assert.deepEqual(await flagsOf(await sharp(saved).jpeg({ quality: 50 }).toBuffer()), [
+      'possible_duplicate',
+    ]);
+    assert.deepEqual(await flagsOf(await sampleReceipt([40, 25, 54])), []);
   });
 
   it('sweeps a leaver’s drafts and their receipts after 30 days, and nothing else', async () => {

@@ -10,7 +10,8 @@ import { createHttpServer } from '../../server/http/server.js';
 import { createCompanyWithCli, serveWithCli } from '../../sample/cli.js';
 import { assertRefused, createClient } from '../../sample/client.js';
 import { eventually } from '../../sample/eventually.js';
-import { paddedPdf } from '../../sample/samples.js';
+import { settledBatch } from '../../sample/pay.js';
+import { paddedPdf, samplePdf } from '../../sample/samples.js';
 import { startTestServer } from '../support/server.js';
 import { createStorage } from '../../sample/storage.js';
 
@@ -89,18 +90,25 @@ it('reads six of one person’s uploads at once, and frees the turns of dropped 
   await eventually(async () => assert.equal(await arriving(), 0));
 });
 
-it('refuses uploads at the disk’s reserve, and does everything else', async (test) => {
+it('refuses files at the disk’s reserve, and does everything else', async (test) => {
   const storage = await createStorage();
-  const { blocks, bsize } = await statfs(storage.data);
-  const server = await serveWithCli(
-    storage,
-    '--disk-reserve',
-    String(Math.ceil((blocks * bsize) / MEGABYTE)),
-  );
+  let server = await serveWithCli(storage);
   test.after(() => server.stop().then(storage.remove));
-  const admin = await createCompanyWithCli(storage, server.url);
+  const { companyCode, email, password, upload } = await createCompanyWithCli(storage, server.url);
+  const { fileId } = await upload(await samplePdf('One pay slip', 'Another'));
+  await server.stop();
+  const { blocks, bsize } = await statfs(storage.data);
+  server = await serveWithCli(storage, '--disk-reserve', String(Math.ceil((blocks * bsize) / MEGABYTE)));
+
+  const { token } = await createClient(server.url).post('/auth/sign-in', { companyCode, email, password });
+  const admin = createClient(server.url, token);
   await assertRefused(admin.try.upload(paddedPdf(100)), 503, { code: 'storage_full' });
-  const { companyCode, email, password } = admin;
-  await createClient(server.url).post('/auth/sign-in', { companyCode, email, password });
   assert.equal((await admin.patch('/settings', { graceMinutes: 5 })).graceMinutes, 5);
+  const batch = await admin.post('/pay-batches', {
+    kind: 'payslip',
+    period: '2026-01',
+    fileIds: [fileId],
+    split: true,
+  });
+  assert.match((await settledBatch(admin, batch.id)).problem, /no room for more files/);
 });
