@@ -1,5 +1,5 @@
 import { PASSWORD } from '../../sample/company.js';
-import { listed, testForms } from '../support/forms.js';
+import { listed, pressing, testForms } from '../support/forms.js';
 
 const NEW_PASSWORD = 'a much better password';
 
@@ -73,6 +73,15 @@ testForms({
     confirm: 'Deactivate',
     stored: () => admin.get(`/employees/${employee.id}`),
     is: { endDate: '2027-01-29', active: false },
+  }),
+
+  'hand over a leaver’s work': async ({ admin, manager, employee, hire }) => ({
+    as: admin,
+    path: `admin/employees/${manager.id}/leaving`,
+    open: pressing(/^Who takes over/, /^Ola Berg ola/),
+    submit: 'Hand over',
+    stored: () => admin.get(`/employees/${employee.id}`),
+    is: { approverId: (await hire({ fullName: 'Ola Berg' })).id },
   }),
 
   'profile change': ({ admin, employee }) => ({

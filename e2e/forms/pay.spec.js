@@ -1,5 +1,6 @@
 import { publishBatch, readBatch, statementText } from '../../sample/pay.js';
 import { samplePdf } from '../../sample/samples.js';
+import { drawPages, unknownStatementOf } from '../../test/support/payLayouts.js';
 import { shown } from '../support/controls.js';
 import { expect } from '../support/fixtures.js';
 import { listed, pressing, testForms } from '../support/forms.js';
@@ -60,6 +61,21 @@ testForms({
     stored: listed(scene.admin, '/pay-batches'),
     is: [{ status: 'ready' }],
   }),
+
+  'point at a layout': async ({ admin, employee }) => {
+    const numbered = await admin.patch(`/employees/${employee.id}`, { employeeNumber: 'E12' });
+    const people = [numbered, { fullName: 'Lucas Ferrand', employeeNumber: 'E13' }];
+    const files = { 'all.pdf': await drawPages(people.map(unknownStatementOf)) };
+    const { id } = await readBatch(admin, files, { split: true });
+    return {
+      as: admin,
+      path: `admin/documents/batches/${id}`,
+      open: pressing('Point at the number and name', 'E12', 'Novak', 'Eli'),
+      submit: 'Match again by these places',
+      stored: () => admin.get(`/pay-batches/${id}`),
+      is: { status: 'ready', counts: { matched: 1 } },
+    };
+  },
 
   'publish a batch': async (scene) => ({
     ...(await onBatch(scene)),
