@@ -6,6 +6,7 @@ import { prepared } from '../database/prepared.js';
 import { insertRow, insertRows, updateRow } from '../database/rows.js';
 import { holdFiles, releaseFiles, requireOwnFile } from '../files/uses.js';
 import { nextSavedAt, requireLatestCopy } from './draftCopies.js';
+import { requireRoomForDraft } from './draftQuota.js';
 import { selectItems } from './items.js';
 import { describeClaim, templatesOf } from './reading.js';
 import {
@@ -113,6 +114,7 @@ export async function saveDraft(ctx, body, { draft, draftKey } = {}) {
   });
   if (problems) throw invalid(problems);
 
+  await requireRoomForDraft(ctx, body.items?.length ?? 0, draft);
   const claim = draft ?? newDraft(ctx, draftKey);
   const items = await toItemRows(ctx, claim.id, body.items ?? [], prices, templates.own);
   const described = items.find(({ description }) => description);

@@ -5,13 +5,13 @@ import { makeRoomFor } from './quota.js';
 import { CUT_OFF_PDF, publishesPay, requireAcceptedUpload, safeNameOf } from './rules.js';
 import { newFileRow } from './uses.js';
 
-/** Stores the bytes, before the transaction that records them. */
-export async function keepUpload(ctx, { upload }) {
+/** Stores the bytes, before the transaction that records them. No likeness is taken of a selfie. */
+export async function keepUpload(ctx, { upload }, { isSelfie = false } = {}) {
   const { fileStore } = ctx.services;
   const mediaType = await fileStore.mediaTypeOf(upload);
   requireAcceptedUpload({ mediaType, size: upload.size }, ctx.caller);
   const id = ctx.newId();
-  const { likeness, ...stored } = await fileStore.keep(id, upload, mediaType, ctx.caller.id);
+  const { likeness, ...stored } = await fileStore.keep(id, { ...upload, isSelfie }, mediaType, ctx.caller.id);
   // The digest is of the bytes as sent, so the same receipt is recognised whatever was stripped from it.
   return { file: { id, name: upload.name, sha256: upload.sha256, ...stored }, likeness, touchedIds: [id] };
 }

@@ -67,7 +67,11 @@ async function toStoredForm({ path, mediaType, size, canBeStoredAsIs }) {
 export async function preparePhoto(photo) {
   try {
     const stored = await toStoredForm(photo);
-    return { ...stored, likeness: await likenessOf(openPhoto(stored.bytes ?? photo.path)) };
+    const picture = openPhoto(stored.bytes ?? photo.path);
+    if (!photo.isSelfie) return { ...stored, likeness: await likenessOf(picture) };
+    // Decoding it small is the quickest proof that it is whole.
+    await picture.resize(16).raw().toBuffer();
+    return stored;
   } catch (error) {
     return refuseDamaged(error);
   }

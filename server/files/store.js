@@ -87,9 +87,9 @@ export async function openFileStore(folder, { diskReserve } = {}) {
      * Stores an upload, a photo without its metadata, and returns the stored `{mediaType, size}`, with a photo's
      * `likeness` and whether a PDF `isCutOff`.
      */
-    async keep(id, { path, size }, mediaType, uploaderId) {
+    async keep(id, { path, size, isSelfie }, mediaType, uploaderId) {
       const { bytes, ...details } = isPhotoUpload(mediaType)
-        ? await preparePhotoFor(uploaderId, { path, size, mediaType })
+        ? await preparePhotoFor(uploaderId, { path, size, mediaType, isSelfie })
         : { mediaType, isCutOff: mediaType === PDF && (await isCutOffPdf({ path, size })) };
       await (bytes ? put(id, bytes) : place(id, (target) => rename(path, target)));
       return { ...details, size: bytes?.length ?? size };
