@@ -43,7 +43,8 @@ function readInput(operation, { params = {}, query = {}, body, upload }) {
 
 /**
  * The product without its transport. The host hands in `database`, `clock`, `newId`, `pause`,
- * `randomToken`, `createCrypto`, `passwords`, `fileStore` and `loadTool`; server/services.js describes each.
+ * `randomToken`, `createCrypto`, `passwords`, `fileStore`, `loadTool`, `sendsMail` and `publicUrl`;
+ * server/services.js describes each.
  */
 export async function createApplication(host) {
   const { database } = host;

@@ -13,6 +13,7 @@ import * as files from './files/operations.js';
 import { homeOperation } from './home/operations.js';
 import * as leave from './leave/operations.js';
 import * as leavers from './leavers/operations.js';
+import * as notices from './notices/operations.js';
 import * as pay from './pay/operations.js';
 import * as people from './people/operations.js';
 import * as profile from './profile/operations.js';
@@ -31,6 +32,7 @@ const FEATURES = {
   pay,
   staffImport,
   leavers,
+  notices,
   audit,
   errorReports,
 };

@@ -30,6 +30,18 @@ function toAndroidApp(text) {
   return { name, fingerprints: fingerprints.map((fingerprint) => fingerprint.toUpperCase()) };
 }
 
+function toRate(text) {
+  if (!/^[1-9]\d*$/.test(text)) throw new InvalidArgumentError('Give a whole number above 0, such as 30.');
+  return Number(text);
+}
+
+function toOrigin(text) {
+  const url = URL.parse(text);
+  if (!/^https?:$/.test(url?.protocol) || url.href !== `${url.origin}/`)
+    throw new InvalidArgumentError('Give an address with no path, such as https://hr.example.com.');
+  return url.origin;
+}
+
 const setting = (flags, variable, description) => new Option(flags, description).env(variable);
 
 const withStorage = (command) =>
@@ -85,6 +97,26 @@ withStorage(program.command('serve').description('serve the API and the web app'
       'LEAVE_CLAIMS_ANDROID_APP',
       'your Android app, for invite links to open',
     ).argParser(toAndroidApp),
+  )
+  .addOption(
+    setting(
+      '--public-url <url>',
+      'LEAVE_CLAIMS_PUBLIC_URL',
+      'where people reach this server, for links',
+    ).argParser(toOrigin),
+  )
+  .addOption(
+    setting(
+      '--smtp-url <url>',
+      'LEAVE_CLAIMS_SMTP_URL',
+      'send mail through this server, such as smtp://user:password@mail.example.com:587',
+    ),
+  )
+  .addOption(setting('--mail-from <address>', 'LEAVE_CLAIMS_MAIL_FROM', 'the sender of that mail'))
+  .addOption(
+    setting('--mail-rate <n>', 'LEAVE_CLAIMS_MAIL_RATE', 'the most mails to send in a minute')
+      .argParser(toRate)
+      .default(30),
   )
   .action(run('serve', 'serve'));
 

@@ -22,6 +22,8 @@ export async function openApplication({
   data,
   databaseUrl,
   diskReserve,
+  sendsMail = false,
+  publicUrl = null,
   clock = () => Date.now(),
   newId = createIds(),
 }) {
@@ -39,6 +41,9 @@ export async function openApplication({
       createCrypto,
       passwords,
       fileStore: await openFileStore(filesFolderIn(data), { diskReserve }),
+      sendsMail,
+      // Where people reach the server, with no slash at the end. Links never come from a request's headers.
+      publicUrl,
       // Work that needs Node or a heavy library, loaded on first use.
       loadTool: (name) => import(`./tools/${name}.js`),
     });

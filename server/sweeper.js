@@ -25,6 +25,7 @@ async function sweepExpiredRows({ reading, write, signal }) {
   const expiries = [
     ['sessions', 'lastUsedAt', now - SESSION_LIFE_MS],
     ['signInFailures', 'lastFailedAt', now - RECORD_LIFE_MS],
+    ['outbox', 'triedAt', now - RECORD_LIFE_MS],
     ['idempotencyKeys', 'createdAt', toInstant(now - RECORD_LIFE_MS)],
   ];
   for (const [table, column, cutoff] of expiries) {

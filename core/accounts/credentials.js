@@ -6,6 +6,9 @@ import { endSessionsOf } from './sessions.js';
 /** `{employee, isReset, seenBy}`: a password was set with a code, which the admin `seenBy` saw, or null if none did. */
 export const CODE_USED = 'codeUsed';
 
+/** `{employee}` changed their password, knowing the old one. */
+export const PASSWORD_CHANGED = 'passwordChanged';
+
 const CODE_LIFE_MS = 7 * DAY_MS;
 const RESET_NOTICE_MS = 30 * DAY_MS;
 const CODE_USES_KEPT = 5;
@@ -14,11 +17,11 @@ const CODE_USES_KEPT = 5;
 const CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 const CODE_LENGTH = 12;
 
-const NO_CODE = { codeDigest: null, codeExpiresAt: null, codeIssuerId: null };
+const NO_CODE = { codeDigest: null, codeExpiresAt: null, codeIssuerId: null, mailedCodes: null };
 
 const findById = preparedOne((db, p) => db.selectFrom('credentials').selectAll().where('id', '=', p.id));
 
-const saving = (...columns) =>
+export const saving = (...columns) =>
   prepared((db, p) => {
     const values = Object.fromEntries(columns.map((column) => [column, p[column]]));
     return db
@@ -27,24 +30,30 @@ const saving = (...columns) =>
       .onConflict((clash) => clash.column('id').doUpdateSet(values));
   });
 
-const saveCode = saving('codeDigest', 'codeExpiresAt', 'codeIssuerId');
-const savePassword = saving('passwordHash', 'codeDigest', 'codeExpiresAt', 'codeIssuerId');
+const saveCode = saving(...Object.keys(NO_CODE));
+const savePassword = saving('passwordHash', ...Object.keys(NO_CODE));
 
-const digestOfCode = (ctx, code) => ctx.services.crypto.digest(code.toUpperCase().replace(/[\s-]/g, ''));
+export const digestOfCode = (ctx, code) =>
+  ctx.services.crypto.digest(code.toUpperCase().replace(/[\s-]/g, ''));
 
 export const findCredentials = async (ctx, employeeId) => (await findById(ctx, { id: employeeId })) ?? {};
+
+export function newCode(ctx) {
+  const letters = Array.from(
+    ctx.services.crypto.randomBytes(CODE_LENGTH),
+    (byte) => CODE_ALPHABET[byte % CODE_ALPHABET.length],
+  );
+  return letters.join('').match(/.{4}/g).join('-');
+}
 
 /**
  * A new one-time code for a first or a forgotten password. It replaces any earlier one.
  * `seenBy` is the admin who could use it. It is null for a code that reaches only the person or the server's operator.
  */
 export async function issueCode(ctx, employeeId, { seenBy = ctx.caller?.id ?? null } = {}) {
-  const letters = Array.from(
-    ctx.services.crypto.randomBytes(CODE_LENGTH),
-    (byte) => CODE_ALPHABET[byte % CODE_ALPHABET.length],
-  );
-  const code = letters.join('').match(/.{4}/g).join('-');
+  const code = newCode(ctx);
   await saveCode(ctx, {
+    ...NO_CODE,
     id: employeeId,
     codeDigest: digestOfCode(ctx, code),
     codeExpiresAt: ctx.now + CODE_LIFE_MS,
@@ -52,6 +61,10 @@ export async function issueCode(ctx, employeeId, { seenBy = ctx.caller?.id ?? nu
   });
   return code;
 }
+
+/** Ends the earlier codes, and starts the life of one that is yet to be mailed. */
+export const reserveCode = (ctx, employeeId) =>
+  saveCode(ctx, { id: employeeId, ...NO_CODE, codeExpiresAt: ctx.now + CODE_LIFE_MS });
 
 export const revokeCode = (ctx, employeeId) => saveCode(ctx, { id: employeeId, ...NO_CODE });
 
@@ -61,8 +74,16 @@ export const revokeCodesIssuedBy = prepared((db, p) =>
 
 export const hasOpenCode = (ctx, credentials) => ctx.now <= credentials.codeExpiresAt;
 
-export const acceptsCode = (ctx, credentials, code) =>
-  credentials.codeDigest === digestOfCode(ctx, code) && hasOpenCode(ctx, credentials);
+export const openMailedCodes = (ctx, credentials) =>
+  JSON.parse(credentials.mailedCodes ?? '[]').filter(({ expiresAt }) => ctx.now <= expiresAt);
+
+/** Returns `{seenBy}` if this is one of the person's open codes. */
+export function findOpenCode(ctx, credentials, code) {
+  const digest = digestOfCode(ctx, code);
+  if (credentials.codeDigest === digest && hasOpenCode(ctx, credentials))
+    return { seenBy: credentials.codeIssuerId };
+  return openMailedCodes(ctx, credentials).find((mailed) => mailed.digest === digest);
+}
 
 const codeUsesOf = (credentials) => JSON.parse(credentials.codeUses ?? '[]');
 

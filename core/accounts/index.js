@@ -1,2 +1,3 @@
 // What other features may use of accounts.
-export { CODE_USED, lockOut } from './credentials.js';
+export { CODE_USED, lockOut, PASSWORD_CHANGED } from './credentials.js';
+export { CODES_REQUESTED, issueMailedCode } from './mailedCodes.js';

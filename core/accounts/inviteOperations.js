@@ -3,9 +3,8 @@ import { onlyPage } from '../common/lists.js';
 import { createEmployee } from '../people/employees.js';
 import { invitesSchema, newEmployeeSchema } from '../people/schemas.js';
 import { exportQuery } from '../runtime/exports.js';
-import { issueCode } from './credentials.js';
-import { countInvites, invite, inviteMany, issueCodes } from './invites.js';
-import { inviteSchema } from './schemas.js';
+import { countInvites, invite, inviteMany, inviteManyByMail, inviteNewHire, issueCodes } from './invites.js';
+import { inviteSchema, mailedInvitesSchema } from './schemas.js';
 
 export const inviteOperations = [
   {
@@ -19,7 +18,7 @@ export const inviteOperations = [
     body: newEmployeeSchema,
     async run(ctx, { body }) {
       const employee = await createEmployee(ctx, body);
-      return { ...employee, inviteCode: await issueCode(ctx, employee.id) };
+      return { ...employee, ...(await inviteNewHire(ctx, employee)) };
     },
   },
   {
@@ -54,9 +53,18 @@ export const inviteOperations = [
   },
   {
     method: 'POST',
+    path: '/employees/invites/mail',
+    summary: 'Mail one-time codes to the staff who have not activated',
+    action: 'code_mailed',
+    access: 'admin',
+    body: mailedInvitesSchema,
+    run: (ctx, { body }) => inviteManyByMail(ctx, body),
+  },
+  {
+    method: 'POST',
     path: '/employees/:id/invite',
     secrets: ['inviteCode'],
-    summary: 'Issue a new one-time code',
+    summary: 'Issue a new one-time code, by mail where possible unless it is to be handed over',
     action: 'code_issued',
     access: 'admin',
     lock: (_, { params }) => params.id,

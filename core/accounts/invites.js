@@ -1,4 +1,5 @@
 import { findCredentials, hasOpenCode, issueCode } from './credentials.js';
+import { canBeMailed, CODES_REQUESTED, mailInvites } from './mailedCodes.js';
 import { canSignIn } from './sessions.js';
 import { conflict } from '../common/errors.js';
 import { everyPage, pagedList } from '../database/paging.js';
@@ -11,14 +12,26 @@ import { invitePath } from '../people/rules.js';
 const COLUMNS = ['Employee number', 'Full name', 'Email', 'Company code', 'One-time code', 'Link'];
 const PEOPLE_BETWEEN_PAUSES = 200;
 
-export async function invite(ctx, id, { keepOpenCode }) {
-  if (!canSignIn(await requireEmployee(ctx, id))) {
+/** A first code resets nothing, so the admin has one to hand over even where another is mailed. */
+export async function inviteNewHire(ctx, employee) {
+  const inviteCode = await issueCode(ctx, employee.id);
+  const mailed = canBeMailed(ctx, employee) && canSignIn(employee);
+  if (mailed) await ctx.emit(CODES_REQUESTED, { employeeIds: [employee.id], purpose: 'invite' });
+  return { inviteCode, mailed };
+}
+
+export async function invite(ctx, id, { keepOpenCode, handOver }) {
+  const employee = await requireEmployee(ctx, id);
+  if (!canSignIn(employee)) {
     throw conflict('This person is deactivated. Reactivate them, or give them access to documents, first.');
   }
   if (keepOpenCode && hasOpenCode(ctx, await findCredentials(ctx, id))) {
     throw conflict('This person has a code that is still unused.', 'code_open');
   }
-  return { inviteCode: await issueCode(ctx, id) };
+  if (handOver || !canBeMailed(ctx, employee)) return { inviteCode: await issueCode(ctx, id), mailed: false };
+  await mailInvites(ctx, [id]);
+  ctx.audit({ action: 'code_mailed' });
+  return { inviteCode: null, mailed: true };
 }
 
 const notActivated = (db, p) =>
@@ -75,4 +88,24 @@ export async function inviteMany(ctx, { format, ...options }) {
     format,
     sheets: [{ name: 'Invites', columns: COLUMNS, batches: chunksOf(rows, PEOPLE_BETWEEN_PAUSES) }],
   });
+}
+
+/** Mails a code to those of the staff who have no password. `notMailed` counts those whom mail cannot reach. */
+export async function inviteManyByMail(ctx, { replaceOpenCodes = false }) {
+  const counts = { mailed: 0, notMailed: 0 };
+  for await (const people of everyPage(
+    ctx,
+    listNotActivated,
+    { companyId: ctx.company.id },
+    PEOPLE_BETWEEN_PAUSES,
+  )) {
+    const uninvited = people.filter((person) => replaceOpenCodes || !hasOpenCode(ctx, person));
+    const ids = uninvited.filter((person) => canBeMailed(ctx, person)).map(({ id }) => id);
+    await mailInvites(ctx, ids);
+    for (const id of ids) ctx.audit({ subjectId: id, recordId: id });
+    counts.mailed += ids.length;
+    counts.notMailed += uninvited.length - ids.length;
+  }
+  if (counts.mailed === 0) ctx.unchanged();
+  return counts;
 }

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../common/dates.js';
-import { Refusal } from '../common/errors.js';
+import { Refusal, tooMany } from '../common/errors.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { numberKey } from '../people/rules.js';
 import { forgetLock, noteLock } from './lockNotices.js';
@@ -48,4 +48,17 @@ export async function settleTry(ctx, account, succeeded) {
   else await saveFailures(ctx, { id: account.key, count, now: ctx.now });
   if (!succeeded && count === FAILURES_BEFORE_LOCK) await noteLock(ctx, account);
   return succeeded;
+}
+
+/** Allows `most` requests under a key, and then none until `quietMs` after the last. */
+export async function limitRequests(ctx, id, { most, quietMs }) {
+  const earlier = await findFailures(ctx, { id });
+  const leftMs = earlier ? earlier.lastFailedAt + quietMs - ctx.now : 0;
+  const count = leftMs > 0 ? earlier.count : 0;
+  if (count >= most)
+    throw tooMany(
+      `Too many requests. Try again in ${Math.ceil(leftMs / MINUTE_MS)} min.`,
+      Math.ceil(leftMs / 1000),
+    );
+  await saveFailures(ctx, { id, count: count + 1, now: ctx.now });
 }

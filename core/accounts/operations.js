@@ -1,10 +1,19 @@
-import { describeCompany } from '../company/records.js';
+import { describeCompany, hasCompanies } from '../company/records.js';
 import { STAFF_CHANGED } from '../people/events.js';
 import { lockCaller } from '../runtime/locks.js';
 import { codeUsesToShow, findCredentials } from './credentials.js';
+import { askForReset, findForgottenAccount, forgottenKey } from './forgotten.js';
 import { inviteOperations } from './inviteOperations.js';
 import { endLostAccess } from './lostAccess.js';
-import { activateSchema, changePasswordSchema, revokeSchema, setupSchema, signInSchema } from './schemas.js';
+import { noteEmailChanges } from './mailedCodes.js';
+import {
+  activateSchema,
+  changePasswordSchema,
+  forgotSchema,
+  revokeSchema,
+  setupSchema,
+  signInSchema,
+} from './schemas.js';
 import { endSession, findSessionByKey, revokeSession } from './sessions.js';
 import { prepareSetup, setUp } from './setup.js';
 import {
@@ -28,11 +37,25 @@ async function describeSession(ctx) {
 
 export { homeSection } from './lockNotices.js';
 
-export const listeners = { [STAFF_CHANGED]: endLostAccess };
+export const listeners = {
+  async [STAFF_CHANGED](ctx, staffChanges) {
+    await endLostAccess(ctx, staffChanges);
+    await noteEmailChanges(ctx, staffChanges);
+  },
+};
+
+export const jobs = { findForgottenAccount };
 
 const withPassword = { method: 'POST', carriesPassword: true, rateLimit: 'signIn' };
 
 export const operations = [
+  {
+    method: 'GET',
+    path: '/server',
+    summary: 'Whether the server has a company yet, and whether it sends mail',
+    access: 'anyone',
+    run: async (ctx) => ({ isSetUp: await hasCompanies(ctx), sendsMail: ctx.services.sendsMail }),
+  },
   {
     ...withPassword,
     path: '/setup',
@@ -65,6 +88,17 @@ export const operations = [
     prepare: prepareActivation,
     lock: lockAccount,
     run: activate,
+  },
+  {
+    method: 'POST',
+    path: '/auth/forgot',
+    summary: 'Mail a reset code, if there is such an account',
+    action: 'code_mailed',
+    access: 'anyone',
+    rateLimit: 'forgot',
+    body: forgotSchema,
+    lock: forgottenKey,
+    run: askForReset,
   },
   {
     ...withPassword,

@@ -1,4 +1,4 @@
-import { flag, name, record, REQUIRED, text } from '../common/fields.js';
+import { email as emailAddress, flag, name, record, REQUIRED, text } from '../common/fields.js';
 import { newCompanySchema } from '../company/schemas.js';
 
 const newPassword = () => text(200).required().min(10);
@@ -21,6 +21,10 @@ export const changePasswordSchema = record({
 
 export const setupSchema = newCompanySchema.shape({ setupToken: name().required(), password: newPassword() });
 
-export const inviteSchema = record({ keepOpenCode: flag() });
+export const inviteSchema = record({ keepOpenCode: flag(), handOver: flag() });
+
+export const mailedInvitesSchema = record({ replaceOpenCodes: flag() });
+
+export const forgotSchema = record({ companyCode: name().required(), email: emailAddress().required() });
 
 export const revokeSchema = record({ signOutKey: name().required() });

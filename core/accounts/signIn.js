@@ -3,7 +3,14 @@ import { invalid, Refusal } from '../common/errors.js';
 import { findCompanyByCode } from '../company/records.js';
 import { findBySignInName } from '../people/numbers.js';
 import { signInNameOf } from '../people/rules.js';
-import { acceptsCode, CODE_USED, findCredentials, noteCodeUse, setPassword } from './credentials.js';
+import {
+  CODE_USED,
+  findCredentials,
+  findOpenCode,
+  noteCodeUse,
+  PASSWORD_CHANGED,
+  setPassword,
+} from './credentials.js';
 import { clearFailures, lockoutKey, requireUnlocked, settleTry } from './lockout.js';
 import { canSignIn, startSession } from './sessions.js';
 
@@ -43,7 +50,8 @@ export async function signIn(ctx, { body, prepared }) {
 
 async function requireCode(ctx, body) {
   const account = await findAccount(ctx, body);
-  if (acceptsCode(ctx, account.credentials, body.code)) return account;
+  const code = findOpenCode(ctx, account.credentials, body.code);
+  if (code) return { ...account, seenBy: code.seenBy };
   throw invalidCredentials(
     'Invalid credentials. The code may be used or expired; an admin can issue a new one.',
   );
@@ -55,14 +63,14 @@ export const prepareActivation = async (ctx, { body }) => ({
 });
 
 export async function activate(ctx, { body, prepared }) {
-  const { company, employee, credentials, key } = await requireCode(ctx, body);
+  const { company, employee, credentials, key, seenBy } = await requireCode(ctx, body);
   await setPassword(ctx, employee.id, prepared.passwordHash);
   await clearFailures(ctx, { key, credentials });
   await noteCodeUse(ctx, credentials);
   const isReset = Boolean(credentials.passwordHash);
   if (isReset) ctx.audit({ action: 'password_reset' });
   const session = await startSession(ctx, company, employee);
-  await ctx.emit(CODE_USED, { employee, isReset, seenBy: credentials.codeIssuerId });
+  await ctx.emit(CODE_USED, { employee, isReset, seenBy });
   return session;
 }
 
@@ -79,5 +87,6 @@ export async function changePassword(ctx, { prepared }) {
     return invalid({ currentPassword: 'This is not your current password.' });
   }
   await setPassword(ctx, ctx.caller.id, prepared.passwordHash);
+  await ctx.emit(PASSWORD_CHANGED, { employee: ctx.caller });
   return {};
 }

@@ -20,6 +20,7 @@ import resetChecks from './018-resetChecks.js';
 import employment from './019-employment.js';
 import leavePolicies from './020-leavePolicies.js';
 import claimPolicies from './021-claimPolicies.js';
+import notices from './022-notices.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -44,6 +45,7 @@ const MIGRATIONS = [
   employment,
   leavePolicies,
   claimPolicies,
+  notices,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;

@@ -167,3 +167,16 @@ const selectUnopened = prepared((db, p) =>
 
 /** A period's documents that their owners could open, and have not. */
 export const listUnopened = (ctx, period) => selectUnopened(ctx, { ...period, companyId: ctx.company.id });
+
+/** Those of these documents that still stand, unopened. */
+export async function filterUnopened(ctx, documentIds) {
+  const rows = await forIds(ctx, documentIds, (ids) =>
+    ctx.db
+      .selectFrom('payDocuments')
+      .select('id')
+      .where('id', 'in', ids)
+      .where('openedAt', 'is', null)
+      .$call(current),
+  );
+  return new Set(rows.map(({ id }) => id));
+}

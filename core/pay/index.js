@@ -1,3 +1,3 @@
 // What other features may use of pay documents.
-export { listUnopened } from './deliveries.js';
+export { filterUnopened, listUnopened } from './deliveries.js';
 export { DOCUMENTS_PUBLISHED, DOCUMENTS_WITHDRAWN } from './events.js';

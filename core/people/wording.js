@@ -11,5 +11,6 @@ export const auditActions = {
   staff_imported: 'Imported staff',
   codes_exported: 'Exported one-time codes',
   code_issued: 'Issued a one-time code',
+  code_mailed: 'Had a one-time code mailed',
   code_issued_by_command: 'Issued a one-time code from the command line',
 };

@@ -5,9 +5,12 @@ import { Download } from '../../core/runtime/download.js';
 import { createBodyLine } from './bodies.js';
 import { withUpload } from './uploads.js';
 
-// Per minute. Uploads count by person, so an office behind one address shares no limit but sign-in's.
+// Per minute. Uploads count by person, so an office behind one address shares only the limits of signing in.
 const RATE_LIMITS = {
   signIn: { max: 600 },
+  forgot: { max: 60 },
+  // A calendar service fetches everyone's feeds from a few addresses.
+  feed: { max: 120, keyGenerator: (request) => request.params.token },
   upload: { max: 6000, keyGenerator: (request) => request.identity.caller.id },
 };
 

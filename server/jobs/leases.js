@@ -36,11 +36,13 @@ export const enrolRepeatingJob = prepared((db, p) =>
 );
 
 /** A repeating job that waits longer than its interval was put off by a clock that has since been set back. */
-export async function findDueJob(ctx, { name, everyMs = Infinity }) {
+export async function findDueJob(ctx, { name, everyMs = Infinity, hasWork }) {
   const job = await selectFirst(ctx, { name });
   if (!job) return undefined;
   const waitMs = job.runAt - ctx.now;
-  return waitMs <= 0 || waitMs > everyMs + LEASE_MS ? job : undefined;
+  if (waitMs <= 0 || waitMs > everyMs + LEASE_MS) return job;
+  const isIdle = job.leaseId === null && job.attempts === 0;
+  return isIdle && (await hasWork?.(ctx, JSON.parse(job.input))) ? job : undefined;
 }
 
 export async function claimJob(ctx, kind) {

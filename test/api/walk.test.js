@@ -16,6 +16,9 @@ import {
 // Stated here, apart from the table, so that loosening an entry fails a test.
 const WITHOUT_TOKEN = [
   'GET /health',
+  'GET /server',
+  'GET /calendars/:token/leave.ics',
+  'POST /auth/forgot',
   'POST /setup',
   'POST /auth/sign-in',
   'POST /auth/activate',

@@ -5,12 +5,19 @@ import { createCompany } from '../../sample/company.js';
 import { createStorage } from '../../sample/storage.js';
 
 /** The real server on an empty database and a free port, with a clock that a test can set. */
-export async function startTestServer(database = 'sqlite') {
+export async function startTestServer(database = 'sqlite', options = {}) {
   const storage = await createStorage(database);
   let fixedTime = null;
   const clock = () => fixedTime ?? Date.now();
   const start = (port) =>
-    runServer({ data: storage.data, databaseUrl: storage.databaseUrl, host: '127.0.0.1', port, clock });
+    runServer({
+      data: storage.data,
+      databaseUrl: storage.databaseUrl,
+      host: '127.0.0.1',
+      port,
+      clock,
+      ...options,
+    });
   let running = await start(0);
 
   const server = {

@@ -1,0 +1,95 @@
+// Reminders reach a person on the morning of a day that they work, by their own clock.
+import { countStepsOlderThan } from '../approvals/index.js';
+import { addDays, DAY_MS, HOUR_MS, toInstant } from '../common/dates.js';
+import { groupBy } from '../common/lists.js';
+import { can } from '../common/permissions.js';
+import { findCompanyById } from '../company/records.js';
+import { everyPage, pagedList } from '../database/paging.js';
+import { preparedOne } from '../database/prepared.js';
+import { readCalendars, withTermsAt } from '../people/calendars.js';
+import { toEmployee, working } from '../people/records.js';
+import { localDate, localTime, momentAt } from '../runtime/zone.js';
+import { notify } from './notify.js';
+import { LOOK_BACK_DAYS, overdueBefore, worksOn } from './rules/reminders.js';
+
+const MORNING = { from: '08:00', to: '12:00' };
+const PEOPLE_BETWEEN_PAUSES = 50;
+
+const listCompanies = pagedList((db) => db.selectFrom('companies').select('id'));
+
+const listStaff = pagedList(
+  (db, p) => db.selectFrom('employees').selectAll().where('companyId', '=', p.companyId).$call(working),
+  { toItem: toEmployee },
+);
+
+async function findOverdue(ctx, people, { today, timezone, calendars }) {
+  const reminders = [];
+  for (const { id } of people.filter((person) => can(person, 'approver'))) {
+    const cutoff = toInstant(momentAt(timezone, overdueBefore(calendars.get(id), today)));
+    const count = await countStepsOlderThan(ctx, id, today, cutoff);
+    if (count > 0)
+      reminders.push({ employeeId: id, kind: 'overdue', itemType: 'approvals', date: today, count });
+  }
+  return reminders;
+}
+
+/** The reminders for those of some people, all in one zone, who work today. */
+async function findReminders(ctx, people, timezone) {
+  const today = localDate(timezone, ctx.now);
+  const calendars = await readCalendars(ctx, people, addDays(today, -LOOK_BACK_DAYS), today);
+  const atWork = people.filter(({ id }) => worksOn(calendars.get(id), today));
+  if (atWork.length === 0) return [];
+  return [...(await findOverdue(ctx, atWork, { today, timezone, calendars }))];
+}
+
+const selectGiven = preparedOne((db, p) =>
+  db
+    .selectFrom('notices')
+    .select('id')
+    .where('employeeId', '=', p.employeeId)
+    .where('kind', '=', p.kind)
+    .where('itemId', '=', p.date)
+    .limit(1),
+);
+
+/** A reminder's item is a date, and nobody is reminded of the same one twice. */
+async function withoutGiven(ctx, reminders) {
+  const fresh = [];
+  for (const reminder of reminders) {
+    if (!(await selectGiven(ctx, reminder))) fresh.push({ ...reminder, itemId: reminder.date });
+  }
+  return fresh;
+}
+
+function morningAt(timezone, ms) {
+  const time = localTime(timezone, ms);
+  return time >= MORNING.from && time < MORNING.to ? localDate(timezone, ms) : null;
+}
+
+async function remindCompany(ctx, lastRunAt, { write, signal }) {
+  const { company, now } = ctx;
+  for await (const page of everyPage(ctx, listStaff, { companyId: company.id }, PEOPLE_BETWEEN_PAUSES)) {
+    signal.throwIfAborted();
+    for (const [timezone, people] of groupBy(await withTermsAt(ctx, page), (person) => person.timezone)) {
+      const morning = morningAt(timezone, now);
+      if (!morning || morning === morningAt(timezone, lastRunAt)) continue;
+      const reminders = await withoutGiven(ctx, await findReminders(ctx, people, timezone));
+      if (reminders.length > 0) await write((writing) => notify(writing, reminders), { company });
+    }
+  }
+}
+
+export const sendReminders = {
+  everyMs: HOUR_MS,
+  async run(job) {
+    const { input, reading } = job;
+    const startedAt = reading().now;
+    for await (const companies of everyPage(reading(), listCompanies, {})) {
+      for (const { id } of companies) {
+        const ctx = reading({ company: await findCompanyById(reading(), id) });
+        await remindCompany(ctx, input?.startedAt ?? startedAt - DAY_MS, job);
+      }
+    }
+    return { startedAt };
+  },
+};
