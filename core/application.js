@@ -16,7 +16,7 @@ const EMPTY_BODY = record({});
 /** Migrates the database and answers the key that signs links, which every process shares through it. */
 const prepareDatabase = ({ database, randomToken, clock }) =>
   database.write(SCHEMA_LOCK, async (connection) => {
-    await applyMigrations(connection, { now: clock() });
+    await applyMigrations(connection, undefined, clock());
     const { db } = connection;
     const stored = await db
       .selectFrom('secrets')

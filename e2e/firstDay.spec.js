@@ -50,9 +50,11 @@ test('from an empty server to an employee’s first leave request, claim and clo
     await button(page, /^Add a claim template/).click();
     await fill(page, { 'Template name': 'Travel' });
     await button(page, 'Save template').click();
+    await button(page, /^Enter leave already taken/).click();
+    await button(page, 'Nobody has taken any').click();
 
     for (const [index, subject] of ['leave', 'claims', 'profile changes'].entries()) {
-      await expect(shown(page, `${3 + index} of 7 done`)).toBeVisible();
+      await expect(shown(page, `${4 + index} of 8 done`)).toBeVisible();
       await button(page, `Choose who approves ${subject}`).click();
       await button(page, 'Save flow').click();
     }

@@ -37,6 +37,13 @@ const STEPS = [
     opens: ['StaffImport'],
     optional: true,
   },
+  {
+    key: 'leaveOpenings',
+    title: 'Enter leave already taken',
+    subtitle: 'The leave year began before you started here',
+    icon: 'flag-outline',
+    opens: ['LeaveOpenings'],
+  },
   flowStep('leave', 'Choose who approves leave'),
   flowStep('claim', 'Choose who approves claims'),
   flowStep('profile', 'Choose who approves profile changes'),
@@ -45,7 +52,7 @@ const STEPS = [
 /** The checklist for Home's `setup`, or null once only optional steps are left. */
 export function checklistOf(setup) {
   if (!setup) return null;
-  const steps = STEPS.map((step) => ({ ...step, done: setup[step.key] }));
+  const steps = STEPS.filter(({ key }) => key in setup).map((step) => ({ ...step, done: setup[step.key] }));
   if (steps.every(({ done, optional }) => done || optional)) return null;
   return { steps, doneCount: steps.filter(({ done }) => done).length };
 }

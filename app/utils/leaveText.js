@@ -1,6 +1,7 @@
 import { addDays } from '../../core/common/dates';
-import { describeDays } from '../../core/leave/rules/days';
-import { dotted, formatDate, formatDateRange, formatDay } from './format';
+import { describeYearStart, NEW_YEAR } from '../../core/common/years';
+import { describeDays, hasYear } from '../../core/leave/rules/days';
+import { dotted, formatDate, formatDateRange, formatDay, plural } from './format';
 
 export const PART_NAMES = { full: 'Full day', am: 'Morning', pm: 'Afternoon' };
 
@@ -35,13 +36,30 @@ const formatMonthDay = (monthDay) => formatDate(`2000-${monthDay}`).split(' ', 2
 export const describeExpiring = ({ expiring, expiresOn }) =>
   `${describeDays(expiring)} ${expiring === 1 ? 'expires' : 'expire'} after ${formatMonthDay(expiresOn.slice(5))}`;
 
-export function describeType(type) {
-  const { unlimited, defaultDays, carryCapDays, carryExpiresOn } = type;
-  const allowance = defaultDays === null ? 'Days set per person' : `${describeDays(defaultDays)} a year`;
+function describeAllowance({ earning, defaultDays, serviceSteps = [], creditLastsMonths }) {
+  const figures = [defaultDays, ...serviceSteps.map(({ days }) => days)].filter((days) => days !== null);
+  if (figures.length === 0) return creditLastsMonths ? 'Earned by working days off' : 'Days set per person';
+  const range = figures.length > 1 ? `${figures[0]} to ` : '';
+  return `${range}${describeDays(figures.at(-1))} ${earning === 'per_event' ? 'for each event' : 'a year'}`;
+}
+
+function describeYear({ earning, yearStartsOn = NEW_YEAR, carryCapDays, carryExpiresOn }) {
   const until = carryExpiresOn ? ` until ${formatMonthDay(carryExpiresOn)}` : '';
+  return [
+    yearStartsOn !== NEW_YEAR && `from ${describeYearStart(yearStartsOn)}`,
+    earning === 'monthly' && 'earned monthly',
+    carryCapDays > 0 && `carries up to ${carryCapDays}${until}`,
+  ];
+}
+
+export function describeType(type) {
+  const { unlimited, waitMonths } = type;
   return dotted([
-    unlimited ? 'Unlimited' : allowance,
-    !unlimited && carryCapDays > 0 && `carries up to ${carryCapDays}${until}`,
+    unlimited ? 'Unlimited' : describeAllowance(type),
+    ...(hasYear(type) ? describeYear(type) : []),
+    waitMonths > 0 && `after ${plural(waitMonths, 'month', 'months')}`,
+    type.countsCalendarDays && 'calendar days',
+    !!type.offeredTo && 'for some people',
     type.allowHalfDay && 'half days',
     type.requiresAttachment && 'needs an attachment',
   ]);
@@ -52,3 +70,7 @@ export const NOBODY_MATCHES = {
   title: 'Nobody matches',
   message: 'Try a name, email or employee number.',
 };
+
+export const OWN_CHANGE_WAITS = 'The change to your own balance waits for another admin.';
+
+export const typeOptions = (types) => types.map(({ id, name }) => ({ value: id, label: name }));

@@ -9,6 +9,7 @@ import { insertRow, requireRow, updateRow } from '../database/rows.js';
 import { readCalendar } from '../people/calendars.js';
 import { findEmployee } from '../people/records.js';
 import { listLeaveTypes, requireType } from './records.js';
+import { takesCredits } from './rules/days.js';
 import { LEAVE_FLOW } from './rules/flow.js';
 import { isOffered } from './rules/policy.js';
 import { monthsAfter } from './rules/service.js';
@@ -46,12 +47,8 @@ export const requireVisibleCredit = async (ctx, id) =>
   requireVisible(ctx, await requireCredit(ctx, id), 'request');
 
 async function requireCreditType(ctx, calendar, { leaveTypeId, workedOn }) {
-  const type = (await listLeaveTypes(ctx)).find(({ id }) => id === leaveTypeId);
-  if (
-    !type?.active ||
-    !type.creditLastsMonths ||
-    !isOffered({ employeeId: ctx.caller.id, calendar }, type, workedOn)
-  )
+  const type = (await listLeaveTypes(ctx)).filter(takesCredits).find(({ id }) => id === leaveTypeId);
+  if (!type || !isOffered({ employeeId: ctx.caller.id, calendar }, type, workedOn))
     throw invalid({ leaveTypeId: 'Choose a type that takes days in lieu.' });
   return type;
 }

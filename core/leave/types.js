@@ -7,15 +7,15 @@ import { departments, regions } from '../company/groups.js';
 import { requireFreeName } from '../company/names.js';
 import { pagedList } from '../database/paging.js';
 import { insertRow, updateRow } from '../database/rows.js';
-import { findEmployee } from '../people/records.js';
+import { findEmployee, findEmployees } from '../people/records.js';
 import { describeChanges } from '../runtime/context.js';
 import { readLedgers } from './ledger.js';
 import { listLeaveTypes, namedPerson, requireTypeAmong, staffPages, toType } from './records.js';
 import { balanceOf, isOnOffer } from './rules/balance.js';
-import { takesDays } from './rules/days.js';
+import { hasYear, takesDays } from './rules/days.js';
 import { withType } from './rules/ledger.js';
 import { findOverdrawn } from './rules/overdraft.js';
-import { changedPolicyFields, editType, newType } from './rules/policy.js';
+import { changedPolicyFields, editType, inServiceOrder, newType } from './rules/policy.js';
 import { describeOverdraft } from './rules/wording.js';
 import { asSeenBy, isOfferedSince } from './typeViews.js';
 
@@ -27,9 +27,15 @@ const selectPage = pagedList(
   { toItem: toType },
 );
 
+async function withOfferedPeople(ctx, type) {
+  const ids = type.offeredTo?.employeeIds;
+  return ids ? { ...type, offeredPeople: (await findEmployees(ctx, ids)).map(namedPerson) } : type;
+}
+
 export async function pageOfTypes(ctx, query) {
   const page = await selectPage(ctx, { ...query, companyId: ctx.company.id });
-  if (can(ctx.caller, 'admin')) return page;
+  if (can(ctx.caller, 'admin'))
+    return { ...page, items: await Promise.all(page.items.map((type) => withOfferedPeople(ctx, type))) };
   const person = { employeeId: ctx.caller.id, calendar: { terms: ctx.caller.terms } };
   // A manager who records leave needs the types of their reports too.
   const seesAll = query.forTeam && can(ctx.caller, 'approver');
@@ -44,7 +50,7 @@ function toStoredFields({ serviceSteps, offeredTo, waitMonths, ...fields }) {
     ...fields,
     ...(waitMonths !== undefined && { waitMonths: waitMonths ?? 0 }),
     ...(serviceSteps && {
-      serviceSteps: [...serviceSteps].sort((one, other) => one.afterMonths - other.afterMonths),
+      serviceSteps: inServiceOrder(serviceSteps),
     }),
     ...(offeredTo !== undefined && {
       offeredTo: lists.some(([, ids]) => ids.length > 0) ? Object.fromEntries(lists) : null,
@@ -80,7 +86,7 @@ function requireSoundLinks(types, type) {
 async function requireSoundType(ctx, types, before, after) {
   requireFreeName(types, after.name, 'leave type', before);
   requireSoundLinks(types, after);
-  if (after.creditLastsMonths && (after.unlimited || after.earning === 'per_event'))
+  if (after.creditLastsMonths && !hasYear(after))
     throw invalid({ creditLastsMonths: 'Days in lieu need a type with a yearly balance.' });
   await requireKnownOffer(ctx, before?.offeredTo, after.offeredTo);
 }

@@ -65,7 +65,7 @@ export async function readVersion({ db }) {
 }
 
 /** Applies what is missing, inside the caller's transaction. One that converts rows may need the time, `now`. */
-export async function applyMigrations(connection, { toVersion = LATEST_VERSION, now }) {
+export async function applyMigrations(connection, toVersion = LATEST_VERSION, now = undefined) {
   await connection.query('create table if not exists migrations (version integer primary key)');
   for (let version = (await readVersion(connection)) + 1; version <= toVersion; version += 1) {
     await MIGRATIONS[version - 1]({ ...tableBuilder(connection), now });

@@ -33,6 +33,38 @@ testForms({
     is: [{ days: 2, status: 'approved' }],
   }),
 
+  'record leave for a team': ({ manager, employee }) => ({
+    as: manager,
+    path: 'leave/record',
+    open: (page) => page.getByRole('radio', { name: 'My whole team' }).click(),
+    type: { ...DATES, Reason: 'Shutdown' },
+    submit: 'Record as approved',
+    stored: listed(employee, '/leave/requests'),
+    is: [{ days: 2, status: 'approved' }],
+  }),
+
+  'ask for days in lieu': async ({ employee, addType }) => {
+    await addType({ name: 'Time in lieu', creditLastsMonths: 3 });
+    return {
+      as: employee,
+      path: 'leave/in-lieu',
+      open: pressing('Ask for days in lieu'),
+      type: { 'Date worked': '2027-01-30', Reason: 'Stock-take' },
+      submit: 'Submit',
+      stored: listed(employee, '/leave/credits'),
+      is: [{ days: 1, status: 'pending' }],
+    };
+  },
+
+  'give starting balances': ({ admin, balance }) => ({
+    as: admin,
+    path: 'admin/starting-balances',
+    type: { 'Eli Novak': '7' },
+    submit: 'Save',
+    stored: () => balance(),
+    is: { taken: 3, available: 7 },
+  }),
+
   'shorten leave': async (scene) => ({
     ...(await onTakenLeave(scene)),
     open: pressing('Shorten'),

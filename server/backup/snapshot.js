@@ -29,7 +29,7 @@ const copyFromPostgres = (source, path, signal) =>
   withSqlite(path, {}, async (handle, copy) => {
     // The copy is scratch until it is in the archive, and its references were checked where they came from.
     handle.exec('pragma journal_mode = OFF; pragma synchronous = OFF; pragma foreign_keys = OFF; begin');
-    await applyMigrations(copy, { toVersion: await readVersion(source) });
+    await applyMigrations(copy, await readVersion(source));
     for (const table of listTables(handle))
       await writeTable(copy, table, readPostgresTable(source, table), signal);
     handle.exec('commit');
@@ -65,7 +65,7 @@ export const loadIntoPostgres = (path, databaseUrl, signal) =>
     readSnapshot(path, (handle, source) =>
       database.write(SCHEMA_LOCK, async (target) => {
         await requireNoTables(target);
-        await applyMigrations(target, { toVersion: await readVersion(source) });
+        await applyMigrations(target, await readVersion(source));
         await target.query('set constraints all deferred');
         for (const table of listTables(handle))
           await writeTable(target, table, readSqliteTable(handle, table), signal);

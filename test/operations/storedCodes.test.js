@@ -6,6 +6,7 @@ import { applyMigrations } from '../../core/migrations/index.js';
 import { wording } from '../../core/operations.js';
 import { createStorage, DATABASES } from '../../sample/storage.js';
 import { openDatabase } from '../../server/database/open.js';
+import { insertFilled } from '../support/oldRows.js';
 
 const LAST_VERSION_WITH_SENTENCES = 10;
 const UNKNOWN = 'Words that no release wrote';
@@ -52,16 +53,6 @@ const NOTES = [
 
 // More rows than the migration reads at once.
 const SITES = Array.from({ length: 1100 }, (_, index) => [`Added the site ${index}`, null]);
-
-async function insertFilled(db, table, rows) {
-  const { columns } = (await db.introspection.getTables()).find(({ name }) => name === table);
-  const required = columns.filter(({ isNullable }) => !isNullable);
-  const filler = Object.fromEntries(required.map(({ name }) => [name, '0']));
-  await db
-    .insertInto(table)
-    .values(rows.map((row) => ({ ...filler, ...row })))
-    .execute();
-}
 
 async function storeSentences({ db }) {
   await insertFilled(db, 'companies', [{ id: '0' }]);

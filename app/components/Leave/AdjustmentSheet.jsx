@@ -1,10 +1,11 @@
 import { adjustmentSchema } from '../../../core/leave/schemas';
 import useSheetForm from '../../hooks/leave/useSheetForm';
 import { useAdjustBalanceMutation } from '../../services/api/leave';
+import { OWN_CHANGE_WAITS } from '../../utils/leaveText';
 import { toNumber } from '../../utils/numberText';
 import { FormSheet, NumberField, TextField } from '../common';
 
-export default function AdjustmentSheet({ person, balance: { leaveTypeId, year, name }, onClose }) {
+export default function AdjustmentSheet({ person, balance: { leaveTypeId, year, yearName, name }, onClose }) {
   const [adjust] = useAdjustBalanceMutation();
   const form = useSheetForm({
     initialValues: { days: '', reason: '' },
@@ -18,11 +19,11 @@ export default function AdjustmentSheet({ person, balance: { leaveTypeId, year, 
       reason,
     }),
     mutate: adjust,
-    done: () => 'Balance adjusted',
+    done: ({ status }) => (status === 'pending' ? OWN_CHANGE_WAITS : 'Balance adjusted'),
     onClose,
   });
   return (
-    <FormSheet form={form} title={`Adjust ${name} ${year}`} submitTitle="Save" onClose={onClose}>
+    <FormSheet form={form} title={`Adjust ${name} ${yearName}`} submitTitle="Save" onClose={onClose}>
       <NumberField
         label="Days"
         required

@@ -1,5 +1,5 @@
 import { describeDays } from '../../../core/leave/rules/days';
-import { Card, DetailRow, ListRow, Section, Stack } from '../common';
+import { Banner, Card, DetailRow, ListRow, Section, Stack } from '../common';
 import AbsenceRow from './AbsenceRow';
 import RequestFacts from './RequestFacts';
 
@@ -8,9 +8,13 @@ export default function ApprovalDetails({ item, isWaiting }) {
   const limited = item.balances.filter(({ after }) => isWaiting && after !== null);
   return (
     <Stack gap="xl">
+      {isWaiting && item.warnings?.map((warning) => <Banner key={warning} tone="warning" title={warning} />)}
       <RequestFacts request={item} />
-      {limited.map(({ year, before, after }) => (
-        <Section key={year} title={`Balance for ${year}`}>
+      {limited.map(({ name = item.leaveTypeName, year, yearName = year, before, after }) => (
+        <Section
+          key={name + year}
+          title={`${name === item.leaveTypeName ? 'Balance' : name} for ${yearName ?? 'this event'}`}
+        >
           <Card divided>
             <DetailRow label="Before" value={describeDays(before)} />
             <DetailRow label="After approval" strong value={describeDays(after)} />

@@ -6,13 +6,13 @@ import Legend from './Legend';
 
 const BAR = { height: 8, borderRadius: RADIUS.pill, overflow: 'hidden' };
 
-function Figure({ available }) {
+function Figure({ available, isForEachEvent }) {
   if (available === null) return <Text tone="secondary">Unlimited</Text>;
   return (
     <Text variant="title" tone={available < 0 ? 'danger' : undefined}>
       {available}
       <Text variant="label" tone="secondary" style={{ letterSpacing: 0 }}>
-        {' remaining'}
+        {isForEachEvent ? ' for each event' : ' remaining'}
       </Text>
     </Text>
   );
@@ -22,6 +22,7 @@ function Figure({ available }) {
 export default function BalanceSummary({ balance, opens = false }) {
   const { colors, tone } = useTheme();
   const { name, unlimited, available, pending, taken, expired, beforePending } = balance;
+  const isForEachEvent = balance.earning === 'per_event' && taken + pending === 0;
   const spent = [
     { word: 'pending', days: pending, paint: { backgroundColor: colors.accent, opacity: 0.4 } },
     { word: 'taken', days: taken, paint: { backgroundColor: colors.control, opacity: 0.45 } },
@@ -35,11 +36,11 @@ export default function BalanceSummary({ balance, opens = false }) {
       <Row gap="sm" style={{ minHeight: 28 }}>
         <Row grow wrap justify="space-between" align="baseline" style={{ rowGap: 0 }}>
           <Text variant="strong">{name}</Text>
-          <Figure available={available} />
+          <Figure available={available} isForEachEvent={isForEachEvent} />
         </Row>
         {opens && <Icon name="chevron-forward" size="sm" color={colors.control} />}
       </Row>
-      {!unlimited && (
+      {!unlimited && !isForEachEvent && (
         <Row
           aria-hidden
           gap="xxs"

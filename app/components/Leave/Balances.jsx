@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { hasFigures } from '../../../core/leave/rules/balance';
 import { SPACING } from '../../constants';
 import useTheme from '../../hooks/useTheme';
+import { dotted, formatDate } from '../../utils/format';
 import { describeExpiring } from '../../utils/leaveText';
 import { Card, Icon, Row, Text, Touchable } from '../common';
 import BalanceSummary from './BalanceSummary';
@@ -13,6 +14,13 @@ const ROW = {
   paddingVertical: SPACING.md,
   outlineOffset: -6,
 };
+
+const describeProgress = ({ unlimited, earning, earned, entitled, eligibleFrom, to }) =>
+  dotted([
+    !unlimited && earning === 'monthly' && `${earned} of ${entitled} earned so far`,
+    eligibleFrom && `Can be taken from ${formatDate(eligibleFrom)}`,
+    !unlimited && earning !== 'per_event' && to && !to.endsWith('12-31') && `Year to ${formatDate(to)}`,
+  ]);
 
 // A row for each balance, which opens its statement. An admin, looking at `employeeId`, also sees empty ones.
 export default function Balances({ balances, employeeId }) {
@@ -40,6 +48,11 @@ export default function Balances({ balances, employeeId }) {
           activeStyle={{ backgroundColor: colors.field }}
         >
           <BalanceSummary balance={balance} opens />
+          {!!describeProgress(balance) && (
+            <Text variant="caption" tone="secondary">
+              {describeProgress(balance)}
+            </Text>
+          )}
           {balance.expiring > 0 && (
             <Row gap="xs">
               <Icon name="hourglass" size="xs" tone="warning" />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { hasYear } from '../../../core/leave/rules/days';
 import { HEIGHT, RADIUS, SPACING } from '../../constants';
 import useLayout from '../../hooks/useLayout';
 import useTheme from '../../hooks/useTheme';
@@ -13,11 +14,11 @@ const CELL = {
   borderRadius: RADIUS.md,
 };
 
+const SOURCES = { default: ' by default', continuing: ', own rate' };
+
 function describeFigure({ grantSource, entitled, carried }) {
   if (grantSource === 'none' && !entitled && !carried) return 'Not set';
-  return carried
-    ? `${entitled} + ${carried} carried`
-    : `${entitled}${grantSource === 'default' ? ' by default' : ''}`;
+  return carried ? `${entitled} + ${carried} carried` : `${entitled}${SOURCES[grantSource] ?? ''}`;
 }
 
 // A person, who opens their leave, and a cell for each type, which opens its entitlement.
@@ -42,21 +43,21 @@ export default function EntitlementRow({ person, onEdit }) {
         align="stretch"
         style={{ padding: SPACING.md, paddingHorizontal: SPACING.lg, ...(!isWide && { paddingTop: 0 }) }}
       >
-        {person.balances
-          .filter(({ unlimited }) => !unlimited)
-          .map((balance) => (
-            <Touchable
-              key={balance.leaveTypeId}
-              onPress={() => onEdit({ person, balance })}
-              style={[CELL, { backgroundColor: colors.field }]}
-              activeStyle={{ backgroundColor: colors.accentTint }}
-            >
-              <Text variant="caption" tone="secondary">
-                {balance.name} · {balance.available} left
-              </Text>
-              <Text variant="strong">{describeFigure(balance)}</Text>
-            </Touchable>
-          ))}
+        {person.balances.filter(hasYear).map((balance) => (
+          <Touchable
+            key={balance.leaveTypeId}
+            onPress={() => onEdit({ person, balance })}
+            style={[CELL, { backgroundColor: colors.field }]}
+            activeStyle={{ backgroundColor: colors.accentTint }}
+          >
+            <Text variant="caption" tone="secondary">
+              {balance.name}
+              {balance.yearName === String(balance.year) ? '' : ` ${balance.yearName}`} · {balance.available}{' '}
+              left
+            </Text>
+            <Text variant="strong">{describeFigure(balance)}</Text>
+          </Touchable>
+        ))}
       </Row>
     </Stack>
   );

@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import useThisYear from '../../hooks/leave/useThisYear';
 import { useLeaveBalancesQuery, useLeaveRequestsInfiniteQuery } from '../../services/api/leave';
 import { Button, Columns, QueryView, Screen, Section, Skeleton, Stack } from '../common';
 import Balances from './Balances';
 import Requests from './Requests';
-import YearPager from './YearPager';
+import YearOffsetPager from './YearOffsetPager';
 
 const LATEST_REQUESTS = 8;
 
 // One person's balances and latest requests: one's own, or for an admin those of `employeeId`.
-export default function Overview({ employeeId, mainAction, notice }) {
+export default function Overview({ employeeId, mainAction, notice, links }) {
   const navigation = useNavigation();
-  const [year, setYear] = useState(useThisYear());
+  const [yearOffset, setYearOffset] = useState(0);
   const [status, setStatus] = useState('');
-  const balances = useLeaveBalancesQuery({ year, employeeId });
+  const balances = useLeaveBalancesQuery({ yearOffset, employeeId });
   const requests = useLeaveRequestsInfiniteQuery({ status, employeeId });
 
   return (
@@ -28,14 +27,19 @@ export default function Overview({ employeeId, mainAction, notice }) {
           title="Balances"
           gap="lg"
           action={
-            <Stack style={{ minWidth: 156, marginVertical: -11, marginEnd: -4 }}>
-              <YearPager year={year} onChange={setYear} />
+            <Stack style={{ minWidth: 184, marginVertical: -11, marginEnd: -4 }}>
+              <YearOffsetPager
+                offset={yearOffset}
+                onChange={setYearOffset}
+                shown={balances.currentData?.items}
+              />
             </Stack>
           }
         >
           <QueryView query={balances} skeleton={<Skeleton height={140} />}>
             {({ items }) => <Balances balances={items} employeeId={employeeId} />}
           </QueryView>
+          {links}
         </Section>
         <Section
           title="Requests"

@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
-import { needsEventDate } from '../../../core/leave/rules/policy';
 import useRangePicker from '../../hooks/leave/useRangePicker';
 import { offeredTypes } from '../../hooks/leave/useRequestForm';
-import { Button, ChoiceField, Columns, DateField, FormError, Screen, SelectField, Stack } from '../common';
+import { typeOptions } from '../../utils/leaveText';
+import { Button, ChoiceField, Columns, FormError, Screen, SelectField, Stack } from '../common';
 import { AttachmentField } from '../Files';
 import CountedDays from './CountedDays';
+import EventDateField from './EventDateField';
 import PeriodFields from './PeriodFields';
 import PlannerCalendar from './PlannerCalendar';
 import RequestTotal from './RequestTotal';
@@ -16,10 +17,7 @@ export default function RequestEditor({ plan, submitTitle, attachmentProps, noti
   const { form, count } = plan;
   const { planner, type, request, problem, today } = count;
   const picker = useRangePicker(form, today);
-  const options = useMemo(
-    () => offeredTypes(planner).map(({ id, name }) => ({ value: id, label: name })),
-    [planner],
-  );
+  const options = useMemo(() => typeOptions(offeredTypes(planner)), [planner]);
   const TypeField = options.length > MOST_TYPES_IN_VIEW ? SelectField : ChoiceField;
   const isShownAtField = problem && form.errorOf(problem.field);
 
@@ -41,15 +39,8 @@ export default function RequestEditor({ plan, submitTitle, attachmentProps, noti
           <PlannerCalendar count={count} picker={picker} />
         </Stack>
         <Stack>
-          <PeriodFields form={form} allowHalfDay={!!type?.allowHalfDay} onStartChange={picker.typeStart} />
-          {!!type && needsEventDate(type) && (
-            <DateField
-              label="Date of the event"
-              required
-              hint="Such as the birth or the due date. Give the same date for all leave of one event."
-              {...form.field('eventDate')}
-            />
-          )}
+          <PeriodFields form={form} allowHalfDay={!!type?.allowHalfDay} onStartChange={picker.showDate} />
+          <EventDateField form={form} type={type} />
           {!!request && <CountedDays request={request} type={type} calendar={planner.calendar} />}
           {children}
           <AttachmentField label="Attachment" {...attachmentProps} {...form.field('attachment')} />

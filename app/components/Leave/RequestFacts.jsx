@@ -1,4 +1,5 @@
 import { describeDays } from '../../../core/leave/rules/days';
+import { formatDate } from '../../utils/format';
 import { formatPeriod, formatRuns } from '../../utils/leaveText';
 import { Card, DetailRow, ListRow, StatusPill, Text } from '../common';
 import { FileThumbnail } from '../Files';
@@ -22,6 +23,7 @@ export default function RequestFacts({ request, showsName = false }) {
           </Text>
         ))}
       </DetailRow>
+      {!!request.eventDate && <DetailRow label="Date of the event" value={formatDate(request.eventDate)} />}
       {!!request.reason && <DetailRow label="Reason" value={request.reason} />}
       {!!request.attachmentId && (
         <DetailRow label="Attachment">

@@ -7,7 +7,13 @@ function describeLeft(left) {
   return left < 0 ? `${-left} short` : `${left} remaining`;
 }
 
-function linesOf({ ledger, type, effects, today }) {
+// Days that are not earned by the request's dates are short, even though the year has them.
+const withShortfall = (effect, shortfall) =>
+  shortfall?.leaveTypeId === effect.leaveTypeId && shortfall.year === effect.year
+    ? { ...effect, with: -shortfall.days }
+    : effect;
+
+function linesOf({ ledger, type, effects, problem, today }) {
   const present = type && balanceOf(ledger, type, { asOf: today });
   if (effects.length === 0) {
     const left = present && present.earning !== 'per_event' ? describeLeft(present.available) : '';
@@ -16,13 +22,15 @@ function linesOf({ ledger, type, effects, today }) {
   const isThisYear = effects.every(
     ({ leaveTypeId, year }) => leaveTypeId !== type.id || year === present.year,
   );
-  return effects.map(({ leaveTypeId, name, yearName, days, with: left }) => ({
-    asked:
-      (leaveTypeId === type.id ? describeDays(days) : name) +
-      (isThisYear || !yearName ? '' : ` in ${yearName}`),
-    left: describeLeft(left),
-    tone: left < 0 ? 'danger' : 'accent',
-  }));
+  return effects
+    .map((effect) => withShortfall(effect, problem?.shortfall))
+    .map(({ leaveTypeId, name, yearName, days, with: left }) => ({
+      asked:
+        (leaveTypeId === type.id ? describeDays(days) : name) +
+        (isThisYear || !yearName ? '' : ` in ${yearName}`),
+      left: describeLeft(left),
+      tone: left < 0 ? 'danger' : 'accent',
+    }));
 }
 
 // The days asked for and the balance left after them: a line for each type and year that they draw on.

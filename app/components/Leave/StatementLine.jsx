@@ -1,54 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
-import { describeDays } from '../../../core/leave/rules/days';
-import { formatDate, formatDateRange } from '../../utils/format';
+import { dotted, formatDate, formatDateRange } from '../../utils/format';
 import { signedDays } from '../../utils/leaveText';
 import { describeStatus } from '../../utils/status';
 import { ListRow, Text } from '../common';
 
-function describeGrant({ grantSource, granted, defaultDays, year }) {
-  if (grantSource === 'none') return `Nothing has been granted for ${year}`;
-  if (grantSource === 'own') return `Entitlement for ${year}`;
-  return granted === defaultDays
-    ? 'The yearly default'
-    : `${describeDays(defaultDays)} a year, pro-rated by join date`;
-}
+const worded =
+  (icon, tone) =>
+  ({ text, note }) => ({ icon, tone, title: text, subtitle: note });
 
 const LOOKS = {
-  granted: (_, statement) => ({
-    icon: 'add',
-    tone: 'accent',
-    title: 'Granted',
-    subtitle: describeGrant(statement),
-  }),
-  carried: (_, { year, expiresOn }) => ({
-    icon: 'arrow-redo',
-    tone: 'accent',
-    title: `Carried from ${year - 1}`,
-    subtitle: expiresOn ? `Spent first, and good until ${formatDate(expiresOn)}` : 'These do not expire',
-  }),
+  granted: worded('add', 'accent'),
+  rounded: worded('calculator-outline', 'accent'),
+  carried: worded('arrow-redo', 'accent'),
+  credited: worded('time-outline', 'accent'),
+  opening: worded('flag-outline', 'info'),
+  expired: worded('hourglass', 'danger'),
   adjusted: ({ reason, byName, date }) => ({
     icon: 'swap-vertical',
     tone: 'info',
     title: 'Adjusted',
     subtitle: `${reason}\n${byName}, ${formatDate(date)}`,
   }),
-  request({ status, date, endDate }) {
+  request({ status, date, endDate, note }) {
     const { icon, tone, label } = describeStatus(status);
-    return { icon, tone, title: formatDateRange(date, endDate), subtitle: label };
+    return { icon, tone, title: formatDateRange(date, endDate), subtitle: dotted([label, note]) };
   },
-  expired: ({ date }) => ({
-    icon: 'hourglass',
-    tone: 'danger',
-    title: 'Expired',
-    subtitle: `Carried days not used by ${formatDate(date)}`,
-  }),
 };
 
-export default function StatementLine({ line, statement }) {
+function destinationOf({ requestId, creditId }) {
+  if (creditId) return ['CreditDetail', { id: creditId }];
+  return requestId && ['LeaveDetail', { id: requestId }];
+}
+
+export default function StatementLine({ line }) {
   const navigation = useNavigation();
+  const destination = destinationOf(line);
   return (
     <ListRow
-      {...LOOKS[line.kind](line, statement)}
+      {...LOOKS[line.kind](line)}
       value={signedDays(line.days)}
       trailing={
         line.balance !== null && (
@@ -58,7 +47,7 @@ export default function StatementLine({ line, statement }) {
         )
       }
       chevron={false}
-      onPress={line.requestId && (() => navigation.navigate('LeaveDetail', { id: line.requestId }))}
+      onPress={destination && (() => navigation.navigate(...destination))}
     />
   );
 }

@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { isDate } from '../../../core/common/dates';
+import { hasYear, roundDays } from '../../../core/leave/rules/days';
 import useTypeForm from '../../hooks/leave/useTypeForm';
 import { formatMonth } from '../../utils/format';
 import {
@@ -13,6 +15,10 @@ import {
   SwitchField,
   TextField,
 } from '../common';
+import TypeEarningRules from './TypeEarningRules';
+import TypeEffectsSheet from './TypeEffectsSheet';
+import TypeExample from './TypeExample';
+import TypeTakingRules from './TypeTakingRules';
 
 const LEAP_YEAR = 2000;
 const twoDigitsUpTo = (last) =>
@@ -28,8 +34,19 @@ const daysOf = (month) =>
     .filter((day) => isDate(`${LEAP_YEAR}-${month}-${day}`))
     .map((value) => ({ value, label: String(Number(value)) }));
 
-export default function TypeEditor({ type }) {
-  const form = useTypeForm(type);
+function explainDays({ defaultDays, rounding, earning }) {
+  const rounded = roundDays(Number(defaultDays), rounding);
+  if (Number.isFinite(rounded) && rounded !== Number(defaultDays))
+    return `This is rounded to ${rounded}. The rounding can be changed under More rules.`;
+  return earning === 'per_event'
+    ? 'The most that can be taken for one event.'
+    : 'For a full-timer without a figure of their own. A change applies from this year. Leave empty to set days per person.';
+}
+
+// Edits `type`, or adds one that begins as `starter`. `types` are all the company's.
+export default function TypeEditor({ type, starter, types, notice }) {
+  const { form, review } = useTypeForm(type, starter);
+  const [showsMore, setShowsMore] = useState(false);
   const { unlimited, expiryMonth } = form.values;
   const chooseMonth = (month) =>
     form.setValues({ expiryMonth: month, expiryDay: daysOf(month).at(-1)?.value ?? '' });
@@ -44,12 +61,13 @@ export default function TypeEditor({ type }) {
         </>
       }
     >
+      {notice}
       <Card>
         <TextField label="Name" required placeholder="Annual" {...form.field('name')} />
         {!unlimited && (
           <NumberField
-            label="Default days a year"
-            hint="For everyone without a figure of their own, pro-rated by join date. A change applies from this year. Leave empty to set days per person."
+            label={hasYear(form.values) ? 'Default days a year' : 'Days for each event'}
+            hint={explainDays(form.values)}
             {...form.field('defaultDays')}
           />
         )}
@@ -78,8 +96,8 @@ export default function TypeEditor({ type }) {
           />
         )}
       </Card>
-      {!unlimited && (
-        <Section title="Carry-over" description="Applied when you run the year end.">
+      {hasYear(form.values) && (
+        <Section title="Carry-over" description="Happens by itself when the year ends.">
           <Card>
             <NumberField
               label="Most days carried"
@@ -106,6 +124,17 @@ export default function TypeEditor({ type }) {
           </Card>
         </Section>
       )}
+      <Button
+        title={showsMore ? 'Fewer rules' : 'More rules'}
+        icon={showsMore ? 'chevron-up' : 'chevron-down'}
+        variant="outline"
+        aria-expanded={showsMore}
+        onPress={() => setShowsMore(!showsMore)}
+      />
+      {showsMore && !unlimited && <TypeEarningRules form={form} type={type} />}
+      <TypeExample values={form.values} />
+      {showsMore && <TypeTakingRules form={form} type={type} types={types} />}
+      {!!review && <TypeEffectsSheet {...review} />}
     </Screen>
   );
 }

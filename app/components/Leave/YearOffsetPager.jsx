@@ -1,3 +1,4 @@
+import { hasYear } from '../../../core/leave/rules/days';
 import { Pager } from '../common';
 
 const FURTHEST = 50;
@@ -10,10 +11,10 @@ function relativeName(offset) {
 // Steps away from the present leave year, which can differ by type and by person. The title is the `yearName` that
 // all the `shown` records share, if they do.
 export default function YearOffsetPager({ offset, onChange, shown = [] }) {
-  const names = new Set(shown.map(({ yearName }) => yearName));
+  const names = new Set(shown.filter(hasYear).map(({ yearName }) => yearName));
   return (
     <Pager
-      title={(names.size === 1 && shown[0].yearName) || relativeName(offset)}
+      title={(names.size === 1 && [...names][0]) || relativeName(offset)}
       unit="year"
       onPrevious={offset > -FURTHEST ? () => onChange(offset - 1) : undefined}
       onNext={offset < FURTHEST ? () => onChange(offset + 1) : undefined}

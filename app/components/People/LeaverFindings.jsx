@@ -48,13 +48,19 @@ export default function LeaverFindings({ employee, review }) {
       </Findings>
       <Findings
         title="Final balance"
-        description="Of the whole year’s entitlement, with those days given back."
+        description="What they earn up to their last day, less the leave that they keep. Below 0, they have taken more than they earned."
         nothing="They have no leave balance."
       >
         {balances
           .filter(({ available }) => available !== null)
           .map(({ leaveTypeId, name, available }) => (
-            <DetailRow key={leaveTypeId} label={name} value={formatDays(available)} strong />
+            <DetailRow
+              key={leaveTypeId}
+              label={name}
+              value={formatDays(available)}
+              tone={available < 0 ? 'danger' : undefined}
+              strong
+            />
           ))}
       </Findings>
     </>

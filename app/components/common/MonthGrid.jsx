@@ -26,7 +26,9 @@ const styles = StyleSheet.create({
   joinsEarlier: { borderTopStartRadius: 0, borderBottomStartRadius: 0 },
   joinsLater: { borderTopEndRadius: 0, borderBottomEndRadius: 0 },
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', color: 'transparent' },
-  number: { minWidth: 26, paddingVertical: SPACING.xs, borderRadius: RADIUS.pill, overflow: 'hidden' },
+  number: { minWidth: 26, paddingVertical: SPACING.xs },
+  // No fill, ring or accent, since each of those reads as a chosen day.
+  today: { fontWeight: '800', textDecorationLine: 'underline' },
 });
 
 // The days of `month` (YYYY-MM), Monday first. `renderDay(date)` draws under a day's number and
@@ -78,10 +80,7 @@ export default function MonthGrid({
             variant="label"
             align="center"
             tone={isMuted?.(date) ? 'secondary' : undefined}
-            style={[
-              styles.number,
-              date === today && { backgroundColor: colors.accent, color: colors.onAccent },
-            ]}
+            style={[styles.number, date === today && [styles.today, { color: colors.text }]]}
           >
             {index + 1}
           </Text>

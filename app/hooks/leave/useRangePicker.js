@@ -14,11 +14,5 @@ export default function useRangePicker({ values, setValues }, today) {
     setAnchor(isOpen ? null : date);
   }
 
-  function typeStart(date) {
-    const isComplete = isDate(date);
-    setValues({ startDate: date, ...(isComplete && endDate < date && { endDate: date }) });
-    if (isComplete) setMonth(monthOf(date));
-  }
-
-  return { month, setMonth, isOpen, pickDay, typeStart };
+  return { month, setMonth, isOpen, pickDay, showDate: (date) => setMonth(monthOf(date)) };
 }

@@ -37,7 +37,7 @@ export function periodOf({ startDate, endDate, startHalf, endHalf }, allowHalfDa
   return { startDate: startDate || undefined, endDate: endDate || undefined, ...(allowHalfDay && halves) };
 }
 
-const eventDateFor = (type, eventDate) => (type && needsEventDate(type) && eventDate) || undefined;
+export const eventDateFor = (type, eventDate) => (type && needsEventDate(type) && eventDate) || undefined;
 
 /** The planner holds the present leave years. For an earlier date one that reaches back is fetched, if it can be. */
 function usePlannerFor(planner, startDate) {

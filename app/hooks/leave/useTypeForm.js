@@ -1,52 +1,59 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { newTypeSchema } from '../../../core/leave/schemas';
-import { useAddLeaveTypeMutation, useChangeLeaveTypeMutation } from '../../services/api/leave';
-import { toNumber } from '../../utils/numberText';
+import {
+  useAddLeaveTypeMutation,
+  useChangeLeaveTypeMutation,
+  usePreviewLeaveTypeMutation,
+} from '../../services/api/leave';
+import { fieldOf, toBody, toValues } from '../../utils/leaveTypeForm';
 import { showToast } from '../../utils/toast';
+import useCompanyTime from '../useCompanyTime';
 import useForm from '../useForm';
 import useUnsavedPrompt from '../useUnsavedPrompt';
 
-function toValues(type) {
-  const [expiryMonth = '', expiryDay = ''] = type?.carryExpiresOn?.split('-') ?? [];
-  return {
-    name: type?.name ?? '',
-    allowHalfDay: type?.allowHalfDay ?? true,
-    requiresAttachment: type?.requiresAttachment ?? false,
-    unlimited: type?.unlimited ?? false,
-    active: type?.active ?? true,
-    defaultDays: String(type?.defaultDays ?? ''),
-    carryCapDays: String(type?.carryCapDays ?? ''),
-    expiryMonth,
-    expiryDay,
-  };
-}
+const CONFIRMED = 'confirmed';
 
-function toBody({ defaultDays, carryCapDays, expiryMonth, expiryDay, ...rest }) {
-  if (rest.unlimited) return rest;
-  return {
-    ...rest,
-    defaultDays: toNumber(defaultDays, null),
-    carryCapDays: toNumber(carryCapDays, null),
-    carryExpiresOn: expiryMonth ? `${expiryMonth}-${expiryDay}` : null,
-  };
-}
-
-export default function useTypeForm(type) {
+/** The editor of a `type`, or of a new one made from `starter`. An edit that changes balances stops at a `review`. */
+export default function useTypeForm(type, starter) {
   const navigation = useNavigation();
+  const { today } = useCompanyTime();
   const [add] = useAddLeaveTypeMutation();
   const [change] = useChangeLeaveTypeMutation();
+  const [preview] = usePreviewLeaveTypeMutation();
+  const [effects, setEffects] = useState(null);
+
+  async function edit({ changes, values, intent }) {
+    const scalesNow = values.scaleByWorkdays && values.scalesThisYear;
+    const request = { id: type.id, ...changes, ...(scalesNow && { scaleByWorkdays: true }) };
+    const found = intent === CONFIRMED ? null : await preview(request).unwrap();
+    // An edit with a problem is sent as it is, so that its refusal lands on the field at fault.
+    if (found?.changed > 0 && !found.problem) {
+      setEffects(found);
+      // A failure without a message leaves the form unsaved, and shows nothing.
+      throw new Error();
+    }
+    await change(request).unwrap();
+  }
+
   const form = useForm({
-    initialValues: toValues(type),
+    initialValues: toValues(type ?? starter, today),
     isEdit: Boolean(type),
     schema: newTypeSchema,
     toBody,
-    fieldOf: (path) => (path === 'carryExpiresOn' ? 'expiryMonth' : path),
-    async onSubmit(body, { idempotencyKey, changes }) {
-      await (type ? change({ id: type.id, ...changes }) : add({ ...body, idempotencyKey })).unwrap();
+    fieldOf,
+    async onSubmit(body, extras) {
+      await (type ? edit(extras) : add({ ...body, idempotencyKey: extras.idempotencyKey }).unwrap());
       showToast({ tone: 'success', title: 'Leave type saved' });
       navigation.goBack();
     },
   });
   useUnsavedPrompt(form);
-  return form;
+
+  const onClose = () => setEffects(null);
+  function onConfirm() {
+    onClose();
+    form.submit(CONFIRMED);
+  }
+  return { form, review: effects && { effects, onClose, onConfirm } };
 }

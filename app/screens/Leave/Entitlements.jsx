@@ -5,17 +5,18 @@ import EntitlementRow from '../../components/Leave/EntitlementRow';
 import EntitlementSheet from '../../components/Leave/EntitlementSheet';
 import GrantSheet from '../../components/Leave/GrantSheet';
 import NoLeaveYet from '../../components/Leave/NoLeaveYet';
-import YearPager from '../../components/Leave/YearPager';
-import useYearParam from '../../hooks/leave/useYearParam';
+import YearOffsetPager from '../../components/Leave/YearOffsetPager';
+import useYearOffset from '../../hooks/leave/useYearOffset';
 import useDebounced from '../../hooks/useDebounced';
 import { useEntitlementsInfiniteQuery, useLeaveTypesQuery } from '../../services/api/leave';
+import { NOBODY_MATCHES } from '../../utils/leaveText';
 
 export default function Entitlements() {
-  const [year, setYear] = useYearParam();
+  const [yearOffset, setYearOffset] = useYearOffset();
   const [search, setSearch] = useState('');
   const [editing, setEditing] = useState(null);
   const [isGranting, setGranting] = useState(false);
-  const query = useEntitlementsInfiniteQuery({ year, search: useDebounced(search) });
+  const query = useEntitlementsInfiniteQuery({ yearOffset, search: useDebounced(search) });
   const { data: types } = useLeaveTypesQuery();
   const grantable = itemsOf(types).filter(takesDays);
 
@@ -34,20 +35,22 @@ export default function Entitlements() {
       }
     >
       <Grid minWidth={260}>
-        <YearPager year={year} onChange={setYear} />
+        <YearOffsetPager
+          offset={yearOffset}
+          onChange={setYearOffset}
+          shown={itemsOf(query.currentData).flatMap(({ balances }) => balances)}
+        />
         <SearchField label="Search people" value={search} onChange={setSearch} />
       </Grid>
       <QueryList
         query={query}
         renderItem={(person) => <EntitlementRow person={person} onEdit={setEditing} />}
-        empty={{
-          icon: 'search-outline',
-          title: 'Nobody matches',
-          message: 'Try a name, email or employee number.',
-        }}
+        empty={NOBODY_MATCHES}
       />
       {!!editing && <EntitlementSheet {...editing} onClose={() => setEditing(null)} />}
-      {isGranting && <GrantSheet types={grantable} year={year} onClose={() => setGranting(false)} />}
+      {isGranting && (
+        <GrantSheet types={grantable} yearOffset={yearOffset} onClose={() => setGranting(false)} />
+      )}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { byText } from '../../../core/common/lists';
 import { api, NOT_KEPT, pagedList, sending, wholeList } from './api';
 
 const CHANGES_LEAVE = ['Leave', 'Home', 'Approvals'];
+const DRY_RUN = { dryRun: true };
 const READS_LEAVE = { providesTags: ['Leave'] };
 
 export const {
@@ -15,10 +16,19 @@ export const {
   useApplyForLeaveMutation,
   useCancelLeaveMutation,
   useRecordLeaveMutation,
+  useRecordingPreviewQuery,
+  useRecordForManyMutation,
+  useLeaveCreditsInfiniteQuery,
+  useLeaveCreditQuery,
+  useAskForCreditMutation,
+  useCancelCreditMutation,
   useShortenLeaveMutation,
   useRevokeLeaveMutation,
   useAddLeaveTypeMutation,
   useChangeLeaveTypeMutation,
+  usePreviewLeaveTypeMutation,
+  useOpeningsInfiniteQuery,
+  useGiveOpeningsMutation,
   useEntitlementsInfiniteQuery,
   useSetEntitlementMutation,
   useAdjustBalanceMutation,
@@ -42,6 +52,12 @@ export const {
         invalidatesTags: CHANGES_LEAVE,
       });
 
+    const readWithTrail = (url) =>
+      build.query({
+        query: (id) => ({ url: `${url}/${encodeURIComponent(id)}` }),
+        providesTags: ['Leave', 'Approvals'],
+      });
+
     return {
       leaveTypes: readAll('/leave/types', (types) => types.reverse()),
       leaveBalances: read('/leave/balances'),
@@ -49,17 +65,23 @@ export const {
       requestPlanner: read('/leave/planner'),
       teamMonth: read('/leave/team'),
       leaveRequests: pagedList(build, '/leave/requests', READS_LEAVE),
-      leaveRequest: build.query({
-        query: (id) => ({ url: `/leave/requests/${encodeURIComponent(id)}` }),
-        providesTags: ['Leave', 'Approvals'],
-      }),
+      leaveRequest: readWithTrail('/leave/requests'),
       applyForLeave: write('POST', '/leave/requests'),
       cancelLeave: write('POST', '/leave/requests/:id/cancel'),
       recordLeave: write('POST', '/leave/records'),
+      recordingPreview: build.query({ query: sending('POST', '/leave/records/batch', DRY_RUN), ...NOT_KEPT }),
+      recordForMany: write('POST', '/leave/records/batch'),
+      leaveCredits: pagedList(build, '/leave/credits', READS_LEAVE),
+      leaveCredit: readWithTrail('/leave/credits'),
+      askForCredit: write('POST', '/leave/credits'),
+      cancelCredit: write('POST', '/leave/credits/:id/cancel'),
       shortenLeave: write('POST', '/leave/requests/:id/shorten'),
       revokeLeave: write('POST', '/leave/requests/:id/revoke'),
       addLeaveType: write('POST', '/leave/types'),
       changeLeaveType: write('PATCH', '/leave/types/:id'),
+      previewLeaveType: build.mutation({ query: sending('PATCH', '/leave/types/:id', DRY_RUN) }),
+      openings: pagedList(build, '/leave/openings', { ...READS_LEAVE, ...NOT_KEPT }),
+      giveOpenings: write('POST', '/leave/openings'),
       entitlements: pagedList(build, '/leave/entitlements', { ...READS_LEAVE, ...NOT_KEPT }),
       setEntitlement: write('PUT', '/leave/entitlements'),
       adjustBalance: write('POST', '/leave/adjustments'),

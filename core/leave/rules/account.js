@@ -1,7 +1,7 @@
 // An account is one period settled: its dated grants, with each spending paid out of them.
 import { byText } from '../../common/lists.js';
 import { isDate, yearOf } from '../../common/dates.js';
-import { total, totalDays } from './days.js';
+import { hasYear, total, totalDays } from './days.js';
 import { grantOf } from './earning.js';
 import { entitlementOf } from './ledger.js';
 import { isOffered, periodOf } from './policy.js';
@@ -18,7 +18,7 @@ const isClosed = ({ closedCapDays }) => closedCapDays !== null;
 export function carryCapOf(ledger, period) {
   const { type, policy, to, joinDate, endDate } = period;
   const entitlement = entitlementOf(ledger, period);
-  if (policy.unlimited || policy.earning === 'per_event' || (endDate && endDate <= to)) return 0;
+  if (!hasYear(policy) || (endDate && endDate <= to)) return 0;
   if (isClosed(entitlement)) return entitlement.closedCapDays;
   if (!policy.carryCapDays || to < type.madeOn || joinDate > to || !isOffered(ledger, policy, to)) return 0;
   return policy.carryCapDays;

@@ -95,7 +95,13 @@ export function findConflict(ledger, request) {
   const after = (isPending ? withApproved : withRequest)(ledger, request);
   const overdrawn = findShortfall(ledger, after, typeIn(ledger, request.leaveTypeId));
   if (!overdrawn) return null;
-  return { code: 'insufficient_balance', field: 'endDate', message: describeShortfall(overdrawn, request) };
+  const { period, shortfall: days } = overdrawn;
+  return {
+    code: 'insufficient_balance',
+    field: 'endDate',
+    message: describeShortfall(overdrawn, request),
+    shortfall: { leaveTypeId: period.type.id, year: period.year, days },
+  };
 }
 
 /** The first later date, up to the end of next year, by which all of a request's days will have been earned. */

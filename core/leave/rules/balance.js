@@ -51,6 +51,7 @@ export function balanceOf(ledger, type, when) {
     unlimited: policy.unlimited,
     earning: policy.earning,
     grantSource: grant.source,
+    continuingDays: grant.continuingDays ?? null,
     granted,
     adjusted,
     credited,

@@ -10,7 +10,10 @@ import { entitlementOf, withEntitlement } from './ledger.js';
 
 function grantFields(ledger, period, { entitledDays, continuing, ...options }) {
   if (entitledDays === undefined) return {};
-  if (!continuing) return { entitledDays: options.prorate ? prorate(entitledDays, period) : entitledDays };
+  if (!continuing) {
+    const days = options.prorate ? prorate(entitledDays, period) : entitledDays;
+    return { entitledDays: days, ...(continuing === false && { rate: null }) };
+  }
   const isNew = continuingDaysOf(ledger, period) !== entitledDays;
   return { entitledDays: null, ...(isNew && { rate: { days: entitledDays } }) };
 }

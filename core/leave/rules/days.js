@@ -23,5 +23,10 @@ const STEPS_PER_DAY = { half: 2, whole: 1, none: 100, half_if_partial: 2 };
 export const roundDays = (days, rounding) =>
   Math.floor(days * STEPS_PER_DAY[rounding] + 0.5 + TIE_TOLERANCE) / STEPS_PER_DAY[rounding];
 
-/** Whether a type has a yearly balance, in which days can be granted and carried. */
-export const takesDays = ({ active, unlimited, earning }) => active && !unlimited && earning !== 'per_event';
+/** Whether a type, a policy or a balance is reckoned by the year. */
+export const hasYear = ({ unlimited, earning }) => !unlimited && earning !== 'per_event';
+
+/** Whether days can be granted in a type. */
+export const takesDays = (type) => type.active && hasYear(type);
+
+export const takesCredits = ({ active, creditLastsMonths }) => active && creditLastsMonths > 0;

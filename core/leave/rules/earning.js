@@ -155,6 +155,7 @@ export function grantOf(ledger, period) {
 
   return {
     source: sourceOf(policy, typedDays, ownDays),
+    continuingDays: ownDays,
     grantedOn: isFixed ? earnedBy : () => wholeDays,
     stretchesOn: (date) => (isFixed ? method.stretchesBy(date) : whole),
     earnedBy,

@@ -27,6 +27,8 @@ export const scalesByDefault = (earning) => earning === 'upfront' || earning ===
 
 export const needsEventDate = ({ earning, unlimited }) => earning === 'per_event' && !unlimited;
 
+export const inServiceOrder = (steps) => [...steps].sort((one, other) => one.afterMonths - other.afterMonths);
+
 /** A new type, with a default for each field that is not given. */
 export const newType = (fields, today) => ({
   allowHalfDay: false,
