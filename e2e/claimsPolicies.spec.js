@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { approvedClaim, item } from '../sample/claims.js';
+import { approvedClaim, claimsCompany, item } from '../sample/claims.js';
 import { staffedCompany } from '../sample/company.js';
 import { samplePhoto } from '../sample/samples.js';
 import { button, chooseFiles, field, fill, press, shown } from './support/controls.js';
@@ -43,12 +43,15 @@ test('a benefit with a limit, tax and categories is built, claimed, cut, exporte
   await expect(field(page, 'Tax included')).toHaveValue('9.00');
   await press(page, /^Item 2/);
   await field(page, 'Currency').selectOption('JPY');
-  await fill(page, { Amount: '25000', 'Or charged': '171' });
+  await fill(page, { Amount: '25.000', 'Or charged': '171' });
+  await expect(shown(page, /Do you mean 25000 or/)).toBeVisible();
+  await fill(page, { Amount: '25000' });
   await expect(shown(page, 'Only USD 200.00 is within your yearly limit')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Submit');
   await expect(shown(page, /The same receipt as item 2/)).toBeVisible();
   await press(page, 'Submit anyway');
+  await press(page, 'Claim USD 200.00');
   await expect(shown(page, 'USD 91.00 of USD 171.00 was within it.')).toBeVisible();
 
   const manager = await openAs(team.manager, 'approvals');
@@ -63,14 +66,46 @@ test('a benefit with a limit, tax and categories is built, claimed, cut, exporte
   await expect(shown(page, 'Mei Tan approved USD 54.50 of USD 109.00')).toBeVisible();
   await expectAccessible(page);
 
-  await admin.goto('/app/admin/claim-payments');
-  await press(admin, 'Export 2 claims');
-  const downloading = admin.waitForEvent('download');
-  await press(admin, 'Download amounts owed');
+  const clerk = await openAs(await team.hire({ permissions: ['finance'] }), 'admin');
+  await expect(button(clerk, /^Claim payments/)).toBeVisible();
+  await expect(button(clerk, /^(Employees|Claim templates|Publish documents)/)).toHaveCount(0);
+  await press(clerk, /^Claim payments/);
+  await press(clerk, 'Export 2 claims');
+  const downloading = clerk.waitForEvent('download');
+  await press(clerk, 'Download amounts owed as CSV');
   expect(await readFile(await (await downloading).path(), 'utf8')).toContain(',2,445.50,USD');
-  await press(admin, 'Void this export');
-  await press(admin, 'Void it');
-  await expect(shown(admin, /Do not pay this export/)).toBeVisible();
-  await press(admin, 'Back');
-  await expect(button(admin, 'Export 2 claims')).toBeVisible();
+  await press(clerk, 'Void this export');
+  await press(clerk, 'Void it');
+  await expect(shown(clerk, /Do not pay this export/)).toBeVisible();
+  await press(clerk, 'Back');
+  await expect(button(clerk, 'Export 2 claims')).toBeVisible();
+});
+
+test('a template gets its own flow, with a step above an amount that is tried first', async ({
+  page,
+  server,
+}) => {
+  const { admin, manager, employee, hire, template } = await claimsCompany(server);
+  await admin.patch(`/employees/${manager.id}`, { approverId: (await hire({ fullName: 'Dara Singh' })).id });
+  await signIn(page, admin, 'admin/flows');
+  await press(page, /^Travel/);
+  await press(page, 'Add a step');
+  await field(page, 'Decided by').last().selectOption('managers_manager');
+  for (const input of await field(page, 'Only above').all()) await input.fill('500');
+  await press(page, 'Save flow');
+  await expect(shown(page, 'One step must apply to every request.')).toBeVisible();
+  await field(page, 'Only above').first().fill('');
+
+  await press(page, /^Employee/);
+  await page.getByRole('dialog').getByText(employee.fullName).click();
+  const route = page.getByRole('list', { name: 'Route' });
+  await field(page, 'Total of the claim').fill('500');
+  await expect(route).toContainText('Not needed');
+  await field(page, 'Total of the claim').fill('500.01');
+  await expect(route).toContainText('Dara Singh');
+  await expectAccessible(page);
+  await press(page, 'Save flow');
+  await expect(shown(page, 'Manager’s manager above USD 500.00')).toBeVisible();
+  await expectAccessible(page);
+  expect((await admin.get('/approval-flows')).items).toMatchObject([{ section: template.id }]);
 });

@@ -20,8 +20,8 @@ export function marksOf(locale) {
 }
 
 /** Whether "1,234" or "1.234" is 'thousands' or 'decimals'; undefined where only the person can say. */
-function meaningOf(mark, fraction, { marks, maxDecimals }) {
-  if (maxDecimals === 0) return 'thousands';
+function meaningOf(mark, fraction, { marks, maxDecimals, isMoney }) {
+  if (maxDecimals === 0) return isMoney && mark !== marks.group ? undefined : 'thousands';
   if (mark === marks.group) return maxDecimals >= 3 ? undefined : 'thousands';
   // "1.200" would pass as 1.20, though nobody types money so. "1.234" is left for the schema to refuse.
   if (maxDecimals < 3 && fraction.endsWith('0')) return undefined;
@@ -30,7 +30,7 @@ function meaningOf(mark, fraction, { marks, maxDecimals }) {
 
 /**
  * Reads '12,5', '1 200' or '.5' as a plain decimal `value`; anything else is left for the schema to refuse.
- * The locale's `marks` and the field's `maxDecimals`, if known, settle "1,234". A `note` says when it was read as thousands.
+ * The locale's `marks` and the field's `maxDecimals` and `isMoney` settle "1,234". A `note` says when it was read as thousands.
  */
 export function readNumber(typed, format) {
   // An East Asian keyboard types full-width digits.

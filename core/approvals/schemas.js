@@ -1,15 +1,21 @@
-import { object, mixed } from 'yup';
-import { choice, date, id, lastDate, listOf, note, record, satisfying, text } from '../common/fields.js';
+import { object } from 'yup';
+import {
+  choice,
+  date,
+  figure,
+  id,
+  lastDate,
+  listOf,
+  note,
+  record,
+  satisfying,
+  text,
+} from '../common/fields.js';
 import { LIMITS } from '../common/limits.js';
 import { APPROVER_RULES } from './rules/flows.js';
 
-const FIGURE_LENGTH = 30;
-
-const isFigure = (value) =>
-  ['string', 'number'].includes(typeof value) && String(value).length <= FIGURE_LENGTH;
-
 const stepSchema = record({
-  above: mixed(isFigure).nullable().typeError('Enter a number such as 12.50.'),
+  above: figure(),
   approverRule: choice(APPROVER_RULES).required(),
   approverId: id().when('approverRule', {
     is: 'person',

@@ -1,9 +1,10 @@
-import { mixed, object } from 'yup';
+import { object } from 'yup';
 import { fieldList } from '../common/customFields.js';
 import {
   choice,
   currency,
   date,
+  figure,
   flag,
   id,
   instant,
@@ -15,6 +16,7 @@ import {
   pageQuery,
   queryOf,
   record,
+  sparseRecord,
   text,
 } from '../common/fields.js';
 import { LIMITS } from '../common/limits.js';
@@ -28,13 +30,6 @@ const MAX_TAX_RATES = 10;
 const MAX_VERSION = 1_000_000_000;
 
 const money = () => text().typeError('Send money as text, such as "12.50".').nullable();
-
-/** A quantity or a rate, which is not money, and so may also be a JSON number. */
-const figure = () =>
-  mixed((value) => typeof value === 'string' || typeof value === 'number')
-    .typeError('Enter a number such as 12.50.')
-    .meta({ jsonSchema: { type: ['string', 'number', 'null'] } })
-    .nullable();
 
 const version = () => integer(1, MAX_VERSION);
 
@@ -73,7 +68,7 @@ export function findTemplatePriceProblems(template, companyCurrency) {
   return problems.length > 0 ? Object.fromEntries(problems) : null;
 }
 
-const itemSchema = record({
+const itemSchema = sparseRecord({
   date: date().nullable(),
   amount: money(),
   description: note().nullable(),

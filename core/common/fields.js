@@ -1,6 +1,6 @@
 // The Yup building blocks of every request schema. A field is optional until `.required()`;
 // add `.nullable()` where null clears a value. Schemas run strict: no casts and no defaults.
-import { array, boolean, number, object, setLocale, string, ValidationError } from 'yup';
+import { array, boolean, mixed, number, object, setLocale, string, ValidationError } from 'yup';
 import { isCurrency } from './currencies.js';
 import { FIRST_YEAR, isDate, isInstant, LAST_YEAR } from './dates.js';
 import { LIMITS } from './limits.js';
@@ -52,6 +52,17 @@ export const record = (shape) =>
     return new ValidationError(unknown.slice(0, UNKNOWN_KEYS_NAMED).map(refuse));
   });
 
+/** A `record` of many optional fields, for a long list: only the fields that are present are visited. */
+export function sparseRecord(shape) {
+  const byKeys = new Map();
+  return record(shape).when('.', (_, schema, { value }) => {
+    if (!value) return schema;
+    const keys = Object.keys(shape).filter((key) => Object.hasOwn(value, key));
+    if (!byKeys.has(keys.join())) byKeys.set(keys.join(), schema.pick(keys));
+    return byKeys.get(keys.join());
+  });
+}
+
 /** A list that is too long is refused without checking its entries, so the refusal is quick. */
 export const listOf = (entry, max) =>
   array(entry.defined())
@@ -73,6 +84,15 @@ export const flag = () => boolean();
 export const choice = (values) => string().oneOf(values);
 
 export const decimal = (min, max) => number().min(min).max(max);
+
+/** A quantity, a rate or a threshold, as text or as a JSON number. */
+export const figure = () =>
+  mixed(
+    (value) => typeof value === 'number' || (typeof value === 'string' && value.length <= LIMITS.nameLength),
+  )
+    .typeError('Enter a number such as 12.50.')
+    .meta({ jsonSchema: { type: ['string', 'number', 'null'] } })
+    .nullable();
 
 export const integer = (min, max) => decimal(min, max).integer();
 

@@ -1,5 +1,6 @@
-import { addTemplate, approvedClaim, changeTemplate, draftClaim } from '../../sample/claims.js';
-import { listed, testForms } from '../support/forms.js';
+import { addTemplate, approvedClaim, changeTemplate, draftClaim, submitClaim } from '../../sample/claims.js';
+import { findInQueue } from '../../sample/company.js';
+import { listed, pressing, testForms } from '../support/forms.js';
 
 async function onDraft({ admin, employee }) {
   const template = await addTemplate(admin);
@@ -49,6 +50,32 @@ testForms({
       told: /while you were editing|since you opened/,
       stored: listed(admin, '/claims/templates'),
       is: [{ name: 'Trips', receiptRequired: true, version: 3 }],
+    };
+  },
+
+  'approve less': async ({ admin, manager, employee }) => {
+    const claim = await submitClaim(employee, await addTemplate(admin));
+    return {
+      as: manager,
+      path: `approvals/${(await findInQueue(manager, claim)).id}`,
+      open: pressing('Approve less'),
+      type: { 'Item 1': '6', Reason: 'The tip is not covered' },
+      submit: 'Approve USD 6.00',
+      stored: listed(employee, '/claims'),
+      is: [{ status: 'approved', payable: '6.00' }],
+    };
+  },
+
+  'void an export': async (scene) => {
+    await approveOne(scene);
+    const { id } = await scene.admin.post('/claims/exports', {});
+    return {
+      as: scene.admin,
+      path: `admin/claim-payments/${id}`,
+      submit: 'Void this export',
+      confirm: 'Void it',
+      stored: listed(scene.admin, '/claims/exports'),
+      is: [{ status: 'voided' }],
     };
   },
 

@@ -182,7 +182,10 @@ describeOnEachDatabase(
         rules,
         fc.array(deed, { minLength: 25, maxLength: 40 }),
         async (staff, flow, deeds) => {
-          const { company, ids } = await server.application.write({}, (ctx) => hireAll(ctx, staff));
+          const { company, ids } = await server.application.write(
+            { kind: 'test', action: 'employee_added' },
+            (ctx) => hireAll(ctx, staff),
+          );
           for (const next of [{ name: 'setFlow', one: 0, other: 0, flow }, ...deeds]) {
             await perform(company, ids, next);
             checked += await assertNothingStalls(server.application.reading({ company }), ids);

@@ -35,6 +35,17 @@ test.each(LOCALES)('in %s, a whole number with one mark is thousands, and says s
     expect(read(typed, locale, 'count')).toEqual({ value: '1000', note: 'Read as 1000.' });
 });
 
+test.each(['1.000', '150.000'])(
+  '%s in a currency without decimals is asked about on an English device',
+  (typed) => {
+    const readIn = (locale) =>
+      readNumber(typed, { marks: marksOf(locale), maxDecimals: 0, isMoney: true }).value;
+    const thousands = typed.replace('.', '');
+    expect(showNumber(readIn('en-US'), marksOf('en-US')).question).toContain(`Do you mean ${thousands} or`);
+    expect(readIn('id-ID')).toBe(thousands);
+  },
+);
+
 test.each([
   ['1,234', 'en-US', 'euros', '1234'],
   ['1.200', 'de-DE', 'euros', '1200'],

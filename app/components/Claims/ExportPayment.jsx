@@ -3,20 +3,20 @@ import { formatDate, plural } from '../../utils/format';
 import { Button, Card, DateField, DetailRow, FormError, Section } from '../common';
 
 export default function ExportPayment({ made: { id, paidOn, owedCount } }) {
-  const { form, today, undo, undoing, askToVoid, voiding } = useExportPayment(id);
+  const { form, today, undoing, voiding } = useExportPayment(id);
 
   return (
     <Section title="Payment" description="Employees see this date on their claims.">
       {paidOn ? (
         <Card gap="lg">
           <DetailRow label="Paid on" value={formatDate(paidOn)} tone="success" strong />
-          <FormError error={undoing.error} />
-          <Button title="Undo" variant="outline" loading={undoing.isLoading} onPress={undo} />
+
+          <Button title="Undo" variant="outline" loading={undoing.isRunning} onPress={undoing.run} />
         </Card>
       ) : (
         <Card gap="lg">
           <DateField label="Paid on" required max={today} {...form.field('paidOn')} />
-          <FormError error={form.error ?? voiding.error} />
+          <FormError error={form.error} />
           <Button
             title={`Mark ${plural(owedCount, 'claim')} as paid`}
             loading={form.submitting}
@@ -26,8 +26,8 @@ export default function ExportPayment({ made: { id, paidOn, owedCount } }) {
             title="Void this export"
             variant="plain"
             tone="danger"
-            loading={voiding.isLoading}
-            onPress={askToVoid}
+            loading={voiding.isRunning}
+            onPress={voiding.run}
           />
         </Card>
       )}

@@ -21,7 +21,11 @@ function maxDecimalsOf({ integer, currency, precise }) {
 // amount of a `currency`, or a `precise` figure such as a rate or a latitude. `signed` offers a minus sign.
 function NumberField({ value, onChange, integer, currency, precise, signed, hint, error, ...rest }) {
   const [typed, setTyped] = useState('');
-  const format = { marks: MARKS, maxDecimals: maxDecimalsOf({ integer, currency, precise }) };
+  const format = {
+    marks: MARKS,
+    isMoney: Boolean(currency),
+    maxDecimals: maxDecimalsOf({ integer, currency, precise }),
+  };
   const current = String(value ?? '');
   const { text, question } = showNumber(current, MARKS);
   const reading = readNumber(typed, format);

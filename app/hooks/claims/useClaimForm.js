@@ -6,7 +6,7 @@ import { showToast } from '../../utils/toast';
 import useAction from '../useAction';
 import useOnline from '../useOnline';
 import useClaimEditor from './useClaimEditor';
-import useClaimSending, { agreesDespiteDuplicates, OVERTAKEN } from './useClaimSending';
+import useClaimSending, { agreesDespiteDuplicates, agreesToLimit, OVERTAKEN } from './useClaimSending';
 import useDraftCopies from './useDraftCopies';
 import useDraftTemplate from './useDraftTemplate';
 
@@ -39,7 +39,7 @@ export default function useClaimForm(draft) {
         throw new Error(OFFLINE);
       }
       const claim = await sending.store({ values, template });
-      if (!(await agreesDespiteDuplicates(claim))) return;
+      if (!(await agreesDespiteDuplicates(claim)) || !(await agreesToLimit(claim))) return;
       const { id } = await sending.submit(claim);
       await kept.end();
       showToast({ title: 'Claim submitted' });

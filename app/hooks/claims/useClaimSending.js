@@ -7,6 +7,7 @@ import { ensureUploaded } from '../../services/files';
 import { gistOf, signatureOf } from '../../utils/claimsCopies';
 import { receiptsOf, toClaimBody } from '../../utils/claimsForm';
 import { confirm } from '../../utils/confirm';
+import { formatMoney } from '../../utils/format';
 
 const CLASHES_NAMED = 3;
 
@@ -36,6 +37,17 @@ export function agreesDespiteDuplicates({ items }) {
     })
   );
 }
+
+/** The server's figure is asked about, since the form's may be old, or may lack an item's year. */
+export const agreesToLimit = ({ total, payable, currency }) =>
+  payable === total ||
+  Number(payable) === 0 ||
+  confirm({
+    title: `${formatMoney(payable, currency)} of ${formatMoney(total, currency)} can be paid`,
+    message: 'The rest is above your yearly limit.',
+    confirmLabel: `Claim ${formatMoney(payable, currency)}`,
+    cancelLabel: 'Go back',
+  });
 
 /** Thrown once the person has been shown another copy of the draft, so it has nothing to add. */
 export const OVERTAKEN = new Error('');

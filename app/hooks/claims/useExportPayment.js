@@ -4,16 +4,16 @@ import {
   useUnmarkClaimsPaidMutation,
   useVoidClaimExportMutation,
 } from '../../services/api/claims';
-import { confirm } from '../../utils/confirm';
 import { showToast } from '../../utils/toast';
+import useAction from '../useAction';
 import useCompanyTime from '../useCompanyTime';
 import useForm from '../useForm';
 
 export default function useExportPayment(id) {
   const { today } = useCompanyTime();
   const [markPaid] = useMarkClaimsPaidMutation();
-  const [unmarkPaid, undoing] = useUnmarkClaimsPaidMutation();
-  const [voidExport, voiding] = useVoidClaimExportMutation();
+  const [unmarkPaid] = useUnmarkClaimsPaidMutation();
+  const [voidExport] = useVoidClaimExportMutation();
   const form = useForm({
     initialValues: { paidOn: today },
     schema: paymentSchema,
@@ -23,26 +23,29 @@ export default function useExportPayment(id) {
     },
   });
 
-  async function undo() {
-    const question = {
+  const undoing = useAction({
+    question: {
       title: 'Mark these claims as not paid?',
       message: 'They stay in this export, which can then be paid again or voided.',
       confirmLabel: 'Mark as not paid',
       tone: 'danger',
-    };
-    if (await confirm(question)) await unmarkPaid(id);
-  }
+    },
+    send: () => unmarkPaid(id).unwrap(),
+    failure: 'Not undone',
+  });
 
-  async function askToVoid() {
-    const question = {
+  const voiding = useAction({
+    question: {
       title: 'Void this export?',
       message:
         'Its claims go into the next export. If any of it has been paid out, they would be paid twice.',
       confirmLabel: 'Void it',
       tone: 'danger',
-    };
-    if (await confirm(question)) await voidExport(id);
-  }
+    },
+    send: () => voidExport(id).unwrap(),
+    done: () => ({ title: 'Export voided' }),
+    failure: 'Not voided',
+  });
 
-  return { form, today, undo, undoing, askToVoid, voiding };
+  return { form, today, undoing, voiding };
 }

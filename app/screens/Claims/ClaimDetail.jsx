@@ -1,22 +1,16 @@
 import Trail from '../../components/Approvals/Trail';
 import ClaimItems from '../../components/Claims/ClaimItems';
 import ClaimSummary from '../../components/Claims/ClaimSummary';
-import { Banner, Button, Columns, FormError, QueryView, Screen, Stack } from '../../components/common';
+import { Banner, Button, Columns, QueryView, Screen, Stack } from '../../components/common';
 import useClaimActions from '../../hooks/claims/useClaimActions';
 import { useClaimQuery } from '../../services/api/claims';
 
 export default function ClaimDetail({ route }) {
   const query = useClaimQuery(route.params.id);
-  const { action, error } = useClaimActions(query.currentData);
-  const footer = (action || error) && (
-    <>
-      <FormError error={error} />
-      {!!action && <Button {...action} />}
-    </>
-  );
+  const action = useClaimActions(query.currentData);
 
   return (
-    <Screen footer={footer} onRefresh={query.refetch}>
+    <Screen footer={action && <Button {...action} />} onRefresh={query.refetch}>
       <QueryView query={query}>
         {(claim) => (
           <Columns weights={[3, 2]}>
