@@ -11,7 +11,9 @@ test('a benefit with a limit, tax and categories is built, claimed, cut, exporte
   openAs,
 }) => {
   test.slow();
-  await server.setTime('2026-05-06T04:00:00Z');
+  const now = '2026-05-06T04:00:00Z';
+  await server.setTime(now);
+  await page.clock.setSystemTime(now);
   const team = await staffedCompany(server);
   const admin = await openAs(team.admin, 'admin/claim-templates/builder', { viewport: DESKTOP });
   await field(admin, 'Template name').fill('Medical');

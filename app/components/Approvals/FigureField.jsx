@@ -6,7 +6,7 @@ export default function FigureField({ measure, ...props }) {
   const { currency } = useSession().company;
   return (
     <NumberField
-      {...(measure === 'money' ? { currency, prefix: currency } : { suffix: 'days' })}
+      {...(measure === 'money' ? { currency, suffix: currency } : { suffix: 'days' })}
       {...props}
     />
   );
