@@ -12,7 +12,10 @@ const ROOT = path.dirname(APP_DIR);
 const THIS_FILE = fileURLToPath(import.meta.url);
 const BASE_PATH = '/app';
 const STAMP = '.source-hash';
-const NOT_SOURCE = /^(\..*|dist|node_modules|ios|android|__tests__)$/;
+const NOT_SOURCE = /^(\..*|dist|generated|node_modules|ios|android|__tests__)$/;
+const BUILD_STEPS = ['firstScreen', 'iconFont', 'pdfAssets'].map((name) =>
+  path.join(ROOT, `scripts/support/${name}.js`),
+);
 const COMPRESSIBLE = /\.(js|mjs|css|html|json|webmanifest|ttf)$/;
 
 async function listFiles(folder, skip) {
@@ -28,16 +31,14 @@ async function listFiles(folder, skip) {
   return lists.flat().sort();
 }
 
-async function hashSources(env) {
+async function listSources() {
   const folders = [APP_DIR, path.join(ROOT, 'core')].filter(existsSync);
-  const sources = await Promise.all(folders.map((folder) => listFiles(folder, NOT_SOURCE)));
+  return (await Promise.all(folders.map((folder) => listFiles(folder, NOT_SOURCE)))).flat();
+}
+
+async function hashSources(sources, env) {
   const hash = createHash('sha256').update(JSON.stringify(env));
-  for (const file of [
-    ...sources.flat(),
-    THIS_FILE,
-    path.join(ROOT, 'scripts/support/pdfAssets.js'),
-    path.join(ROOT, 'package-lock.json'),
-  ]) {
+  for (const file of [...sources, THIS_FILE, ...BUILD_STEPS, path.join(ROOT, 'package-lock.json')]) {
     hash.update(path.relative(ROOT, file)).update(await readFile(file));
   }
   return hash.digest('hex');
@@ -74,11 +75,14 @@ async function writeServiceWorker(folder) {
 
 /** Exports the web app to `outDir` unless it is fresh. `env` holds EXPO_PUBLIC_ values. Resolves to `outDir`. */
 export async function buildWebApp({ outDir = path.join(APP_DIR, 'dist'), env = {} } = {}) {
-  const hash = await hashSources(env);
+  const sources = await listSources();
+  const hash = await hashSources(sources, env);
   const stamp = path.join(outDir, STAMP);
   if (existsSync(stamp) && (await readFile(stamp, 'utf8')) === hash) return outDir;
 
   console.error('Building the web app…');
+  const { writeFirstScreen } = await import('./support/firstScreen.js');
+  const { writeIconSubset } = await import('./support/iconFont.js');
   // Built aside, so that a failed build leaves the last good one in place.
   await mkdir(path.join(APP_DIR, '.expo'), { recursive: true });
   const staging = await mkdtemp(path.join(APP_DIR, '.expo', 'export-'));
@@ -86,7 +90,9 @@ export async function buildWebApp({ outDir = path.join(APP_DIR, 'dist'), env = {
     await runExpo(['export', '--platform', 'web', '--output-dir', staging], {
       ...env,
       LEAVE_CLAIMS_BASE_PATH: BASE_PATH,
+      LEAVE_CLAIMS_ICONS: await writeIconSubset(sources),
     });
+    await writeFirstScreen(staging, BASE_PATH);
     await Promise.all([writeServiceWorker(staging), copyPdfAssets(staging)]);
     const files = await listFiles(staging);
     await Promise.all(files.filter((file) => COMPRESSIBLE.test(file)).map(writeCompressedTwins));

@@ -26,6 +26,22 @@
       #root {
         display: flex;
       }
+      #first-screen:not([hidden]) {
+        position: fixed;
+        inset: 0;
+        display: flex;
+      }
+      #first-screen[aria-busy='true'] {
+        cursor: progress;
+      }
+      #first-screen[aria-busy='true'] button {
+        animation: waiting 700ms infinite alternate;
+      }
+      @keyframes waiting {
+        to {
+          opacity: 0.45;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0d0b0e;
@@ -36,5 +52,7 @@
   <body>
     <noscript>Leave Claims needs JavaScript.</noscript>
     <div id="root"></div>
+    <!-- The build renders the sign-in screen here. `data-except` lists the screens that open without a sign-in. -->
+    <div id="first-screen" hidden data-except="activate privacy setup"></div>
   </body>
 </html>

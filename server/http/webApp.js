@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
@@ -5,10 +7,17 @@ import { notFound } from '../../core/common/errors.js';
 
 const BUILT_APP = fileURLToPath(new URL('../../app/dist', import.meta.url));
 
+/** The policy's entry for the one script inside the page, which shows the first screen. */
+function inlineScripts() {
+  const page = `${BUILT_APP}/index.html`;
+  const scripts = existsSync(page) ? readFileSync(page, 'utf8').matchAll(/<script>([^]*?)<\/script>/g) : [];
+  return [...scripts].map(([, text]) => `'sha256-${createHash('sha256').update(text).digest('base64')}'`);
+}
+
 // React Native for Web writes its styles at run time, and pdf.js decodes some images in WebAssembly.
-const CONTENT_POLICY = {
+const contentPolicy = () => ({
   defaultSrc: ["'self'"],
-  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'", ...inlineScripts()],
   styleSrc: ["'self'", "'unsafe-inline'"],
   imgSrc: ["'self'", 'blob:', 'data:'],
   fontSrc: ["'self'", 'blob:', 'data:'],
@@ -18,7 +27,7 @@ const CONTENT_POLICY = {
   baseUri: ["'self'"],
   formAction: ["'self'"],
   frameAncestors: ["'none'"],
-};
+});
 
 const hasContentHash = (path) => /[.-][0-9a-f]{32}[.@]/.test(path);
 
@@ -28,7 +37,7 @@ export async function webApp(server) {
     reply.removeHeader('content-security-policy');
   });
   await server.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    contentSecurityPolicy: { useDefaults: false, directives: contentPolicy() },
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
