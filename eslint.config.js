@@ -145,6 +145,11 @@ export default [
     ],
     languageOptions: { globals: globals.browser },
   },
+  {
+    files: ['**/*.gjs.js'],
+    languageOptions: { globals: { ARGV: 'readonly' } },
+    rules: { 'import-x/no-unresolved': 'off', 'import-x/extensions': 'off', 'no-restricted-globals': 'off' },
+  },
   { files: ['app/services/standIn/**'], rules: forbidImports(hostCode) },
   {
     files: ['app/*.config.js', 'app/__tests__/**'],

@@ -1,9 +1,29 @@
 import { defineConfig } from '@playwright/test';
 import { PHONE } from './e2e/support/screens.js';
 import { launchOptions } from './scripts/support/chromium.js';
+import { ENGINE } from './scripts/support/engines.js';
+
+const IN_EVERY_ENGINE = ['acceptance/*.spec.js', 'everyEngine/*.spec.js'];
+
+const BROWSERS = {
+  chromium: { launchOptions: launchOptions() },
+  // The installed Firefox, over WebDriver BiDi, with a test picture for a camera.
+  firefox: {
+    browserName: 'firefox',
+    channel: 'moz-firefox',
+    launchOptions: {
+      executablePath: `${import.meta.dirname}/e2e/support/firefoxLauncher.js`,
+      firefoxUserPrefs: { 'media.navigator.streams.fake': true, 'media.navigator.permission.disabled': true },
+    },
+  },
+  // Started by e2e/support/webkit/.
+  webkit: {},
+};
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: ENGINE === 'chromium' ? '*.spec.js' : IN_EVERY_ENGINE,
+  outputDir: `test-results/${ENGINE}`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
@@ -11,7 +31,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: launchOptions(),
+    ...BROWSERS[ENGINE],
     viewport: PHONE,
     actionTimeout: 30_000,
     locale: 'en-GB',

@@ -1,6 +1,7 @@
-import { test as base, expect } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { signIn } from '../../sample/browser.js';
 import { startTestServer } from '../../test/support/server.js';
+import { test as base } from './engines.js';
 
 export { expect, signIn };
 export { DESKTOP, expectAccessible, PHONE } from './screens.js';
@@ -41,13 +42,12 @@ export const test = base.extend({
   ],
 
   /** Opens another person's browser, signed in: `await openAs(manager, 'approvals', { viewport: DESKTOP })`. */
-  async openAs({ browser, faults }, use) {
+  async openAs({ openPage, faults }, use) {
     const contexts = [];
     await use(async (person, path, options) => {
-      const context = await browser.newContext(options);
-      contexts.push(context);
-      watch(context, faults);
-      const page = await context.newPage();
+      const page = await openPage(options);
+      contexts.push(page.context());
+      watch(page.context(), faults);
       await signIn(page, person, path);
       return page;
     });

@@ -1,10 +1,9 @@
 import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 import which from 'which';
+import { freePort } from './freePort.js';
 
 // Debian keeps the server's programs off the PATH.
 const DEBIAN_FOLDER = '/usr/lib/postgresql';
@@ -15,14 +14,6 @@ function findPrograms() {
     : [];
   const initdb = which.sync('initdb', { nothrow: true, path: [...debian, process.env.PATH].join(delimiter) });
   return initdb && dirname(initdb);
-}
-
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
 }
 
 // PostgreSQL refuses to run as root.
