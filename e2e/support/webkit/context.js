@@ -142,7 +142,7 @@ export async function openWebKit({ baseURL, viewport, locale, timezoneId }) {
   });
   return Object.assign(context, {
     // The window allows whatever the page asks for.
-    async grantPermissions() {},
+    grantPermissions: async () => {},
     setGeolocation: (position) => device.command('setGeolocation', position),
     setOffline: (isOffline) => (isOffline ? page.route('**', (route) => route.abort()) : page.unrouteAll()),
     async close() {
