@@ -20,6 +20,8 @@ export const previewStaff = (admin, file, query = {}) => importStaff(admin, file
 function cellXml(cell, place) {
   if (cell === null) return '';
   if (typeof cell === 'string') return `<c r="${place}" t="inlineStr"><is><t>${cell}</t></is></c>`;
+  if (cell.error) return `<c r="${place}" t="e"><v>${cell.error}</v></c>`;
+  if (cell.serial) return `<c r="${place}" s="1"><v>${cell.serial}</v></c>`;
   if (cell.date)
     return `<c r="${place}" s="1"><v>${Date.parse(cell.date) / 86_400_000 + DAYS_BEFORE_1970}</v></c>`;
   return `<c r="${place}" s="${cell.padded ? 2 : 0}"><v>${cell.padded ?? cell}</v></c>`;
@@ -32,23 +34,30 @@ function rowXml(cells, index) {
   return `<row r="${index + 1}">${placed.join('')}</row>`;
 }
 
-/** A workbook of these sheets. A cell is text, a number, null, `{date}`, or `{padded}`: a number shown as 00000. */
-export function xlsx(...sheets) {
+/**
+ * A workbook of these sheets, each its rows or `{rows, name, state, date1904}`. A cell is text, a number, null, `{date}`,
+ * `{serial}` (a number shown as a date), `{error}`, or `{padded}` (a number shown as 00000).
+ */
+export function xlsx(...given) {
+  const sheets = given.map((sheet) => (Array.isArray(sheet) ? { rows: sheet } : sheet));
   const zip = new ZipFile();
-  const add = (path, xml) =>
-    zip.addBuffer(Buffer.from(`<?xml version="1.0" encoding="UTF-8"?>${xml}`), `xl/${path}`);
-  const forEachSheet = (toXml) => sheets.map((_, index) => toXml(index + 1)).join('');
-  const names = forEachSheet((n) => `<sheet name="Sheet${n}" sheetId="${n}" r:id="s${n}"/>`);
+  const addPart = (path, xml) => zip.addBuffer(Buffer.from(`<?xml version="1.0" encoding="UTF-8"?>${xml}`), path);
+  const add = (path, xml) => addPart(`xl/${path}`, xml);
+  addPart('[Content_Types].xml', '<Types><Default Extension="xml" ContentType="application/xml"/></Types>');
+  addPart('_rels/.rels', `<Relationships><Relationship Id="w" Type="${RELATION}/officeDocument" Target="xl/workbook.xml"/></Relationships>`);
+  const forEachSheet = (toXml) => sheets.map((sheet, index) => toXml(index + 1, sheet)).join('');
+  const names = forEachSheet((n, { name = `Sheet${n}`, state = 'visible' }) => `<sheet name="${name}" state="${state}" sheetId="${n}" r:id="s${n}"/>`);
+  const calendar = `<workbookPr date1904="${sheets[0].date1904 ?? false}"/>`;
   const parts = forEachSheet(
     (n) => `<Relationship Id="s${n}" Type="${RELATION}/worksheet" Target="worksheets/sheet${n}.xml"/>`,
   );
-  add('workbook.xml', `<workbook ${MAIN} xmlns:r="${RELATION}"><sheets>${names}</sheets></workbook>`);
+  add('workbook.xml', `<workbook ${MAIN} xmlns:r="${RELATION}">${calendar}<sheets>${names}</sheets></workbook>`);
   add(
     '_rels/workbook.xml.rels',
     `<Relationships>${parts}<Relationship Id="f" Type="${RELATION}/styles" Target="styles.xml"/></Relationships>`,
   );
   add('styles.xml', STYLES);
-  sheets.forEach((rows, index) =>
+  sheets.forEach(({ rows }, index) =>
     add(
       `worksheets/sheet${index + 1}.xml`,
       `<worksheet ${MAIN}><sheetData>${rows.map(rowXml).join('')}</sheetData></worksheet>`,

@@ -21,6 +21,7 @@ import employment from './019-employment.js';
 import leavePolicies from './020-leavePolicies.js';
 import claimPolicies from './021-claimPolicies.js';
 import notices from './022-notices.js';
+import staffImport from './023-staffImport.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -46,6 +47,7 @@ const MIGRATIONS = [
   leavePolicies,
   claimPolicies,
   notices,
+  staffImport,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;

@@ -11,6 +11,7 @@ const EMPLOYEE_COLUMNS = [
   'fullName',
   'email',
   'employeeNumber',
+  'jobTitle',
   'phone',
   'address',
   'dateOfBirth',

@@ -61,6 +61,7 @@ const employeeSchema = record({
   role: choice(ROLES),
   permissions: listOf(choice(GRANTABLE_PERMISSIONS).required(), GRANTABLE_PERMISSIONS.length),
   employeeNumber: name().nullable(),
+  jobTitle: name().nullable(),
   joinDate: date().nullable(),
   endDate: date().nullable(),
   approverId: id().nullable(),
@@ -123,8 +124,6 @@ export const employeeListQuery = pageQuery({
 export const peopleQuery = pageQuery({ search: text(), includeLeavers: flag(), approversOnly: flag() });
 
 export const leaverReviewQuery = queryOf({ endDate: date() });
-
-export const importQuery = queryOf({ dryRun: flag(), dateOrder: choice(['dmy', 'mdy']) });
 
 export const invitesSchema = record({
   replaceOpenCodes: flag(),

@@ -4,7 +4,7 @@ import { findProblems } from '../common/validation.js';
 import { record } from '../common/fields.js';
 import { days } from '../leave/schemas.js';
 import { ROLES } from '../people/schemas.js';
-import { fold } from '../people/words.js';
+import { nameKey } from './names.js';
 
 const ROLE_SYNONYMS = new Map([
   ['staff', 'employee'],
@@ -13,14 +13,27 @@ const ROLE_SYNONYMS = new Map([
 
 const daysSchema = record({ days: days() });
 
-export const quote = (text) => `"${text.length > 60 ? `${text.slice(0, 60).toWellFormed()}…` : text}"`;
+const STATUSES = {
+  current: /^(active|current|employed|working|yes|y|true|1|(full|part)[ -]?time\b.*|permanent|temporary|casual|intern|contract(or)?|(on )?probation(ary)?|confirmed|suspended|(on|maternity|paternity|parental|sick) leave|leave of absence|(on )?notice( period)?|onboarding|future start)$/i,
+  left: /^(inactive|left|leaver|former|no|n|false|0|resigned|retired|dismissed|deceased|exited|separated|ex-employee|(voluntarily )?terminated\b.*)$/i,
+};
 
-export const isBlank = (text = '') => /^(|[-–—]+|#?N\/A|n\/a|NULL|null)$/.test(text);
+export const INVISIBLE = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
+
+export const shorten = (text) => (text.length > 60 ? `${text.slice(0, 60).toWellFormed()}…` : text);
+
+export const quote = (text) => `"${shorten(text)}"`;
+
+// Databases write the last two for "no date".
+export const isBlank = (text = '') => /^(|[-–—]+|N\/A|n\/a|NULL|null|0000-00-00|9999-12-31)$/.test(text);
 
 export const readText = (text) => ({ value: text.replace(/\s+/g, ' ') });
 
+// A program that took 1001 for a quantity writes 1001.0.
+const withoutDecimals = (text) => text.replace(/^(\d+)[.,]00?$/, '$1');
+
 export function readDigits(text) {
-  if (!/^\d[.,]\d+e\+\d+$|^\de\+\d+$/i.test(text)) return readText(text);
+  if (!/^\d[.,]\d+e\+\d+$|^\de\+\d+$/i.test(text)) return readText(withoutDecimals(text));
   return {
     problem: `A spreadsheet shortened this to ${quote(text)}. Format the column as text and type it again.`,
   };
@@ -30,6 +43,13 @@ export function readDigits(text) {
 export const readEmail = (text) => ({
   value: (/<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/i, ''),
 });
+
+export const readManager = (text) => readEmail(withoutDecimals(text));
+
+export function readStatus(text) {
+  const value = Object.keys(STATUSES).find((status) => STATUSES[status].test(text));
+  return value ? { value } : { problem: `${quote(text)} does not say which. Write Active or Left.` };
+}
 
 export function readRole(text) {
   const role = ROLE_SYNONYMS.get(text.toLowerCase()) ?? text.toLowerCase();
@@ -47,16 +67,15 @@ export function readDays(text) {
 }
 
 export function sitesReader(sites) {
-  const keyOf = (name) => fold(name).trim().replace(/\s+/g, ' ');
-  const byName = groupBy(sites, ({ name }) => keyOf(name));
+  const byName = groupBy(sites, ({ name }) => nameKey(name));
 
   function sitesNamed(name) {
-    const all = byName.get(keyOf(name)) ?? [];
+    const all = byName.get(nameKey(name)) ?? [];
     return all.some(({ active }) => active) ? all.filter(({ active }) => active) : all;
   }
 
   // A site's own name can hold a separator.
-  const split = (text, separator) => (byName.has(keyOf(text)) ? [text] : text.split(separator));
+  const split = (text, separator) => (byName.has(nameKey(text)) ? [text] : text.split(separator));
 
   return (text) => {
     const names = split(text, /[;|\n]/)

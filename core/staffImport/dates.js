@@ -36,23 +36,34 @@ function readingsOf(text, latestYear) {
   return !isNumber(second) || dmy === mdy ? { date: dmy } : { dmy, mdy };
 }
 
+/** How dates are written where a company is, or undefined where both orders are met. */
+export function usualOrderIn({ timezone, currency }) {
+  if (timezone.startsWith('America/')) return currency === 'USD' ? 'mdy' : undefined;
+  return /^(Europe|Africa|Australia|Asia)\/(?!Manila)/.test(timezone) ? 'dmy' : undefined;
+}
+
+/** One date that fits only one order may be a slip, so it takes several, and most of the column, to prove an unusual one. */
+function provenOrder(readings, usualOrder) {
+  const proofs = readings.filter(({ dmy, mdy }) => !dmy !== !mdy).map(({ dmy }) => (dmy ? 'dmy' : 'mdy'));
+  if (new Set(proofs).size !== 1) return undefined;
+  const unproven = readings.filter(({ dmy, mdy }) => dmy && mdy);
+  return proofs[0] === usualOrder || proofs.length > unproven.length ? proofs[0] : undefined;
+}
+
 /**
  * Makes the reader of one column's dates, which answers `{value}` or `{problem}`. Day against month is settled by
  * the column's own dates or, where they leave it open or disagree, by `chosenOrder`.
  */
-export function dateReader(texts, { today, yearsAhead, chosenOrder }) {
+export function dateReader(texts, { today, yearsAhead, usualOrder, chosenOrder }) {
   const latestYear = yearOf(today) + yearsAhead;
   const readings = new Map([...new Set(texts)].map((text) => [text, readingsOf(text, latestYear)]));
-  const proven = new Set(
-    [...readings.values()].filter(({ dmy, mdy }) => !dmy !== !mdy).map(({ dmy }) => (dmy ? 'dmy' : 'mdy')),
-  );
-  const order = proven.size === 1 ? [...proven][0] : chosenOrder;
+  const order = provenOrder([...readings.values()], usualOrder) ?? chosenOrder;
 
   return (text) => {
     const { date, dmy, mdy } = readings.get(text);
     if (dmy && mdy) {
       if (order) return { value: order === 'dmy' ? dmy : mdy };
-      return { problem: `"${text}" could be day first or month first. Choose the order.`, needsOrder: true };
+      return { problem: `"${text}" could be day first or month first. Choose the order.`, need: 'dateOrder' };
     }
     const value = date ?? dmy ?? mdy;
     return value ? { value } : { problem: `"${text}" is not a date. Write it as 2024-03-31.` };

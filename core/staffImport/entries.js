@@ -1,100 +1,164 @@
 // From rows of text to what each row asks for. Nothing here depends on who is already on the staff.
-import { listSites } from '../company/sites.js';
-import { invalid, tooLarge } from '../common/errors.js';
-import { LIMITS } from '../common/limits.js';
+import { name, record } from '../common/fields.js';
 import { findProblems } from '../common/validation.js';
+import { listSites } from '../company/sites.js';
 import { listLeaveTypes } from '../leave/index.js';
 import { toStoredFields } from '../people/rules.js';
 import { employeeChangesSchema } from '../people/schemas.js';
-import { isBlank, readDays, readDigits, readEmail, readRole, readText, sitesReader } from './cells.js';
-import { COLUMN_TITLES, HEADER_SEARCH_ROWS, headerScore, readHeader, TOO_MANY_ROWS } from './columns.js';
-import { dateReader } from './dates.js';
-import { describeAssumption, GARBLED, isGarbled } from './garbling.js';
+import { isBlank, quote, readDays, readDigits, readEmail, readManager, readRole, readStatus, readText, shorten, sitesReader } from './cells.js';
+import { dateReader, usualOrderIn } from './dates.js';
+import { leaveFieldsOf, withTitles } from './fields.js';
+import { listGroups } from './groups.js';
+import { splitAtHeader } from './header.js';
+import { describeColumn, mapColumns } from './mapping.js';
 import { mapWithPauses } from './pauses.js';
+import { readMapping } from './records.js';
+import { readTime, readWorkdays } from './weeks.js';
+
+const ACCENTED_SAMPLES = 8;
+const YEARS_AHEAD = { dateOfBirth: 0, joinDate: 10, endDate: 10 };
+const FORMULA_ERROR = /^(#[A-Z/0]+[!?]|#N\/A|Err:\d+)$/;
 
 const READERS = {
   employeeNumber: readDigits,
   phone: readDigits,
+  emergencyPhone: readDigits,
   email: readEmail,
-  approverId: readEmail,
+  approverId: readManager,
   role: readRole,
+  status: readStatus,
+  workdays: readWorkdays,
+  workStart: readTime,
   address: (value) => ({ value }),
 };
 
-const YEARS_AHEAD = { dateOfBirth: 0, joinDate: 10 };
+// A department, region or schedule is still a name here.
+const VALUES_SCHEMA = record({
+  ...employeeChangesSchema.fields,
+  emergencyName: name(),
+  emergencyRelationship: name(),
+  emergencyPhone: employeeChangesSchema.fields.phone,
+});
 
-export const withTitles = (problems) =>
-  Object.entries(problems ?? {}).map(([field, message]) => `${COLUMN_TITLES[field] ?? field}: ${message}`);
+const isUndecoded = (text) => text.includes('\uFFFD');
 
-function splitAtHeader(rows) {
-  const scores = rows.slice(0, HEADER_SEARCH_ROWS).map(({ cells }) => headerScore(cells));
-  const best = Math.max(0, ...scores);
-  if (best === 0) {
-    throw invalid({
-      file: 'No row names the columns. Add one with Full name and Email, or start from the template.',
-    });
-  }
-  const [header, ...rest] = rows.slice(scores.indexOf(best));
-  // Reports repeat their header on each page.
-  const body = rest.filter(
-    ({ cells }) => !header.cells.every((title, index) => title === (cells[index] ?? '')),
-  );
-  if (body.length === 0) throw invalid({ file: 'There is nobody below the row that names the columns.' });
-  if (body.length > LIMITS.sheetRows) throw tooLarge(TOO_MANY_ROWS);
-  return { header, body };
-}
+const undecoded = (takesEncoding) =>
+  takesEncoding
+    ? { problem: 'Some letters cannot be read. Choose the file’s encoding.', need: 'encoding' }
+    : { problem: 'A letter was lost before this file was saved. Type it again.' };
 
-function readerOf({ field, index, leaveType }, { body, sites, today, dateOrder }) {
+function readerOf({ field, texts, leaveType, isOpen }, { ctx, query, sites }) {
+  if (isOpen) return () => ({ problem: 'Choose what this column holds.', need: 'mapping' });
+  if (field.startsWith('left:') && !query.daysLeftOn)
+    return () => ({ problem: 'Choose the date on which these days were left.' });
   if (leaveType) return readDays;
   if (field === 'siteIds') return sitesReader(sites);
   if (!(field in YEARS_AHEAD)) return READERS[field] ?? readText;
-  const texts = body.map(({ cells }) => cells[index]).filter((text) => !isBlank(text));
-  return dateReader(texts, { today, yearsAhead: YEARS_AHEAD[field], chosenOrder: dateOrder });
+  return dateReader(texts, {
+    today: ctx.today,
+    yearsAhead: YEARS_AHEAD[field],
+    usualOrder: usualOrderIn(ctx.company),
+    chosenOrder: query.dateOrder,
+  });
 }
 
-function readEntry({ line, cells }, { columns, width, schema, codePage }) {
-  const entry = { line, entitlements: [], errors: [], faultyFields: [] };
+function readCell(text, read, takesEncoding) {
+  if (isUndecoded(text)) return undecoded(takesEncoding);
+  return FORMULA_ERROR.test(text) ? { problem: `A formula gave the error ${text}` } : read(text);
+}
+
+function readEntry({ line, cells }, { columns, width, schema, takesEncoding }) {
+  const entry = { line, entitlements: [], errors: [], faultyFields: [], needs: [] };
   const values = {};
   if (cells.slice(width).some(Boolean)) {
     entry.errors.push(
       'This row has more cells than the header. Put quotes around a cell that holds the separator.',
     );
   }
-  for (const { field, index, leaveType, read } of columns) {
+  for (const column of columns) {
+    const { field, index, leaveType, figure } = column;
     if (isBlank(cells[index])) continue;
-    const { value, problem, needsOrder } = isGarbled(field, cells[index], codePage)
-      ? { problem: GARBLED }
-      : read(cells[index]);
-    entry.needsDateOrder ||= needsOrder;
+    const { value, problem, need } = readCell(cells[index], column.read, takesEncoding);
+    if (need) entry.needs.push(need);
     if (problem) {
-      entry.errors.push(...withTitles({ [leaveType?.name ?? field]: problem }));
+      entry.errors.push(`${leaveType?.name ?? column.title ?? column.name}: ${problem}`);
       entry.faultyFields.push(field);
-    } else if (leaveType) entry.entitlements.push({ leaveType, entitledDays: value });
+    } else if (leaveType) entry.entitlements.push({ leaveType, figure, days: value });
     else values[field] = value;
   }
 
-  const { approverId: manager, firstName, lastName, ...fields } = values;
-  const nameParts = [firstName, lastName].filter(Boolean);
-  if (nameParts.length > 0) fields.fullName = nameParts.join(' ');
+  const { approverId: manager, status, firstName, middleName, lastName, ...fields } = values;
+  const hasHalfName = !fields.fullName && !firstName !== !lastName;
+  if (firstName || lastName) fields.fullName ??= [firstName, middleName, lastName].filter(Boolean).join(' ');
   const problems = findProblems(schema, fields) ?? {};
   entry.errors.push(...withTitles(problems));
   entry.faultyFields.push(...Object.keys(problems));
   for (const field of Object.keys(problems)) delete fields[field];
-  return { ...entry, manager, hasHalfName: nameParts.length === 1, fields: toStoredFields(fields) };
+  return { ...entry, manager, status, hasHalfName, fields: toStoredFields(fields) };
 }
 
-/** `rows` are a sheet's `{line, cells}`. An entry has its `line`, `fields`, `manager`, `entitlements` and `errors`. */
-export async function readEntries(ctx, { rows, codePage }, dateOrder) {
-  const { header, body } = splitAtHeader(rows);
-  const { columns, ignored } = readHeader(header.cells, await listLeaveTypes(ctx));
-  const sheet = { body, sites: await listSites(ctx), today: ctx.today, dateOrder };
+/** The question, if any, that stands before every row. */
+function questionAboutFile({ needsSheet, sheets, takesEncoding }, header, columns) {
+  if (needsSheet)
+    return { problem: `Choose the sheet to read: ${sheets.slice(0, 10).map((sheet) => quote(sheet.name)).join(', ')}.` };
+  if (takesEncoding && header.cells.some(isUndecoded)) return undecoded(true);
+  if (columns.some(({ field }) => field === 'email' || field === 'employeeNumber')) return undefined;
+  return { problem: 'Choose the column that holds the email or the employee number.', need: 'mapping' };
+}
+
+/** A few cells that between them have each letter that depends on the encoding. */
+function accentedSamplesOf(columns) {
+  const letters = new Set();
+  const samples = [];
+  for (const text of columns.flatMap(({ header, field, texts }) => (field ? [header, ...texts] : header))) {
+    const known = letters.size;
+    for (const letter of text.match(/\P{ASCII}/gu) ?? []) letters.add(letter);
+    if (letters.size > known && samples.push(shorten(text)) === ACCENTED_SAMPLES) break;
+  }
+  return samples;
+}
+
+/**
+ * The `entries` of a file, each with its `line`, `fields`, `manager`, `status`, `entitlements` and `errors`, and
+ * its `reading`: how it was read, and what is still to be asked.
+ */
+export async function readEntries(ctx, file, query) {
+  const { takesEncoding } = file;
+  const table = splitAtHeader(file.rows);
+  const given = new Map(Object.entries(JSON.parse(query.mapping ?? '{}')));
+  const { fields, columns } = mapColumns(table, {
+    given,
+    remembered: await readMapping(ctx),
+    leaveFields: leaveFieldsOf(await listLeaveTypes(ctx)),
+    groups: await listGroups(ctx),
+  });
+  const sites = await listSites(ctx);
   const layout = {
-    columns: columns.map((column) => ({ ...column, read: readerOf(column, sheet) })),
-    codePage,
-    width: header.cells.length,
-    schema: employeeChangesSchema.pick(['fullName', ...columns.map(({ field }) => field)]),
+    columns: columns
+      .filter(({ field, isOpen }) => field || isOpen)
+      .map((column) => ({ ...column, ...fields.get(column.field) }))
+      .map((column) => ({ ...column, read: readerOf(column, { ctx, query, sites }) })),
+    takesEncoding,
+    width: table.header.cells.length,
+    schema: VALUES_SCHEMA.pick(['fullName', ...columns.map(({ field }) => field)]),
   };
-  const entries = await mapWithPauses(ctx, body, (row) => readEntry(row, layout));
-  const assumedEncoding = codePage && (await describeAssumption(ctx, codePage, body, columns));
-  return { entries, ignoredColumns: ignored, assumedEncoding };
+  const question = questionAboutFile(file, table.header, columns);
+  const entries = await mapWithPauses(ctx, table.body, (row) => {
+    const entry = readEntry(row, layout);
+    return question ? { ...entry, errors: [question.problem], needs: [...entry.needs, question.need] } : entry;
+  });
+  const isNeeded = (need) => entries.some(({ needs }) => needs.includes(need));
+  const reading = {
+    sheets: file.sheets,
+    sheet: file.needsSheet ? null : file.sheet,
+    columns: columns.map(describeColumn),
+    fields: [...fields.values()].map(({ field, title }) => ({ field, title })),
+    ignoredColumns: columns.filter(({ field }) => !field).map((column) => column.name),
+    accentedSamples: takesEncoding && query.encoding ? accentedSamplesOf(columns) : [],
+    needsSheet: file.needsSheet,
+    needsEncoding: isNeeded('encoding'),
+    needsMapping: isNeeded('mapping'),
+    needsDateOrder: isNeeded('dateOrder'),
+  };
+  return { entries, reading, mapping: given };
 }

@@ -1,88 +1,30 @@
 import { Refusal } from '../common/errors.js';
-import { listLeaveTypes } from '../leave/index.js';
-import { describeChanges } from '../runtime/context.js';
-import { exportDownload } from '../runtime/exports.js';
+import { EMPLOYEE_CHANGING } from '../people/events.js';
 import { searchWordsOf } from '../people/search.js';
 import { storeStaffChanges } from '../people/store.js';
-import { COLUMN_TITLES, templateHeader } from './columns.js';
+import { saveEmergencyContacts } from '../profile/emergencyContacts.js';
+import { describePlan } from './describe.js';
 import { readEntries } from './entries.js';
+import { storeDepartments } from './groups.js';
 import { storeLeave } from './leave.js';
 import { mapWithPauses } from './pauses.js';
 import { completeDraft, draftImport, isDraftCurrent } from './plan.js';
+import { rememberMapping, saveImportedValues } from './records.js';
+import { nextImportedValues } from './values.js';
 
 const ERRORS_NAMED = 20;
 
-const SHOWN_FIELDS = Object.keys(COLUMN_TITLES).filter(
-  (field) => field !== 'firstName' && field !== 'lastName',
-);
-
-const shownFieldsOf = (employee) => Object.fromEntries(SHOWN_FIELDS.map((field) => [field, employee[field]]));
-
-const isChanged = ({ before, after }) =>
-  !before || SHOWN_FIELDS.some((field) => before[field] !== after[field]);
-
-function actionOf(row) {
-  if (row.errors.length > 0) return 'error';
-  if (!row.before) return 'create';
-  return isChanged(row) || row.leaveChanges.length > 0 ? 'update' : 'unchanged';
-}
-
-/** What a row changes about a known person, as `[{column, from, to}]` with names in place of ids. */
-function changesOf({ before, after, leaveChanges }, { nameOf, sites }) {
-  const siteNames = (ids) => ids.map((id) => sites.find((site) => site.id === id).name).join(', ') || null;
-  const inWords = (field, value) => ({ approverId: nameOf, siteIds: siteNames })[field]?.(value) ?? value;
-  return [
-    ...Object.entries(describeChanges(before, shownFieldsOf(after))).map(([field, { from, to }]) => ({
-      column: field === 'approverId' ? 'Manager' : COLUMN_TITLES[field],
-      from: from?.length ? inWords(field, from) : null,
-      to: inWords(field, to),
-    })),
-    ...leaveChanges.map(({ name, previousDays, entitledDays }) => ({
-      column: name,
-      from: previousDays,
-      to: entitledDays,
-    })),
-  ];
-}
-
-async function describePlan(ctx, plan, { ignoredColumns, assumedEncoding }, { isStored }) {
-  const rows = await mapWithPauses(ctx, plan.rows, (row) => {
-    const { line, before, after, errors } = row;
-    const action = actionOf(row);
-    return {
-      line,
-      action,
-      employee: {
-        id: before || isStored ? after.id : null,
-        ...shownFieldsOf(after),
-        approverName: plan.nameOf(after.approverId),
-      },
-      entitlements: row.entitlements.map(({ leaveType, entitledDays }) => ({
-        name: leaveType.name,
-        entitledDays,
-      })),
-      changes: action === 'update' ? changesOf(row, plan) : [],
-      errors,
-    };
-  });
-  return {
-    rows,
-    ignoredColumns,
-    assumedEncoding,
-    needsDateOrder: plan.rows.some((row) => row.needsDateOrder),
-  };
-}
-
 async function readUpload(ctx, { upload, query }) {
   const { readSheet } = await ctx.services.loadTool('sheets');
-  return readEntries(ctx, await readSheet(upload, ctx.company.timezone), query.dateOrder);
+  return readEntries(ctx, await readSheet(upload, query), query);
 }
 
 export async function previewImport(ctx, input) {
-  const sheet = await readUpload(ctx, input);
-  const plan = await draftImport(ctx, sheet.entries);
-  await completeDraft(ctx, plan);
-  return describePlan(ctx, plan, sheet, { isStored: false });
+  const { query } = input;
+  const { entries, reading } = await readUpload(ctx, input);
+  const plan = await draftImport(ctx, entries, query);
+  await completeDraft(ctx, plan, query);
+  return { ...(await describePlan(ctx, plan, { isStored: false, query })), ...reading };
 }
 
 function requireNoErrors(rows) {
@@ -94,38 +36,53 @@ function requireNoErrors(rows) {
   throw new Refusal(422, 'invalid', message, { fields: { file: message, ...Object.fromEntries(fields) } });
 }
 
-async function draftWrites(ctx, sheet) {
-  const plan = await draftImport(ctx, sheet.entries);
-  const sound = plan.rowsTopDown.filter((row) => row.errors.length === 0 && isChanged(row));
-  const changed = await mapWithPauses(ctx, sound, ({ before, after }) => ({
+const isChanged = ({ before, after }) => !before || Object.keys(after).some((key) => before[key] !== after[key]);
+
+async function draftWrites(ctx, entries, query) {
+  const plan = await draftImport(ctx, entries, query);
+  const sound = plan.rowsTopDown.filter((row) => row.errors.length === 0);
+  const changed = await mapWithPauses(ctx, sound.filter(isChanged), ({ before, after }) => ({
     before,
     after,
     searchWords: searchWordsOf(after),
   }));
-  return { plan, staffChanges: [...plan.promotions, ...changed] };
+  const importedValues = await mapWithPauses(ctx, sound, (row) => {
+    const content = JSON.stringify(nextImportedValues(row));
+    return content === JSON.stringify(row.imported) ? [] : { employeeId: row.after.id, content };
+  });
+  return { plan, staffChanges: [...plan.promotions, ...changed], importedValues: importedValues.flat() };
 }
 
 /** All that can be done before the transaction, which other people's writes wait for. */
 export async function prepareImport(ctx, input) {
   const sheet = await readUpload(ctx, input);
-  return { sheet, draft: await draftWrites(ctx, sheet) };
+  return { sheet, draft: await draftWrites(ctx, sheet.entries, input.query) };
+}
+
+async function store(ctx, { plan, staffChanges, importedValues }) {
+  await storeDepartments(ctx, plan.groups.newDepartments);
+  for (const { before, after } of staffChanges) {
+    if (before && before.endDate !== after.endDate) await ctx.emit(EMPLOYEE_CHANGING, { before, after });
+  }
+  await storeStaffChanges(ctx, staffChanges);
+  await saveEmergencyContacts(
+    ctx,
+    plan.rows
+      .filter(({ newContact }) => newContact)
+      .map(({ after, contact, newContact }) => ({ employeeId: after.id, before: contact, values: newContact })),
+  );
+  await storeLeave(ctx, plan.rows);
+  await saveImportedValues(ctx, importedValues);
 }
 
 /** Under the company's lock, a draft that anything has overtaken is made again. */
-export async function commitImport(ctx, { prepared: { sheet, draft } }) {
-  const isCurrent = await isDraftCurrent(ctx, draft.plan);
-  const { plan, staffChanges } = isCurrent ? draft : await draftWrites(ctx, sheet);
-  await completeDraft(ctx, plan);
+export async function commitImport(ctx, { query, prepared: { sheet, draft } }) {
+  const writes = (await isDraftCurrent(ctx, draft.plan, query)) ? draft : await draftWrites(ctx, sheet.entries, query);
+  const { plan } = writes;
+  await completeDraft(ctx, plan, query);
   requireNoErrors(plan.rows);
-  await storeStaffChanges(ctx, staffChanges);
-  await storeLeave(ctx, plan.rows);
+  await store(ctx, writes);
+  await rememberMapping(ctx, sheet.mapping);
   ctx.audit({ changes: { rows: { from: null, to: plan.rows.length } } });
-  return describePlan(ctx, plan, sheet, { isStored: true });
+  return { ...(await describePlan(ctx, plan, { isStored: true, query })), ...sheet.reading };
 }
-
-export const downloadTemplate = async (ctx, { format }) =>
-  exportDownload(ctx, {
-    name: 'staff-template',
-    format,
-    sheets: [{ name: 'Staff', columns: templateHeader(await listLeaveTypes(ctx)), batches: [] }],
-  });

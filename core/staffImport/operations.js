@@ -1,7 +1,8 @@
 import { LIMITS } from '../common/limits.js';
-import { importQuery } from '../people/schemas.js';
 import { exportQuery } from '../runtime/exports.js';
-import { commitImport, downloadTemplate, prepareImport, previewImport } from './index.js';
+import { commitImport, prepareImport, previewImport } from './index.js';
+import { importQuery } from './schemas.js';
+import { downloadTemplate, exportStaff } from './staffExport.js';
 
 export const operations = [
   {
@@ -24,5 +25,13 @@ export const operations = [
     access: 'admin',
     query: exportQuery(),
     run: (ctx, { query }) => downloadTemplate(ctx, query),
+  },
+  {
+    method: 'GET',
+    path: '/employees/export',
+    summary: "The staff and the leavers in the import's columns, as CSV or XLSX",
+    access: 'admin',
+    query: exportQuery(),
+    run: (ctx, { query }) => exportStaff(ctx, query),
   },
 ].map((entry) => ({ feature: 'people', ...entry }));

@@ -1,144 +1,98 @@
-// What an import would do. A plan row is an entry with `before` (null for a new hire), `after` and its `errors`.
+// What an import would do, as rows.js describes for each row, with the checks that need all of them.
+import { Refusal } from '../common/errors.js';
+import { effectiveFromOf } from '../company/calendarChanges.js';
+import { ALWAYS } from '../company/rules/terms.js';
 import { listSites } from '../company/sites.js';
-import { blankEmployee } from '../people/records.js';
-import {
-  changesParticulars,
-  findEmployeeProblems,
-  isWorking,
-  LAST_ADMIN,
-  numberKey,
-  OWN_PARTICULARS,
-  staysAdmin,
-} from '../people/rules.js';
-import { quote } from './cells.js';
-import { withTitles } from './entries.js';
+import { withTermsAt } from '../people/calendars.js';
+import { END_DATE_PROPOSED } from '../people/events.js';
+import { changesParticulars, findEmployeeProblems, isWorking, LAST_ADMIN, OWN_PARTICULARS, staysAdmin, withAccessOn } from '../people/rules.js';
+import { groupFinder, listGroups } from './groups.js';
 import { climb } from './hierarchy.js';
 import { planLeave } from './leave.js';
+import { nameManagers } from './managers.js';
 import { mapWithPauses } from './pauses.js';
-import { describeLookalike, identify, isRosterCurrent, readRoster } from './roster.js';
+import { isRosterCurrent, readRoster } from './roster.js';
+import { planRow, refuse } from './rows.js';
+import { valuesOf } from './values.js';
 
-const refuse = (row, problems) => row.errors.push(...withTitles(problems));
+const setsEndDate = ({ base, after }) => after.endDate !== base.endDate;
 
-// A spreadsheet takes 0412345678 and +6581234567 for numbers, and saves them without their first character.
-const isCutShort = (phone, stored) => /^\+?\d+$/.test(stored) && stored.replace(/^\+?0*/, '') === phone;
-
-/** Fields that differ only in how they are written are left as they are. */
-function changesTo(person, { employeeNumber, phone, siteIds, ...fields }, hasHalfName) {
-  const hasSameSites =
-    siteIds?.length === person.siteIds.length && siteIds.every((id) => person.siteIds.includes(id));
-  return {
-    ...fields,
-    ...(employeeNumber && !person.employeeNumber && { employeeNumber }),
-    ...(phone && !isCutShort(phone, person.phone) && { phone }),
-    ...(siteIds && !hasSameSites && { siteIds }),
-    ...(hasHalfName && person.fullName && { fullName: person.fullName }),
-  };
-}
-
-/** `claims` holds, by id, email and number, the first row that is each person. */
-function matchEntry(ctx, entry, roster, claims) {
-  const { person, problems } = identify(roster, entry);
-  const base = person ?? blankEmployee(ctx);
-  const after = { ...base, ...changesTo(base, entry.fields, entry.hasHalfName) };
-  const row = { ...entry, errors: [...entry.errors], leaveChanges: [], before: person ?? null, base, after };
-  refuse(row, problems);
-
-  const keys = {
-    byId: after.id,
-    byEmail: after.email,
-    byNumber: after.employeeNumber && numberKey(after.employeeNumber),
-  };
-  for (const [kind, key] of Object.entries(keys).filter(([, given]) => given)) {
-    const earlier = claims[kind].get(key);
-    if (earlier) row.errors.push(`Line ${earlier.line} has the same person, email or number.`);
-    else if (!problems) claims[kind].set(key, row);
-    if (earlier) return row;
-  }
-  for (const field of ['fullName', 'email']) {
-    if (!problems && !after[field] && !entry.faultyFields.includes(field))
-      refuse(row, { [field]: 'A new employee needs one. If this row is not a person, remove it.' });
-  }
-  return row;
-}
-
-function nameManager(row, roster, claims) {
-  const lookalike = describeLookalike(roster, row.manager);
-  if (lookalike) {
-    refuse(row, { approverId: `${lookalike} Name the manager by email.` });
-    return undefined;
-  }
-  const find = (kind, key) => claims[kind].get(key)?.after ?? roster[kind].get(key);
-  const manager = find('byEmail', row.manager.toLowerCase()) ?? find('byNumber', numberKey(row.manager));
-  if (manager) Object.assign(row.after, { approverId: manager.id });
-  else
-    refuse(row, { approverId: `Nobody in the company or in this file has the email ${quote(row.manager)}.` });
-  return manager;
-}
-
-/** Named managers become approvers. Answers the changes to those of them who have no row. */
-async function nameManagers(ctx, rows, roster, claims) {
-  const promotions = new Map();
-  await mapWithPauses(ctx, rows, (row) => {
-    const manager = row.manager && nameManager(row, roster, claims);
-    if (!isWorking(manager)) return;
-    const stored = roster.byId.get(manager.id);
-    // Someone who was demoted since they were named stays so.
-    if (manager.id === row.base.approverId && stored.role === 'employee') return;
-    const own = claims.byId.get(manager.id)?.after;
-    if (own?.role === 'employee') own.role = 'approver';
-    if (!own && stored?.role === 'employee')
-      promotions.set(stored.id, { before: stored, after: { ...stored, role: 'approver' } });
+/** An end date that has passed on the person's own clock makes them a leaver, who is given no new role. */
+async function markLeavers(ctx, rows) {
+  const ending = rows.filter(setsEndDate);
+  const present = await withTermsAt(ctx, ending.map(({ after }) => after));
+  ending.forEach(({ base, after }, index) => {
+    Object.assign(after, withAccessOn(after, present[index].termsDate));
+    if (!isWorking(after)) Object.assign(after, { role: base.role });
   });
-  return [...promotions.values()];
 }
+
+const readFacts = async (ctx, query) => ({
+  today: ctx.today,
+  effectiveFrom: await effectiveFromOf(ctx, query, ctx.today),
+  sites: await listSites(ctx),
+  groups: await listGroups(ctx),
+});
 
 /**
- * All of the plan that follows from the roster, the sites and the date, and so can be made without a lock. A new hire
+ * All of the plan that follows from the roster and the company's `facts`, and so can be made without a lock. A new hire
  * has no leave yet, so theirs is in it.
  */
-export async function draftImport(ctx, entries) {
-  const roster = await readRoster(ctx);
+export async function draftImport(ctx, entries, query) {
+  const [roster, facts] = [await readRoster(ctx), await readFacts(ctx, query)];
+  const { today, effectiveFrom, sites } = facts;
+  const termsDate = effectiveFrom === ALWAYS ? today : effectiveFrom;
+  const groups = groupFinder(ctx, facts.groups, query);
+  // By id, email and number, the first row that is each person.
   const claims = { byId: new Map(), byEmail: new Map(), byNumber: new Map() };
-  const rows = await mapWithPauses(ctx, entries, (entry) => matchEntry(ctx, entry, roster, claims));
-  const promotions = await nameManagers(ctx, rows, roster, claims);
+  const known = { roster, claims, groups, effectiveFrom, termsDate, overwrite: query.overwrite };
+  const rows = await mapWithPauses(ctx, entries, (entry) => planRow(ctx, entry, known));
+  await markLeavers(ctx, rows);
+  const promotions = await nameManagers(ctx, rows, known);
 
   const afterOf = (id) => claims.byId.get(id)?.after ?? roster.byId.get(id);
   const { inLoops, topDown } = climb(claims.byId.keys(), (id) => afterOf(id)?.approverId);
   await ctx.pause();
   const admins = [...roster.byId.values()].filter(staysAdmin);
   const keepsAnAdmin = topDown.concat(admins.map(({ id }) => id)).some((id) => staysAdmin(afterOf(id)));
-  const facts = { today: ctx.today, sites: await listSites(ctx) };
   await mapWithPauses(ctx, rows, (row) => {
     const { base, after } = row;
+    Object.assign(row, { values: valuesOf(after, row.newContact ?? row.contact, termsDate) });
+    // Where the email could not be read, its absence is no second fault.
+    if (row.note || (row.errors.length > 0 && !after.email && !after.employeeNumber)) return;
     const approver = afterOf(after.approverId) ?? after;
-    refuse(row, findEmployeeProblems(base, after, { ...facts, approver, closesLoop: inLoops.has(after.id) }));
+    const closesLoop = inLoops.has(after.id);
+    refuse(row, findEmployeeProblems(base, after, { today, sites, callerId: ctx.caller.id, approver, closesLoop }));
     if (!keepsAnAdmin && staysAdmin(base)) refuse(row, { role: LAST_ADMIN });
   });
   const own = claims.byId.get(ctx.caller.id);
-  if (own && changesParticulars(own.before, own.after) && admins.length > 1) own.errors.push(OWN_PARTICULARS);
-  await planLeave(
-    ctx,
-    rows.filter(({ before }) => !before),
-  );
+  if (own && (own.newContact || changesParticulars(own.before, own.after)) && admins.length > 1)
+    own.errors.push(OWN_PARTICULARS);
+  await planLeave(ctx, rows.filter(({ before }) => !before), query);
 
   return {
     rows,
     promotions,
     rowsTopDown: topDown.map((id) => claims.byId.get(id)).filter(Boolean),
     nameOf: (id) => afterOf(id)?.fullName ?? null,
+    groups,
     roster,
-    ...facts,
+    facts,
   };
 }
 
-export const isDraftCurrent = async (ctx, { today, sites, roster }) =>
-  today === ctx.today &&
-  JSON.stringify(sites) === JSON.stringify(await listSites(ctx)) &&
-  isRosterCurrent(ctx, roster);
+export const isDraftCurrent = async (ctx, { facts, roster }, query) =>
+  JSON.stringify(facts) === JSON.stringify(await readFacts(ctx, query)) && isRosterCurrent(ctx, roster);
 
-/** Makes a draft the whole plan, with the leave of the people who are already known. */
-export const completeDraft = (ctx, { rows }) =>
-  planLeave(
-    ctx,
-    rows.filter(({ before }) => before),
-  );
+/** Makes a draft the whole plan, with what the leave and hours of the people who are already known allow. */
+export async function completeDraft(ctx, { rows }, query) {
+  const known = rows.filter(({ before }) => before);
+  await planLeave(ctx, known, query);
+  for (const row of known.filter(setsEndDate)) {
+    await ctx.emit(END_DATE_PROPOSED, { employee: row.before, endDate: row.after.endDate }).catch((error) => {
+      if (!(error instanceof Refusal)) throw error;
+      refuse(row, error.details?.fields ?? { endDate: error.message });
+    });
+    await ctx.pause();
+  }
+}

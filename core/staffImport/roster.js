@@ -2,26 +2,31 @@ import { everyPage, pagedList } from '../database/paging.js';
 import { listGivenNumbers } from '../people/numbers.js';
 import { toEmployee } from '../people/records.js';
 import { isWorking, numberKey } from '../people/rules.js';
-import { fold } from '../people/words.js';
+import { readEmergencyContacts } from '../profile/emergencyContacts.js';
 import { quote } from './cells.js';
+import { nameWords } from './names.js';
+import { readImportedValues } from './records.js';
 
 const listEveryone = pagedList(
   (db, p) => db.selectFrom('employees').selectAll().where('companyId', '=', p.companyId),
   { toItem: toEmployee },
 );
 
-const everyone = (ctx) => everyPage(ctx, listEveryone, { companyId: ctx.company.id });
+export const everyone = (ctx) => everyPage(ctx, listEveryone, { companyId: ctx.company.id });
 
 // What a spreadsheet makes of a number that is all digits.
 const withoutZeros = (key) => (/^\d+$/.test(key) ? key.replace(/^0+\B/, '') : key);
 
-/** Everyone the company has had, `byId`, `byEmail`, and `byNumber` for every number ever given. */
+/**
+ * Everyone the company has had: `byId`, `byEmail`, `byNumber` for every number ever given, and `byImportedEmail` for
+ * the email that the last import saw. By id it also has their `imported` values and emergency `contacts`.
+ */
 export async function readRoster(ctx) {
   const roster = { byId: new Map(), byEmail: new Map(), byNumber: new Map(), paddedForms: new Map() };
   for await (const people of everyone(ctx)) {
     for (const person of people) {
       roster.byId.set(person.id, person);
-      roster.byEmail.set(person.email, person);
+      if (person.email) roster.byEmail.set(person.email, person);
     }
   }
   for (const { number, employeeId } of await listGivenNumbers(ctx)) {
@@ -29,14 +34,20 @@ export async function readRoster(ctx) {
     const bare = withoutZeros(number);
     if (bare !== number) roster.paddedForms.set(bare, [...(roster.paddedForms.get(bare) ?? []), number]);
   }
-  return roster;
+  const ids = [...roster.byId.keys()];
+  const imported = await readImportedValues(ctx, ids);
+  const byImportedEmail = new Map();
+  for (const [id, { email }] of imported) if (email) byImportedEmail.set(email, roster.byId.get(id));
+  return { ...roster, imported, byImportedEmail, contacts: await readEmergencyContacts(ctx, ids) };
 }
 
 /** Whether `readRoster` would still answer the same. Nobody is ever deleted, and no number taken back. */
-export async function isRosterCurrent(ctx, { byId, byNumber }) {
+export async function isRosterCurrent(ctx, { byId, byNumber, contacts }) {
   for await (const people of everyone(ctx)) {
     if (people.some((person) => JSON.stringify(person) !== JSON.stringify(byId.get(person.id)))) return false;
   }
+  const contactsNow = await readEmergencyContacts(ctx, [...byId.keys()]);
+  if (JSON.stringify([...contactsNow]) !== JSON.stringify([...contacts])) return false;
   return (await listGivenNumbers(ctx)).length === byNumber.size;
 }
 
@@ -62,18 +73,27 @@ function keyOfNumber({ byNumber }, number, emailHolder) {
   return withoutZeros(own) === key && (byNumber.get(key) ?? emailHolder) === emailHolder ? own : key;
 }
 
-const wordsOf = (name) => new Set(fold(name).match(/[\p{L}\p{N}]+/gu));
+/** Case, accents and order aside, as it is now or as last imported. Half a name need only fit. */
+function hasNameOf({ imported }, person, { fields, hasHalfName }) {
+  const words = new Set(nameWords(fields.fullName ?? ''));
+  return [person.fullName, imported.get(person.id)?.fullName].some((name) => {
+    const known = new Set(nameWords(name ?? ''));
+    return words.size > 0 && [...words].every((word) => known.has(word)) && (hasHalfName || words.size === known.size);
+  });
+}
 
-/** Case, accents and order aside. A row with only a first or a last name need only fit. */
-function isSameName(given, stored, isHalf) {
-  const [words, storedWords] = [given, stored].map(wordsOf);
-  return [...words].every((word) => storedWords.has(word)) && (isHalf || words.size === storedWords.size);
+/** An older sheet still has the email that someone has since changed. Under another name, it is a new hire's. */
+function findEmailHolder(roster, entry) {
+  const { email, fullName } = entry.fields;
+  const earlier = roster.byImportedEmail.get(email);
+  return roster.byEmail.get(email) ?? (earlier && (!fullName || hasNameOf(roster, earlier, entry)) ? earlier : undefined);
 }
 
 /** The `person` that a row is (none for a new hire), or the `problems` that leave it in doubt. */
-export function identify(roster, { fields, hasHalfName }) {
+export function identify(roster, entry) {
+  const { fields } = entry;
   const { employeeNumber, email } = fields;
-  const emailHolder = roster.byEmail.get(email);
+  const emailHolder = findEmailHolder(roster, entry);
   const key = employeeNumber && keyOfNumber(roster, employeeNumber, emailHolder);
   const numberHolder = roster.byNumber.get(key);
   const isConfirmed = emailHolder && emailHolder === numberHolder;
@@ -91,9 +111,9 @@ export function identify(roster, { fields, hasHalfName }) {
   if (emailHolder && emailHolder !== person) {
     return refuse(`This number belongs to ${fullName}, but the email belongs to ${emailHolder.fullName}.`);
   }
-  if (!isWorking(person)) {
+  if (!isWorking(person) && !hasNameOf(roster, person, entry)) {
     return refuse(
-      `This belongs to ${fullName}, who has left. Reactivate them, or give a new hire their own.`,
+      `This belongs to ${fullName}, who has left. Rehire them, or give a new hire their own.`,
     );
   }
   if (key && (person.employeeNumber ? numberKey(person.employeeNumber) !== key : !emailHolder)) {
@@ -104,7 +124,7 @@ export function identify(roster, { fields, hasHalfName }) {
     );
   }
   // A mistyped number would hand this person's account and pay documents to someone else.
-  if (email && !emailHolder && fields.fullName && !isSameName(fields.fullName, fullName, hasHalfName)) {
+  if (email && !emailHolder && fields.fullName && !hasNameOf(roster, person, entry)) {
     return refuse(
       `This belongs to ${fullName}, but the name and the email are both different. Check the number. If it is the same person, change their email on their own page first.`,
     );

@@ -9,7 +9,7 @@ const ROWS_PER_MESSAGE = 1000;
 
 const startsWith = (bytes, hex) => bytes.toString('hex', 0, hex.length / 2) === hex;
 
-async function readRows({ path, codePage }) {
+async function readRows({ path, encoding, sheet }) {
   const bytes = await readFile(path);
   if (bytes.length === 0) throw invalid({ file: 'This file is empty.' });
   if (startsWith(bytes, 'd0cf11e0')) {
@@ -18,8 +18,8 @@ async function readRows({ path, codePage }) {
     });
   }
   return startsWith(bytes, '504b0304')
-    ? (await import('./xlsx.js')).readXlsx(path, bytes)
-    : (await import('./csv.js')).readCsv(bytes, codePage);
+    ? (await import('./xlsx.js')).readXlsx(path, bytes, sheet)
+    : (await import('./csv.js')).readCsv(bytes, encoding);
 }
 
 export async function readSheet(sheet, { tell, limitGrowth }) {
@@ -27,7 +27,7 @@ export async function readSheet(sheet, { tell, limitGrowth }) {
     MOST_MEGABYTES,
     `This sheet takes over ${MOST_MEGABYTES} MB of memory to read. Remove its other sheets and unused columns.`,
   );
-  const { rows, codePage } = await readRows(sheet);
+  const { rows, ...facts } = await readRows(sheet);
   for (const some of chunksOf(rows, ROWS_PER_MESSAGE)) await tell(some);
-  return { codePage };
+  return facts;
 }

@@ -1,8 +1,12 @@
 import { tooLarge } from '../../core/common/errors.js';
 import { LIMITS } from '../../core/common/limits.js';
-import { HEADER_SEARCH_ROWS, headerScore, TOO_MANY_ROWS } from '../../core/staffImport/columns.js';
+import { INVISIBLE } from '../../core/staffImport/cells.js';
+import { HEADER_SEARCH_ROWS, headerScore, TOO_MANY_ROWS } from '../../core/staffImport/header.js';
 
 const MOST_COLUMNS = 500;
+
+/** The rows, empty ones too, that show how a file is laid out. */
+export const TOP_ROWS = 200;
 
 // Longer than any field may be, so that a cut cell is still refused as too long.
 const LONGEST_CELL = 2 * LIMITS.noteLength;
@@ -12,7 +16,7 @@ const tidy = (cell) =>
     .slice(0, LONGEST_CELL)
     .toWellFormed()
     .normalize()
-    .replace(/[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '')
+    .replace(INVISIBLE, '')
     .replace(/(?!\s)\p{Cc}/gu, '\uFFFD')
     .trim()
     // How exports keep a spreadsheet from dropping zeros or running a cell: ="00123", '00123 and '+65.
@@ -28,9 +32,6 @@ export function addRow(rows, line, texts) {
   if (rows.length > LIMITS.sheetRows + HEADER_SEARCH_ROWS) throw tooLarge(TOO_MANY_ROWS);
 }
 
-/** The first of `candidates` whose top rows, lists of text, name the most staff columns. */
-export function bestByHeader(candidates, topRowsOf) {
-  const scoreOf = (texts) => headerScore(texts.slice(0, MOST_COLUMNS).map(tidy));
-  const scores = candidates.map((candidate) => Math.max(0, ...topRowsOf(candidate).map(scoreOf)));
-  return candidates[scores.indexOf(Math.max(...scores))];
-}
+/** The most staff fields that any of these rows, lists of text, names. */
+export const bestHeaderScore = (rows) =>
+  Math.max(0, ...rows.map((texts) => headerScore(texts.slice(0, MOST_COLUMNS).map(tidy))));
