@@ -7,7 +7,7 @@ import { standAt } from './support/attendance.js';
 import { attachReceipt, submitForm } from './support/claims.js';
 import { button, field, fill, shown } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { chooseSheet, downloadCsv, fillSetupForm } from './support/people.js';
+import { previewSheet, downloadCsv, fillSetupForm } from './support/people.js';
 
 // A Monday, before work starts in New York, which the company takes from the browser.
 const NOW = '2027-02-01T13:30:00Z';
@@ -64,8 +64,10 @@ test('from an empty server to an employee’s first leave request, claim and clo
 
   const invites = await test.step('import and invite the staff', async () => {
     await button(page, /^Import staff/).click();
-    await chooseSheet(page, STAFF);
-    await expect(shown(page, 'Reports to Mei Tan · Joined 15 Mar 2021 · Annual 14 days')).toBeVisible();
+    await previewSheet(page, STAFF);
+    await expect(
+      shown(page, 'Reports to Mei Tan · Joined 15 Mar 2021 · Annual 14 days this year'),
+    ).toBeVisible();
     await button(page, 'Import 2 people').click();
     await button(page, 'Invite them').click();
     return (await downloadCsv(page, 'Export 2 codes')).data;

@@ -5,7 +5,7 @@ import { drawPages, notesPage, unknownStatementOf } from '../test/support/payLay
 import { button, fill, shown } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { upload } from './support/pay.js';
-import { chooseSheet, downloadCsv, fillSetupForm } from './support/people.js';
+import { previewSheet, downloadCsv, fillSetupForm } from './support/people.js';
 
 const STAFF = [
   { fullName: 'Eli Novak', employeeNumber: '4711', email: 'eli@example.com' },
@@ -25,7 +25,7 @@ test('from an empty server to a year of statements in a layout that has to be po
     await expect(shown(page, /steps done/)).toBeVisible();
     await page.goto('/app/admin/employees/import');
     const rows = STAFF.map(({ fullName, employeeNumber, email }) => [employeeNumber, fullName, email].join());
-    await chooseSheet(page, csv('Employee number,Full name,Email', ...rows));
+    await previewSheet(page, csv('Employee number,Full name,Email', ...rows));
     await button(page, 'Import 2 people').click();
     await button(page, 'Invite them').click();
     return (await downloadCsv(page, 'Export 2 codes')).data;

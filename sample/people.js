@@ -41,17 +41,27 @@ function rowXml(cells, index) {
 export function xlsx(...given) {
   const sheets = given.map((sheet) => (Array.isArray(sheet) ? { rows: sheet } : sheet));
   const zip = new ZipFile();
-  const addPart = (path, xml) => zip.addBuffer(Buffer.from(`<?xml version="1.0" encoding="UTF-8"?>${xml}`), path);
+  const addPart = (path, xml) =>
+    zip.addBuffer(Buffer.from(`<?xml version="1.0" encoding="UTF-8"?>${xml}`), path);
   const add = (path, xml) => addPart(`xl/${path}`, xml);
   addPart('[Content_Types].xml', '<Types><Default Extension="xml" ContentType="application/xml"/></Types>');
-  addPart('_rels/.rels', `<Relationships><Relationship Id="w" Type="${RELATION}/officeDocument" Target="xl/workbook.xml"/></Relationships>`);
+  addPart(
+    '_rels/.rels',
+    `<Relationships><Relationship Id="w" Type="${RELATION}/officeDocument" Target="xl/workbook.xml"/></Relationships>`,
+  );
   const forEachSheet = (toXml) => sheets.map((sheet, index) => toXml(index + 1, sheet)).join('');
-  const names = forEachSheet((n, { name = `Sheet${n}`, state = 'visible' }) => `<sheet name="${name}" state="${state}" sheetId="${n}" r:id="s${n}"/>`);
+  const names = forEachSheet(
+    (n, { name = `Sheet${n}`, state = 'visible' }) =>
+      `<sheet name="${name}" state="${state}" sheetId="${n}" r:id="s${n}"/>`,
+  );
   const calendar = `<workbookPr date1904="${sheets[0].date1904 ?? false}"/>`;
   const parts = forEachSheet(
     (n) => `<Relationship Id="s${n}" Type="${RELATION}/worksheet" Target="worksheets/sheet${n}.xml"/>`,
   );
-  add('workbook.xml', `<workbook ${MAIN} xmlns:r="${RELATION}">${calendar}<sheets>${names}</sheets></workbook>`);
+  add(
+    'workbook.xml',
+    `<workbook ${MAIN} xmlns:r="${RELATION}">${calendar}<sheets>${names}</sheets></workbook>`,
+  );
   add(
     '_rels/workbook.xml.rels',
     `<Relationships>${parts}<Relationship Id="f" Type="${RELATION}/styles" Target="styles.xml"/></Relationships>`,

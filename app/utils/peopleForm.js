@@ -4,6 +4,7 @@ const TEXT_FIELDS = [
   'fullName',
   'email',
   'employeeNumber',
+  'jobTitle',
   'phone',
   'address',
   'dateOfBirth',

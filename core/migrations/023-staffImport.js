@@ -13,7 +13,10 @@ async function protectApprovedChanges(db) {
     replaced.set(employeeId, { ...replaced.get(employeeId), ...values });
   }
   for (const [employeeId, values] of replaced) {
-    await db.insertInto('importedValues').values({ employeeId, content: JSON.stringify(values) }).execute();
+    await db
+      .insertInto('importedValues')
+      .values({ employeeId, content: JSON.stringify(values) })
+      .execute();
   }
 }
 
@@ -21,7 +24,13 @@ export default async function staffImport({ db, createTable, addColumns }) {
   await addColumns('employees', { jobTitle: 'text' });
 
   // core/staffImport/records.js describes these.
-  await createTable('importMappings', { companyId: 'text primary key references companies', content: 'text not null' });
-  await createTable('importedValues', { employeeId: 'text primary key references employees', content: 'text not null' });
+  await createTable('importMappings', {
+    companyId: 'text primary key references companies',
+    content: 'text not null',
+  });
+  await createTable('importedValues', {
+    employeeId: 'text primary key references employees',
+    content: 'text not null',
+  });
   await protectApprovedChanges(db);
 }

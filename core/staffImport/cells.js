@@ -14,7 +14,8 @@ const ROLE_SYNONYMS = new Map([
 const daysSchema = record({ days: days() });
 
 const STATUSES = {
-  current: /^(active|current|employed|working|yes|y|true|1|(full|part)[ -]?time\b.*|permanent|temporary|casual|intern|contract(or)?|(on )?probation(ary)?|confirmed|suspended|(on|maternity|paternity|parental|sick) leave|leave of absence|(on )?notice( period)?|onboarding|future start)$/i,
+  current:
+    /^(active|current|employed|working|yes|y|true|1|(full|part)[ -]?time\b.*|permanent|temporary|casual|intern|contract(or)?|(on )?probation(ary)?|confirmed|suspended|(on|maternity|paternity|parental|sick) leave|leave of absence|(on )?notice( period)?|onboarding|future start)$/i,
   left: /^(inactive|left|leaver|former|no|n|false|0|resigned|retired|dismissed|deceased|exited|separated|ex-employee|(voluntarily )?terminated\b.*)$/i,
 };
 

@@ -42,12 +42,12 @@ export function usualOrderIn({ timezone, currency }) {
   return /^(Europe|Africa|Australia|Asia)\/(?!Manila)/.test(timezone) ? 'dmy' : undefined;
 }
 
-/** One date that fits only one order may be a slip, so it takes several, and most of the column, to prove an unusual one. */
+/** A date that fits only one order may be a slip, so an unusual order needs at least half of the dates to prove it. */
 function provenOrder(readings, usualOrder) {
   const proofs = readings.filter(({ dmy, mdy }) => !dmy !== !mdy).map(({ dmy }) => (dmy ? 'dmy' : 'mdy'));
   if (new Set(proofs).size !== 1) return undefined;
   const unproven = readings.filter(({ dmy, mdy }) => dmy && mdy);
-  return proofs[0] === usualOrder || proofs.length > unproven.length ? proofs[0] : undefined;
+  return proofs[0] === usualOrder || proofs.length >= unproven.length ? proofs[0] : undefined;
 }
 
 /**

@@ -24,7 +24,11 @@ function changesOf({ stored, values, leaveChanges }, inWords) {
   return [
     ...Object.keys(values)
       .filter((field) => !isSame(stored[field], values[field]))
-      .map((field) => ({ column: TITLES[field], from: inWords(field, stored[field]), to: inWords(field, values[field]) })),
+      .map((field) => ({
+        column: TITLES[field],
+        from: inWords(field, stored[field]),
+        to: inWords(field, values[field]),
+      })),
     ...leaveChanges.map(({ column, from, to }) => ({ column, from, to })),
   ];
 }

@@ -5,7 +5,19 @@ import { listSites } from '../company/sites.js';
 import { listLeaveTypes } from '../leave/index.js';
 import { toStoredFields } from '../people/rules.js';
 import { employeeChangesSchema } from '../people/schemas.js';
-import { isBlank, quote, readDays, readDigits, readEmail, readManager, readRole, readStatus, readText, shorten, sitesReader } from './cells.js';
+import {
+  isBlank,
+  quote,
+  readDays,
+  readDigits,
+  readEmail,
+  readManager,
+  readRole,
+  readStatus,
+  readText,
+  shorten,
+  sitesReader,
+} from './cells.js';
 import { dateReader, usualOrderIn } from './dates.js';
 import { leaveFieldsOf, withTitles } from './fields.js';
 import { listGroups } from './groups.js';
@@ -100,7 +112,12 @@ function readEntry({ line, cells }, { columns, width, schema, takesEncoding }) {
 /** The question, if any, that stands before every row. */
 function questionAboutFile({ needsSheet, sheets, takesEncoding }, header, columns) {
   if (needsSheet)
-    return { problem: `Choose the sheet to read: ${sheets.slice(0, 10).map((sheet) => quote(sheet.name)).join(', ')}.` };
+    return {
+      problem: `Choose the sheet to read: ${sheets
+        .slice(0, 10)
+        .map((sheet) => quote(sheet.name))
+        .join(', ')}.`,
+    };
   if (takesEncoding && header.cells.some(isUndecoded)) return undecoded(true);
   if (columns.some(({ field }) => field === 'email' || field === 'employeeNumber')) return undefined;
   return { problem: 'Choose the column that holds the email or the employee number.', need: 'mapping' };
@@ -145,14 +162,16 @@ export async function readEntries(ctx, file, query) {
   const question = questionAboutFile(file, table.header, columns);
   const entries = await mapWithPauses(ctx, table.body, (row) => {
     const entry = readEntry(row, layout);
-    return question ? { ...entry, errors: [question.problem], needs: [...entry.needs, question.need] } : entry;
+    return question
+      ? { ...entry, errors: [question.problem], needs: [...entry.needs, question.need] }
+      : entry;
   });
   const isNeeded = (need) => entries.some(({ needs }) => needs.includes(need));
   const reading = {
     sheets: file.sheets,
     sheet: file.needsSheet ? null : file.sheet,
     columns: columns.map(describeColumn),
-    fields: [...fields.values()].map(({ field, title }) => ({ field, title })),
+    fields: [...fields.values()].map(({ field, title, slot }) => ({ field, title, slot })),
     ignoredColumns: columns.filter(({ field }) => !field).map((column) => column.name),
     accentedSamples: takesEncoding && query.encoding ? accentedSamplesOf(columns) : [],
     needsSheet: file.needsSheet,

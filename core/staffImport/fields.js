@@ -11,7 +11,10 @@ const CONTACT = ['Emergency contact', 'Emergency', 'Next of kin'];
 const FIELDS = {
   employeeNumber: [
     'Employee number',
-    combine(['Employee', 'Emp', 'Staff', 'Personnel', 'Payroll', 'Badge'], ['number', 'no', 'ID', 'code', '#']),
+    combine(
+      ['Employee', 'Emp', 'Staff', 'Personnel', 'Payroll', 'Badge'],
+      ['number', 'no', 'ID', 'code', '#'],
+    ),
   ],
   fullName: ['Full name', ['Full name', 'Employee name', 'Staff name', 'Name']],
   firstName: ['First name', ['First name', 'Given name', 'Forename', 'First names', 'Forenames']],
@@ -19,11 +22,17 @@ const FIELDS = {
   lastName: ['Last name', ['Last name', 'Family name', 'Surname']],
   email: [
     'Email',
-    combine(['Work', 'Company', 'Business', 'Office', 'Employee', ''], ['email', 'email address', 'email ID']),
+    combine(
+      ['Work', 'Company', 'Business', 'Office', 'Employee', ''],
+      ['email', 'email address', 'email ID'],
+    ),
   ],
   phone: [
     'Phone',
-    combine(['Phone', 'Mobile', 'Mobile phone', 'Cell', 'Work mobile', 'Telephone', 'Tel'], ['', 'number', 'no']),
+    combine(
+      ['Phone', 'Mobile', 'Mobile phone', 'Cell', 'Work mobile', 'Telephone', 'Tel'],
+      ['', 'number', 'no'],
+    ),
   ],
   dateOfBirth: ['Date of birth', ['Date of birth', 'Birth date', 'DOB', 'Birthday']],
   joinDate: [
@@ -53,8 +62,14 @@ const FIELDS = {
       'Last working day',
     ],
   ],
-  status: ['Status (current or left)', ['Status', 'Employee status', 'Employment status', 'Active', 'Is active']],
-  emergencyName: ['Emergency contact name', [...combine(CONTACT, ['name']), 'Emergency contact', 'Next of kin']],
+  status: [
+    'Status (current or left)',
+    ['Status', 'Employee status', 'Employment status', 'Active', 'Is active'],
+  ],
+  emergencyName: [
+    'Emergency contact name',
+    [...combine(CONTACT, ['name']), 'Emergency contact', 'Next of kin'],
+  ],
   emergencyRelationship: ['Emergency contact relationship', combine(CONTACT, ['relationship', 'relation'])],
   emergencyPhone: [
     'Emergency contact phone',
@@ -62,7 +77,9 @@ const FIELDS = {
   ],
 };
 
-export const FIELD_TITLES = Object.fromEntries(Object.entries(FIELDS).map(([field, [title]]) => [field, title]));
+export const FIELD_TITLES = Object.fromEntries(
+  Object.entries(FIELDS).map(([field, [title]]) => [field, title]),
+);
 
 /** `{field: message}` as a row's errors. */
 export const withTitles = (problems) =>
@@ -90,12 +107,14 @@ const LEAVE_FIGURES = {
   left: { title: 'days left on a date', words: /\b(balance|remaining|left)\b/ },
 };
 
-/** The fields that a leave column can fill, as `{field, title, figure, leaveType}`. */
+/** The fields that a leave column can fill, as `{field, title, slot, figure, leaveType}`. */
 export const leaveFieldsOf = (leaveTypes) =>
   leaveTypes.filter(takesDays).flatMap((leaveType) =>
     Object.entries(LEAVE_FIGURES).map(([figure, { title }]) => ({
       field: `${figure}:${leaveType.id}`,
       title: `${leaveType.name}: ${title}`,
+      // This year's days and a yearly figure would replace each other.
+      slot: `${figure === 'left' ? 'left' : 'days'}:${leaveType.id}`,
       figure,
       leaveType,
     })),
@@ -108,7 +127,8 @@ const stemOf = (header) => keyOf(header.replace(/\b(leave|days|entitlement)\b/gi
 export function leaveMeaningsOf(header, leaveFields) {
   const named = (simplify, text, wanted) =>
     leaveFields.filter(
-      ({ figure, leaveType }) => figure === wanted && simplify(text) && simplify(leaveType.name) === simplify(text),
+      ({ figure, leaveType }) =>
+        figure === wanted && simplify(text) && simplify(leaveType.name) === simplify(text),
     );
   const exact = named(keyOf, header, 'days');
   if (exact.length > 0) return exact;

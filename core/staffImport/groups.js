@@ -9,7 +9,9 @@ export const GROUP_FIELDS = Object.keys(GROUPS);
 
 /** The company's groups, by the field that names one. */
 export const listGroups = async (ctx) =>
-  Object.fromEntries(await Promise.all(GROUP_FIELDS.map(async (field) => [field, await GROUPS[field].list(ctx)])));
+  Object.fromEntries(
+    await Promise.all(GROUP_FIELDS.map(async (field) => [field, await GROUPS[field].list(ctx)])),
+  );
 
 /** Finds groups by name. Departments that the company lacks gather in `newDepartments`. */
 export function groupFinder(ctx, groups, { createDepartments }) {
@@ -39,10 +41,12 @@ export function groupFinder(ctx, groups, { createDepartments }) {
     const [ids, problems] = [{}, {}];
     for (const field of GROUP_FIELDS.filter((key) => fields[key])) {
       const group = find(field, fields[field]);
-      if (!group) problems[field] = `None is named ${quote(fields[field])}. Add it first, or correct the name.`;
+      if (!group)
+        problems[field] = `None is named ${quote(fields[field])}. Add it first, or correct the name.`;
       else if (group.isNew && !createDepartments)
         problems[field] = `${quote(group.name)} is new. Choose to create it, or correct the name.`;
-      else if (!group.active && group.id !== held[field]) problems[field] = `${quote(group.name)} is retired.`;
+      else if (!group.active && group.id !== held[field])
+        problems[field] = `${quote(group.name)} is retired.`;
       else ids[field] = group.id;
     }
     return { ids, problems };
@@ -54,5 +58,6 @@ export function groupFinder(ctx, groups, { createDepartments }) {
 export async function storeDepartments(ctx, departments) {
   const rows = departments.map(({ id, name }) => ({ id, companyId: ctx.company.id, name, active: true }));
   await insertRows(ctx, 'departments', rows);
-  for (const { id, name } of rows) ctx.audit({ kind: 'people', action: 'department_added', recordId: id, details: { name } });
+  for (const { id, name } of rows)
+    ctx.audit({ kind: 'people', action: 'department_added', recordId: id, details: { name } });
 }

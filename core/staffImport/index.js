@@ -36,7 +36,8 @@ function requireNoErrors(rows) {
   throw new Refusal(422, 'invalid', message, { fields: { file: message, ...Object.fromEntries(fields) } });
 }
 
-const isChanged = ({ before, after }) => !before || Object.keys(after).some((key) => before[key] !== after[key]);
+const isChanged = ({ before, after }) =>
+  !before || Object.keys(after).some((key) => before[key] !== after[key]);
 
 async function draftWrites(ctx, entries, query) {
   const plan = await draftImport(ctx, entries, query);
@@ -69,7 +70,11 @@ async function store(ctx, { plan, staffChanges, importedValues }) {
     ctx,
     plan.rows
       .filter(({ newContact }) => newContact)
-      .map(({ after, contact, newContact }) => ({ employeeId: after.id, before: contact, values: newContact })),
+      .map(({ after, contact, newContact }) => ({
+        employeeId: after.id,
+        before: contact,
+        values: newContact,
+      })),
   );
   await storeLeave(ctx, plan.rows);
   await saveImportedValues(ctx, importedValues);
@@ -77,7 +82,9 @@ async function store(ctx, { plan, staffChanges, importedValues }) {
 
 /** Under the company's lock, a draft that anything has overtaken is made again. */
 export async function commitImport(ctx, { query, prepared: { sheet, draft } }) {
-  const writes = (await isDraftCurrent(ctx, draft.plan, query)) ? draft : await draftWrites(ctx, sheet.entries, query);
+  const writes = (await isDraftCurrent(ctx, draft.plan, query))
+    ? draft
+    : await draftWrites(ctx, sheet.entries, query);
   const { plan } = writes;
   await completeDraft(ctx, plan, query);
   requireNoErrors(plan.rows);

@@ -20,7 +20,10 @@ const FIGURES = {
   },
   left: {
     toChange: (daysLeft, on) => ({ daysLeft, on }),
-    describe: ({ before, change }) => ({ column: `${before.name}, left on ${describeDate(change.on)}`, from: before.usable }),
+    describe: ({ before, change }) => ({
+      column: `${before.name}, left on ${describeDate(change.on)}`,
+      from: before.usable,
+    }),
   },
 };
 
@@ -30,18 +33,26 @@ export const balanceChangeOf = ({ leaveType, figure, days }, { daysLeftOn }) => 
 });
 
 // What is left depends on what was granted, so it is set last.
-const inOrder = (entitlements) => entitlements.toSorted((one, other) => (one.figure === 'left') - (other.figure === 'left'));
+const inOrder = (entitlements) =>
+  entitlements.toSorted((one, other) => (one.figure === 'left') - (other.figure === 'left'));
 
 /** Adds to each row its `leaveChanges`, with the `plan` to store for each, and the errors that forbid them. */
 export async function planLeave(ctx, rows, query) {
-  const changesOf = (row) => inOrder(row.entitlements).map((entitlement) => balanceChangeOf(entitlement, query));
+  const changesOf = (row) =>
+    inOrder(row.entitlements).map((entitlement) => balanceChangeOf(entitlement, query));
   for (const some of chunksOf(rows, ROWS_BETWEEN_PAUSES)) {
-    const staffChanges = some.map((row) => ({ before: row.before, after: row.after, balanceChanges: changesOf(row) }));
+    const staffChanges = some.map((row) => ({
+      before: row.before,
+      after: row.after,
+      balanceChanges: changesOf(row),
+    }));
     const overdrafts = await findOverdrafts(ctx, staffChanges);
     for (const { after, errors } of some) {
       if (overdrafts.get(after.id)) errors.push(...withTitles({ joinDate: overdrafts.get(after.id) }));
     }
-    const asked = some.flatMap((row) => inOrder(row.entitlements).map((entitlement) => ({ row, ...entitlement })));
+    const asked = some.flatMap((row) =>
+      inOrder(row.entitlements).map((entitlement) => ({ row, ...entitlement })),
+    );
     const changes = staffChanges.flatMap(({ after, balanceChanges }) =>
       balanceChanges.map((change) => ({ employee: after, ...change })),
     );
@@ -57,7 +68,10 @@ export async function planLeave(ctx, rows, query) {
 
 export async function storeLeave(ctx, rows) {
   for (const some of chunksOf(rows, ROWS_BETWEEN_PAUSES)) {
-    await saveBalanceChanges(ctx, some.flatMap(({ leaveChanges }) => leaveChanges.map(({ plan }) => plan)));
+    await saveBalanceChanges(
+      ctx,
+      some.flatMap(({ leaveChanges }) => leaveChanges.map(({ plan }) => plan)),
+    );
     for (const { leaveChanges } of some.filter(({ before }) => before)) {
       for (const { column, from, to, plan } of leaveChanges) {
         const { employeeId, leaveTypeId, year } = plan.row;

@@ -29,7 +29,10 @@ function managerFinder(roster, claims) {
     const lookalike = describeLookalike(roster, text);
     if (lookalike) return { problem: `${lookalike} Name the manager by email.` };
     const email = text.toLowerCase();
-    const known = find('byEmail', email) ?? find('byNumber', numberKey(text)) ?? afterOf(roster.byImportedEmail.get(email));
+    const known =
+      find('byEmail', email) ??
+      find('byNumber', numberKey(text)) ??
+      afterOf(roster.byImportedEmail.get(email));
     const people = known ? [known] : findByName(text);
     if (people.length === 1) return { manager: people[0] };
     return {
@@ -45,25 +48,32 @@ function managerFinder(roster, claims) {
 export async function nameManagers(ctx, rows, { roster, claims, overwrite }) {
   const findManager = managerFinder(roster, claims);
   const promotions = new Map();
-  await mapWithPauses(ctx, rows.filter((row) => row.manager), (row) => {
-    const { manager, problem } = findManager(row.manager);
-    // The manager of someone who has left may be long gone too.
-    if (!isWorking(row.after) && !isWorking(manager)) return;
-    if (problem) {
-      row.errors.push(...withTitles({ approverId: problem }));
-      return;
-    }
-    const { taken, passedOver } = mergeValues({ approverId: manager.id }, { stored: row.stored, imported: row.imported, overwrite });
-    Object.assign(row.given, { approverId: manager.id });
-    Object.assign(row.after, taken);
-    Object.assign(row.passedOver, passedOver);
-    if (passedOver.approverId || !isWorking(manager) || !isWorking(row.after)) return;
+  await mapWithPauses(
+    ctx,
+    rows.filter((row) => row.manager),
+    (row) => {
+      const { manager, problem } = findManager(row.manager);
+      // The manager of someone who has left may be long gone too.
+      if (!isWorking(row.after) && !isWorking(manager)) return;
+      if (problem) {
+        row.errors.push(...withTitles({ approverId: problem }));
+        return;
+      }
+      const { taken, passedOver } = mergeValues(
+        { approverId: manager.id },
+        { stored: row.stored, imported: row.imported, overwrite },
+      );
+      Object.assign(row.given, { approverId: manager.id });
+      Object.assign(row.after, taken);
+      Object.assign(row.passedOver, passedOver);
+      if (passedOver.approverId || !isWorking(manager) || !isWorking(row.after)) return;
 
-    const stored = roster.byId.get(manager.id);
-    // Someone who was demoted since they were named stays so.
-    if (manager.role !== 'employee' || (!taken.approverId && stored.role === 'employee')) return;
-    if (claims.byId.has(manager.id)) manager.role = 'approver';
-    else promotions.set(stored.id, { before: stored, after: { ...stored, role: 'approver' } });
-  });
+      const stored = roster.byId.get(manager.id);
+      // Someone who was demoted since they were named stays so.
+      if (manager.role !== 'employee' || (!taken.approverId && stored.role === 'employee')) return;
+      if (claims.byId.has(manager.id)) manager.role = 'approver';
+      else promotions.set(stored.id, { before: stored, after: { ...stored, role: 'approver' } });
+    },
+  );
   return [...promotions.values()];
 }

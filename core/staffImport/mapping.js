@@ -28,15 +28,13 @@ function requireSoundMapping(given, columns, fields) {
   for (const [name, field] of given) {
     if (!columns.some((column) => column.name === name))
       throw invalid({ mapping: `This sheet has no column ${quote(name)}.` });
-    if (field && !fields.has(field)) throw invalid({ mapping: `${quote(field)} is not a field.` });
+    if (field !== null && !fields.has(field)) throw invalid({ mapping: `${quote(field)} is not a field.` });
   }
 }
 
-/** One column fills a field, and one figure is read for a leave type. Between equals, the admin must choose. */
+/** One column fills a slot. Between equals, the admin must choose. */
 function withoutRivals(columns, fields) {
-  const slotOf = ({ field }) => fields.get(field)?.leaveType?.id ?? field;
-  const isOpening = ({ field }) => fields.get(field)?.figure === 'left';
-  const rivals = groupBy(columns, (column) => `${slotOf(column)} ${isOpening(column)}`);
+  const rivals = groupBy(columns, ({ field }) => fields.get(field)?.slot);
   return [...rivals.values()]
     .flatMap((group) => {
       const best = Math.min(...group.map(({ rank }) => rank));
@@ -53,9 +51,10 @@ function withoutRivals(columns, fields) {
 /** Half a name must not replace a whole one. */
 function withoutSpareNames(columns) {
   const has = (wanted) => columns.some(({ field }) => field === wanted);
-  const areSpare = has('fullName') || !(columns.some(({ isOpen }) => isOpen) || (has('firstName') && has('lastName')));
+  const areSpare =
+    has('fullName') || !(columns.some(({ isOpen }) => isOpen) || (has('firstName') && has('lastName')));
   return columns.map((column) =>
-    areSpare && column.rank >= 0 && NAME_PARTS.includes(column.field) ? { ...column, field: null } : column,
+    areSpare && NAME_PARTS.includes(column.field) ? { ...column, field: null } : column,
   );
 }
 
@@ -64,19 +63,20 @@ function withoutSpareNames(columns) {
  * admin. `given` and `remembered` are maps from a column's name to a field or null.
  */
 export function mapColumns({ header, body }, { given, remembered, leaveFields, groups }) {
-  const plainFields = Object.entries(FIELD_TITLES).map(([field, title]) => ({ field, title }));
+  const plainFields = Object.entries(FIELD_TITLES).map(([field, title]) => ({ field, title, slot: field }));
   const fields = new Map([...plainFields, ...leaveFields].map((entry) => [entry.field, entry]));
   const columns = columnsOf(header, body);
   requireSoundMapping(given, columns, fields);
 
-  function meaningFor(column) {
-    if (given.has(column.name)) return { field: given.get(column.name), rank: GIVEN };
-    const field = remembered.get(column.name);
-    if (field === null || fields.has(field)) return { field, rank: REMEMBERED };
-    return suggestMeaning(column, { columns, body, leaveFields, groups });
-  }
-  const meant = columns.map((column) => ({ ...column, field: null, ...meaningFor(column) }));
-  return { fields, columns: withoutSpareNames(withoutRivals(meant, fields)) };
+  // Suggestions are settled among themselves first, so that taking a field from one column gives it to no other.
+  const sheet = { columns, body, leaveFields, groups };
+  const suggested = columns.map((column) => ({ ...column, field: null, ...suggestMeaning(column, sheet) }));
+  const meant = withoutSpareNames(withoutRivals(suggested, fields)).map((column) => {
+    const [choices, rank] = given.has(column.name) ? [given, GIVEN] : [remembered, REMEMBERED];
+    const field = choices.get(column.name);
+    return field === null || fields.has(field) ? { ...column, field, rank, isOpen: false } : column;
+  });
+  return { fields, columns: withoutRivals(meant, fields) };
 }
 
 export const describeColumn = ({ name, field, isOpen = false, texts }) => ({

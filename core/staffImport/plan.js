@@ -5,7 +5,15 @@ import { ALWAYS } from '../company/rules/terms.js';
 import { listSites } from '../company/sites.js';
 import { withTermsAt } from '../people/calendars.js';
 import { END_DATE_PROPOSED } from '../people/events.js';
-import { changesParticulars, findEmployeeProblems, isWorking, LAST_ADMIN, OWN_PARTICULARS, staysAdmin, withAccessOn } from '../people/rules.js';
+import {
+  changesParticulars,
+  findEmployeeProblems,
+  isWorking,
+  LAST_ADMIN,
+  OWN_PARTICULARS,
+  staysAdmin,
+  withAccessOn,
+} from '../people/rules.js';
 import { groupFinder, listGroups } from './groups.js';
 import { climb } from './hierarchy.js';
 import { planLeave } from './leave.js';
@@ -20,7 +28,10 @@ const setsEndDate = ({ base, after }) => after.endDate !== base.endDate;
 /** An end date that has passed on the person's own clock makes them a leaver, who is given no new role. */
 async function markLeavers(ctx, rows) {
   const ending = rows.filter(setsEndDate);
-  const present = await withTermsAt(ctx, ending.map(({ after }) => after));
+  const present = await withTermsAt(
+    ctx,
+    ending.map(({ after }) => after),
+  );
   ending.forEach(({ base, after }, index) => {
     Object.assign(after, withAccessOn(after, present[index].termsDate));
     if (!isWorking(after)) Object.assign(after, { role: base.role });
@@ -62,13 +73,20 @@ export async function draftImport(ctx, entries, query) {
     if (row.note || (row.errors.length > 0 && !after.email && !after.employeeNumber)) return;
     const approver = afterOf(after.approverId) ?? after;
     const closesLoop = inLoops.has(after.id);
-    refuse(row, findEmployeeProblems(base, after, { today, sites, callerId: ctx.caller.id, approver, closesLoop }));
+    refuse(
+      row,
+      findEmployeeProblems(base, after, { today, sites, callerId: ctx.caller.id, approver, closesLoop }),
+    );
     if (!keepsAnAdmin && staysAdmin(base)) refuse(row, { role: LAST_ADMIN });
   });
   const own = claims.byId.get(ctx.caller.id);
   if (own && (own.newContact || changesParticulars(own.before, own.after)) && admins.length > 1)
     own.errors.push(OWN_PARTICULARS);
-  await planLeave(ctx, rows.filter(({ before }) => !before), query);
+  await planLeave(
+    ctx,
+    rows.filter(({ before }) => !before),
+    query,
+  );
 
   return {
     rows,

@@ -78,7 +78,11 @@ function hasNameOf({ imported }, person, { fields, hasHalfName }) {
   const words = new Set(nameWords(fields.fullName ?? ''));
   return [person.fullName, imported.get(person.id)?.fullName].some((name) => {
     const known = new Set(nameWords(name ?? ''));
-    return words.size > 0 && [...words].every((word) => known.has(word)) && (hasHalfName || words.size === known.size);
+    return (
+      words.size > 0 &&
+      [...words].every((word) => known.has(word)) &&
+      (hasHalfName || words.size === known.size)
+    );
   });
 }
 
@@ -86,7 +90,10 @@ function hasNameOf({ imported }, person, { fields, hasHalfName }) {
 function findEmailHolder(roster, entry) {
   const { email, fullName } = entry.fields;
   const earlier = roster.byImportedEmail.get(email);
-  return roster.byEmail.get(email) ?? (earlier && (!fullName || hasNameOf(roster, earlier, entry)) ? earlier : undefined);
+  return (
+    roster.byEmail.get(email) ??
+    (earlier && (!fullName || hasNameOf(roster, earlier, entry)) ? earlier : undefined)
+  );
 }
 
 /** The `person` that a row is (none for a new hire), or the `problems` that leave it in doubt. */
@@ -112,9 +119,7 @@ export function identify(roster, entry) {
     return refuse(`This number belongs to ${fullName}, but the email belongs to ${emailHolder.fullName}.`);
   }
   if (!isWorking(person) && !hasNameOf(roster, person, entry)) {
-    return refuse(
-      `This belongs to ${fullName}, who has left. Rehire them, or give a new hire their own.`,
-    );
+    return refuse(`This belongs to ${fullName}, who has left. Rehire them, or give a new hire their own.`);
   }
   if (key && (person.employeeNumber ? numberKey(person.employeeNumber) !== key : !emailHolder)) {
     return refuse(

@@ -24,7 +24,8 @@ function claim(claims, row, isCertain) {
 }
 
 function givenValues(row, groups) {
-  const { emergencyName, emergencyRelationship, emergencyPhone, departmentId, regionId, scheduleId, ...own } = row.fields;
+  const { emergencyName, emergencyRelationship, emergencyPhone, departmentId, regionId, scheduleId, ...own } =
+    row.fields;
   const { ids, problems } = groups.resolve(row.fields, row.stored);
   refuse(row, problems);
   const contact = { name: emergencyName, relationship: emergencyRelationship, phone: emergencyPhone };
@@ -39,15 +40,19 @@ function givenValues(row, groups) {
 /** What is missing or contradictory in a row whose cells could all be read. */
 function findGaps({ after, status, fields }, { email, emergencyContact: contact }, today) {
   const problems = {};
-  if (!after.fullName) problems.fullName = 'A new employee needs one. If this row is not a person, remove it.';
+  if (!after.fullName)
+    problems.fullName = 'A new employee needs one. If this row is not a person, remove it.';
   // The form takes an address on an office network, but in a sheet it is one that was cut short.
   if (email && !/@.+\./.test(email)) problems.email = 'Enter an email address such as name@company.com.';
   if (contact && !(contact.name && contact.phone))
-    problems[contact.name ? 'emergencyPhone' : 'emergencyName'] = 'A contact needs a name and a phone number.';
+    problems[contact.name ? 'emergencyPhone' : 'emergencyName'] =
+      'A contact needs a name and a phone number.';
   if (status === 'left' && !after.endDate && !fields.endDate)
-    problems.endDate = 'This row says that they have left. Give their last day, or end their employment on their own page.';
+    problems.endDate =
+      'This row says that they have left. Give their last day, or end their employment on their own page.';
   if (status === 'current' && fields.endDate < today)
-    problems.endDate = 'This has passed, but the status says that they are on the staff. Correct one of the two.';
+    problems.endDate =
+      'This has passed, but the status says that they are on the staff. Correct one of the two.';
   return problems;
 }
 
@@ -81,7 +86,11 @@ export function planRow(ctx, entry, { roster, claims, groups, effectiveFrom, ter
 
   refuse(row, problems);
   row.given = givenValues(row, groups);
-  const { taken, passedOver } = mergeValues(row.given, { stored: row.stored, imported: row.imported, overwrite });
+  const { taken, passedOver } = mergeValues(row.given, {
+    stored: row.stored,
+    imported: row.imported,
+    overwrite,
+  });
   const { emergencyContact, ...fields } = taken;
   const dated = withDatedTerms(base, fields, person ? effectiveFrom : ALWAYS, ctx.today);
   Object.assign(row, { after: { ...base, ...dated }, newContact: emergencyContact, passedOver });

@@ -6,7 +6,10 @@ const LONGEST_MAPPING = 10_000;
 function isMapping(json) {
   try {
     const mapping = JSON.parse(json);
-    return json.startsWith('{') && Object.values(mapping).every((field) => field === null || typeof field === 'string');
+    return (
+      json.startsWith('{') &&
+      Object.values(mapping).every((field) => field === null || typeof field === 'string')
+    );
   } catch {
     return false;
   }
@@ -16,7 +19,11 @@ export const importQuery = queryOf({
   dryRun: flag(),
   sheet: text(),
   encoding: text(),
-  mapping: satisfying(text(LONGEST_MAPPING), isMapping, 'Send a JSON object that gives each column a field or null.'),
+  mapping: satisfying(
+    text(LONGEST_MAPPING),
+    isMapping,
+    'Send a JSON object that gives each column a field or null.',
+  ),
   dateOrder: choice(['dmy', 'mdy']),
   daysLeftOn: date(),
   effectiveFrom: datingShape.effectiveFrom,

@@ -41,7 +41,10 @@ async function* staffRows(ctx, leaveTypes) {
     const people = page.filter(signInNameOf);
     const managers = await findEmployees(ctx, distinct(people.flatMap(({ approverId }) => approverId ?? [])));
     for (const manager of managers) names.set(manager.id, signInNameOf(manager));
-    const contacts = await readEmergencyContacts(ctx, people.map(({ id }) => id));
+    const contacts = await readEmergencyContacts(
+      ctx,
+      people.map(({ id }) => id),
+    );
     yield (await readBalancesOf(ctx, people, { asOf: ctx.today })).map(({ employee, balances }) => [
       ...cellsOf(valuesOf(employee, contacts.get(employee.id)?.[0], ctx.today), (id) => names.get(id)),
       ...leaveTypes.map(({ id }) => ownDaysOf(balances.find(({ leaveTypeId }) => leaveTypeId === id) ?? {})),
@@ -55,7 +58,11 @@ async function download(ctx, name, format, batchesOf) {
     ...Object.entries(TITLES).map(([field, title]) => (DATES.includes(field) ? dateColumn(title) : title)),
     ...leaveTypes.map((type) => numberColumn(type.name)),
   ];
-  return exportDownload(ctx, { name, format, sheets: [{ name: 'Staff', columns, batches: batchesOf(ctx, leaveTypes) }] });
+  return exportDownload(ctx, {
+    name,
+    format,
+    sheets: [{ name: 'Staff', columns, batches: batchesOf(ctx, leaveTypes) }],
+  });
 }
 
 export const exportStaff = (ctx, { format }) => download(ctx, `staff-${ctx.today}`, format, staffRows);

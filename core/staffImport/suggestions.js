@@ -8,7 +8,8 @@ import { readWorkdays } from './weeks.js';
 const OPEN = { isOpen: true };
 
 // Left unread, such a column could let leavers in as staff. Read, it could end a contract that was renewed.
-const PERHAPS_LEAVING = /^(contractend(date)?|left|lefton|leaver|leavedate|terminated|termdate|resignationdate)$/;
+const PERHAPS_LEAVING =
+  /^(contractend(date)?|left|lefton|leaver|leavedate|terminated|termdate|resignationdate)$/;
 
 /** Many offices write job titles under "Role", and "Admin" is one of them. */
 function roleOrJobTitle(meaning, { texts }) {
@@ -21,7 +22,9 @@ function roleOrJobTitle(meaning, { texts }) {
 
 /** Beside a column for one half of the name, "Name" is the other half, unless it holds that half too. */
 function wholeOrHalfName(meaning, { index, header }, { columns, body }) {
-  const halves = columns.filter((column) => ['firstName', 'lastName'].includes(meaningOf(column.header)?.field));
+  const halves = columns.filter((column) =>
+    ['firstName', 'lastName'].includes(meaningOf(column.header)?.field),
+  );
   if (keyOf(header) === 'fullname' || halves.length !== 1) return meaning;
   const [half] = halves;
   const holdsHalf = body
@@ -32,11 +35,14 @@ function wholeOrHalfName(meaning, { index, header }, { columns, body }) {
   return { field: meaningOf(half.header).field === 'lastName' ? 'firstName' : 'lastName', rank: 0 };
 }
 
-const ifAnyIsRead = (read) => (meaning, { texts }) =>
-  texts.length === 0 || texts.some((text) => !read(text).problem) ? meaning : OPEN;
+const ifAnyIsRead =
+  (read) =>
+  (meaning, { texts }) =>
+    texts.length === 0 || texts.some((text) => !read(text).problem) ? meaning : OPEN;
 
 // A company that has none of its own means something else by the word.
-const ifCompanyHasAny = (meaning, _, { groups }) => (groups[meaning.field].length > 0 ? meaning : undefined);
+const ifCompanyHasAny = (meaning, { texts }, { groups }) =>
+  texts.length === 0 || groups[meaning.field].length > 0 ? meaning : undefined;
 
 const CHECKS = {
   role: roleOrJobTitle,

@@ -10,10 +10,23 @@ export function valuesOf(person, contact, date) {
   const { employeeNumber, fullName, email, phone, dateOfBirth, joinDate, role, approverId, siteIds } = person;
   const { address, jobTitle, endDate, terms } = person;
   return {
-    employeeNumber, fullName, email, phone, dateOfBirth, joinDate, role, approverId, siteIds, address, jobTitle, endDate,
+    employeeNumber,
+    fullName,
+    email,
+    phone,
+    dateOfBirth,
+    joinDate,
+    role,
+    approverId,
+    siteIds,
+    address,
+    jobTitle,
+    endDate,
     ...NO_TERMS,
     ...termsOn(terms, date),
-    emergencyContact: contact ? { name: contact.name, relationship: contact.relationship, phone: contact.phone } : null,
+    emergencyContact: contact
+      ? { name: contact.name, relationship: contact.relationship, phone: contact.phone }
+      : null,
   };
 }
 
@@ -37,7 +50,9 @@ function saysTheSame(field, given, stored) {
 }
 
 const differences = (given, stored) =>
-  Object.entries(given).filter(([field, value]) => value !== undefined && !saysTheSame(field, value, stored[field]));
+  Object.entries(given).filter(
+    ([field, value]) => value !== undefined && !saysTheSame(field, value, stored[field]),
+  );
 
 /** The contact that a row speaks of: the one that it names, or else the first. */
 export const contactMeant = (contacts, name) =>
@@ -66,6 +81,8 @@ export function mergeValues(given, { stored, imported = {}, overwrite }) {
 
 /** What the next import compares with. A change made in the product stays one until a file agrees or overwrites it. */
 export function nextImportedValues({ values, imported = {}, given, passedOver }) {
-  const unsettled = Object.entries(imported).filter(([field]) => given[field] === undefined || field in passedOver);
+  const unsettled = Object.entries(imported).filter(
+    ([field]) => given[field] === undefined || field in passedOver,
+  );
   return { ...values, ...Object.fromEntries(unsettled) };
 }

@@ -28,7 +28,8 @@ export function readWorkdays(text) {
 export const writeWorkdays = (days) => days.map((day) => DAYS[day - 1].slice(0, 3)).join(', ');
 
 export function readTime(text) {
-  const [, hours, minutes, half] = /^(\d\d?)(?:[:.h]([0-5]\d)(?::00)?)?\s?(?:([ap])\.?m\.?)?$/i.exec(text) ?? [];
+  const [, hours, minutes, half] =
+    /^(\d\d?)(?:[:.h]([0-5]\d)(?::00)?)?\s?(?:([ap])\.?m\.?)?$/i.exec(text) ?? [];
   if (!(minutes || half) || Number(hours) > (half ? 12 : 23))
     return { problem: `${quote(text)} is not a time such as 09:00.` };
   const hour = half ? (hours % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : hours;

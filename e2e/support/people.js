@@ -20,6 +20,11 @@ export const chooseSheet = (page, buffer, buttonName = 'Choose a file') =>
     buffer,
   });
 
+export async function previewSheet(page, ...choice) {
+  await chooseSheet(page, ...choice);
+  await button(page, 'Preview').click();
+}
+
 /** Presses a button that saves a CSV file, and answers it as Papa Parse does. */
 export async function downloadCsv(page, buttonName) {
   const downloading = page.waitForEvent('download');

@@ -9,7 +9,11 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** The one that gives the best header, or else the most cells. Papa Parse's own guess is misled by a title. */
 function delimiterOf(text) {
   const trials = DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse(text.slice(0, SAMPLE_LENGTH), { delimiter, newline: '\n', preview: TOP_ROWS });
+    const { data } = Papa.parse(text.slice(0, SAMPLE_LENGTH), {
+      delimiter,
+      newline: '\n',
+      preview: TOP_ROWS,
+    });
     return { delimiter, score: bestHeaderScore(data), cells: data.flat().length };
   });
   return trials.sort((one, other) => other.score - one.score || other.cells - one.cells)[0].delimiter;
@@ -19,7 +23,9 @@ export function readCsv(bytes, label = 'utf-8') {
   const encoding = normalizeEncoding(label);
   if (!encoding) throw invalid({ encoding: 'Name an encoding such as windows-1252.' });
   // The WHATWG "decode": a byte-order mark overrules the encoding, and bytes that do not fit become U+FFFD.
-  const text = legacyHookDecode(bytes, encoding).replace(/\r+\n?/g, (breaks) => (breaks.endsWith('\n') ? '\n' : '\n'.repeat(breaks.length)));
+  const text = legacyHookDecode(bytes, encoding).replace(/\r+\n?/g, (breaks) =>
+    breaks.endsWith('\n') ? '\n' : '\n'.repeat(breaks.length),
+  );
   const delimiter = delimiterOf(text);
   const rows = [];
   let line = 0;

@@ -23,7 +23,8 @@ function toText(value, cell) {
   return value >= 1e15 ? value.toExponential() : String(Number(value.toPrecision(15)));
 }
 
-const textsOf = ({ cells }, values, row) => values.map((value, column) => toText(value, cells?.get(`${row},${column}`)));
+const textsOf = ({ cells }, values, row) =>
+  values.map((value, column) => toText(value, cells?.get(`${row},${column}`)));
 
 async function readSheets(path, bytes) {
   try {
@@ -33,7 +34,11 @@ async function readSheets(path, bytes) {
     const { sheets } = await readWorkbook(bytes, { readStyles: true });
     return sheets
       .filter(({ rows }) => rows.some((values) => values.some((value) => value !== null)))
-      .map((sheet) => ({ ...sheet, name: sheet.name.trim(), hidden: Boolean(sheet.hidden || sheet.veryHidden) }));
+      .map((sheet) => ({
+        ...sheet,
+        name: sheet.name.trim(),
+        hidden: Boolean(sheet.hidden || sheet.veryHidden),
+      }));
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw invalid({ file: 'This file is damaged, or not an Excel workbook. Save it again as XLSX or CSV.' });
@@ -48,7 +53,8 @@ function chooseSheet(sheets, name) {
     return { chosen, needsSheet: false };
   }
   const ofStaff = sheets.filter(
-    (sheet) => bestHeaderScore(sheet.rows.slice(0, TOP_ROWS).map((values, row) => textsOf(sheet, values, row))) > 0,
+    (sheet) =>
+      bestHeaderScore(sheet.rows.slice(0, TOP_ROWS).map((values, row) => textsOf(sheet, values, row))) > 0,
   );
   const candidates = ofStaff.length > 0 ? ofStaff : sheets;
   const [chosen] = candidates.toSorted((one, other) => other.rows.length - one.rows.length);
@@ -61,5 +67,10 @@ export async function readXlsx(path, bytes, sheetName) {
   const { chosen, needsSheet } = chooseSheet(sheets, sheetName);
   const rows = [];
   chosen.rows.forEach((values, row) => addRow(rows, row + 1, textsOf(chosen, values, row)));
-  return { rows, sheets: sheets.map(({ name, hidden }) => ({ name, hidden })), sheet: chosen.name, needsSheet };
+  return {
+    rows,
+    sheets: sheets.map(({ name, hidden }) => ({ name, hidden })),
+    sheet: chosen.name,
+    needsSheet,
+  };
 }

@@ -9,6 +9,10 @@ const worker = createWorker(new URL('../sheets/jobs.js', import.meta.url), { hea
  */
 export async function readSheet({ path }, { encoding, sheet }) {
   const rows = [];
-  const facts = await worker.run('readSheet', { path, encoding, sheet }, { onNews: (some) => rows.push(...some) });
+  const facts = await worker.run(
+    'readSheet',
+    { path, encoding, sheet },
+    { onNews: (some) => rows.push(...some) },
+  );
   return { rows, sheets: [], sheet: null, needsSheet: false, takesEncoding: false, ...facts };
 }

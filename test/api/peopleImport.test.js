@@ -160,8 +160,8 @@ describeOnEachDatabase('staff import', (server) => {
       ['45,,cy@example.com', /leading zeros from "045"/],
       ['006,Ed,new@example.com', /leading zeros from "6"/],
       ['000,Flo,new@example.com', /leading zeros from "0"/],
-      ['7,Gil,gil@example.com,45', /^Manager email: "45" differs only in leading zeros.*by email/],
-      ['7,Gil,gil@example.com,123', /^Manager email: "123" differs only in leading zeros/],
+      ['7,Gil,gil@example.com,45', /^Manager: "45" differs only in leading zeros.*by email/],
+      ['7,Gil,gil@example.com,123', /^Manager: "123" differs only in leading zeros/],
       ['7,Gil,gil@example.com,045', null],
       ['045,,', null],
       ['45,,di@example.com', null],
@@ -256,9 +256,12 @@ describeOnEachDatabase('staff import', (server) => {
     const template = await admin.get('/employees/import/template');
     assert.match(
       String(template),
-      /Employee number,Full name,Email,Phone,Date of birth,Join date,Role,Manager email,Sites,Annual\r\n$/,
+      /Employee number,Full name,Email,Phone,Date of birth,Join date,Role,Manager,Sites,.*,Annual\r\n$/,
     );
-    const answer = await previewStaff(admin, Buffer.concat([template, csv('E1,Bo,bo@example.com,,,,,,,14')]));
+    const answer = await previewStaff(
+      admin,
+      Buffer.concat([template, csv(`E1,Bo,bo@example.com${','.repeat(18)}14`)]),
+    );
     assert.deepEqual(
       [answer.ignoredColumns, answer.rows[0].entitlements],
       [[], [{ name: 'Annual', entitledDays: 14 }]],

@@ -48,9 +48,10 @@ it('reads a column of day and month rightly or asks, and never guesses', () => {
   fc.assert(
     fc.property(fc.array(anyDate, { minLength: 1, maxLength: 3 }), spellings, (dates, [pattern, order]) => {
       const texts = dates.map((date) => spell(date, pattern));
-      const isSettled = dates.some((date) => date.slice(8) > '12');
+      const unequal = [...new Set(dates)].filter((date) => date.slice(5, 7) !== date.slice(8));
+      const isSettled = unequal.filter((date) => date.slice(8) > '12').length >= unequal.length / 2;
       assert.deepEqual(
-        readColumn(texts).map(({ value, needsOrder }) => (needsOrder ? 'asks' : value)),
+        readColumn(texts).map(({ value, need }) => (need ? 'asks' : value)),
         dates.map((date) => (isSettled || date.slice(5, 7) === date.slice(8) ? date : 'asks')),
       );
       assert.deepEqual(
@@ -63,7 +64,7 @@ it('reads a column of day and month rightly or asks, and never guesses', () => {
 });
 
 it('asks where the dates of a column disagree, and refuses what is no date', () => {
-  assert.equal(readColumn(['13/01/2020', '01/13/2020', '01/02/2020'])[2].needsOrder, true);
+  assert.equal(readColumn(['13/01/2020', '01/13/2020', '01/02/2020'])[2].need, 'dateOrder');
   for (const { problem } of readColumn([
     '31/02/2020',
     '13/13/2020',

@@ -17,6 +17,7 @@ export default function EmployeeDetails({ employee }) {
       <Section title="Employment">
         <Card divided>
           <DetailRow label="Employee number" value={employee.employeeNumber} />
+          {!!employee.jobTitle && <DetailRow label="Job title" value={employee.jobTitle} />}
           <DetailRow
             label="Role"
             value={[roleName(employee.role), ...permissionNames(employee)].join(', ')}

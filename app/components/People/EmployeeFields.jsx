@@ -64,6 +64,7 @@ export default function EmployeeFields({ employee, onAdded }) {
       </Card>
       <Section title="Employment">
         <Card gap="lg">
+          <TextField label="Job title" {...form.field('jobTitle')} />
           <ChoiceField label="Role" options={ROLE_OPTIONS} {...form.field('role')} />
           {form.values.role !== 'admin' && (
             <MultiChoiceField

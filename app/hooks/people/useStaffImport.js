@@ -1,7 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { firstFew } from '../../../core/common/lists';
+import { WhileLockedContext } from '../../components/common/contexts';
 import { refreshAfterStaffChanges } from '../../services/api/people';
 import { FILE_TYPES, pickDocuments, releaseFile, uploadFile } from '../../services/files';
+import { confirm } from '../../utils/confirm';
+import { plural } from '../../utils/format';
+import newId from '../../utils/newId';
+
+const WESTERN = 'windows-1252';
 
 function withCounts(answer) {
   const counts = { create: 0, update: 0, unchanged: 0, error: 0 };
@@ -9,14 +16,38 @@ function withCounts(answer) {
   return { ...answer, counts };
 }
 
-/** `sheet` is the `file` and `dateOrder` that gave the `preview`, so what is imported is what was shown. */
+async function send(file, { mapping, ...params }, idempotencyKey) {
+  const request = {
+    url: '/employees/import',
+    params: { ...params, mapping: JSON.stringify(mapping) },
+    idempotencyKey,
+  };
+  return withCounts(await uploadFile(file, request));
+}
+
+async function readFile(file, options) {
+  const preview = await send(file, { ...options, dryRun: true });
+  if (preview.needsEncoding && !options.encoding) return readFile(file, { ...options, encoding: WESTERN });
+  return { file, options, preview, idempotencyKey: newId() };
+}
+
+const agreesToAdmins = (names) =>
+  names.length === 0 ||
+  confirm({
+    title: `Make ${plural(names.length, 'person an admin', 'people admins')}?`,
+    message: `${firstFew(names, 10).join(', ')}. An admin can see and change everyone’s records.`,
+    confirmLabel: 'Yes, import',
+    tone: 'danger',
+  });
+
+/** The `file` and the `options` are those that gave the `preview`, so what is imported is what was shown. */
 export default function useStaffImport() {
   const dispatch = useDispatch();
-  const [sheet, setSheet] = useState({});
-  const [outcome, setOutcome] = useState(null);
-  const [busyWith, setBusyWith] = useState(null);
+  const whileLocked = useContext(WhileLockedContext);
+  const [state, setState] = useState({ step: 'start' });
+  const [isBusy, setBusy] = useState(false);
   const [error, setError] = useState(null);
-  const { file, dateOrder } = sheet;
+  const { file, options, preview, idempotencyKey } = state;
 
   useEffect(
     () => () => {
@@ -25,25 +56,21 @@ export default function useStaffImport() {
     [file],
   );
 
-  async function attempt(task, work) {
-    setBusyWith(task);
+  async function attempt(work) {
+    setBusy(true);
     setError(null);
-    try {
-      await work();
-    } catch (failure) {
-      setError(failure);
-    } finally {
-      setBusyWith(null);
-    }
+    await whileLocked(async () => setState(await work())).catch(setError);
+    setBusy(false);
   }
 
-  const send = async (chosen, params) =>
-    withCounts(await uploadFile(chosen, { url: '/employees/import', params }));
-
-  async function preview(chosen, order) {
-    const answer = await send(chosen, { dryRun: true, dateOrder: order });
-    setSheet({ file: chosen, dateOrder: order, preview: answer });
-  }
+  /** An encoding that was only now found to be needed must be seen, and that is done among the columns. */
+  const readWith = (next, step) =>
+    attempt(async () => {
+      const read = await readFile(file, next);
+      const { needsSheet, needsMapping, needsEncoding } = read.preview;
+      const isOpen = needsSheet || needsMapping || needsEncoding || read.options.encoding !== next.encoding;
+      return { ...read, step: isOpen ? 'columns' : step };
+    });
 
   async function chooseFile() {
     const [chosen] = await pickDocuments({ types: FILE_TYPES.sheet }).catch((failure) => {
@@ -51,21 +78,40 @@ export default function useStaffImport() {
       return [];
     });
     if (!chosen) return;
-    setSheet({ file: chosen });
-    await attempt('reading', () => preview(chosen));
+    setState({ step: 'start', file: chosen });
+    await attempt(async () => {
+      const read = await readFile(chosen, {});
+      // A corrected file has the columns that were already settled.
+      const settled = Object.entries(options?.mapping ?? {}).filter(([name]) =>
+        read.preview.columns.some((column) => column.name === name),
+      );
+      const mapped = settled.length > 0 &&
+        !read.preview.needsSheet && { ...read.options, mapping: Object.fromEntries(settled) };
+      return { ...(mapped ? await readFile(chosen, mapped) : read), step: 'columns' };
+    });
+  }
+
+  async function commit() {
+    if (!(await agreesToAdmins(preview.newAdmins))) return;
+    await attempt(async () => {
+      const { counts, rows } = await send(file, options, idempotencyKey);
+      dispatch(refreshAfterStaffChanges());
+      const hasNewStaff = rows.some(({ action, employee }) => action === 'create' && employee.active);
+      return { step: 'done', outcome: { ...counts, hasNewStaff } };
+    });
   }
 
   return {
-    ...sheet,
-    outcome,
-    busyWith,
+    ...state,
+    isBusy,
     error,
     chooseFile,
-    chooseDateOrder: (order) => attempt('reading', () => preview(file, order)),
-    commit: () =>
-      attempt('importing', async () => {
-        setOutcome((await send(file, { dateOrder })).counts);
-        dispatch(refreshAfterStaffChanges());
-      }),
+    chooseSheet: (sheet) => readWith({ sheet }, 'columns'),
+    choose: (changes, step = undefined) => readWith({ ...options, ...changes }, step ?? state.step),
+    backToColumns() {
+      setError(null);
+      setState({ ...state, step: 'columns' });
+    },
+    commit,
   };
 }

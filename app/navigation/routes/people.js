@@ -55,7 +55,7 @@ export default {
     },
     {
       title: 'Import staff',
-      description: 'Add or update many people from a spreadsheet',
+      description: 'Add or update many people from a spreadsheet, or export them',
       icon: 'cloud-upload-outline',
       group: 'People',
       screen: 'StaffImport',

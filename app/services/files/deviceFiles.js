@@ -36,6 +36,9 @@ export function fileFromBytes(bytes, details) {
 
 export const readBytes = ({ uri }) => new File(uri).bytes();
 
+/** On a phone a picked file is a copy, which nothing else can change. */
+export function requireUnchanged() {}
+
 export function deleteFolder(folder) {
   if (folder.exists) folder.delete();
 }

@@ -1,5 +1,6 @@
 const MESSAGES = {
   camera_denied: 'Leave Claims is not allowed to use the camera.',
+  file_changed: 'This file was saved again or moved after you chose it. Choose it again.',
   file_missing: 'This file is no longer on this device. Attach it again.',
   file_too_large: 'This file is larger than 20 MB. Choose a smaller one.',
   file_type: 'Choose a photo or a PDF.',

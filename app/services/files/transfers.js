@@ -2,6 +2,7 @@ import { LIMITS } from '../../../core/common/limits';
 import { fileTooLarge } from '../../../core/files/rules';
 import client from '../api/client';
 import { errorFromAxios } from '../api/errors';
+import { requireUnchanged } from './deviceFiles';
 import multipart from './multipart';
 
 const STALL_MS = 15_000;
@@ -40,11 +41,20 @@ async function requestUntilStalled(config, { onProgress, signal, graceMs = 0 }) 
 }
 
 /** Posts a file in hand and resolves to the server's answer. `onProgress` gets a fraction from 0 to 1. */
-export async function uploadFile(file, { url = '/files', params, onProgress, signal } = {}) {
+export async function uploadFile(file, { url = '/files', params, idempotencyKey, onProgress, signal } = {}) {
   // A browser would send every byte before it read the server's refusal.
   if (file.size > LIMITS.adminFileBytes) throw fileTooLarge(LIMITS.adminFileBytes);
+  await requireUnchanged(file);
+  const { headers, ...body } = multipart(file);
   const { data } = await requestUntilStalled(
-    { method: 'post', url, params, file, ...multipart(file) },
+    {
+      method: 'post',
+      url,
+      params,
+      file,
+      ...body,
+      headers: { ...headers, 'Idempotency-Key': idempotencyKey },
+    },
     { onProgress, signal, graceMs: file.size / BYTES_PER_GRACE_MS },
   );
   return data;
