@@ -14,8 +14,8 @@ const listEveryone = pagedList(
 
 export const everyone = (ctx) => everyPage(ctx, listEveryone, { companyId: ctx.company.id });
 
-// What a spreadsheet makes of a number that is all digits.
-const withoutZeros = (key) => (/^\d+$/.test(key) ? key.replace(/^0+\B/, '') : key);
+// What a spreadsheet makes of a number that is all digits: 0012 and 12.0 are 12.
+const withoutZeros = (key) => /^0*(\d+)([.,]00?)?$/.exec(key)?.[1] ?? key;
 
 /**
  * Everyone the company has had: `byId`, `byEmail`, `byNumber` for every number ever given, and `byImportedEmail` for

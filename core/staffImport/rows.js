@@ -62,7 +62,8 @@ const leftOut = (row, note) => ({ ...row, note, errors: [], manager: undefined, 
 export function planRow(ctx, entry, { roster, claims, groups, effectiveFrom, termsDate, overwrite }) {
   const { person, problems } = identify(roster, entry);
   const base = person ?? blankEmployee(ctx);
-  const contact = contactMeant(roster.contacts.get(base.id), entry.fields.emergencyName);
+  const imported = roster.imported.get(base.id);
+  const contact = contactMeant(roster.contacts.get(base.id), entry.fields.emergencyName, imported);
   const row = {
     ...entry,
     errors: [...entry.errors],
@@ -72,7 +73,7 @@ export function planRow(ctx, entry, { roster, claims, groups, effectiveFrom, ter
     after: base,
     contact,
     stored: valuesOf(base, contact, termsDate),
-    imported: roster.imported.get(base.id),
+    imported,
     passedOver: {},
   };
   const isSettled = entry.needs.length === 0;

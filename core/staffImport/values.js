@@ -54,9 +54,12 @@ const differences = (given, stored) =>
     ([field, value]) => value !== undefined && !saysTheSame(field, value, stored[field]),
   );
 
-/** The contact that a row speaks of: the one that it names, or else the first. */
-export const contactMeant = (contacts, name) =>
-  contacts?.find((contact) => name && personKey(contact.name) === personKey(name)) ?? contacts?.[0];
+/** The contact that a row speaks of: the one that it names, or else the one last imported, or else the first. */
+export function contactMeant(contacts, name, imported) {
+  const named = (wanted) =>
+    contacts?.find((contact) => wanted && personKey(contact.name) === personKey(wanted));
+  return named(name) ?? named(imported?.emergencyContact?.name) ?? contacts?.[0];
+}
 
 /** The contact as a row would have it. Someone new takes nothing over from the `stored` one. */
 export function contactWanted(given, stored) {

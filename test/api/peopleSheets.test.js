@@ -4,7 +4,7 @@ import iconv from 'iconv-lite';
 import { LIMITS } from '../../core/common/limits.js';
 import { assertRefused } from '../../sample/client.js';
 import { leaveScene } from '../../sample/leave.js';
-import { csv, importStaff, previewStaff, tryImport, xlsx } from '../../sample/people.js';
+import { csv, previewStaff, tryImport, xlsx } from '../../sample/people.js';
 import { startTestServer } from '../support/server.js';
 
 const HEADER = ['Employee number', 'Email', 'Join date', 'Annual', 'Full name'];

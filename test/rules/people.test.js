@@ -52,7 +52,9 @@ it('reads a column of day and month rightly or asks, and never guesses', () => {
       const isSettled = unequal.filter((date) => date.slice(8) > '12').length >= unequal.length / 2;
       assert.deepEqual(
         readColumn(texts).map(({ value, need }) => (need ? 'asks' : value)),
-        dates.map((date) => (isSettled || date.slice(5, 7) === date.slice(8) ? date : 'asks')),
+        dates.map((date) =>
+          isSettled || date.slice(8) > '12' || date.slice(5, 7) === date.slice(8) ? date : 'asks',
+        ),
       );
       assert.deepEqual(
         readColumn(texts, order),

@@ -56,9 +56,7 @@ export default function ImportPreview({
           message="It is all or nothing. Each row says what to choose, or what to correct in the file."
         />
       )}
-      {counts.error + changeCount === 0 && (
-        <Banner tone="success" message="Everyone in this file is up to date." />
-      )}
+      {counts.error + changeCount === 0 && <Banner tone="success" message="There is nothing to change." />}
       <Chips
         label="Show"
         options={[{ value: 'all', label: 'All', count: rows.length }, ...filters]}

@@ -45,15 +45,14 @@ export async function uploadFile(file, { url = '/files', params, idempotencyKey,
   // A browser would send every byte before it read the server's refusal.
   if (file.size > LIMITS.adminFileBytes) throw fileTooLarge(LIMITS.adminFileBytes);
   await requireUnchanged(file);
-  const { headers, ...body } = multipart(file);
   const { data } = await requestUntilStalled(
     {
       method: 'post',
       url,
       params,
       file,
-      ...body,
-      headers: { ...headers, 'Idempotency-Key': idempotencyKey },
+      ...multipart(file),
+      headers: { 'Idempotency-Key': idempotencyKey },
     },
     { onProgress, signal, graceMs: file.size / BYTES_PER_GRACE_MS },
   );
