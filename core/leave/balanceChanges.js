@@ -8,6 +8,7 @@ import { readLedgers } from './ledger.js';
 import { ENTITLEMENT_COLUMNS, listLeaveTypes, PEOPLE_PER_PAGE, requireTypeAmong } from './records.js';
 import { balanceOf } from './rules/balance.js';
 import { withChange } from './rules/changes.js';
+import { continuingDaysOf } from './rules/earning.js';
 import { entitlementOf } from './rules/ledger.js';
 import { findOverdrawn } from './rules/overdraft.js';
 import { findPeriod } from './rules/policy.js';
@@ -29,6 +30,7 @@ function planChange(ctx, ledger, { employee, ...change }) {
     change,
     row: { ...entitlement, employeeId: employee.id, id: entitlement.id ?? ctx.newId() },
     isChanged: contentOf(entitlement) !== contentOf(entitlementOf(ledger, period)),
+    yearlyDaysBefore: continuingDaysOf(ledger, period),
     before: balanceOf(ledger, type, when),
     after: balanceOf(changed, type, when),
     problem: overdrawn ? describeOverdraft(employee.fullName, overdrawn) : null,

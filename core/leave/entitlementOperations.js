@@ -120,7 +120,7 @@ export const entitlementOperations = [
   {
     method: 'GET',
     path: '/leave/exports/taken',
-    summary: 'Leave taken in a period, as CSV',
+    summary: 'Leave taken in a period, as CSV or XLSX',
     access: 'admin',
     query: exportQuery({ from: date().required(), to: lastDate('from').required() }),
     run: (ctx, { query }) => exportTaken(ctx, query),

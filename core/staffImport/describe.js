@@ -1,6 +1,6 @@
 // A plan as the API answers it, with names in place of ids.
 import { FIELD_TITLES } from './fields.js';
-import { balanceChangeOf } from './leave.js';
+import { balanceChangeOf, leaveChangesOf } from './leave.js';
 import { mapWithPauses } from './pauses.js';
 import { isSame } from './values.js';
 import { writeWorkdays } from './weeks.js';
@@ -20,7 +20,8 @@ function wordingOf({ nameOf, groups, facts }) {
   return (field, value) => (value !== null && field in writers ? writers[field](value) : value);
 }
 
-function changesOf({ stored, values, leaveChanges }, inWords) {
+function changesOf(row, inWords) {
+  const { stored, values } = row;
   return [
     ...Object.keys(values)
       .filter((field) => !isSame(stored[field], values[field]))
@@ -29,9 +30,18 @@ function changesOf({ stored, values, leaveChanges }, inWords) {
         from: inWords(field, stored[field]),
         to: inWords(field, values[field]),
       })),
-    ...leaveChanges.map(({ column, from, to }) => ({ column, from, to })),
+    ...leaveChangesOf(row).map(({ column, from, days: to }) => ({ column, from, to })),
   ];
 }
+
+const keptOf = ({ stored, passedOver, leave }, inWords) => [
+  ...Object.entries(passedOver).map(([field, value]) => ({
+    column: TITLES[field],
+    value: inWords(field, stored[field]),
+    inFile: inWords(field, value),
+  })),
+  ...leave.kept.map(({ column, from, days }) => ({ column, value: from, inFile: days })),
+];
 
 function actionOf({ errors, before, note }, changes) {
   if (errors.length > 0) return 'error';
@@ -60,11 +70,7 @@ function describeRow(row, inWords, { isStored, query }) {
       return { name: entitlement.leaveType.name, ...figures };
     }),
     changes,
-    kept: Object.entries(row.passedOver).map(([field, value]) => ({
-      column: TITLES[field],
-      value: inWords(field, stored[field]),
-      inFile: inWords(field, value),
-    })),
+    kept: keptOf(row, inWords),
     note,
     errors,
   };

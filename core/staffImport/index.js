@@ -47,11 +47,7 @@ async function draftWrites(ctx, entries, query) {
     after,
     searchWords: searchWordsOf(after),
   }));
-  const importedValues = await mapWithPauses(ctx, sound, (row) => {
-    const content = JSON.stringify(nextImportedValues(row));
-    return content === JSON.stringify(row.imported) ? [] : { employeeId: row.after.id, content };
-  });
-  return { plan, staffChanges: [...plan.promotions, ...changed], importedValues: importedValues.flat() };
+  return { plan, staffChanges: [...plan.promotions, ...changed] };
 }
 
 /** All that can be done before the transaction, which other people's writes wait for. */
@@ -60,7 +56,7 @@ export async function prepareImport(ctx, input) {
   return { sheet, draft: await draftWrites(ctx, sheet.entries, input.query) };
 }
 
-async function store(ctx, { plan, staffChanges, importedValues }) {
+async function store(ctx, { plan, staffChanges }) {
   await storeDepartments(ctx, plan.groups.newDepartments);
   for (const { before, after } of staffChanges) {
     if (before && before.endDate !== after.endDate) await ctx.emit(EMPLOYEE_CHANGING, { before, after });
@@ -77,7 +73,11 @@ async function store(ctx, { plan, staffChanges, importedValues }) {
       })),
   );
   await storeLeave(ctx, plan.rows);
-  await saveImportedValues(ctx, importedValues);
+  const importedValues = await mapWithPauses(ctx, plan.rowsTopDown, (row) => {
+    const content = JSON.stringify(nextImportedValues(row));
+    return content === JSON.stringify(row.imported) ? [] : { employeeId: row.after.id, content };
+  });
+  await saveImportedValues(ctx, importedValues.flat());
 }
 
 /** Under the company's lock, a draft that anything has overtaken is made again. */

@@ -16,7 +16,10 @@ const FIGURES = {
   },
   yearly: {
     toChange: (entitledDays) => ({ entitledDays, continuing: true }),
-    describe: ({ before }) => ({ column: `${before.name}, each year`, from: null }),
+    describe: ({ before, yearlyDaysBefore }) => ({
+      column: `${before.name}, each year`,
+      from: yearlyDaysBefore,
+    }),
   },
   left: {
     toChange: (daysLeft, on) => ({ daysLeft, on }),
@@ -32,48 +35,82 @@ export const balanceChangeOf = ({ leaveType, figure, days }, { daysLeftOn }) => 
   ...FIGURES[figure].toChange(days, daysLeftOn),
 });
 
-// What is left depends on what was granted, so it is set last.
-const inOrder = (entitlements) =>
-  entitlements.toSorted((one, other) => (one.figure === 'left') - (other.figure === 'left'));
+async function withPlans(ctx, asked) {
+  const plans = await planBalanceChanges(
+    ctx,
+    asked.map(({ row, change }) => ({ employee: row.after, ...change })),
+  );
+  return asked.map((item, index) => {
+    const plan = plans[index];
+    const key = [item.figure, item.leaveType.id, item.change.on ?? plan.row.year].join(':');
+    return { ...item, ...FIGURES[item.figure].describe(plan), plan, key };
+  });
+}
 
-/** Adds to each row its `leaveChanges`, with the `plan` to store for each, and the errors that forbid them. */
+/** If the figure that was last imported would change anything now, someone has changed it since. */
+function wasChangedSince({ row: { imported = {} }, key, plan, figure, days, from }) {
+  return (
+    plan.isChanged && key in imported && (figure === 'days' ? imported[key] !== from : imported[key] === days)
+  );
+}
+
+async function planFigures(ctx, rows, query) {
+  const asked = await withPlans(
+    ctx,
+    rows
+      .flatMap((row) =>
+        row.entitlements.map((item) => ({ ...item, row, change: balanceChangeOf(item, query) })),
+      )
+      // What is left depends on what was granted, so it is set last.
+      .sort((one, other) => (one.figure === 'left') - (other.figure === 'left')),
+  );
+  const kept = query.overwrite ? [] : asked.filter(wasChangedSince);
+  // A person's changes build on each other, so the rest are planned again.
+  const taken =
+    kept.length > 0
+      ? await withPlans(
+          ctx,
+          asked.filter((item) => !wasChangedSince(item)),
+        )
+      : asked;
+  return { kept, taken };
+}
+
+/** Gives each row its `leave`: the figures that are `taken`, each with its `plan`, and those `kept` as they are. */
 export async function planLeave(ctx, rows, query) {
-  const changesOf = (row) =>
-    inOrder(row.entitlements).map((entitlement) => balanceChangeOf(entitlement, query));
   for (const some of chunksOf(rows, ROWS_BETWEEN_PAUSES)) {
-    const staffChanges = some.map((row) => ({
-      before: row.before,
-      after: row.after,
-      balanceChanges: changesOf(row),
-    }));
-    const overdrafts = await findOverdrafts(ctx, staffChanges);
+    const { kept, taken } = await planFigures(ctx, some, query);
+    for (const item of kept) item.row.leave.kept.push(item);
+    for (const item of taken) {
+      const { row, leaveType, plan } = item;
+      row.leave.taken.push(item);
+      if (plan.isChanged && plan.problem) row.errors.push(`${leaveType.name}: ${plan.problem}`);
+    }
+    const overdrafts = await findOverdrafts(
+      ctx,
+      some.map(({ before, after, leave }) => ({
+        before,
+        after,
+        balanceChanges: leave.taken.map(({ change }) => change),
+      })),
+    );
     for (const { after, errors } of some) {
       if (overdrafts.get(after.id)) errors.push(...withTitles({ joinDate: overdrafts.get(after.id) }));
     }
-    const asked = some.flatMap((row) =>
-      inOrder(row.entitlements).map((entitlement) => ({ row, ...entitlement })),
-    );
-    const changes = staffChanges.flatMap(({ after, balanceChanges }) =>
-      balanceChanges.map((change) => ({ employee: after, ...change })),
-    );
-    (await planBalanceChanges(ctx, changes)).forEach((plan, index) => {
-      if (!plan.isChanged) return;
-      const { row, figure, days } = asked[index];
-      row.leaveChanges.push({ ...FIGURES[figure].describe(plan), to: days, plan });
-      if (plan.problem) row.errors.push(`${plan.after.name}: ${plan.problem}`);
-    });
     await ctx.pause();
   }
 }
+
+export const leaveChangesOf = ({ leave }) => leave.taken.filter(({ plan }) => plan.isChanged);
 
 export async function storeLeave(ctx, rows) {
   for (const some of chunksOf(rows, ROWS_BETWEEN_PAUSES)) {
     await saveBalanceChanges(
       ctx,
-      some.flatMap(({ leaveChanges }) => leaveChanges.map(({ plan }) => plan)),
+      some.flatMap(leaveChangesOf).map(({ plan }) => plan),
     );
-    for (const { leaveChanges } of some.filter(({ before }) => before)) {
-      for (const { column, from, to, plan } of leaveChanges) {
+    for (const row of some.filter(({ before }) => before)) {
+      for (const { column, from, days: to, plan } of leaveChangesOf(row)) {
         const { employeeId, leaveTypeId, year } = plan.row;
         ctx.audit({
           kind: 'leave',

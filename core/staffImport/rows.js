@@ -67,7 +67,7 @@ export function planRow(ctx, entry, { roster, claims, groups, effectiveFrom, ter
   const row = {
     ...entry,
     errors: [...entry.errors],
-    leaveChanges: [],
+    leave: { taken: [], kept: [] },
     before: person ?? null,
     base,
     after: base,

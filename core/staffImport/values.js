@@ -83,9 +83,10 @@ export function mergeValues(given, { stored, imported = {}, overwrite }) {
 }
 
 /** What the next import compares with. A change made in the product stays one until a file agrees or overwrites it. */
-export function nextImportedValues({ values, imported = {}, given, passedOver }) {
+export function nextImportedValues({ values, imported = {}, given, passedOver, leave }) {
   const unsettled = Object.entries(imported).filter(
     ([field]) => given[field] === undefined || field in passedOver,
   );
-  return { ...values, ...Object.fromEntries(unsettled) };
+  const figures = leave.taken.map(({ key, days }) => [key, days]);
+  return { ...values, ...Object.fromEntries([...unsettled, ...figures]) };
 }

@@ -149,6 +149,31 @@ describeOnEachDatabase('what a staff import stores', (server) => {
     assert.deepEqual(actionsOf(await importStaff(admin, file, query)), ['unchanged']);
   });
 
+  it('keeps leave figures that were changed since the last import', async () => {
+    const { admin, annual } = await leaveScene(server);
+    const file = csv('Staff no,Name,Annual', '1,Bo,12');
+    const yearly = { mapping: JSON.stringify({ Annual: `yearly:${annual.id}` }) };
+    for (const [query, continuing] of [
+      [{}, false],
+      [yearly, true],
+    ]) {
+      const [{ employee }] = (await importStaff(admin, file, query)).rows;
+      await admin.put('/leave/entitlements', {
+        employeeId: employee.id,
+        leaveTypeId: annual.id,
+        year: 2027,
+        entitledDays: 15,
+        continuing,
+      });
+      const entitled = async () =>
+        (await admin.get(`/leave/balances?employeeId=${employee.id}`)).items[0].entitled;
+      assertHas((await importStaff(admin, file, query)).rows[0].kept[0], { value: 15, inFile: 12 });
+      assert.equal(await entitled(), 15);
+      await importStaff(admin, file, { ...query, overwrite: true });
+      assert.equal(await entitled(), 12);
+    }
+  });
+
   it('exports the staff so that importing the file changes nothing, and so that another company can take it', async () => {
     const [{ admin, hire }, other] = [await leaveScene(server), await leaveScene(server)];
     for (const owner of [admin, other.admin]) {

@@ -6,6 +6,9 @@ import FileRow from './FileRow';
 import ImportQuestions from './ImportQuestions';
 import ImportRow, { IMPORT_ACTIONS } from './ImportRow';
 
+const isAmong = (row, filter) =>
+  filter === 'kept' ? row.kept.length > 0 : [row.action, 'all'].includes(filter);
+
 export default function ImportPreview({
   file,
   options,
@@ -23,7 +26,7 @@ export default function ImportPreview({
   const [chosenAction, setAction] = useState('error');
   const action = counts[chosenAction] > 0 ? chosenAction : 'all';
   const changeCount = counts.create + counts.update;
-  const filters = Object.entries(IMPORT_ACTIONS)
+  const filters = Object.entries({ ...IMPORT_ACTIONS, kept: { label: 'Kept' } })
     .map(([value, { label }]) => ({ value, label, count: counts[value] }))
     .filter(({ count }) => count > 0);
 
@@ -91,7 +94,7 @@ export default function ImportPreview({
   return (
     <Screen scroll={false} footer={footer}>
       <QueryList
-        query={{ data: action === 'all' ? rows : rows.filter((row) => row.action === action) }}
+        query={{ data: rows.filter((row) => isAmong(row, action)) }}
         keyOf={({ line }) => line}
         renderItem={(row) => <ImportRow row={row} />}
         header={header}

@@ -10,8 +10,7 @@ const DATE_ORDERS = [
 ];
 
 export default function ImportQuestions({ preview, options, choose, typedDates, onTypeDate }) {
-  const { rows, columns, needsDateOrder, newDepartments, effectiveFrom } = preview;
-  const keptCount = rows.reduce((count, { kept }) => count + kept.length, 0);
+  const { counts, columns, needsDateOrder, newDepartments, effectiveFrom } = preview;
   const questions = [
     (needsDateOrder || options.dateOrder) && (
       <ChoiceField
@@ -48,7 +47,7 @@ export default function ImportQuestions({ preview, options, choose, typedDates, 
         onChange={(date) => onTypeDate({ effectiveFrom: date })}
       />
     ),
-    (keptCount > 0 || options.overwrite) && (
+    (counts.kept > 0 || options.overwrite) && (
       <ChoiceField
         key="overwrite"
         label="Some values were changed here since the last import"

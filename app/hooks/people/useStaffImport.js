@@ -11,7 +11,13 @@ import newId from '../../utils/newId';
 const WESTERN = 'windows-1252';
 
 function withCounts(answer) {
-  const counts = { create: 0, update: 0, unchanged: 0, error: 0 };
+  const counts = {
+    create: 0,
+    update: 0,
+    unchanged: 0,
+    error: 0,
+    kept: answer.rows.filter(({ kept }) => kept.length > 0).length,
+  };
   for (const { action } of answer.rows) counts[action] += 1;
   return { ...answer, counts };
 }
