@@ -50,7 +50,7 @@ function actionOf({ errors, before, note }, changes) {
 }
 
 function describeRow(row, inWords, { isStored, query }) {
-  const { line, before, after, stored, values, errors, note = null } = row;
+  const { line, before, after, values, errors, note = null } = row;
   const changes = before && errors.length === 0 ? changesOf(row, inWords) : [];
   return {
     line,
