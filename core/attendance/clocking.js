@@ -1,69 +1,95 @@
-import { toInstant } from '../common/dates.js';
+import { DAY_MS, toInstant } from '../common/dates.js';
 import { invalid } from '../common/errors.js';
-import { localDate, offsetMinutesAt } from '../runtime/zone.js';
 import { workOn } from '../company/rules/calendar.js';
+import { shiftMinutes } from '../company/rules/shifts.js';
 import { insertRow } from '../database/rows.js';
 import { holdFiles, requireOwnFile } from '../files/uses.js';
-import { readCalendar, readTimezone } from '../people/calendars.js';
-import { sendForReview } from './corrections.js';
-import { describeClock, describeEvent } from './descriptions.js';
-import { readClock } from './history.js';
+import { readTimezone } from '../people/calendars.js';
+import { describeClock, readClock } from './clockStatus.js';
+import { completeWaitingStart, sendForReview } from './corrections.js';
+import { withLateness } from './days.js';
+import { describeEvent } from './descriptions.js';
+import { dueOn, openUntilOn, readCalendarAround, workDayOf } from './dueTimes.js';
 import { listOwnSites } from './ownSites.js';
-import { dateReader, findEvent, findPairOfShift, pairUp, readShifts, sortKeyOf } from './records.js';
+import { dateReader, findEvent, pairUp, readShifts, sortKeyOf } from './records.js';
 import { accuracyProblem, needsSelfie, placeAmong } from './rules/geofence.js';
-import { lateAfter } from './rules/pairs.js';
-import { reviewFor } from './rules/review.js';
-import { fitIntoSequence, phoneTimeOf, recordingTime, SEQUENCE_PROBLEMS } from './rules/sequence.js';
+import { isTooLong, recordedSpan, reviewFor } from './rules/review.js';
+import {
+  DAYS_TO_SEND_PUNCHES,
+  fitIntoSequence,
+  phoneTimeOf,
+  recordingTime,
+  SEQUENCE_PROBLEMS,
+} from './rules/sequence.js';
 import { withNewest } from './rules/shifts.js';
 
+const NO_POSITION = { lat: null, lng: null, accuracyM: null };
+
 /** The event, with the caller's `clock` after it, so that the app need ask nothing more. */
-async function answerWith(ctx, event, knownShifts) {
-  const shifts = knownShifts ?? (await readShifts(ctx, event.employeeId, event.day));
+async function answerWith(ctx, event, shiftsAroundToday) {
+  const shifts = shiftsAroundToday ?? (await readShifts(ctx, event.employeeId, event.day));
   const pairs = pairUp(ctx, shifts);
-  const pair = await findPairOfShift(ctx, ctx.caller, pairs, event.inEventId ?? event.id);
-  const answer = describeEvent(event, pair);
-  answer.clock = event.day === ctx.today ? describeClock(ctx, shifts, pairs) : await readClock(ctx);
+  const own = pairs.filter(({ shift, worked }) => worked && shift.id === (event.inEventId ?? event.id));
+  const answer = describeEvent(event, (await withLateness(ctx, ctx.caller, own))[0]);
+  answer.clock = await (shiftsAroundToday ? describeClock(ctx, shifts, pairs) : readClock(ctx));
   return answer;
+}
+
+async function requireFreshSelfie(ctx, fileId) {
+  const { unusedSince } = await requireOwnFile(ctx, fileId, 'photoFileId', { photoOnly: true });
+  if (!unusedSince)
+    throw invalid({ photoFileId: 'This photo has been used before. Take a new selfie.' }, 'selfie_required');
 }
 
 async function judgePlace(ctx, body) {
   const sites = await listOwnSites(ctx);
-  const place = placeAmong(sites, body);
-  if (body.photoFileId) await requireOwnFile(ctx, body.photoFileId, 'photoFileId', { photoOnly: true });
+  const place = placeAmong(body.withoutPosition ? [] : sites, body);
+  if (body.photoFileId) await requireFreshSelfie(ctx, body.photoFileId);
   else if (body.type === 'in' && needsSelfie(ctx.company, sites, place)) {
     throw invalid({ photoFileId: 'Take a selfie to clock in here.' }, 'selfie_required');
   }
   return place;
 }
 
-/** These are fixed now, as the site is, so that a later change of settings does not rewrite the past. */
-async function clockOf(ctx, { at, clockIn, lastDay }, timezone) {
-  if (clockIn) return { day: clockIn.day, timezone: clockIn.timezone, lateAfter: null };
-  // After a move to the west the date goes back, but events are kept in the order of their days.
-  const day = [localDate(timezone, at), lastDay ?? ''].sort().at(-1);
-  const work = workOn(await readCalendar(ctx, ctx.caller, day, day), day);
-  return {
-    day,
-    timezone,
-    lateAfter: lateAfter(work, ctx.company.graceMinutes, offsetMinutesAt(timezone, at)),
-  };
+function requireUsable(ctx, body) {
+  const poorAccuracy = !body.withoutPosition && accuracyProblem(body.accuracyM);
+  if (poorAccuracy) throw invalid({ accuracyM: poorAccuracy }, 'poor_accuracy');
+  if (body.offline && ctx.now - phoneTimeOf(body) > DAYS_TO_SEND_PUNCHES * DAY_MS) {
+    const message = `This is over ${DAYS_TO_SEND_PUNCHES} days old. Send it as a time correction.`;
+    throw invalid({ deviceTime: message }, 'too_old');
+  }
 }
 
-function newEvent(ctx, body, { at, tied, clockIn, now }, clock, { inside, site, distanceM }) {
+/** These are fixed now, as the site is, so that a later change of settings does not rewrite the past. */
+async function clockOf(ctx, { at, closes, lastDay }, timezone) {
+  if (closes) {
+    const { clockIn } = closes;
+    const { graceMinutes } = ctx.company;
+    return { day: clockIn.day, graceMinutes, lateAfter: null, timezone: clockIn.timezone, openUntil: null };
+  }
+  const calendar = await readCalendarAround(ctx, ctx.caller, at);
+  // After a move to the west the date goes back, but events are kept in the order of their days.
+  const day = [workDayOf(calendar, timezone, at), lastDay ?? ''].sort().at(-1);
+  return { ...dueOn(ctx, calendar, day), timezone, openUntil: openUntilOn(calendar, timezone, day) };
+}
+
+function newEvent(ctx, body, { at, tied, closes, now }, clock, { inside, site, distanceM }) {
+  const { lat, lng, accuracyM } = body.withoutPosition ? NO_POSITION : body;
   return {
     employeeId: ctx.caller.id,
     sortKey: sortKeyOf(clock.day, at, tied),
     id: body.id,
     type: body.type,
-    inEventId: clockIn?.id ?? null,
+    inEventId: closes?.id ?? null,
     ...clock,
     at,
     serverTime: toInstant(now),
     deviceTime: toInstant(Date.parse(body.deviceTime)),
     clockOffsetMs: Math.round(body.clockOffsetMs ?? 0),
-    lat: body.lat,
-    lng: body.lng,
-    accuracyM: body.accuracyM,
+    lat,
+    lng,
+    accuracyM,
+    withoutPosition: Boolean(body.withoutPosition),
     siteId: inside ? site.id : null,
     siteName: site?.name ?? null,
     distanceM: site && Math.round(distanceM),
@@ -73,14 +99,22 @@ function newEvent(ctx, body, { at, tied, clockIn, now }, clock, { inside, site, 
   };
 }
 
-/** Answers whether the pair that this event closes was sent to the manager. */
-async function reviewIfNeeded(ctx, paired, clockOut) {
+async function readScheduledMinutes(ctx, { at, day }) {
+  const { scheduled } = workOn(await readCalendarAround(ctx, ctx.caller, at), day);
+  return (scheduled && shiftMinutes(scheduled)) ?? 0;
+}
+
+/** Returns whether the shift that this event closes now waits for the manager. */
+async function reviewIfNeeded(ctx, open, clockOut) {
   const { employeeId } = clockOut;
   // Only an offline pair needs the phone's own times, which pairing does not read.
-  const clockIn = paired.offline ? await findEvent(ctx, { employeeId, id: paired.id }) : paired;
-  const review = reviewFor({ clockIn, clockOut }, dateReader(clockIn.timezone), ctx.now);
-  if (review) await sendForReview(ctx, employeeId, clockIn, review);
-  return Boolean(review);
+  const clockIn = open.clockIn.offline ? await findEvent(ctx, { employeeId, id: open.id }) : open.clockIn;
+  const shift = { ...open, clockIn, clockOut };
+  const scheduledMinutes = isTooLong(recordedSpan(shift)) ? await readScheduledMinutes(ctx, clockIn) : 0;
+  const review = reviewFor(shift, { now: ctx.now, scheduledMinutes });
+  if (shift.pending) await completeWaitingStart(ctx, shift.pending, (review?.span ?? recordedSpan(shift)).to);
+  if (review) await sendForReview(ctx, employeeId, shift, review);
+  return Boolean(review ?? shift.pending);
 }
 
 export async function recordEvent(ctx, body) {
@@ -97,8 +131,7 @@ export async function recordEvent(ctx, body) {
     return answerWith(ctx, stored);
   }
 
-  const poorAccuracy = accuracyProblem(body.accuracyM);
-  if (poorAccuracy) throw invalid({ accuracyM: poorAccuracy }, 'poor_accuracy');
+  requireUsable(ctx, body);
 
   const now = recordingTime(shifts, ctx.now);
   const fit = { ...fitIntoSequence(shifts, { type: body.type, at: claimed(now) }, dateOf), now };
@@ -112,6 +145,6 @@ export async function recordEvent(ctx, body) {
       event.photoFileId,
     ]);
   }
-  const isReviewed = fit.clockIn && (await reviewIfNeeded(ctx, fit.clockIn, event));
+  const isReviewed = fit.closes && (await reviewIfNeeded(ctx, fit.closes, event));
   return answerWith(ctx, event, event.offline || isReviewed ? null : withNewest(shifts, event));
 }

@@ -1,51 +1,31 @@
-// What a person asks to have corrected: which times, and of which shift.
-import { addDays } from '../common/dates.js';
+// What a person asks to have corrected: which shift, and how.
 import { conflict, forbidden, invalid } from '../common/errors.js';
 import { can } from '../common/permissions.js';
-import { localDate, momentAt } from '../runtime/zone.js';
 import { findRow } from '../database/rows.js';
 import { readTimezone } from '../people/calendars.js';
 import { findEmployee } from '../people/records.js';
-import { enterAsAdmin, submitCorrection } from './corrections.js';
+import { maySee } from '../people/visibility.js';
+import { enterCorrection, submitCorrection } from './corrections.js';
+import {
+  fieldsOf,
+  findOverlapping,
+  holdsTime,
+  placeCorrection,
+  requireNoOtherShift,
+  requireSpan,
+} from './correctionTimes.js';
 import { describeCorrection } from './descriptions.js';
 import { findEvent, readShifts } from './records.js';
-import { LONGEST_CORRECTION_MINUTES } from './rules/review.js';
-import { CLOCK_TOLERANCE_MS, standingOf } from './rules/sequence.js';
-import { isEnded } from './rules/shifts.js';
-import { minutesIn, spanBetween } from './rules/spans.js';
+import { keysOfShift, workedSpan } from './rules/shifts.js';
+import { spanOfCorrection } from './rules/spans.js';
 
-function spanOnClock(timezone, { date, inTime, outTime }) {
-  const outDate = outTime < inTime ? addDays(date, 1) : date;
-  return { from: momentAt(timezone, date, inTime), to: momentAt(timezone, outDate, outTime) };
+async function requireEmployeeToCorrect(ctx, id) {
+  if (id === ctx.caller.id) return ctx.caller;
+  const employee = await findEmployee(ctx, id);
+  if (employee && maySee(ctx.caller, employee)) return employee;
+  if (can(ctx.caller, 'admin')) throw invalid({ employeeId: 'There is no such employee.' });
+  throw forbidden("Only their manager or an admin can correct someone else's time.");
 }
-
-function requireSpan(ctx, body, timezone) {
-  const span = body.date ? spanOnClock(timezone, body) : spanBetween(body.inAt, body.outAt);
-  const refuse = (message) => invalid({ [body.date ? 'outTime' : 'outAt']: message });
-  if (span.to <= span.from) throw refuse('The end must be after the start.');
-  if (minutesIn(span) > LONGEST_CORRECTION_MINUTES) throw refuse('A shift can be at most 24 hours long.');
-  if (span.to > ctx.now + CLOCK_TOLERANCE_MS) throw refuse('This time has not come yet.');
-  return span;
-}
-
-/** Times that cover a forgotten clock-in are that shift's, whether or not they name it. */
-async function findForgottenClockIn(ctx, employeeId, span, timezone) {
-  const shifts = await readShifts(ctx, employeeId, localDate(timezone, span.from));
-  const isCovered = ({ at }) => at >= span.from - CLOCK_TOLERANCE_MS && at < span.to;
-  return shifts.find(
-    (shift) =>
-      shift.clockIn &&
-      !isEnded(shift) &&
-      isCovered(shift.clockIn) &&
-      standingOf(shift.clockIn, { now: ctx.now, today: localDate(shift.clockIn.timezone, ctx.now) }) ===
-        'out',
-  )?.clockIn;
-}
-
-const shiftOf = (record) =>
-  record.shiftId
-    ? { shiftId: record.shiftId, shiftDay: record.shiftDay, inEventId: record.inEventId }
-    : { shiftId: record.id, shiftDay: record.day, inEventId: record.id };
 
 /** The clock-in or the earlier correction that a request names, if any. */
 async function findNamedRecord(ctx, employeeId, { inEventId, replacesId }) {
@@ -60,27 +40,43 @@ async function findNamedRecord(ctx, employeeId, { inEventId, replacesId }) {
   return earlier;
 }
 
-async function requireNoneWaiting(ctx, employeeId, { shiftId, shiftDay }) {
-  const shifts = await readShifts(ctx, employeeId, shiftDay);
-  if (shifts.find(({ id }) => id === shiftId)?.pending?.source === 'employee') {
-    throw conflict('A correction of this shift is already waiting. Withdraw it to ask for other times.');
-  }
+/** The shift of a clock-in or a correction: its `keys`, its `present` span and day, and its `pending` correction. */
+async function readShiftOf(ctx, employeeId, record) {
+  const keys = keysOfShift(record);
+  const shift =
+    (await readShifts(ctx, employeeId, keys.shiftDay)).find(({ id }) => id === keys.shiftId) ?? {};
+  const { pending, approved, clockIn } = shift;
+  const span = pending ? spanOfCorrection(pending) : (workedSpan(shift) ?? spanOfCorrection(record));
+  return { keys, pending, present: { ...span, day: (pending ?? approved ?? clockIn ?? record).day } };
+}
+
+/** Times that name no shift correct the one that they overlap, so that they never stand beside it. */
+async function planTimes(ctx, employeeId, body, { named, timezone }) {
+  const span = requireSpan(ctx, body, { timezone, present: named?.present });
+  const overlapping = await findOverlapping(ctx, employeeId, span, timezone);
+  const pair = overlapping.find(holdsTime) ?? overlapping.find(({ removed }) => !removed) ?? overlapping[0];
+  const record = pair && (pair.shift.clockIn ?? pair.shift.approved ?? pair.pending);
+  const shift = named ?? (record && (await readShiftOf(ctx, employeeId, record)));
+  requireNoOtherShift(overlapping, shift?.keys.shiftId, fieldsOf(body).end);
+  return { span, shift };
 }
 
 export async function requestCorrection(ctx, body) {
-  const { employeeId = ctx.caller.id, reason } = body;
-  const isOwn = employeeId === ctx.caller.id;
-  if (!isOwn && !can(ctx.caller, 'admin')) throw forbidden("Only an admin can correct someone else's time.");
-  const employee = isOwn ? ctx.caller : await findEmployee(ctx, employeeId);
-  if (!employee) throw invalid({ employeeId: 'There is no such employee.' });
+  const { employeeId = ctx.caller.id, reason, void: removesShift = false } = body;
+  const employee = await requireEmployeeToCorrect(ctx, employeeId);
+  const record = await findNamedRecord(ctx, employeeId, body);
+  const named = record && (await readShiftOf(ctx, employeeId, record));
+  const timezone =
+    record?.timezone ?? (await readTimezone(ctx, employee, Date.parse(body.inAt ?? `${body.date}T12:00Z`)));
+  const { span, shift } = removesShift
+    ? { span: named.present, shift: named }
+    : await planTimes(ctx, employeeId, body, { named, timezone });
 
-  const named = await findNamedRecord(ctx, employeeId, body);
-  const about = Date.parse(body.date ? `${body.date}T12:00Z` : body.inAt);
-  const timezone = named?.timezone ?? (await readTimezone(ctx, employee, about));
-  const span = requireSpan(ctx, body, timezone);
-  const corrected = named ?? (await findForgottenClockIn(ctx, employeeId, span, timezone));
-  const shift = corrected && shiftOf(corrected);
-  if (isOwn && shift) await requireNoneWaiting(ctx, employeeId, shift);
-  const save = isOwn ? submitCorrection : enterAsAdmin;
-  return describeCorrection(await save(ctx, { employeeId, span, timezone, reason, shift }));
+  const isOwn = employee === ctx.caller;
+  if (isOwn && shift?.pending?.source === 'employee') {
+    throw conflict('A correction of this shift is already waiting. Withdraw it to ask for other times.');
+  }
+  const due = await placeCorrection(ctx, employee, { span, timezone, present: shift?.present });
+  const request = { employeeId, span, timezone, reason, removesShift, due, shiftKeys: shift?.keys };
+  return describeCorrection(await (isOwn ? submitCorrection : enterCorrection)(ctx, request));
 }

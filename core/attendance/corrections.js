@@ -2,75 +2,70 @@
 import {
   openApproval,
   recordAdminAction,
-  requireVisible,
+  updateApprovalSummary,
   withdrawApproval,
-  withTrail,
 } from '../approvals/index.js';
 import { toInstant } from '../common/dates.js';
 import { conflict, notFound } from '../common/errors.js';
-import { pagedList } from '../database/paging.js';
+import { can } from '../common/permissions.js';
 import { prepared } from '../database/prepared.js';
-import { insertRow, requireRow, updateRow } from '../database/rows.js';
+import { insertRow, updateRow } from '../database/rows.js';
 import { findEmployee } from '../people/records.js';
-import { localDate } from '../runtime/zone.js';
-import { describeCorrection, describeEvent, describeSpan } from './descriptions.js';
-import { findPairOfShift, pairUp, readShiftsOfMany } from './records.js';
-import { settledSpan } from './rules/pairs.js';
-import { eventsOf } from './rules/shifts.js';
-import { minutesIn } from './rules/spans.js';
+import { findOverlapping, placeCorrection, requireNoOtherShift, requireSpan } from './correctionTimes.js';
+import { describeInFull } from './correctionViews.js';
+import { describeCorrection } from './descriptions.js';
+import { requireCorrection } from './records.js';
+import { keysOfShift } from './rules/shifts.js';
+import { spanOfCorrection } from './rules/spans.js';
 
-const requireCorrection = (ctx, id) => requireRow(ctx, 'timeCorrections', id, 'time correction');
+const ENTRY_NOTES = { admin: 'time_correction_entered', manager: 'time_correction_entered_by_manager' };
 
-const selectEarlierOfShift = prepared((db, p) =>
+const selectOthersOfShift = prepared((db, p) =>
   db
     .selectFrom('timeCorrections')
     .select(['id', 'status'])
     .where('employeeId', '=', p.employeeId)
     .where('shiftDay', '=', p.shiftDay)
     .where('shiftId', '=', p.shiftId)
-    .where('id', '<', p.id),
+    .where('id', '<>', p.id),
 );
 
-const listOfEmployee = pagedList((db, p) =>
-  db.selectFrom('timeCorrections').selectAll().where('employeeId', '=', p.employeeId),
-);
+const timesOf = ({ from, to }) => ({ inAt: toInstant(from), outAt: to && toInstant(to) });
 
-function insertCorrection(
-  ctx,
-  { employeeId, span, timezone, reason, shift, voidsShift = false },
-  source,
-  status,
-) {
+function insertCorrection(ctx, request, source, status) {
+  const { employeeId, span, timezone, reason, due, shiftKeys, removesShift = false } = request;
   const id = ctx.newId();
-  const day = localDate(timezone, span.from);
   return insertRow(ctx, 'timeCorrections', {
     id,
     companyId: ctx.company.id,
     employeeId,
-    ...(shift ?? { shiftId: id, shiftDay: day, inEventId: null }),
-    day,
+    ...(shiftKeys ?? { shiftId: id, shiftDay: due.day, inEventId: null }),
+    ...due,
     timezone,
-    inAt: toInstant(span.from),
-    outAt: toInstant(span.to),
+    ...timesOf(span),
+    removesShift,
     reason,
     source,
     status,
     remark: null,
-    voidsShift,
+    // Whether the shift counts nothing unless this is approved. Older rejected reviews left the recorded times.
+    voidsShift: source === 'automatic',
     superseded: false,
     createdAt: ctx.instant,
   });
 }
 
-function toApprovalItem(correction) {
+function summaryOf(correction) {
   const { inDate, inTime, outDate, outTime, minutes, source } = describeCorrection(correction);
-  return {
-    itemType: 'time_correction',
-    itemId: correction.id,
-    requesterId: correction.employeeId,
-    summary: { inDate, inTime, outDate, outTime, minutes, source },
-  };
+  return { inDate, inTime, outDate, outTime, minutes, source, void: Boolean(correction.removesShift) };
 }
+
+const toApprovalItem = (correction) => ({
+  itemType: 'time_correction',
+  itemId: correction.id,
+  requesterId: correction.employeeId,
+  summary: summaryOf(correction),
+});
 
 export async function submitCorrection(ctx, request, source = 'employee') {
   const correction = await insertCorrection(ctx, request, source, 'pending');
@@ -78,9 +73,18 @@ export async function submitCorrection(ctx, request, source = 'employee') {
   return correction;
 }
 
-export function sendForReview(ctx, employeeId, { id, day, timezone }, review) {
-  const shift = { shiftId: id, shiftDay: day, inEventId: id };
-  return submitCorrection(ctx, { ...review, employeeId, timezone, shift }, 'automatic');
+export function sendForReview(ctx, employeeId, { clockIn, approved }, review) {
+  const { day, lateAfter } = approved ?? clockIn;
+  const due = { day, graceMinutes: ctx.company.graceMinutes, lateAfter };
+  const request = { ...review, employeeId, timezone: clockIn.timezone, due, shiftKeys: keysOfShift(clockIn) };
+  return submitCorrection(ctx, request, 'automatic');
+}
+
+/** Gives a waiting correction of an open shift's start the end at which that shift has now been clocked out. */
+export async function completeWaitingStart(ctx, correction, to) {
+  const outAt = toInstant(Math.max(to, Date.parse(correction.inAt)));
+  await updateRow(ctx, 'timeCorrections', correction.id, { outAt });
+  await updateApprovalSummary(ctx, correction.id, summaryOf({ ...correction, outAt }));
 }
 
 async function withdraw(ctx, id) {
@@ -88,19 +92,21 @@ async function withdraw(ctx, id) {
   await withdrawApproval(ctx, id);
 }
 
-/** A shift has one set of times: an approved correction ends every earlier one. */
-async function supersedeEarlier(ctx, correction) {
-  for (const { id, status } of await selectEarlierOfShift(ctx, correction)) {
-    if (status === 'pending') await withdraw(ctx, id);
+/** A shift has one set of times, so an approved correction ends the others. A review leaves a request waiting. */
+async function supersedeOthers(ctx, correction) {
+  for (const { id, status } of await selectOthersOfShift(ctx, correction)) {
+    if (status === 'pending' && correction.source !== 'automatic') await withdraw(ctx, id);
     if (status === 'approved') await updateRow(ctx, 'timeCorrections', id, { superseded: true });
   }
 }
 
-export async function enterAsAdmin(ctx, request) {
-  const correction = await insertCorrection(ctx, request, 'admin', 'approved');
-  await supersedeEarlier(ctx, correction);
+/** A manager's or an admin's correction for someone else, which counts at once. */
+export async function enterCorrection(ctx, request) {
+  const source = can(ctx.caller, 'admin') ? 'admin' : 'manager';
+  const correction = await insertCorrection(ctx, request, source, 'approved');
+  await supersedeOthers(ctx, correction);
   await recordAdminAction(ctx, toApprovalItem(correction), {
-    note: { code: 'time_correction_entered' },
+    note: { code: ENTRY_NOTES[source] },
     remark: correction.reason,
   });
   ctx.audit({ action: 'time_correction_entered' });
@@ -118,33 +124,18 @@ export async function withdrawCorrection(ctx, id) {
   return describeCorrection({ ...correction, status: 'withdrawn' });
 }
 
-/** A correction beside what was clocked, and what counts without it. */
-async function describeInFull(ctx, correction) {
-  const { employeeId, shiftId, shiftDay, status, source } = correction;
-  const shifts = await readShiftsOfMany(ctx, [employeeId], shiftDay, shiftDay, { inFull: true });
-  const employee = await findEmployee(ctx, employeeId);
-  const pair = await findPairOfShift(ctx, employee, pairUp(ctx, shifts.get(employeeId)), shiftId);
-  const events = pair ? eventsOf(pair.shift) : [];
-  const asRejected = source === 'automatic' && { automatic: { ...correction, status: 'rejected' } };
-  const otherwise = status === 'pending' && pair && settledSpan({ ...pair.shift, ...asRejected });
-  return {
-    ...describeCorrection(correction),
-    superseded: Boolean(correction.superseded),
-    events: events.map((event) => describeEvent(event, pair)),
-    ifRejected: otherwise
-      ? { ...describeSpan(pair.timezone, otherwise), minutes: minutesIn(otherwise) }
-      : null,
-  };
-}
-
-export async function readCorrection(ctx, id) {
-  const correction = await requireVisible(ctx, await requireCorrection(ctx, id), 'time correction');
-  return withTrail(ctx, await describeInFull(ctx, correction));
-}
-
-export async function listCorrections(ctx, query) {
-  const { items, nextCursor } = await listOfEmployee(ctx, { ...query, employeeId: ctx.caller.id });
-  return { items: items.map((correction) => describeCorrection(correction)), nextCursor };
+/** The approver's own times take the place of those asked for, which are kept beside them. */
+async function approveOtherTimes(ctx, { itemId }, { times }) {
+  const correction = await requireCorrection(ctx, itemId);
+  const { employeeId, timezone, shiftId, day, inAt, outAt } = correction;
+  const present = { ...spanOfCorrection(correction), day };
+  const fields = { start: 'times.inTime', end: 'times.outTime' };
+  const span = requireSpan(ctx, times, { timezone, present, fields });
+  requireNoOtherShift(await findOverlapping(ctx, employeeId, span, timezone), shiftId, fields.end);
+  const due = await placeCorrection(ctx, await findEmployee(ctx, employeeId), { span, timezone, present });
+  const changes = { ...due, ...timesOf(span), removesShift: false, askedInAt: inAt, askedOutAt: outAt };
+  await updateRow(ctx, 'timeCorrections', itemId, changes);
+  return summaryOf({ ...correction, ...changes });
 }
 
 export const correctionApproval = {
@@ -158,8 +149,9 @@ export const correctionApproval = {
       rows.filter(({ status }) => status === 'approved' || status === 'recorded').map(standing),
     );
   },
+  amend: approveOtherTimes,
   async finish(ctx, { itemId, decision, remark }) {
     await updateRow(ctx, 'timeCorrections', itemId, { status: decision, remark });
-    if (decision === 'approved') await supersedeEarlier(ctx, await requireCorrection(ctx, itemId));
+    if (decision === 'approved') await supersedeOthers(ctx, await requireCorrection(ctx, itemId));
   },
 };

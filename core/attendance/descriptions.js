@@ -1,19 +1,18 @@
 // Records as the API answers them. Each moment comes with its time on the clock that the record was made on.
 import { dateAtOffset, timeAtOffset, toInstant } from '../common/dates.js';
-import { localDate, localTime, offsetMinutesAt } from '../runtime/zone.js';
+import { distinct } from '../common/lists.js';
+import { offsetMinutesAt } from '../runtime/zone.js';
 import { eventFlags, pairFlags } from './rules/flags.js';
-import { statusOf, totalOf } from './rules/pairs.js';
+import { statusOf } from './rules/pairs.js';
 import { recordedSpan } from './rules/review.js';
-import { standingOf, unclosedClockIn } from './rules/sequence.js';
-import { lastClockedShift } from './rules/shifts.js';
-import { minutesIn, spanBetween } from './rules/spans.js';
+import { minutesIn, spanOfCorrection } from './rules/spans.js';
 
 function onClock(timezone, ms) {
   const offset = offsetMinutesAt(timezone, ms);
   return { date: dateAtOffset(ms, offset), time: timeAtOffset(ms, offset) };
 }
 
-export function describeSpan(timezone, { from, to }) {
+function describeSpan(timezone, { from, to }) {
   const start = onClock(timezone, from);
   const end = to === null ? null : onClock(timezone, to);
   return {
@@ -25,6 +24,11 @@ export function describeSpan(timezone, { from, to }) {
     outTime: end && end.time,
   };
 }
+
+export const describeLength = (timezone, span) => ({
+  ...describeSpan(timezone, span),
+  minutes: span.to === null ? 0 : minutesIn(span),
+});
 
 export function describeEvent(event, pair) {
   const happened = onClock(event.timezone, event.at);
@@ -56,15 +60,15 @@ export function describeEvent(event, pair) {
 
 export function describeCorrection(correction) {
   const { id, employeeId, inEventId, reason, source, status, remark, createdAt } = correction;
-  const span = spanBetween(correction.inAt, correction.outAt);
-  const times = { ...describeSpan(correction.timezone, span), minutes: minutesIn(span) };
-  return { id, employeeId, inEventId, ...times, reason, source, status, remark, createdAt };
+  const times = describeLength(correction.timezone, spanOfCorrection(correction));
+  const removes = Boolean(correction.removesShift);
+  return { id, employeeId, inEventId, ...times, void: removes, reason, source, status, remark, createdAt };
 }
 
-export function describePair(pair) {
+function describePair(pair) {
   const { shift, pending, settled, proposed, worked } = pair;
   const { clockIn, clockOut, approved, automatic } = shift;
-  const correction = pending ?? shift.pending ?? approved ?? automatic;
+  const correction = pending ?? shift.pending ?? (statusOf(pair) === 'rejected' ? automatic : approved);
   const described = describeSpan(pair.timezone, settled ?? proposed ?? worked);
   return Object.assign(described, {
     id: worked ? shift.id : pending.id,
@@ -75,33 +79,21 @@ export function describePair(pair) {
     minutes: pair.minutes,
     proposedMinutes: pair.proposedMinutes,
     flags: pairFlags(pair),
-    recorded: clockOut && correction ? describeSpan(pair.timezone, recordedSpan(shift)) : null,
+    recorded:
+      clockOut && correction ? describeSpan(pair.timezone, recordedSpan({ clockIn, clockOut })) : null,
     correction: correction ? describeCorrection(correction) : null,
   });
 }
 
-/** Where a person stands now, from the shifts around today and their pairs. */
-export function describeClock({ now, timezone }, shifts, pairs) {
-  const today = localDate(timezone, now);
-  const unclosed = unclosedClockIn(lastClockedShift(shifts));
-  const standing = standingOf(unclosed, { now, today: localDate(unclosed?.timezone ?? timezone, now) });
-  const todays = pairs.filter(({ date }) => date === today);
-  const lastEnded = todays.findLast(({ worked }) => worked?.to);
-  const timeOf = (record, ms) => (ms ? localTime(record.timezone, ms) : null);
-  return {
-    asOf: toInstant(now),
-    today,
-    standing,
-    openShift: unclosed && {
-      inEventId: unclosed.id,
-      day: unclosed.day,
-      inAt: toInstant(unclosed.at),
-      inTime: timeOf(unclosed, unclosed.at),
-      siteName: unclosed.siteId ? unclosed.siteName : null,
-    },
-    firstInTime: timeOf(todays[0], todays[0]?.start),
-    lastOutTime: timeOf(lastEnded, lastEnded?.worked.to),
-    minutes: totalOf(todays, 'minutes'),
-    proposedMinutes: totalOf(todays, 'proposedMinutes'),
-  };
+export function describeDay({ work, leave, absent, pairs, ...figures }) {
+  const described = pairs.map(describePair);
+  return Object.assign(figures, {
+    flags: distinct([...described.flatMap(({ flags }) => flags), ...(absent ? ['absent'] : [])]),
+    pairs: described,
+    employed: work.employed,
+    workday: Boolean(work.scheduled),
+    shift: work.shift,
+    leave: leave && { am: leave.am, pm: leave.pm },
+    holiday: work.holiday?.name ?? null,
+  });
 }

@@ -7,12 +7,10 @@ import { insertRow } from '../database/rows.js';
 import { readTimezone, readToday } from '../people/calendars.js';
 import { isWorking } from '../people/rules.js';
 import { localDate } from '../runtime/zone.js';
+import { describeStanding } from './clockStatus.js';
 import { pairUp, readShifts } from './records.js';
-import { describeClock } from './descriptions.js';
 import { statusOf } from './rules/pairs.js';
-import { phoneTimeOf } from './rules/sequence.js';
-
-const DAYS_TO_SEND_PUNCHES = 31;
+import { DAYS_TO_SEND_PUNCHES, phoneTimeOf } from './rules/sequence.js';
 
 const findDeparture = preparedOne((db, p) =>
   db.selectFrom('departures').select('leftAt').where('id', '=', p.id),
@@ -36,22 +34,24 @@ async function wasMadeBeforeLeaving(ctx, body) {
   return body.offline && at <= leftAt && localDate(await readTimezone(ctx, caller, at), at) <= caller.endDate;
 }
 
+const employmentEnded = () =>
+  new Refusal(403, 'employment_ended', 'Your employment has ended. Ask an admin to enter any missing hours.');
+
+export function requireMayStillSend({ caller, today }) {
+  if (!isWorking(caller) && today > addDays(caller.endDate, DAYS_TO_SEND_PUNCHES)) throw employmentEnded();
+}
+
 /** A leaver may send a clock-in made before they left, and so clock out only of a shift that began in time. */
 export async function requireMayPunch(ctx, body) {
   if (isWorking(ctx.caller)) return;
-  const isInTime = body.type === 'out' || (await wasMadeBeforeLeaving(ctx, body));
-  if (isInTime && ctx.today <= addDays(ctx.caller.endDate, DAYS_TO_SEND_PUNCHES)) return;
-  throw new Refusal(
-    403,
-    'employment_ended',
-    'Your employment has ended. Ask an admin to enter any missing hours.',
-  );
+  requireMayStillSend(ctx);
+  if (body.type === 'in' && !(await wasMadeBeforeLeaving(ctx, body))) throw employmentEnded();
 }
 
 /** The shift that a person can still clock out of, or null. */
 export async function findOpenShift(ctx, employee) {
   const shifts = await readShifts(ctx, employee.id, await readToday(ctx, employee));
-  const { standing, openShift } = describeClock(ctx, shifts, pairUp(ctx, shifts));
+  const { standing, openShift } = describeStanding(ctx.now, shifts);
   return standing === 'out' ? null : openShift;
 }
 
@@ -60,7 +60,9 @@ export async function requireNoHoursAfter(ctx, { employee, endDate }) {
   if (endDate >= today) return;
   const pairs = pairUp(ctx, await readShifts(ctx, employee.id, endDate, today));
   const dates = distinct(
-    pairs.filter((pair) => pair.date > endDate && statusOf(pair) !== 'rejected').map(({ date }) => date),
+    pairs
+      .filter((pair) => pair.date > endDate && !['rejected', 'voided'].includes(statusOf(pair)))
+      .map(({ date }) => date),
   ).sort();
   if (dates.length === 0) return;
   throw invalid({ endDate: `They worked after this day: ${describeDates(dates)}. Check the date.` });

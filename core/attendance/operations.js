@@ -1,13 +1,23 @@
 import { choice, date, id, lastDate, pageQuery, queryOf } from '../common/fields.js';
 import { exportQuery } from '../runtime/exports.js';
+import { MEGABYTE } from '../common/limits.js';
+import { uploadOperation } from '../files/operations.js';
 import { END_DATE_PROPOSED, STAFF_CHANGED } from '../people/events.js';
 import { lockCaller } from '../runtime/locks.js';
 import { recordEvent } from './clocking.js';
+import { readClock, readClockStatus } from './clockStatus.js';
 import { requestCorrection } from './correctionRequests.js';
-import { correctionApproval, listCorrections, readCorrection, withdrawCorrection } from './corrections.js';
-import { listEvents, readClock, readClockStatus } from './history.js';
+import { correctionApproval, withdrawCorrection } from './corrections.js';
+import { listCorrections, readCorrection } from './correctionViews.js';
+import { listEvents } from './history.js';
 import { EXPORT_LAYOUTS, exportHours } from './hoursExport.js';
-import { findOpenShift, noteDepartures, requireMayPunch, requireNoHoursAfter } from './leavers.js';
+import {
+  findOpenShift,
+  noteDepartures,
+  requireMayPunch,
+  requireMayStillSend,
+  requireNoHoursAfter,
+} from './leavers.js';
 import { clockEventSchema, correctionSchema } from './schemas.js';
 import { listFlagged, listPresence } from './team.js';
 import { readTimesheet } from './timesheet.js';
@@ -50,6 +60,17 @@ export const operations = [
     },
   },
   {
+    ...uploadOperation,
+    path: '/selfies',
+    summary: 'Upload the selfie of a queued clock-in, also as a leaver',
+    access: 'signedIn',
+    uploadLimit: () => MEGABYTE,
+    prepare(ctx, input) {
+      requireMayStillSend(ctx);
+      return uploadOperation.prepare(ctx, input);
+    },
+  },
+  {
     method: 'GET',
     path: '/clock-events',
     summary: "The caller's clock events",
@@ -76,7 +97,7 @@ export const operations = [
   {
     method: 'POST',
     path: '/time-corrections',
-    summary: 'Ask for a time correction or, as an admin, enter one for someone else',
+    summary: 'Ask for a time correction or, as their manager or an admin, enter one for someone else',
     action: 'time_correction_requested',
     access: 'employee',
     status: 201,

@@ -1,10 +1,9 @@
 // Reads a person's events and corrections, and makes pairs of them.
 import { addDays, toInstant } from '../common/dates.js';
-import { localDate } from '../runtime/zone.js';
-import { workOn } from '../company/rules/calendar.js';
+import { preparedForIds } from '../database/idLists.js';
 import { prepared, preparedOne } from '../database/prepared.js';
-import { listApprovedLeave } from '../leave/index.js';
-import { readCalendar } from '../people/calendars.js';
+import { requireRow } from '../database/rows.js';
+import { localDate } from '../runtime/zone.js';
 import { toPairs } from './rules/pairs.js';
 import { SHIFT_REACH_DAYS } from './rules/review.js';
 import { toShifts } from './rules/shifts.js';
@@ -18,11 +17,14 @@ const PAIRING_COLUMNS = [
   'timezone',
   'at',
   'lateAfter',
+  'graceMinutes',
+  'openUntil',
   'serverTime',
   'siteId',
   'siteName',
   'offline',
   'mocked',
+  'withoutPosition',
 ];
 
 /** `tied` is how many of the person's events already stand at this very moment. */
@@ -64,6 +66,8 @@ export const findEvent = preparedOne((db, p) =>
   db.selectFrom('clockEvents').selectAll().where('employeeId', '=', p.employeeId).where('id', '=', p.id),
 );
 
+export const requireCorrection = (ctx, id) => requireRow(ctx, 'timeCorrections', id, 'time correction');
+
 const rangeOf = (from, to, reach) => ({ from: addDays(from, -reach), before: addDays(to, reach + 1) });
 
 const oldestFirst = (rows) => rows.sort((one, other) => (one.id < other.id ? -1 : 1));
@@ -97,21 +101,66 @@ export function readShiftsAround(ctx, run, { isLatest }) {
   );
 }
 
-/** `readShifts` for several people, as a map by their ids. `inFull` is for showing events, not hours. */
-export async function readShiftsOfMany(ctx, employeeIds, from, to, { inFull = false } = {}) {
-  if (employeeIds.length === 0) return new Map();
-  const range = rangeOf(from, to, inFull ? 0 : SHIFT_REACH_DAYS);
-  const isTheirs = (eb) => eb('employeeId', 'in', employeeIds);
-  const events = eventsBetween(ctx.db, range).where(isTheirs);
+const eventsOfMany = (db, p, ids) => eventsBetween(db, p).where('employeeId', 'in', ids);
+
+const selectEventsOfMany = preparedForIds((...query) =>
+  eventsOfMany(...query).select([...PAIRING_COLUMNS, 'employeeId', 'photoFileId']),
+);
+
+const selectEventsInFull = preparedForIds((...query) => eventsOfMany(...query).selectAll());
+
+const selectCorrectionsOfMany = preparedForIds((db, p, ids) =>
+  correctionsBetween(db, p, (eb) => eb('employeeId', 'in', ids)),
+);
+
+function shiftsByPerson(employeeIds, events, corrections) {
   const records = new Map(employeeIds.map((id) => [id, { events: [], corrections: [] }]));
-  const selection = inFull
-    ? events.selectAll()
-    : events.select([...PAIRING_COLUMNS, 'employeeId', 'photoFileId']);
-  for (const event of await selection.execute()) records.get(event.employeeId).events.push(event);
-  for (const correction of oldestFirst(await correctionsBetween(ctx.db, range, isTheirs).execute())) {
+  for (const event of events) records.get(event.employeeId).events.push(event);
+  for (const correction of oldestFirst(corrections))
     records.get(correction.employeeId).corrections.push(correction);
-  }
   return new Map(employeeIds.map((id) => [id, toShifts(records.get(id))]));
+}
+
+/**
+ * A map from each person's id to the shifts that decide their hours on these dates. Clocked shifts follow each
+ * other, so only where there are corrections need it look further than the night before.
+ */
+export async function readShiftsOfMany(ctx, employeeIds, from, to) {
+  const wide = rangeOf(from, to, SHIFT_REACH_DAYS);
+  const corrections = await selectCorrectionsOfMany(ctx, employeeIds, wide);
+  const range = corrections.length > 0 ? wide : rangeOf(addDays(from, -1), to, 0);
+  return shiftsByPerson(employeeIds, await selectEventsOfMany(ctx, employeeIds, range), corrections);
+}
+
+/** A map from each person's id to their shifts of these dates, with whole events. Enough for flags, not for hours. */
+export async function readShiftsInFull(ctx, employeeIds, from, to) {
+  const range = rangeOf(from, to, 0);
+  const [events, corrections] = await Promise.all([
+    selectEventsInFull(ctx, employeeIds, range),
+    selectCorrectionsOfMany(ctx, employeeIds, range),
+  ]);
+  return shiftsByPerson(employeeIds, events, corrections);
+}
+
+const selectFirstDays = preparedForIds((db, p, ids) =>
+  db
+    .selectFrom('employees')
+    .select(({ selectFrom }) => [
+      'id',
+      selectFrom('clockEvents')
+        .select('day')
+        .whereRef('employeeId', '=', 'employees.id')
+        .orderBy('sortKey')
+        .limit(1)
+        .as('day'),
+    ])
+    .where('id', 'in', ids),
+);
+
+/** A map from the id of each of these people who has ever clocked to the first day on which they did. */
+export async function readFirstClockedDays(ctx, employeeIds) {
+  const rows = await selectFirstDays(ctx, employeeIds);
+  return new Map(rows.filter(({ day }) => day).map(({ id, day }) => [id, day]));
 }
 
 /** A shift keeps the zone that it was clocked in, so the reader takes that; `usual` serves where there is no shift. */
@@ -121,37 +170,3 @@ export const dateReader =
     localDate(timezone, ms);
 
 export const pairUp = (ctx, shifts) => toPairs(shifts, { now: ctx.now, dateOf: dateReader() });
-
-/** Leave and holidays can be added after the day, so they excuse lateness when read and not when clocked. */
-export function excuseLateness(pairs, { leave, calendar }) {
-  function isExcused(date) {
-    const { partOff, part } = workOn(calendar, date);
-    if (partOff && part !== 'am') return true;
-    return leave.some((day) => day.date === date && day[part === 'pm' ? 'pm' : 'am']);
-  }
-  return pairs.map((pair) => (pair.late && isExcused(pair.date) ? { ...pair, late: false } : pair));
-}
-
-export async function readDaysOff(ctx, employee, from, to) {
-  const [leave, calendar] = await Promise.all([
-    listApprovedLeave(ctx, employee.id, from, to),
-    readCalendar(ctx, employee, from, to),
-  ]);
-  return { leave, calendar };
-}
-
-/** `excuseLateness` for callers that need leave and the calendar for nothing else. */
-export async function withLatenessExcused(ctx, employee, pairs) {
-  const dates = pairs
-    .filter((pair) => pair.late)
-    .map(({ date }) => date)
-    .sort();
-  if (dates.length === 0) return pairs;
-  return excuseLateness(pairs, await readDaysOff(ctx, employee, dates[0], dates.at(-1)));
-}
-
-/** The pair that shows a shift's own times, with its lateness excused, if it has one. */
-export async function findPairOfShift(ctx, employee, pairs, shiftId) {
-  const own = pairs.filter(({ shift, worked }) => worked && shift.id === shiftId);
-  return (await withLatenessExcused(ctx, employee, own))[0];
-}

@@ -6,4 +6,7 @@ export const auditActions = {
   time_correction_withdrawn: 'Withdrew a time correction',
 };
 
-export const trailNotes = { time_correction_entered: 'Entered by an admin' };
+export const trailNotes = {
+  time_correction_entered: 'Entered by an admin',
+  time_correction_entered_by_manager: 'Entered by their manager',
+};

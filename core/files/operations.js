@@ -5,21 +5,23 @@ import { keepUpload, recordUpload, removeUnrecorded } from './uploads.js';
 
 export { jobs } from './earlierPhotos.js';
 
+export const uploadOperation = {
+  method: 'POST',
+  path: '/files',
+  summary: 'Upload a file',
+  action: 'file_uploaded',
+  access: 'employee',
+  status: 201,
+  rateLimit: 'upload',
+  uploadLimit: uploadLimitFor,
+  prepare: keepUpload,
+  lock: lockCaller,
+  run: recordUpload,
+  cleanUp: removeUnrecorded,
+};
+
 export const operations = [
-  {
-    method: 'POST',
-    path: '/files',
-    summary: 'Upload a file',
-    action: 'file_uploaded',
-    access: 'employee',
-    status: 201,
-    rateLimit: 'upload',
-    uploadLimit: uploadLimitFor,
-    prepare: keepUpload,
-    lock: lockCaller,
-    run: recordUpload,
-    cleanUp: removeUnrecorded,
-  },
+  uploadOperation,
   {
     method: 'GET',
     path: '/files/:id/link',

@@ -2,5 +2,5 @@
 export { planBalanceChanges, saveBalanceChanges } from './balanceChanges.js';
 export { readBalancesOf } from './balances.js';
 export { findOverdrafts } from './joinDates.js';
-export { listApprovedLeave, listApprovedLeaveOn, listLeaveTaken } from './presence.js';
+export { listLeaveTaken, readApprovedLeave } from './presence.js';
 export { listLeaveTypes, withStatus } from './records.js';

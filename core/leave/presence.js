@@ -1,48 +1,44 @@
 // Who is off, and when: what attendance asks of leave.
 import { datesWithin } from '../common/dates.js';
-import { byText } from '../common/lists.js';
-import { forIds } from '../database/idLists.js';
-import { prepared } from '../database/prepared.js';
+import { byText, groupBy } from '../common/lists.js';
+import { preparedForIds } from '../database/idLists.js';
 import { toRequest, withStatus } from './records.js';
 import { dayShare, TAKEN_STATUSES } from './rules/slots.js';
 
-const takenWithin = (db, from, to) =>
+const selectTaken = preparedForIds((db, p, ids) =>
   db
     .selectFrom('leaveRequests')
     .select(['id', 'employeeId', 'leaveTypeId', 'dates'])
-    .where('endDate', '>=', from)
-    .where('startDate', '<=', to)
-    .$call(withStatus(TAKEN_STATUSES));
+    .where('employeeId', 'in', ids)
+    .where('endDate', '>=', p.from)
+    .where('startDate', '<=', p.to)
+    .$call(withStatus(TAKEN_STATUSES)),
+);
 
-const selectTaken = prepared((db, p) => takenWithin(db, p.from, p.to).where('employeeId', '=', p.employeeId));
-
-/** Joins the halves that share a `key`, since a morning and an afternoon can be two requests. */
-function joinHalves(rows, from, to, key) {
+/** Joins the halves of each date, since a morning and an afternoon can be two requests. */
+function joinHalves(rows, from, to) {
   const joined = new Map();
-  for (const { employeeId, dates } of rows.map(toRequest)) {
+  for (const { dates } of rows.map(toRequest)) {
     for (const { date, part } of datesWithin(dates, from, to)) {
-      const value = { date, employeeId }[key];
-      const { am = false, pm = false } = joined.get(value) ?? {};
-      joined.set(value, { [key]: value, am: am || part !== 'pm', pm: pm || part !== 'am' });
+      const { am = false, pm = false } = joined.get(date) ?? {};
+      joined.set(date, { date, am: am || part !== 'pm', pm: pm || part !== 'am' });
     }
   }
   return [...joined.values()];
 }
 
-/** `[{date, am, pm}]` for one person. */
+/** A map from each person's id to their `[{date, am, pm}]`. */
+export async function readApprovedLeave(ctx, employeeIds, from, to) {
+  const rowsOf = groupBy(await selectTaken(ctx, employeeIds, { from, to }), ({ employeeId }) => employeeId);
+  return new Map(employeeIds.map((id) => [id, joinHalves(rowsOf.get(id) ?? [], from, to)]));
+}
+
 export const listApprovedLeave = async (ctx, employeeId, from, to) =>
-  joinHalves(await selectTaken(ctx, { employeeId, from, to }), from, to, 'date');
-
-const readTakenBy = (ctx, employeeIds, from, to) =>
-  forIds(ctx, employeeIds, (ids) => takenWithin(ctx.db, from, to).where('employeeId', 'in', ids));
-
-/** `[{employeeId, am, pm}]` for those of these people who are off on the date. */
-export const listApprovedLeaveOn = async (ctx, employeeIds, date) =>
-  joinHalves(await readTakenBy(ctx, employeeIds, date, date), date, date, 'employeeId');
+  (await readApprovedLeave(ctx, [employeeId], from, to)).get(employeeId);
 
 /** `[{employeeId, leaveTypeId, requestId, date, part, days}]` for each date of approved leave, earliest first. */
 export async function listLeaveTaken(ctx, employeeIds, from, to) {
-  return (await readTakenBy(ctx, employeeIds, from, to))
+  return (await selectTaken(ctx, employeeIds, { from, to }))
     .map(toRequest)
     .flatMap(({ id: requestId, employeeId, leaveTypeId, dates }) =>
       datesWithin(dates, from, to).map(({ date, part }) => ({

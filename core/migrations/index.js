@@ -22,6 +22,7 @@ import leavePolicies from './020-leavePolicies.js';
 import claimPolicies from './021-claimPolicies.js';
 import notices from './022-notices.js';
 import staffImport from './023-staffImport.js';
+import hours from './024-hours.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -48,6 +49,7 @@ const MIGRATIONS = [
   claimPolicies,
   notices,
   staffImport,
+  hours,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;

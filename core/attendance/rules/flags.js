@@ -2,11 +2,12 @@ import { eventsOf } from './shifts.js';
 
 const raised = (conditions) => Object.keys(conditions).filter((flag) => conditions[flag]);
 
-function flagsOf(events, { late, missing, overnight }) {
+function flagsOf(events, { lateMinutes, missing, overnight }) {
   return raised({
-    outside: events.some((event) => !event.siteId),
+    outside: events.some((event) => !event.siteId && !event.withoutPosition),
+    no_position: events.some((event) => event.withoutPosition),
     offline: events.some((event) => event.offline),
-    late,
+    late: lateMinutes > 0,
     missing_clock_out: missing,
     overnight,
     mock_location: events.some((event) => event.mocked),

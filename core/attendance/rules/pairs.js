@@ -1,46 +1,45 @@
-// A pair is a shift as the timesheet shows it: on one date, with the time that counts and the time asked for.
-import { MINUTE_MS } from '../../common/dates.js';
+// A pair is a shift as the timesheet shows it: on one date, with the time that is settled or the time that waits.
+import { groupBy } from '../../common/lists.js';
+import { findLateArrival } from './lateness.js';
 import { isOvernight, recordedSpan } from './review.js';
-import { lastClockedShift } from './shifts.js';
-import { minutesOutside, spanBetween } from './spans.js';
+import { standingOf } from './sequence.js';
+import { lastClockedShift, workedSpan } from './shifts.js';
+import { minutesOutside, spanOfCorrection } from './spans.js';
 
-const REST_OF_SECOND_MS = 999;
-
-/** The last moment at which a clock-in is on time for what `workOn` answered, or null on a day off. */
-export function lateAfter({ date, shift }, graceMinutes, utcOffsetMinutes) {
-  if (!shift) return null;
-  const start = Date.parse(`${date}T${shift.start}Z`);
-  return start + (graceMinutes - utcOffsetMinutes) * MINUTE_MS + REST_OF_SECOND_MS;
-}
-
-const spanOf = (correction) => correction && spanBetween(correction.inAt, correction.outAt);
-
-/** The time that counts for a shift, or null. */
+/** The time that counts for a shift while no correction of it waits, or null. */
 export function settledSpan(shift) {
   const { approved, clockOut, automatic } = shift;
-  if (approved) return spanOf(approved);
-  if (!clockOut || automatic?.status === 'pending' || automatic?.voidsShift) return null;
+  if (approved?.removesShift) return null;
+  if (approved?.outAt) return spanOfCorrection(approved);
+  if (!clockOut || automatic?.voidsShift) return null;
   return recordedSpan(shift);
 }
 
+/** The time that waits on a correction. For a removal it is what a rejection would leave. */
+function proposedSpan(shift, pending) {
+  if (!pending?.outAt) return null;
+  if (!pending.removesShift) return spanOfCorrection(pending);
+  return shift.automatic?.status === 'pending' ? spanOfCorrection(shift.automatic) : settledSpan(shift);
+}
+
+/** A waiting correction unsettles its whole shift. */
 function pairOf(shift, pending, date) {
-  const { clockIn, clockOut, approved } = shift;
-  const settled = settledSpan(shift);
-  const proposed = spanOf(pending);
-  const clocked = clockIn && { from: clockIn.at, to: clockOut?.at ?? null };
-  const worked = spanOf(approved) ?? clocked;
+  const { clockIn, approved } = shift;
+  const worked = workedSpan(shift);
   return {
     shift,
     pending,
     date,
     timezone: (clockIn ?? approved ?? pending).timezone,
-    settled,
-    proposed,
+    settled: shift.pending ? null : settledSpan(shift),
+    proposed: proposedSpan(shift, pending),
     worked,
-    start: (worked ?? proposed).from,
+    removed: Boolean(approved?.removesShift),
+    start: worked?.from ?? Date.parse(pending.inAt),
     minutes: 0,
     proposedMinutes: 0,
-    late: false,
+    lateArrival: null,
+    lateMinutes: 0,
     missing: false,
     overnight: false,
   };
@@ -49,7 +48,7 @@ function pairOf(shift, pending, date) {
 function pairsOf(shift) {
   const { id, clockIn, approved, pending } = shift;
   const date = (approved ?? clockIn)?.day;
-  const standsApart = pending && pending.day !== date;
+  const standsApart = pending?.outAt && !pending.removesShift && pending.day !== date;
   return [
     ...(date ? [pairOf(shift, standsApart ? null : pending, date)] : []),
     ...(standsApart ? [pairOf({ id }, pending, pending.day)] : []),
@@ -73,28 +72,32 @@ function shareOutMinutes(pairs) {
   }
 }
 
-/** One person's pairs in order. `late` is before any allowance for leave and holidays. */
+/** One person's pairs in order. `lateMinutes` is left for those who know the person's calendar and leave. */
 export function toPairs(shifts, { now, dateOf }) {
   const pairs = shifts.flatMap(pairsOf).sort((one, other) => one.start - other.start);
   shareOutMinutes(pairs);
   const last = lastClockedShift(shifts);
-  const begunDates = new Set();
-  for (const pair of pairs) {
-    const { shift, date, timezone, worked, proposed } = pair;
+  const standing = pairs.filter(({ removed }) => !removed);
+  for (const pair of standing) {
+    const { shift, timezone, worked, proposed } = pair;
     const shown = worked ?? proposed;
-    pair.missing = shown.to === null && (date < dateOf(now, timezone) || shift !== last);
-    pair.overnight = shown.to !== null && isOvernight(shown, (ms) => dateOf(ms, timezone));
-    if (!worked) continue;
-    const limit = shift.clockIn?.day === date ? shift.clockIn.lateAfter : null;
-    pair.late = !begunDates.has(date) && limit !== null && worked.from > limit;
-    begunDates.add(date);
+    if (shown.to !== null) pair.overnight = isOvernight(shown, (ms) => dateOf(ms, timezone));
+    else
+      pair.missing =
+        shift !== last || standingOf(shift.clockIn, { now, today: dateOf(now, timezone) }) !== 'in';
+  }
+  const worked = standing.filter((pair) => pair.worked);
+  for (const ofDay of groupBy(worked, ({ date }) => date).values()) {
+    const arrival = findLateArrival(ofDay);
+    if (arrival) arrival.pair.lateArrival = { at: arrival.at, due: arrival.due };
   }
   return pairs;
 }
 
-export function statusOf({ shift, pending, missing, settled }) {
+export function statusOf({ shift, pending, missing, settled, removed }) {
   if (pending ?? shift.pending) return 'awaiting_review';
-  if (shift.approved) return shift.approved.source === 'automatic' ? 'approved' : 'corrected';
+  if (removed) return 'voided';
+  if (shift.approved && settled) return shift.approved.source === 'automatic' ? 'approved' : 'corrected';
   if (shift.automatic) return 'rejected';
   if (settled) return 'settled';
   return missing ? 'missing_clock_out' : 'open';

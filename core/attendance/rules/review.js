@@ -1,20 +1,29 @@
-import { DAY_MS, HOUR_MS } from '../../common/dates.js';
+import { DAY_MS } from '../../common/dates.js';
 import { CLOCK_TOLERANCE_MS, phoneTimeOf } from './sequence.js';
-import { minutesIn, spanBetween } from './spans.js';
+import { minutesIn } from './spans.js';
 
 export const LONGEST_CORRECTION_MINUTES = 24 * 60;
-const LONGEST_UNREVIEWED_NIGHT_MINUTES = 12 * 60;
-const LATEST_CREDIBLE_SYNC_MS = 36 * HOUR_MS;
+const LONGEST_UNREVIEWED_MINUTES = 12 * 60;
+// People come a little early and leave a little late, also for a shift of 12 hours.
+const HANDOVER_MINUTES = 60;
 
 /** No shift counts time further than this from its own day, so a reader need look no further for overlaps. */
 export const SHIFT_REACH_DAYS = 2;
 
-export const recordedSpan = ({ clockIn, clockOut }) => spanBetween(clockIn.serverTime, clockOut.serverTime);
+/** From when the server received one event to when it received the other, unless another start was approved. */
+export const recordedSpan = ({ clockIn, clockOut, approved }) => ({
+  from: Date.parse(approved?.inAt ?? clockIn.serverTime),
+  to: Date.parse(clockOut.serverTime),
+});
 
 export const isOvernight = ({ from, to }, dateOf) => dateOf(from) !== dateOf(to);
 
-const isLongNight = (span, dateOf) =>
-  minutesIn(span) > LONGEST_UNREVIEWED_NIGHT_MINUTES && isOvernight(span, dateOf);
+/** Whether a span is too long to count unreviewed, on a day whose shift is scheduled for so many minutes. */
+export const isTooLong = (span, scheduledMinutes = 0) =>
+  minutesIn(span) >
+  (scheduledMinutes >= LONGEST_UNREVIEWED_MINUTES
+    ? scheduledMinutes + HANDOVER_MINUTES
+    : LONGEST_UNREVIEWED_MINUTES);
 
 const offlineEventsOf = ({ clockIn, clockOut }) => [clockIn, clockOut].filter(({ offline }) => offline);
 
@@ -33,22 +42,25 @@ function phoneSpan(pair) {
   return from <= to && to - from <= DAY_MS ? { from, to } : { from: pair.clockIn.at, to: pair.clockOut.at };
 }
 
-/**
- * The correction that a pair sends to the manager by itself, or null where its recorded times simply count.
- * `voidsShift` says that a rejection leaves no hours, since the recorded times are no credible shift either.
- */
-export function reviewFor(pair, dateOf, now) {
-  const recorded = recordedSpan(pair);
-  const voidsShift = isLongNight(recorded, dateOf) || recorded.to - pair.clockIn.at > LATEST_CREDIBLE_SYNC_MS;
+/** An approved start takes the place of the clock-in, and of any doubt about it. */
+const eventsToJudge = ({ clockIn, clockOut, approved }) => ({
+  clockIn: approved ? { at: Date.parse(approved.inAt), serverTime: approved.inAt } : clockIn,
+  clockOut,
+});
+
+/** The `{span, reason}` that a shift sends to the manager by itself, or null where its recorded times simply count. */
+export function reviewFor(shift, { now, scheduledMinutes }) {
+  const pair = eventsToJudge(shift);
   const gaps = offlineEventsOf(pair).map(aheadOfSync);
   if (gaps.some((gap) => Math.abs(gap) > CLOCK_TOLERANCE_MS)) {
     const reason = gaps.some((gap) => gap > CLOCK_TOLERANCE_MS)
       ? 'Clocked offline, on a phone whose clock was ahead. Check these times.'
       : 'Clocked offline. These are the times on the phone.';
-    return { span: phoneSpan(pair), voidsShift, reason };
+    return { span: phoneSpan(pair), reason };
   }
-  if (recorded.to - now > CLOCK_TOLERANCE_MS) {
-    return { span: recorded, voidsShift, reason: "The server's clock was set back. Check these times." };
-  }
-  return voidsShift ? { span: recorded, voidsShift, reason: 'An overnight shift of over 12 hours.' } : null;
+  const span = recordedSpan(pair);
+  if (span.to - now > CLOCK_TOLERANCE_MS)
+    return { span, reason: "The server's clock was set back. Check these times." };
+  if (pair.clockIn.withoutPosition) return { span, reason: 'Clocked in where no position could be found.' };
+  return isTooLong(span, scheduledMinutes) ? { span, reason: 'A shift of over 12 hours.' } : null;
 }

@@ -3,7 +3,9 @@ import { eventsOf, isEnded, lastClockedShift } from './shifts.js';
 
 /** Two clocks that agree this closely tell the same time. */
 export const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
+export const DAYS_TO_SEND_PUNCHES = 31;
 const CLOSING_WINDOW_MS = 16 * HOUR_MS;
+const LONGEST_WITHIN_A_DATE_MS = 18 * HOUR_MS;
 
 export const SEQUENCE_PROBLEMS = {
   already_clocked_in: 'Already clocked in',
@@ -14,13 +16,15 @@ export const SEQUENCE_PROBLEMS = {
 export const phoneTimeOf = ({ deviceTime, clockOffsetMs }) => Date.parse(deviceTime) + (clockOffsetMs ?? 0);
 
 /**
- * Where a person stands, given their unclosed clock-in `{day, at}`, if any. `overnight` is the window after
- * midnight in which they may be still working or may have forgotten, so either button is right.
+ * Where a person stands, given their unclosed clock-in `{day, at, openUntil}`, if any. Its day ends at midnight
+ * or, for a night shift, at `openUntil`. `overnight` is the window after that in which they may be still working or
+ * may have forgotten, so either button is right.
  */
 export function standingOf(unclosed, { now, today }) {
   if (!unclosed) return 'out';
-  if (unclosed.day >= today) return 'in';
-  return now - unclosed.at <= CLOSING_WINDOW_MS ? 'overnight' : 'out';
+  const { day, at, openUntil } = unclosed;
+  if (openUntil ? now < openUntil : day >= today && now - at <= LONGEST_WITHIN_A_DATE_MS) return 'in';
+  return now - at <= CLOSING_WINDOW_MS ? 'overnight' : 'out';
 }
 
 /** The code with which an event of this type is refused, or null. */
@@ -45,12 +49,12 @@ function fitAt(shifts, type, at, dateOf) {
   if (shift?.clockOut?.at > at) return { problem: type === 'in' ? 'already_clocked_in' : 'not_clocked_in' };
   const today = dateOf(at, shift?.clockIn.timezone);
   const problem = sequenceProblem(type, standingOf(unclosedClockIn(shift), { now: at, today }));
-  return { problem, at, clockIn: type === 'out' ? shift?.clockIn : null, lastDay: shift?.clockIn.day };
+  return { problem, at, closes: type === 'out' ? shift : null, lastDay: shift?.clockIn.day };
 }
 
 /**
  * Finds an event's place among the shifts around it, which for an offline event need not be the end.
- * Answers `{problem}`, or the moment `at` which it stands, how many are `tied` there, the `clockIn` it closes,
+ * Answers `{problem}`, or the moment `at` which it stands, how many are `tied` there, the shift that it `closes`,
  * and the `lastDay` on which a shift began before it.
  */
 export function fitIntoSequence(shifts, { type, at }, dateOf) {

@@ -1,3 +1,5 @@
+import { spanOfCorrection } from './spans.js';
+
 const newShift = (id, clockIn = null) => ({
   id,
   clockIn,
@@ -29,14 +31,34 @@ export function toShifts({ events, corrections }) {
   for (const correction of corrections) {
     const shift = shiftFor(correction.shiftId);
     if (correction.status === 'approved') shift.approved = correction;
-    if (correction.status === 'pending') shift.pending = correction;
+    // What the employee asks for is shown in place of a review that waits beside it.
+    if (correction.status === 'pending' && shift.pending?.source !== 'employee') shift.pending = correction;
     if (correction.source === 'automatic') shift.automatic = correction;
   }
   return [...shifts.values()];
 }
 
-/** A correction says when the shift ended, so asking for one ends it as a clock-out would. */
-export const isEnded = (shift) => Boolean(shift.clockOut ?? shift.approved ?? shift.pending);
+const endsShift = (correction) => Boolean(correction?.outAt ?? correction?.removesShift);
+
+/** A correction that gives an end closes its shift as a clock-out would, even while it waits. */
+export const isEnded = ({ clockOut, approved, pending }) =>
+  Boolean(clockOut) || endsShift(approved) || endsShift(pending);
+
+/** A shift's approved times, or else its clocked ones; null if it has neither. `to` is null while it is open. */
+export function workedSpan({ clockIn, clockOut, approved }) {
+  if (!approved) return clockIn ? { from: clockIn.at, to: clockOut?.at ?? null } : null;
+  const { from, to } = spanOfCorrection(approved);
+  return { from, to: to ?? clockOut?.at ?? null };
+}
+
+/** The columns by which a correction names the shift of this clock-in or earlier correction. */
+export const keysOfShift = (record) =>
+  record.shiftId
+    ? { shiftId: record.shiftId, shiftDay: record.shiftDay, inEventId: record.inEventId }
+    : { shiftId: record.id, shiftDay: record.day, inEventId: record.id };
+
+/** Whether an event or a correction was stored by a release that had no schedules. */
+export const predatesSchedules = (record) => record.graceMinutes === null;
 
 export const lastClockedShift = (shifts, until = Infinity) =>
   shifts.findLast(({ clockIn }) => clockIn && clockIn.at <= until);

@@ -4,9 +4,16 @@ import { MINUTE_MS } from '../../common/dates.js';
 
 const wholeMinutes = (ms) => Math.floor(ms / MINUTE_MS);
 
-export const spanBetween = (inAt, outAt) => ({ from: Date.parse(inAt), to: Date.parse(outAt) });
+/** `to` is null for a correction of an open shift's start. */
+export const spanOfCorrection = ({ inAt, outAt }) => ({
+  from: Date.parse(inAt),
+  to: outAt && Date.parse(outAt),
+});
 
 export const minutesIn = ({ from, to }) => Math.max(0, wholeMinutes(to) - wholeMinutes(from));
+
+export const overlaps = (one, other) =>
+  minutesIn({ from: Math.max(one.from, other.from), to: Math.min(one.to, other.to) }) > 0;
 
 /** The minutes of a span that lie in none of the `counted` ones, which are in order of their start. */
 export function minutesOutside(span, counted) {
