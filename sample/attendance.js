@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { staffedCompany } from './company.js';
+import { decideItem, staffedCompany } from './company.js';
 
 const METRES_PER_DEGREE = (6_371_000 * Math.PI) / 180;
 
@@ -62,3 +62,21 @@ export async function createWorkplace(server, settings) {
 
 /** A day's settled and proposed minutes. */
 export const hoursOf = ({ minutes, proposedMinutes }) => [minutes, proposedMinutes];
+
+/** Gives the employee approved leave, of a type of its own. */
+export async function takeLeave({ admin, manager, employee }, dates) {
+  const type = {
+    name: `Unpaid ${dates.startDate}`,
+    allowHalfDay: true,
+    requiresAttachment: false,
+    unlimited: true,
+  };
+  const { id: leaveTypeId } = await admin.post('/leave/types', type);
+  await decideItem(manager, (await employee.post('/leave/requests', { leaveTypeId, ...dates })).id);
+}
+
+/** Puts the employee on a schedule of these days, from the beginning. */
+export async function assignSchedule({ admin, employee }, days, fields) {
+  const { id } = await admin.post('/schedules', { name: 'Shifts', days, ...fields });
+  await admin.patch(`/employees/${employee.id}`, { scheduleId: id, effectiveFrom: 'always' });
+}

@@ -50,9 +50,12 @@ export default function createLocator() {
   const isFresh = () => performance.now() - fixedAt <= FRESH_MS;
   const isUsable = () => isFresh() && !accuracyProblem(state.fix.accuracyM);
 
-  /** Resolves to the state once it holds a fresh fix, which may still be too vague, or a problem. */
-  function locate() {
-    if (isUsable()) return Promise.resolve(state);
+  /**
+   * Resolves to the state once it holds a fresh fix, which may still be too vague, or a problem. With `anew`, no
+   * fix from before the call will do.
+   */
+  function locate({ anew = false } = {}) {
+    if (!anew && isUsable()) return Promise.resolve(state);
     return new Promise((resolve) => {
       const pending = { timer: null };
       const finish = (outcome) => {

@@ -3,5 +3,13 @@ export { countStepsOlderThan, filterHeldSteps } from './heldSteps.js';
 export { openApproval, recordAdminAction, updateApprovalSummary, withdrawApproval } from './lifecycle.js';
 export { listQueue } from './queue.js';
 export { handOverSteps } from './rerouting.js';
-export { canSeeItem, listOpenItems, readTrail, requireVisible, trailOf, withTrail } from './trail.js';
+export {
+  canSeeItem,
+  listOpenItems,
+  readTrail,
+  requireVisible,
+  standsInToday,
+  trailOf,
+  withTrail,
+} from './trail.js';
 export { APPROVAL_MOVED } from './store.js';

@@ -62,7 +62,7 @@ export const readTrail = async (ctx, itemId) => trailOf(ctx, await approvalsOf(c
 
 export const withTrail = async (ctx, item) => ({ ...item, trail: await readTrail(ctx, item.id) });
 
-async function standsInToday(ctx, approverId) {
+export async function standsInToday(ctx, approverId) {
   const deputy = (await openDirectory(ctx).person(approverId))?.deputy;
   return deputy?.id === ctx.caller.id && deputy.startDate <= ctx.today;
 }

@@ -10,6 +10,7 @@ import { scheduledSpan } from './dueTimes.js';
 import { pairUp, readFirstClockedDays, readShiftsOfMany } from './records.js';
 import { figuresOf, isUnattended } from './rules/days.js';
 import { lateMinutesOf } from './rules/lateness.js';
+import { isEnded } from './rules/shifts.js';
 
 // A batch of people is sized to this, so that a long period holds up other requests no more than a short one.
 const PERSON_DAYS_PER_BATCH = 1500;
@@ -100,4 +101,14 @@ export async function* readHours(ctx, people, from, to) {
     yield await readDays(ctx, batch, from, to);
     await ctx.pause();
   }
+}
+
+/** `[{employeeId, date}]` for each shift on these dates that has no clock-out, and no correction waiting. */
+export async function listMissingClockOuts(ctx, people, from, to) {
+  const shiftsById = await readShiftsOfMany(ctx, idsOf(people), from, to);
+  return people.flatMap(({ id: employeeId }) =>
+    datesWithin(pairUp(ctx, shiftsById.get(employeeId)), from, to)
+      .filter(({ missing, shift }) => missing && !isEnded(shift))
+      .map(({ date }) => ({ employeeId, date })),
+  );
 }

@@ -1,2 +1,2 @@
 // What other features may use of attendance.
-export { readHours } from './days.js';
+export { listMissingClockOuts, readHours } from './days.js';

@@ -1,4 +1,4 @@
-import { canSeeItem } from '../approvals/index.js';
+import { canSeeItem, listOpenItems, standsInToday } from '../approvals/index.js';
 import { notFound } from '../common/errors.js';
 import { preparedOne } from '../database/prepared.js';
 import { requireRow } from '../database/rows.js';
@@ -13,9 +13,19 @@ const findUnsealed = preparedOne((db, p) =>
   db.selectFrom('files').selectAll().where('id', '=', p.id).where('sealed', '=', 0),
 );
 
+/** Those who see the owner's hours, their manager's deputy, and whoever is deciding on one of their shifts. */
+async function canSeeSelfie(ctx, { ownerId }) {
+  const owner = await findEmployee(ctx, ownerId);
+  if (maySee(ctx.caller, owner) || (await standsInToday(ctx, owner.approverId))) return true;
+  for (const { itemType, itemId } of await listOpenItems(ctx, ownerId)) {
+    if (itemType === 'time_correction' && (await canSeeItem(ctx, itemId, ownerId))) return true;
+  }
+  return false;
+}
+
 const SEES_USE = {
   attachment: (ctx, { itemId, ownerId }) => canSeeItem(ctx, itemId, ownerId),
-  selfie: async (ctx, { ownerId }) => maySee(ctx.caller, await findEmployee(ctx, ownerId)),
+  selfie: canSeeSelfie,
   private: () => false,
 };
 

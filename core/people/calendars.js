@@ -6,26 +6,22 @@ import { regions, schedules } from '../company/groups.js';
 import { listHolidays } from '../company/holidays.js';
 import { ownHolidays, timezoneOn } from '../company/rules/calendar.js';
 import { termsOn, valuesWithin } from '../company/rules/terms.js';
-import { forIds } from '../database/idLists.js';
-import { prepared } from '../database/prepared.js';
+import { preparedForIds } from '../database/idLists.js';
 import { localDate } from '../runtime/zone.js';
 import { NO_TERMS, spellsOf } from './rules.js';
 
-const rosterMonths = (db, { from, to }) =>
+const selectRosters = preparedForIds((db, p, ids) =>
   db
     .selectFrom('rosterMonths')
     .select(['employeeId', 'month', 'content'])
-    .where('month', '>=', from)
-    .where('month', '<=', to);
-
-const selectRoster = prepared((db, p) => rosterMonths(db, p).where('employeeId', '=', p.employeeId));
+    .where('employeeId', 'in', ids)
+    .where('month', '>=', p.from)
+    .where('month', '<=', p.to),
+);
 
 /** A map from each person's id to their roster for the months of these dates. */
 export async function readRosters(ctx, employeeIds, from, to) {
-  const months = { from: monthOf(from), to: monthOf(to) };
-  const rows = await (employeeIds.length === 1
-    ? selectRoster(ctx, { ...months, employeeId: employeeIds[0] })
-    : forIds(ctx, employeeIds, (ids) => rosterMonths(ctx.db, months).where('employeeId', 'in', ids)));
+  const rows = await selectRosters(ctx, employeeIds, { from: monthOf(from), to: monthOf(to) });
   const rowsOf = groupBy(rows, ({ employeeId }) => employeeId);
   const toEntry = ({ month, content }) => [month, JSON.parse(content)];
   return new Map(employeeIds.map((id) => [id, Object.fromEntries(rowsOf.get(id)?.map(toEntry) ?? [])]));

@@ -1,5 +1,11 @@
-import { fixNear, HEAD_OFFICE } from '../../sample/attendance.js';
+import { at, fixNear, HEAD_OFFICE } from '../../sample/attendance.js';
 import { signIn } from './fixtures.js';
+
+/** Sets the server's clock and the browser's, which then runs on. */
+export async function travelTo({ server, page }, moment) {
+  await server.setTime(at(moment));
+  await page.clock.setSystemTime(at(moment));
+}
 
 export async function standAt(page, metres, accuracyM = 10) {
   const { lat, lng } = fixNear(HEAD_OFFICE, metres);
@@ -8,7 +14,7 @@ export async function standAt(page, metres, accuracyM = 10) {
 
 /** A team and Head Office. Nobody can be late, so that no test depends on the hour at which it runs. */
 export async function setUpWorkplace({ admin, hireTeam }) {
-  await admin.patch('/settings', { workStart: '23:59', graceMinutes: 720 });
+  await admin.patch('/settings', { workStart: '12:00', graceMinutes: 720 });
   return { ...(await hireTeam()), site: await admin.post('/sites', HEAD_OFFICE) };
 }
 

@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { at, clockEvent, createWorkplace, fixNear, HEAD_OFFICE, hoursOf } from '../../sample/attendance.js';
+import {
+  at,
+  clockEvent,
+  createWorkplace,
+  fixNear,
+  HEAD_OFFICE,
+  hoursOf,
+  MONDAY,
+} from '../../sample/attendance.js';
 import { assertRefused } from '../../sample/client.js';
 import { decideItem } from '../../sample/company.js';
 import { samplePhoto } from '../../sample/samples.js';
@@ -49,7 +57,7 @@ describeOnEachDatabase('clocking', (server) => {
     assert.deepEqual((await employee.get('/clock-status')).sites, [depot]);
   });
 
-  test('a selfie is required on clock-in only, and opens for its owner, their manager and admins', async () => {
+  test('a selfie serves one clock-in, and opens for its owner, their manager, a deputy and admins', async () => {
     const { admin, manager, employee, hire, site, clock, tryClock } = await createWorkplace(server);
     await admin.patch(`/sites/${site.id}`, { selfieRequired: true });
     await assertRefused(tryClock('in', 'Mon 08:00'), 422, { code: 'selfie_required' });
@@ -64,7 +72,31 @@ describeOnEachDatabase('clocking', (server) => {
     await clock('out', 'Mon 17:00');
 
     for (const viewer of [employee, manager, admin]) await viewer.get(`/files/${fileId}/link`);
-    await assertRefused((await hire({ role: 'approver' })).try.get(`/files/${fileId}/link`), 404);
+    const deputy = await hire({ role: 'approver' });
+    await assertRefused(deputy.try.get(`/files/${fileId}/link`), 404);
+    await manager.put('/deputy', { deputyId: deputy.id, startDate: MONDAY, endDate: MONDAY });
+    await deputy.get(`/files/${fileId}/link`);
+
+    await assertRefused(tryClock('in', 'Tue 08:00', { photoFileId: fileId }), 422, {
+      code: 'selfie_required',
+    });
+    await assertRefused(deputy.try.get(`/files/${fileId}/link`), 404);
+  });
+
+  test("a leaver's queued clock-in arrives with its selfie, for 31 days", async () => {
+    const { admin, employee, sync, setTime } = await createWorkplace(server);
+    await admin.patch('/settings', { selfieRequired: true });
+    await setTime('Tue 09:00');
+    await admin.patch(`/employees/${employee.id}`, { documentsOnly: true, endDate: MONDAY });
+    const upload = async () => employee.try.upload(await samplePhoto(), 'Selfie.jpg', '/selfies');
+    const { fileId } = (await upload()).body;
+    await sync('in', 'Mon 09:00', 'Tue 10:00', { photoFileId: fileId });
+    await sync('out', 'Mon 17:00', 'Tue 10:00');
+    assert.equal((await admin.get(`/timesheet?employeeId=${employee.id}`)).proposedMinutes, 480);
+    await admin.get(`/files/${fileId}/link`);
+
+    await setTime('2027-04-02T09:00:00+08:00');
+    await assertRefused(upload(), 403, { code: 'employment_ended' });
   });
 
   test('in and out alternate, even when sent at once', async () => {
@@ -128,7 +160,11 @@ describeOnEachDatabase('clocking', (server) => {
     assert.deepEqual(await flagsAt('Tue 09:10:01'), ['late']);
     await admin.patch('/settings', { workStart: '08:00', graceMinutes: 0 });
     assert.deepEqual(await flagsAt('Wed 08:01'), ['late']);
-    await admin.patch(`/employees/${employee.id}`, { workStart: '14:00', workdays: [4, 6] });
+    await admin.patch(`/employees/${employee.id}`, {
+      workStart: '14:00',
+      workdays: [4, 6],
+      effectiveFrom: '2027-03-04',
+    });
     assert.deepEqual(await flagsAt('Thu 14:00'), []);
     assert.deepEqual(await flagsAt('Fri 16:00'), []);
     assert.deepEqual(await flagsAt('Sat 14:01'), ['late']);

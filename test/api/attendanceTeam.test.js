@@ -1,17 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import Papa from 'papaparse';
 import { createWorkplace, fixNear, HEAD_OFFICE, MONDAY } from '../../sample/attendance.js';
 import { assertRefused } from '../../sample/client.js';
 import { decideItem } from '../../sample/company.js';
+import { exportedHours } from '../support/hours.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 const byName = (items, read) => Object.fromEntries(items.map((item) => [item.fullName, read(item)]));
-
-async function exported(person, query) {
-  const csv = await person.get(`/attendance/export?${query}`);
-  return Papa.parse(csv.toString(), { header: true, skipEmptyLines: true }).data;
-}
 
 describeOnEachDatabase("a team's attendance", (server) => {
   test('a manager sees their own people today, and an admin everyone', async () => {
@@ -85,7 +80,7 @@ describeOnEachDatabase("a team's attendance", (server) => {
     await admin.patch(`/employees/${employee.id}`, { active: false, endDate: '2027-03-04' });
 
     const period = `from=${MONDAY}&to=2027-03-03`;
-    assert.deepEqual(await exported(manager, period), [
+    assert.deepEqual(await exportedHours(manager, period), [
       {
         'Employee number': 'E7',
         Name: "'=Eli",
@@ -99,10 +94,17 @@ describeOnEachDatabase("a team's attendance", (server) => {
         'Settled days': '1',
         'Late days': '1',
         'Missing clock-outs': '1',
+        'Scheduled minutes': '',
+        'Break minutes': '0',
+        'Extra minutes': '',
+        'Rest-day minutes': '0',
+        'Holiday minutes': '0',
+        'Late minutes': '20',
+        'Absent days': '0',
       },
     ]);
-    assert.equal((await exported(admin, period)).length, 3);
-    const daily = await exported(admin, `${period}&by=day`);
+    assert.equal((await exportedHours(admin, period)).length, 3);
+    const daily = await exportedHours(admin, `${period}&by=day`);
     assert.deepEqual(
       daily.map((row) => `${row.Date} ${row['Settled minutes']} ${row['Unsettled minutes']}`),
       ['2027-03-01 460 0', '2027-03-02 0 540', '2027-03-03 0 0'],

@@ -83,6 +83,7 @@ export default function Attendance({ navigation }) {
           />
         </Stack>
       </Columns>
+      {attendance.camera}
     </Screen>
   );
 }

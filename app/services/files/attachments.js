@@ -45,19 +45,23 @@ async function isOnServer(fileId, signal) {
   }
 }
 
-async function upload(attachment, onProgress, signal) {
-  const earlierId = uploadedIds.get(attachment.localId) ?? attachment.fileId;
-  if (earlierId && (await isOnServer(earlierId, signal))) return earlierId;
-
+/** Uploads the device's copy and resolves to its fileId. The options are `uploadFile`'s. */
+export async function uploadKept(attachment, options) {
   const file = await readKeptFile(attachment);
   if (!file) throw fileError('file_missing');
   try {
-    const { fileId } = await uploadFile(file, { onProgress, signal });
+    const { fileId } = await uploadFile(file, options);
     uploadedIds.set(attachment.localId, fileId);
     return fileId;
   } finally {
     releaseFile(file);
   }
+}
+
+async function upload(attachment, onProgress, signal) {
+  const earlierId = uploadedIds.get(attachment.localId) ?? attachment.fileId;
+  if (earlierId && (await isOnServer(earlierId, signal))) return earlierId;
+  return uploadKept(attachment, { onProgress, signal });
 }
 
 /** Resolves to a fileId that the server holds now, uploading again if it has swept an earlier upload. */

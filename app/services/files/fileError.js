@@ -1,5 +1,8 @@
 const MESSAGES = {
+  camera_absent: 'No camera was found. Connect one, or clock in from your phone.',
+  camera_busy: 'The camera is not working. Close other apps that use it, then try again.',
   camera_denied: 'Leave Claims is not allowed to use the camera.',
+  camera_insecure: 'The camera needs a secure connection. Ask your admin for the app’s https:// address.',
   file_changed: 'This file was saved again or moved after you chose it. Choose it again.',
   file_missing: 'This file is no longer on this device. Attach it again.',
   file_too_large: 'This file is larger than 20 MB. Choose a smaller one.',

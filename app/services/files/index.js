@@ -1,4 +1,4 @@
-export { discardAttachment, ensureUploaded, keepAttachment } from './attachments';
+export { discardAttachment, ensureUploaded, keepAttachment, uploadKept } from './attachments';
 export { clearTemporaryFiles, releaseFile } from './deviceFiles';
 export { saveDownload } from './downloads';
 export { FILE_TYPES } from './mediaTypes';

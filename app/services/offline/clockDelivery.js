@@ -1,5 +1,5 @@
 import client from '../api/client';
-import { ensureUploaded } from '../files';
+import { ensureUploaded, uploadKept } from '../files';
 
 // A punch held up longer than this, as by a slow upload, is late enough for the phone's time to matter.
 const STILL_LIVE_MS = 60_000;
@@ -9,14 +9,16 @@ export const isRefusal = ({ status, code }) =>
   code === 'employment_ended' ||
   ([413, 422].includes(status) && !['unexpected_answer', 'unknown_file', 'quota_reached'].includes(code));
 
-async function uploaded(photo) {
+async function uploaded(photo, signal) {
   try {
-    return await ensureUploaded(photo);
+    return await ensureUploaded(photo).catch((error) => {
+      // Someone who has left meanwhile can upload nothing else.
+      if (error.status === 403) return uploadKept(photo, { url: '/selfies', signal });
+      throw error;
+    });
   } catch (error) {
     // The server may hold the event already; if not, it says whether the selfie was needed.
     if (error.code === 'file_missing') return undefined;
-    // A leaver can upload nothing, so their punch goes without.
-    if (error.status === 403) return undefined;
     throw error;
   }
 }
@@ -25,7 +27,7 @@ async function uploaded(photo) {
 export async function deliver({ event, photo }, { madeAt, signal }) {
   // Once its owner has signed out, nothing of theirs may go out under the next person's token.
   if (signal.aborted) throw new Error('Signed out');
-  const photoFileId = await uploaded(photo);
+  const photoFileId = await uploaded(photo, signal);
   const offline = !madeAt || Date.now() - madeAt > STILL_LIVE_MS;
   const { data } = await client.post('/clock-events', { ...event, photoFileId, offline }, { signal });
   // A Wi-Fi sign-in page answers 200 to anything.
