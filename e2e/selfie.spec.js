@@ -34,7 +34,7 @@ test('a live selfie taken offline is shrunk, outlasts a reload and reaches the m
 }) => {
   const { employee, manager } = await openWithSelfies({ server, page, company });
   await context.grantPermissions(['geolocation', 'camera']);
-  await page.route('**/files', (route) => route.abort());
+  await page.route('**/selfies', (route) => route.abort());
   await button(page, 'Clock In').click();
   await expect(button(page, SHUTTER)).toBeEnabled();
   await expectAccessible(page);

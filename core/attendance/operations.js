@@ -62,12 +62,12 @@ export const operations = [
   {
     ...uploadOperation,
     path: '/selfies',
-    summary: 'Upload the selfie of a queued clock-in, also as a leaver',
+    summary: 'Upload the selfie of a clock-in, also as a leaver',
     access: 'signedIn',
     uploadLimit: () => MEGABYTE,
     prepare(ctx, input) {
       requireMayStillSend(ctx);
-      return uploadOperation.prepare(ctx, input);
+      return uploadOperation.prepare(ctx, input, { isSelfie: true });
     },
   },
   {

@@ -83,6 +83,22 @@ describeOnEachDatabase('clocking', (server) => {
     await assertRefused(deputy.try.get(`/files/${fileId}/link`), 404);
   });
 
+  test('a selfie leaves no likeness of the face in the database, and one that is cut off is refused', async () => {
+    const { employee } = await createWorkplace(server);
+    const photo = await samplePhoto();
+    const likenessesAfter = async (path) => {
+      const { fileId } = await employee.upload(photo, 'Photo.jpg', path);
+      return (
+        await server.db.selectFrom('photoLikenesses').select('fileId').where('fileId', '=', fileId).execute()
+      ).length;
+    };
+    assert.deepEqual([await likenessesAfter('/selfies'), await likenessesAfter('/files')], [0, 1]);
+    await assertRefused(
+      employee.try.upload(photo.subarray(0, photo.length / 2), 'Selfie.jpg', '/selfies'),
+      422,
+    );
+  });
+
   test("a leaver's queued clock-in arrives with its selfie, for 31 days", async () => {
     const { admin, employee, sync, setTime } = await createWorkplace(server);
     await admin.patch('/settings', { selfieRequired: true });

@@ -132,7 +132,9 @@ describeOnEachDatabase('days by shift', (server) => {
     await sync('out', 'Tue 17:00', 'Tue 18:00');
     await decideItem(manager, (await days())[1].pairs[0].correction.id, 'rejected', 'No');
     const storeAsThen = (table, columns) =>
-      server.db.updateTable(table).set(columns).where('employeeId', '=', employee.id).execute();
+      server.application.write({}, ({ db }) =>
+        db.updateTable(table).set(columns).where('employeeId', '=', employee.id).execute(),
+      );
     await storeAsThen('clockEvents', { graceMinutes: null });
     await storeAsThen('timeCorrections', { graceMinutes: null, voidsShift: 0 });
 

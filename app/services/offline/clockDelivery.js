@@ -1,5 +1,5 @@
 import client from '../api/client';
-import { ensureUploaded, uploadKept } from '../files';
+import { uploadKept } from '../files';
 
 // A punch held up longer than this, as by a slow upload, is late enough for the phone's time to matter.
 const STILL_LIVE_MS = 60_000;
@@ -11,11 +11,7 @@ export const isRefusal = ({ status, code }) =>
 
 async function uploaded(photo, signal) {
   try {
-    return await ensureUploaded(photo).catch((error) => {
-      // Someone who has left meanwhile can upload nothing else.
-      if (error.status === 403) return uploadKept(photo, { url: '/selfies', signal });
-      throw error;
-    });
+    return photo ? await uploadKept(photo, { url: '/selfies', signal }) : undefined;
   } catch (error) {
     // The server may hold the event already; if not, it says whether the selfie was needed.
     if (error.code === 'file_missing') return undefined;
