@@ -5,6 +5,8 @@ import { formatDay, formatNumber } from './format';
 
 export const FLAGS = {
   outside: { label: 'Outside', tone: 'warning', icon: 'location' },
+  no_position: { label: 'No position', tone: 'warning', icon: 'help-circle' },
+  absent: { label: 'Absent', tone: 'danger', icon: 'close-circle' },
   offline: { label: 'Offline', tone: 'info', icon: 'cloud-offline' },
   late: { label: 'Late', tone: 'warning', icon: 'alarm' },
   missing_clock_out: { label: 'Missing clock-out', tone: 'danger', icon: 'alert-circle' },
@@ -23,7 +25,8 @@ export function formatDistance(metres) {
 }
 
 /** For an event, or for anything else with its three fields. */
-export function describePlace({ insideGeofence, siteName, distanceM }) {
+export function describePlace({ insideGeofence, siteName, distanceM, flags }) {
+  if (flags?.includes('no_position')) return 'No position was found';
   if (insideGeofence) return `Inside ${siteName}`;
   return siteName ? `Outside, ${formatDistance(distanceM)} from ${siteName}` : 'No work site';
 }
@@ -51,48 +54,74 @@ export function toLocalEvent(entry, utcOffsetMinutes) {
   };
 }
 
-const NEW_DAY = { firstInTime: null, lastOutTime: null, minutes: 0 };
+const NEW_DAY = { firstInTime: null, lastOutTime: null, minutes: 0, breakMinutes: 0 };
 
 function afterEvent(state, { id, type, at, date, time }, today) {
   const { open } = state;
   if (type === 'in') {
     const firstInTime = state.firstInTime ?? (date === today ? time : null);
-    return { ...state, firstInTime, open: { inEventId: id, day: date, at, inTime: time, isQueued: true } };
+    return {
+      ...state,
+      firstInTime,
+      open: { inEventId: id, day: date, at, inDate: date, inTime: time, isQueued: true },
+    };
   }
-  if (open?.day !== today) return { ...state, open: null };
+  if (!open || date !== today) return { ...state, open: null };
   const minutes = state.minutes + minutesIn({ from: open.at, to: at });
-  return { ...state, open: null, lastOutTime: time, minutes };
+  const firstInTime = state.firstInTime ?? open.inTime;
+  return { ...state, day: open.day, open: null, firstInTime, lastOutTime: time, minutes };
 }
+
+const toOpenShift = (shift) => ({
+  inDate: shift.day,
+  ...shift,
+  at: Date.parse(shift.inAt),
+  openUntil: shift.openUntil && Date.parse(shift.openUntil),
+});
 
 /** Where a person stands `now`: the server's last word on it, if any, followed by what is still queued. */
 export function clockNow(clock, queued, now, utcOffsetMinutes) {
   const today = dateAtOffset(now, utcOffsetMinutes);
-  const { openShift } = clock ?? {};
+  const knownOpen = clock?.openShift ? toOpenShift(clock.openShift) : null;
+  const stillHolds = clock?.today === today || standingOf(knownOpen, { now, today }) !== 'out';
   const known = {
-    ...(clock?.today === today ? { ...clock, minutes: clock.minutes + clock.proposedMinutes } : NEW_DAY),
-    open: openShift ? { ...openShift, at: Date.parse(openShift.inAt) } : null,
+    day: today,
+    ...NEW_DAY,
+    ...(stillHolds && { ...clock, minutes: clock.minutes + clock.proposedMinutes }),
+    open: knownOpen,
   };
-  const { open, firstInTime, lastOutTime, minutes } = queued.reduce(
+  const { day, open, firstInTime, lastOutTime, minutes, breakMinutes } = queued.reduce(
     (state, event) => afterEvent(state, event, today),
     known,
   );
   const standing = standingOf(open, { now, today });
   return {
     today,
+    time: timeAtOffset(now, utcOffsetMinutes),
+    day,
     standing,
     firstInTime,
     lastOutTime,
     minutes,
+    breakMinutes,
     running: standing === 'out' ? null : open,
     forgotten: standing === 'out' ? open : null,
   };
 }
 
-/** The form's start for a clock-in that was never closed. A queued one is not yet the server's to name. */
-export const correctionOfOpen = ({ inEventId, day, inTime, isQueued }) => ({
-  date: day,
+/** The form's start for ending a shift that is open. A queued clock-in is not yet the server's to name. */
+export const correctionOfOpen = ({ inEventId, inDate, inTime, isQueued }) => ({
+  date: inDate,
   inTime,
   ...(!isQueued && { inEventId }),
+});
+
+/** The form's start for the times of a pair or a correction. Those of a running shift need no end. */
+export const correctionOfTimes = ({ inDate, inTime, outTime }, isRunning) => ({
+  date: inDate,
+  inTime,
+  ...(outTime && { outTime }),
+  ...(isRunning && { end: 'optional' }),
 });
 
 /** The form's start for a refused event, with its other half from `events`, which are newest first. */

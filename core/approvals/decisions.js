@@ -29,23 +29,28 @@ export async function lockForDecision(ctx, stepId) {
   return ctx.services.approvalKinds[approval.itemType].locksCompany?.(approval) ? null : approval.requesterId;
 }
 
-/** Approving less: the item's kind applies the lower amounts, and answers its new summary. */
-async function amend(ctx, approval, verdict) {
+const AMENDMENTS = {
+  amounts: 'Amounts go only with the approval of a claim.',
+  times: 'Times go only with the approval of a time correction.',
+};
+
+/** Approving something other than was asked: the item's kind applies `field`, and answers its new summary. */
+async function amend(ctx, approval, field, verdict) {
   const kind = ctx.services.approvalKinds[approval.itemType];
-  if (!kind.amend || verdict.decision !== 'approved') {
-    throw invalid({ amounts: 'Amounts go only with the approval of a claim.' });
-  }
+  if (kind.amendedBy !== field || verdict.decision !== 'approved')
+    throw invalid({ [field]: AMENDMENTS[field] });
   await updateRow(ctx, 'approvals', approval.id, { summary: await kind.amend(ctx, approval, verdict) });
 }
 
-export async function decide(ctx, { approval, step, stepIndex }, { decision, remark, amounts = {} }) {
+export async function decide(ctx, { approval, step, stepIndex }, { decision, remark, amounts = {}, times }) {
   const { caller, today } = ctx;
   if (!holdsToday(step, caller.id, today)) {
     throw hasReached(step, caller.id, today)
       ? conflict(WHY_NOT_OPEN[step.decision], 'step_closed')
       : notFound('approval');
   }
-  if (Object.keys(amounts).length > 0) await amend(ctx, approval, { decision, remark, amounts });
+  if (Object.keys(amounts).length > 0) await amend(ctx, approval, 'amounts', { decision, remark, amounts });
+  if (times) await amend(ctx, approval, 'times', { decision, times });
 
   const outcome = { decision, approverId: caller.id, decidedBy: caller.id, remark: remark || undefined };
   const decided = withCurrentStep(approval, settle(step, outcome, ctx));

@@ -10,6 +10,7 @@ import {
   record,
   satisfying,
   text,
+  timeOfDay,
 } from '../common/fields.js';
 import { LIMITS } from '../common/limits.js';
 import { APPROVER_RULES } from './rules/flows.js';
@@ -45,6 +46,9 @@ const verdictSchema = record({
 });
 
 export const decisionSchema = verdictSchema.shape({
+  times: record({ date: date().required(), inTime: timeOfDay().required(), outTime: timeOfDay() })
+    .optional()
+    .default(undefined),
   amounts: satisfying(
     object(),
     (amounts) => Object.values(amounts).every((amount) => typeof amount === 'string'),

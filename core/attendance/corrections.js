@@ -149,6 +149,7 @@ export const correctionApproval = {
       rows.filter(({ status }) => status === 'approved' || status === 'recorded').map(standing),
     );
   },
+  amendedBy: 'times',
   amend: approveOtherTimes,
   async finish(ctx, { itemId, decision, remark }) {
     await updateRow(ctx, 'timeCorrections', itemId, { status: decision, remark });

@@ -89,6 +89,7 @@ export const claimApproval = {
   flow: CLAIM_FLOW,
   listSections: listTemplateNames,
   describe: async (ctx, { itemId }) => describeClaim(ctx, await requireClaim(ctx, itemId)),
+  amendedBy: 'amounts',
   amend: cutItems,
   seenOnceApprovedBy: 'finance',
   async finish(ctx, { itemId, decision, remark = null }) {

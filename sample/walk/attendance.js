@@ -1,5 +1,6 @@
 import { addDays } from '../../core/common/dates.js';
 import { clockEvent, HEAD_OFFICE } from '../attendance.js';
+import { samplePhoto } from '../samples.js';
 
 export async function createRecords({ admin, manager, employee }) {
   const { today } = await employee.get('/time');
@@ -14,6 +15,7 @@ export async function createRecords({ admin, manager, employee }) {
     'POST /sites': { as: admin, body: { ...HEAD_OFFICE, name: 'Depot', selfieRequired: false } },
     'GET /sites/:id': { as: admin, params: { id: site.id } },
     'PATCH /sites/:id': { as: admin, params: { id: site.id }, body: { radiusM: 150 } },
+    'POST /selfies': { as: employee, file: await samplePhoto() },
     'POST /clock-events': { as: employee, body: clockEvent('in') },
     'POST /time-corrections': { as: employee, body: shift(5) },
     'GET /time-corrections/:id': { as: employee, params: { id: kept.id } },

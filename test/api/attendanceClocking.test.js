@@ -11,7 +11,7 @@ import {
 } from '../../sample/attendance.js';
 import { assertRefused } from '../../sample/client.js';
 import { decideItem } from '../../sample/company.js';
-import { samplePhoto } from '../../sample/samples.js';
+import { samplePhoto, sampleReceipt } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
 
 describeOnEachDatabase('clocking', (server) => {
@@ -85,7 +85,7 @@ describeOnEachDatabase('clocking', (server) => {
 
   test('a selfie leaves no likeness of the face in the database, and one that is cut off is refused', async () => {
     const { employee } = await createWorkplace(server);
-    const photo = await samplePhoto();
+    const photo = await sampleReceipt([300, 500, 200]);
     const likenessesAfter = async (path) => {
       const { fileId } = await employee.upload(photo, 'Photo.jpg', path);
       return (

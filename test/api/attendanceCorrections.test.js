@@ -145,6 +145,29 @@ describeOnEachDatabase('time corrections', (server) => {
     }
   });
 
+  test('an approver can approve other times, and what was asked is kept', async () => {
+    const { manager, employee, correct, days, setTime } = await createWorkplace(server);
+    await setTime('Tue 09:00');
+    const { id } = await correct('Mon 07:00', 'Mon 19:00');
+    const [step] = (await manager.get('/approvals')).items;
+    const decide = (fields) =>
+      manager.try.post(`/approvals/${step.id}/decision`, {
+        decision: 'approved',
+        remark: 'By the gate log',
+        ...fields,
+      });
+    const times = { date: MONDAY, inTime: '09:30', outTime: '17:00' };
+    await assertRefused(decide({ times: { ...times, outTime: '09:15' } }), 422, { field: 'times.outTime' });
+    await assertRefused(decide({ times, decision: 'rejected' }), 422, { field: 'times' });
+    await assertRefused(decide({ amounts: { [id]: '1.00' } }), 422, { field: 'amounts' });
+    await decide({ times });
+
+    const [monday] = await days();
+    assert.deepEqual([hoursOf(monday), monday.lateMinutes], [[450, 0], 30]);
+    const { asked, minutes } = await employee.get(`/time-corrections/${id}`);
+    assert.deepEqual([asked.minutes, minutes], [720, 450]);
+  });
+
   test('a shift on a day of leave, or long ago, reaches its approver with a warning', async () => {
     const { admin, manager, employee, setTime } = await createWorkplace(server);
     await takeLeave({ admin, manager, employee }, { startDate: MONDAY, endDate: MONDAY });
