@@ -74,7 +74,7 @@ test('a benefit with a limit, tax and categories is built, claimed, cut, exporte
   await press(clerk, /^Claim payments/);
   await press(clerk, 'Export 2 claims');
   const downloading = clerk.waitForEvent('download');
-  await press(clerk, 'Download amounts owed as CSV');
+  await press(clerk, 'Amounts owed as CSV');
   expect(await readFile(await (await downloading).path(), 'utf8')).toContain(',2,445.50,USD');
   await press(clerk, 'Void this export');
   await press(clerk, 'Void it');

@@ -30,7 +30,7 @@ export default function ClaimSummary({ claim, namesClaimant }) {
       {isReduced(claim) && <DetailRow label="Claimed" value={formatMoney(claim.total, currency)} />}
       {claim.allowances?.map((allowance) => (
         <Stack key={allowance.from} style={{ padding: SPACING.lg }}>
-          <Allowance allowance={allowance} currency={currency} />
+          <Allowance allowance={allowance} currency={currency} countsClaim={claim.status !== 'draft'} />
         </Stack>
       ))}
       {!!paidOn && <DetailRow label="Paid on" value={formatDate(paidOn)} tone="success" strong />}

@@ -35,7 +35,7 @@ function Files({ made: { id, owedCount } }) {
   return (
     <Section title="Files" description="The sheet has a row for each item, and names its receipt in the ZIP.">
       <Stack>
-        {owedCount > 0 && <ExportButton title="Download amounts owed" url={`/claims/exports/${id}/owed`} />}
+        {owedCount > 0 && <ExportButton title="Amounts owed" url={`/claims/exports/${id}/owed`} />}
         <ExportButton title="Download items" url={`/claims/exports/${id}/csv`} />
         <ReceiptsButton exportId={id} />
       </Stack>
