@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { at, clockEvent, HEAD_OFFICE } from '../sample/attendance.js';
+import { assignSchedule, at, clockEvent, HEAD_OFFICE, MONDAY, takeLeave } from '../sample/attendance.js';
+import { NINE_TO_SIX, weekOf } from '../sample/terms.js';
 import {
   eventRow,
   openAttendance,
@@ -125,6 +126,9 @@ test.describe('installed', () => {
     await button(page, 'Clock Out').click();
     await expect(page.getByText('2 clock events queued')).toBeVisible();
     await expectAccessible(page);
+    await page.getByRole('button', { name: /^Timesheet/ }).click();
+    await expect(page.getByText(/^(8h 5\d|9h 0\d)m awaiting review$/)).toBeVisible();
+    await page.goBack();
 
     await travelTo({ server, page }, 'Mon 19:00');
     await context.setOffline(false);
@@ -181,10 +185,14 @@ test('a forgotten clock-out is asked about, corrected, approved and exported', a
   await travelTo({ server, page }, 'Tue 05:00');
   await openAttendance(page, employee);
   await expect(page.getByText('Still working, or forgot to clock out?')).toBeVisible();
+  await button(page, 'Still working').click();
+  await button(page, 'Clock In').click();
+  await expect(page.getByText(/Your shift from 14:00 is still open/)).toBeVisible();
+  await button(page, 'Go back').click();
 
   await travelTo({ server, page }, 'Tue 09:00');
   await page.reload();
-  await expect(page.getByText('You did not clock out on Mon 1 Mar')).toBeVisible();
+  await expect(page.getByText('Forgot to clock out on Mon 1 Mar?')).toBeVisible();
   await button(page, 'Clock In').click();
   await expect(shown(page, 'Since 09:00 at Head Office')).toBeVisible();
 
@@ -257,4 +265,98 @@ test("an admin adds and retires a site, and enters someone's shift", async ({
   await button(page, 'Enter correction').click();
   await expect(page.getByText('Corrected')).toBeVisible();
   expect((await employee.get('/timesheet')).minutes).toBe(480);
+});
+
+test('with no usable fix, an arrival is recorded and the shift ended, and the manager approves other times', async ({
+  server,
+  page,
+  company,
+  openAs,
+}) => {
+  const { employee, manager } = await setUpWorkplace(company);
+  await openAttendance(page, employee);
+  await standAt(page, 40, 900);
+  await button(page, 'Record my arrival for review').click();
+  await eventRow(page, 'Clocked in').click();
+  await expect(page.getByText('Recorded by the server')).toBeVisible();
+
+  await travelTo({ server, page }, 'Mon 17:00:10');
+  await page.reload();
+  await button(page, 'End the shift with a correction').click();
+  await expect(page.getByLabel('Started')).toHaveValue('08:00');
+  await expect(page.getByLabel('Ended')).toHaveValue('17:00');
+  await page.getByLabel('Reason').fill('In the basement');
+  await expectAccessible(page);
+  await button(page, 'Send for approval').click();
+  await expect(shown(page, 'Worked today. You clocked out at 17:00.')).toBeVisible();
+
+  const managers = await openAs(manager, 'approvals');
+  await managers.getByRole('button', { name: /Eli Novak/ }).click();
+  await expect(managers.getByText('No clock-out')).toBeVisible();
+  await button(managers, 'Approve other times').click();
+  await managers.getByLabel('Ended').fill('16:30');
+  await managers.getByLabel('Reason').fill('By the gate log');
+  await expectAccessible(managers);
+  await button(managers, 'Approve these times').click();
+  await expect.poll(async () => (await employee.get('/timesheet')).minutes).toBe(510);
+});
+
+test("a manager filters the team's day, moves a start, removes a shift and is asked about a day of leave", async ({
+  server,
+  page,
+  company,
+}) => {
+  const { admin } = company;
+  const { employee, manager } = await setUpWorkplace(company);
+  await assignSchedule({ admin, employee }, weekOf(NINE_TO_SIX));
+  await takeLeave({ admin, manager, employee }, { startDate: '2027-03-02', endDate: '2027-03-02' });
+  const { id: departmentId } = await admin.post('/departments', { name: 'Stores' });
+  const depot = await admin.post('/sites', { ...HEAD_OFFICE, name: 'Depot', lat: 2 });
+  await company.hire({ fullName: 'Noor Haddad', approverId: manager.id, departmentId, siteIds: [depot.id] });
+  for (const [type, moment] of [
+    ['in', 'Mon 09:00'],
+    ['out', 'Mon 18:30'],
+    ['in', 'Wed 09:40'],
+  ]) {
+    await travelTo({ server, page }, moment);
+    await employee.post('/clock-events', clockEvent(type));
+  }
+  await signIn(page, manager, 'attendance/team');
+  await page.getByLabel('Department').selectOption('Stores');
+  await expect(eventRow(page, 'Noor Haddad')).toBeVisible();
+  await expect(eventRow(page, 'Eli Novak')).toBeHidden();
+  await page.getByLabel('Department').selectOption('All');
+  await page.getByLabel('Site').selectOption('Head Office');
+  await expect(eventRow(page, 'Noor Haddad')).toBeHidden();
+  await expect(eventRow(page, 'Eli Novak')).toContainText(
+    'Since 09:40 · Head Office · Scheduled 09:00 – 18:00',
+  );
+  await expectAccessible(page);
+
+  await eventRow(page, 'Eli Novak').click();
+  await expect(page.getByText(/Unpaid break 1h 00m · Extra (0h )?30m/)).toBeVisible();
+  await expectAccessible(page);
+  const enter = async (reason) => {
+    await page.getByLabel('Reason').fill(reason);
+    await button(page, 'Enter correction').click();
+  };
+  await eventRow(page, 'From 09:40').click();
+  await page.getByLabel('Started').fill('09:00');
+  await enter('Held at the gate');
+  await expect(eventRow(page, 'From 09:00')).toContainText('In progress');
+
+  await eventRow(page, '09:00 – 18:30').click();
+  await page.getByRole('switch', { name: /Remove this shift/ }).click();
+  await enter('Clocked by a colleague');
+  await expect(eventRow(page, '09:00 – 18:30')).toContainText('Removed');
+
+  await eventRow(page, 'Add a missing shift').click();
+  await page.getByLabel('Day', { exact: true }).fill('2027-03-02');
+  await page.getByLabel('Started').fill('10:00');
+  await page.getByLabel('Ended').fill('12:00');
+  await enter('Called in');
+  await expect(page.getByText('This is a day of approved leave.')).toBeVisible();
+  await button(page, 'Yes, that day').click();
+  await expect(eventRow(page, '10:00 – 12:00')).toBeVisible();
+  expect((await employee.get(`/timesheet?week=${MONDAY}`)).minutes).toBe(120);
 });

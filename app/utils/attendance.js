@@ -1,7 +1,7 @@
 import { dateAtOffset, timeAtOffset } from '../../core/common/dates';
 import { phoneTimeOf, standingOf } from '../../core/attendance/rules/sequence';
 import { minutesIn } from '../../core/attendance/rules/spans';
-import { formatDay, formatNumber } from './format';
+import { formatDay, formatMinutes, formatNumber } from './format';
 
 export const FLAGS = {
   outside: { label: 'Outside', tone: 'warning', icon: 'location' },
@@ -162,3 +162,25 @@ export function describeLeave({ am, pm }) {
   if (am && pm) return 'On leave';
   return am ? 'Morning leave' : 'Afternoon leave';
 }
+
+// The figures beside the hours, which a day and a week both have.
+const FIGURE_LABELS = {
+  scheduledMinutes: 'Scheduled',
+  breakMinutes: 'Unpaid break',
+  extraMinutes: 'Extra',
+  lateMinutes: 'Late by',
+  restDayMinutes: 'Rest-day work',
+  holidayMinutes: 'Holiday work',
+};
+
+/** `[label, time]` for each of those figures that is above zero. */
+export const figuresIn = (hours) =>
+  Object.entries(FIGURE_LABELS)
+    .filter(([figure]) => hours[figure] > 0)
+    .map(([figure, label]) => [label, formatMinutes(hours[figure])]);
+
+/** A day's shift and figures, as phrases. The shift's times say more than its length. */
+export const describeFigures = ({ shift, ...day }) => [
+  shift?.end && day.scheduledMinutes > 0 && `Scheduled ${shift.start} – ${shift.end}`,
+  ...figuresIn({ ...day, scheduledMinutes: null }).map((parts) => parts.join(' ')),
+];

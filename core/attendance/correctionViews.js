@@ -37,7 +37,9 @@ export async function describeInFull(ctx, correction) {
     clocked: described(workedSpan({ ...shift, approved: null })),
     asked: described(askedInAt && spanOfCorrection({ inAt: askedInAt, outAt: askedOutAt })),
     ifRejected: described(status === 'pending' && settledSpan(shift)),
-    otherShifts: day.pairs.filter(({ id }) => id !== shiftId && id !== correction.id),
+    otherShifts: day.pairs.filter(
+      (other) => ![shiftId, correction.id].includes(other.id) && other.status !== 'voided',
+    ),
     scheduled: day.shift,
     warnings: correction.removesShift ? [] : doubtsAbout(day, madeOn),
   };
@@ -47,7 +49,7 @@ export async function readCorrection(ctx, id) {
   const correction = await requireCorrection(ctx, id);
   const seesTheirHours = maySee(ctx.caller, await findEmployee(ctx, correction.employeeId));
   if (!seesTheirHours) await requireVisible(ctx, correction, 'time correction');
-  return withTrail(ctx, await describeInFull(ctx, correction));
+  return withTrail(ctx, { ...(await describeInFull(ctx, correction)), canCorrect: seesTheirHours });
 }
 
 export async function listCorrections(ctx, query) {

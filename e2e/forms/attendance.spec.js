@@ -1,5 +1,6 @@
 import { HEAD_OFFICE } from '../../sample/attendance.js';
-import { listed, testForms } from '../support/forms.js';
+import { findInQueue } from '../../sample/company.js';
+import { listed, pressing, testForms } from '../support/forms.js';
 
 testForms({
   'time correction': ({ employee }) => ({
@@ -10,6 +11,20 @@ testForms({
     stored: listed(employee, '/time-corrections'),
     is: [{ minutes: 480 }],
   }),
+
+  'approve other times': async ({ manager, employee }) => {
+    const times = { date: '2027-01-29', inTime: '09:00', outTime: '19:00' };
+    const correction = await employee.post('/time-corrections', { ...times, reason: 'Flat battery' });
+    return {
+      as: manager,
+      path: `approvals/${(await findInQueue(manager, correction)).id}`,
+      open: pressing('Approve other times'),
+      type: { Ended: '17:00', Reason: 'By the gate log' },
+      submit: 'Approve these times',
+      stored: listed(employee, '/time-corrections'),
+      is: [{ status: 'approved', minutes: 480 }],
+    };
+  },
 
   'edit a site': async ({ admin }) => {
     const { id } = await admin.post('/sites', HEAD_OFFICE);

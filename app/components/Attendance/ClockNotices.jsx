@@ -14,7 +14,7 @@ export default function ClockNotices({ clock, isBusy, onCorrect, onCorrectFailed
         <Banner
           icon="moon"
           title="Still working, or forgot to clock out?"
-          message={`You clocked in yesterday at ${running.inTime}. Clock Out ends that shift now, and Clock In starts a new one.`}
+          message={`You clocked in ${running.inDate < clock.today ? 'yesterday ' : ''}at ${running.inTime}. Clock Out ends that shift now, and Clock In starts a new one.`}
         >
           <Row wrap gap="sm" style={{ marginTop: SPACING.sm }}>
             <Button
@@ -35,8 +35,8 @@ export default function ClockNotices({ clock, isBusy, onCorrect, onCorrectFailed
       {!!forgotten && (
         <Banner
           tone="warning"
-          title={`You did not clock out on ${formatDay(forgotten.day)}`}
-          message="That shift counts no hours until you say when it ended."
+          title={`Forgot to clock out on ${formatDay(forgotten.inDate)}?`}
+          message={`Your shift from ${forgotten.inTime} counts no hours until you say when it ended.`}
           action={{ title: 'Add the time', onPress: () => onCorrect(correctionOfOpen(forgotten)) }}
         />
       )}

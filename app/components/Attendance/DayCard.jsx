@@ -1,5 +1,5 @@
 import { SPACING } from '../../constants';
-import { describeLeave, formatSpan } from '../../utils/attendance';
+import { describeFigures, describeLeave, FLAGS, formatSpan } from '../../utils/attendance';
 import { dotted, formatDay, formatMinutes } from '../../utils/format';
 import { Card, ListRow, Row, StatusPill, Text } from '../common';
 import Flags from './Flags';
@@ -7,6 +7,8 @@ import Flags from './Flags';
 const PAIR_PILLS = {
   open: { label: 'In progress', tone: 'success', icon: 'radio-button-on' },
   awaiting_review: { status: 'pending', label: 'Awaiting review' },
+  queued: { status: 'queued' },
+  voided: { label: 'Removed', tone: 'neutral', icon: 'trash' },
   approved: { status: 'approved' },
   corrected: { label: 'Corrected', tone: 'info', icon: 'create' },
   rejected: { status: 'rejected' },
@@ -17,13 +19,15 @@ function explain(pair) {
   const { status, correction, recorded, inDate, inAt, outAt, minutes, proposedMinutes } = pair;
   const isShown = correction?.inAt === inAt && correction.outAt === outAt;
   const length = outAt ? Math.floor((Date.parse(outAt) - Date.parse(inAt)) / 60_000) : 0;
+  const counted = minutes + proposedMinutes;
   return [
     pair.siteName,
-    correction && !isShown && `Asked for ${formatSpan(correction, inDate)}`,
+    status === 'awaiting_review' &&
+      (correction.void ? 'Removal asked for' : !isShown && `Asked for: ${formatSpan(correction, inDate)}`),
     recorded &&
       (recorded.inAt !== inAt || recorded.outAt !== outAt) &&
       `Recorded ${formatSpan(recorded, inDate)}`,
-    status !== 'rejected' && minutes + proposedMinutes < length && 'Overlaps time already counted',
+    counted > 0 && counted < length && 'Overlaps time already counted',
   ];
 }
 
@@ -44,7 +48,11 @@ function PairRow({ pair, onPress }) {
 // `pressOf(pair)` answers what a press on the pair does, if anything.
 export default function DayCard({ day, today, pressOf }) {
   const { date, pairs, minutes, proposedMinutes, leave, holiday, workday } = day;
-  const quietNote = workday ? date <= today && 'Nothing clocked' : 'Day off';
+  const isAbsent = day.flags.includes('absent');
+  const quietNote = workday ? date <= today && !isAbsent && 'Nothing clocked' : 'Day off';
+  const total = minutes + proposedMinutes;
+  const showsTotal = total > 0 && (pairs.length > 1 || total !== pairs[0].minutes + pairs[0].proposedMinutes);
+  const figures = dotted(describeFigures(day));
   return (
     <Card divided>
       <Row wrap gap="sm" style={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md }}>
@@ -53,15 +61,25 @@ export default function DayCard({ day, today, pressOf }) {
         </Text>
         {!!holiday && <StatusPill label={holiday} tone="accent" icon="flag" />}
         {!!leave && <StatusPill label={describeLeave(leave)} tone="info" icon="calendar" />}
-        {pairs.length > 1 && (
-          <Text variant="label" tone="secondary">
-            {formatMinutes(minutes)}
-            {proposedMinutes > 0 && ` + ${formatMinutes(proposedMinutes)} to review`}
+        {isAbsent && <StatusPill {...FLAGS.absent} />}
+        {showsTotal && (
+          <Text variant="strong">
+            {[
+              minutes > 0 && formatMinutes(minutes),
+              proposedMinutes > 0 && `${formatMinutes(proposedMinutes)} to review`,
+            ]
+              .filter(Boolean)
+              .join(' + ')}
           </Text>
         )}
         {pairs.length === 0 && !holiday && !leave && !!quietNote && (
           <Text variant="label" tone="secondary">
             {quietNote}
+          </Text>
+        )}
+        {!!figures && (
+          <Text variant="label" tone="secondary" style={{ width: '100%' }}>
+            {figures}
           </Text>
         )}
       </Row>

@@ -6,6 +6,7 @@ import Flags from './Flags';
 
 export default function EventSheet({ event, onClose }) {
   const { type, fullName, flags, photoFileId } = event;
+  const hasPosition = event.lat !== null;
   const title = dotted([fullName, EVENT_TYPES[type].noun]);
   return (
     <Sheet visible title={title} onClose={onClose}>
@@ -20,8 +21,8 @@ export default function EventSheet({ event, onClose }) {
             value={`${formatDay(event.recordedDate)}, ${event.recordedTime}`}
           />
           <DetailRow label="Place" value={describePlace(event)} />
-          <DetailRow label="Position" value={formatCoordinates(event)} />
-          <DetailRow label="Accuracy" value={`±${formatDistance(event.accuracyM)}`} />
+          {hasPosition && <DetailRow label="Position" value={formatCoordinates(event)} />}
+          {hasPosition && <DetailRow label="Accuracy" value={`±${formatDistance(event.accuracyM)}`} />}
           {!!photoFileId && (
             <DetailRow label="Selfie">
               <FileThumbnail fileId={photoFileId} label="Selfie" size={120} />

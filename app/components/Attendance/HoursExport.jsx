@@ -5,7 +5,7 @@ import { ExportButton } from '../Files';
 
 const LAYOUTS = [
   { value: 'person', label: 'Totals', description: 'One row for each person' },
-  { value: 'day', label: 'Day by day', description: 'One row for each day that someone worked' },
+  { value: 'day', label: 'Day by day', description: 'One row for each day that was worked or scheduled' },
 ];
 
 export default function HoursExport({ today }) {
@@ -34,7 +34,8 @@ export default function HoursExport({ today }) {
         </Grid>
         <ChoiceField label="Rows" options={LAYOUTS} value={by} onChange={setBy} />
         <Text variant="label" tone="secondary">
-          Settled hours are ready for payroll. Hours that await review are in a column of their own.
+          Settled hours are clocked or approved time, less the unpaid break of each person’s schedule. Without
+          a schedule, no break comes off. Hours that await review are in a column of their own.
         </Text>
         <ExportButton
           title="Export hours"

@@ -13,10 +13,10 @@ const TITLES = {
 
 const FIND_SIGNAL = { instructions: 'Move near a window or outside, and try again.' };
 
-// Why there is no position to use, and what to do. `detail` comes before the advice; `otherAction` is a way round.
-export default function LocationProblem({ problem, detail, onRetry, otherAction }) {
+// Why there is no position to use, and what to do. `detail` comes before the advice; `otherActions` are ways round.
+export default function LocationProblem({ problem, detail, onRetry, otherActions = [] }) {
   const { instructions, action } = LOCATION_REMEDIES[problem] ?? FIND_SIGNAL;
-  const actions = [action, { title: 'Try again', onPress: onRetry }, otherAction].filter(Boolean);
+  const actions = [action, { title: 'Try again', onPress: onRetry }, ...otherActions].filter(Boolean);
   return (
     <Banner
       tone="warning"

@@ -2,24 +2,9 @@ import { minutesIn } from '../../../core/attendance/rules/spans';
 import { formatDay, formatMinutes } from '../../utils/format';
 import { Card, Divider, Grid, Row, Skeleton, Stack, StatusPill, Text } from '../common';
 import Elapsed from './Elapsed';
+import Figure from './Figure';
 import ServerTime from './ServerTime';
 import describeStanding from './standing';
-
-function Figure({ label, value, note }) {
-  return (
-    <Stack gap="xxs">
-      <Text variant="caption" tone="secondary">
-        {label}
-      </Text>
-      <Text variant="heading">{value || '—'}</Text>
-      {!!note && (
-        <Text variant="caption" tone="warning">
-          {note}
-        </Text>
-      )}
-    </Stack>
-  );
-}
 
 export default function StatusCard({ clock, week, isLoading, showServerTime, children }) {
   const { pill, line } = describeStanding(clock);

@@ -1,12 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { addDays } from '../../../core/common/dates';
-import { useTeamAttendanceQuery } from '../../services/api/attendance';
-import { describeLeave, formatSpan } from '../../utils/attendance';
-import { dotted, formatDay, formatMinutes } from '../../utils/format';
-import { Avatar, Chips, ListRow, Pager, QueryList, SearchField } from '../common';
-import { FileThumbnail } from '../Files';
-import Flags from './Flags';
+import useClock from '../../hooks/attendance/useClock';
+import { useSitesQuery, useTeamAttendanceQuery } from '../../services/api/attendance';
+import { useDepartmentsQuery } from '../../services/api/terms';
+import { axisOf, timelineOf } from '../../utils/dayTimeline';
+import { formatDay } from '../../utils/format';
+import { Chips, Grid, Pager, QueryList, SearchField } from '../common';
+import GroupField from '../Terms/GroupField';
+import TeamRow from './TeamRow';
+import { TimelineLegend } from './Timeline';
 
 const SEARCHABLE_FROM = 12;
 
@@ -31,19 +33,34 @@ const FILTERS = {
 const inOrder = (one, other) =>
   ORDER.indexOf(one.presence) - ORDER.indexOf(other.presence) || one.fullName.localeCompare(other.fullName);
 
-function describe({ openShift, pairs, leave, holiday, date }) {
-  const since = openShift && `Since ${openShift.inTime}${openShift.day === date ? '' : ' yesterday'}`;
-  const times = since ? [since, openShift.siteName] : pairs.map((pair) => formatSpan(pair));
-  return dotted([...times, leave && describeLeave(leave), holiday]);
+/** Someone is at the sites where they clocked or, until they do, at those that are theirs. */
+function isAtSite({ clockedSiteIds, siteIds }, siteId) {
+  const theirs = clockedSiteIds.length > 0 ? clockedSiteIds : siteIds;
+  return theirs.length === 0 || theirs.includes(siteId);
 }
 
 export default function TeamDay({ today }) {
-  const navigation = useNavigation();
   const [date, setDate] = useState(today);
   const [filter, setFilter] = useState('all');
   const [search, setSearch] = useState('');
+  const [departmentId, setDepartmentId] = useState('');
+  const [siteId, setSiteId] = useState('');
   const query = useTeamAttendanceQuery({ date });
-  const people = query.currentData ?? [];
+  const { data: departments = [] } = useDepartmentsQuery();
+  const { data: sites = [] } = useSitesQuery();
+  const { now } = useClock();
+  const everyone = query.currentData ?? [];
+  const people = everyone
+    .filter(
+      (person) =>
+        (!departmentId || person.departmentId === departmentId) && (!siteId || isAtSite(person, siteId)),
+    )
+    .map((person) => ({
+      ...person,
+      tone: PRESENCES[person.presence].tone,
+      timeline: timelineOf(person, now),
+    }));
+  const axis = axisOf(people.map(({ timeline }) => timeline));
   const matches = ({ fullName }) => fullName.toLowerCase().includes(search.trim().toLowerCase());
 
   const header = (
@@ -54,6 +71,22 @@ export default function TeamDay({ today }) {
         onPrevious={() => setDate(addDays(date, -1))}
         onNext={date < today ? () => setDate(addDays(date, 1)) : undefined}
       />
+      {(departments.length > 0 || sites.length > 1) && (
+        <Grid minWidth={130}>
+          {departments.length > 0 && (
+            <GroupField
+              label="Department"
+              placeholder="All"
+              groups={departments}
+              value={departmentId}
+              onChange={setDepartmentId}
+            />
+          )}
+          {sites.length > 1 && (
+            <GroupField label="Site" placeholder="All" groups={sites} value={siteId} onChange={setSiteId} />
+          )}
+        </Grid>
+      )}
       <Chips
         value={filter}
         onChange={setFilter}
@@ -64,40 +97,23 @@ export default function TeamDay({ today }) {
         }))}
       />
       {(people.length >= SEARCHABLE_FROM || !!search) && <SearchField value={search} onChange={setSearch} />}
+      {people.length > 0 && <TimelineLegend />}
     </>
   );
-
-  const drawPerson = (person) => {
-    const { employeeId, fullName, presence, flags, minutes, proposedMinutes, selfies } = person;
-    return (
-      <ListRow
-        leading={<Avatar name={fullName} tone={PRESENCES[presence].tone} />}
-        title={fullName}
-        subtitle={describe(person)}
-        value={minutes + proposedMinutes > 0 ? formatMinutes(minutes + proposedMinutes) : null}
-        actions={
-          selfies.length > 0 && <FileThumbnail fileId={selfies.at(-1)} label={`Selfie of ${fullName}`} />
-        }
-        onPress={() => navigation.navigate('Timesheet', { employeeId, week: date })}
-      >
-        <Flags flags={flags} lead={proposedMinutes > 0 && { status: 'pending', label: 'Awaiting review' }} />
-      </ListRow>
-    );
-  };
 
   return (
     <QueryList
       query={query}
       header={header}
       keyOf={({ employeeId }) => employeeId}
-      select={(items) => items.filter(FILTERS[filter].admits).filter(matches).sort(inOrder)}
+      select={() => people.filter(FILTERS[filter].admits).filter(matches).sort(inOrder)}
       sectionOf={({ presence }) => PRESENCES[presence].label}
-      renderItem={drawPerson}
+      renderItem={(person) => <TeamRow person={person} axis={axis} />}
       empty={{
         icon: 'people-outline',
         title: 'Nobody here',
         message:
-          people.length > 0 ? 'Try another filter or day.' : 'People who report to you will appear here.',
+          everyone.length > 0 ? 'Try another filter or day.' : 'People who report to you will appear here.',
       }}
     />
   );

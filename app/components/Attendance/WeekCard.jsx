@@ -1,8 +1,12 @@
-import { formatMinutes } from '../../utils/format';
-import { Card, Row, Stack, StatusPill, Text } from '../common';
+import { figuresIn } from '../../utils/attendance';
+import { formatDays, formatMinutes } from '../../utils/format';
+import { Card, Grid, Row, Stack, StatusPill, Text } from '../common';
+import Figure from './Figure';
 import WeekChart from './WeekChart';
 
 export default function WeekCard({ week, today }) {
+  const absences = week.days.filter(({ flags }) => flags.includes('absent')).length;
+  const figures = [...figuresIn(week), ...(absences > 0 ? [['Absent', formatDays(absences)]] : [])];
   return (
     <Card gap="lg">
       <Row wrap justify="space-between" align="flex-end" gap="sm">
@@ -17,6 +21,13 @@ export default function WeekCard({ week, today }) {
         )}
       </Row>
       <WeekChart days={week.days} today={today} />
+      {figures.length > 0 && (
+        <Grid minWidth={90}>
+          {figures.map(([label, value]) => (
+            <Figure key={label} label={label} value={value} />
+          ))}
+        </Grid>
+      )}
     </Card>
   );
 }

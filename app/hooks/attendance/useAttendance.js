@@ -9,6 +9,7 @@ import {
   useTimesheetQuery,
 } from '../../services/api/attendance';
 import { correctionOfFailed } from '../../utils/attendance';
+import withQueuedHours from '../../utils/queuedHours';
 import useRefreshInView from '../useRefreshInView';
 import useSession from '../useSession';
 import useClock from './useClock';
@@ -53,7 +54,7 @@ export default function useAttendance() {
     events,
     queue,
     correct,
-    week: week.currentData,
+    week: withQueuedHours(week.currentData, clock.queued),
     isLoading: !clock.isKnown && statusQuery.isFetching,
     showServerTime: settings.showServerTime,
     wantsSelfie:

@@ -42,6 +42,13 @@ export default {
       load: () => import('../../screens/Attendance/TeamAttendance'),
     },
     {
+      name: 'PayrollHours',
+      path: 'admin/hours',
+      title: 'Hours export',
+      access: 'payroll',
+      load: () => import('../../screens/Attendance/PayrollHours'),
+    },
+    {
       name: 'Sites',
       path: 'admin/sites',
       title: 'Sites',
@@ -71,6 +78,13 @@ export default {
       icon: 'time-outline',
       group: 'Attendance',
       screen: 'TeamAttendance',
+    },
+    {
+      title: 'Hours export',
+      description: 'Everyone’s hours for any range of dates',
+      icon: 'download-outline',
+      group: 'Attendance',
+      screen: 'PayrollHours',
     },
   ],
 };

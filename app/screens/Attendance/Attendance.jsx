@@ -40,7 +40,14 @@ export default function Attendance({ navigation }) {
             onCorrect={correct}
             onCorrectFailed={correctFailed}
           />
-          <Whereabouts position={position} place={place} wantsSelfie={wantsSelfie} onCorrect={correct} />
+          <Whereabouts
+            clock={clock}
+            onRecordArrival={attendance.recordArrival}
+            position={position}
+            place={place}
+            wantsSelfie={wantsSelfie}
+            onCorrect={correct}
+          />
         </Stack>
         <Stack gap="xl">
           <ComingShifts />

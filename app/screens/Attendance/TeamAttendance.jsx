@@ -18,7 +18,7 @@ export default function TeamAttendance() {
   const [view, setView] = useState('people');
   const Shown = VIEWS[view];
   return (
-    <Screen scroll={view === 'export'} width="form">
+    <Screen scroll={view === 'export'} width={view === 'people' ? undefined : 'form'}>
       <SegmentedControl label="View" options={OPTIONS} value={view} onChange={setView} />
       <Shown today={today} />
     </Screen>

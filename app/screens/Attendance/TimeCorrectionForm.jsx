@@ -1,20 +1,21 @@
+import ShiftTimeFields from '../../components/Attendance/ShiftTimeFields';
 import {
   Banner,
   Button,
   Card,
   DateField,
   FormError,
-  Grid,
   Screen,
+  SwitchField,
   Text,
   TextField,
-  TimeField,
 } from '../../components/common';
 import useCorrectionForm from '../../hooks/attendance/useCorrectionForm';
+import { formatSpan } from '../../utils/attendance';
 
 export default function TimeCorrectionForm({ route }) {
-  const { form, today, isOwn, endsRunningShift } = useCorrectionForm(route.params);
-  const { inTime, outTime } = form.values;
+  const { form, today, isOwn, namesShift, isEndOptional, shiftsThatDay } = useCorrectionForm(route.params);
+  const { removes, outTime } = form.values;
   const footer = (
     <>
       <FormError error={form.error} />
@@ -33,23 +34,25 @@ export default function TimeCorrectionForm({ route }) {
           ? 'Say when you worked. These times count once they are approved, and what was clocked stays on record.'
           : 'These times count at once. The trail shows that you entered them, and what was clocked stays on record.'}
       </Text>
-      {endsRunningShift && (
-        <Banner
-          tone="warning"
-          message="This ends the shift that is running. If you are still working, correct it after you clock out."
-        />
-      )}
       <Card gap="lg">
-        <DateField label="Day" required max={today} {...form.field('date')} />
-        <Grid minWidth={130} gap="lg">
-          <TimeField label="Started" required {...form.field('inTime')} />
-          <TimeField
-            label="Ended"
-            required
-            hint={!!outTime && outTime < inTime && 'On the next day'}
-            {...form.field('outTime')}
+        {!removes && <DateField label="Day" required max={today} {...form.field('date')} />}
+        {shiftsThatDay.length > 0 && (
+          <Banner
+            title={`Already on this day: ${shiftsThatDay.map((pair) => formatSpan(pair)).join(', ')}`}
+            message="Times that overlap a shift replace its times."
           />
-        </Grid>
+        )}
+        {!removes && <ShiftTimeFields form={form} isEndOptional={isEndOptional} />}
+        {isEndOptional && !!outTime && !removes && (
+          <Banner tone="warning" message="Giving an end closes this shift." />
+        )}
+        {namesShift && (
+          <SwitchField
+            label="Remove this shift"
+            description="For one that was recorded by mistake"
+            {...form.field('removes')}
+          />
+        )}
         <TextField label="Reason" required multiline {...form.field('reason')} />
       </Card>
     </Screen>

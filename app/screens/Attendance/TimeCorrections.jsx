@@ -1,7 +1,7 @@
 import { ListRow, QueryList, Screen, StatusPill } from '../../components/common';
 import { useTimeCorrectionsInfiniteQuery } from '../../services/api/attendance';
 import { formatSpan } from '../../utils/attendance';
-import { formatDay } from '../../utils/format';
+import { dotted, formatDay } from '../../utils/format';
 
 export default function TimeCorrections({ navigation }) {
   const query = useTimeCorrectionsInfiniteQuery();
@@ -12,7 +12,7 @@ export default function TimeCorrections({ navigation }) {
         renderItem={(correction) => (
           <ListRow
             title={formatDay(correction.inDate)}
-            subtitle={formatSpan(correction)}
+            subtitle={dotted([correction.void && 'Removal', formatSpan(correction)])}
             trailing={<StatusPill status={correction.status} />}
             onPress={() => navigation.navigate('TimeCorrection', { id: correction.id })}
           />

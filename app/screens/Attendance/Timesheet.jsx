@@ -4,9 +4,25 @@ import WeekPager from '../../components/Attendance/WeekPager';
 import { Card, ListRow, QueryView, Screen, Stack } from '../../components/common';
 import useTimesheet from '../../hooks/attendance/useTimesheet';
 
+function Week({ sheet, today, pressOf }) {
+  const days = sheet.days.filter(
+    (day) => day.date <= today || day.pairs.length > 0 || day.leave || day.holiday,
+  );
+  return (
+    <>
+      <WeekCard week={sheet} today={today} />
+      <Stack gap="sm">
+        {days.map((day) => (
+          <DayCard key={day.date} day={day} today={today} pressOf={pressOf} />
+        ))}
+      </Stack>
+    </>
+  );
+}
+
 export default function Timesheet({ navigation, route }) {
-  const { query, week, today, isOwn, pressOf, showWeek, addShift } = useTimesheet(route.params);
-  const actions = addShift && (
+  const { query, week, today, isOwn, pressOf, withQueued, showWeek, addShift } = useTimesheet(route.params);
+  const actions = (
     <Card divided>
       <ListRow
         icon="add"
@@ -28,18 +44,7 @@ export default function Timesheet({ navigation, route }) {
     <Screen width="form" onRefresh={query.refetch}>
       <WeekPager week={week} today={today} onChange={showWeek} />
       <QueryView query={query}>
-        {(sheet) => (
-          <>
-            <WeekCard week={sheet} today={today} />
-            <Stack gap="sm">
-              {sheet.days
-                .filter((day) => day.date <= today || day.pairs.length > 0 || day.leave || day.holiday)
-                .map((day) => (
-                  <DayCard key={day.date} day={day} today={today} pressOf={pressOf} />
-                ))}
-            </Stack>
-          </>
-        )}
+        {(sheet) => <Week sheet={withQueued(sheet)} today={today} pressOf={pressOf} />}
       </QueryView>
       {actions}
     </Screen>

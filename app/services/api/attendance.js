@@ -68,6 +68,7 @@ export const {
   useClockEventsInfiniteQuery,
   useClockHistoryInfiniteQuery,
   useTimesheetQuery,
+  useLazyTimesheetQuery,
   useTimeCorrectionsInfiniteQuery,
   useTimeCorrectionQuery,
   useCorrectTimeMutation,
