@@ -79,7 +79,7 @@ test('an admin reviews public holidays, edits the list and confirms the recount'
   await open(scene.admin, 'admin/holidays');
   await button(page, 'Load them for your country').click();
   await page.getByLabel('Country', { exact: true }).selectOption('DE');
-  await page.getByLabel('Region').selectOption('BY');
+  await page.getByLabel('State or province').selectOption('BY');
   await page.getByRole('checkbox', { name: /Epiphany/ }).click();
   await expectAccessible(page);
   await page.getByRole('button', { name: /^Add \d+ holidays/ }).click();

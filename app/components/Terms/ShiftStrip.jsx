@@ -1,12 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { HEIGHT, RADIUS, SPACING } from '../../constants';
+import useLayout from '../../hooks/useLayout';
 import useTheme from '../../hooks/useTheme';
 import { dotted, formatShortDay } from '../../utils/format';
 import { Row, Text, Touchable, useTextScale } from '../common';
 
+// On a narrower phone, seven days fit only by taking the card's padding too.
+const ROOMY_WIDTH = 380;
+
 const styles = StyleSheet.create({
+  overGutter: { marginHorizontal: SPACING.xxs - SPACING.md },
   cell: {
     flex: 1,
+    maxWidth: '25%',
     alignItems: 'center',
     minHeight: 68,
     paddingVertical: SPACING.xs + 2,
@@ -34,10 +40,11 @@ const describeDay = (day) =>
 // screen reader, and `onPress(index)` makes them buttons.
 export default function ShiftStrip({ days, owner, onPress, style }) {
   const { colors } = useTheme();
+  const { width } = useLayout();
   const minWidth = HEIGHT.target * useTextScale();
   const Cell = onPress ? Touchable : View;
   return (
-    <Row wrap gap="xxs" align="stretch" style={style}>
+    <Row wrap gap="xxs" align="stretch" style={[width < ROOMY_WIDTH && styles.overGutter, style]}>
       {days.map((day, index) => (
         <Cell
           key={day.date}

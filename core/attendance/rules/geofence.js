@@ -1,3 +1,5 @@
+import { isSiteOf } from '../../company/rules/sites.js';
+
 const EARTH_RADIUS_M = 6_371_000;
 const MOST_FORGIVEN_M = 50;
 const WORST_ACCURACY_M = 200;
@@ -28,8 +30,8 @@ export function accuracyProblem(accuracyM) {
   return `This position is accurate only to ${Math.ceil(accuracyM)} m, and clocking needs ${WORST_ACCURACY_M} m or better.`;
 }
 
-export const sitesOf = ({ siteIds }, companySites) =>
-  companySites.filter(({ id, active }) => active && (siteIds.length === 0 || siteIds.includes(id)));
+export const sitesOf = (employee, companySites) =>
+  companySites.filter((site) => site.active && isSiteOf(employee, site));
 
 const nearestOf = (candidates) =>
   candidates.reduce((nearest, next) => (next.distanceM < nearest.distanceM ? next : nearest));
