@@ -8,7 +8,7 @@ export async function createRecords({ admin, manager, employee }) {
     const date = addDays(today, -daysAgo);
     return { inAt: `${date}T01:00:00.000Z`, outAt: `${date}T09:00:00.000Z`, reason: 'No signal' };
   };
-  const site = await admin.post('/sites', HEAD_OFFICE);
+  const site = await admin.post('/sites', { ...HEAD_OFFICE, name: 'Front gate' });
   const kept = await employee.post('/time-corrections', shift(3));
   const toWithdraw = await employee.post('/time-corrections', shift(4));
   return {

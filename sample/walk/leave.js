@@ -4,7 +4,7 @@ export async function createRecords({ admin, employee }) {
   const { today } = await admin.get('/time');
   const year = yearOf(today);
   const type = {
-    name: 'Annual',
+    name: 'Vacation',
     allowHalfDay: true,
     requiresAttachment: false,
     defaultDays: 100,
