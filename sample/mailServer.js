@@ -5,6 +5,18 @@ import { eventually } from './eventually.js';
 
 export const MAIL_FROM = 'hr@example.com';
 
+export const PUBLIC_URL = 'https://hr.example.com';
+
+/** The options of `serve` that turn mail on. */
+export const mailFlags = (smtpUrl) => [
+  '--smtp-url',
+  smtpUrl,
+  '--mail-from',
+  MAIL_FROM,
+  '--public-url',
+  PUBLIC_URL,
+];
+
 const refusal = (responseCode) => Object.assign(new Error('Refused'), { responseCode });
 
 export const linksIn = (mail) => mail.text.match(/^https?:\/\/\S+$/gm);

@@ -2,11 +2,14 @@ import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SESSION_LIFE_MS } from '../core/accounts/sessions.js';
 import { DAY_MS, MINUTE_MS, toInstant } from '../core/common/dates.js';
+import { everyPage, pagedList } from '../core/database/paging.js';
 import { chunksOf } from '../core/database/rows.js';
 import { findStaleFiles, forgetStaleFiles } from '../core/files/sweep.js';
 
 const SWEEP_EVERY_MS = 10 * MINUTE_MS;
 const RECORD_LIFE_MS = 30 * DAY_MS;
+const NOTICE_LIFE_MS = 365 * DAY_MS;
+const PEOPLE_PER_PASS = 100;
 const ROWS_PER_PASS = 1000;
 const SUBFOLDERS = 256;
 
@@ -33,6 +36,24 @@ async function sweepExpiredRows({ reading, write, signal }) {
     while (!signal.aborted && (await expired(reader).executeTakeFirst())) {
       await write(({ db }) => db.deleteFrom(table).where('id', 'in', expired(db)).execute());
     }
+  }
+}
+
+const listEmployeeIds = pagedList((db) => db.selectFrom('employees').select('id'), {
+  toItem: ({ id }) => id,
+});
+
+/** Notices are stored by person, so the old ones are found by walking the staff. */
+async function sweepOldNotices({ reading, write, signal }) {
+  const cutoff = toInstant(reading().now - NOTICE_LIFE_MS);
+  for await (const ids of everyPage(reading(), listEmployeeIds, {}, PEOPLE_PER_PASS)) {
+    if (signal.aborted) return;
+    const old = (query) => query.where('employeeId', 'in', ids).where('createdAt', '<', cutoff);
+    if (
+      ids.length > 0 &&
+      (await old(reading().db.selectFrom('notices')).select('id').limit(1).executeTakeFirst())
+    )
+      await write(({ db }) => old(db.deleteFrom('notices')).execute());
   }
 }
 
@@ -74,4 +95,5 @@ export const sweeperJobs = {
   sweepUnusedFiles: { everyMs: SWEEP_EVERY_MS, run: sweepUnusedFiles },
   sweepStrays: { everyMs: SWEEP_EVERY_MS, run: sweepStrays },
   sweepExpiredRows: { everyMs: DAY_MS, run: sweepExpiredRows },
+  sweepOldNotices: { everyMs: DAY_MS, run: sweepOldNotices },
 };

@@ -3,7 +3,7 @@ import { DEPARTMENT_HEAD_CHANGED, STAFF_CHANGED } from '../people/events.js';
 import { decide, decideSeveral, lockForDecision } from './decisions.js';
 import { nameDeputy, readDeputy, removeDeputy } from './deputies.js';
 import { listFlows, listFlowSections, previewRoute, removeSectionFlow, saveFlow } from './flows.js';
-import { countQueueByKind } from './overview.js';
+import { countQueueByKind, listPendingItems } from './overview.js';
 import { listOpenSteps, listQueue, readStep } from './queue.js';
 import { reassign, rerouteDepartment, rerouteOpenSteps } from './rerouting.js';
 import {
@@ -61,6 +61,14 @@ export const operations = [
     access: 'employee',
     query: pageQuery({ itemType: text(), order: choice(['newest', 'oldest']) }),
     run: (ctx, { query }) => listQueue(ctx, query),
+  },
+  {
+    method: 'GET',
+    path: '/pending-items',
+    summary: "The caller's own items that await a decision",
+    access: 'employee',
+    query: pageQuery(),
+    run: (ctx, { query }) => listPendingItems(ctx, query),
   },
   {
     method: 'GET',

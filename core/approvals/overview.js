@@ -1,5 +1,6 @@
 import { DAY_MS, toInstant } from '../common/dates.js';
 import { can } from '../common/permissions.js';
+import { pagedList } from '../database/paging.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { asTheyStand } from './present.js';
 import { queueOf } from './queue.js';
@@ -9,6 +10,8 @@ const ITEMS_SHOWN = 3;
 // One item can have several decisions, of which only the latest is shown.
 const DECISIONS_READ = 3 * ITEMS_SHOWN;
 const RECENT_MS = 14 * DAY_MS;
+
+const ITEM_COLUMNS = ['itemType', 'itemId', 'status', 'summary', 'createdAt', 'closedAt'];
 
 const countOf = (db, rows) =>
   db.selectFrom(rows.limit(MOST_COUNTED).as('counted')).select(({ fn }) => fn.countAll().as('count'));
@@ -34,12 +37,7 @@ const selectOwn = prepared((db, p) => {
   const latest = (rows, name, limit) =>
     db
       .selectFrom(
-        rows
-          .select(['itemType', 'itemId', 'status', 'summary', 'createdAt', 'closedAt'])
-          .orderBy('closedAt', 'desc')
-          .orderBy('id', 'desc')
-          .limit(limit)
-          .as(name),
+        rows.select(ITEM_COLUMNS).orderBy('closedAt', 'desc').orderBy('id', 'desc').limit(limit).as(name),
       )
       .selectAll()
       .select(countOf(db, pending.select('id')).as('pendingCount'));
@@ -54,6 +52,21 @@ const toItem = ({ itemType, itemId, status, summary, createdAt, closedAt }) => (
   submittedAt: createdAt,
   decidedAt: closedAt,
 });
+
+const selectPending = pagedList(
+  (db, p) =>
+    db
+      .selectFrom('approvals')
+      .select(['id', ...ITEM_COLUMNS])
+      .where('requesterId', '=', p.requesterId)
+      .where('closedAt', 'is', null),
+  { toItem: (row) => ({ id: row.id, ...toItem(row) }) },
+);
+
+export async function listPendingItems(ctx, query) {
+  const page = await selectPending(ctx, { ...query, requesterId: ctx.caller.id });
+  return { ...page, items: await asTheyStand(ctx, page.items) };
+}
 
 const isLatestOfItem = (row, index, rows) => rows.findIndex(({ itemId }) => itemId === row.itemId) === index;
 

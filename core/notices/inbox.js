@@ -20,13 +20,6 @@ export function toNotice({ details, ...row }) {
   return notice;
 }
 
-const selectPage = pagedList(noticesOf, { idColumn: 'notices.id', toItem: toNotice });
-
-export async function listNotices(ctx, query) {
-  const page = await selectPage(ctx, { ...query, employeeId: ctx.caller.id });
-  return { ...page, items: await withNeedsAction(ctx, page.items) };
-}
-
 const unread = (query, p) => query.where('employeeId', '=', p.employeeId).where('readAt', 'is', null);
 
 const selectUnreadCount = preparedOne((db, p) =>
@@ -36,6 +29,13 @@ const selectUnreadCount = preparedOne((db, p) =>
 );
 
 export const countUnread = (ctx) => selectUnreadCount(ctx, { employeeId: ctx.caller.id });
+
+const selectPage = pagedList(noticesOf, { idColumn: 'notices.id', toItem: toNotice });
+
+export async function listNotices(ctx, query) {
+  const page = await selectPage(ctx, { ...query, employeeId: ctx.caller.id });
+  return { ...page, ...(await countUnread(ctx)), items: await withNeedsAction(ctx, page.items) };
+}
 
 function markingRead(narrow) {
   const update = prepared((db, p) =>

@@ -1,11 +1,12 @@
 // Reminders reach a person on the morning of a day that they work, by their own clock.
 import { countStepsOlderThan } from '../approvals/index.js';
 import { addDays, DAY_MS, HOUR_MS, toInstant } from '../common/dates.js';
-import { groupBy } from '../common/lists.js';
+import { distinct, groupBy } from '../common/lists.js';
 import { can } from '../common/permissions.js';
 import { findCompanyById } from '../company/records.js';
 import { everyPage, pagedList } from '../database/paging.js';
 import { preparedOne } from '../database/prepared.js';
+import { readBalancesOf } from '../leave/index.js';
 import { readCalendars, withTermsAt } from '../people/calendars.js';
 import { toEmployee, working } from '../people/records.js';
 import { localDate, localTime, momentAt } from '../runtime/zone.js';
@@ -13,6 +14,7 @@ import { notify } from './notify.js';
 import { LOOK_BACK_DAYS, overdueBefore, worksOn } from './rules/reminders.js';
 
 const MORNING = { from: '08:00', to: '12:00' };
+const DAYS_OF_WARNING = 30;
 const PEOPLE_BETWEEN_PAUSES = 50;
 
 const listCompanies = pagedList((db) => db.selectFrom('companies').select('id'));
@@ -33,13 +35,29 @@ async function findOverdue(ctx, people, { today, timezone, calendars }) {
   return reminders;
 }
 
+async function findExpiring(ctx, people, { today }) {
+  const expiresSoon = ({ expiring, expiresOn }) =>
+    expiring > 0 && expiresOn >= today && expiresOn <= addDays(today, DAYS_OF_WARNING);
+  return (await readBalancesOf(ctx, people, { asOf: today })).flatMap(({ employee, balances }) =>
+    distinct(balances.filter(expiresSoon).map(({ expiresOn }) => expiresOn)).map((date) => ({
+      employeeId: employee.id,
+      kind: 'days_expiring',
+      itemType: 'balances',
+      date,
+    })),
+  );
+}
+
 /** The reminders for those of some people, all in one zone, who work today. */
 async function findReminders(ctx, people, timezone) {
   const today = localDate(timezone, ctx.now);
   const calendars = await readCalendars(ctx, people, addDays(today, -LOOK_BACK_DAYS), today);
   const atWork = people.filter(({ id }) => worksOn(calendars.get(id), today));
   if (atWork.length === 0) return [];
-  return [...(await findOverdue(ctx, atWork, { today, timezone, calendars }))];
+  const reminders = [];
+  for (const find of [findOverdue, findExpiring])
+    reminders.push(...(await find(ctx, atWork, { today, timezone, calendars })));
+  return reminders;
 }
 
 const selectGiven = preparedOne((db, p) =>
@@ -69,7 +87,7 @@ function morningAt(timezone, ms) {
 async function remindCompany(ctx, lastRunAt, { write, signal }) {
   const { company, now } = ctx;
   for await (const page of everyPage(ctx, listStaff, { companyId: company.id }, PEOPLE_BETWEEN_PAUSES)) {
-    signal.throwIfAborted();
+    if (signal.aborted) throw signal.reason;
     for (const [timezone, people] of groupBy(await withTermsAt(ctx, page), (person) => person.timezone)) {
       const morning = morningAt(timezone, now);
       if (!morning || morning === morningAt(timezone, lastRunAt)) continue;

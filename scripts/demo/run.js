@@ -4,6 +4,7 @@ import { v7 as timeOrderedId } from 'uuid';
 import { runServer } from '../../server/runServer.js';
 import { createCompany, PASSWORD } from '../../sample/company.js';
 import { ROOT } from '../support/install.js';
+import { createDemoMail } from './mail.js';
 
 const FEATURES = ['people', 'leave', 'claims', 'attendance', 'profile', 'pay'];
 const COLLEAGUES = ['Priya Raman', 'Jonas Weber', 'Sofía Duarte', 'Kwame Mensah', 'Hana Sato'];
@@ -40,10 +41,14 @@ export async function runDemo() {
     idsMade += 1;
     return timeOrderedId({ msecs: clock(), seq: idsMade });
   };
+  const port = Number(process.env.PORT ?? 8080);
+  const mail = createDemoMail(join(data, 'mail.txt'));
   const server = await runServer({
     data,
     host: '127.0.0.1',
-    port: Number(process.env.PORT ?? 8080),
+    port,
+    publicUrl: `http://127.0.0.1:${port}`,
+    mail,
     clock,
     newId,
   });
@@ -52,10 +57,13 @@ export async function runDemo() {
   };
   const people = await seedSampleCompany({ ...server, setTime });
   setTime(null);
+  await server.runDueJobs();
+  mail.show();
 
   console.log(
     `The sample company is running at ${server.url}/app/\n\nCompany code  demo\nPassword      ${PASSWORD}`,
   );
   for (const [role, { email }] of Object.entries(people))
     console.log(`${role.replace(/^./, (first) => first.toUpperCase()).padEnd(14)}${email}`);
+  console.log('\nNo mail is sent. It is shown here as you use the app, and kept in demo-data/mail.txt.');
 }

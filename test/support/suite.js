@@ -6,10 +6,10 @@ import { DATABASES } from '../../sample/storage.js';
 process.env.TZ = 'America/Los_Angeles';
 
 /** Declares the same tests once for each database. They share a server, so each makes its own company. */
-export function describeOnEachDatabase(title, declareTests) {
+export function describeOnEachDatabase(title, declareTests, start = startTestServer) {
   for (const database of DATABASES) {
     describe(`${title} (${database})`, async () => {
-      const server = await startTestServer(database);
+      const server = await start(database);
       after(() => server.stop());
       afterEach(() => server.setTime(null, { keepSessions: false }));
       await declareTests(server, database);

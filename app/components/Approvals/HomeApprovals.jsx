@@ -1,30 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { countRequests } from '../../utils/approvals';
-import { Card, ListRow, Section, StatusPill } from '../common';
-import kinds from './kinds';
+import { Card, Section } from '../common';
+import OwnItemRow from './OwnItemRow';
 
 function OwnItems({ items }) {
-  const navigation = useNavigation();
   return (
     <Card divided>
-      {items.map(({ itemType, itemId, summary, status, submittedAt }) => {
-        const { icon, summarize, ownScreen } = kinds[itemType];
-        return (
-          <ListRow
-            key={itemId + submittedAt}
-            {...summarize(summary)}
-            icon={icon}
-            trailing={<StatusPill status={status} />}
-            onPress={() => navigation.navigate(...ownScreen(itemId))}
-          />
-        );
-      })}
+      {items.map((item) => (
+        <OwnItemRow key={item.itemId + item.submittedAt} item={item} />
+      ))}
     </Card>
   );
 }
 
 // Up to two siblings, each only if it has something to show, for Home's column to space out.
 export default function HomeApprovals({ home }) {
+  const navigation = useNavigation();
   const { pendingCount, pendingItems, recentDecisions } = home;
   return (
     <>
@@ -32,6 +23,7 @@ export default function HomeApprovals({ home }) {
         <Section
           title="Your pending requests"
           description={`${countRequests(pendingCount)} awaiting a decision`}
+          action={{ title: 'See all', onPress: () => navigation.navigate('PendingItems') }}
         >
           <OwnItems items={pendingItems} />
         </Section>

@@ -14,7 +14,7 @@ function greetingAt(hour) {
   return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
 }
 
-export default function Greeting({ approvalsWaiting }) {
+export default function Greeting({ unreadNotices }) {
   const navigation = useNavigation();
   const { employee, company, hasConsole } = useSession();
   const { today } = useCompanyTime();
@@ -33,19 +33,17 @@ export default function Greeting({ approvalsWaiting }) {
           </Text>
         </Stack>
         <Row gap="none">
-          {approvalsWaiting > 0 && (
-            <View>
-              <IconButton
-                icon="notifications-outline"
-                label={`Decide what waits for you: ${approvalsWaiting}`}
-                variant="outline"
-                onPress={() => navigation.navigate('Approvals')}
-              />
-              <View aria-hidden style={CORNER}>
-                <Badge count={approvalsWaiting} />
-              </View>
+          <View>
+            <IconButton
+              icon="notifications-outline"
+              label={unreadNotices > 0 ? `Inbox: ${unreadNotices} unread` : 'Inbox'}
+              variant="outline"
+              onPress={() => navigation.navigate('Inbox')}
+            />
+            <View aria-hidden style={CORNER}>
+              <Badge count={unreadNotices} />
             </View>
-          )}
+          </View>
           {hasConsole && (
             <IconButton
               icon="options-outline"

@@ -8,19 +8,30 @@ import InviteCard from './InviteCard';
 
 export default function EmployeeActions({ employee }) {
   const navigation = useNavigation();
-  const { inviteCode, invite, closeInvite, reactivate, allowDocuments } = useEmployeeAccess(employee);
+  const { inviteCode, invite, mailCode, closeInvite, reactivate, allowDocuments } =
+    useEmployeeAccess(employee);
   const { id, activated, documentsOnly } = employee;
   const [isRehiring, setRehiring] = useState(false);
   const works = isWorking(employee);
-  const inviteTitle = activated ? 'Reset password' : 'Invite';
+  const purpose = activated ? 'Reset password' : 'Invite';
+  const inviteTitle = mailCode ? 'Hand over a code' : purpose;
 
   return (
     <Section title="Manage">
       <Card divided>
+        {(works || documentsOnly) && !!mailCode && (
+          <ListRow
+            icon="mail-outline"
+            tone={activated ? undefined : 'accent'}
+            title={purpose}
+            subtitle={`Mail a link to ${employee.email}`}
+            onPress={mailCode}
+          />
+        )}
         {(works || documentsOnly) && (
           <ListRow
             icon={activated ? 'key-outline' : 'qr-code-outline'}
-            tone={activated ? undefined : 'accent'}
+            tone={activated || mailCode ? undefined : 'accent'}
             title={inviteTitle}
             subtitle="A new one-time code, link and QR code"
             onPress={invite}

@@ -1,12 +1,14 @@
 import { useInviteEmployeeMutation, useUpdateEmployeeMutation } from '../../services/api/people';
 import { confirm } from '../../utils/confirm';
 import { showToast } from '../../utils/toast';
+import useServerFacts from '../account/useServerFacts';
 
 const showFailure = (error) =>
   showToast({ tone: 'danger', title: 'Nothing was changed', message: error.message });
 
-export default function useEmployeeAccess({ id, fullName, activated }) {
+export default function useEmployeeAccess({ id, fullName, email, activated }) {
   const [issue, invitation] = useInviteEmployeeMutation();
+  const { sendsMail } = useServerFacts();
   const [update] = useUpdateEmployeeMutation();
 
   const change = (fields, title) =>
@@ -14,16 +16,21 @@ export default function useEmployeeAccess({ id, fullName, activated }) {
       .unwrap()
       .then(() => showToast({ title }), showFailure);
 
-  async function issueCode() {
-    const { error } = await issue({ id, keepOpenCode: true });
-    if (!error) return;
+  async function issueCode(handOver) {
+    const { data, error } = await issue({ id, handOver, keepOpenCode: true });
+    if (!error) return data;
     if (error.code !== 'code_open') throw error;
     const agreed = await confirm({
       title: 'Replace their code?',
       message: `${fullName} has a code that is still unused. It stops working if you issue another.`,
       confirmLabel: 'Replace code',
     });
-    if (agreed) await issue({ id }).unwrap();
+    return agreed && issue({ id, handOver }).unwrap();
+  }
+
+  async function mailCode() {
+    const issued = await issueCode(false).catch(showFailure);
+    if (issued?.mailed) showToast({ title: `A link is on its way to ${email}` });
   }
 
   async function invite() {
@@ -32,7 +39,7 @@ export default function useEmployeeAccess({ id, fullName, activated }) {
       message: `Whoever has the code can set a new password for ${fullName}. Its use is logged, and shown to them.`,
       confirmLabel: 'Issue code',
     };
-    if (!activated || (await confirm(question))) await issueCode().catch(showFailure);
+    if (!activated || (await confirm(question))) await issueCode(true).catch(showFailure);
   }
 
   async function reactivate() {
@@ -48,6 +55,7 @@ export default function useEmployeeAccess({ id, fullName, activated }) {
   return {
     inviteCode: invitation.data?.inviteCode,
     invite,
+    mailCode: sendsMail && email ? mailCode : undefined,
     closeInvite: invitation.reset,
     reactivate,
     allowDocuments: (documentsOnly) =>

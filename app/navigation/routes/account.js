@@ -23,6 +23,13 @@ export default {
       component: Activate,
     },
     {
+      name: 'ForgotPassword',
+      path: 'forgot-password',
+      title: 'Forgot password',
+      access: 'signedOut',
+      load: () => import('../../screens/Auth/ForgotPassword'),
+    },
+    {
       name: 'Setup',
       path: 'setup',
       title: 'Create your company',

@@ -22,11 +22,28 @@ const SECTIONS = {
       'Pay documents',
       'Pay slips and tax statements, and whether you have opened them. Once published, they open only with your sign-in.',
     ],
+    [
+      'notifications-outline',
+      'Your inbox',
+      'What you were told in the last year, and whether you have read it.',
+    ],
     ['time-outline', 'A record of changes', 'Who changed or decided what, and when.'],
     [
       'bug-outline',
       'Error reports',
       'If the app fails: the kind of error, the screen, the place in the code and the app’s version. Nothing about you, and nothing you typed.',
+    ],
+  ],
+  'What leaves the server': [
+    [
+      'mail-outline',
+      'Mail',
+      'The server contacts only its database and, if your company turns mail on, your company’s mail server. A mail says what kind of thing happened and whose it is. It holds no leave type, reason, remark, amount or attachment, and no image that could track you.',
+    ],
+    [
+      'calendar-outline',
+      'Calendar feeds',
+      'You, your teammates and admins can subscribe a calendar app to your name and the days that you are away, never the type or the reason. That app’s provider then fetches them from the server.',
     ],
   ],
   'What this device keeps': [

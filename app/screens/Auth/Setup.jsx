@@ -11,11 +11,27 @@ import {
   Section,
   TextField,
 } from '../../components/common';
+import useServerFacts from '../../hooks/account/useServerFacts';
 import useSetup from '../../hooks/account/useSetup';
 
-export default function Setup({ route }) {
+export default function Setup({ navigation, route }) {
   const token = route.params?.token;
   const form = useSetup(token);
+  // Asked once, so that the form stays for a retry when its own answer is lost.
+  const { isSetUp } = useServerFacts({ refetchOnFocus: false, refetchOnReconnect: false });
+
+  if (isSetUp) {
+    return (
+      <Screen width="form">
+        <EmptyState
+          icon="checkmark-circle-outline"
+          title="This setup link has been used"
+          message="The server already has a company. Sign in, or ask its admin for an invite."
+          action={{ title: 'Open the app', onPress: () => navigation.popToTop() }}
+        />
+      </Screen>
+    );
+  }
 
   if (!token) {
     return (

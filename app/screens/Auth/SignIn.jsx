@@ -5,11 +5,14 @@ import { Banner, Button, Card, FormError, Screen, Stack, Text, TextField } from 
 import Logo from '../../components/Logo';
 import { SPACING } from '../../constants';
 import usePastedInvite from '../../hooks/account/usePastedInvite';
+import useServerFacts from '../../hooks/account/useServerFacts';
 import useSignIn from '../../hooks/account/useSignIn';
 
 export default function SignIn({ navigation }) {
   const { form, expired } = useSignIn();
   const { server, companyCodeField } = usePastedInvite(form.field('companyCode'));
+  // A phone may not have been given its server yet.
+  const { isSetUp } = useServerFacts({ skip: Platform.OS !== 'web' });
   const { companyCode, email } = form.values;
 
   return (
@@ -23,6 +26,12 @@ export default function SignIn({ navigation }) {
           Your leave, claims, hours and pay documents.
         </Text>
       </Stack>
+      {isSetUp === false && (
+        <Banner
+          title="This server has no company yet"
+          message="To create yours, open the setup link that the server prints in its terminal or log each time it starts."
+        />
+      )}
       {expired && <Banner message="Your session has ended. Sign in to carry on where you were." />}
       {Platform.OS !== 'web' && <ServerAddress server={server} />}
       <Card gap="lg">
@@ -33,9 +42,12 @@ export default function SignIn({ navigation }) {
         <Button title="Sign in" size="large" loading={form.submitting} onPress={form.submit} />
       </Card>
       <Stack gap="none" align="center">
-        <Text variant="label" tone="secondary" align="center">
-          New here, or forgot your password?
-        </Text>
+        <Button
+          title="Forgot password?"
+          variant="plain"
+          size="small"
+          onPress={() => navigation.navigate('ForgotPassword', { companyCode, email })}
+        />
         <Button
           title="Use a one-time code"
           variant="plain"

@@ -19,7 +19,7 @@ export default function Home() {
   const { isWide } = useLayout();
   return (
     <Screen gap="lg" onRefresh={query.refetch}>
-      <Greeting approvalsWaiting={query.data?.approvalsWaiting} />
+      <Greeting unreadNotices={query.data?.unreadNotices} />
       <ResetNotice />
       <QueryView query={query} skeleton={<HomeSkeleton />}>
         {(home) => (

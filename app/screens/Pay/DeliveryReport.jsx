@@ -1,5 +1,6 @@
 import { Banner, Card, Chips, ProgressBar, QueryList, Row, Screen, Text } from '../../components/common';
 import { ExportButton } from '../../components/Files';
+import DocumentReminder from '../../components/Notices/DocumentReminder';
 import DeliveryRow from '../../components/Pay/DeliveryRow';
 import DeliverySheet from '../../components/Pay/DeliverySheet';
 import PeriodPager from '../../components/Pay/PeriodPager';
@@ -36,6 +37,7 @@ export default function DeliveryReport({ navigation, route }) {
             params={{ kind: what.kind, period: what.period }}
           />
         </Row>
+        {delivered > opened && <DocumentReminder what={what} />}
       </Card>
       {!!counts && opened + unopened === 0 && (
         <Banner

@@ -5,6 +5,11 @@ import InviteCard from '../../components/People/InviteCard';
 import useHeader from '../../hooks/useHeader';
 import { useEmployeeQuery } from '../../services/api/people';
 
+function nextStepFor({ mailed, email, inviteCode }) {
+  if (mailed) return `An invite is on its way to ${email}.`;
+  return inviteCode ? 'Give them this invite.' : 'Open their record to invite them.';
+}
+
 function Editing({ id }) {
   const query = useEmployeeQuery(id);
   useHeader({ title: 'Edit employee' });
@@ -27,11 +32,7 @@ function Adding({ onDone }) {
   );
   return (
     <Screen width="form" footer={footer}>
-      <Banner
-        tone="success"
-        title={`${added.fullName} was added`}
-        message={added.inviteCode ? 'Give them this invite.' : 'Open their record to invite them.'}
-      />
+      <Banner tone="success" title={`${added.fullName} was added`} message={nextStepFor(added)} />
       {!!added.inviteCode && (
         <Card>
           <InviteCard person={added} code={added.inviteCode} />

@@ -12,6 +12,8 @@ import {
   Text,
 } from '../../components/common';
 import { ExportButton } from '../../components/Files';
+import MailedInvites from '../../components/People/MailedInvites';
+import useServerFacts from '../../hooks/account/useServerFacts';
 import useAction from '../../hooks/useAction';
 import { serverUrl } from '../../services/api/client';
 import { refreshEmployees, useInviteCountsQuery, useIssueSlipsMutation } from '../../services/api/people';
@@ -26,7 +28,9 @@ function CodesExport({ everyone }) {
   const { notActivated, withOpenCode } = withoutEmail ? thoseWithoutEmail : everyone;
   const [issue, { data: slips, reset: forgetSlips }] = useIssueSlipsMutation();
   const [replaceOpenCodes, setReplaceOpenCodes] = useState(false);
-  const count = replaceOpenCodes ? notActivated : notActivated - withOpenCode;
+  const { sendsMail } = useServerFacts();
+  const countOf = (people) => people.notActivated - (replaceOpenCodes ? 0 : people.withOpenCode);
+  const count = countOf({ notActivated, withOpenCode });
 
   const request = { replaceOpenCodes, withoutEmail, serverUrl: serverUrl() || undefined };
 
@@ -67,13 +71,20 @@ function CodesExport({ everyone }) {
           />
         )}
       </Card>
+      {!!sendsMail && !withoutEmail && !!thoseWithoutEmail && (
+        <MailedInvites
+          count={count - countOf(thoseWithoutEmail)}
+          replaceOpenCodes={replaceOpenCodes}
+          onMailed={() => setReplaceOpenCodes(false)}
+        />
+      )}
       <Banner
         tone="warning"
         message="Whoever has a code can take that account. Send each person only their own, then delete the file."
       />
       <ExportButton
         title={count > 0 ? `Export ${plural(count, 'code')}` : 'Export codes'}
-        variant="filled"
+        variant={sendsMail ? 'outline' : 'filled'}
         disabled={count === 0}
         url="/employees/invites"
         method="post"

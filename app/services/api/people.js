@@ -27,6 +27,7 @@ export const {
   useInviteCountsQuery,
   useAddEmployeeMutation,
   useUpdateEmployeeMutation,
+  useMailInvitesMutation,
   useInviteEmployeeMutation,
   useIssueSlipsMutation,
   useHandOverMutation,
@@ -59,6 +60,10 @@ export const {
     }),
     issueSlips: build.mutation({
       query: sending('POST', '/employees/invites/slips'),
+      invalidatesTags: ['Employees'],
+    }),
+    mailInvites: build.mutation({
+      query: sending('POST', '/employees/invites/mail'),
       invalidatesTags: ['Employees'],
     }),
     inviteEmployee: build.mutation({

@@ -1,4 +1,4 @@
-import { api, sending } from './api';
+import { api, NOT_KEPT, sending } from './api';
 
 export const sessionApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -7,6 +7,8 @@ export const sessionApi = api.injectEndpoints({
       providesTags: ['Session'],
       extraOptions: { memoryOnly: true },
     }),
+    serverFacts: build.query({ query: () => '/server', ...NOT_KEPT }),
+    askForReset: build.mutation({ query: sending('POST', '/auth/forgot') }),
     signIn: build.mutation({ query: sending('POST', '/auth/sign-in') }),
     activate: build.mutation({ query: sending('POST', '/auth/activate') }),
     setUpCompany: build.mutation({ query: sending('POST', '/setup') }),
@@ -21,6 +23,8 @@ export const sessionApi = api.injectEndpoints({
 
 export const {
   useGetSessionQuery,
+  useServerFactsQuery,
+  useAskForResetMutation,
   useSignInMutation,
   useActivateMutation,
   useSetUpCompanyMutation,
