@@ -5,19 +5,12 @@ import { linksIn, PUBLIC_URL } from '../sample/mailServer.js';
 import { PAY_SLIP, publishOne } from '../sample/pay.js';
 import { startMailingServer } from '../test/support/mail.js';
 import { button, fill, press, shown } from './support/controls.js';
-import { expect, expectAccessible, signIn, test as base } from './support/fixtures.js';
+import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
 import { holdAnswer } from './support/forms.js';
 
 const NEW_PASSWORD = 'a much better password';
 
-const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  async server({}, use) {
-    const server = await startMailingServer('sqlite');
-    await use(server);
-    await server.stop();
-  },
-});
+test.use({ sendsMail: true });
 
 test('mail leads from an invite through a decision to a forgotten password', async ({ server, page }) => {
   const { admin, manager, code } = await leaveScene(server);
@@ -151,17 +144,17 @@ test('an admin tests mail, mails codes and reminds of documents', async ({ serve
   await expect(shown(page, '1 person reminded')).toBeVisible();
 });
 
-base(
-  'an empty server says how to set it up, and a used link says that it is used',
-  async ({ server, page }) => {
-    await page.goto('/');
-    await expect(shown(page, 'This server has no company yet')).toBeVisible();
-    const token = await findSetupToken(server.application.reading());
-    await server.createCompany();
-    await page.goto(`/app/setup?token=${token}`);
-    await expect(shown(page, 'This setup link has been used')).toBeVisible();
-    await press(page, 'Open the app');
-    await expect(button(page, 'Sign in')).toBeVisible();
-    await expect(page.getByText('This server has no company yet')).toHaveCount(0);
-  },
-);
+test('an empty server says how to set it up, and a used link says that it is used', async ({
+  server,
+  page,
+}) => {
+  await page.goto('/');
+  await expect(shown(page, 'This server has no company yet')).toBeVisible();
+  const token = await findSetupToken(server.application.reading());
+  await server.createCompany();
+  await page.goto(`/app/setup?token=${token}`);
+  await expect(shown(page, 'This setup link has been used')).toBeVisible();
+  await press(page, 'Open the app');
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(page.getByText('This server has no company yet')).toHaveCount(0);
+});

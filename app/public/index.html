@@ -53,6 +53,6 @@
     <noscript>Leave Claims needs JavaScript.</noscript>
     <div id="root"></div>
     <!-- The build renders the sign-in screen here. `data-except` lists the screens that open without a sign-in. -->
-    <div id="first-screen" hidden data-except="activate privacy setup"></div>
+    <div id="first-screen" hidden data-except="activate privacy setup forgot-password"></div>
   </body>
 </html>

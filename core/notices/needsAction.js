@@ -1,5 +1,6 @@
 // Whether a notice still asks for something is read from its item, so it cannot go stale.
 import { filterHeldSteps, listQueue } from '../approvals/index.js';
+import { listMissingClockOuts } from '../attendance/index.js';
 import { groupBy } from '../common/lists.js';
 import { filterUnopened } from '../pay/index.js';
 
@@ -23,6 +24,13 @@ const CHECKS = {
   async overdue(ctx) {
     const [oldest] = (await listQueue(ctx, { order: 'oldest', limit: 1 })).items;
     return ({ createdAt }) => Boolean(oldest) && oldest.submittedAt < createdAt;
+  },
+  async clock_out_missing(ctx, notices) {
+    const open = new Set();
+    for (const { date } of notices) {
+      if ((await listMissingClockOuts(ctx, [ctx.caller], date, date)).length > 0) open.add(date);
+    }
+    return ({ date }) => open.has(date);
   },
   document_published: checkDocuments,
   document_unopened: checkDocuments,

@@ -1,5 +1,6 @@
 // Reminders reach a person on the morning of a day that they work, by their own clock.
 import { countStepsOlderThan } from '../approvals/index.js';
+import { listMissingClockOuts } from '../attendance/index.js';
 import { addDays, DAY_MS, HOUR_MS, toInstant } from '../common/dates.js';
 import { distinct, groupBy } from '../common/lists.js';
 import { can } from '../common/permissions.js';
@@ -15,6 +16,7 @@ import { LOOK_BACK_DAYS, overdueBefore, worksOn } from './rules/reminders.js';
 
 const MORNING = { from: '08:00', to: '12:00' };
 const DAYS_OF_WARNING = 30;
+const DAYS_OF_CLOCKING = 14;
 const PEOPLE_BETWEEN_PAUSES = 50;
 
 const listCompanies = pagedList((db) => db.selectFrom('companies').select('id'));
@@ -48,6 +50,16 @@ async function findExpiring(ctx, people, { today }) {
   );
 }
 
+async function findMissingClockOuts(ctx, people, { today }) {
+  const days = await listMissingClockOuts(ctx, people, addDays(today, -DAYS_OF_CLOCKING), addDays(today, -1));
+  return days.map(({ employeeId, date }) => ({
+    employeeId,
+    kind: 'clock_out_missing',
+    itemType: 'timesheet',
+    date,
+  }));
+}
+
 /** The reminders for those of some people, all in one zone, who work today. */
 async function findReminders(ctx, people, timezone) {
   const today = localDate(timezone, ctx.now);
@@ -55,7 +67,7 @@ async function findReminders(ctx, people, timezone) {
   const atWork = people.filter(({ id }) => worksOn(calendars.get(id), today));
   if (atWork.length === 0) return [];
   const reminders = [];
-  for (const find of [findOverdue, findExpiring])
+  for (const find of [findOverdue, findExpiring, findMissingClockOuts])
     reminders.push(...(await find(ctx, atWork, { today, timezone, calendars })));
   return reminders;
 }
@@ -72,11 +84,13 @@ const selectGiven = preparedOne((db, p) =>
 
 /** A reminder's item is a date, and nobody is reminded of the same one twice. */
 async function withoutGiven(ctx, reminders) {
-  const fresh = [];
+  const fresh = new Map();
   for (const reminder of reminders) {
-    if (!(await selectGiven(ctx, reminder))) fresh.push({ ...reminder, itemId: reminder.date });
+    const { employeeId, kind, date } = reminder;
+    if (!(await selectGiven(ctx, reminder)))
+      fresh.set(`${employeeId} ${kind} ${date}`, { ...reminder, itemId: date });
   }
-  return fresh;
+  return [...fresh.values()];
 }
 
 function morningAt(timezone, ms) {

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { signIn } from '../../sample/browser.js';
+import { startMailingServer } from '../../test/support/mail.js';
 import { startTestServer } from '../../test/support/server.js';
 import { test as base } from './engines.js';
 
@@ -19,10 +20,12 @@ function watch(context, faults) {
 }
 
 export const test = base.extend({
+  /** `test.use({ sendsMail: true })` gives the server a mail server: see test/support/mail.js. */
+  sendsMail: [false, { option: true }],
+
   /** The real server on a new SQLite database: see test/support/server.js. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  async server({}, use) {
-    const server = await startTestServer();
+  async server({ sendsMail }, use) {
+    const server = await (sendsMail ? startMailingServer() : startTestServer());
     await use(server);
     await server.stop();
   },

@@ -101,6 +101,7 @@ async function tryForm(page, scene, form) {
   await expect(
     button(page, 'Back')
       .or(page.getByRole('tab', { name: 'Home' }))
+      .or(button(page, 'Forgot password?'))
       .first(),
   ).toBeVisible();
   await expect.poll(stored).toMatchObject(is);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { DAY_MS } from '../../core/common/dates.js';
+import { clockEvent, createWorkplace } from '../../sample/attendance.js';
 import { approvedClaim, claimsCompany } from '../../sample/claims.js';
 import { assertRefused, readAll } from '../../sample/client.js';
 import { decideItem, findInQueue, staffedCompany } from '../../sample/company.js';
@@ -166,6 +167,20 @@ describeOnEachDatabase('reminders', (server) => {
     await admin.patch(`/employees/${manager.id}`, { regionId: london.id });
     await apply('2027-03-01');
     assert.deepEqual(await countsAt(manager, 'overdue', ['02-04T09:00', '02-04T16:00']), [0, 1]);
+  });
+
+  it('tell once of a missing clock-out, on the next working morning', async () => {
+    const { employee, manager, correct, days } = await createWorkplace(server);
+    await server.setTime('2027-03-01T09:00:00+08:00');
+    for (const person of [employee, manager]) await person.post('/clock-events', clockEvent('in'));
+    await server.setTime('2027-03-01T18:00:00+08:00');
+    await manager.post('/clock-events', clockEvent('out'));
+    assert.deepEqual(await countsAt(employee, 'clock_out_missing', ['03-02T08:00', '03-03T08:00']), [1, 1]);
+    assert.deepEqual(await titlesOf(employee), ['You did not clock out on 1 Mar 2027']);
+    assert.deepEqual(await titlesOf(manager, 'clock_out_missing'), []);
+    assert.equal((await inboxOf(employee))[0].needsAction, true);
+    await correct('Mon 09:00', 'Mon 18:00', { inEventId: (await days())[0].pairs[0].inEventId });
+    assert.equal((await inboxOf(employee))[0].needsAction, false);
   });
 
   it('warn once before carried days expire, unless they are booked', async () => {

@@ -3,14 +3,14 @@ import { it } from 'node:test';
 import Database from 'better-sqlite3';
 import { operations } from '../../core/operations.js';
 import { sqlitePathIn } from '../../server/database/open.js';
-import { startTestServer } from '../support/server.js';
+import { startMailingServer } from '../support/mail.js';
 import { createFullCompany, routeOf, send } from '../../sample/walk.js';
 
 // A query that asks only whether any row exists stops at the first.
 const ASKS_FOR_ANY_ROW = /^select "id" from "\w+" limit/;
 
 it('serves every route without scanning a table', async (test) => {
-  const server = await startTestServer();
+  const server = await startMailingServer('sqlite');
   test.after(server.stop);
   // Migrations, which have run by now, may scan.
   const prepare = test.mock.method(Database.prototype, 'prepare');
@@ -19,6 +19,7 @@ it('serves every route without scanning a table', async (test) => {
     const example = examples[routeOf(operation)];
     await send(example?.as ?? admin, operation, example);
   }
+  await server.takeMail();
   const queries = new Set(
     prepare.mock.calls
       .map((call) => call.arguments[0])
