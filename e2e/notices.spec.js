@@ -3,7 +3,6 @@ import { PASSWORD } from '../sample/company.js';
 import { leaveScene } from '../sample/leave.js';
 import { linksIn, PUBLIC_URL } from '../sample/mailServer.js';
 import { PAY_SLIP, publishOne } from '../sample/pay.js';
-import { startMailingServer } from '../test/support/mail.js';
 import { button, fill, press, shown } from './support/controls.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
 import { holdAnswer } from './support/forms.js';
