@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import {
   choosePhoto,
   discardAttachment,
@@ -52,8 +53,11 @@ export default function useAttachmentPicker({ value, onChange, onBeforePick, rec
     setError(null);
     setBusySource(source);
     try {
-      await onBeforePick?.();
-      await attach(await PICKERS[source]({ askedBy }));
+      const saving = onBeforePick?.();
+      // Android may kill the app behind its picker. A browser cannot wait: WebKit opens one only within the tap itself.
+      if (Platform.OS !== 'web') await saving;
+      const [file] = await Promise.all([PICKERS[source]({ askedBy }), saving]);
+      await attach(file);
     } catch (failure) {
       setError(failure);
     } finally {

@@ -5,7 +5,7 @@ import { getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync } fro
 import { Platform } from 'react-native';
 import { LIMITS } from '../../../core/common/limits';
 import { HEIC_TYPES, PDF } from '../../../core/files/rules';
-import { mayUseCamera } from './camera';
+import { withCamera } from './camera';
 import { fileFromPicker, releaseFile } from './deviceFiles';
 import encodePhoto from './encodePhoto';
 import fileError from './fileError';
@@ -58,9 +58,10 @@ async function remembering(askedBy, launch) {
 
 /** `kind` is 'selfie' or 'document'. `askedBy` names the employee and the field, for `recoverPhoto`. */
 export async function takePhoto({ kind = 'document', askedBy } = {}) {
-  if (!(await mayUseCamera())) throw fileError('camera_denied');
   const cameraType = PHOTO_KINDS[kind].camera;
-  const result = await remembering(askedBy, () => launchCameraAsync({ mediaTypes: 'images', cameraType }));
+  const result = await withCamera(() =>
+    remembering(askedBy, () => launchCameraAsync({ mediaTypes: 'images', cameraType })),
+  );
   return photoFrom(result, kind);
 }
 
