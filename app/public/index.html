@@ -2,10 +2,7 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta
-      name="viewport"
-      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
-    />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="theme-color" content="#F5F4F6" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0D0B0E" media="(prefers-color-scheme: dark)" />
     <title>%WEB_TITLE%</title>

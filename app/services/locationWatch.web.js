@@ -1,8 +1,11 @@
 // The browser's own API, since expo-location's web watch reports no errors and loses its id when restarted.
+import { ADVICE } from './browser.web';
 
 export const LOCATION_REMEDIES = {
-  denied: {
-    instructions: 'Open the site settings beside your browser’s address bar, allow location, then try again.',
+  denied: { instructions: ADVICE.allowLocation },
+  // A browser does not say that it was given an approximate position. It only reports one that is vague.
+  vague: ADVICE.bePrecise && {
+    instructions: `${ADVICE.bePrecise} If it is on, move near a window or outside.`,
   },
   insecure: { instructions: 'Ask your admin for the app’s https:// address.' },
 };

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { SPACING } from '../../constants';
+import { ADVICE } from '../../services/browser';
 import { correctionOfOpen } from '../../utils/attendance';
 import { formatDay, plural } from '../../utils/format';
 import { Banner, Button, Row } from '../common';
@@ -52,7 +53,11 @@ export default function ClockNotices({ clock, isBusy, onCorrect, onCorrectFailed
         <Banner
           icon="cloud-upload"
           title={`${plural(queued.length, 'clock event')} queued`}
-          message="Saved on this device, and sent as soon as the app reaches the server."
+          message={
+            ADVICE.erasesStorage
+              ? 'Saved in this browser for 7 days. Open the app with a connection before then, and it is sent.'
+              : 'Saved on this device, and sent as soon as the app reaches the server.'
+          }
         />
       )}
       {isQueueUnreadable && (

@@ -1,3 +1,4 @@
+import { InstallRow } from '../../components/Account/Installing';
 import ResetNotice from '../../components/Account/ResetNotice';
 import {
   Avatar,
@@ -47,6 +48,7 @@ export default function Account({ navigation }) {
           onPress={() => navigation.navigate('Privacy')}
         />
       </Card>
+      <InstallRow />
       <Stack gap="sm">
         <Button title="Sign out" icon="log-out-outline" variant="outline" tone="danger" onPress={signOut} />
         <Text variant="caption" tone="secondary" align="center">

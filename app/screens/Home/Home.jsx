@@ -1,3 +1,4 @@
+import { InstallOffer } from '../../components/Account/Installing';
 import LockNotice from '../../components/Account/LockNotice';
 import ResetNotice from '../../components/Account/ResetNotice';
 import HomeApprovals from '../../components/Approvals/HomeApprovals';
@@ -28,6 +29,7 @@ export default function Home() {
             <Columns weights={[3, 2]}>
               <Stack gap="lg">
                 <HomeClock home={home} />
+                <InstallOffer />
                 {!isWide && <HomeWaiting home={home} />}
                 {!isWide && <Shortcuts />}
                 <Stack style={{ paddingTop: SPACING.sm }}>

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import createSignal from '../../utils/createSignal';
+import { askToKeepStorage } from '../browser';
 import watchOtherTabs from './otherTabs';
 
 // Android writes a larger entry without complaint, and then cannot read it.
@@ -30,6 +31,7 @@ export default function employeeStore(employeeId, collection) {
     await (text === 'null'
       ? AsyncStorage.removeItem(prefix + name)
       : AsyncStorage.setItem(prefix + name, text));
+    askToKeepStorage();
     changed.emit(prefix + name);
     return value;
   }
