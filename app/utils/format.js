@@ -1,26 +1,35 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-import { dateAtOffset, MINUTE_MS, timeAtOffset } from '../../core/common/dates';
+import {
+  dateAtOffset,
+  describeDate,
+  isoWeekday,
+  MINUTE_MS,
+  MONTH_NAMES,
+  timeAtOffset,
+} from '../../core/common/dates';
 
 export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
-// parseISO reads a bare date as local midnight and format writes local time, so no zone can move the day.
-const calendar = (pattern) => (date) => (date ? format(parseISO(date), pattern) : '');
+// Read from the date's own digits. Through a local Date, Hermes shows the day before where clocks change at midnight.
+const calendar = (write) => (date) => (date ? write(date.slice(0, 'YYYY-MM-DD'.length)) : '');
+const dayOf = (date) => String(Number(date.slice(8)));
+const weekdayOf = (date) => WEEKDAY_NAMES[isoWeekday(date) - 1];
+const monthNameOf = (date) => MONTH_NAMES[date.slice(5, 7) - 1];
+const dayAndMonth = (date) => `${dayOf(date)} ${monthNameOf(date).slice(0, 3)}`;
 
-// '2027-01-04' as '4 Jan 2027', 'Mon 4 Jan' and 'Monday 4 January 2027'; '2027-01' as 'January 2027'.
-export const formatDate = calendar('d MMM yyyy');
-export const formatDay = calendar('EEE d MMM');
-export const formatShortDay = calendar('EEEEEE d');
-export const formatLongDate = calendar('EEEE d MMMM yyyy');
-export const formatMonth = calendar('MMMM yyyy');
+// '2027-01-04' as '4 Jan 2027', 'Mon 4 Jan', 'Mo 4' and 'Monday 4 January 2027'; '2027-01' as 'January 2027'.
+export const formatDate = calendar(describeDate);
+export const formatDay = calendar((date) => `${weekdayOf(date).slice(0, 3)} ${dayAndMonth(date)}`);
+export const formatShortDay = calendar((date) => `${weekdayOf(date).slice(0, 2)} ${dayOf(date)}`);
+export const formatMonth = calendar((date) => `${monthNameOf(date)} ${date.slice(0, 4)}`);
+export const formatLongDate = calendar((date) => `${weekdayOf(date)} ${dayOf(date)} ${formatMonth(date)}`);
 
 // '4 – 6 Jan 2027': what both ends share is said once.
 export function formatDateRange(start, end) {
   if (start === end) return formatDate(start);
   const share = (length) => start.slice(0, length) === end.slice(0, length);
   let formatStart = formatDate;
-  if (share('YYYY-MM'.length)) formatStart = calendar('d');
-  else if (share('YYYY'.length)) formatStart = calendar('d MMM');
+  if (share('YYYY-MM'.length)) formatStart = calendar(dayOf);
+  else if (share('YYYY'.length)) formatStart = calendar(dayAndMonth);
   return `${formatStart(start)} – ${formatDate(end)}`;
 }
 

@@ -42,12 +42,25 @@ export const eachDate = (from, to) =>
 /** Those of `[{date}]` from one date to another, both included. */
 export const datesWithin = (entries, from, to) => entries.filter(({ date }) => date >= from && date <= to);
 
-const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+export const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
 
-/** '4 Jan 2027', for the server's own sentences. */
+/** '4 Jan 2027'. */
 export function describeDate(date) {
   const [year, month, day] = date.split('-').map(Number);
-  return `${day} ${MONTH_NAMES[month - 1]} ${year}`;
+  return `${day} ${MONTH_NAMES[month - 1].slice(0, 3)} ${year}`;
 }
 
 export function isDate(text) {

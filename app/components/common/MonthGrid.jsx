@@ -1,8 +1,5 @@
-import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { getISODay } from 'date-fns/getISODay';
-import { parseISO } from 'date-fns/parseISO';
 import { StyleSheet, View } from 'react-native';
-import { addMonths } from '../../../core/common/dates';
+import { addMonths, daysBetween, isoWeekday, startOfMonth } from '../../../core/common/dates';
 import { HEIGHT, RADIUS, SPACING } from '../../constants';
 import useTheme from '../../hooks/useTheme';
 import { formatLongDate, formatMonth, WEEKDAY_NAMES } from '../../utils/format';
@@ -45,7 +42,7 @@ export default function MonthGrid({
   isMuted,
 }) {
   const { colors } = useTheme();
-  const first = parseISO(month);
+  const first = startOfMonth(month);
   const stepBy = (months) => () => onMonthChange(addMonths(month, months));
   const Day = onSelect ? Touchable : View;
 
@@ -71,7 +68,7 @@ export default function MonthGrid({
           isSelected && { backgroundColor: colors.accentTint },
           isSelected && date !== selected && styles.joinsEarlier,
           isSelected && date !== selectedUntil && styles.joinsLater,
-          index === 0 && { marginStart: `${(getISODay(first) - 1) * COLUMN_PERCENT}%` },
+          index === 0 && { marginStart: `${(isoWeekday(first) - 1) * COLUMN_PERCENT}%` },
         ]}
       >
         <Text style={styles.unseen}>{spoken.filter(Boolean).join(', ')}</Text>
@@ -101,7 +98,7 @@ export default function MonthGrid({
         ))}
       </Row>
       <Row wrap gap="none" align="stretch" style={{ rowGap: SPACING.xxs }}>
-        {Array.from({ length: getDaysInMonth(first) }, drawDay)}
+        {Array.from({ length: daysBetween(first, startOfMonth(addMonths(month, 1))) }, drawDay)}
       </Row>
     </Stack>
   );
