@@ -1,7 +1,8 @@
+import { Platform } from 'react-native';
 import { fixNear, HEAD_OFFICE } from '../../../sample/attendance';
 import createLocator from '../../services/location';
 import { parseCoordinates } from '../../utils/attendance';
-import { device, resetPhone } from '../support/device';
+import { device, phone, resetPhone } from '../support/device';
 
 describe('finding a position to clock with', () => {
   let locator;
@@ -30,6 +31,36 @@ describe('finding a position to clock with', () => {
     await jest.advanceTimersByTimeAsync(1);
     expect(heard).toHaveBeenCalledWith({ fix: null, problem: 'no_fix' });
   });
+
+  test('asks once, and after a refusal finds a permission given in Settings without asking', async () => {
+    device.setPermissions({ location: false });
+    expect(await locator.locate()).toEqual({ fix: null, problem: 'denied' });
+    device.setPermissions({ location: true });
+    locator.start({ mayAsk: false });
+    await jest.advanceTimersByTimeAsync(0);
+    expect(locator.getState()).toMatchObject({ fix: { accuracyM: 10 }, problem: null });
+    expect(phone.locationPrompts).toBe(1);
+  });
+
+  test('leaves the receiver off when the screen is left while the phone is asking', async () => {
+    await jest.advanceTimersByTimeAsync(0);
+    const before = phone.locationWatches;
+    locator.start();
+    locator.stop();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(phone).toMatchObject({ locationPrompts: 1, locationWatches: before });
+    expect(locator.getState().fix).toBeNull();
+  });
+
+  if (Platform.OS === 'ios') {
+    test('passes over the place where iOS last saw the phone', async () => {
+      device.setPosition({ ...fixNear(HEAD_OFFICE, 0), ageMs: 60_000 });
+      const locating = locator.locate();
+      await jest.advanceTimersByTimeAsync(1000);
+      device.setPosition(fixNear(HEAD_OFFICE, 900));
+      expect((await locating).fix).toMatchObject(fixNear(HEAD_OFFICE, 900));
+    });
+  }
 
   test('waits a moment for a vague fix to improve', async () => {
     device.setPosition(fixNear(HEAD_OFFICE, 0, 900));

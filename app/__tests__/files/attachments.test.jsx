@@ -4,7 +4,13 @@ import fc from 'fast-check';
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { AttachmentField } from '../../components/Files';
-import { discardAttachment, ensureUploaded, keepAttachment, takePhoto } from '../../services/files';
+import {
+  discardAttachment,
+  ensureUploaded,
+  keepAttachment,
+  recoverPhoto,
+  takePhoto,
+} from '../../services/files';
 import PHOTO_KINDS from '../../services/files/photoKinds';
 import { announceSignOut } from '../../services/session';
 import { device, pdf, phone, photo } from '../support';
@@ -143,6 +149,30 @@ describe('AttachmentField', () => {
     expect([keptNames(), temporaryNames()]).toEqual([[], []]);
   });
 
+  test.each([
+    ['Take a photo', 'launchCameraAsync'],
+    ['Choose a photo', 'launchImageLibraryAsync'],
+    [/^Choose a file/, 'getDocumentAsync'],
+  ])('%s can fail, be cancelled and then work', async (source, call) => {
+    const sourceIsFree = () =>
+      waitFor(() => expect(screen.getByRole('button', { name: source })).toBeEnabled());
+    world.show(<Field recoveryKey="item/1" />);
+    device.failNext(call);
+    attach(source);
+    await screen.findByText(/could not take the photo or open the file/);
+    await sourceIsFree();
+
+    press(source);
+    await sourceIsFree();
+    expect(screen.queryByText(/could not take/)).toBeNull();
+    expect([...keptNames(), ...temporaryNames()]).toEqual([]);
+    expect(await AsyncStorage.getItem('photo-asked-by')).toBeNull();
+
+    device.pickNext(photo());
+    press(source);
+    expect(await screen.findByRole('button', { name: 'Open Receipt' })).toBeOnTheScreen();
+  });
+
   test('offers Settings when the camera is denied', async () => {
     device.setPermissions({ camera: false });
     world.show(<Field />);
@@ -174,3 +204,30 @@ describe('AttachmentField', () => {
     expect(await AsyncStorage.getItem('photo-asked-by')).toBeNull();
   });
 });
+
+if (Platform.OS === 'android') {
+  describe('after Android has killed the app behind the camera', () => {
+    beforeEach(async () => {
+      phone.picks.push(new Promise(() => {}));
+      takePhoto({ askedBy: 'eli/receipt' });
+      await waitFor(() => expect(phone.cameraShots).toHaveLength(1));
+    });
+
+    test('a camera that was closed gives no photo', async () => {
+      expect(await recoverPhoto({ askedBy: 'eli/receipt' })).toBeNull();
+    });
+
+    test('the photo comes back once, and to nobody else', async () => {
+      phone.pendingPhoto = photo({ name: 'lunch.jpg' });
+      expect(await recoverPhoto({ askedBy: 'mei/receipt' })).toBeNull();
+      expect(await recoverPhoto({ askedBy: 'eli/receipt' })).toMatchObject({ name: 'lunch.jpg' });
+      expect(await recoverPhoto({ askedBy: 'eli/receipt' })).toBeNull();
+    });
+
+    test('a photo that the system has since removed is reported', async () => {
+      phone.pendingPhoto = photo();
+      device.failNext('getPendingResultAsync');
+      await expect(recoverPhoto({ askedBy: 'eli/receipt' })).rejects.toMatchObject({ code: 'not_picked' });
+    });
+  });
+}

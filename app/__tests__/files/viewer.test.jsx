@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DocumentViewer, FileThumbnail } from '../../components/Files';
 import { clearTemporaryFiles, saveDownload } from '../../services/files';
 import { fetchFileLink } from '../../services/files/downloads';
-import { pdf, phone, photo } from '../support';
+import { device, pdf, phone, photo } from '../support';
 import { startAsEmployee, temporaryNames } from './helpers';
 
 let world;
@@ -37,6 +37,22 @@ test('a protected PDF opens only with its password', async () => {
   fireEvent.changeText(screen.getByLabelText('Document password'), '1990');
   await press('Open');
   expect(await screen.findByText('Net pay')).toBeOnTheScreen();
+});
+
+test('a damaged PDF asks for no password, whatever its name', async () => {
+  const fileId = await world.employee.upload(pdf({ name: 'Password policy.pdf', isDamaged: true }));
+  world.show(<DocumentViewer fileId={fileId} />);
+  expect(await screen.findByText(/The file is damaged/)).toBeOnTheScreen();
+});
+
+test('a share sheet that does not open says so, and opens on the next try', async () => {
+  world.show(<DocumentViewer fileId={await world.employee.upload(pdf({ text: 'Net pay' }))} />);
+  await screen.findByText('Net pay');
+  device.failNext('shareAsync');
+  await press('Save');
+  expect(await screen.findByText(/could not be handed to another app/)).toBeOnTheScreen();
+  await press('Save');
+  await waitFor(() => expect(phone.shared).toHaveLength(1));
 });
 
 test('a link that has expired is renewed', async () => {

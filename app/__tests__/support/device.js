@@ -8,6 +8,9 @@ const factoryState = () => ({
   online: true,
   position: { lat: 0, lng: 0, accuracyM: 10 },
   permissions: { camera: true, location: true, preciseLocation: true, locationServices: true },
+  locationPrompts: 0,
+  locationWatches: 0,
+  failingCalls: new Set(),
   keychain: new Map(),
   picks: [],
   pendingPhoto: null,
@@ -21,6 +24,13 @@ export const phone = factoryState();
 
 export const resetPhone = () => Object.assign(phone, factoryState());
 
+/** What Expo's modules reject with. */
+export const nativeError = (call) => new Error(`Call to function '${call}' has been rejected.`);
+
+export function failIfBroken(call) {
+  if (phone.failingCalls.delete(call)) throw nativeError(call);
+}
+
 const JPEG_BYTES = Buffer.from('ffd8ffe000104a46494600010100000100010000ffd9', 'hex');
 
 /** Files for `pickNext`, or for the stand-in's `upload`. `text` makes the bytes differ. */
@@ -32,11 +42,11 @@ export const photo = ({ name = 'receipt.jpg', width = 3000, height = 4000, text 
 
 export const photoSize = (bytes) => JSON.parse(Buffer.from(bytes).subarray(JPEG_BYTES.length));
 
-/** The mocked viewer shows `text`, once it has the `password`. */
-export const pdf = ({ name = 'document.pdf', text = name, password } = {}) => ({
+/** The mocked viewer shows `text`, once it has the `password`, unless the file `isDamaged`. */
+export const pdf = ({ name = 'document.pdf', text = name, password, isDamaged } = {}) => ({
   name,
   mediaType: 'application/pdf',
-  bytes: Buffer.from(`%PDF-1.7\n${JSON.stringify({ text, password })}\n%%EOF\n`),
+  bytes: Buffer.from(`%PDF-1.7\n${JSON.stringify({ text, password, isDamaged })}\n%%EOF\n`),
 });
 
 export const pdfContent = (bytes) => JSON.parse(Buffer.from(bytes).toString().split('\n')[1]);
@@ -46,7 +56,7 @@ export const device = {
     phone.online = online;
     networkChanged.emit();
   },
-  /** `{lat, lng, accuracyM, mocked}`, or null for a phone that never gets a fix. */
+  /** `{lat, lng, accuracyM, mocked, ageMs}`, or null for a phone that never gets a fix. */
   setPosition(position) {
     phone.position = position;
     positionChanged.emit();
@@ -55,4 +65,6 @@ export const device = {
   setPermissions: (permissions) => Object.assign(phone.permissions, permissions),
   /** What the next camera, library or document picker returns. With nothing queued, the person backs out. */
   pickNext: (...files) => phone.picks.push(files),
+  /** Has the next call of a native function, such as 'shareAsync', rejected. */
+  failNext: (call) => phone.failingCalls.add(call),
 };

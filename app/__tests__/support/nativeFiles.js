@@ -1,9 +1,10 @@
 // The pickers, the image manipulator and the PDF view, over expo-file-system's own in-memory mock.
+// Each refuses what its library's Kotlin and Swift refuse.
 import { File, Paths } from 'expo-file-system';
 import { randomUUID } from 'node:crypto';
 import { createElement, useEffect, useEffectEvent } from 'react';
-import { Text } from 'react-native';
-import { pdfContent, phone, photo, photoSize } from './device';
+import { Platform, Text } from 'react-native';
+import { failIfBroken, nativeError, pdfContent, phone, photo, photoSize } from './device';
 
 function cacheCopy(bytes) {
   const file = new File(Paths.cache, randomUUID());
@@ -22,21 +23,28 @@ function pickerResult(files) {
   return { canceled: false, assets };
 }
 
-const pick = async () => pickerResult(await phone.picks.shift());
+async function pick(call) {
+  failIfBroken(call);
+  return pickerResult(await phone.picks.shift());
+}
 
-export const documentPicker = { getDocumentAsync: pick };
+export const documentPicker = { getDocumentAsync: () => pick('getDocumentAsync') };
 
 export const imagePicker = {
   requestCameraPermissionsAsync: async () => ({ granted: phone.permissions.camera }),
-  launchImageLibraryAsync: pick,
-  launchCameraAsync(options) {
+  launchImageLibraryAsync: () => pick('launchImageLibraryAsync'),
+  async launchCameraAsync(options) {
+    if (!phone.permissions.camera) throw nativeError('launchCameraAsync');
     phone.cameraShots.push(options);
-    return pick();
+    return pick('launchCameraAsync');
   },
+  // Android's alone. It gives a photo once, and nothing at all for a camera that was closed without one.
   async getPendingResultAsync() {
     const { pendingPhoto } = phone;
+    if (Platform.OS !== 'android' || !pendingPhoto) return null;
     phone.pendingPhoto = null;
-    return pendingPhoto && pickerResult([pendingPhoto]);
+    failIfBroken('getPendingResultAsync');
+    return pickerResult([pendingPhoto]);
   },
 };
 
@@ -67,8 +75,11 @@ export const imageManipulator = {
 };
 
 export const sharing = {
+  // Closing the share sheet resolves just as sharing does.
   async shareAsync(uri) {
+    failIfBroken('shareAsync');
     const file = new File(uri);
+    if (!uri.startsWith('file:') || !file.exists) throw nativeError('shareAsync');
     phone.shared.push({ name: file.name, text: file.textSync() });
   },
 };
@@ -76,11 +87,12 @@ export const sharing = {
 export function PdfView({ source, password, onLoadComplete, onError }) {
   const content = pdfContent(new File(source.uri).bytesSync());
   const isLocked = Boolean(content.password) && content.password !== password;
-  const report = useEffectEvent(() =>
-    isLocked ? onError(new Error('Password required or incorrect password.')) : onLoadComplete(1),
-  );
+  // iOS names the file in its message.
+  const damage = content.isDamaged && `Load pdf failed. path=${source.uri}`;
+  const failure = isLocked ? 'Password required or incorrect password.' : damage;
+  const report = useEffectEvent(() => (failure ? onError(new Error(failure)) : onLoadComplete(1)));
   useEffect(() => {
     report();
   }, [password]);
-  return isLocked ? null : createElement(Text, null, content.text);
+  return failure ? null : createElement(Text, null, content.text);
 }

@@ -1,32 +1,45 @@
+// Follows expo-location's LocationModule.kt and LocationModule.swift.
 import { Platform } from 'react-native';
-import { phone, positionChanged } from './device';
+import { nativeError, phone, positionChanged } from './device';
 
-async function permission() {
-  const { location: granted, preciseLocation } = phone.permissions;
-  const precision = Platform.select({
-    ios: { ios: { scope: 'whenInUse', accuracy: preciseLocation ? 'full' : 'reduced' } },
-    android: { android: { accuracy: preciseLocation ? 'fine' : 'coarse' } },
+function readPermission() {
+  const { location, preciseLocation } = phone.permissions;
+  const isAsked = phone.locationPrompts > 0;
+  const granted = isAsked && location;
+  const androidAccuracy = preciseLocation ? 'fine' : 'coarse';
+  const details = Platform.select({
+    ios: { ios: { scope: granted ? 'whenInUse' : 'none', accuracy: preciseLocation ? 'full' : 'reduced' } },
+    android: { android: { accuracy: granted ? androidAccuracy : 'none' } },
   });
-  return { granted, status: granted ? 'granted' : 'denied', canAskAgain: granted, ...precision };
+  const answer = granted ? 'granted' : 'denied';
+  return { granted, status: isAsked ? answer : 'undetermined', canAskAgain: granted || !isAsked, ...details };
 }
 
-function currentFix() {
-  const { lat, lng, accuracyM, mocked } = phone.position;
-  return { coords: { latitude: lat, longitude: lng, accuracy: accuracyM }, timestamp: Date.now(), mocked };
-}
+const fixOf = ({ lat, lng, accuracyM, mocked = false, ageMs = 0 }) => ({
+  coords: { latitude: lat, longitude: lng, accuracy: accuracyM },
+  timestamp: Date.now() - ageMs,
+  mocked,
+});
 
 export default {
   Accuracy: { Lowest: 1, Low: 2, Balanced: 3, High: 4, Highest: 5, BestForNavigation: 6 },
-  getForegroundPermissionsAsync: permission,
-  requestForegroundPermissionsAsync: permission,
+  getForegroundPermissionsAsync: async () => readPermission(),
+  async requestForegroundPermissionsAsync() {
+    phone.locationPrompts += 1;
+    return readPermission();
+  },
   hasServicesEnabledAsync: async () => phone.permissions.locationServices,
-  getCurrentPositionAsync: () =>
-    new Promise((resolve) => {
-      if (phone.position) resolve(currentFix());
-    }),
   async watchPositionAsync(options, listener) {
-    const report = () => phone.position && listener(currentFix());
+    if (!readPermission().granted) throw nativeError('watchPositionImplAsync');
+    const report = () => phone.position && listener(fixOf(phone.position));
     report();
-    return { remove: positionChanged.listen(report) };
+    phone.locationWatches += 1;
+    const stopListening = positionChanged.listen(report);
+    return {
+      remove() {
+        phone.locationWatches -= 1;
+        stopListening();
+      },
+    };
   },
 };

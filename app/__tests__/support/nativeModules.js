@@ -30,14 +30,7 @@ jest.mock('@react-native-community/netinfo', () => {
     },
   };
 });
-jest.mock('expo-secure-store', () => {
-  const { phone } = require('./device');
-  return {
-    getItemAsync: async (key) => phone.keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => phone.keychain.set(key, value),
-    deleteItemAsync: async (key) => phone.keychain.delete(key),
-  };
-});
+jest.mock('expo-secure-store', () => require('./nativeSecureStore').default);
 jest.mock('expo-crypto', () => {
   const { createHash, randomFillSync, randomUUID } = require('node:crypto');
   return {

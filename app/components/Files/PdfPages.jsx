@@ -37,7 +37,7 @@ export default function PdfPages({ ref, file, password, onPage, onLocked, onErro
       }}
       onLoadComplete={(count) => onPage({ number: 1, count })}
       onPageChanged={(number, count) => onPage({ number, count })}
-      onError={(error) => (/password/i.test(error.message) ? onLocked() : onError())}
+      onError={(error) => (error.message.startsWith('Password required') ? onLocked() : onError())}
       accessibilityLabel={file.name}
       style={styles.pages}
     />

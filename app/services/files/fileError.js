@@ -7,6 +7,9 @@ const MESSAGES = {
   file_missing: 'This file is no longer on this device. Attach it again.',
   file_too_large: 'This file is larger than 20 MB. Choose a smaller one.',
   file_type: 'Choose a photo or a PDF.',
+  not_picked: 'This device could not take the photo or open the file. Try again.',
+  not_shared:
+    'The file could not be handed to another app. Close the share sheet if it is open, and try again.',
   not_kept: 'The file could not be saved on this device. Free some storage and try again.',
   photo_unreadable: 'This picture cannot be read. Choose a JPEG or PNG, or take a photo.',
   print_protected: 'A protected PDF cannot be printed from here. Save it and print it from another app.',
@@ -16,3 +19,6 @@ const MESSAGES = {
 export default function fileError(code) {
   return Object.assign(new Error(MESSAGES[code]), { code });
 }
+
+/** For a `catch`: a native module's own message names its functions, and helps nobody. */
+export const failAs = (code) => () => Promise.reject(fileError(code));

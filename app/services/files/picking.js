@@ -8,7 +8,7 @@ import { HEIC_TYPES, PDF } from '../../../core/files/rules';
 import { withCamera } from './camera';
 import { fileFromPicker, releaseFile } from './deviceFiles';
 import encodePhoto from './encodePhoto';
-import fileError from './fileError';
+import fileError, { failAs } from './fileError';
 import { FILE_TYPES, isHeic, isImage } from './mediaTypes';
 import PHOTO_KINDS from './photoKinds';
 
@@ -36,7 +36,7 @@ async function photoFrom(result, kind) {
 
 // iOS answers while its picker is still sliding away. A sheet that closed then would stay, unseen, over the app.
 async function untilPickerHasLeft(picking) {
-  const result = await picking;
+  const result = await picking.catch(failAs('not_picked'));
   if (Platform.OS === 'ios' && !result.canceled) {
     await new Promise((resolve) => {
       setTimeout(resolve, SLIDE_AWAY_MS);
@@ -50,7 +50,7 @@ async function remembering(askedBy, launch) {
   if (Platform.OS !== 'android') return untilPickerHasLeft(launch());
   await AsyncStorage.setItem(ASKER_KEY, askedBy ?? '');
   try {
-    return await launch();
+    return await untilPickerHasLeft(launch());
   } finally {
     await AsyncStorage.removeItem(ASKER_KEY);
   }
@@ -80,7 +80,7 @@ export async function choosePhotos(limit) {
 /** The photo that `askedBy` was waiting for when Android killed the app, if any. */
 export async function recoverPhoto({ kind = 'document', askedBy }) {
   if (Platform.OS !== 'android' || (await AsyncStorage.getItem(ASKER_KEY)) !== askedBy) return null;
-  const result = await getPendingResultAsync();
+  const result = await getPendingResultAsync().catch(failAs('not_picked'));
   if (result) await AsyncStorage.removeItem(ASKER_KEY);
   return photoFrom(result, kind);
 }
