@@ -3,7 +3,7 @@ import { PHONE } from './e2e/support/screens.js';
 import { launchOptions } from './scripts/support/chromium.js';
 import { ENGINE } from './scripts/support/engines.js';
 
-const IN_EVERY_ENGINE = ['acceptance/*.spec.js', 'everyEngine/*.spec.js'];
+const IN_EVERY_ENGINE = /acceptance \d+:|everyEngine/;
 
 const BROWSERS = {
   chromium: { launchOptions: launchOptions() },
@@ -22,7 +22,7 @@ const BROWSERS = {
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: ENGINE === 'chromium' ? '*.spec.js' : IN_EVERY_ENGINE,
+  grep: ENGINE === 'chromium' ? undefined : IN_EVERY_ENGINE,
   outputDir: `test-results/${ENGINE}`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

@@ -7,6 +7,9 @@ import { test as base } from './engines.js';
 export { expect, signIn };
 export { DESKTOP, expectAccessible, PHONE } from './screens.js';
 
+// WebKit logs this for a request that is under way when its page is left. Nothing was thrown.
+const CUT_OFF_IN_WEBKIT = /127\.0\.0\.1\S* due to access control checks/;
+
 /** Collects what must never happen in a page: a request to another host, a blocked resource, a crash. */
 function watch(context, faults) {
   context.on('request', (request) => {
@@ -16,7 +19,10 @@ function watch(context, faults) {
   context.on('console', (message) => {
     if (message.text().includes('Content Security Policy')) faults.push(message.text());
   });
-  context.on('weberror', (webError) => faults.push(webError.error().stack));
+  context.on('weberror', (webError) => {
+    const { stack, message } = webError.error();
+    if (!CUT_OFF_IN_WEBKIT.test(message)) faults.push(stack || message);
+  });
 }
 
 export const test = base.extend({
