@@ -21,6 +21,9 @@ const STATUSES = {
 
 export const INVISIBLE = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 
+/** Stands in a cell for a control character, which could not be stored or shown. */
+export const CONTROL_MARK = '\u2426';
+
 export const shorten = (text) => (text.length > 60 ? `${text.slice(0, 60).toWellFormed()}…` : text);
 
 export const quote = (text) => `"${shorten(text)}"`;

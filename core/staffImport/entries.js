@@ -6,6 +6,7 @@ import { listLeaveTypes } from '../leave/index.js';
 import { toStoredFields } from '../people/rules.js';
 import { employeeChangesSchema } from '../people/schemas.js';
 import {
+  CONTROL_MARK,
   isBlank,
   quote,
   readDays,
@@ -76,6 +77,7 @@ function readerOf({ field, texts, leaveType, isOpen }, { ctx, query, sites }) {
 
 function readCell(text, read, takesEncoding) {
   if (isUndecoded(text)) return undecoded(takesEncoding);
+  if (text.includes(CONTROL_MARK)) return { problem: 'This holds a hidden control character. Type it again.' };
   return FORMULA_ERROR.test(text) ? { problem: `A formula gave the error ${text}` } : read(text);
 }
 
@@ -118,7 +120,8 @@ function questionAboutFile({ needsSheet, sheets, takesEncoding }, header, column
         .map((sheet) => quote(sheet.name))
         .join(', ')}.`,
     };
-  if (takesEncoding && header.cells.some(isUndecoded)) return undecoded(true);
+  // UTF-16 that is read as UTF-8 has a control character beside each letter.
+  if (takesEncoding && header.cells.some((text) => isUndecoded(text) || text.includes(CONTROL_MARK))) return undecoded(true);
   if (columns.some(({ field }) => field === 'email' || field === 'employeeNumber')) return undefined;
   return { problem: 'Choose the column that holds the email or the employee number.', need: 'mapping' };
 }

@@ -1,6 +1,6 @@
 import { tooLarge } from '../../core/common/errors.js';
 import { LIMITS } from '../../core/common/limits.js';
-import { INVISIBLE } from '../../core/staffImport/cells.js';
+import { CONTROL_MARK, INVISIBLE } from '../../core/staffImport/cells.js';
 import { HEADER_SEARCH_ROWS, headerScore, TOO_MANY_ROWS } from '../../core/staffImport/header.js';
 
 const MOST_COLUMNS = 500;
@@ -17,7 +17,7 @@ const tidy = (cell) =>
     .toWellFormed()
     .normalize()
     .replace(INVISIBLE, '')
-    .replace(/(?!\s)\p{Cc}/gu, '\uFFFD')
+    .replace(/(?!\s)\p{Cc}/gu, CONTROL_MARK)
     .trim()
     // How exports keep a spreadsheet from dropping zeros or running a cell: ="00123", '00123 and '+65.
     .replace(/^="(.*)"$/, '$1')

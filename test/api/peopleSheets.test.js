@@ -105,6 +105,12 @@ describe('sheets as people save them', async () => {
     assert.deepEqual(await actions('Name,Email,Congés'), ['error', 'error']);
   });
 
+  it('does not blame the encoding for a stray control character', async () => {
+    const { needsEncoding, rows } = await previewStaff(admin, fileOf(['Zoë\0'], 'utf8'));
+    assert.equal(needsEncoding, false);
+    assert.match(rows[0].errors[0], /^Full name: .*control character/);
+  });
+
   it('names the sheets that could be staff, hidden ones too, and reads the one that is picked', async () => {
     const tab = (name, state) => ({
       name,
