@@ -77,7 +77,8 @@ function readerOf({ field, texts, leaveType, isOpen }, { ctx, query, sites }) {
 
 function readCell(text, read, takesEncoding) {
   if (isUndecoded(text)) return undecoded(takesEncoding);
-  if (text.includes(CONTROL_MARK)) return { problem: 'This holds a hidden control character. Type it again.' };
+  if (text.includes(CONTROL_MARK))
+    return { problem: 'This holds a hidden control character. Type it again.' };
   return FORMULA_ERROR.test(text) ? { problem: `A formula gave the error ${text}` } : read(text);
 }
 
@@ -121,7 +122,8 @@ function questionAboutFile({ needsSheet, sheets, takesEncoding }, header, column
         .join(', ')}.`,
     };
   // UTF-16 that is read as UTF-8 has a control character beside each letter.
-  if (takesEncoding && header.cells.some((text) => isUndecoded(text) || text.includes(CONTROL_MARK))) return undecoded(true);
+  if (takesEncoding && header.cells.some((text) => isUndecoded(text) || text.includes(CONTROL_MARK)))
+    return undecoded(true);
   if (columns.some(({ field }) => field === 'email' || field === 'employeeNumber')) return undefined;
   return { problem: 'Choose the column that holds the email or the employee number.', need: 'mapping' };
 }

@@ -6,4 +6,7 @@ export const nameWords = (name) => fold(name).match(/[\p{L}\p{N}]+/gu) ?? [];
 export const personKey = (name) => nameWords(name).sort().join(' ');
 
 /** The name of a site, department, region or schedule, without case, accents or full stops. */
-export const nameKey = (name) => fold(name).replace(/[\s.]+/g, ' ').trim();
+export const nameKey = (name) =>
+  fold(name)
+    .replace(/[\s.]+/g, ' ')
+    .trim();

@@ -38,7 +38,11 @@ function factsOf({ employee: person, entitlements }) {
       workdays && `Works ${formatWeekdays(workdays)}`,
       person.workStart && `Starts at ${person.workStart}`,
     ],
-    [dateOfBirth && `Born ${formatDate(dateOfBirth)}`, person.phone, person.address],
+    [
+      dateOfBirth && `Born ${formatDate(dateOfBirth)}`,
+      person.phone && `Phone ${person.phone}`,
+      person.address,
+    ],
     [emergencyContact && `Emergency contact: ${Object.values(emergencyContact).join(', ')}`],
   ]
     .map(dotted)
