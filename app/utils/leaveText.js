@@ -74,3 +74,5 @@ export const NOBODY_MATCHES = {
 export const OWN_CHANGE_WAITS = 'The change to your own balance waits for another admin.';
 
 export const typeOptions = (types) => types.map(({ id, name }) => ({ value: id, label: name }));
+
+export const describeEarned = ({ earned, entitled }) => `${earned} of ${describeDays(entitled)}`;

@@ -90,7 +90,7 @@ async function readSince(ctx, ledgers, since) {
 /** The part of a ledger that is known before any record is read. It is enough to find periods. */
 const outlineOf = ({ company }, employee, types) => ({
   employeeId: employee.id,
-  addedOn: localDate(company.timezone, Date.parse(employee.createdAt)),
+  addedOn: employee.joinDate ? null : localDate(company.timezone, Date.parse(employee.createdAt)),
   types,
   calendar: { spells: spellsOf(employee), terms: employee.terms, company: company.terms },
 });

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { isDate } from '../../../core/common/dates';
+import { REQUIRED } from '../../../core/common/fields';
 import { findProblems } from '../../../core/common/validation';
 import { assessRequest, effectOf } from '../../../core/leave/rules/assessment';
 import { ledgerOf } from '../../../core/leave/rules/ledger';
@@ -76,7 +77,10 @@ export default function useRequestForm({
       reason: values.reason,
       ...extraBody?.(values),
     }),
-    validate: (values) => validate?.(values, typeOf(values)),
+    validate: (values) => ({
+      eventDate: needsEventDate(typeOf(values) ?? {}) && !values.eventDate && REQUIRED,
+      ...validate?.(values, typeOf(values)),
+    }),
     fieldOf: (path) => (path === 'attachmentId' ? 'attachment' : path),
     async onSubmit(body, { idempotencyKey, values }) {
       if (blockedBy) throw new Error(blockedBy);
@@ -101,7 +105,17 @@ export default function useRequestForm({
       ? assessRequest(ledger, type, { ...period, eventDate })
       : {};
     const effects = request ? effectOf(ledger, request, today) : [];
-    return { planner: covering ?? planner, ledger, today, type, request, problem, effects };
+    // An event date that is still to be typed is no mistake yet.
+    const isUnfinished = problem?.field === 'eventDate' && !eventDate;
+    return {
+      planner: covering ?? planner,
+      ledger,
+      today,
+      type,
+      request,
+      problem: isUnfinished ? null : problem,
+      effects,
+    };
   }, [planner, covering, today, type, startDate, endDate, startHalf, endHalf, eventDate]);
   return { form, count };
 }

@@ -1,25 +1,14 @@
 import { useState } from 'react';
-import { isDate } from '../../../core/common/dates';
 import { describeDays, hasYear } from '../../../core/leave/rules/days';
-import {
-  Banner,
-  Button,
-  Card,
-  DateField,
-  DetailRow,
-  Grid,
-  QueryView,
-  Screen,
-  Section,
-} from '../../components/common';
+import { Banner, Button, Card, DetailRow, Grid, QueryView, Screen, Section } from '../../components/common';
 import AdjustmentSheet from '../../components/Leave/AdjustmentSheet';
-import BalanceOnDate from '../../components/Leave/BalanceOnDate';
 import BalanceSummary from '../../components/Leave/BalanceSummary';
 import EntitlementSheet from '../../components/Leave/EntitlementSheet';
+import LaterBalance from '../../components/Leave/LaterBalance';
 import StatementLine from '../../components/Leave/StatementLine';
+import YearFacts from '../../components/Leave/YearFacts';
 import YearPager from '../../components/Leave/YearPager';
 import useYearParam from '../../hooks/leave/useYearParam';
-import useCompanyTime from '../../hooks/useCompanyTime';
 import useHeader from '../../hooks/useHeader';
 import { useBalanceStatementQuery } from '../../services/api/leave';
 import { describeExpiring } from '../../utils/leaveText';
@@ -29,28 +18,16 @@ const SHEETS = { entitlement: EntitlementSheet, adjustment: AdjustmentSheet };
 // `employeeId` is given only when an admin comes from the console, and brings the admin's actions with it.
 export default function LeaveStatement({ route }) {
   const { leaveTypeId, employeeId } = route.params;
-  const { today } = useCompanyTime();
   const [year, setYear] = useYearParam();
-  const [laterDate, setLaterDate] = useState('');
-  const asOf = isDate(laterDate) ? laterDate : undefined;
   const [sheet, setSheet] = useState(null);
-  const query = useBalanceStatementQuery({
-    leaveTypeId,
-    employeeId,
-    ...(asOf ? { asOf } : { year: route.params.year }),
-  });
+  const query = useBalanceStatementQuery({ leaveTypeId, employeeId, year: route.params.year });
   const shown = query.currentData;
-  const { employeeName, unlimited } = query.data ?? {};
-  const isYearly = Boolean(query.data) && hasYear(query.data);
+  const { employeeName, unlimited } = shown ?? {};
+  const isYearly = Boolean(shown) && hasYear(shown);
   useHeader({ title: employeeId && employeeName });
   const OpenSheet = SHEETS[sheet];
 
-  const showYear = (next) => {
-    setLaterDate('');
-    setYear(next);
-  };
-
-  const adminActions = !!employeeId && !!shown && isYearly && (
+  const adminActions = !!employeeId && isYearly && (
     <Grid minWidth={120}>
       <Button title="Set entitlement" variant="outline" onPress={() => setSheet('entitlement')} />
       <Button title="Adjust" variant="outline" onPress={() => setSheet('adjustment')} />
@@ -59,17 +36,14 @@ export default function LeaveStatement({ route }) {
 
   return (
     <Screen width="form" onRefresh={query.refetch} footer={adminActions}>
-      <YearPager year={shown?.year ?? year} title={shown?.yearName} onChange={showYear} />
-      {isYearly && (
-        <DateField label="Balance on a later date" min={today} value={laterDate} onChange={setLaterDate} />
-      )}
+      <YearPager year={shown?.year ?? year} title={shown?.yearName} onChange={setYear} />
       <QueryView query={query}>
         {(statement) => (
           <>
             <Card>
               <BalanceSummary balance={statement} />
             </Card>
-            {isYearly && <BalanceOnDate balance={statement} asOf={asOf} />}
+            {isYearly && <YearFacts balance={statement} />}
             {statement.needsJoinDate && (
               <Banner
                 tone="warning"
@@ -97,6 +71,7 @@ export default function LeaveStatement({ route }) {
                 />
               </Card>
             </Section>
+            {isYearly && <LaterBalance leaveTypeId={leaveTypeId} employeeId={employeeId} />}
             {!!OpenSheet && (
               <OpenSheet
                 person={{ id: employeeId, fullName: employeeName }}

@@ -9,7 +9,7 @@ import { daysForEvent, eventsOf, spendingsOf } from './spendings.js';
 
 export const NOTHING_BROUGHT = { days: 0, credits: [] };
 
-const byDate = (one, other) => Number(one.date > other.date) - Number(one.date < other.date);
+export const byDate = (one, other) => Number(one.date > other.date) - Number(one.date < other.date);
 
 /** A year that was closed by hand, as earlier versions did, keeps the cap and expiry date that it was closed with. */
 const isClosed = ({ closedCapDays }) => closedCapDays !== null;

@@ -1,7 +1,7 @@
 /** The ledger of an imagined person who has taken no leave, for trying out a policy. */
 export const exampleLedger = (type, { joinDate, workdays, companyWorkdays }) => ({
   employeeId: null,
-  addedOn: joinDate,
+  addedOn: null,
   types: [type],
   calendar: {
     spells: [{ joinDate, endDate: null }],

@@ -1,7 +1,7 @@
 // A leave type holds its present policy. Its `earlierTerms` are the policies that it had before, oldest first, each
 // with the date on which it was `replacedOn`. A year follows the policy that held on its last day.
 import { yearOf } from '../../common/dates.js';
-import { NEW_YEAR, yearAround } from '../../common/years.js';
+import { ANNIVERSARY, NEW_YEAR, yearAround } from '../../common/years.js';
 import { termOn } from '../../company/rules/terms.js';
 
 export const EARNINGS = ['upfront', 'monthly', 'fixed', 'per_event'];
@@ -72,7 +72,14 @@ export function editType(type, fields, today) {
   return { ...type, ...fields, earlierTerms };
 }
 
-const spanOf = (year, { yearStartsOn }, joinDate) => yearAround(`${year}-12-31`, yearStartsOn, joinDate);
+// Every balance asks for the same few years many times over.
+const spans = new Map();
+
+function spanOf(year, { yearStartsOn }, joinDate) {
+  const key = `${year} ${yearStartsOn === ANNIVERSARY ? joinDate?.slice(5) : yearStartsOn}`;
+  if (!spans.has(key)) spans.set(key, yearAround(`${year}-12-31`, yearStartsOn, joinDate));
+  return spans.get(key);
+}
 
 /** Years before the type was made follow its first year, so that mending a new type mends it throughout. */
 const policyOf = (type, year, joinDate) =>

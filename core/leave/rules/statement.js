@@ -1,6 +1,7 @@
 import { describeDate } from '../../common/dates.js';
-import { byText, groupBy } from '../../common/lists.js';
-import { accountOf } from './account.js';
+import { groupBy } from '../../common/lists.js';
+import { ANNIVERSARY } from '../../common/years.js';
+import { accountOf, byDate } from './account.js';
 import { balanceOf } from './balance.js';
 import { describeDays, roundDays, total, totalDays } from './days.js';
 import { daysOfStretch } from './earning.js';
@@ -104,7 +105,7 @@ export function statementOf(ledger, type, when) {
     ...requestLines(ledger, account),
     ...startLines(account),
     ...expiryLines(account, when.asOf),
-  ].sort(byText('date'));
+  ].sort(byDate);
 
   let sum = 0;
   const lines = [
@@ -116,7 +117,7 @@ export function statementOf(ledger, type, when) {
     sum = total(sum, line.days);
     return Object.assign(line, { balance: policy.unlimited ? null : sum });
   });
-  const countsService = policy.serviceSteps.length > 0 || policy.yearStartsOn === 'anniversary';
+  const countsService = policy.serviceSteps.length > 0 || policy.yearStartsOn === ANNIVERSARY;
   return Object.assign(balance, {
     defaultDays: policy.defaultDays,
     needsJoinDate: !joinDate && !policy.unlimited && countsService,

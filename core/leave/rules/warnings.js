@@ -28,7 +28,7 @@ function warnOfOtherEvents({ requests }, { leaveTypeId, eventDate }) {
   return dates.length > 0 ? `They also have this leave for an event on ${describeDates(dates)}.` : null;
 }
 
-export const describeDisplaced = (ledger, request) =>
+const describeDisplaced = (ledger, request) =>
   findDisplaced(ledger, request).map(({ leaveTypeId, dates }) => {
     const days = countDays(dates) - countDays(withoutSlots(dates, request.dates));
     return `Approving gives back ${describeDays(days)} of ${typeIn(ledger, leaveTypeId).name}.`;

@@ -6,12 +6,14 @@ import { findPeriod, periodOf } from './policy.js';
 /** What a year's end carries and loses for one person and type; or null where they have nothing of it by then. */
 export function yearEndOf(ledger, type, when) {
   const period = findPeriod(ledger, type, when);
-  if (period.policy.earning === 'per_event') return null;
+  const { earning, carryCapDays } = period.policy;
+  // Nobody loses by not having been sick.
+  if (earning === 'per_event' || (earning === 'fixed' && !carryCapDays)) return null;
   const account = accountOf(ledger, period);
   const balance = balanceOf(ledger, type, { asOf: period.to });
   const hasLeft = period.endDate && period.endDate <= period.to;
   if (hasLeft || wasNotYetHired(ledger, account) || !isOnOffer(ledger, type, period, period.to)) return null;
-  if (!balance.entitled && !balance.carried) return null;
+  if (!balance.granted && !balance.adjusted && !balance.carried && !balance.lasting) return null;
 
   const next = accountOf(ledger, periodOf(ledger, type, period.year + 1, period.spell));
   const carried = total(next.carried, totalDays(account.leaves.credits));
