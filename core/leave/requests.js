@@ -1,6 +1,7 @@
 import { openApproval, requireVisible, trailOf, withdrawApproval, withTrail } from '../approvals/index.js';
 import { conflict, forbidden, invalid, notFound } from '../common/errors.js';
 import { requireExpected } from '../common/expected.js';
+import { can } from '../common/permissions.js';
 import { pagedList } from '../database/paging.js';
 import { preparedOne } from '../database/prepared.js';
 import { decoder, insertRow, updateRow } from '../database/rows.js';
@@ -81,6 +82,12 @@ export const approvalItemOf = (request, itemType = 'leave') => ({
   summary: summaryOf(request),
 });
 
+/** A manager may know that a report is away, but not why, unless that request reached them. */
+const asToldTo = (caller, employee, problem) =>
+  problem?.code === 'overlapping_leave' && caller.id !== employee.id && !can(caller, 'admin')
+    ? { ...problem, message: `${employee.fullName} already has leave on one of these dates.` }
+    : problem;
+
 /** `[{employee, type, request, problem}]`: the same request, judged by each person's calendar and balance. */
 export async function assessForEach(ctx, employees, asked) {
   const { leaveTypeId, startDate, endDate } = asked;
@@ -95,7 +102,8 @@ export async function assessForEach(ctx, employees, asked) {
   return (await readLedgers(ctx, employees, { asOf: startDate }, types)).map(({ employee, ledger }) => {
     // The calendar has the schedules of the request's dates only, and the balance needs those of its years.
     const calendar = { ...calendars.get(employee.id), schedules: ledger.calendar.schedules };
-    return { employee, type, ...assessRequest({ ...ledger, calendar }, type, asked) };
+    const { request, problem } = assessRequest({ ...ledger, calendar }, type, asked);
+    return { employee, type, request, problem: asToldTo(ctx.caller, employee, problem) };
   });
 }
 

@@ -136,6 +136,8 @@ describeOnEachDatabase('leave that is given back, earned in lieu, or entered for
       manager.try.post('/leave/records', day('2027-02-01', { employeeId: manager.id })),
       403,
     );
+    const { items } = await manager.post('/leave/records/batch?dryRun=true', day('2027-02-01'));
+    assert.equal(items[0].problem, 'Eli Novak already has leave on one of these dates.');
     const withOther = day('2027-02-02', { employeeIds: [employee.id, other.id] });
     await assertRefused(manager.try.post('/leave/records/batch', withOther), 404);
     assertHas(await manager.post('/leave/records/batch', day('2027-02-02')), { recorded: 1, leftOut: 0 });
