@@ -253,6 +253,7 @@ test("an admin adds and retires a site, and enters someone's shift", async ({
   await page.getByRole('button', { name: /^Head Office/ }).click();
   await page.getByRole('switch', { name: /In use/ }).click();
   await button(page, 'Save site').click();
+  await button(page, 'Retire site').click();
   await expect(page.getByRole('heading', { name: 'Retired' })).toBeVisible();
   expect((await admin.get('/sites')).items).toMatchObject([{ ...HEAD_OFFICE, active: false }]);
 
