@@ -335,7 +335,7 @@ test("a manager filters the team's day, moves a start, removes a shift and is as
   await expectAccessible(page);
 
   await eventRow(page, 'Eli Novak').click();
-  await expect(page.getByText(/Unpaid break 1h 00m · Extra (0h )?30m/)).toBeVisible();
+  await expect(page.getByText('Unpaid break 1h 00m · Extra 0h 30m')).toBeVisible();
   await expectAccessible(page);
   const enter = async (reason) => {
     await page.getByLabel('Reason').fill(reason);

@@ -163,6 +163,8 @@ export function describeLeave({ am, pm }) {
   return am ? 'Morning leave' : 'Afternoon leave';
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
 // The figures beside the hours, which a day and a week both have.
 const FIGURE_LABELS = {
   scheduledMinutes: 'Scheduled',
@@ -182,5 +184,7 @@ export const figuresIn = (hours) =>
 /** A day's shift and figures, as phrases. The shift's times say more than its length. */
 export const describeFigures = ({ shift, ...day }) => [
   shift?.end && day.scheduledMinutes > 0 && `Scheduled ${shift.start} – ${shift.end}`,
-  ...figuresIn({ ...day, scheduledMinutes: null }).map((parts) => parts.join(' ')),
+  ...figuresIn({ ...day, scheduledMinutes: null }).map((parts) =>
+    parts.join(' ').replaceAll(' ', NO_BREAK_SPACE),
+  ),
 ];

@@ -46,8 +46,10 @@ async function readShiftOf(ctx, employeeId, record) {
   const shift =
     (await readShifts(ctx, employeeId, keys.shiftDay)).find(({ id }) => id === keys.shiftId) ?? {};
   const { pending, approved, clockIn } = shift;
-  const span = pending ? spanOfCorrection(pending) : (workedSpan(shift) ?? spanOfCorrection(record));
-  return { keys, pending, present: { ...span, day: (pending ?? approved ?? clockIn ?? record).day } };
+  // An end that is left out never comes from the employee's own request, which nobody has approved.
+  const review = pending?.source === 'automatic' ? pending : null;
+  const span = review ? spanOfCorrection(review) : (workedSpan(shift) ?? spanOfCorrection(record));
+  return { keys, pending, present: { ...span, day: (review ?? approved ?? clockIn ?? record).day } };
 }
 
 /** Times that name no shift correct the one that they overlap, so that they never stand beside it. */

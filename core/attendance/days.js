@@ -31,23 +31,45 @@ function factsOn({ calendar, leave }, date) {
   return {
     work,
     leave: leave.find((day) => day.date === date) ?? null,
-    span: scheduledSpan(work),
+    span: work.shift?.end ? scheduledSpan(work) : null,
     hasEnds: !work.shift && scheduleOn(calendar, date).days.some((shift) => shift?.end),
   };
 }
 
-const withLateMinutes = (pair, { work, leave, span }) =>
+const withLateMinutes = (pair, { work, leave }) =>
   pair.lateArrival
-    ? { ...pair, lateMinutes: lateMinutesOf(pair.lateArrival, { work, leave, dueAt: span && span.from }) }
+    ? {
+        ...pair,
+        lateMinutes: lateMinutesOf(pair.lateArrival, {
+          work,
+          leave,
+          dueAt: scheduledSpan(work)?.from ?? null,
+        }),
+      }
     : pair;
 
-/** One person's pairs with their `lateMinutes`, for callers that show flags and no days. */
-export async function withLateness(ctx, employee, pairs) {
-  const dates = pairs.flatMap(({ lateArrival, date }) => (lateArrival ? date : [])).sort();
-  if (dates.length === 0) return pairs;
-  const plan = (await readPlans(ctx, [employee], dates[0], dates.at(-1))).get(employee.id);
-  return pairs.map((pair) => (pair.lateArrival ? withLateMinutes(pair, factsOn(plan, pair.date)) : pair));
+/** `[{person, pairs}]` with each pair's `lateMinutes`, for callers that show flags and no days. */
+export async function withLatenessOfMany(ctx, entries) {
+  const lateDatesOf = ({ pairs }) => pairs.filter(({ lateArrival }) => lateArrival).map(({ date }) => date);
+  const late = entries.filter((entry) => lateDatesOf(entry).length > 0);
+  if (late.length === 0) return entries;
+  const dates = late.flatMap(lateDatesOf).sort();
+  const plans = await readPlans(
+    ctx,
+    late.map(({ person }) => person),
+    dates[0],
+    dates.at(-1),
+  );
+  return entries.map(({ person, pairs }) => ({
+    person,
+    pairs: pairs.map((pair) =>
+      pair.lateArrival ? withLateMinutes(pair, factsOn(plans.get(person.id), pair.date)) : pair,
+    ),
+  }));
 }
+
+export const withLateness = async (ctx, person, pairs) =>
+  (await withLatenessOfMany(ctx, [{ person, pairs }]))[0].pairs;
 
 function dayOf(ctx, plan, date, pairsOfDay = []) {
   const facts = factsOn(plan, date);

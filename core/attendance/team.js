@@ -7,7 +7,7 @@ import { isWorking } from '../people/rules.js';
 import { listVisibleEmployees } from '../people/visibility.js';
 import { localDate } from '../runtime/zone.js';
 import { describeStanding } from './clockStatus.js';
-import { readDays, withLateness } from './days.js';
+import { readDays, withLatenessOfMany } from './days.js';
 import { describeDay, describeEvent } from './descriptions.js';
 import { pairUp, readShiftsInFull } from './records.js';
 import { eventsOf } from './rules/shifts.js';
@@ -62,9 +62,10 @@ export async function listFlagged(ctx, { week = ctx.today, ...query }) {
   const { items: people, nextCursor } = await listVisibleEmployees(ctx, query);
   const shiftsById = await readShiftsInFull(ctx, idsOf(people), from, to);
 
+  const entries = people.map((person) => ({ person, pairs: pairUp(ctx, shiftsById.get(person.id)) }));
   const items = [];
-  for (const person of people) {
-    for (const pair of await withLateness(ctx, person, pairUp(ctx, shiftsById.get(person.id)))) {
+  for (const { person, pairs } of await withLatenessOfMany(ctx, entries)) {
+    for (const pair of pairs) {
       const flagged = eventsOf(pair.shift)
         .map((event) => describeEvent(event, pair))
         .filter(({ flags }) => flags.length);

@@ -11,9 +11,19 @@ export const LAST_YEAR = 2199;
 
 export const toInstant = (ms) => new Date(ms).toISOString();
 
-export const dateAtOffset = (ms, offsetMinutes) => toInstant(ms + offsetMinutes * MINUTE_MS).slice(0, 10);
+const padded = (number, digits = 2) => String(number).padStart(digits, '0');
 
-export const timeAtOffset = (ms, offsetMinutes) => toInstant(ms + offsetMinutes * MINUTE_MS).slice(11, 16);
+// These two are called for every shift and day that is read, and `toISOString` takes several times as long.
+export function dateAtOffset(ms, offsetMinutes) {
+  const moment = new Date(ms + offsetMinutes * MINUTE_MS);
+  if (Number.isNaN(moment.getTime())) throw new RangeError('Invalid time value');
+  return `${padded(moment.getUTCFullYear(), 4)}-${padded(moment.getUTCMonth() + 1)}-${padded(moment.getUTCDate())}`;
+}
+
+export function timeAtOffset(ms, offsetMinutes) {
+  const moment = new Date(ms + offsetMinutes * MINUTE_MS);
+  return `${padded(moment.getUTCHours())}:${padded(moment.getUTCMinutes())}`;
+}
 
 export const yearOf = (date) => Number(date.slice(0, 4));
 

@@ -128,6 +128,21 @@ describeOnEachDatabase('time corrections', (server) => {
     assert.deepEqual(hoursOf((await days())[1]), [510, 0]);
   });
 
+  test("a manager's new start does not settle the end that the employee has only asked for", async () => {
+    const { manager, employee, clock, correct, days, setTime } = await createWorkplace(server);
+    const { id: inEventId } = await clock('in', 'Mon 09:00');
+    await clock('out', 'Mon 17:00');
+    await setTime('Tue 09:00');
+    await correct('Mon 09:00', 'Mon 21:00');
+    await manager.post('/time-corrections', {
+      employeeId: employee.id,
+      inEventId,
+      inAt: at('Mon 08:00'),
+      reason: 'Gate',
+    });
+    assert.deepEqual(hoursOf((await days())[0]), [540, 0]);
+  });
+
   test('a start in the hour that repeats keeps its moment when only the end is corrected', async () => {
     for (const [offset, minutes] of [
       ['+02:00', 235],

@@ -22,7 +22,7 @@ export default function WeekCard({ week, today }) {
       </Row>
       <WeekChart days={week.days} today={today} />
       {figures.length > 0 && (
-        <Grid minWidth={90}>
+        <Grid minWidth={120}>
           {figures.map(([label, value]) => (
             <Figure key={label} label={label} value={value} />
           ))}

@@ -49,7 +49,7 @@ export default function TimeCorrectionForm({ route }) {
         {namesShift && (
           <SwitchField
             label="Remove this shift"
-            description="For one that was recorded by mistake"
+            hint="For one that was recorded by mistake"
             {...form.field('removes')}
           />
         )}
