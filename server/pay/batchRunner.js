@@ -59,7 +59,7 @@ export async function runBatch({ input: { batchId }, reading, write, services, s
     const { job, input, finish } = await planWork(reading(), batch);
     const result = await worker.run(
       job,
-      { ...input, folder: fileStore.folder },
+      { ...input, folder: fileStore.folder, diskReserve: fileStore.diskReserve },
       {
         signal: AbortSignal.any([signal, over.signal]),
         onNews: (news) =>
@@ -70,7 +70,7 @@ export async function runBatch({ input: { batchId }, reading, write, services, s
   } catch (error) {
     // An interrupted job is run again.
     signal.throwIfAborted();
-    if (error.status === 503) throw error;
+    if (error.code === 'unavailable') throw error;
     if (over.signal.aborted) return;
     const isFault = !(error instanceof Refusal);
     if (isFault) reportFault(error);

@@ -13,7 +13,7 @@ const WRITES_AT_ONCE = 3;
 export const storing =
   (job) =>
   async (input, { tell, limitGrowth }) => {
-    const fileStore = await openFileStore(input.folder);
+    const fileStore = await openFileStore(input.folder, { diskReserve: input.diskReserve });
     const files = [];
     const writes = [];
     let storedBytes = 0;
@@ -28,7 +28,7 @@ export const storing =
       const id = timeOrderedId();
       files.push({ id, size: bytes.length, sha256: hash('sha256', bytes) });
       await tell({ storing: id });
-      const write = fileStore.put(id, bytes);
+      const write = fileStore.withRoomFor(bytes.length, () => fileStore.put(id, bytes));
       // A failure is thrown where the write is awaited.
       write.catch(() => {});
       writes.push(write);
