@@ -4,6 +4,9 @@
 export const DATABASE_ENTRY = 'database.sqlite';
 export const CHECKSUMS_ENTRY = 'SHA256SUMS';
 
+/** How much is read, compressed or written at a time. */
+export const BLOCK_BYTES = 1024 * 1024;
+
 export const entryOfFile = (id) => `files/${id}`;
 
 export const fileOfEntry = (entry) => /^files\/([0-9a-f-]{36})$/.exec(entry)?.[1];

@@ -1,46 +1,74 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, existsSync } from 'node:fs';
-import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { closeSync, createReadStream, existsSync, mkdirSync, openSync, writeFileSync } from 'node:fs';
+import { mkdir, opendir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import tar from 'tar-stream';
 import { readVersion } from '../../core/migrations/index.js';
 import { restoringPathIn, sqlitePathIn } from '../database/open.js';
-import { digesting } from '../files/digesting.js';
-import { filesFolderIn, flush, openFileStore } from '../files/store.js';
-import { checksumLine, CHECKSUMS_ENTRY, DATABASE_ENTRY, fileOfEntry } from './format.js';
+import { filesFolderIn, flush, storedPath } from '../files/store.js';
+import { BLOCK_BYTES, checksumLine, CHECKSUMS_ENTRY, DATABASE_ENTRY, fileOfEntry } from './format.js';
 import { loadIntoPostgres, readSnapshot, requireEmptyPostgres } from './snapshot.js';
+
+const FLUSHES_AT_ONCE = 8;
 
 const damaged = (cause) =>
   new Error('This file is damaged, or is not a Leave Claims backup. Nothing was restored.', { cause });
 
-async function digestOf(chunks) {
+async function digestOf(chunks, onChunk) {
   const hash = createHash('sha256');
-  for await (const chunk of chunks) hash.update(chunk);
+  for await (const chunk of chunks) {
+    hash.update(chunk);
+    onChunk?.(chunk);
+  }
   return hash.digest('hex');
 }
 
+/** Returns the entry's digest. It writes synchronously, which for small files is several times faster. */
+async function save(entry, path) {
+  mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+  const fd = openSync(path, 'w', 0o600);
+  return digestOf(entry, (chunk) => writeFileSync(fd, chunk)).finally(() => closeSync(fd));
+}
+
+function pathOfEntry(name, data) {
+  if (name === DATABASE_ENTRY) return restoringPathIn(data);
+  if (!fileOfEntry(name)) throw new Error('It holds an unknown entry.');
+  return storedPath(filesFolderIn(data), fileOfEntry(name));
+}
+
 /** The list of checksums is itself compared by digest, so that memory does not grow with the count of files. */
-async function unpackEntries(entries, { snapshot, fileStore }) {
+async function unpackEntries(entries, data) {
   const listFound = createHash('sha256');
   let listExpected;
   for await (const entry of entries) {
     const { name } = entry.header;
-    const content = digesting(entry, (digest) => listFound.update(checksumLine(name, digest)));
-    if (name === DATABASE_ENTRY) await writeFile(snapshot, content, { mode: 0o600 });
-    else if (fileOfEntry(name)) await fileStore.put(fileOfEntry(name), content);
-    else if (name === CHECKSUMS_ENTRY) listExpected = await digestOf(entry);
-    else throw new Error('It holds an unknown entry.');
+    if (name === CHECKSUMS_ENTRY) listExpected = await digestOf(entry);
+    else listFound.update(checksumLine(name, await save(entry, pathOfEntry(name, data))));
   }
-  if ((await stat(snapshot)).size === 0 || listFound.digest('hex') !== listExpected)
+  if ((await stat(restoringPathIn(data))).size === 0 || listFound.digest('hex') !== listExpected)
     throw new Error('Its checksums do not match.');
 }
 
-async function unpack(source, targets, signal) {
+/** Flushing at the end, many at once, lets files share the disk's commits. */
+async function flushFolder(folder) {
+  const flushEntry = (entry) => (entry.isDirectory() ? flushFolder : flush)(join(folder, entry.name));
+  await Readable.from(await opendir(folder)).forEach(flushEntry, { concurrency: FLUSHES_AT_ONCE });
+  await flush(folder);
+}
+
+async function unpack(source, data, signal) {
   const entries = tar.extract();
   const outcomes = await Promise.allSettled([
-    unpackEntries(entries, targets),
-    pipeline(createReadStream(source), createGunzip(), entries, { signal }),
+    unpackEntries(entries, data),
+    pipeline(
+      createReadStream(source, { highWaterMark: BLOCK_BYTES }),
+      createGunzip({ chunkSize: BLOCK_BYTES, highWaterMark: 4 * BLOCK_BYTES }),
+      entries,
+      { signal },
+    ),
   ]);
   const failure = outcomes.find(({ status }) => status === 'rejected')?.reason;
   if (failure) throw failure.syscall ? failure : damaged(failure);
@@ -58,9 +86,9 @@ export async function restoreBackup(source, { data, databaseUrl, signal }) {
   const madeFolder = await mkdir(data, { recursive: true, mode: 0o700 });
   try {
     await writeFile(snapshot, '', { mode: 0o600 });
-    await unpack(source, { snapshot, fileStore: await openFileStore(filesFolderIn(data)) }, signal);
+    await unpack(source, data, signal);
     await readSnapshot(snapshot, (_, connection) => readVersion(connection));
-    await flush(snapshot);
+    await flushFolder(data);
     await (databaseUrl
       ? loadIntoPostgres(snapshot, databaseUrl, signal)
       : rename(snapshot, sqlitePathIn(data)));

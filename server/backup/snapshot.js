@@ -5,7 +5,14 @@ import { SCHEMA_LOCK } from '../../core/runtime/locks.js';
 import { requireExistingDatabase, sqlitePathIn } from '../database/open.js';
 import { openPostgres } from '../database/postgres.js';
 import { executorOf } from '../database/sqlite.js';
-import { listTables, readPostgresTable, readSqliteTable, writeTable } from './copyTables.js';
+import {
+  listTables,
+  readPostgresTable,
+  readSqliteTable,
+  withoutIndexes,
+  writePostgresTable,
+  writeSqliteTable,
+} from './copyTables.js';
 
 async function withSqlite(path, options, use) {
   const handle = new Database(path, options);
@@ -30,8 +37,10 @@ const copyFromPostgres = (source, path, signal) =>
     // The copy is scratch until it is in the archive, and its references were checked where they came from.
     handle.exec('pragma journal_mode = OFF; pragma synchronous = OFF; pragma foreign_keys = OFF; begin');
     await applyMigrations(copy, await readVersion(source));
-    for (const table of listTables(handle))
-      await writeTable(copy, table, readPostgresTable(source, table), signal);
+    await withoutIndexes(copy, async () => {
+      for (const table of listTables(handle))
+        await writeSqliteTable(handle, table, readPostgresTable(source, table), signal);
+    });
     handle.exec('commit');
   });
 
@@ -66,9 +75,10 @@ export const loadIntoPostgres = (path, databaseUrl, signal) =>
       database.write(SCHEMA_LOCK, async (target) => {
         await requireNoTables(target);
         await applyMigrations(target, await readVersion(source));
-        await target.query('set constraints all deferred');
-        for (const table of listTables(handle))
-          await writeTable(target, table, readSqliteTable(handle, table), signal);
+        await withoutIndexes(target, async () => {
+          for (const table of listTables(handle))
+            await writePostgresTable(target, table, readSqliteTable(handle, table), signal);
+        });
         await target.query('analyze');
       }),
     ),

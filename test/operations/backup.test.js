@@ -4,11 +4,27 @@ import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { it } from 'node:test';
 import { gunzipSync, gzipSync } from 'node:zlib';
+import { paddedPdf, samplePdf } from '../../sample/samples.js';
+import { BLOCK_BYTES } from '../../server/backup/format.js';
+import { openDatabase } from '../../server/database/open.js';
+import { filesFolderIn, storedPath } from '../../server/files/store.js';
 import { runCli, serveWithCli } from '../../sample/cli.js';
 import { createClient } from '../../sample/client.js';
-import { samplePdf } from '../../sample/samples.js';
 import { DATABASES, storageFor } from '../../sample/storage.js';
 import { describeOnEachDatabase } from '../support/suite.js';
+
+const SCHEMA = {
+  sqlite: `select sql from sqlite_schema where name not like 'sqlite%' order by 1`,
+  postgres: `select indexdef from pg_indexes where schemaname = 'public' union all
+    select conname || pg_get_constraintdef(oid) from pg_constraint where connamespace = 'public'::regnamespace order by 1`,
+};
+
+async function readSchema(storage) {
+  const { reader, close } = await openDatabase(storage);
+  const { rows } = await reader.query(SCHEMA[reader.dialect]);
+  await close();
+  return rows;
+}
 
 describeOnEachDatabase('backup and restore', (server) => {
   async function backUp(test) {
@@ -67,6 +83,16 @@ describeOnEachDatabase('backup and restore', (server) => {
       assert.match(stderr, /damaged, or is not a Leave Claims backup/);
       assert.deepEqual(await readdir(data), []);
     }
+  });
+
+  it('restores every index and reference, and a file of several blocks', async (test) => {
+    const { admin } = await server.createCompany();
+    const bytes = paddedPdf(3.5 * BLOCK_BYTES);
+    const { fileId } = await admin.upload(bytes);
+    const storage = await storageFor(test, server.storage.databaseUrl ? 'postgres' : 'sqlite');
+    assert.equal((await runCli('restore', (await backUp(test)).file, ...storage.flags)).exitCode, 0);
+    assert.ok(bytes.equals(await readFile(storedPath(filesFolderIn(storage.data), fileId))));
+    assert.deepEqual(await readSchema(storage), await readSchema(server.storage));
   });
 
   it('overwrites neither data nor an earlier backup', async (test) => {
