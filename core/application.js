@@ -73,6 +73,18 @@ export async function createApplication(host) {
       return result;
     });
 
+  /** A read that asks for audit entries, as a look at a sensitive value does, is answered once they are stored. */
+  async function performRead(ctx, operation, input) {
+    const body = await runWithCursors(ctx, operation, input);
+    if (ctx.auditEntries.length > 0) {
+      const { company, caller } = ctx;
+      await write({ company, personId: caller.id, actorId: caller.id, kind: operation.feature }, (inside) => {
+        for (const entry of ctx.auditEntries) inside.audit(entry);
+      });
+    }
+    return { status: 200, body };
+  }
+
   async function runInTransaction(ctx, operation, input, { companyId, sessionId, repeatKey, personId }) {
     // These are read under the lock: a first try may have ended, or the caller's role changed, while this waited.
     const [identity, earlier] = await Promise.all([
@@ -142,8 +154,7 @@ export async function createApplication(host) {
       const ctx = reading(identity);
       if (operation.signedLink) requireSignedLink(ctx, operation, request);
       const input = readInput(operation, request);
-      if (operation.method === 'GET')
-        return { status: 200, body: await runWithCursors(ctx, operation, input) };
+      if (operation.method === 'GET') return performRead(ctx, operation, input);
       if (input.query.dryRun) return { status: 200, body: await operation.preview(ctx, input) };
       return performWrite(ctx, operation, input, request.idempotencyKey);
     },

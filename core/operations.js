@@ -39,7 +39,11 @@ const FEATURES = {
 
 const exported = (name) => Object.values(FEATURES).flatMap((feature) => feature[name] ?? []);
 
-export const approvalKinds = Object.assign({}, ...exported('approvalKinds'));
+export const approvalKinds = Object.fromEntries(
+  Object.entries(FEATURES).flatMap(([feature, module]) =>
+    Object.entries(module.approvalKinds ?? {}).map(([itemType, kind]) => [itemType, { feature, ...kind }]),
+  ),
+);
 
 export const jobs = Object.assign({}, ...exported('jobs'));
 

@@ -154,7 +154,10 @@ test('a manager names a deputy, and an admin reassigns what is open', async ({ p
   expect(await whoHolds(change, admin, manager, deputy)).toEqual(['Ada Lim']);
 });
 
-test('an admin reads the audit log by person and kind', async ({ page, company }) => {
+test('an admin reads the audit log by person, kind and words, and opens an entry', async ({
+  page,
+  company,
+}) => {
   const { admin } = company;
   const { manager, employee } = await company.hireTeam();
   await admin.patch(`/employees/${employee.id}`, { phone: '555 0103' });
@@ -164,12 +167,21 @@ test('an admin reads the audit log by person and kind', async ({ page, company }
   await signIn(page, admin, 'admin/audit-log');
   await expect(page.getByText('Phone: 555 0104')).toBeVisible();
   await expectAccessible(page);
+  await page.getByRole('button', { name: 'Filters' }).click();
   await choosePerson(page, page.getByRole('button', { name: /^Person/ }), 'Eli Novak');
   await expect(page.getByText('Phone: 555 0103')).toBeVisible();
   await expect(page.getByText('Phone: 555 0104')).toBeHidden();
   await page.getByLabel('Kind').selectOption({ label: 'Profile' });
   await expect(page.getByText('Asked for a profile change')).toBeVisible();
   await expect(page.getByText('Phone: 555 0103')).toBeHidden();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Clear filters' }).click();
+  await page.getByRole('button', { name: 'Show entries' }).click();
+  await page.getByLabel('Search the log').fill('asked');
+  await expect(page.getByText('Phone: 555 0104')).toBeHidden();
+  await page.getByRole('button', { name: /Asked for a profile change/ }).click();
+  await expect(page.getByText('Elm St')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('a toast shows above an open sheet, and outlasts it', async ({ page, company }) => {

@@ -81,3 +81,27 @@ test('asks to remove a contact, who stays until it is approved', async ({ page, 
   await expect(page.getByText(name, { exact: true }).filter({ visible: true })).toBeVisible();
   await expectAccessible(page);
 });
+
+test('sends a national ID and a removal again, each once', async ({ page, company }) => {
+  const { admin } = company;
+  const { employee } = await company.hireTeam();
+  await admin.patch(`/employees/${employee.id}`, { nationalId: 'S7654321Q' });
+  const { id } = await addRelative(employee, admin);
+  const rejected = [
+    await askToChange(employee, { phone: '555 0101', nationalId: 'T1114321Q' }),
+    await askToChange(employee, { id, remove: true }, 'emergency'),
+  ];
+  await signIn(page, employee, 'me');
+  for (const change of rejected) {
+    await decideItem(admin, change.id, 'rejected', 'Ask me first.');
+    await page.goto(`/app/me/requests/${change.id}`);
+    await press(page, 'Edit and send again');
+    await expectAccessible(page);
+    await press(page, 'Send for approval');
+    await expect(page.getByText('Request sent')).toBeVisible();
+    expect((await employee.get('/profile-changes')).items[0].after).toEqual(change.after);
+    await page.goto(`/app/me/requests/${change.id}`);
+    await expect(page.getByText('Rejected by Ada Lim')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Edit and send again' })).toHaveCount(0);
+  }
+});

@@ -6,7 +6,9 @@ export default function useFieldBuilder(form) {
   const [openKey, setOpenKey] = useState(null);
   const { fields } = form.values;
   const firstProblemOf = (index, problemAt) =>
-    ['label', 'options', 'help'].map((part) => problemAt(`fields.${index}.${part}`)).find(Boolean);
+    Object.keys(fields[index])
+      .map((part) => problemAt(`fields.${index}.${part}`))
+      .find(Boolean);
 
   return {
     form,

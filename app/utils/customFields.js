@@ -1,5 +1,6 @@
 // Between the fields that an admin defines and the forms that build them or fill them in.
 import { isBlank, valueOf } from '../../core/common/customFields';
+import { isDate } from '../../core/common/dates';
 import { formatDate } from './format';
 import newId from './newId';
 
@@ -55,5 +56,5 @@ export const fromSlots = (slots, fields) =>
 export function showValue({ key, type }, values) {
   const value = valueOf(values, key);
   if (isBlank(value)) return null;
-  return type === 'date' ? formatDate(value) : String(value);
+  return type === 'date' && isDate(value) ? formatDate(value) : String(value);
 }

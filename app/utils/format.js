@@ -7,7 +7,8 @@ import {
   timeAtOffset,
 } from '../../core/common/dates';
 
-export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+export { describeWeekdays as formatWeekdays, WEEKDAY_NAMES } from '../../core/common/dates';
+export { capitalised, dotted } from '../../core/common/wording';
 
 // Read from the date's own digits. Through a local Date, Hermes shows the day before where clocks change at midnight.
 const calendar = (write) => (date) => (date ? write(date.slice(0, 'YYYY-MM-DD'.length)) : '');
@@ -75,10 +76,3 @@ export function formatMinutes(minutes) {
 
 // ('1234.50', 'USD') as 'USD 1,234.50'. The digits are never turned into a float.
 export const formatMoney = (amount, currency) => [currency, groupThousands(amount)].filter(Boolean).join(' ');
-
-export const formatWeekdays = (days) => days.map((day) => WEEKDAY_NAMES[day - 1].slice(0, 3)).join(', ');
-
-export const capitalised = (text) => text.replace(/^./, (letter) => letter.toUpperCase());
-
-// One line of facts, without those that are absent: 'E101 · Approver'.
-export const dotted = (parts) => parts.filter(Boolean).join(' · ');

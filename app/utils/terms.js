@@ -1,5 +1,6 @@
 import { firstFew } from '../../core/common/lists';
 import { ALWAYS } from '../../core/company/rules/terms';
+import { describeShift, formatShift } from '../../core/company/rules/wording';
 import { dotted, formatDateRange, formatDays, formatWeekdays, plural } from './format';
 
 export const NO_DATING = { since: 'today', effectiveFrom: '' };
@@ -24,16 +25,7 @@ export const weekOf = ({ scheduleId, hasOwnWorkdays, workdays, workStart }) => (
 
 export const HOLIDAY_PARTS = { am: 'Morning only', pm: 'Afternoon only' };
 
-export const formatShift = ({ start, end }) => (end ? `${start} – ${end}` : `From ${start}`);
-
-export const describeShift = (shift) =>
-  shift
-    ? dotted([
-        formatShift(shift) + (shift.end && shift.end < shift.start ? ' next day' : ''),
-        shift.breakMinutes && `${shift.breakMinutes} min break`,
-        shift.leaveDays === 0.5 && 'Half day',
-      ])
-    : 'Off';
+export { describeShift, formatShift };
 
 export function describePattern({ days, startsOn, worksHolidays }) {
   const times = new Set(days.filter(Boolean).map(formatShift));

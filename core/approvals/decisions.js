@@ -2,6 +2,7 @@ import { conflict, invalid, notFound } from '../common/errors.js';
 import { updateRow } from '../database/rows.js';
 import { advance } from './advance.js';
 import { attempt } from './attempt.js';
+import { auditOn } from './audit.js';
 import { openDirectory } from './directory.js';
 import { close, hasReached, holdsToday, settle, withCurrentStep } from './rules/steps.js';
 import { requireStep, saveApproval } from './store.js';
@@ -13,15 +14,6 @@ const WHY_NOT_OPEN = {
   withdrawn: 'This request has been withdrawn.',
   pending: 'This step is now with someone else.',
 };
-
-export const auditOn = (ctx, { itemType, itemId, requesterId }, action, details) =>
-  ctx.audit({
-    kind: 'approvals',
-    action,
-    subjectId: requesterId,
-    recordId: itemId,
-    details: { itemType, ...details },
-  });
 
 /** A decision holds its requester, unless the kind says that finishing touches others too. */
 export async function lockForDecision(ctx, stepId) {
@@ -58,7 +50,9 @@ export async function decide(ctx, { approval, step, stepIndex }, { decision, rem
     decision === 'approved'
       ? await advance(ctx, openDirectory(ctx), decided)
       : close(decided, 'rejected', ctx.instant);
-  auditOn(ctx, approval, 'step_decided', { decision });
+  const { forId } = step.holders.find(({ id }) => id === caller.id);
+  const forName = forId && (await openDirectory(ctx).nameOf(forId));
+  auditOn(ctx, approval, 'step_decided', { decision, remark: outcome.remark, forName });
   await saveApproval(ctx, approval, after);
   return { ...showStep(ctx, after, stepIndex), approverName: caller.fullName, status: after.status };
 }

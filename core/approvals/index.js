@@ -1,11 +1,13 @@
 // What features may use of approvals. Each also exports `approvalKinds` from its operations.js.
 export { countStepsOlderThan, filterHeldSteps } from './heldSteps.js';
 export { openApproval, recordAdminAction, updateApprovalSummary, withdrawApproval } from './lifecycle.js';
-export { listQueue } from './queue.js';
+export { listQueue, readItemAsOf } from './queue.js';
 export { handOverSteps } from './rerouting.js';
 export {
   canSeeItem,
+  isDeciding,
   listOpenItems,
+  readDeciderIds,
   readTrail,
   requireVisible,
   standsInToday,

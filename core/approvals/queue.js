@@ -114,3 +114,10 @@ export async function readStep(ctx, stepId) {
     trail: await trailOf(ctx, approvals),
   };
 }
+
+/** As `readStep`, for the approval that an item was in when the id `asOfId` was made. Null if it was never sent. */
+export async function readItemAsOf(ctx, itemId, asOfId) {
+  const approvals = await approvalsOf(ctx, itemId);
+  const approval = approvals.findLast(({ id }) => id < asOfId) ?? approvals[0];
+  return approval ? readStep(ctx, stepIdOf(approval.id, approval.stepIndex)) : null;
+}

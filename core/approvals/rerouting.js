@@ -4,7 +4,7 @@ import { can } from '../common/permissions.js';
 import { prepared } from '../database/prepared.js';
 import { advance } from './advance.js';
 import { attempt } from './attempt.js';
-import { auditOn } from './decisions.js';
+import { auditOn } from './audit.js';
 import { openDirectory, requireApprover } from './directory.js';
 import { approverIdsOf, currentStep, handOver, stepIdOf, withCurrentStep, withNotes } from './rules/steps.js';
 import { findApproval, requireStep, saveApproval } from './store.js';
@@ -50,10 +50,7 @@ async function reroute(ctx, directory, approval) {
   if (after.status === 'pending') return saveApproval(ctx, approval, after);
 
   // Its last step passed. If the item cannot be finished, that must not undo the change that moved it.
-  const { refusal } = await attempt(ctx, () => {
-    auditOn(ctx, approval, 'last_step_passed');
-    return saveApproval(ctx, approval, after);
-  });
+  const { refusal } = await attempt(ctx, () => saveApproval(ctx, approval, after));
   return refusal && saveApproval(ctx, approval, await advance(ctx, directory, approval, { refusal }));
 }
 

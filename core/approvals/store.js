@@ -2,6 +2,7 @@
 import { notFound } from '../common/errors.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { decoder, findRow, insertRow, insertRows, updateRow } from '../database/rows.js';
+import { auditPassedSteps } from './audit.js';
 import { currentStep, parseStepId } from './rules/steps.js';
 
 /** `{before, after}`: an approval was stored. `before` is null for a new one. */
@@ -86,6 +87,7 @@ export async function saveApproval(ctx, before, after) {
     await deleteEntry(ctx, { approverId: holder.id, approvalId: id });
   }
   await addEntries(ctx, after, without(holdersOf(after), holdersOf(before)));
+  auditPassedSteps(ctx, before, after);
 
   await ctx.emit(APPROVAL_MOVED, { before, after });
 

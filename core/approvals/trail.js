@@ -1,10 +1,12 @@
 import { notFound } from '../common/errors.js';
+import { distinct } from '../common/lists.js';
 import { can } from '../common/permissions.js';
+import { forIds } from '../database/idLists.js';
 import { prepared } from '../database/prepared.js';
 import { decoder } from '../database/rows.js';
 import { openDirectory } from './directory.js';
-import { reachOf, stepIdOf } from './rules/steps.js';
-import { toApproval } from './store.js';
+import { approverIdsOf, currentStep, holdsToday, reachOf, stepIdOf } from './rules/steps.js';
+import { findOpenApproval, toApproval } from './store.js';
 
 const selectOfItem = prepared((db, p) =>
   db.selectFrom('approvals').selectAll().where('itemId', '=', p.itemId).orderBy('id'),
@@ -61,6 +63,20 @@ export async function trailOf(ctx, approvals) {
 export const readTrail = async (ctx, itemId) => trailOf(ctx, await approvalsOf(ctx, itemId));
 
 export const withTrail = async (ctx, item) => ({ ...item, trail: await readTrail(ctx, item.id) });
+
+/** Who approved each of these items, in the order of its steps, by the item's id. */
+export async function readDeciderIds(ctx, itemIds) {
+  const rows = await forIds(ctx, itemIds, (ids) =>
+    ctx.db.selectFrom('approvals').select(['itemId', 'steps']).where('itemId', 'in', ids),
+  );
+  return new Map(rows.map(({ itemId, steps }) => [itemId, distinct(approverIdsOf(JSON.parse(steps)))]));
+}
+
+/** Whether the item waits for the caller's decision. */
+export async function isDeciding(ctx, itemId) {
+  const approval = await findOpenApproval(ctx, itemId);
+  return Boolean(approval) && holdsToday(currentStep(approval), ctx.caller.id, ctx.today);
+}
 
 export async function standsInToday(ctx, approverId) {
   const deputy = (await openDirectory(ctx).person(approverId))?.deputy;

@@ -33,12 +33,17 @@ export const auditActions = {
     text: details.name ? `Removed the approval flow of ${details.name}` : "Removed a section's approval flow",
     changes: flowChanges(details),
   }),
-  step_decided: ({ itemType, decision }) =>
-    `${decision === 'approved' ? 'Approved' : 'Rejected'} ${aRequest(itemType)}`,
+  step_decided: ({ itemType, decision, remark, forName }) => ({
+    text: `${decision === 'approved' ? 'Approved' : 'Rejected'} ${aRequest(itemType)}`,
+    remark,
+    onBehalfOf: forName,
+  }),
+  step_passed: ({ itemType, stepIndex, name }) =>
+    `Passed step ${stepIndex + 1} of ${aRequest(itemType)}, since ${name ? `${name} approved an earlier one` : 'nobody else could decide it'}`,
   last_step_passed: ({ itemType }) => `Passed the last step of ${aRequest(itemType)}`,
   step_reassigned: ({ itemType, fromName, toName }) => ({
     text: `Reassigned ${aRequest(itemType)}`,
-    changes: { approver: { from: holder(fromName), to: toName } },
+    changes: { waitingFor: { from: holder(fromName), to: toName } },
   }),
 };
 

@@ -1,85 +1,118 @@
-import { GROUPS } from '../company/groups.js';
-import { listSites } from '../company/sites.js';
-import { DEFAULT_PAGE_SIZE, pagedList } from '../database/paging.js';
-import { findEmployee, requireEmployee } from '../people/records.js';
+import { readItemAsOf } from '../approvals/index.js';
+import { notFound } from '../common/errors.js';
+import { onlyPage } from '../common/lists.js';
+import { DEFAULT_PAGE_SIZE, everyPage } from '../database/paging.js';
+import { requireEmployee } from '../people/records.js';
+import { fold } from '../people/words.js';
+import { dateColumn, exportDownload } from '../runtime/exports.js';
+import { localDate, localTime } from '../runtime/zone.js';
+import { findEntry, findSpan, listEntries } from './entries.js';
+import { describeMove, KIND_LABELS, labelOf, THE_SERVER } from './rules.js';
+import { inWords } from './words.js';
 
-const entries = (db) =>
-  db
-    .selectFrom('auditEntries as log')
-    .leftJoin('employees as actor', 'actor.id', 'log.actorId')
-    .leftJoin('employees as subject', 'subject.id', 'log.subjectId')
-    .select(['log.id', 'at', 'kind', 'action', 'recordId', 'changes', 'details', 'actorId', 'subjectId'])
-    .select(['actor.fullName as actorName', 'subject.fullName as subjectName']);
+// Words are made as entries are read, so no index holds them. One request searches only so many.
+const SEARCHED_AT_ONCE = 500;
+const MOST_SEARCHED = 20_000;
 
-const PAGING = { idColumn: 'log.id', toItem: (row) => ({ ...row, changes: JSON.parse(row.changes) }) };
+const changeLines = ({ changes }) =>
+  Object.entries(changes ?? {}).map(([field, change]) => `${labelOf(field)}: ${describeMove(field, change)}`);
 
-/** A list of the entries that `narrow` selects, of one kind if the query names it. */
-function entryList(narrow) {
-  const ofAnyKind = (db, p) => narrow(entries(db), p);
-  const all = pagedList(ofAnyKind, PAGING);
-  const ofKind = pagedList((db, p) => ofAnyKind(db, p).where('kind', '=', p.kind), PAGING);
-  return (ctx, query) => (query.kind ? ofKind : all)(ctx, query);
-}
+const textOf = (entry) =>
+  [
+    entry.action,
+    entry.actorName,
+    entry.subjectName,
+    entry.onBehalfOf,
+    entry.document,
+    entry.remark,
+    ...changeLines(entry),
+  ].join(' ');
 
-const listOfCompany = entryList((query, p) => query.where('log.companyId', '=', p.companyId));
+/** The log under the query's filters, as a list whose pages may come short. `readBackTo` is how far one got. */
+async function openLog(ctx, { from, to, search, kind, personId }) {
+  if (personId) await requireEmployee(ctx, personId);
+  const span = (from || to) && (await findSpan(ctx, { from, to }));
+  if (span?.count === 0) return async () => onlyPage([]);
 
-const listAbout = entryList((query, p) => query.where('subjectId', '=', p.personId));
-
-// The second condition is that of the index, which leaves out what people did to their own records.
-const listDoneToOthers = entryList((query, p) =>
-  query
-    .where('actorId', '=', p.personId)
-    .where(({ or, eb, ref }) => or([eb('subjectId', 'is', null), eb('subjectId', '<>', ref('actorId'))])),
-);
-
-/** What a person did and what was done to their records, merged from an index for each. */
-async function listOfPerson(ctx, { limit = DEFAULT_PAGE_SIZE, ...query }) {
-  const pages = await Promise.all(
-    [listAbout, listDoneToOthers].map((list) => list(ctx, { ...query, limit })),
-  );
-  const merged = pages.flatMap(({ items }) => items).sort((one, other) => (one.id < other.id ? 1 : -1));
-  const items = merged.slice(0, limit);
-  const hasMore = merged.length > limit || pages.some(({ nextCursor }) => nextCursor);
-  return { items, nextCursor: hasMore ? items.at(-1).id : null };
-}
-
-/** An action's wording is its text, or `{text, changes}` where the names of the changes are words too. */
-function inWords(ctx, { details, ...entry }) {
-  const words = ctx.services.wording.auditActions.describe(entry.action, JSON.parse(details));
-  const { text, changes = entry.changes } = typeof words === 'string' ? { text: words } : words;
-  return { ...entry, action: text, changes };
-}
-
-/** People, sites and groups are stored as ids, and read as names. */
-async function withNames(ctx, entry, sites) {
-  if (!entry.changes) return entry;
-  const changes = { ...entry.changes };
-  const personName = async (id) => id && (await findEmployee(ctx, id)).fullName;
-  const groupName = (field) => async (id) => id && (await GROUPS[field].require(ctx, id)).name;
-  const names = {
-    approverId: ['approver', personName],
-    headId: ['head', personName],
-    siteIds: ['sites', (ids) => ids.map((id) => sites.get(id))],
-    regionIds: ['regions', (ids) => Promise.all(ids.map(groupName('regionId')))],
-    ...Object.fromEntries(
-      Object.keys(GROUPS).map((field) => [field, [field.slice(0, -2), groupName(field)]]),
-    ),
-  };
-  for (const [field, [label, nameOf]] of Object.entries(names).filter(([key]) => changes[key])) {
-    changes[label] = { from: await nameOf(changes[field].from), to: await nameOf(changes[field].to) };
-    delete changes[field];
+  const words = search ? fold(search).split(/\s+/) : [];
+  const isWithin = ({ at }) => !span || (at >= span.start && at < span.end);
+  function hasWords(entry) {
+    const text = words.length > 0 && fold(textOf(entry));
+    return words.every((word) => text.includes(word));
   }
-  return { ...entry, changes };
-}
-
-export async function listAuditLog(ctx, query) {
-  if (query.personId) await requireEmployee(ctx, query.personId);
-  const list = query.personId ? listOfPerson : listOfCompany;
-  const page = await list(ctx, { ...query, companyId: ctx.company.id });
-  const needsSites = page.items.some(({ changes }) => changes?.siteIds);
-  const sites = new Map(needsSites ? (await listSites(ctx)).map(({ id, name }) => [id, name]) : []);
-  return {
-    ...page,
-    items: await Promise.all(page.items.map((entry) => withNames(ctx, inWords(ctx, entry), sites))),
+  const justAfterSpan = span ? `${span.lastId}0` : undefined;
+  return async (_, { limit, cursor = justAfterSpan }) => {
+    const { items, nextCursor } = await listEntries(ctx, {
+      kind,
+      personId,
+      limit,
+      cursor,
+      firstId: span?.firstId,
+    });
+    const found = (await inWords(ctx, items.filter(isWithin))).filter(hasWords);
+    return { items: found, nextCursor, readBackTo: items.at(-1)?.at };
   };
 }
+
+/** A search that stops before its page is full says in `searchedTo` how far back it got. */
+export async function listAuditLog(ctx, { limit = DEFAULT_PAGE_SIZE, cursor, ...filters }) {
+  const list = await openLog(ctx, filters);
+  const step = filters.search ? SEARCHED_AT_ONCE : limit;
+  const items = [];
+  let page = { nextCursor: cursor };
+  for (let read = 0; read < MOST_SEARCHED; read += step) {
+    page = await list(ctx, { limit: step, cursor: page.nextCursor });
+    items.push(...page.items);
+    if (items.length > limit) return { items: items.slice(0, limit), nextCursor: items[limit - 1].id };
+    if (items.length === limit || !page.nextCursor) return { items, nextCursor: page.nextCursor };
+    await ctx.pause();
+  }
+  return { items, nextCursor: page.nextCursor, searchedTo: page.readBackTo };
+}
+
+/** An entry with the `request` that it is about, if that was sent for approval: what was asked, and its trail. */
+export async function readAuditEntry(ctx, id) {
+  const stored = await findEntry(ctx, id);
+  if (!stored) throw notFound('entry');
+  const [entry] = await inWords(ctx, [stored]);
+  return { ...entry, request: entry.recordId && (await readItemAsOf(ctx, entry.recordId, id)) };
+}
+
+const COLUMNS = [
+  dateColumn('Date'),
+  'Time',
+  'Kind',
+  'Action',
+  'By',
+  'On behalf of',
+  'About',
+  'Document',
+  'Remark',
+  'Changes',
+];
+
+async function* rowsOf(ctx, list) {
+  for await (const entries of everyPage(ctx, list, {})) {
+    yield entries.map((entry) => [
+      localDate(ctx.timezone, Date.parse(entry.at)),
+      localTime(ctx.timezone, Date.parse(entry.at)),
+      KIND_LABELS[entry.kind] ?? entry.kind,
+      entry.action,
+      entry.actorName ?? THE_SERVER,
+      entry.onBehalfOf,
+      entry.subjectName,
+      entry.document,
+      entry.remark,
+      changeLines(entry).join('\n'),
+    ]);
+  }
+}
+
+export const auditSheet = async (ctx, filters) => ({
+  name: 'Audit log',
+  columns: COLUMNS,
+  batches: rowsOf(ctx, await openLog(ctx, filters)),
+});
+
+export const exportAuditLog = async (ctx, { format, ...filters }) =>
+  exportDownload(ctx, { name: `Audit log ${ctx.today}`, format, sheets: [await auditSheet(ctx, filters)] });

@@ -91,3 +91,7 @@ export function describeDates(dates) {
   const named = dates.slice(0, DATES_NAMED).map(describeDate).join(', ');
   return dates.length > DATES_NAMED ? `${named} and ${dates.length - DATES_NAMED} more` : named;
 }
+
+export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+
+export const describeWeekdays = (days) => days.map((day) => WEEKDAY_NAMES[day - 1].slice(0, 3)).join(', ');

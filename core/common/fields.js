@@ -119,6 +119,10 @@ export const email = () =>
     'Enter an email address such as name@company.com.',
   );
 
+// Spaces, brackets, extensions and the digits of any script are kept as typed.
+export const phone = (schema = name()) =>
+  satisfying(schema, (value) => value === '' || /\p{Nd}/u.test(value), 'Enter a phone number.');
+
 export const currency = () => satisfying(string(), isCurrency, 'Enter a currency code such as USD.');
 
 export const weekdays = () =>

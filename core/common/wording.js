@@ -21,3 +21,8 @@ export function joinWording(name, tables) {
 
   return { requireCode, describe };
 }
+
+export const capitalised = (text) => text.replace(/^./, (letter) => letter.toUpperCase());
+
+// One line of facts, without those that are absent: 'E101 · Approver'.
+export const dotted = (parts) => parts.filter(Boolean).join(' · ');

@@ -7,6 +7,7 @@ import { maySee } from '../people/visibility.js';
 import { Download } from '../runtime/download.js';
 import { signLink } from '../runtime/signedLinks.js';
 import { safeNameOf } from './rules.js';
+import { admitToSensitive } from './sensitive.js';
 import { selectUses } from './uses.js';
 
 const findUnsealed = preparedOne((db, p) =>
@@ -26,6 +27,7 @@ async function canSeeSelfie(ctx, { ownerId }) {
 const SEES_USE = {
   attachment: (ctx, { itemId, ownerId }) => canSeeItem(ctx, itemId, ownerId),
   selfie: canSeeSelfie,
+  sensitive: (ctx, use) => admitToSensitive(ctx, use, 'sensitive_proof_opened'),
   private: () => false,
 };
 

@@ -56,7 +56,8 @@ const updateFiles = (ctx, fileIds, changes) =>
 
 /**
  * Records that an item holds these files. The purpose settles who can open them beside `ownerId`:
- * `attachment` follows the item's approval, `selfie` admits the manager and admins, `private` nobody.
+ * `attachment` follows the item's approval, `selfie` admits the manager and admins, `sensitive` an admin who is
+ * deciding the item, and `private` nobody.
  */
 export async function holdFiles(ctx, { itemId, ownerId, purpose = 'attachment' }, fileIds) {
   const distinct = [...new Set(fileIds)];

@@ -23,6 +23,7 @@ import claimPolicies from './021-claimPolicies.js';
 import notices from './022-notices.js';
 import staffImport from './023-staffImport.js';
 import hours from './024-hours.js';
+import profileSections from './025-profileSections.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -50,6 +51,7 @@ const MIGRATIONS = [
   notices,
   staffImport,
   hours,
+  profileSections,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;

@@ -47,6 +47,13 @@ export async function publishDocuments(ctx, { what, replacedFor, batchId = null,
     deliveries.map(({ fileId }) => fileId),
   );
   for (const [index, { id, employeeId }] of documents.entries()) {
+    ctx.audit({
+      kind: 'pay',
+      action: 'pay_document_published',
+      actorId: publishedBy,
+      subjectId: employeeId,
+      recordId: id,
+    });
     for (const old of replacedFor(employeeId))
       await updateRow(ctx, 'payDocuments', old.id, { supersededById: id });
     if (index % 500 === 499) await ctx.pause();

@@ -91,6 +91,5 @@ export async function publishDocument(ctx, body) {
   const publication = { what: body, replacedFor: () => replaced, publishedBy: ctx.caller.id };
   const [document] = await publishDocuments(ctx, publication, [{ employeeId, fileId }]);
   await failBatchesHolding(ctx, [fileId]);
-  ctx.audit({ subjectId: employeeId });
   return toAdminDocument(document);
 }

@@ -49,6 +49,11 @@ export async function previewDocumentWithdrawal(ctx, id) {
 export const previewBatchWithdrawal = async (ctx, id) =>
   describeWithdrawal(ctx, await standingIn(ctx, (await requireBatch(ctx, id)).id));
 
+const changesOf = ({ reason, restoreReplaced }) => ({
+  reason: { from: null, to: reason },
+  ...(restoreReplaced && { restoreReplaced: { from: null, to: true } }),
+});
+
 /**
  * What a withdrawn correction had replaced stands again only with `restoreReplaced`, since it was replaced for a
  * reason. Where the correction has itself been replaced, its successor takes its place.
@@ -61,22 +66,22 @@ async function withdraw(ctx, documents, { reason, restoreReplaced }) {
     (ids) => ctx.db.updateTable('payDocuments').set(withdrawal).where('id', 'in', ids),
   );
   for (const document of documents) {
+    ctx.audit({
+      action: 'pay_document_withdrawn',
+      subjectId: document.employeeId,
+      recordId: document.id,
+      changes: changesOf({ reason, restoreReplaced }),
+    });
     if (document.corrected && (restoreReplaced || document.supersededById)) await handOver(ctx, document);
   }
   await ctx.emit(DOCUMENTS_WITHDRAWN, documents);
   return withdrawal;
 }
 
-const changesOf = ({ reason, restoreReplaced }) => ({
-  reason: { from: null, to: reason },
-  ...(restoreReplaced && { restoreReplaced: { from: null, to: true } }),
-});
-
 export async function withdrawDocument(ctx, id, body) {
   const document = await requireDocument(ctx, id);
   if (document.withdrawnAt) throw conflict('This document is already withdrawn.');
   const withdrawal = await withdraw(ctx, [document], body);
-  ctx.audit({ subjectId: document.employeeId, changes: changesOf(body) });
   return toAdminDocument({ ...document, ...withdrawal });
 }
 

@@ -74,8 +74,8 @@ export async function createEmployee(ctx, fields) {
   return withPresentTerms(ctx, { ...employee, authUserId: employee.id });
 }
 
-/** `fields` are as stored: see `toStoredFields` and `withDatedTerms`. */
-export async function updateEmployee(ctx, before, fields) {
+/** `fields` are as stored: see `toStoredFields` and `withDatedTerms`. `audit` overrides parts of its entry. */
+export async function updateEmployee(ctx, before, fields, audit = {}) {
   const today = await readToday(ctx, { ...before, ...fields });
   const after = { ...before, ...withImpliedChanges(before, fields, today) };
   if (staysAdmin(before) && !staysAdmin(after) && (await listAdmins(ctx)).filter(staysAdmin).length === 1) {
@@ -86,6 +86,6 @@ export async function updateEmployee(ctx, before, fields) {
     await ctx.emit(END_DATE_PROPOSED, { employee: before, endDate: after.endDate });
   }
   await ctx.emit(EMPLOYEE_CHANGING, { before, after });
-  await storeStaffChanges(ctx, [...promotion, { before, after }]);
+  await storeStaffChanges(ctx, [...promotion, { before, after, audit }]);
   return after;
 }

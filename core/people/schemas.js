@@ -9,6 +9,7 @@ import {
   name,
   note,
   pageQuery,
+  phone,
   queryOf,
   record,
   REQUIRED,
@@ -31,7 +32,7 @@ export const ROLES = ['employee', 'approver', 'admin'];
 export const particularsShape = {
   fullName: name(),
   email: email(),
-  phone: text().nullable(),
+  phone: phone(text()).nullable(),
   address: note().nullable(),
   dateOfBirth: date().nullable(),
   nationalId: text().nullable(),

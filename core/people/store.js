@@ -10,7 +10,7 @@ const PEOPLE_BETWEEN_PAUSES = 100;
 
 const auditOn = (ctx, { id }, entry) => ctx.audit({ kind: 'people', subjectId: id, recordId: id, ...entry });
 
-async function storeChange(ctx, { before, after, action = 'employee_changed' }) {
+async function storeChange(ctx, { before, after, action = 'employee_changed', audit }) {
   const changes = describeChanges(before, after);
   const columns = Object.keys(changes).map((column) => [column, after[column]]);
   await updateRow(ctx, 'employees', after.id, Object.fromEntries(columns));
@@ -18,6 +18,7 @@ async function storeChange(ctx, { before, after, action = 'employee_changed' }) 
   auditOn(ctx, after, {
     action,
     changes: { ...undated, ...(terms && describeTermsChange(terms.from, terms.to)) },
+    ...audit,
   });
 }
 

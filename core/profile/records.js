@@ -14,6 +14,22 @@ const changesOf = (db, p) =>
 
 const selectPending = prepared((db, p) => changesOf(db, p).where('status', '=', 'pending').orderBy('id'));
 
+const selectLater = prepared((db, p) => changesOf(db, p).where('id', '>', p.id));
+
+const selectApplied = prepared((db, p) =>
+  db
+    .selectFrom('profileChanges')
+    .selectAll()
+    .where('companyId', '=', p.companyId)
+    .where('status', '=', 'approved')
+    .where('decidedAt', '>=', p.start)
+    .where('decidedAt', '<', p.end),
+);
+
+export const listLaterChanges = async (ctx, change) => (await selectLater(ctx, change)).map(toProfileChange);
+
+export const listAppliedChanges = async (ctx, span) => (await selectApplied(ctx, span)).map(toProfileChange);
+
 export const listChanges = pagedList(changesOf, { toItem: toProfileChange });
 
 export const listPendingChanges = async (ctx, employeeId) =>

@@ -1,102 +1,105 @@
-// Asking for a change, and taking the request back.
-import { openApproval, withdrawApproval } from '../approvals/index.js';
-import { conflict, invalid, notFound, Refusal } from '../common/errors.js';
+// Asking for a change, entering one for someone else, and taking a request back.
+import { openApproval, recordAdminAction, withdrawApproval } from '../approvals/index.js';
+import { conflict, forbidden, invalid, notFound } from '../common/errors.js';
 import { insertRow, updateRow } from '../database/rows.js';
 import { holdFiles, requireOwnFile } from '../files/uses.js';
-import { requireFreeEmail } from '../people/employees.js';
-import { findDateProblems, toStoredFields } from '../people/rules.js';
-import { listPendingChanges, readRelatives, requireChange } from './records.js';
-import {
-  actionOf,
-  fieldsOf,
-  findPendingOn,
-  MOST_RELATIVES_IN_SECTION,
-  particularsOf,
-  toChange,
-} from './rules.js';
+import { listAdminIds, requireEmployee } from '../people/records.js';
+import { applyChange } from './applying.js';
+import { draftChange } from './drafting.js';
+import { requireChange } from './records.js';
+import { actionOf, fieldsOf, hasSensitive, isBuiltIn, PROOF_REQUIRED } from './rules.js';
+import { findSection } from './sections.js';
+import { canResend, showChange, showChangeIn } from './views.js';
 
-const ALREADY_PENDING = 'A change to this is already waiting for approval. Withdraw that request first.';
+const OWN_RECORD =
+  "Changes to your own record go through approval like anyone's. Use the Me tab, or ask another admin.";
 
-async function changeToParticulars(ctx, sent) {
-  // The national ID is masked here, before anything is stored or answered.
-  const { nationalIdMasked, ...plain } = toStoredFields(sent);
-  const asked = { ...plain, ...('nationalId' in sent && { nationalId: nationalIdMasked }) };
-  const change = toChange('particulars', particularsOf(ctx.caller), asked);
-  if (change.after.email) await requireFreeEmail(ctx, ctx.caller.id, change.after.email, 'after.email');
-  return { ...change, relativeName: null };
+/** The record of one of the company's own sections, or null for a built-in one. */
+async function requireSectionInUse(ctx, section) {
+  if (isBuiltIn(section)) return null;
+  const ownSection = await findSection(ctx, section);
+  if (!ownSection?.active) throw invalid({ section: 'Choose a section of the profile that is in use.' });
+  return ownSection;
 }
 
-async function changeToRelative(ctx, section, sent, pending) {
-  const rows = (await readRelatives(ctx, ctx.caller.id))[section];
-  const current = rows.find(({ id }) => id === sent.id);
-  if (sent.id && !current) throw notFound(section === 'family' ? 'family member' : 'emergency contact');
-  const added = pending.filter((other) => other.section === section && actionOf(other) === 'add');
-  if (!current && rows.length + added.length >= MOST_RELATIVES_IN_SECTION) {
-    throw invalid({ after: `At most ${MOST_RELATIVES_IN_SECTION} people can be listed here.` });
-  }
-  return { ...toChange(section, current, sent), relativeName: (current ?? sent).name };
+async function requireOwnChange(ctx, id) {
+  const change = await requireChange(ctx, id);
+  if (change.employeeId !== ctx.caller.id) throw notFound('request');
+  return change;
 }
 
-function requireSoundBirthDate({ caller, today }, { section, after: { dateOfBirth } }) {
-  if (!dateOfBirth) return;
-  const person = section === 'particulars' ? caller : {};
-  const problem = findDateProblems(person, { ...person, dateOfBirth }, today).dateOfBirth;
-  if (problem) throw invalid({ 'after.dateOfBirth': problem });
+async function requireResendable(ctx, id, section) {
+  const earlier = await requireOwnChange(ctx, id);
+  if (earlier.section !== section) throw invalid({ resendOfId: 'That request is for another section.' });
+  if (!(await canResend(ctx, earlier)))
+    throw conflict('This was already sent again. See your change requests.', 'already_resent');
+  return earlier;
 }
 
-function requireFreeFields(change, pending) {
-  const { section, after } = change;
-  const held = fieldsOf(change).filter((field) =>
-    findPendingOn(pending, { section, rowId: after.id, field }),
-  );
-  if (held.length === 0) return;
-  const fields = Object.fromEntries(held.map((field) => [`after.${field}`, ALREADY_PENDING]));
-  throw new Refusal(409, 'change_pending', ALREADY_PENDING, { fields });
-}
-
-export async function requestChange(ctx, { section, after, attachmentId = null }) {
-  const employeeId = ctx.caller.id;
-  const pending = await listPendingChanges(ctx, employeeId);
-  const change =
-    section === 'particulars'
-      ? await changeToParticulars(ctx, after)
-      : await changeToRelative(ctx, section, after, pending);
-  const fields = fieldsOf(change);
-  if (fields.length === 0)
-    throw invalid({ after: 'Nothing here differs from what is on record.' }, 'no_change');
-  requireSoundBirthDate(ctx, change);
-  requireFreeFields(change, pending);
+/** Answers the stored `change`, the same as it is `shown`, and the `item` that approvals keeps. */
+async function storeChange(ctx, asked, columns) {
+  const { employee, section, ownSection, earlier } = asked;
+  const { attachmentId } = columns;
+  const draft = await draftChange(ctx, asked);
   if (attachmentId) await requireOwnFile(ctx, attachmentId, 'attachmentId');
-
-  const request = await insertRow(ctx, 'profileChanges', {
+  const change = await insertRow(ctx, 'profileChanges', {
     id: ctx.newId(),
     companyId: ctx.company.id,
-    employeeId,
-    ...change,
-    attachmentId,
-    status: 'pending',
+    employeeId: employee.id,
+    ...draft,
+    resendOfId: earlier?.id ?? null,
+    enteredBy: null,
     remark: null,
     createdAt: ctx.instant,
     decidedAt: null,
+    ...columns,
   });
-  if (attachmentId) await holdFiles(ctx, { itemId: request.id, ownerId: employeeId }, [attachmentId]);
-  const summary = { section, action: actionOf(change), fields, relativeName: change.relativeName };
-  await openApproval(ctx, {
-    itemType: 'profile',
-    itemId: request.id,
-    requesterId: employeeId,
+  if (attachmentId) {
+    // The proof of a sensitive value shows it whole.
+    const purpose = ownSection && hasSensitive(ownSection.fields) ? 'sensitive' : 'attachment';
+    await holdFiles(ctx, { itemId: change.id, ownerId: employee.id, purpose }, [attachmentId]);
+  }
+  const shown = showChangeIn(ownSection, change);
+  const summary = {
     section,
-    summary,
-  });
-  return request;
+    action: actionOf(change),
+    fields: fieldsOf(change),
+    relativeName: change.relativeName,
+    ...(ownSection && { sectionName: ownSection.name, labels: shown.fields.map(({ label }) => label) }),
+  };
+  const item = { itemType: 'profile', itemId: change.id, requesterId: employee.id, section, summary };
+  return { change, shown, item };
+}
+
+export async function requestChange(ctx, { section, after, attachmentId = null, resendOfId }) {
+  const ownSection = await requireSectionInUse(ctx, section);
+  if (ownSection?.adminOnly) throw forbidden(`Only an admin can change ${ownSection.name}.`);
+  const earlier = resendOfId ? await requireResendable(ctx, resendOfId, section) : null;
+  const asked = { employee: ctx.caller, section, ownSection, sent: after, earlier };
+  const { shown, item } = await storeChange(ctx, asked, { attachmentId, status: 'pending' });
+  if (ownSection?.proofRequired && !attachmentId)
+    throw invalid({ attachmentId: PROOF_REQUIRED }, 'proof_required');
+  await openApproval(ctx, item);
+  return shown;
+}
+
+/** An admin's entry holds at once. Only a sole admin, whom nobody could check, may make one for themselves. */
+export async function enterChange(ctx, employeeId, { section, after, attachmentId = null }) {
+  const employee = await requireEmployee(ctx, employeeId);
+  if (employee.id === ctx.caller.id && (await listAdminIds(ctx)).length > 1) throw forbidden(OWN_RECORD);
+  const asked = { employee, section, ownSection: await requireSectionInUse(ctx, section), sent: after };
+  const columns = { attachmentId, status: 'approved', enteredBy: ctx.caller.id, decidedAt: ctx.instant };
+  const { change, shown, item } = await storeChange(ctx, asked, columns);
+  await applyChange(ctx, change);
+  await recordAdminAction(ctx, item, { note: { code: 'profile_change_entered' } });
+  return shown;
 }
 
 export async function withdrawChange(ctx, id) {
-  const request = await requireChange(ctx, id);
-  if (request.employeeId !== ctx.caller.id) throw notFound('request');
+  const request = await requireOwnChange(ctx, id);
   if (request.status !== 'pending') throw conflict(`This request has already been ${request.status}.`);
   const outcome = { status: 'withdrawn', decidedAt: ctx.instant };
   await updateRow(ctx, 'profileChanges', id, outcome);
   await withdrawApproval(ctx, id);
-  return { ...request, ...outcome };
+  return showChange(ctx, { ...request, ...outcome });
 }

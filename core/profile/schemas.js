@@ -1,16 +1,14 @@
 import { object } from 'yup';
-import { choice, date, flag, id, name, record, satisfying } from '../common/fields.js';
+import { fieldList } from '../common/customFields.js';
+import { choice, date, flag, id, integer, name, phone, record } from '../common/fields.js';
 import { particularsShape } from '../people/schemas.js';
-import { FAMILY_RELATIONSHIPS, SECTION_FIELDS } from './rules.js';
+import { FAMILY_RELATIONSHIPS } from './rules.js';
 
 const neededToAdd = (field) =>
   field.when(['id', 'remove'], {
     is: (rowId, remove) => !rowId && !remove,
     then: (schema) => schema.required(),
   });
-
-// Spaces, brackets, extensions and the digits of any script are kept as typed.
-const phone = () => satisfying(name(), (value) => /\p{Nd}/u.test(value), 'Enter a phone number.');
 
 const relative = (shape) =>
   record({
@@ -29,10 +27,36 @@ const AFTER_BY_SECTION = new Map([
   ],
 ]);
 
-export const profileChangeSchema = record({
-  section: choice(Object.keys(SECTION_FIELDS)).required(),
+export const profileEntrySchema = record({
+  section: id().required(),
   after: object()
     .required()
     .when('section', ([section], anyObject) => AFTER_BY_SECTION.get(section)?.required() ?? anyObject),
   attachmentId: id().nullable(),
 });
+
+export const profileChangeSchema = profileEntrySchema.shape({ resendOfId: id().nullable() });
+
+const expiry = flag().test('fits-field', (isExpiry, { parent, createError }) => {
+  if (!isExpiry) return true;
+  if (parent.type !== 'date') return createError({ message: 'Only a date can be an expiry.' });
+  return (
+    !parent.sensitive || createError({ message: 'An expiry is shown on Home, so it cannot be sensitive.' })
+  );
+});
+
+const sectionShape = {
+  name: name(),
+  fields: fieldList({ sensitive: flag(), expiry }).min(1, 'Add at least one field.'),
+  proofRequired: flag(),
+  adminOnly: flag(),
+  active: flag(),
+};
+
+export const newSectionSchema = record({
+  ...sectionShape,
+  name: sectionShape.name.required(),
+  fields: sectionShape.fields.required(),
+});
+
+export const sectionChangesSchema = record({ ...sectionShape, version: integer(1, Number.MAX_SAFE_INTEGER) });

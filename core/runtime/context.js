@@ -63,7 +63,7 @@ export class Context {
   /**
    * Says what a write's audit row holds: `subjectId` (whose record it is), `recordId`, `changes` as
    * `{field: {from, to}}`, the `details` that its wording needs, and `kind` or `action` (a code) where they
-   * differ from the operation's. Each call is a row.
+   * differ from the operation's. `alsoKind` is a second kind under which it is listed. Each call is a row.
    */
   audit(entry) {
     this.auditEntries.push(entry);
@@ -83,6 +83,7 @@ export class Context {
     const rows = this.auditEntries.splice(0).map((entry) => {
       const {
         kind,
+        alsoKind,
         action,
         subjectId,
         recordId,
@@ -98,6 +99,7 @@ export class Context {
         actorId,
         subjectId,
         kind,
+        alsoKind,
         action: this.services.wording.auditActions.requireCode(action),
         recordId,
         changes,

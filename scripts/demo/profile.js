@@ -1,6 +1,17 @@
 import { addDays } from '../../core/common/dates.js';
 import { decideItem } from '../../sample/company.js';
-import { addRelative, ADMIN, askToChange, MANAGER, setProfileFlow } from '../../sample/profile.js';
+import {
+  addRelative,
+  addSection,
+  ADMIN,
+  askToChange,
+  askWithProof,
+  BANK_SECTION,
+  enterChange,
+  MANAGER,
+  PASS_SECTION,
+  setProfileFlow,
+} from '../../sample/profile.js';
 import { samplePdf } from '../../sample/samples.js';
 
 export async function seed({ admin, manager, employee, colleagues, today, server }) {
@@ -41,6 +52,13 @@ export async function seed({ admin, manager, employee, colleagues, today, server
     { name: 'Luka Novak', relationship: 'child', dateOfBirth: '2021-11-23' },
     'family',
   );
+
+  await daysAgo(15);
+  const bank = await addSection(admin, BANK_SECTION);
+  const pass = await addSection(admin, { ...PASS_SECTION, adminOnly: true });
+  const account = { bank: 'Harbour Bank', account: '072-554190-3' };
+  await decideItem(admin, (await askWithProof(employee, { section: bank.id, after: account })).id);
+  await enterChange(admin, jonas, { kind: 'Employment Pass', until: addDays(today, 41) }, pass.id);
 
   await daysAgo(9);
   const renaming = await askToChange(employee, { fullName: 'Elias Novak' });

@@ -76,6 +76,7 @@ describeOnEachDatabase('profile changes', (server) => {
       ['family', { remove: true }, 'after.id'],
       ['emergency', { name: 'Bo', relationship: 'Friend' }, 'after.phone'],
       ['emergency', { ...SAMPLE_CONTACT, phone: 'none' }, 'after.phone'],
+      ['particulars', { phone: 'abc' }, 'after.phone'],
       ['particulars', { fullName: ' ' }, 'after.fullName'],
       ['particulars', { email: manager.email.toUpperCase() }, 'after.email'],
       ['particulars', { fullName: employee.fullName, phone: '' }, 'after'],
@@ -84,6 +85,9 @@ describeOnEachDatabase('profile changes', (server) => {
     for (const [section, after, field] of refusals) {
       await assertRefused(tryChange(employee, after, section), 422, { field });
     }
+    await assertRefused(admin.try.patch(`/employees/${employee.id}`, { phone: 'abc' }), 422, {
+      field: 'phone',
+    });
     const { id } = await addRelative(manager, admin);
     await assertRefused(tryChange(employee, { id, phone: '1' }, 'emergency'), 404);
     await assertRefused(tryChange(manager, { id, name: 'Bo' }, 'family'), 404);
@@ -192,6 +196,37 @@ describeOnEachDatabase('profile changes', (server) => {
     for (const table of ['employees', 'profileChanges', 'approvals', 'auditEntries', 'idempotencyKeys']) {
       assert.doesNotMatch(JSON.stringify(await server.db.selectFrom(table).selectAll().execute()), /S7654/);
     }
+  });
+
+  it('takes a new national ID that ends like the old one', async () => {
+    const { admin, employee } = await staffedCompany(server);
+    await admin.patch(`/employees/${employee.id}`, { nationalId: 'S7654321Q' });
+    assert.deepEqual((await askToChange(employee, { nationalId: 'T1114321Q' })).after, {
+      nationalId: '••••321Q',
+    });
+  });
+
+  it('lets a closed request be sent again once, even from two devices', async () => {
+    const { admin, manager, employee } = await staffedCompany(server);
+    const canResend = async ({ id }) => (await employee.get(`/profile-changes/${id}`)).canResend;
+    const child = { name: 'Bo', relationship: 'child' };
+    const first = await askToChange(employee, child, 'family');
+    assert.equal(await canResend(first), false);
+    await decideItem(admin, first.id, 'rejected', 'Give the full name.');
+    assert.equal(await canResend(first), true);
+
+    const again = { section: 'family', after: { ...child, name: 'Bo Novak' }, resendOfId: first.id };
+    await assertRefused(manager.try.post('/profile-changes', again), 404);
+    const tries = await Promise.all([1, 2].map(() => employee.try.post('/profile-changes', again)));
+    assert.deepEqual(tries.map(({ status }) => status).sort(), [201, 409]);
+    assert.equal(await canResend(first), false);
+
+    const both = await askToChange(employee, { phone: '1', address: 'Elm St' });
+    await employee.post(`/profile-changes/${both.id}/withdraw`);
+    await askToChange(employee, { phone: '2' });
+    assert.equal(await canResend(both), true);
+    await askToChange(employee, { address: 'Oak St' });
+    assert.equal(await canResend(both), false);
   });
 
   it('opens a request and its document to an approver only once it has reached them', async () => {

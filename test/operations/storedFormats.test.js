@@ -32,6 +32,8 @@ const CORRECTED = [
   { path: /leaver-review|^\/approvals\//, keys: ['balances'] },
   // Years end by themselves, and a type's history is kept by date.
   { path: /^\/leave\/(year-end|types)/, keys: ['isDone', 'problem', 'termsSince', 'earlierTerms'] },
+  // A reassignment read as a change of manager.
+  { path: /^\/audit-log/, keys: ['approver'] },
   // Someone who never activated their account needs paper.
   { path: /^\/pay-deliveries/, keys: ['needsPaper', 'paper'] },
   // Home's decisions include what an admin did directly, and a waiting claim's flag is worked out afresh.
@@ -42,6 +44,12 @@ function withoutCorrected(path, body) {
   const keys = CORRECTED.flatMap((corrected) => (corrected.path.test(path) ? corrected.keys : []));
   return JSON.parse(JSON.stringify(body), (key, value) => (keys.includes(key) ? undefined : value));
 }
+
+// An upgrade gives each document of a batch an audit entry, under the document's own id.
+const withoutAdded = (path, answer) =>
+  path.startsWith('/audit-log')
+    ? { ...answer, items: answer.items.filter(({ id, recordId }) => id !== recordId) }
+    : answer;
 
 async function columnsOf({ application }) {
   const tables = await application.reading().db.introspection.getTables();
@@ -75,7 +83,7 @@ function describeOpening(title, { moment, people, answers, downloads, files }, d
     it('answers every recorded value to the people who were signed in', async () => {
       for (const { role, path, body: recorded } of answers) {
         const body = withoutCorrected(path, recorded);
-        const answer = asRecorded(await as(role).get(path), body);
+        const answer = asRecorded(withoutAdded(path, await as(role).get(path)), body);
         assert.deepEqual({ role, path, body: answer }, { role, path, body });
       }
     });

@@ -5,7 +5,7 @@ import { Avatar, NameTitle, QueryView, Row, SkeletonRows, Stack, StatusPill, Tex
 import kinds from './kinds';
 import Trail from './Trail';
 
-function Request({ step }) {
+export function Request({ step }) {
   const { utcOffsetMinutes } = useCompanyTime();
   const { label, Details } = kinds[step.itemType];
   return (

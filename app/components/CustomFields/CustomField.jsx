@@ -4,7 +4,7 @@ import { DateField, NumberField, SelectField, TextField } from '../common';
 
 /** The input for a field that an admin defined. */
 function CustomField({ definition: { label, type, required, help, options }, ...binding }) {
-  const props = { ...binding, label, required, hint: help };
+  const props = { label, required, hint: help, ...binding };
   if (type === 'number') return <NumberField {...props} signed />;
   if (type === 'date') return <DateField {...props} />;
   if (type === 'text') return <TextField {...props} maxLength={LIMITS.noteLength} />;

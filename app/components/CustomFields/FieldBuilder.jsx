@@ -21,10 +21,11 @@ const TYPES = Object.entries(FIELD_KINDS).map(([value, { label }]) => ({ value, 
 const FLUSH_WITH_EDITOR = { paddingHorizontal: 0, paddingVertical: 0 };
 
 /** A row that opens into the field's settings. */
-function FieldRow({ builder, index, flags }) {
+function FieldRow({ builder, index, flags: allFlags }) {
   const { form, openKey, setOpenKey, moveField } = builder;
   const { fields } = form.values;
   const { key, label, type, required } = fields[index];
+  const flags = allFlags.filter(({ fits }) => fits?.(fields[index]) ?? true);
   const isOpen = key === openKey;
   const name = label.trim() || 'Untitled field';
   const problem = !isOpen && builder.problemOfField(index);
@@ -88,7 +89,7 @@ function FieldRow({ builder, index, flags }) {
   );
 }
 
-/** Edits a list of fields. `builder` is from useFieldBuilder, and `flags` adds switches: `[{name, label, hint}]`. */
+/** Edits a list of fields. `builder` is from useFieldBuilder, and `flags` adds switches: `[{name, label, hint, fits?(field)}]`. */
 export default function FieldBuilder({ builder, flags = [] }) {
   const { fields } = builder.form.values;
   return (

@@ -1,8 +1,8 @@
-import { actionOf, compareFields } from '../../../core/profile/rules';
+import { actionOf, compareFields, labelIn } from '../../../core/profile/rules';
 import { RADIUS, SPACING } from '../../constants';
 import useLayout from '../../hooks/useLayout';
 import useTheme from '../../hooks/useTheme';
-import { FIELD_LABELS, showField } from '../../utils/profile';
+import { showValueIn } from '../../utils/profile';
 import { Card, DetailRow, Icon, Row, Stack, Text, useTextScale } from '../common';
 
 // On a narrower screen, or with larger text, words would break inside two boxes side by side.
@@ -33,7 +33,10 @@ export default function Comparison({ change }) {
   const Pair = isSideBySide ? Row : Stack;
   const action = actionOf(change);
   const lines = compareFields(change);
-  const show = (field, value) => showField(change.section, field, value);
+  const show = (key, value) =>
+    showValueIn(change.section, change.fields?.find((field) => field.key === key) ?? { key }, {
+      [key]: value,
+    });
 
   if (action !== 'edit') {
     return (
@@ -41,7 +44,7 @@ export default function Comparison({ change }) {
         {lines.map(({ field, current, after }) => (
           <DetailRow
             key={field}
-            label={FIELD_LABELS[field]}
+            label={labelIn(change, field)}
             value={show(field, action === 'add' ? after : current)}
           />
         ))}
@@ -52,7 +55,7 @@ export default function Comparison({ change }) {
     <Card gap="xl">
       {lines.map(({ field, before, current, after, hasMoved }) => (
         <Stack key={field} gap="sm">
-          <Text variant="strong">{FIELD_LABELS[field]}</Text>
+          <Text variant="strong">{labelIn(change, field)}</Text>
           <Pair gap="xs" align="stretch">
             <Value caption="Before" tone="neutral" grow={isSideBySide}>
               {show(field, before)}

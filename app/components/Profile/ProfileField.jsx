@@ -1,7 +1,6 @@
-import { FAMILY_RELATIONSHIPS } from '../../../core/profile/rules';
+import { FAMILY_RELATIONSHIPS, FIELD_LABELS } from '../../../core/profile/rules';
 import useCompanyTime from '../../hooks/useCompanyTime';
 import { capitalised } from '../../utils/format';
-import { FIELD_LABELS } from '../../utils/profile';
 import { DateField, SelectField, TextField } from '../common';
 
 const RELATIONSHIPS = FAMILY_RELATIONSHIPS.map((value) => ({ value, label: capitalised(value) }));

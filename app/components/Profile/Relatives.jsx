@@ -1,6 +1,6 @@
-import { actionOf, fieldsOf } from '../../../core/profile/rules';
+import { actionOf, FIELD_LABELS, fieldsOf } from '../../../core/profile/rules';
 import { SPACING } from '../../constants';
-import { actionTitle, FIELD_LABELS, SECTIONS, showField } from '../../utils/profile';
+import { actionTitle, SECTIONS, showField } from '../../utils/profile';
 import { Card, EmptyState, IconButton, Section, Stack } from '../common';
 import PendingNote from './PendingNote';
 import RelativeRow, { describeRelative } from './RelativeRow';
@@ -9,6 +9,8 @@ const EMPTY = {
   emergency: { title: 'No emergency contacts', message: 'Add someone whom your company can call.' },
   family: { title: 'No family members', message: 'Add those who matter for your benefits.' },
 };
+
+const EMPTY_FOR_ADMIN = { message: 'Add them here, or let the employee ask on the Me tab.' };
 
 const INSET = { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md };
 
@@ -29,20 +31,20 @@ const drawPending = (changes) =>
   ));
 
 // The emergency contacts or the family. `onEdit(rowId)` opens the form, and without an id adds a row.
-export default function Relatives({ me, section, onEdit }) {
+export default function Relatives({ profile, section, isAdminView, onEdit }) {
   const { title, icon, key } = SECTIONS[section];
-  const pending = me.pendingChanges.filter((change) => change.section === section);
+  const pending = profile.pendingChanges.filter((change) => change.section === section);
   const additions = pending.filter((change) => actionOf(change) === 'add');
 
   return (
     <Section title={title} action={{ title: 'Add', label: actionTitle(section, 'add'), onPress: onEdit }}>
-      {me[key].length + additions.length === 0 ? (
+      {profile[key].length + additions.length === 0 ? (
         <Card>
-          <EmptyState compact icon={icon} {...EMPTY[section]} />
+          <EmptyState compact icon={icon} {...EMPTY[section]} {...(isAdminView && EMPTY_FOR_ADMIN)} />
         </Card>
       ) : (
         <Card divided>
-          {me[key].map((row) => {
+          {profile[key].map((row) => {
             const changes = pending.filter(({ after }) => after.id === row.id);
             const edit = (
               <IconButton icon="create-outline" label={`Edit ${row.name}`} onPress={() => onEdit(row.id)} />

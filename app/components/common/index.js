@@ -28,6 +28,7 @@ export { default as NumberField } from './NumberField';
 export { default as Overlays } from './Overlays';
 export { default as Pager } from './Pager';
 export { default as PeriodChips } from './PeriodChips';
+export { default as PeriodFields } from './PeriodFields';
 export { default as ProgressBar } from './ProgressBar';
 export { default as QueryList } from './QueryList';
 export { default as QueryView } from './QueryView';

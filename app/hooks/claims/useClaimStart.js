@@ -8,7 +8,7 @@ import { fromServer } from '../../utils/claimsCopies';
 import { blankValues } from '../../utils/claimsForm';
 import useCompanyTime from '../useCompanyTime';
 import useDraft from '../useDraft';
-import useFreshAnswer from './useFreshAnswer';
+import useFreshAnswer from '../useFreshAnswer';
 import { draftNameOf } from './useLocalDrafts';
 
 /**

@@ -54,6 +54,14 @@ export default {
       access: 'admin',
       load: () => import('../../screens/Audit/AuditLog'),
     },
+    {
+      name: 'AuditEntry',
+      path: 'admin/audit-log/:id',
+      title: 'Audit entry',
+      access: 'admin',
+      parent: 'AuditLog',
+      load: () => import('../../screens/Audit/AuditEntry'),
+    },
   ],
   adminSections: [
     {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import DraftForm from '../../components/Claims/DraftForm';
-import Opening from '../../components/Claims/Opening';
+import Opening from '../../components/Opening';
 import { EmptyState, Screen } from '../../components/common';
 import useClaimStart from '../../hooks/claims/useClaimStart';
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { inUseFirst } from '../../../core/common/lists';
 import {
   Button,
-  Card,
   Columns,
   itemsOf,
   ListRow,
@@ -11,6 +10,7 @@ import {
   Section,
   StatusPill,
 } from '../../components/common';
+import Starters from '../../components/CustomFields/Starters';
 import useSession from '../../hooks/useSession';
 import { useClaimTemplatesInfiniteQuery } from '../../services/api/claims';
 import { STARTERS } from '../../utils/claimsTemplates';
@@ -48,19 +48,7 @@ export default function ClaimTemplates() {
             )}
           />
         </Section>
-        <Section title="Starters" description="Nothing is added until you save it.">
-          <Card divided>
-            {Object.entries(STARTERS).map(([starter, { name, icon, about }]) => (
-              <ListRow
-                key={starter}
-                icon={icon}
-                title={name}
-                subtitle={about}
-                onPress={() => build({ starter })}
-              />
-            ))}
-          </Card>
-        </Section>
+        <Starters starters={STARTERS} onChoose={(starter) => build({ starter })} />
       </Columns>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import Builder from '../../components/Claims/Builder';
-import Opening from '../../components/Claims/Opening';
-import useFreshAnswer from '../../hooks/claims/useFreshAnswer';
+import Opening from '../../components/Opening';
+import useFreshAnswer from '../../hooks/useFreshAnswer';
 import useRefreshInView from '../../hooks/useRefreshInView';
 import { useClaimTemplateQuery } from '../../services/api/claims';
 import { STARTERS } from '../../utils/claimsTemplates';

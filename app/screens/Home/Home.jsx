@@ -11,6 +11,7 @@ import SetupPrompt from '../../components/Home/SetupPrompt';
 import Shortcuts from '../../components/Home/Shortcuts';
 import HomeBalances from '../../components/Leave/HomeBalances';
 import HomeDocuments from '../../components/Pay/HomeDocuments';
+import HomeExpiries from '../../components/Profile/HomeExpiries';
 import { SPACING } from '../../constants';
 import useLayout from '../../hooks/useLayout';
 import { useHomeQuery } from '../../services/api/home';
@@ -40,6 +41,7 @@ export default function Home() {
                 {isWide && <Shortcuts />}
                 {isWide && <HomeWaiting home={home} />}
                 <LockNotice lockedOut={home.lockedOut} />
+                <HomeExpiries home={home} />
                 <HomeDocuments home={home} />
                 <HomeApprovals home={home} />
               </Stack>

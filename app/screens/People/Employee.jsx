@@ -3,8 +3,8 @@ import RecountNotice from '../../components/Leave/RecountNotice';
 import EmployeeActions from '../../components/People/EmployeeActions';
 import EmployeeDetails from '../../components/People/EmployeeDetails';
 import EmployeeHeading from '../../components/People/EmployeeHeading';
-import EmployeeRelatives from '../../components/Profile/EmployeeRelatives';
 import TermsTimeline from '../../components/Terms/TermsTimeline';
+import EmployeeProfile from '../../components/Profile/EmployeeProfile';
 import useHeader from '../../hooks/useHeader';
 import { useEmployeeQuery } from '../../services/api/people';
 
@@ -28,7 +28,7 @@ export default function Employee({ navigation, route }) {
               </Stack>
               <Stack gap="xxl">
                 <EmployeeDetails employee={employee} />
-                <EmployeeRelatives employeeId={id} />
+                <EmployeeProfile employeeId={id} />
               </Stack>
             </Columns>
           </>

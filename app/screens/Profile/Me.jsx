@@ -1,16 +1,30 @@
-import { Avatar, Columns, NameTitle, QueryView, Row, Screen, Stack, Text } from '../../components/common';
+import { particularsOf, SECTION_FIELDS, SECTION_NAMES } from '../../../core/profile/rules';
+import {
+  Avatar,
+  Columns,
+  NameTitle,
+  QueryView,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from '../../components/common';
 import MeMenu from '../../components/Navigation/MeMenu';
-import Particulars from '../../components/Profile/Particulars';
-import Relatives from '../../components/Profile/Relatives';
+import FieldList from '../../components/Profile/FieldList';
+import ProfileRecords from '../../components/Profile/ProfileRecords';
 import useSession from '../../hooks/useSession';
-import { useMeQuery } from '../../services/api/profile';
+import { useProfileQuery } from '../../services/api/profile';
 import { dotted } from '../../utils/format';
+import { asFields } from '../../utils/profile';
+
+const PARTICULARS = asFields(SECTION_FIELDS.particulars);
 
 export default function Me({ navigation }) {
   const { employee, company } = useSession();
-  const query = useMeQuery();
+  const query = useProfileQuery();
   const { fullName, employeeNumber } = query.data ?? employee;
-  const editing = (section) => (rowId) => navigation.navigate('ProfileChangeForm', { section, rowId });
+  const edit = (section, rowId) => navigation.navigate('ProfileChangeForm', { section, rowId });
 
   return (
     <Screen onRefresh={query.refetch}>
@@ -29,9 +43,18 @@ export default function Me({ navigation }) {
           <QueryView query={query}>
             {(me) => (
               <>
-                <Particulars me={me} onEdit={editing('particulars')} />
-                <Relatives me={me} section="emergency" onEdit={editing('emergency')} />
-                <Relatives me={me} section="family" onEdit={editing('family')} />
+                <Section
+                  title={SECTION_NAMES.particulars}
+                  action={{ title: 'Edit', label: 'Edit particulars', onPress: () => edit('particulars') }}
+                >
+                  <FieldList
+                    section="particulars"
+                    fields={PARTICULARS}
+                    values={particularsOf(me)}
+                    pendingChanges={me.pendingChanges}
+                  />
+                </Section>
+                <ProfileRecords profile={me} onEdit={edit} />
               </>
             )}
           </QueryView>

@@ -1,3 +1,4 @@
+import { rowIdOf } from '../../../core/profile/rules';
 import Trail from '../../components/Approvals/Trail';
 import { Button, QueryView, Screen, Stack, StatusPill } from '../../components/common';
 import ChangeDetails from '../../components/Profile/ChangeDetails';
@@ -12,7 +13,7 @@ export default function ProfileChangeDetail({ navigation, route }) {
   const withdrawal = useWithdrawal(id);
   const change = query.currentData;
   const reopen = () =>
-    navigation.navigate('ProfileChangeForm', { section: change.section, rowId: change.after.id, from: id });
+    navigation.navigate('ProfileChangeForm', { section: change.section, rowId: rowIdOf(change), from: id });
 
   const action =
     change?.status === 'pending' ? (
@@ -26,7 +27,7 @@ export default function ProfileChangeDetail({ navigation, route }) {
     ) : (
       <Button title="Edit and send again" onPress={reopen} />
     );
-  const hasAction = change?.employeeId === employee.id && change.status !== 'approved';
+  const hasAction = change?.employeeId === employee.id && (change.status === 'pending' || change.canResend);
 
   return (
     <Screen width="form" onRefresh={query.refetch} footer={hasAction && action}>

@@ -1,18 +1,21 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { particularsOf } from '../../../core/profile/rules';
-import { Banner, Button, Card, FormError, QueryView, Screen, Text } from '../../components/common';
+import { isBuiltIn, listsRelatives, particularsOf } from '../../../core/profile/rules';
+import { Banner, Button, Card, FormError, Screen, Text } from '../../components/common';
 import { AttachmentField } from '../../components/Files';
-import ProfileField from '../../components/Profile/ProfileField';
+import Opening from '../../components/Opening';
+import ChangeField from '../../components/Profile/ChangeField';
+import RelativeRow from '../../components/Profile/RelativeRow';
 import useChangeForm from '../../hooks/profile/useChangeForm';
 import useHeader from '../../hooks/useHeader';
-import { useMeQuery, useProfileChangeQuery } from '../../services/api/profile';
+import { useProfileChangeQuery, useProfileQuery } from '../../services/api/profile';
 import { actionTitle, SECTIONS } from '../../utils/profile';
 import NotFound from '../Account/NotFound';
 
-function Form(props) {
-  const { section, current, earlier } = props;
-  const { form, fields, propsOf, remove, canRemove } = useChangeForm(props);
-  useHeader({ title: actionTitle(section, current ? 'edit' : 'add') });
+function Form({ fullName, ...props }) {
+  const { section, ownSection, current, earlier, employeeId } = props;
+  const { form, fields, partsOf, remove, canRemove, isRemovingAgain } = useChangeForm(props);
+  const action = current ? 'edit' : 'add';
+  useHeader({ title: ownSection?.name ?? actionTitle(section, isRemovingAgain ? 'remove' : action) });
 
   return (
     <Screen
@@ -20,22 +23,36 @@ function Form(props) {
       footer={
         <>
           <FormError error={form.error} />
-          <Button title="Send for approval" loading={form.submitting} onPress={form.submit} />
+          <Button
+            title={employeeId ? 'Save change' : 'Send for approval'}
+            loading={form.submitting}
+            onPress={() => form.submit(isRemovingAgain ? 'remove' : undefined)}
+          />
         </>
       }
     >
       {earlier?.status === 'rejected' ? (
         <Banner tone="warning" title="Why this was rejected" message={earlier.remark} />
       ) : (
-        <Text tone="secondary">Your record changes once the request is approved.</Text>
+        <Text tone="secondary">
+          {employeeId
+            ? `This changes the record of ${fullName} at once. They can see that you entered it.`
+            : 'Your record changes once the request is approved.'}
+        </Text>
       )}
       <Card gap="lg">
-        {fields.map((field) => (
-          <ProfileField key={field} section={section} field={field} {...propsOf(field)} />
-        ))}
-        <AttachmentField label="Supporting document" {...form.field('attachment')} />
+        {isRemovingAgain ? (
+          <RelativeRow section={section} row={current} />
+        ) : (
+          fields.map((field) => <ChangeField key={field.key} {...{ section, field }} {...partsOf(field)} />)
+        )}
+        <AttachmentField
+          label="Supporting document"
+          required={ownSection?.proofRequired && !employeeId}
+          {...form.field('attachment')}
+        />
       </Card>
-      {canRemove && (
+      {canRemove && !isRemovingAgain && (
         <Button
           title={actionTitle(section, 'remove')}
           variant="plain"
@@ -48,30 +65,31 @@ function Form(props) {
   );
 }
 
-// `rowId` edits a contact or family member, and `from` starts with what an earlier request asked for.
+function findCurrent(profile, section, rowId) {
+  if (section === 'particulars') return particularsOf(profile);
+  return profile[SECTIONS[section].key].find(({ id }) => id === rowId);
+}
+
+// `rowId` edits a contact or family member, `from` sends an earlier request again, and with `employeeId` an admin
+// enters the change for that person.
 export default function ProfileChangeForm({ route, ...screen }) {
-  const { section, rowId, from } = route.params;
-  const meQuery = useMeQuery();
+  const { section, from, employeeId } = route.params;
+  const rowId = listsRelatives(section) ? route.params.rowId : undefined;
+  const profileQuery = useProfileQuery(employeeId);
   const earlierQuery = useProfileChangeQuery(from ?? skipToken);
-  const me = meQuery.data;
+  const profile = profileQuery.currentData;
   const earlier = earlierQuery.currentData;
 
-  if (!Object.hasOwn(SECTIONS, section)) return <NotFound {...screen} />;
-  if (!me || (from && !earlier)) {
-    return (
-      <Screen width="form">
-        <QueryView query={me ? earlierQuery : meQuery}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
-  const current =
-    section === 'particulars' ? particularsOf(me) : me[SECTIONS[section].key].find(({ id }) => id === rowId);
-  if (rowId && !current) return <NotFound {...screen} />;
+  if (!profile || (from && !earlier)) return <Opening query={profile ? earlierQuery : profileQuery} />;
+  const { fullName, pendingChanges } = profile;
+  const ownSection = profile.sections?.find(({ id }) => id === section);
+  const current = isBuiltIn(section) ? findCurrent(profile, section, rowId) : ownSection?.values;
+  if (!current && (rowId || !isBuiltIn(section)))
+    return profileQuery.isFetching ? <Opening query={profileQuery} /> : <NotFound {...screen} />;
   return (
     <Form
-      key={[section, rowId, from].join()}
-      pendingChanges={me.pendingChanges}
-      {...{ section, current, earlier }}
+      key={[employeeId, section, rowId, from].join()}
+      {...{ section, ownSection, rowId, current, pendingChanges, earlier, employeeId, fullName }}
     />
   );
 }

@@ -1,7 +1,8 @@
 import { api, NOT_KEPT, pagedList } from './api';
 
-export const { useAuditLogInfiniteQuery } = api.injectEndpoints({
+export const { useAuditLogInfiniteQuery, useAuditEntryQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     auditLog: pagedList(build, '/audit-log', NOT_KEPT),
+    auditEntry: build.query({ query: (id) => `/audit-log/${id}`, ...NOT_KEPT }),
   }),
 });

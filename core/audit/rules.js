@@ -1,19 +1,23 @@
-import { isDate } from '../../core/common/dates';
-import { capitalised, formatDate, formatWeekdays } from './format';
-import { FIELD_LABELS } from './profile';
-import { describeShift } from './terms';
+// How an entry's kind and changes read, on the screen, in the export and to a search.
+import { describeDate, describeWeekdays, isDate } from '../common/dates.js';
+import { capitalised } from '../common/wording.js';
+import { describeShift } from '../company/rules/wording.js';
+import { FIELD_LABELS } from '../profile/rules.js';
 
-export const AUDIT_KINDS = {
-  people: { label: 'Employees', icon: 'people-outline' },
-  profile: { label: 'Profile', icon: 'person-outline' },
-  approvals: { label: 'Approvals', icon: 'checkmark-done-outline' },
-  leave: { label: 'Leave', icon: 'calendar-outline' },
-  claims: { label: 'Claims', icon: 'receipt-outline' },
-  attendance: { label: 'Attendance', icon: 'time-outline' },
-  pay: { label: 'Pay documents', icon: 'document-text-outline' },
-  company: { label: 'Settings', icon: 'settings-outline' },
-  accounts: { label: 'Accounts', icon: 'key-outline' },
-  files: { label: 'Files', icon: 'attach' },
+/** The actor of an entry that nobody made. */
+export const THE_SERVER = 'The server';
+
+export const KIND_LABELS = {
+  people: 'Employees',
+  profile: 'Profile',
+  approvals: 'Approvals',
+  leave: 'Leave',
+  claims: 'Claims',
+  attendance: 'Attendance',
+  pay: 'Pay documents',
+  company: 'Settings',
+  accounts: 'Accounts',
+  files: 'Files',
 };
 
 const LABELS = {
@@ -41,9 +45,9 @@ const spacedOut = (field) =>
 
 export const labelOf = (field) => LABELS[field] ?? capitalised(spacedOut(field));
 
-export function showValue(field, value) {
+function showValue(field, value) {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  if (field === 'workdays') return value ? formatWeekdays(value) : 'The company’s';
+  if (field === 'workdays') return value ? describeWeekdays(value) : 'The company’s';
   if (field === 'days' && Array.isArray(value)) return value.map(describeShift).join('; ');
   if (field === 'regions') return value.join(', ') || 'Everyone';
   if (field === 'sites') return value.join(', ') || 'All sites';
@@ -51,5 +55,8 @@ export function showValue(field, value) {
   if ((value ?? '') === '') return 'Empty';
   if (field === 'role' || field === 'status') return capitalised(value.replaceAll('_', ' '));
   if (typeof value === 'object') return JSON.stringify(value);
-  return isDate(String(value)) ? formatDate(value) : String(value);
+  return isDate(String(value)) ? describeDate(value) : String(value);
 }
+
+export const describeMove = (field, { from, to }) =>
+  from === null ? showValue(field, to) : `${showValue(field, from)} → ${showValue(field, to)}`;
