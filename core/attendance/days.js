@@ -18,7 +18,7 @@ const PERSON_DAYS_PER_BATCH = 1500;
 const idsOf = (people) => people.map(({ id }) => id);
 
 /** A map from each person's id to their `{calendar, leave}`, where `leave` is `[{date, am, pm}]`. */
-async function readPlans(ctx, people, from, to) {
+export async function readPlans(ctx, people, from, to) {
   const [calendars, leave] = await Promise.all([
     readCalendars(ctx, people, from, to),
     readApprovedLeave(ctx, idsOf(people), from, to),
@@ -26,7 +26,7 @@ async function readPlans(ctx, people, from, to) {
   return new Map(people.map(({ id }) => [id, { calendar: calendars.get(id), leave: leave.get(id) }]));
 }
 
-function factsOn({ calendar, leave }, date) {
+export function factsOn({ calendar, leave }, date) {
   const work = workOn(calendar, date);
   return {
     work,
@@ -71,9 +71,9 @@ export async function withLatenessOfMany(ctx, entries) {
 export const withLateness = async (ctx, person, pairs) =>
   (await withLatenessOfMany(ctx, [{ person, pairs }]))[0].pairs;
 
-function dayOf(ctx, plan, date, pairsOfDay = []) {
-  const facts = factsOn(plan, date);
+export function dayOf(ctx, facts, pairsOfDay = []) {
   const { work, leave, span } = facts;
+  const { date } = work;
   const pairs = pairsOfDay.map((pair) => withLateMinutes(pair, facts));
   const absent =
     isUnattended(facts, pairs) && ctx.now >= Math.max(span.to, momentAt(work.timezone, addDays(date, 1)));
@@ -81,7 +81,7 @@ function dayOf(ctx, plan, date, pairsOfDay = []) {
 }
 
 /** Nobody is absent before their first clock-in: they, or their company, were not using the clock yet. */
-async function excuseDaysBeforeClocking(ctx, sheets) {
+export async function excuseDaysBeforeClocking(ctx, sheets) {
   const absentees = sheets.filter(({ days }) => days.some(({ absent }) => absent));
   const firstDays = await readFirstClockedDays(ctx, idsOf(absentees.map(({ person }) => person)));
   for (const { person, days } of absentees) {
@@ -100,7 +100,7 @@ export async function readDays(ctx, people, from, to) {
   const sheets = people.map((person) => {
     const shifts = shiftsById.get(person.id);
     const pairsOn = groupBy(datesWithin(pairUp(ctx, shifts), from, to), ({ date }) => date);
-    const days = dates.map((date) => dayOf(ctx, plans.get(person.id), date, pairsOn.get(date)));
+    const days = dates.map((date) => dayOf(ctx, factsOn(plans.get(person.id), date), pairsOn.get(date)));
     return { person, days, shifts };
   });
   await excuseDaysBeforeClocking(ctx, sheets);

@@ -142,6 +142,24 @@ export async function readShiftsInFull(ctx, employeeIds, from, to) {
   return shiftsByPerson(employeeIds, events, corrections);
 }
 
+/** The ids of those of these people whose hours on these dates a correction may bear on. */
+export async function listCorrectedPeople(ctx, employeeIds, from, to) {
+  const corrections = await selectCorrectionsOfMany(ctx, employeeIds, rangeOf(from, to, SHIFT_REACH_DAYS));
+  return new Set(corrections.map(({ employeeId }) => employeeId));
+}
+
+const selectPunchTimes = prepared((db, p) =>
+  eventsBetween(db, p)
+    .select(['type', 'day', 'at', 'serverTime', 'lateAfter', 'graceMinutes'])
+    .where('employeeId', '=', p.employeeId),
+);
+
+/** For each of these people in turn, their events of these dates with only what `toPlainPairs` reads. */
+export function readPunchTimes(ctx, employeeIds, from, to) {
+  const range = rangeOf(from, to, 0);
+  return Promise.all(employeeIds.map((employeeId) => selectPunchTimes(ctx, { ...range, employeeId })));
+}
+
 const selectFirstDays = preparedForIds((db, p, ids) =>
   db
     .selectFrom('employees')
