@@ -26,12 +26,14 @@ const AMENDMENTS = {
   times: 'Times go only with the approval of a time correction.',
 };
 
-/** Approving something other than was asked: the item's kind applies `field`, and answers its new summary. */
+/** Approving something other than was asked: the item's kind applies `field`. Returns whether its summary changed. */
 async function amend(ctx, approval, field, verdict) {
   const kind = ctx.services.approvalKinds[approval.itemType];
   if (kind.amendedBy !== field || verdict.decision !== 'approved')
     throw invalid({ [field]: AMENDMENTS[field] });
-  await updateRow(ctx, 'approvals', approval.id, { summary: await kind.amend(ctx, approval, verdict) });
+  const summary = await kind.amend(ctx, approval, verdict);
+  await updateRow(ctx, 'approvals', approval.id, { summary });
+  return JSON.stringify(summary) !== JSON.stringify(approval.summary);
 }
 
 export async function decide(ctx, { approval, step, stepIndex }, { decision, remark, amounts = {}, times }) {
@@ -41,10 +43,11 @@ export async function decide(ctx, { approval, step, stepIndex }, { decision, rem
       ? conflict(WHY_NOT_OPEN[step.decision], 'step_closed')
       : notFound('approval');
   }
-  if (Object.keys(amounts).length > 0) await amend(ctx, approval, 'amounts', { decision, remark, amounts });
-  if (times) await amend(ctx, approval, 'times', { decision, times });
-
   const outcome = { decision, approverId: caller.id, decidedBy: caller.id, remark: remark || undefined };
+  if (Object.keys(amounts).length > 0)
+    outcome.isAmended = await amend(ctx, approval, 'amounts', { decision, remark, amounts });
+  if (times) outcome.isAmended = await amend(ctx, approval, 'times', { decision, times });
+
   const decided = withCurrentStep(approval, settle(step, outcome, ctx));
   const after =
     decision === 'approved'

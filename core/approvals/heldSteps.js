@@ -2,8 +2,10 @@
 import { distinct } from '../common/lists.js';
 import { forIds } from '../database/idLists.js';
 import { everyPage, pagedList } from '../database/paging.js';
+import { prepared } from '../database/prepared.js';
 import { queueOf } from './queue.js';
 import { parseStepId, stepIdOf } from './rules/steps.js';
+import { toApproval } from './store.js';
 
 const heldSteps = (db, p) =>
   queueOf(db, p)
@@ -32,3 +34,14 @@ export async function countStepsOlderThan(ctx, approverId, today, instant) {
   }
   return count;
 }
+
+const selectHeldAsDeputy = prepared((db, p) =>
+  heldSteps(db, p)
+    .select(['approvals.itemType', 'itemId', 'requesterId', 'summary', 'steps'])
+    .where('queue.startDate', 'is not', null)
+    .orderBy('queue.approvalId'),
+);
+
+/** The approvals that someone can decide on a date because they stand in for another. */
+export const listHeldAsDeputy = async (ctx, approverId, today) =>
+  (await selectHeldAsDeputy(ctx, { approverId, today })).map(toApproval);

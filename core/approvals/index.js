@@ -1,5 +1,5 @@
 // What features may use of approvals. Each also exports `approvalKinds` from its operations.js.
-export { countStepsOlderThan, filterHeldSteps } from './heldSteps.js';
+export { countStepsOlderThan, filterHeldSteps, listHeldAsDeputy } from './heldSteps.js';
 export { openApproval, recordAdminAction, updateApprovalSummary, withdrawApproval } from './lifecycle.js';
 export { listQueue, readItemAsOf } from './queue.js';
 export { handOverSteps } from './rerouting.js';

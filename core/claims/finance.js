@@ -7,7 +7,7 @@ import { fromMinor } from '../common/money.js';
 import { DEFAULT_PAGE_SIZE, pagedList, rowLimit, toPage } from '../database/paging.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { insertRow, requireRow, updateRow } from '../database/rows.js';
-import { CLAIMS_PAID } from './events.js';
+import { CLAIMS_PAID, PAYMENTS_UNDONE } from './events.js';
 import { toClaim } from './records.js';
 
 const BILLION = 1_000_000_000;
@@ -209,7 +209,7 @@ async function changeExport(ctx, row, changes) {
 
 async function recordPayment(ctx, row, paidOn) {
   const claims = await payClaims(ctx, { ...row, paidOn });
-  if (paidOn) await ctx.emit(CLAIMS_PAID, claims);
+  await ctx.emit(paidOn ? CLAIMS_PAID : PAYMENTS_UNDONE, claims);
   ctx.audit({ changes: { paidOn: { from: row.paidOn, to: paidOn } } });
   return changeExport(ctx, row, { paidOn });
 }

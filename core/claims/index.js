@@ -1,2 +1,2 @@
 // What other features may use of claims.
-export { CLAIMS_PAID } from './events.js';
+export { CLAIMS_PAID, PAYMENTS_UNDONE } from './events.js';

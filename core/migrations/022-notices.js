@@ -1,5 +1,6 @@
 export default async function notices({ createTable, createIndex, addColumns }) {
-  // `subjectId` is whose item it is, and `details` holds the few values that a kind's words need.
+  // `subjectId` is whose item it is, and `forId` the approver whose deputy is told. `details` holds the few values that
+  // a kind's words need.
   await createTable(
     'notices',
     {
@@ -9,13 +10,14 @@ export default async function notices({ createTable, createIndex, addColumns }) 
       itemType: 'text not null',
       itemId: 'text',
       subjectId: 'text',
+      forId: 'text',
       details: 'text not null',
       createdAt: 'text not null',
       readAt: 'text',
     },
     { primaryKey: ['employeeId', 'id'] },
   );
-  await createIndex('unreadNotices', 'notices', ['employeeId', 'readAt', 'itemId'], {
+  await createIndex('unreadNotices', 'notices', ['employeeId', 'readAt', 'itemId', 'forId'], {
     where: '"readAt" is null',
   });
 

@@ -6,13 +6,31 @@ import { prepared, preparedOne } from '../database/prepared.js';
 import { withNeedsAction } from './needsAction.js';
 import { titleOf } from './rules/kinds.js';
 
-export const noticesOf = (db, p) =>
+/** What someone was told as a deputy is theirs only while they stand in, as the items themselves are. */
+const inboxOf = (db, p) =>
   db
     .selectFrom('notices')
+    .where('employeeId', '=', p.employeeId)
+    .where(({ eb, exists, selectFrom }) =>
+      eb('forId', 'is', null).or(
+        exists(
+          selectFrom('deputies')
+            .select('deputyId')
+            .whereRef('deputies.id', '=', 'forId')
+            .where('deputyId', '=', p.employeeId)
+            .where('deputies.startDate', '<=', p.today)
+            .where('deputies.endDate', '>=', p.today),
+        ),
+      ),
+    );
+
+const callerToday = ({ caller, today }) => ({ employeeId: caller.id, today });
+
+export const noticesOf = (db, p) =>
+  inboxOf(db, p)
     .leftJoin('employees', 'employees.id', 'subjectId')
     .select(['notices.id', 'kind', 'itemType', 'itemId', 'details', 'notices.createdAt', 'readAt'])
-    .select('fullName as subjectName')
-    .where('employeeId', '=', p.employeeId);
+    .select('fullName as subjectName');
 
 export function toNotice({ details, ...row }) {
   const notice = Object.assign(row, JSON.parse(details));
@@ -20,26 +38,28 @@ export function toNotice({ details, ...row }) {
   return notice;
 }
 
-const unread = (query, p) => query.where('employeeId', '=', p.employeeId).where('readAt', 'is', null);
+const unread = (query) => query.where('readAt', 'is', null);
 
 const selectUnreadCount = preparedOne((db, p) =>
   db
-    .selectFrom(unread(db.selectFrom('notices'), p).select('id').limit(MOST_COUNTED).as('counted'))
+    .selectFrom(unread(inboxOf(db, p)).select('id').limit(MOST_COUNTED).as('counted'))
     .select(({ fn }) => fn.countAll().as('unreadNotices')),
 );
 
-export const countUnread = (ctx) => selectUnreadCount(ctx, { employeeId: ctx.caller.id });
+export const countUnread = (ctx) => selectUnreadCount(ctx, callerToday(ctx));
 
 const selectPage = pagedList(noticesOf, { idColumn: 'notices.id', toItem: toNotice });
 
 export async function listNotices(ctx, query) {
-  const page = await selectPage(ctx, { ...query, employeeId: ctx.caller.id });
+  const page = await selectPage(ctx, { ...query, ...callerToday(ctx) });
   return { ...page, ...(await countUnread(ctx)), items: await withNeedsAction(ctx, page.items) };
 }
 
 function markingRead(narrow) {
   const update = prepared((db, p) =>
-    narrow(unread(db.updateTable('notices'), p), p).set({ readAt: p.readAt }),
+    narrow(unread(db.updateTable('notices')), p)
+      .where('employeeId', '=', p.employeeId)
+      .set({ readAt: p.readAt }),
   );
   return (ctx, id) => update(ctx, { id, employeeId: ctx.caller.id, readAt: ctx.instant });
 }
@@ -54,7 +74,7 @@ export const markItemRead = markingRead((query, p) => query.where('itemId', '=',
 const selectOne = preparedOne((db, p) => noticesOf(db, p).where('notices.id', '=', p.id));
 
 export async function readNotice(ctx, id) {
-  const row = await selectOne(ctx, { id, employeeId: ctx.caller.id });
+  const row = await selectOne(ctx, { id, ...callerToday(ctx) });
   if (!row) throw notFound('notice in your inbox');
   await markRead(ctx, id);
   const [notice] = await withNeedsAction(ctx, [toNotice({ ...row, readAt: row.readAt ?? ctx.instant })]);

@@ -2,6 +2,7 @@
 import { issueMailedCode } from '../accounts/index.js';
 import { can } from '../common/permissions.js';
 import { prepared } from '../database/prepared.js';
+import { readToday } from '../people/calendars.js';
 import { findEmployee } from '../people/records.js';
 import { invitePath } from '../people/rules.js';
 import { noticesOf, toNotice } from './inbox.js';
@@ -16,9 +17,9 @@ const selectNotices = prepared((db, p) =>
     .orderBy('notices.id'),
 );
 
-async function aboutNotices(ctx, mail) {
+async function aboutNotices(ctx, mail, person) {
   const { several, isSecurity } = NOTICE_KINDS[mail.kind];
-  const notices = (await selectNotices(ctx, mail)).map(toNotice);
+  const notices = (await selectNotices(ctx, { ...mail, today: await readToday(ctx, person) })).map(toNotice);
   if (notices.length === 0) return null;
   const isOne = notices.length === 1;
   const subject = isOne ? notices[0].title : several(notices.length);

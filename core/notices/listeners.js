@@ -1,8 +1,8 @@
 // Who is told of what. Nobody is told of their own doing, except where it guards their account.
 import { CODE_USED, CODES_REQUESTED, PASSWORD_CHANGED } from '../accounts/index.js';
 import { APPROVAL_MOVED } from '../approvals/index.js';
-import { currentStep, holdsToday, stepIdOf } from '../approvals/rules/steps.js';
-import { CLAIMS_PAID } from '../claims/index.js';
+import { currentStep, holdsToday } from '../approvals/rules/steps.js';
+import { CLAIMS_PAID, PAYMENTS_UNDONE } from '../claims/index.js';
 import { groupBy } from '../common/lists.js';
 import { can } from '../common/permissions.js';
 import { DOCUMENTS_PUBLISHED, DOCUMENTS_WITHDRAWN } from '../pay/index.js';
@@ -11,37 +11,26 @@ import { revokeLostFeeds } from './feeds.js';
 import { clearFormerApprovers, markItemRead } from './inbox.js';
 import { notify } from './notify.js';
 import { queueMail } from './outbox.js';
+import { noticesForHolders, noticesForRequester } from './rules/approvals.js';
 
-function noticesForHolders({ today }, before, after) {
-  const step = currentStep(after);
-  const heldBefore = (id) =>
-    before?.stepIndex === after.stepIndex && holdsToday(currentStep(before), id, today);
-  return step.holders
-    .filter(({ id }) => holdsToday(step, id, today) && !heldBefore(id))
-    .map(({ id }) => ({
-      employeeId: id,
-      kind: 'waiting',
-      subjectId: after.requesterId,
-      stepId: stepIdOf(after.id, after.stepIndex),
-    }));
-}
+const notifyOthers = (ctx, notices) =>
+  notify(
+    ctx,
+    notices.filter(({ employeeId }) => employeeId !== ctx.caller?.id),
+  );
 
-function noticesForRequester(approval) {
-  const { requesterId: employeeId, status } = approval;
-  if (status === 'recorded')
-    return [{ employeeId, kind: 'changed', action: currentStep(approval).notes[0].code }];
-  return ['approved', 'rejected'].includes(status) ? [{ employeeId, kind: 'decided', decision: status }] : [];
-}
-
-async function tellOfApproval(ctx, { before, after }) {
-  const { itemType, itemId } = after;
+async function tellOfApproval(ctx, move) {
+  const { before, after } = move;
   const callerId = ctx.caller?.id;
-  if (before && holdsToday(currentStep(before), callerId, ctx.today)) await markItemRead(ctx, itemId);
-  const notices = [...noticesForHolders(ctx, before, after), ...noticesForRequester(after)]
-    .filter(({ employeeId }) => employeeId !== callerId)
-    .map((notice) => ({ ...notice, itemType, itemId }));
-  await notify(ctx, notices);
+  if (before && holdsToday(currentStep(before), callerId, ctx.today)) await markItemRead(ctx, after.itemId);
+  await notifyOthers(ctx, [...noticesForHolders(move, ctx.today), ...noticesForRequester(after)]);
 }
+
+const tellOfClaims = (what) => (ctx, claims) =>
+  notifyOthers(
+    ctx,
+    claims.map(({ id, employeeId }) => ({ ...what, employeeId, itemType: 'claim', itemId: id })),
+  );
 
 /** Tells each owner of `[{id, employeeId, kind}]` once, however many are theirs. Returns how many people that is. */
 export async function tellOfDocuments(ctx, kind, documents) {
@@ -78,11 +67,8 @@ const tellOfNewPassword = (ctx, { employee }) =>
 
 export const listeners = {
   [APPROVAL_MOVED]: tellOfApproval,
-  [CLAIMS_PAID]: (ctx, claims) =>
-    notify(
-      ctx,
-      claims.map(({ id, employeeId }) => ({ employeeId, kind: 'paid', itemType: 'claim', itemId: id })),
-    ),
+  [CLAIMS_PAID]: tellOfClaims({ kind: 'paid' }),
+  [PAYMENTS_UNDONE]: tellOfClaims({ kind: 'changed', action: 'payment_undone' }),
   [DOCUMENTS_PUBLISHED]: (ctx, documents) => tellOfDocuments(ctx, 'document_published', documents),
   [DOCUMENTS_WITHDRAWN]: (ctx, documents) => tellOfDocuments(ctx, 'document_withdrawn', documents),
   async [STAFF_CHANGED](ctx, staffChanges) {

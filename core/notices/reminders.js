@@ -1,5 +1,5 @@
 // Reminders reach a person on the morning of a day that they work, by their own clock.
-import { countStepsOlderThan } from '../approvals/index.js';
+import { countStepsOlderThan, listHeldAsDeputy } from '../approvals/index.js';
 import { listMissingClockOuts } from '../attendance/index.js';
 import { addDays, DAY_MS, HOUR_MS, toInstant } from '../common/dates.js';
 import { distinct, groupBy } from '../common/lists.js';
@@ -12,6 +12,7 @@ import { readCalendars, withTermsAt } from '../people/calendars.js';
 import { toEmployee, working } from '../people/records.js';
 import { localDate, localTime, momentAt } from '../runtime/zone.js';
 import { notify } from './notify.js';
+import { waitingNotice } from './rules/approvals.js';
 import { LOOK_BACK_DAYS, overdueBefore, worksOn } from './rules/reminders.js';
 
 const MORNING = { from: '08:00', to: '12:00' };
@@ -26,9 +27,20 @@ const listStaff = pagedList(
   { toItem: toEmployee },
 );
 
+const approversAmong = (people) => people.filter((person) => can(person, 'approver'));
+
+/** Nothing is written when a deputy's dates begin, so what already waits then is told on their first morning. */
+async function findInherited(ctx, people, { today }) {
+  const notices = [];
+  for (const { id } of approversAmong(people)) {
+    for (const approval of await listHeldAsDeputy(ctx, id, today)) notices.push(waitingNotice(approval, id));
+  }
+  return notices;
+}
+
 async function findOverdue(ctx, people, { today, timezone, calendars }) {
   const reminders = [];
-  for (const { id } of people.filter((person) => can(person, 'approver'))) {
+  for (const { id } of approversAmong(people)) {
     const cutoff = toInstant(momentAt(timezone, overdueBefore(calendars.get(id), today)));
     const count = await countStepsOlderThan(ctx, id, today, cutoff);
     if (count > 0)
@@ -67,7 +79,7 @@ async function findReminders(ctx, people, timezone) {
   const atWork = people.filter(({ id }) => worksOn(calendars.get(id), today));
   if (atWork.length === 0) return [];
   const reminders = [];
-  for (const find of [findOverdue, findExpiring, findMissingClockOuts])
+  for (const find of [findInherited, findOverdue, findExpiring, findMissingClockOuts])
     reminders.push(...(await find(ctx, atWork, { today, timezone, calendars })));
   return reminders;
 }
@@ -78,17 +90,18 @@ const selectGiven = preparedOne((db, p) =>
     .select('id')
     .where('employeeId', '=', p.employeeId)
     .where('kind', '=', p.kind)
-    .where('itemId', '=', p.date)
+    .where('itemType', '=', p.itemType)
+    .where('itemId', '=', p.itemId)
     .limit(1),
 );
 
-/** A reminder's item is a date, and nobody is reminded of the same one twice. */
+/** Nobody is reminded of the same item twice. A reminder that is about no record has its date as its item. */
 async function withoutGiven(ctx, reminders) {
   const fresh = new Map();
-  for (const reminder of reminders) {
-    const { employeeId, kind, date } = reminder;
-    if (!(await selectGiven(ctx, reminder)))
-      fresh.set(`${employeeId} ${kind} ${date}`, { ...reminder, itemId: date });
+  for (const found of reminders) {
+    const reminder = { itemId: found.date, ...found };
+    const { employeeId, kind, itemId } = reminder;
+    if (!(await selectGiven(ctx, reminder))) fresh.set(`${employeeId} ${kind} ${itemId}`, reminder);
   }
   return [...fresh.values()];
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { DAY_MS } from '../../core/common/dates.js';
 import { clockEvent, createWorkplace } from '../../sample/attendance.js';
-import { approvedClaim, claimsCompany } from '../../sample/claims.js';
+import { approvedClaim, approveLess, claimsCompany, submitClaim } from '../../sample/claims.js';
 import { assertRefused, readAll } from '../../sample/client.js';
 import { decideItem, findInQueue, staffedCompany } from '../../sample/company.js';
 import { assertHas, leaveScene } from '../../sample/leave.js';
@@ -87,7 +87,7 @@ describeOnEachDatabase('the inbox', (server) => {
     );
   });
 
-  it('tells of a paid claim', async () => {
+  it('tells of a paid claim, and of a payment that is undone', async () => {
     const company = await claimsCompany(server);
     const claim = await approvedClaim(company, company.template);
     const { id } = await company.admin.post('/claims/exports', {});
@@ -95,6 +95,39 @@ describeOnEachDatabase('the inbox', (server) => {
       paidOn: (await company.admin.get('/time')).today,
     });
     assertHas((await inboxOf(company.employee))[0], { title: 'Your claim was paid', itemId: claim.id });
+    await company.admin.delete(`/claims/exports/${id}/payment`);
+    assertHas((await inboxOf(company.employee))[0], {
+      title: 'Your claim is no longer marked as paid',
+      itemId: claim.id,
+    });
+  });
+
+  it('says when less was approved than was claimed', async () => {
+    const { manager, employee, template } = await claimsCompany(server);
+    for (const amount of ['10.00', '7.50'])
+      await approveLess(manager, await submitClaim(employee, template), [amount]);
+    assert.deepEqual(await titlesOf(employee), [
+      'Your claim was approved with changes',
+      'Your claim was approved',
+    ]);
+  });
+
+  it('shows a deputy what they were told only while they stand in', async () => {
+    const { apply, manager, hire, admin } = await leaveScene(server);
+    const deputy = await hire({ role: 'approver' });
+    const report = await hire({ fullName: 'Own Report', approverId: deputy.id });
+    const { today } = await admin.get('/time');
+    await setProfileFlow(admin, MANAGER);
+    await askToChange(report, { phone: '+65 6123 4567' });
+    await manager.put('/deputy', { deputyId: deputy.id, startDate: today, endDate: today });
+    await apply('2027-03-01');
+    const [asDeputy] = await inboxOf(deputy);
+    assert.equal(await unreadOf(deputy), 2);
+
+    await manager.delete('/deputy');
+    assert.deepEqual(await titlesOf(deputy), ['A profile change from Own Report is waiting for you']);
+    assert.equal(await unreadOf(deputy), 1);
+    await assertRefused(deputy.try.post(`/notifications/${asDeputy.id}/read`), 404);
   });
 
   it('tells of documents, and reminds those who have not opened theirs once a day', async () => {
@@ -159,6 +192,15 @@ describeOnEachDatabase('reminders', (server) => {
     await decide(requests[1]);
     assert.deepEqual(await countsAt(manager, 'overdue', ['02-09T08:00']), [2]);
     assert.equal((await inboxOf(manager))[0].needsAction, false);
+  });
+
+  it('tell a deputy once, on their first morning, of what already waits', async () => {
+    const { apply, manager, hire } = await leaveScene(server);
+    const deputy = await hire({ role: 'approver' });
+    await manager.put('/deputy', { deputyId: deputy.id, startDate: '2027-02-03', endDate: '2027-02-04' });
+    await apply('2027-03-01');
+    const mornings = ['02-02T08:00', '02-03T08:00', '02-04T08:00', '02-05T08:00'];
+    assert.deepEqual(await countsAt(deputy, 'waiting', mornings), [0, 1, 1, 0]);
   });
 
   it('follow the clock of the person’s region', async () => {

@@ -16,11 +16,13 @@ const NOUNS = {
 
 const noun = ({ itemType }) => NOUNS[itemType] ?? 'request';
 
-// By the code of the trail's note. Any other is told as a change.
+// By the notice's `action`. Any other is told as a change.
 const ADMIN_ACTIONS = {
   leave_recorded: 'Leave was recorded for you',
   leave_revoked: 'Your leave was cancelled',
   time_correction_entered: 'Your hours were corrected',
+  time_correction_entered_by_manager: 'Your hours were corrected',
+  payment_undone: 'Your claim is no longer marked as paid',
 };
 
 /**
@@ -38,7 +40,8 @@ export const NOTICE_KINDS = {
     isBulk: true,
   },
   decided: {
-    title: (notice) => `Your ${noun(notice)} was ${notice.decision}`,
+    title: (notice) =>
+      `Your ${noun(notice)} was ${notice.decision}${notice.isAmended ? ' with changes' : ''}`,
     several: (count) => `${count} of your requests were decided`,
   },
   changed: {
