@@ -7,6 +7,7 @@ import { groupBy } from '../common/lists.js';
 import { can } from '../common/permissions.js';
 import { DOCUMENTS_PUBLISHED, DOCUMENTS_WITHDRAWN } from '../pay/index.js';
 import { STAFF_CHANGED } from '../people/events.js';
+import { SENSITIVE_FIELD_CHANGED } from '../profile/index.js';
 import { revokeLostFeeds } from './feeds.js';
 import { clearFormerApprovers, markItemRead } from './inbox.js';
 import { notify } from './notify.js';
@@ -76,6 +77,8 @@ export const listeners = {
     await clearFormerApprovers(ctx, staffChanges);
     await tellOfStaffChanges(ctx, staffChanges);
   },
+  [SENSITIVE_FIELD_CHANGED]: (ctx, { employeeId }) =>
+    notify(ctx, [accountNotice('sensitive_changed', employeeId)]),
   [PASSWORD_CHANGED]: tellOfNewPassword,
   [CODE_USED]: (ctx, use) => use.isReset && tellOfNewPassword(ctx, use),
   [CODES_REQUESTED]: (ctx, { employeeIds, purpose }) =>
