@@ -1,4 +1,5 @@
 // A leaver can never submit or delete their drafts, which would hold their receipts for ever.
+import { sql } from 'kysely';
 import { deleteDraft } from '../claims/drafts.js';
 import { addDays, DAY_MS, toInstant } from '../common/dates.js';
 import { findCompanyById } from '../company/records.js';
@@ -12,7 +13,7 @@ function abandonedDrafts({ db, now, instant }) {
   return db
     .selectFrom('claims')
     .select(['id', 'companyId', 'employeeId'])
-    .where('status', '=', 'draft')
+    .where('status', '=', sql.lit('draft'))
     .where('savedAt', '<', toInstant(now - KEPT_DAYS * DAY_MS))
     .where((eb) =>
       eb.exists(

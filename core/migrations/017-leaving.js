@@ -48,6 +48,7 @@ export default async function leaving({ db, addColumns, createIndex, createTable
   await createIndex('staffByEndDate', 'employees', ['endDate'], {
     where: '"endDate" is not null and active = 1 and "documentsOnly" = 0',
   });
+  await createIndex('draftsByAge', 'claims', ['savedAt'], { where: `status = 'draft'` });
   await createTable('departures', { id: 'text primary key references employees', leftAt: 'bigint not null' });
   await keepAnAdmin(db);
   await findIssuers(db);
