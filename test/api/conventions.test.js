@@ -56,7 +56,7 @@ describeOnEachDatabase('API conventions', (server) => {
     const { nextCursor } = await admin.get('/employees?limit=1');
     const lists = server.application.operations.filter(({ query }) => query?.fields.cursor);
     assert.ok(lists.length > 20);
-    const required = 'year=2027&kind=payslip&period=2027-01';
+    const required = `year=2027&kind=payslip&period=2027-01&leaveTypeId=${admin.id}`;
     for (const { path } of lists) {
       for (const cursor of ['nonsense', path === '/employees' ? nextCursor.slice(1) : nextCursor]) {
         const address = `${path.replace(/:\w+/g, admin.id)}?${required}&cursor=${encodeURIComponent(cursor)}`;
