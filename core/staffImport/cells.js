@@ -48,7 +48,8 @@ export const readEmail = (text) => ({
   value: (/<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/i, ''),
 });
 
-export const readManager = (text) => readEmail(withoutDecimals(text));
+export const readManager = (text) =>
+  /^(none|no[ _]manager)$/i.test(text) ? { value: undefined } : readEmail(withoutDecimals(text));
 
 export function readStatus(text) {
   const value = Object.keys(STATUSES).find((status) => STATUSES[status].test(text));

@@ -4,7 +4,15 @@ import { fold } from '../people/words.js';
 
 const combine = (starts, ends) => starts.flatMap((start) => ends.map((end) => `${start} ${end}`.trim()));
 
-const MANAGER = ['Manager', 'Line manager', 'Reporting manager', 'Supervisor', 'Approver', 'Reports to'];
+const MANAGER = [
+  'Manager',
+  'Line manager',
+  'Reporting manager',
+  'Supervisor',
+  'Approver',
+  'Reports to',
+  'Reporting to',
+];
 const CONTACT = ['Emergency contact', 'Emergency', 'Next of kin'];
 
 // A field's title, then its headers. Where a sheet has two headers for one field, the earlier one is read.
@@ -23,7 +31,7 @@ const FIELDS = {
   email: [
     'Email',
     combine(
-      ['Work', 'Company', 'Business', 'Office', 'Employee', ''],
+      ['Work', 'Company', 'Business', 'Office', 'Employee', '', 'User'],
       ['email', 'email address', 'email ID'],
     ),
   ],
@@ -38,7 +46,8 @@ const FIELDS = {
   joinDate: [
     'Join date',
     [
-      ...combine(['Join', 'Joining', 'Joined', 'Hire'], ['date']),
+      ...combine(['Join', 'Joining', 'Joined', 'Hire', 'Hiring'], ['date']),
+      ...combine(['Joined', 'Hired'], ['on']),
       ...combine(['Date'], ['joined', 'joining', 'of joining', 'of hire', 'hired']),
       'Start date',
     ],

@@ -8,8 +8,16 @@ import { readWorkdays } from './weeks.js';
 const OPEN = { isOpen: true };
 
 // Left unread, such a column could let leavers in as staff. Read, it could end a contract that was renewed.
-const PERHAPS_LEAVING =
-  /^(contractend(date)?|left|lefton|leaver|leavedate|terminated|termdate|resignationdate)$/;
+const LEAVER_MARK = /^(left|leaver|terminated|resigned)$/;
+const ABOUT_LEAVING =
+  /terminat|termdate|resign|leaving|leaver|leavedate|left|exit|separation|last(working)?day|(contract|employment)end|endof(contract|employment)/;
+const LIKE_A_DATE = /\d[-/. ]\w+[-/. ]\d|\d{4}/;
+
+const mayMarkLeavers = ({ header, texts }, { columns }) =>
+  LEAVER_MARK.test(keyOf(header)) ||
+  (ABOUT_LEAVING.test(keyOf(header)) &&
+    texts.some((text) => LIKE_A_DATE.test(text)) &&
+    !columns.some((column) => meaningOf(column.header)?.field === 'endDate'));
 
 /** Many offices write job titles under "Role", and "Admin" is one of them. */
 function roleOrJobTitle(meaning, { texts }) {
@@ -60,5 +68,5 @@ export function suggestMeaning(column, sheet) {
   if (meaning) return meaning.field in CHECKS ? CHECKS[meaning.field](meaning, column, sheet) : meaning;
   const leave = leaveMeaningsOf(column.header, sheet.leaveFields);
   if (leave.length === 1) return { field: leave[0].field, rank: 0 };
-  return leave.length > 1 || PERHAPS_LEAVING.test(keyOf(column.header)) ? OPEN : undefined;
+  return leave.length > 1 || mayMarkLeavers(column, sheet) ? OPEN : undefined;
 }

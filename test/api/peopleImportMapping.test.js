@@ -47,8 +47,9 @@ describeOnEachDatabase('what the columns of a staff file mean', async (server) =
     for (const header of [
       'Badge ID,Name,EMAIL ID,Date Joining,Supervisor',
       'employee_id,Name,Company Email,joined_date,Manager ID',
+      'employee_id,Name,user_email,hired_on,reporting_to',
     ]) {
-      const [bo] = await read(header, '1,Bo,bo@example.test,2020-01-06,2.0', '2,Cy');
+      const [bo] = await read(header, '1,Bo,bo@example.test,2020-01-06,2.0', '2,Cy,,,NO_MANAGER');
       assertHas(bo, {
         employeeNumber: '1',
         email: 'bo@example.test',
@@ -82,6 +83,20 @@ describeOnEachDatabase('what the columns of a staff file mean', async (server) =
     await assertAsks('Phone', 'Staff no,Name,Phone,Phone', '1,Bo,0411,0422');
     await assertAsks('Contract End Date', 'Staff no,Name,Contract End Date', '1,Bo,2020-01-31');
     await assertAsks('Status', 'Staff no,Name,Status', '1,Bo,T');
+  });
+
+  it('asks about dates under any header that speaks of leaving, unless another column is the end date', async () => {
+    const headers = ['Terminated on', 'Date of resignation', 'Last day of employment', 'Employment end date'];
+    const openColumns = async (more) => {
+      const file = csv(
+        ['Staff no', 'Name', 'Reason for leaving', ...headers, ...more].join(),
+        '1,Bo,Moved away,2020-01-31,31/1/20,31 Jan 20,43861',
+      );
+      const { columns } = await previewStaff(admin, file);
+      return columns.filter(({ needsField }) => needsField).map(({ name }) => name);
+    };
+    assert.deepEqual(await openColumns([]), headers);
+    assert.deepEqual(await openColumns(['End date']), []);
   });
 
   it('lets no stray date turn a column round', async () => {
