@@ -5,7 +5,7 @@ import { nameDeputy, readDeputy, removeDeputy } from './deputies.js';
 import { listFlows, listFlowSections, previewRoute, removeSectionFlow, saveFlow } from './flows.js';
 import { countQueueByKind, listPendingItems } from './overview.js';
 import { listOpenSteps, listQueue, readStep } from './queue.js';
-import { reassign, rerouteDepartment, rerouteOpenSteps } from './rerouting.js';
+import { reassign, rerouteDepartment, rerouteOpenSteps, rerouteTransfers } from './rerouting.js';
 import {
   decisionSchema,
   deputySchema,
@@ -19,6 +19,8 @@ export { auditActions, trailNotes } from './wording.js';
 export { homeSection } from './overview.js';
 
 export const listeners = { [STAFF_CHANGED]: rerouteOpenSteps, [DEPARTMENT_HEAD_CHANGED]: rerouteDepartment };
+
+export const jobs = { rerouteTransfers };
 
 export const operations = [
   {

@@ -9,6 +9,7 @@ import { openDirectory, requireApprover } from './directory.js';
 import { approverIdsOf, currentStep, handOver, stepIdOf, withCurrentStep, withNotes } from './rules/steps.js';
 import { findApproval, requireStep, saveApproval } from './store.js';
 import { showStep } from './trail.js';
+import { changesDepartments, scheduleTransfers } from './transfers.js';
 
 const APPROVALS_BETWEEN_PAUSES = 100;
 
@@ -73,11 +74,16 @@ export const rerouteQueueOf = (ctx, approverId) =>
 export const rerouteDepartment = (ctx, { id }) =>
   rerouteFound(ctx, openDirectory(ctx), [[askedInDepartment, id]]);
 
-const departmentsOf = ({ terms }) =>
-  terms
-    .filter((entry) => 'departmentId' in entry)
-    .map(({ from, departmentId }) => `${from} ${departmentId}`)
-    .join();
+export const rerouteTransfers = {
+  run: ({ input: { ids }, write }) =>
+    write((ctx) =>
+      rerouteFound(
+        ctx,
+        openDirectory(ctx),
+        ids.map((id) => [askedBy, id]),
+      ),
+    ),
+};
 
 const rankOf = (employee) => ['approver', 'admin'].filter((permission) => can(employee, permission)).length;
 
@@ -85,10 +91,11 @@ const rankOf = (employee) => ['approver', 'admin'].filter((permission) => can(em
 export async function rerouteOpenSteps(ctx, staffChanges) {
   const directory = openDirectory(ctx);
   const searches = [];
-  for (const { before, after } of staffChanges.filter((change) => change.before)) {
+  const ofKnownPeople = staffChanges.filter(({ before }) => before);
+  for (const { before, after } of ofKnownPeople) {
     if (before.approverId !== after.approverId)
       searches.push([askedBy, after.id], [askedByReportsOf, after.id]);
-    if (departmentsOf(before) !== departmentsOf(after)) searches.push([askedBy, after.id]);
+    if (changesDepartments({ before, after })) searches.push([askedBy, after.id]);
     if (rankOf(after) < rankOf(before)) searches.push([heldBy, after.id]);
     if (rankOf(after) > rankOf(before)) searches.push(...ASKED_BELOW.map((search) => [search, after.id]));
   }
@@ -96,6 +103,10 @@ export async function rerouteOpenSteps(ctx, staffChanges) {
     searches.push(...(await directory.admins()).map(({ id }) => [heldBy, id]));
   }
   await rerouteFound(ctx, directory, searches);
+  await scheduleTransfers(
+    ctx,
+    ofKnownPeople.filter(changesDepartments).map(({ after }) => after),
+  );
 }
 
 export async function reassign(ctx, stepId, { approverId }) {

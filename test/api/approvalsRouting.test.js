@@ -108,4 +108,22 @@ describeOnEachDatabase('routing by section, figure and reporting line', (server)
     await admin.patch(`/departments/${sales.id}`, { headId: head.id });
     assert.equal((await decideItem(head, claim.id)).status, 'approved');
   });
+
+  it('moves a waiting step at the person’s own midnight when a transfer was set ahead', async () => {
+    await server.setTime('2027-03-01T04:00:00Z');
+    const { admin, manager, employee, hire, template } = await claimsCompany(server);
+    const head = await hire({ fullName: 'Hugo' });
+    const sales = await admin.post('/departments', { name: 'Sales', headId: manager.id });
+    const stores = await admin.post('/departments', { name: 'Stores', headId: head.id });
+    const london = await admin.post('/regions', { name: 'London', timezone: 'Europe/London' });
+    await admin.put('/approval-flows/claim', { steps: [HEAD] });
+    await admin.patch(`/employees/${employee.id}`, { departmentId: sales.id, regionId: london.id });
+    await admin.patch(`/employees/${employee.id}`, { departmentId: stores.id, effectiveFrom: '2027-03-08' });
+    const claim = await submitClaim(employee, template);
+
+    await server.setTime('2027-03-07T23:59:00Z');
+    assert.deepEqual(await whoHolds(claim, manager, head), [manager.fullName]);
+    await server.setTime('2027-03-08T00:00:00Z');
+    assert.deepEqual(await whoHolds(claim, manager, head), ['Hugo']);
+  });
 });
