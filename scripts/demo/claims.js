@@ -1,7 +1,10 @@
 import sharp from 'sharp';
 import { addDays } from '../../core/common/dates.js';
-import { addTemplate, draftClaim, submitClaim } from '../../sample/claims.js';
+import { addTemplate, approveLess, draftClaim, submitClaim } from '../../sample/claims.js';
 import { decideItem } from '../../sample/company.js';
+import { MANAGER } from '../../sample/profile.js';
+
+const WITH_GST = { asksTax: true, taxRates: ['9'] };
 
 const TRAVEL = {
   name: 'Travel',
@@ -23,10 +26,13 @@ const MEALS = {
   name: 'Meals and entertainment',
   receiptRequired: true,
   maxPerItem: '250.00',
+  ...WITH_GST,
   fields: [
     { key: 'people', label: 'Number of people', type: 'number', required: true, help: 'Count yourself too.' },
   ],
 };
+
+const MEDICAL = { name: 'Medical and dental', receiptRequired: true, yearlyLimit: '500.00', ...WITH_GST };
 
 const MILEAGE = { name: 'Mileage', unitName: 'km', unitRate: '0.60' };
 
@@ -64,9 +70,13 @@ export async function seed({ admin, manager, employee, colleagues, today, server
   const decide = async (submitting, ...decision) => decideItem(manager, (await submitting).id, ...decision);
 
   await goBack(22);
-  const [travel, meals, mileage] = [
+  await admin.put('/approval-flows/claim', {
+    steps: [MANAGER, { approverRule: 'department_head', above: '500.00' }],
+  });
+  const [travel, meals, medical, mileage] = [
     await addTemplate(admin, TRAVEL),
     await addTemplate(admin, MEALS),
+    await addTemplate(admin, MEDICAL),
     await addTemplate(admin, MILEAGE),
   ];
   await decide(submitClaim(employee, mileage, [drove('Office to Changi and back', '42')]));
@@ -75,19 +85,27 @@ export async function seed({ admin, manager, employee, colleagues, today, server
   await admin.post(`/claims/exports/${id}/payment`, { paidOn: date });
 
   await goBack(12);
-  const dinner = await bought(employee, 'Lantern House', 'Dinner with Northwind', { amount: '186.40' });
+  const dinner = await bought(employee, 'Lantern House', 'Dinner with Northwind', {
+    amount: '186.40',
+    taxRate: '9',
+  });
   await decide(
     submitClaim(employee, meals, [dinner], { people: 4 }),
     'rejected',
     'Please attach the itemised bill.',
   );
-  const lunch = await bought(colleagues[0], 'Kopi Corner', 'Team lunch', { amount: '74.20' });
-  await decide(submitClaim(colleagues[0], meals, [lunch], { people: 5 }));
+  const lunch = await bought(colleagues[0], 'Kopi Corner', 'Team lunch', { amount: '174.20', taxRate: '9' });
+  const lunchClaim = await submitClaim(colleagues[0], meals, [lunch], { people: 5 });
+  await approveLess(manager, lunchClaim, ['150.00'], 'Team lunches are up to 30.00 a head.');
 
   await goBack(8);
   await admin.put(`/claims/templates/${travel.id}`, { ...TRAVEL, maxPerItem: '600.00' });
   const taxi = await bought(employee, 'City Cabs', 'Taxi to the airport', { amount: '32.50' });
   await decide(submitClaim(employee, travel, [taxi], { project: 'Internal', purpose: 'Planning day' }));
+
+  await goBack(4);
+  const flight = await bought(colleagues[1], 'Straits Air', 'Flights to Jakarta', { amount: '564.00' });
+  await decide(submitClaim(colleagues[1], travel, [flight], { project: 'Northwind', purpose: 'Kick-off' }));
 
   await goBack(2);
   const trip = [
@@ -107,4 +125,12 @@ export async function seed({ admin, manager, employee, colleagues, today, server
   await goBack(1);
   await draftClaim(employee, mileage, [drove('Client visit', '18')]);
   await server.setTime(null);
+
+  // Dated today, so that it counts against the present year's limit on any day of the year.
+  date = today;
+  const filling = await bought(employee, 'Orchard Dental', 'Two fillings', {
+    amount: '327.00',
+    taxRate: '9',
+  });
+  await decide(submitClaim(employee, medical, [filling]));
 }

@@ -40,8 +40,8 @@ const pageFor = (person, title, gross) => ({
   ],
 });
 
-export async function seed({ admin, manager, employee, colleagues, today }) {
-  const staff = [manager, employee, ...colleagues];
+export async function seed({ admin, director, manager, employee, accountant, colleagues, today, server }) {
+  const staff = [manager, employee, director, accountant, ...colleagues];
   const slips = (period) => staff.map((person) => pageFor(person, `Pay slip ${period}`, salaryOf(person)));
   const readSlips = async (period, pages) =>
     readBatch(
@@ -52,7 +52,11 @@ export async function seed({ admin, manager, employee, colleagues, today }) {
 
   const thisMonth = monthOf(today);
   const months = Array.from({ length: MONTHS }, (_, index) => addMonths(thisMonth, index - MONTHS));
-  for (const period of months) await publishBatch(admin, await readSlips(period, slips(period)));
+  for (const period of months) {
+    await server.setTime(`${period}-25T04:00:00Z`);
+    await publishBatch(admin, await readSlips(period, slips(period)));
+  }
+  await server.setTime(null);
 
   const year = { kind: 'tax_statement', period: String(yearOf(today) - 1), formName: 'IR8A' };
   const statement = (person, monthsPaid) =>

@@ -19,8 +19,6 @@ export async function seed({ admin, manager, employee, colleagues, today, server
   const daysAgo = (days, time = '02:20') => server.setTime(`${addDays(today, -days)}T${time}:00Z`);
 
   await daysAgo(20);
-  await admin.put('/approval-flows/leave', { steps: [MANAGER] });
-  await admin.put('/approval-flows/claim', { steps: [MANAGER] });
   await setProfileFlow(admin, ADMIN);
   await admin.put('/approval-flows/profile', { section: 'particulars', steps: [MANAGER, ADMIN] });
   await admin.patch(`/employees/${employee.id}`, {

@@ -5,28 +5,26 @@ import { runServer } from '../../server/runServer.js';
 import { createCompany, PASSWORD } from '../../sample/company.js';
 import { ROOT } from '../support/install.js';
 import { createDemoMail } from './mail.js';
+import { seedPeople } from './people.js';
 
-const FEATURES = ['people', 'leave', 'claims', 'attendance', 'profile', 'pay'];
-const COLLEAGUES = ['Priya Raman', 'Jonas Weber', 'Sofía Duarte', 'Kwame Mensah', 'Hana Sato'];
+const FEATURES = ['leave', 'claims', 'attendance', 'profile', 'pay', 'notices'];
 
-const numbered = (index) => ({
-  employeeNumber: `E${101 + index}`,
-  joinDate: `${2019 + (index % 5)}-0${1 + index}-01`,
-});
+const SIGN_INS = {
+  employee: 'Employee',
+  manager: 'Manager',
+  admin: 'Admin',
+  director: 'Department head',
+  accountant: 'Finance, payroll',
+  partTimer: 'Part-timer',
+  nightWorker: 'Night worker',
+};
 
 export async function seedSampleCompany(server) {
-  const { admin, hire } = await createCompany(server, { code: 'demo', currency: 'SGD' });
-  const manager = await hire({ fullName: 'Mei Tan', role: 'approver', approverId: admin.id, ...numbered(0) });
-  const staff = [];
-  for (const [index, fullName] of ['Eli Novak', ...COLLEAGUES].entries()) {
-    staff.push(await hire({ fullName, approverId: manager.id, ...numbered(index + 1) }));
-  }
-  const [employee, ...colleagues] = staff;
-  const { today } = await admin.get('/time');
-  for (const feature of FEATURES) {
-    await (await import(`./${feature}.js`)).seed({ admin, manager, employee, colleagues, today, server });
-  }
-  return { admin, manager, employee };
+  const company = await createCompany(server, { code: 'demo', currency: 'SGD' });
+  const { today } = await company.admin.get('/time');
+  const people = await seedPeople({ ...company, today });
+  for (const feature of FEATURES) await (await import(`./${feature}.js`)).seed({ ...people, today, server });
+  return people;
 }
 
 /** The sample's password is public, so it starts afresh in its own folder and listens on loopback only. */
@@ -60,10 +58,9 @@ export async function runDemo() {
   await server.runDueJobs();
   mail.show();
 
-  console.log(
-    `The sample company is running at ${server.url}/app/\n\nCompany code  demo\nPassword      ${PASSWORD}`,
-  );
-  for (const [role, { email }] of Object.entries(people))
-    console.log(`${role.replace(/^./, (first) => first.toUpperCase()).padEnd(14)}${email}`);
+  console.log(`The sample company is running at ${server.url}/app/\n`);
+  const emails = Object.entries(SIGN_INS).map(([key, label]) => [label, people[key].email]);
+  for (const [label, value] of [['Company code', 'demo'], ['Password', PASSWORD], ...emails])
+    console.log(label.padEnd(18) + value);
   console.log('\nNo mail is sent. It is shown here as you use the app, and kept in demo-data/mail.txt.');
 }

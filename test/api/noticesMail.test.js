@@ -3,10 +3,11 @@ import { it } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '../../core/common/dates.js';
 import { notify } from '../../core/notices/notify.js';
 import { assertRefused, createClient } from '../../sample/client.js';
-import { findInQueue, PASSWORD, staffedCompany } from '../../sample/company.js';
+import { decideItem, findInQueue, PASSWORD, staffedCompany } from '../../sample/company.js';
 import { assertHas, leaveScene } from '../../sample/leave.js';
 import { linksIn, PUBLIC_URL } from '../../sample/mailServer.js';
 import { publishBatch, readBatch, statementText } from '../../sample/pay.js';
+import { addSection, ADMIN, askWithProof, BANK_SECTION } from '../../sample/profile.js';
 import { samplePdf } from '../../sample/samples.js';
 import { readEveryTable } from '../../sample/walk.js';
 import { startMailingServer } from '../support/mail.js';
@@ -88,6 +89,20 @@ function declareTests(server) {
     await manager.post('/auth/change-password', { currentPassword: PASSWORD, newPassword: NEW_PASSWORD });
     assert.deepEqual(summarize(await takeMail()), [`${manager.email}: Your password was changed`]);
     assert.equal((await manager.get('/home')).unreadNotices, 2);
+  });
+
+  it('always tells of a change to a sensitive field, without its value', async () => {
+    const { admin, employee } = await staffedCompany(server);
+    const { id: section } = await addSection(admin, BANK_SECTION);
+    await admin.put('/approval-flows/profile', { section, steps: [ADMIN] });
+    await employee.put('/mail-preferences', { wantsMail: false });
+    const change = await quiet(
+      askWithProof(employee, { section, after: { bank: 'Harbour Bank', account: 'ZZ99-WXYZ' } }),
+    );
+    await decideItem(admin, change.id);
+    const mails = await takeMail();
+    assert.deepEqual(summarize(mails), [`${employee.email}: A sensitive detail of your profile was changed`]);
+    assert.doesNotMatch(mails[0].text + mails[0].html, /Harbour|WXYZ/);
   });
 
   it('keeps a name as text in headers and HTML', async () => {
