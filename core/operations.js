@@ -16,6 +16,7 @@ import * as leavers from './leavers/operations.js';
 import * as notices from './notices/operations.js';
 import * as pay from './pay/operations.js';
 import * as people from './people/operations.js';
+import * as periods from './periods/operations.js';
 import * as profile from './profile/operations.js';
 import * as staffImport from './staffImport/operations.js';
 
@@ -30,6 +31,7 @@ const FEATURES = {
   attendance,
   profile,
   pay,
+  periods,
   staffImport,
   leavers,
   notices,

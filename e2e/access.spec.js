@@ -85,6 +85,7 @@ sampled.describe('a record', () => {
     ['a claim form', 'claims/new', /^Travel/],
     ['a time correction', 'attendance/corrections', /Approved|Pending/],
     ['a change request', 'me/requests', /Rejected/],
+    ['a payroll period', 'admin/periods', /1 person adjusted/],
     ['leave to approve', 'approvals', /Annual/],
     ['a claim to approve', 'approvals', /Travel/],
     ['a change to approve', 'approvals', /Change of particulars/],

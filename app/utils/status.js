@@ -11,6 +11,8 @@ const STATUSES = {
   superseded: { label: 'Replaced', tone: 'neutral', icon: 'archive' },
   submitted: { label: 'Submitted', tone: 'info', icon: 'paper-plane' },
   paid: { label: 'Paid', tone: 'success', icon: 'cash' },
+  closed: { label: 'Closed', tone: 'neutral', icon: 'lock-closed' },
+  reopened: { label: 'Reopened', tone: 'warning', icon: 'lock-open' },
   queued: { label: 'Queued', tone: 'info', icon: 'cloud-upload' },
   synced: { label: 'Synced', tone: 'success', icon: 'cloud-done' },
   failed: { label: 'Failed', tone: 'danger', icon: 'alert-circle' },

@@ -5,6 +5,7 @@ import { shiftMinutes } from '../company/rules/shifts.js';
 import { insertRow } from '../database/rows.js';
 import { holdFiles, requireOwnFile } from '../files/uses.js';
 import { readTimezone } from '../people/calendars.js';
+import { announceOfflinePunch } from './changedHours.js';
 import { describeClock, readClock } from './clockStatus.js';
 import { completeWaitingStart, sendForReview } from './corrections.js';
 import { withLateness } from './days.js';
@@ -139,6 +140,7 @@ export async function recordEvent(ctx, body) {
 
   const [clock, place] = [await clockOf(ctx, fit, timezone), await judgePlace(ctx, body)];
   const event = await insertRow(ctx, 'clockEvents', newEvent(ctx, body, fit, clock, place));
+  if (event.offline) await announceOfflinePunch(ctx, event);
   ctx.audit({ action: `clocked_${event.type}` });
   if (event.photoFileId) {
     await holdFiles(ctx, { itemId: `${employeeId}/${event.id}`, ownerId: employeeId, purpose: 'selfie' }, [

@@ -11,7 +11,8 @@ import { toPlainPairs } from './rules/plainPairs.js';
 const PERSON_DAYS_PER_BATCH = 2300;
 
 /** A map from each person's id to their pairs, which may reach beyond the dates. */
-async function readPairs(ctx, ids, from, to) {
+async function readPairs(ctx, people, from, to) {
+  const ids = people.map(({ id }) => id);
   const corrected = await listCorrectedPeople(ctx, ids, from, to);
   const uncorrected = ids.filter((id) => !corrected.has(id));
   const punches = await readPunchTimes(ctx, uncorrected, addDays(from, -1), to);
@@ -20,6 +21,12 @@ async function readPairs(ctx, ids, from, to) {
   for (const [id, shifts] of await readShiftsOfMany(ctx, others, from, to))
     pairs.set(id, pairUp(ctx, shifts));
   return pairs;
+}
+
+/** Those of some people who may have a shift with no end on these dates, and so are worth a closer look. */
+export async function filterUnended(ctx, people, from, to) {
+  const pairs = await readPairs(ctx, people, from, to);
+  return people.filter(({ id }) => pairs.get(id).some(({ worked }) => worked?.to === null));
 }
 
 /** Calendars of one company with the same key give the same work on these dates. */
@@ -33,16 +40,12 @@ function keyOf({ spells, terms, roster }, from) {
   ]);
 }
 
-/**
- * As `readHours`, and several times as quick. A day has its `date`, `absent` and the FIGURES of rules/days.js. Its
- * pairs are too bare to describe or flag.
- */
+/** As `readHours`, in under half the time. A day's pairs are too bare to describe or flag. */
 export async function* readDayFigures(ctx, people, from, to) {
   const dates = eachDate(from, to);
   for (const batch of chunksOf(people, Math.ceil(PERSON_DAYS_PER_BATCH / (daysBetween(from, to) + 6)))) {
-    const ids = batch.map(({ id }) => id);
     const [pairs, plans] = await Promise.all([
-      readPairs(ctx, ids, from, to),
+      readPairs(ctx, batch, from, to),
       readPlans(ctx, batch, from, to),
     ]);
     const shared = new Map();

@@ -5,7 +5,7 @@ import { scheduleOn, workOn } from '../company/rules/calendar.js';
 import { chunksOf } from '../database/rows.js';
 import { readApprovedLeave } from '../leave/index.js';
 import { readCalendars } from '../people/calendars.js';
-import { momentAt } from '../runtime/zone.js';
+import { localDate, localTime, momentAt } from '../runtime/zone.js';
 import { scheduledSpan } from './dueTimes.js';
 import { pairUp, readFirstClockedDays, readShiftsOfMany } from './records.js';
 import { figuresOf, isUnattended } from './rules/days.js';
@@ -125,12 +125,18 @@ export async function* readHours(ctx, people, from, to) {
   }
 }
 
-/** `[{employeeId, date}]` for each shift on these dates that has no clock-out, and no correction waiting. */
+/** The `employeeId`, `date` and start of each shift on these dates that has no clock-out, and no correction waiting. */
 export async function listMissingClockOuts(ctx, people, from, to) {
   const shiftsById = await readShiftsOfMany(ctx, idsOf(people), from, to);
   return people.flatMap(({ id: employeeId }) =>
     datesWithin(pairUp(ctx, shiftsById.get(employeeId)), from, to)
       .filter(({ missing, shift }) => missing && !isEnded(shift))
-      .map(({ date }) => ({ employeeId, date })),
+      .map(({ date, shift, timezone, start }) => ({
+        employeeId,
+        date,
+        inEventId: shift.id,
+        inDate: localDate(timezone, start),
+        inTime: localTime(timezone, start),
+      })),
   );
 }

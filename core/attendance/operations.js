@@ -1,9 +1,11 @@
+import { APPROVAL_MOVED } from '../approvals/index.js';
 import { choice, date, id, lastDate, pageQuery, queryOf } from '../common/fields.js';
 import { exportQuery } from '../runtime/exports.js';
 import { MEGABYTE } from '../common/limits.js';
 import { uploadOperation } from '../files/operations.js';
 import { END_DATE_PROPOSED, STAFF_CHANGED } from '../people/events.js';
 import { lockCaller } from '../runtime/locks.js';
+import { announceCorrection } from './changedHours.js';
 import { recordEvent } from './clocking.js';
 import { readClock, readClockStatus } from './clockStatus.js';
 import { requestCorrection } from './correctionRequests.js';
@@ -28,7 +30,11 @@ export const homeSection = async (ctx) => ({ clock: await readClock(ctx) });
 
 export const approvalKinds = { time_correction: correctionApproval };
 
-export const listeners = { [END_DATE_PROPOSED]: requireNoHoursAfter, [STAFF_CHANGED]: noteDepartures };
+export const listeners = {
+  [APPROVAL_MOVED]: announceCorrection,
+  [END_DATE_PROPOSED]: requireNoHoursAfter,
+  [STAFF_CHANGED]: noteDepartures,
+};
 
 export const operations = [
   {

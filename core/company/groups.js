@@ -5,6 +5,7 @@ import { pagedList } from '../database/paging.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { decoder, insertRow, requireRow, updateRow } from '../database/rows.js';
 import { describeChanges } from '../runtime/context.js';
+import { announceChangedTerms } from './changedDays.js';
 import { requireFreeName } from './names.js';
 import { describeTermsChange } from './rules/terms.js';
 
@@ -46,6 +47,7 @@ function groupsIn(table, what, json) {
       requireFreeName(await list(ctx), fields.name, what, before);
       await updateRow(ctx, table, before.id, fields);
       const { terms, ...changes } = describeChanges(before, fields);
+      if (terms) await announceChangedTerms(ctx, before, terms.to);
       ctx.audit({
         details: { name: before.name },
         changes: { ...changes, ...(terms && describeTermsChange(terms.from, terms.to)) },

@@ -4,6 +4,7 @@ import { pagedList } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
 import { decoder, insertRow, requireRow, updateRow } from '../database/rows.js';
 import { describeChanges } from '../runtime/context.js';
+import { announceChangedDates } from './changedDays.js';
 import { regions } from './groups.js';
 
 const toHoliday = decoder({ json: ['regionIds'] });
@@ -44,6 +45,7 @@ async function findTwin(ctx, { date, name, part }) {
 async function addHoliday(ctx, { date, name, regionIds: given, part = null }) {
   const regionIds = distinct(given ?? []);
   const twin = await findTwin(ctx, { date, name, part });
+  await announceChangedDates(ctx, ctx.company.id, [date]);
   if (!twin) {
     const holiday = { id: ctx.newId(), companyId: ctx.company.id, date, name, regionIds, part };
     return insertRow(ctx, 'holidays', holiday);
@@ -77,6 +79,7 @@ export async function updateHoliday(ctx, id, body) {
   const twin = await findTwin(ctx, after);
   if (twin && twin.id !== id) throw conflict(`${after.name} is already a holiday on that date.`);
   await updateRow(ctx, 'holidays', id, fields);
+  for (const { date } of [before, after]) await announceChangedDates(ctx, ctx.company.id, [date]);
   ctx.audit({ details: { name: before.name }, changes: describeChanges(before, fields) });
   return after;
 }
@@ -84,6 +87,7 @@ export async function updateHoliday(ctx, id, body) {
 export async function removeHoliday(ctx, id) {
   const holiday = await requireHoliday(ctx, id);
   await ctx.db.deleteFrom('holidays').where('id', '=', id).execute();
+  await announceChangedDates(ctx, ctx.company.id, [holiday.date]);
   ctx.audit({ details: { date: holiday.date, name: holiday.name } });
   return holiday;
 }

@@ -2,6 +2,7 @@ import { conflict } from '../common/errors.js';
 import { updateRow } from '../database/rows.js';
 import { describeChanges } from '../runtime/context.js';
 import { effectiveFromOf, previewRecounts, recountIfAsked } from './calendarChanges.js';
+import { announceChangedTerms } from './changedDays.js';
 import { presentDateOf, requireTimezone } from './clock.js';
 import { describeCompany, withPresentSettings } from './records.js';
 import { changeEachTerm, describeTermsChange } from './rules/terms.js';
@@ -34,6 +35,7 @@ export async function updateSettings(ctx, body) {
   const { company, caller, now } = ctx;
   const { fields, terms, change } = await planSettings(ctx, body);
   await updateRow(ctx, 'companies', company.id, { ...fields, terms });
+  await announceChangedTerms(ctx, company, terms);
   ctx.audit({
     changes: { ...describeChanges(company, fields), ...describeTermsChange(company.terms, terms) },
   });

@@ -1,10 +1,9 @@
-import { updateRow } from '../database/rows.js';
 import { findEmployee } from '../people/records.js';
 import { ownBalanceKind } from './balanceChanges.js';
 import { creditKind } from './credits.js';
 import { giveBackDisplaced } from './displacement.js';
 import { readLedger } from './ledger.js';
-import { requireRequest, summaryOf } from './requests.js';
+import { changeRequest, requireRequest, summaryOf } from './requests.js';
 import { effectOf } from './rules/assessment.js';
 import { listLeaveTypes } from './records.js';
 import { LEAVE_FLOW } from './rules/flow.js';
@@ -61,7 +60,11 @@ const kindWith = (statusAfter, afterApproval = () => {}) => ({
   describe,
   present,
   async finish(ctx, { itemId, decision, decidedBy, remark }) {
-    await updateRow(ctx, 'leaveRequests', itemId, { status: statusAfter[decision], decidedBy, remark });
+    await changeRequest(ctx, await requireRequest(ctx, itemId), {
+      status: statusAfter[decision],
+      decidedBy,
+      remark,
+    });
     if (decision === 'approved') await afterApproval(ctx, itemId);
   },
 });

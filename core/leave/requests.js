@@ -2,6 +2,7 @@ import { openApproval, requireVisible, trailOf, withdrawApproval, withTrail } fr
 import { conflict, forbidden, invalid, notFound } from '../common/errors.js';
 import { requireExpected } from '../common/expected.js';
 import { can } from '../common/permissions.js';
+import { announceChangedDates } from '../company/changedDays.js';
 import { pagedList } from '../database/paging.js';
 import { preparedOne } from '../database/prepared.js';
 import { decoder, insertRow, updateRow } from '../database/rows.js';
@@ -10,7 +11,7 @@ import { readCalendars } from '../people/calendars.js';
 import { readLedgers } from './ledger.js';
 import { listLeaveTypes, withStatus } from './records.js';
 import { assessRequest } from './rules/assessment.js';
-import { STATUSES } from './rules/slots.js';
+import { STATUSES, TAKEN_STATUSES } from './rules/slots.js';
 
 // A list leaves out `dates`, which is most of a request's size.
 const LISTED_COLUMNS = [
@@ -116,6 +117,13 @@ export async function requireAssessed(ctx, employee, asked) {
   throw refusal;
 }
 
+async function announceIfTaken(ctx, ...versions) {
+  const dates = versions
+    .filter(({ status }) => TAKEN_STATUSES.includes(status))
+    .flatMap(({ startDate, endDate }) => [startDate, endDate]);
+  if (dates.length > 0) await announceChangedDates(ctx, versions[0].employeeId, dates);
+}
+
 /** Stores an assessed request, with its `decision` if it has one. */
 export async function insertRequest(ctx, { employee, type, request }, asked, decision = null) {
   const { attachmentId = null } = asked;
@@ -133,6 +141,7 @@ export async function insertRequest(ctx, { employee, type, request }, asked, dec
     createdAt: ctx.instant,
     ...decision,
   });
+  await announceIfTaken(ctx, row);
   if (attachmentId) await holdFiles(ctx, { itemId: row.id, ownerId: employee.id }, [attachmentId]);
   return { ...row, leaveTypeName: type.name, employeeName: employee.fullName };
 }
@@ -148,7 +157,9 @@ export async function applyForLeave(ctx, asked) {
 
 export async function changeRequest(ctx, request, changes) {
   await updateRow(ctx, 'leaveRequests', request.id, changes);
-  return { ...request, ...changes };
+  const changed = { ...request, ...changes };
+  await announceIfTaken(ctx, request, changed);
+  return changed;
 }
 
 const CANNOT_CANCEL = {

@@ -24,6 +24,7 @@ import notices from './022-notices.js';
 import staffImport from './023-staffImport.js';
 import hours from './024-hours.js';
 import profileSections from './025-profileSections.js';
+import periods from './026-periods.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -52,6 +53,7 @@ const MIGRATIONS = [
   staffImport,
   hours,
   profileSections,
+  periods,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;

@@ -2,6 +2,7 @@ import { addDays, eachDate, monthOf, startOfWeek } from '../common/dates.js';
 import { forbidden } from '../common/errors.js';
 import { groupBy } from '../common/lists.js';
 import { can } from '../common/permissions.js';
+import { announceChangedDates } from '../company/changedDays.js';
 import { workOn } from '../company/rules/calendar.js';
 import { changeMonth } from '../company/rules/roster.js';
 import { toShift } from '../company/rules/shifts.js';
@@ -26,6 +27,7 @@ async function storeEntries(ctx, employeeId, entries) {
   for (const [month, ofMonth] of groupBy(entries, ({ date }) => monthOf(date))) {
     await saveMonth(ctx, { employeeId, month, content: changeMonth(roster[month], ofMonth) });
   }
+  await announceChangedDates(ctx, employeeId, dates);
   ctx.audit({ subjectId: employeeId, recordId: employeeId, details: { from: dates[0], to: dates.at(-1) } });
 }
 

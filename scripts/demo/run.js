@@ -7,7 +7,7 @@ import { ROOT } from '../support/install.js';
 import { createDemoMail } from './mail.js';
 import { seedPeople } from './people.js';
 
-const FEATURES = ['leave', 'claims', 'attendance', 'profile', 'pay', 'notices'];
+const FEATURES = ['leave', 'claims', 'attendance', 'periods', 'profile', 'pay', 'notices'];
 
 const SIGN_INS = {
   employee: 'Employee',

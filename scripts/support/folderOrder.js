@@ -3,7 +3,7 @@
 import { readdirSync } from 'node:fs';
 
 const LINES = [
-  ['leavers', 'staffImport', 'notices', 'home', 'audit', 'errorReports'],
+  ['leavers', 'periods', 'staffImport', 'notices', 'home', 'audit', 'errorReports'],
   ['pay', 'claims', 'attendance', 'profile', 'leave', 'accounts'],
   ['files', 'approvals'],
   ['people'],

@@ -62,6 +62,7 @@ export default function DayCard({ day, today, pressOf }) {
         {!!holiday && <StatusPill label={holiday} tone="accent" icon="flag" />}
         {!!leave && <StatusPill label={describeLeave(leave)} tone="info" icon="calendar" />}
         {isAbsent && <StatusPill {...FLAGS.absent} />}
+        {!!day.closed && <StatusPill status="closed" />}
         {showsTotal && (
           <Text variant="strong">
             {[

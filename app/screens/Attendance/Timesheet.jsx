@@ -1,7 +1,7 @@
 import DayCard from '../../components/Attendance/DayCard';
 import WeekCard from '../../components/Attendance/WeekCard';
 import WeekPager from '../../components/Attendance/WeekPager';
-import { Card, ListRow, QueryView, Screen, Stack } from '../../components/common';
+import { Banner, Card, ListRow, QueryView, Screen, Stack } from '../../components/common';
 import useTimesheet from '../../hooks/attendance/useTimesheet';
 
 function Week({ sheet, today, pressOf }) {
@@ -11,6 +11,13 @@ function Week({ sheet, today, pressOf }) {
   return (
     <>
       <WeekCard week={sheet} today={today} />
+      {days.some(({ closed }) => closed) && (
+        <Banner
+          tone="neutral"
+          icon="lock-closed"
+          message="Closed days are fixed for payroll. You can still correct them, and the difference goes into the next period."
+        />
+      )}
       <Stack gap="sm">
         {days.map((day) => (
           <DayCard key={day.date} day={day} today={today} pressOf={pressOf} />
