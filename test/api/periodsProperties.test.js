@@ -74,11 +74,12 @@ const CHANGES = {
       employeeId: scene.employee.id,
       remark: 'Rang in',
     }),
-  cancelLeave: ({ employee }, _, pick) =>
+  // Only the newest can still lie ahead.
+  cancelLeave: ({ employee }) =>
     withOneOf(
       employee,
       '/leave/requests',
-      pick,
+      0,
       ({ id }) => employee.try.post(`/leave/requests/${id}/cancel`),
       isApproved,
     ),
