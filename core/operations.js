@@ -17,6 +17,7 @@ import * as notices from './notices/operations.js';
 import * as pay from './pay/operations.js';
 import * as people from './people/operations.js';
 import * as periods from './periods/operations.js';
+import * as privacy from './privacy/operations.js';
 import * as profile from './profile/operations.js';
 import * as staffImport from './staffImport/operations.js';
 
@@ -36,6 +37,7 @@ const FEATURES = {
   leavers,
   notices,
   audit,
+  privacy,
   errorReports,
 };
 

@@ -29,7 +29,7 @@ const textOf = (entry) =>
   ].join(' ');
 
 /** The log under the query's filters, as a list whose pages may come short. `readBackTo` is how far one got. */
-async function openLog(ctx, { from, to, search, kind, personId }) {
+async function openLog(ctx, { from, to, search, kind, personId, subjectId }) {
   if (personId) await requireEmployee(ctx, personId);
   const span = (from || to) && (await findSpan(ctx, { from, to }));
   if (span?.count === 0) return async () => onlyPage([]);
@@ -45,6 +45,7 @@ async function openLog(ctx, { from, to, search, kind, personId }) {
     const { items, nextCursor } = await listEntries(ctx, {
       kind,
       personId,
+      subjectId,
       limit,
       cursor,
       firstId: span?.firstId,

@@ -45,6 +45,9 @@ export const newCompanySchema = record({
   adminEmail: email().required(),
 });
 
+// A month leaves time to review a shift. Null is for ever.
+const keptDays = () => integer(30, 3650).nullable();
+
 export const settingsSchema = record({
   name: name(),
   timezone: name(),
@@ -55,6 +58,8 @@ export const settingsSchema = record({
   workStart: timeOfDay(),
   graceMinutes: integer(0, 720),
   requireDeliveryConsent: flag(),
+  selfiesKeptDays: keptDays(),
+  positionsKeptDays: keptDays(),
   ...datingShape,
 });
 

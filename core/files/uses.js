@@ -71,6 +71,9 @@ export async function holdFiles(ctx, { itemId, ownerId, purpose = 'attachment' }
   if (purpose === 'selfie') for (const fileId of distinct) await forgetLikeness(ctx, { fileId });
 }
 
+export const isHeldByNothing = ({ not, exists, selectFrom }) =>
+  not(exists(selectFrom('fileUses').select('fileId').whereRef('fileId', '=', 'files.id')));
+
 /** Lets go of all that an item holds. A file that nothing else holds starts its week until the sweep. */
 export async function releaseFiles(ctx, itemId) {
   const released = (await deleteUses(ctx, { itemId })).map(({ fileId }) => fileId);
@@ -80,9 +83,7 @@ export async function releaseFiles(ctx, itemId) {
       .set({ unusedSince: ctx.instant })
       .where('id', 'in', ids)
       .where('sealed', '=', 0)
-      .where(({ not, exists, selectFrom }) =>
-        not(exists(selectFrom('fileUses').select('fileId').whereRef('fileId', '=', 'files.id'))),
-      ),
+      .where(isHeldByNothing),
   );
 }
 

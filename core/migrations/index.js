@@ -25,6 +25,7 @@ import staffImport from './023-staffImport.js';
 import hours from './024-hours.js';
 import profileSections from './025-profileSections.js';
 import periods from './026-periods.js';
+import retention from './027-retention.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -54,6 +55,7 @@ const MIGRATIONS = [
   hours,
   profileSections,
   periods,
+  retention,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;

@@ -4,8 +4,7 @@ import { forIds } from '../database/idLists.js';
 import { insertRows, updateRow } from '../database/rows.js';
 import { holdFiles, newFileRow, readFilesById, releaseFiles } from '../files/uses.js';
 import { PDF } from '../files/rules.js';
-
-const LONG_AGO = new Date(0).toISOString();
+import { LONG_AGO } from '../files/sweep.js';
 
 export const sourceIdsOf = (batch) => JSON.parse(batch.fileIds);
 

@@ -88,6 +88,21 @@ export async function linkToDocument(ctx, id) {
   return { ...signLink(ctx, `/pay-documents/${id}/content`), name: savedFileName(document), mediaType: PDF };
 }
 
+/** Before the caller takes all their documents at once. While a reset is unconfirmed they get none. */
+export async function markAllOpened(ctx) {
+  const { company, caller, instant } = ctx;
+  if (await findHold(ctx, caller.id)) return;
+  await ctx.services.database.write(lockFor(company.id, caller.id), ({ db }) =>
+    db
+      .updateTable('payDocuments')
+      .set({ openedAt: instant })
+      .where('employeeId', '=', caller.id)
+      .where('openedAt', 'is', null)
+      .where('withdrawnAt', 'is', null)
+      .execute(),
+  );
+}
+
 export async function openLinkedDocument(ctx, id) {
   const document = await findStanding(ctx, { id });
   if (!document) throw notFound('document');

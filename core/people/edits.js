@@ -6,7 +6,7 @@ import { can } from '../common/permissions.js';
 import { previewRecounts, recountIfAsked } from '../company/calendarChanges.js';
 import { readToday, withPresentTerms } from './calendars.js';
 import { requireGroupsInUse, updateEmployee } from './employees.js';
-import { findEmployee, listAdminIds, requireEmployee } from './records.js';
+import { findEmployee, listAdminIds, requireUnerased } from './records.js';
 import { changesParticulars, OWN_PARTICULARS, toStoredFields, withDatedTerms } from './rules.js';
 import { storeStaffChanges } from './store.js';
 
@@ -14,7 +14,7 @@ const CALENDAR_FIELDS = ['regionId', 'scheduleId', 'workdays', 'workStart'];
 
 /** A change of terms holds from the person's own today, unless it says otherwise. */
 async function planEdit(ctx, id, { effectiveFrom, recount, ...body }) {
-  const before = await requireEmployee(ctx, id);
+  const before = await requireUnerased(ctx, id);
   const { termsDate: today } = await withPresentTerms(ctx, before);
   const fields = withDatedTerms(before, toStoredFields(body), effectiveFrom ?? today, today);
   return { before, fields, effectiveFrom: effectiveFrom ?? today };
@@ -68,7 +68,7 @@ export async function editMany(ctx, ids, body) {
 
 /** The old spell is kept as it was. A role is not: whoever comes back is an employee until an admin says more. */
 export async function rehire(ctx, id, { joinDate }) {
-  const before = await requireEmployee(ctx, id);
+  const before = await requireUnerased(ctx, id);
   const { endDate, active } = before;
   if (!endDate || (active && endDate >= (await readToday(ctx, before))))
     throw conflict('This person has not left, so cannot be rehired.');

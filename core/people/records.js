@@ -1,4 +1,4 @@
-import { notFound } from '../common/errors.js';
+import { conflict, notFound } from '../common/errors.js';
 import { forIds } from '../database/idLists.js';
 import { prepared, preparedOne } from '../database/prepared.js';
 import { decoder, findRow } from '../database/rows.js';
@@ -25,6 +25,7 @@ const EMPLOYEE_COLUMNS = [
   'active',
   'documentsOnly',
   'createdAt',
+  'erasedAt',
 ];
 
 const NO_VALUES = Object.fromEntries(EMPLOYEE_COLUMNS.map((column) => [column, null]));
@@ -73,6 +74,13 @@ export const findEmployees = async (ctx, ids) =>
 export async function requireEmployee(ctx, id) {
   const employee = await findEmployee(ctx, id);
   if (!employee) throw notFound('employee');
+  return employee;
+}
+
+/** As `requireEmployee`, for a write that would give an erased person details or access again. */
+export async function requireUnerased(ctx, id) {
+  const employee = await requireEmployee(ctx, id);
+  if (employee.erasedAt) throw conflict('This person was erased. If they are back, add them as a new employee.', 'erased');
   return employee;
 }
 

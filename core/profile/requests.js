@@ -3,7 +3,7 @@ import { openApproval, recordAdminAction, withdrawApproval } from '../approvals/
 import { conflict, forbidden, invalid, notFound } from '../common/errors.js';
 import { insertRow, updateRow } from '../database/rows.js';
 import { holdFiles, requireOwnFile } from '../files/uses.js';
-import { listAdminIds, requireEmployee } from '../people/records.js';
+import { listAdminIds, requireUnerased } from '../people/records.js';
 import { applyChange } from './applying.js';
 import { draftChange } from './drafting.js';
 import { requireChange } from './records.js';
@@ -85,7 +85,7 @@ export async function requestChange(ctx, { section, after, attachmentId = null, 
 
 /** An admin's entry holds at once. Only a sole admin, whom nobody could check, may make one for themselves. */
 export async function enterChange(ctx, employeeId, { section, after, attachmentId = null }) {
-  const employee = await requireEmployee(ctx, employeeId);
+  const employee = await requireUnerased(ctx, employeeId);
   if (employee.id === ctx.caller.id && (await listAdminIds(ctx)).length > 1) throw forbidden(OWN_RECORD);
   const asked = { employee, section, ownSection: await requireSectionInUse(ctx, section), sent: after };
   const columns = { attachmentId, status: 'approved', enteredBy: ctx.caller.id, decidedAt: ctx.instant };

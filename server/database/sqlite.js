@@ -55,6 +55,8 @@ export async function openSqlite(path) {
       'pragma synchronous = FULL; pragma temp_store = MEMORY; pragma journal_size_limit = 67108864',
     ),
   );
+  // Without this, what was erased would stay readable in the file's free pages.
+  writer.pragma('secure_delete = ON');
   const reader = new Database(path, { readonly: true });
   const executeWrite = executorOf(writer);
 

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 
@@ -5,7 +6,7 @@ const MISSING_LIST = 'Missing files.txt';
 const MISSING_INTRO = 'These files are no longer on the server. A backup may still hold them.';
 
 /**
- * Yields a ZIP of stored files, given as `{fileId, path}`, with one of them open at a time.
+ * Yields a ZIP of stored files, given as `{fileId, path}`, and of text as `{content, path}`, with one open at a time.
  * Photos and PDFs are compressed already, so they are only copied. Files that are gone are named in a list.
  */
 export async function* zipStoredFiles(fileStore, entries) {
@@ -17,14 +18,16 @@ export async function* zipStoredFiles(fileStore, entries) {
 
   async function addEntries() {
     const missing = [];
-    for await (const { fileId, path } of entries) {
-      open = await fileStore.read(fileId).catch((error) => {
+    const readStored = (fileId, path) =>
+      fileStore.read(fileId).catch((error) => {
         if (error.code !== 'ENOENT') throw error;
         missing.push(path);
       });
+    for await (const { fileId, content, path } of entries) {
+      open = content ? Readable.from(content, { objectMode: false }) : await readStored(fileId, path);
       if (!open) continue;
       if (zip.outputStream.destroyed) open.destroy();
-      else zip.addReadStreamLazy(path, { compress: false }, handOver);
+      else zip.addReadStreamLazy(path, { compress: Boolean(content) }, handOver);
       await finished(open);
     }
     if (missing.length > 0)

@@ -1,0 +1,3 @@
+import { name, record } from '../common/fields.js';
+
+export const erasureSchema = record({ fullName: name().required() });
