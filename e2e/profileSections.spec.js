@@ -19,9 +19,15 @@ test('a bank account goes from a new section, through two steps, to payroll', as
   await admin.getByRole('button', { name: /^Bank account/ }).click();
   await expectAccessible(admin);
   await press(admin, 'Save section');
-  await expect(shown(admin, '4 fields · Proof required')).toBeVisible();
+  await shown(admin, '4 fields · Proof required').click();
+  await button(admin, /^Approval flow/).click();
+  await press(admin, 'Add a step');
+  await press(admin, 'Move step 2 up');
+  await press(admin, 'Save flow');
   const [section] = (await company.admin.get('/profile-sections')).items;
-  await company.admin.put('/approval-flows/profile', { steps: [MANAGER, ADMIN] });
+  await expect
+    .poll(() => company.admin.get('/approval-flows'))
+    .toMatchObject({ items: [{ section: section.id, steps: [MANAGER, ADMIN] }] });
 
   await signIn(page, employee, 'me');
   await press(page, `Add ${section.name}`);

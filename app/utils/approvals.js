@@ -32,7 +32,7 @@ export const MODULES = {
     ...PROFILE_FLOW,
     title: 'Profile changes',
     icon: 'person-outline',
-    covers: 'Particulars, contacts and family',
+    covers: 'Particulars, contacts, family and your own sections',
     sectionsTitle: 'Profile sections',
   },
 };

@@ -57,6 +57,13 @@ export const formatNumber = (number) => groupThousands(Number(Number(number).toF
 // '1 claim', '2 claims'; `plural(3, 'person', 'people')`.
 export const plural = (count, one, many = `${one}s`) => `${formatNumber(count)} ${count === 1 ? one : many}`;
 
+export function formatSize(bytes) {
+  const megabytes = bytes / 1024 / 1024;
+  if (megabytes < 1) return `${Math.ceil(bytes / 1024)} KB`;
+  const [figure, unit] = megabytes < 1024 ? [megabytes, 'MB'] : [megabytes / 1024, 'GB'];
+  return `${formatNumber(figure.toFixed(1))} ${unit}`;
+}
+
 export const formatDays = (days) => plural(days, 'day');
 
 // How long ago, without the "ago": '3 days'.

@@ -22,6 +22,7 @@ export const roleName = (role) => ROLE_OPTIONS.find(({ value }) => value === rol
 /** StatusPill's props for anyone who is not simply at work, else null. */
 export function standingOf(employee) {
   const { documentsOnly, endDate, activated } = employee;
+  if (employee.erasedAt) return { label: 'Erased', icon: 'trash-outline' };
   if (documentsOnly) return { label: 'Documents only', icon: 'document-text-outline' };
   if (!isWorking(employee)) return { label: 'Deactivated', icon: 'remove-circle-outline' };
   if (endDate) return { label: `Leaves ${formatDate(endDate)}`, tone: 'warning' };

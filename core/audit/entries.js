@@ -51,7 +51,9 @@ const OF_SUBJECT = [listOf((query, p) => about(query, { personId: p.subjectId })
  * `subjectId` takes the place of both, and leaves out what that person did to others.
  */
 export async function listEntries(ctx, { firstId = '', ...query }) {
-  const lists = query.subjectId ? OF_SUBJECT : LISTS[query.personId ? 'person' : 'company'][query.kind ? 'kind' : 'all'];
+  const lists = query.subjectId
+    ? OF_SUBJECT
+    : LISTS[query.personId ? 'person' : 'company'][query.kind ? 'kind' : 'all'];
   const pages = await Promise.all(
     lists.map((list) => list(ctx, { ...query, firstId, companyId: ctx.company.id })),
   );

@@ -32,6 +32,10 @@ export async function discardFiles(ctx, ownerId, fileIds) {
     db.deleteFrom('fileUses').where('fileId', 'in', ids).where('ownerId', '=', ownerId),
   );
   await forIds(ctx, fileIds, (ids) =>
-    db.updateTable('files').set({ sealed: true, unusedSince: LONG_AGO }).where('id', 'in', ids).where(isHeldByNothing),
+    db
+      .updateTable('files')
+      .set({ sealed: true, unusedSince: LONG_AGO })
+      .where('id', 'in', ids)
+      .where(isHeldByNothing),
   );
 }

@@ -15,7 +15,7 @@ const PEOPLE_NAMED_IN_WARNING = 5;
 
 async function requireParts(ctx, { employeeId, fileId }) {
   const employee = await findEmployee(ctx, employeeId);
-  if (!employee) throw invalid({ employeeId: 'Choose one of your employees.' });
+  if (!employee || employee.erasedAt) throw invalid({ employeeId: 'Choose one of your employees.' });
   const [file] = await requireUnpublishedFiles(ctx, [fileId], () => 'fileId');
   if (file.mediaType !== PDF) throw invalid({ fileId: describeProblem('not_pdf') }, 'not_pdf');
   return { employee, file };

@@ -80,7 +80,8 @@ export async function requireEmployee(ctx, id) {
 /** As `requireEmployee`, for a write that would give an erased person details or access again. */
 export async function requireUnerased(ctx, id) {
   const employee = await requireEmployee(ctx, id);
-  if (employee.erasedAt) throw conflict('This person was erased. If they are back, add them as a new employee.', 'erased');
+  if (employee.erasedAt)
+    throw conflict('This person was erased. If they are back, add them as a new employee.', 'erased');
   return employee;
 }
 

@@ -39,7 +39,11 @@ function sheetOf(ctx, copy, name, paths) {
       ]);
     }
   }
-  return { name, columns: [...columns.map(([column]) => column), ...(fileOf ? ['File'] : [])], batches: batches() };
+  return {
+    name,
+    columns: [...columns.map(([column]) => column), ...(fileOf ? ['File'] : [])],
+    batches: batches(),
+  };
 }
 
 function introduction({ company, today }, { employee, isOwn }) {

@@ -50,19 +50,26 @@ const BLANKED = {
   timeCorrections: { reason: '', remark: null },
 };
 
-const BLANK_ITEM = { description: '', values: null, receiptFileId: null, receiptSha256: null };
+const BLANK_ITEM = { description: '', values: null, receiptFileId: null, receiptKey: null };
 
-const FILE_COLUMNS = { leaveRequests: 'attachmentId', payDocuments: 'fileId', profileChanges: 'attachmentId' };
+const FILE_COLUMNS = {
+  leaveRequests: 'attachmentId',
+  payDocuments: 'fileId',
+  profileChanges: 'attachmentId',
+};
 
 const FREE_TEXT_KEYS = ['description', 'reason', 'refusal', 'remark'];
 
-const withoutFreeText = (key, value) => (FREE_TEXT_KEYS.includes(key) && typeof value === 'string' ? '' : value);
+const withoutFreeText = (key, value) =>
+  FREE_TEXT_KEYS.includes(key) && typeof value === 'string' ? '' : value;
 
 const claimIdsOf = (db, id) => db.selectFrom('claims').select('id').where('employeeId', '=', id);
 
-const batchIdsOf = ({ db, company }) => db.selectFrom('payBatches').select('id').where('companyId', '=', company.id);
+const batchIdsOf = ({ db, company }) =>
+  db.selectFrom('payBatches').select('id').where('companyId', '=', company.id);
 
-const isEntryFor = (id) => (eb) => eb('employeeId', '=', id).or(eb('employeeId', 'is', null).and('suggestedEmployeeId', '=', id));
+const isEntryFor = (id) => (eb) =>
+  eb('employeeId', '=', id).or(eb('employeeId', 'is', null).and('suggestedEmployeeId', '=', id));
 
 async function requireNothingOpen(ctx, employee) {
   const { db } = ctx;
@@ -70,7 +77,9 @@ async function requireNothingOpen(ctx, employee) {
   if (isWorking(employee)) throw conflict('Only someone who has left can be erased.');
   if ((await listOpenItems(ctx, id)).length > 0)
     throw conflict('A request of theirs is still waiting. Have it decided first.');
-  if (await claimIdsOf(db, id).where('status', '=', 'approved').where('paidOn', 'is', null).executeTakeFirst())
+  if (
+    await claimIdsOf(db, id).where('status', '=', 'approved').where('paidOn', 'is', null).executeTakeFirst()
+  )
     throw conflict('An approved claim of theirs is not marked as paid. Export it and mark it as paid first.');
   const inReview = db
     .selectFrom('payBatchEntries')
@@ -87,7 +96,11 @@ async function listFileIds({ db }, id) {
       db.selectFrom(table).select(`${column} as fileId`).where('employeeId', '=', id),
     ),
     db.selectFrom('claimItems').select('receiptFileId as fileId').where('claimId', 'in', claimIdsOf(db, id)),
-    db.selectFrom('files').select('id as fileId').where('uploaderId', '=', id).where('unusedSince', 'is not', null),
+    db
+      .selectFrom('files')
+      .select('id as fileId')
+      .where('uploaderId', '=', id)
+      .where('unusedSince', 'is not', null),
   ];
   const rows = await Promise.all(queries.map((query) => query.execute()));
   return rows.flat().flatMap(({ fileId }) => fileId ?? []);
@@ -95,10 +108,15 @@ async function listFileIds({ db }, id) {
 
 async function eraseRecords(ctx, id) {
   const { db } = ctx;
-  for (const [table, column] of Object.entries(DELETED)) await db.deleteFrom(table).where(column, '=', id).execute();
+  for (const [table, column] of Object.entries(DELETED))
+    await db.deleteFrom(table).where(column, '=', id).execute();
   for (const [table, blanks] of Object.entries(BLANKED))
     await db.updateTable(table).set(blanks).where('employeeId', '=', id).execute();
-  await db.deleteFrom('employeeNumbers').where('companyId', '=', ctx.company.id).where('employeeId', '=', id).execute();
+  await db
+    .deleteFrom('employeeNumbers')
+    .where('companyId', '=', ctx.company.id)
+    .where('employeeId', '=', id)
+    .execute();
   await db.deleteFrom('approvals').where('requesterId', '=', id).where('itemType', '=', 'profile').execute();
   await db
     .updateTable('payBatchEntries')
@@ -119,7 +137,12 @@ async function eraseRecords(ctx, id) {
 /** Each entry stays, and still says who did what and when. */
 async function eraseAuditValues(ctx, id) {
   const aboutThem = (eb) => eb('subjectId', '=', id);
-  await ctx.db.updateTable('auditEntries').set({ changes: null }).where(aboutThem).where('kind', '=', 'profile').execute();
+  await ctx.db
+    .updateTable('auditEntries')
+    .set({ changes: null })
+    .where(aboutThem)
+    .where('kind', '=', 'profile')
+    .execute();
   const isPersonal = (key) => PERSONAL_FIELDS.includes(key) || FREE_TEXT_KEYS.includes(key);
   await rewriteJson(ctx, 'auditEntries', aboutThem, (key, value) => (isPersonal(key) ? undefined : value));
 }
@@ -127,7 +150,8 @@ async function eraseAuditValues(ctx, id) {
 export async function eraseLeaver(ctx, id, { fullName: typedName }) {
   const before = await requireUnerased(ctx, id);
   await requireNothingOpen(ctx, before);
-  if (fold(typedName) !== fold(before.fullName)) throw invalid({ fullName: `Type ${before.fullName} to confirm.` });
+  if (fold(typedName) !== fold(before.fullName))
+    throw invalid({ fullName: `Type ${before.fullName} to confirm.` });
 
   const standIn = `Former employee ${id.slice(-4).toUpperCase()}`;
   const fileIds = await listFileIds(ctx, id);
@@ -145,6 +169,7 @@ export async function eraseLeaver(ctx, id, { fullName: typedName }) {
   await eraseRecords(ctx, id);
   await eraseAuditValues(ctx, id);
   await discardFiles(ctx, id, fileIds);
-  for (const remove of [removeSelfies, removePositions]) await remove(ctx, { employeeId: id, before: AFTER_EVERY_DATE });
+  for (const remove of [removeSelfies, removePositions])
+    await remove(ctx, { employeeId: id, before: AFTER_EVERY_DATE });
   return after;
 }

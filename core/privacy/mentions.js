@@ -21,7 +21,9 @@ export async function readIdentifiers({ db, company }, employee) {
   const changes = entries.map((entry) => JSON.parse(entry.changes));
 
   async function ownValuesOf(field) {
-    const values = distinct([employee[field], ...changes.map((change) => change[field]?.from)].filter(Boolean));
+    const values = distinct(
+      [employee[field], ...changes.map((change) => change[field]?.from)].filter(Boolean),
+    );
     if (values.length === 0) return [];
     const shared = await db
       .selectFrom('employees')
@@ -37,7 +39,8 @@ export async function readIdentifiers({ db, company }, employee) {
 
 const idsOf = (build) => pagedList(build, { toItem: ({ id }) => id });
 
-const ofCompany = (table) => idsOf((db, p) => db.selectFrom(table).select('id').where('companyId', '=', p.companyId));
+const ofCompany = (table) =>
+  idsOf((db, p) => db.selectFrom(table).select('id').where('companyId', '=', p.companyId));
 
 const byPerson = (table, column) => ({ table, column, list: listEveryoneIds, limit: PEOPLE_PER_PASS });
 
@@ -71,7 +74,9 @@ async function rewriteAll({ reading, write, signal }, { table, column, list, lim
 /** A batch is named after its file, and an entry that was held back says whose names are in it. */
 async function renameInBatch({ db }, id, { names, standIn }) {
   for (const name of names) {
-    const replacing = (column) => (eb) => ({ [column]: eb.fn('replace', [column, eb.val(name), eb.val(standIn)]) });
+    const replacing = (column) => (eb) => ({
+      [column]: eb.fn('replace', [column, eb.val(name), eb.val(standIn)]),
+    });
     await db.updateTable('payBatches').set(replacing('name')).where('id', '=', id).execute();
     await db
       .updateTable('payBatchEntries')

@@ -16,7 +16,8 @@ export const listEveryoneIds = pagedList(
 const holding = (column, p) => (query) =>
   query.where('employeeId', '=', p.employeeId).where('day', '<', p.before).where(column, 'is not', null);
 
-const selectHolding = (column) => (db, p) => db.selectFrom('clockEvents').select(column).$call(holding(column, p));
+const selectHolding = (column) => (db, p) =>
+  db.selectFrom('clockEvents').select(column).$call(holding(column, p));
 
 const findFirst = (column) => preparedOne((db, p) => selectHolding(column)(db, p).limit(1));
 

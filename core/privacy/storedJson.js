@@ -11,7 +11,11 @@ const TABLES = {
 /** What would change in the rows that `filter` keeps. */
 export async function planRewrites(ctx, table, filter, revise) {
   const { keys, columns } = TABLES[table];
-  const rows = await ctx.db.selectFrom(table).select([...keys, ...columns]).where(filter).execute();
+  const rows = await ctx.db
+    .selectFrom(table)
+    .select([...keys, ...columns])
+    .where(filter)
+    .execute();
   await ctx.pause();
   return rows.flatMap((row) =>
     columns

@@ -27,7 +27,7 @@ import {
   sectionNameOf,
   shownValues,
 } from '../profile/rules.js';
-import { listSections } from '../profile/sections.js';
+import { listSections } from '../profile/index.js';
 import { readValues } from '../profile/values.js';
 import { showChanges } from '../profile/views.js';
 import { numberColumn } from '../runtime/exports.js';
@@ -56,7 +56,8 @@ function rowsOf(table, { owner = 'employeeId', idColumn = 'id', expand = (_, row
     { idColumn: `${table}.${idColumn}`, oldestFirst: true },
   );
   return async function* read(ctx, copy) {
-    for await (const rows of everyPage(ctx, list, { id: copy.employee.id }, ROWS_PER_READ)) yield expand(ctx, rows, copy);
+    for await (const rows of everyPage(ctx, list, { id: copy.employee.id }, ROWS_PER_READ))
+      yield expand(ctx, rows, copy);
   };
 }
 
@@ -68,7 +69,8 @@ async function* readRecord(ctx, { employee, isOwn }) {
   );
 
   const present = await withPresentTerms(ctx, employee);
-  const groupName = async (field) => present[field] && (await GROUPS[field].require(ctx, present[field])).name;
+  const groupName = async (field) =>
+    present[field] && (await GROUPS[field].require(ctx, present[field])).name;
   yield rowsIn('Employment', [
     ['Employee number', employee.employeeNumber],
     ['Job title', employee.jobTitle],
@@ -92,7 +94,9 @@ async function* readRecord(ctx, { employee, isOwn }) {
 }
 
 async function* readProfileChanges(ctx, { employee, isOwn }) {
-  const guarded = isOwn ? [] : (await listSections(ctx)).filter((section) => hasSensitive(everyFieldOf(section)));
+  const guarded = isOwn
+    ? []
+    : (await listSections(ctx)).filter((section) => hasSensitive(everyFieldOf(section)));
   for await (const page of everyPage(ctx, listChanges, { employeeId: employee.id })) {
     yield (await showChanges(ctx, page, { whole: isOwn })).flatMap((change) =>
       compareFields(change).map((line) => ({
@@ -137,7 +141,10 @@ async function toClaimItems(ctx, claims, { isOwn }) {
 /** A withdrawn document may be someone else's, and one published since the link was made is not marked as opened. */
 async function withOpenableFiles(ctx, documents, { employee, isOwn }) {
   const mayOpen = isOwn && !(await findHold(ctx, employee.id));
-  return documents.map((row) => ({ ...row, fileId: mayOpen && row.openedAt && !row.withdrawnAt ? row.fileId : null }));
+  return documents.map((row) => ({
+    ...row,
+    fileId: mayOpen && row.openedAt && !row.withdrawnAt ? row.fileId : null,
+  }));
 }
 
 const LEAVE_TYPE = text('Leave type', 'typeName');
@@ -160,17 +167,41 @@ export const TABLES = {
   },
   'Profile changes': {
     read: readProfileChanges,
-    columns: [ASKED, text('Section', 'sectionName'), text('Relative', 'relativeName'), text('Field', 'label'), text('Old value', 'before'), text('New value', 'after'), STATUS, REMARK],
+    columns: [
+      ASKED,
+      text('Section', 'sectionName'),
+      text('Relative', 'relativeName'),
+      text('Field', 'label'),
+      text('Old value', 'before'),
+      text('New value', 'after'),
+      STATUS,
+      REMARK,
+    ],
     fileOf: (row) => row.attachmentId,
   },
   Leave: {
     read: rowsOf('leaveRequests', { expand: withTypeNames }),
-    columns: [ASKED, LEAVE_TYPE, text('First day', 'startDate'), text('Last day', 'endDate'), figure('Days', 'days'), REASON, STATUS, REMARK],
+    columns: [
+      ASKED,
+      LEAVE_TYPE,
+      text('First day', 'startDate'),
+      text('Last day', 'endDate'),
+      figure('Days', 'days'),
+      REASON,
+      STATUS,
+      REMARK,
+    ],
     fileOf: (row) => row.attachmentId,
   },
   'Own leave entitlements': {
     read: readEntitlements,
-    columns: [LEAVE_TYPE, figure('Year', 'year'), figure('Granted', 'entitledDays'), figure('Carried', 'carriedDays'), ['Adjustments', describeAdjustments]],
+    columns: [
+      LEAVE_TYPE,
+      figure('Year', 'year'),
+      figure('Granted', 'entitledDays'),
+      figure('Carried', 'carriedDays'),
+      ['Adjustments', describeAdjustments],
+    ],
   },
   'Days in lieu': {
     read: rowsOf('leaveCredits', { expand: withTypeNames }),
@@ -195,7 +226,15 @@ export const TABLES = {
   },
   Clocking: {
     read: rowsOf('clockEvents', { idColumn: 'sortKey' }),
-    columns: [moment('Time', 'at'), word('In or out', 'type'), text('Nearest site', 'siteName'), figure('Metres from it', 'distanceM'), figure('Latitude', 'lat'), figure('Longitude', 'lng'), figure('Accuracy in metres', 'accuracyM')],
+    columns: [
+      moment('Time', 'at'),
+      word('In or out', 'type'),
+      text('Nearest site', 'siteName'),
+      figure('Metres from it', 'distanceM'),
+      figure('Latitude', 'lat'),
+      figure('Longitude', 'lng'),
+      figure('Accuracy in metres', 'accuracyM'),
+    ],
     fileOf: (row) => row.photoFileId,
   },
   'Time corrections': {
@@ -204,11 +243,26 @@ export const TABLES = {
   },
   'Pay documents': {
     read: rowsOf('payDocuments', { expand: withOpenableFiles }),
-    columns: [['Document', (row) => fullTitle(row)], moment('Published', 'publishedAt'), moment('Opened', 'openedAt'), moment('Withdrawn', 'withdrawnAt')],
+    columns: [
+      ['Document', (row) => fullTitle(row)],
+      moment('Published', 'publishedAt'),
+      moment('Opened', 'openedAt'),
+      moment('Withdrawn', 'withdrawnAt'),
+    ],
     fileOf: (row) => row.fileId,
   },
   'Approval steps': {
-    read: rowsOf('approvals', { owner: 'requesterId', expand: (ctx, rows) => trailOf(ctx, rows.map(toApproval)) }),
-    columns: [moment('Asked', 'submittedAt'), word('Request', 'itemType'), text('Approver', 'approverName'), word('Decision', 'decision'), moment('Decided', 'decidedAt'), REMARK],
+    read: rowsOf('approvals', {
+      owner: 'requesterId',
+      expand: (ctx, rows) => trailOf(ctx, rows.map(toApproval)),
+    }),
+    columns: [
+      moment('Asked', 'submittedAt'),
+      word('Request', 'itemType'),
+      text('Approver', 'approverName'),
+      word('Decision', 'decision'),
+      moment('Decided', 'decidedAt'),
+      REMARK,
+    ],
   },
 };

@@ -35,6 +35,7 @@ export const listeners = { [STAFF_CHANGED]: followStaff };
 export const approvalKinds = {
   profile: {
     flow: PROFILE_FLOW,
+    listSections,
     describe: async (ctx, { itemId }) => describeChange(ctx, await requireChange(ctx, itemId)),
     finish: finishChange,
     // Two people could be given the same email at once.

@@ -1,4 +1,5 @@
 import { addSection, BANK_SECTION, PASS_SECTION } from '../../sample/profile.js';
+import { button } from '../support/controls.js';
 import { listed, testForms } from '../support/forms.js';
 
 testForms({
@@ -27,6 +28,16 @@ testForms({
     submit: 'Send for approval',
     stored: listed(employee, '/profile-changes'),
     is: [{ after: { bank: 'Harbour', account: '••••3456' } }],
+  }),
+
+  'erase a leaver': async ({ admin, employee }) => ({
+    as: admin,
+    path: `admin/employees/${(await admin.patch(`/employees/${employee.id}`, { active: false })).id}`,
+    open: (page) => button(page, /^Erase/).click(),
+    type: { 'Type their full name': 'Eli Novak' },
+    submit: 'Erase for good',
+    stored: () => admin.get(`/employees/${employee.id}`),
+    is: { email: null },
   }),
 
   'contact entered by an admin': ({ admin, employee }) => ({

@@ -1,8 +1,5 @@
 import assert from 'node:assert/strict';
-import { buffer } from 'node:stream/consumers';
 import { it } from 'node:test';
-import { promisify } from 'node:util';
-import yauzl from 'yauzl';
 import {
   addTemplate,
   approvedClaim,
@@ -19,23 +16,9 @@ import { assertRefused } from '../../sample/client.js';
 import { decideItem } from '../../sample/company.js';
 import { samplePdf } from '../../sample/samples.js';
 import { describeOnEachDatabase } from '../support/suite.js';
+import { readZip } from '../support/zip.js';
 
 const idsOf = ({ items }) => items.map(({ id }) => id);
-
-async function readZip(bytes) {
-  const zip = await promisify(yauzl.fromBuffer)(bytes);
-  const entries = [];
-  await new Promise((resolve, reject) => {
-    zip
-      .on('entry', (entry) => entries.push(entry))
-      .on('end', resolve)
-      .on('error', reject);
-  });
-  const open = promisify(zip.openReadStream.bind(zip));
-  return new Map(
-    await Promise.all(entries.map(async (entry) => [entry.fileName, await buffer(await open(entry))])),
-  );
-}
 
 describeOnEachDatabase('claims for finance', (server) => {
   it("lists approved claims by the company's day of approval, a page at a time", async () => {

@@ -10,11 +10,18 @@ import { assertRefused, readAll } from '../../sample/client.js';
 import { decideItem, findInQueue } from '../../sample/company.js';
 import { publishBatch, publishOne, readBatch, resetPassword, statementText } from '../../sample/pay.js';
 import { csv, importStaff } from '../../sample/people.js';
-import { addRelative, addSection, askToChange, BANK_SECTION, enterChange, PASS_SECTION } from '../../sample/profile.js';
+import {
+  addRelative,
+  addSection,
+  askToChange,
+  BANK_SECTION,
+  enterChange,
+  PASS_SECTION,
+} from '../../sample/profile.js';
 import { samplePdf, samplePhoto } from '../../sample/samples.js';
 import { readEveryTable } from '../../sample/walk.js';
 import { describeOnEachDatabase } from '../support/suite.js';
-import { unzip } from '../support/zip.js';
+import { readZip } from '../support/zip.js';
 
 const LEAVER = {
   fullName: 'Ulla Zqmaiden',
@@ -40,7 +47,8 @@ const tableIn = (files, name) =>
 
 describeOnEachDatabase('personal data', (server) => {
   const isStored = (fileId) => existsSync(server.application.services.fileStore.pathOf(fileId));
-  const download = async (person, path) => unzip(await server.anonymous.get((await person.get(path)).url));
+  const download = async (person, path) =>
+    Object.fromEntries(await readZip(await server.anonymous.get((await person.get(path)).url)));
   const selfieOf = async (person) => (await person.upload(await samplePhoto(), 'zqfile.jpg')).fileId;
 
   /** Someone who has used every part of the product, for themselves and as an admin and manager. */
@@ -52,7 +60,9 @@ describeOnEachDatabase('personal data', (server) => {
     const fileIds = [];
     async function upload() {
       const key = { 'idempotency-key': `file ${fileIds.length}` };
-      fileIds.push((await person.upload(await samplePdf(`Page ${fileIds.length}`), 'zqfile.pdf', '/files', key)).fileId);
+      fileIds.push(
+        (await person.upload(await samplePdf(`Page ${fileIds.length}`), 'zqfile.pdf', '/files', key)).fileId,
+      );
       return fileIds.at(-1);
     }
     const once = { 'idempotency-key': 'once' };
@@ -77,7 +87,11 @@ describeOnEachDatabase('personal data', (server) => {
     await decideItem(admin, (await person.post('/profile-changes', { ...bank, after }, once)).id);
     await enterChange(admin, person, { until: '1977-07-17' }, (await addSection(admin, PASS_SECTION)).id);
 
-    const leave = await person.post('/leave/requests', { ...days, reason: 'Zqtext', attachmentId: await upload() }, once);
+    const leave = await person.post(
+      '/leave/requests',
+      { ...days, reason: 'Zqtext', attachmentId: await upload() },
+      once,
+    );
     await decideItem(manager, leave.id, 'approved', 'Zqtext');
     await admin.post('/leave/adjustments', { ...adjustment, employeeId: person.id, reason: 'Zqtext' }, once);
 
@@ -98,9 +112,16 @@ describeOnEachDatabase('personal data', (server) => {
     const correction = await person.post('/time-corrections', { ...times, reason: 'Zqtext' });
     await decideItem(manager, correction.id, 'rejected', 'Zqtext');
 
-    await publishBatch(admin, await readBatch(admin, { [`${MARRIED_NAME}.pdf`]: await samplePdf(statementText(person)) }));
+    await publishBatch(
+      admin,
+      await readBatch(admin, { [`${MARRIED_NAME}.pdf`]: await samplePdf(statementText(person)) }),
+    );
     await admin.post(`/pay-documents/${(await publishOne(admin, person)).id}/withdraw`, { reason: 'Zqtext' });
-    const documents = await server.db.selectFrom('payDocuments').select('fileId').where('employeeId', '=', person.id).execute();
+    const documents = await server.db
+      .selectFrom('payDocuments')
+      .select('fileId')
+      .where('employeeId', '=', person.id)
+      .execute();
     fileIds.push(...documents.map(({ fileId }) => fileId));
     return { ...place, person, fileIds, colleaguesLeave };
   }
@@ -123,8 +144,12 @@ describeOnEachDatabase('personal data', (server) => {
 
     async function totals() {
       const { days } = await admin.get(`/timesheet?week=2027-03-01&employeeId=${person.id}`);
-      const [{ taken, available }] = (await admin.get(`/leave/balances?year=2027&employeeId=${person.id}`)).items;
-      const [{ Amount }] = tableIn({ 'owed.csv': await admin.get(`/claims/exports/${made.id}/owed`) }, 'owed');
+      const [{ taken, available }] = (await admin.get(`/leave/balances?year=2027&employeeId=${person.id}`))
+        .items;
+      const [{ Amount }] = tableIn(
+        { 'owed.csv': await admin.get(`/claims/exports/${made.id}/owed`) },
+        'owed',
+      );
       return { hours: days.map(({ minutes, flags }) => [minutes, flags]), taken, available, Amount };
     }
     const tablesWithTraces = async () =>
@@ -144,17 +169,24 @@ describeOnEachDatabase('personal data', (server) => {
     await server.restart();
     for (const entry of await readdir(server.storage.data, { recursive: true, withFileTypes: true })) {
       if (entry.isFile())
-        assert.equal(TRACES.exec(await readFile(join(entry.parentPath, entry.name), 'utf8'))?.[0], undefined, entry.name);
+        assert.equal(
+          TRACES.exec(await readFile(join(entry.parentPath, entry.name), 'utf8'))?.[0],
+          undefined,
+          entry.name,
+        );
     }
 
     assert.deepEqual(await totals(), before);
     const { reason, trail } = await employee.get(`/leave/requests/${colleaguesLeave.id}`);
     assert.equal(reason, 'Wedding');
     assert.ok(trail[0].notes[0].text.startsWith(`${erased.fullName} reassigned`));
-    for (const { id } of await readAll(admin, `/audit-log?personId=${person.id}`)) await admin.get(`/audit-log/${id}`);
+    for (const { id } of await readAll(admin, `/audit-log?personId=${person.id}`))
+      await admin.get(`/audit-log/${id}`);
     assert.equal(tableIn(await download(admin, `${path}/data/link`), 'Leave')[0].Days, '2');
     await assertRefused(admin.try.patch(path, { active: true }), 409, { code: 'erased' });
-    await assertRefused(admin.try.post(`${path}/rehire`, { joinDate: '2027-04-01' }), 409, { code: 'erased' });
+    await assertRefused(admin.try.post(`${path}/rehire`, { joinDate: '2027-04-01' }), 409, {
+      code: 'erased',
+    });
     await admin.post('/employees', LEAVER);
   });
 
@@ -163,20 +195,42 @@ describeOnEachDatabase('personal data', (server) => {
     const own = await download(person, '/me/data/link');
     const forAdmin = await download(admin, `/employees/${person.id}/data/link`);
     const foldersOf = (files) => Object.keys(files).filter((path) => path.includes('/'));
-    const accountIn = (files) => tableIn(files, 'Record').find(({ Field }) => Field === 'Account number').Value;
+    const accountIn = (files) =>
+      tableIn(files, 'Record').find(({ Field }) => Field === 'Account number').Value;
 
-    assert.deepEqual(foldersOf(own), ['Profile changes/1.pdf', 'Leave/1.pdf', 'Claims/1.pdf', 'Claims/2.pdf', 'Clocking/1.jpg', 'Pay documents/1.pdf']);
+    assert.deepEqual(foldersOf(own), [
+      'Profile changes/1.pdf',
+      'Leave/1.pdf',
+      'Claims/1.pdf',
+      'Claims/2.pdf',
+      'Clocking/1.jpg',
+      'Pay documents/1.pdf',
+    ]);
     assert.deepEqual(foldersOf(forAdmin), ['Leave/1.pdf', 'Claims/1.pdf', 'Clocking/1.jpg']);
     assert.deepEqual([own, forAdmin].map(accountIn), ['ZQACCOUNT1234', '••••1234']);
     assert.ok(!Object.values(forAdmin).join().includes('ZQACCOUNT'));
     assert.ok(!Object.values(own).join().includes('Eli Novak'));
 
     const [{ Claimed, Payable, Details, File }] = tableIn(own, 'Claims');
-    assert.deepEqual([Claimed, Payable, Details, File], ['40.00', '30.00', 'Purpose: Zqtext', 'Claims/1.pdf']);
-    assert.deepEqual(tableIn(own, 'Clocking').map(({ Time }) => Time), ['2027-03-01 09:00', '2027-03-01 17:00']);
-    assert.deepEqual(tableIn(own, 'Pay documents').map(({ Opened }) => Opened), ['2027-03-01 17:00', '']);
-    const downloads = tableIn(forAdmin, 'Audit log').filter(({ Action }) => Action === 'Downloaded personal data');
-    assert.deepEqual(downloads.map(({ By }) => By), ['Ada Lim', MARRIED_NAME]);
+    assert.deepEqual(
+      [Claimed, Payable, Details, File],
+      ['40.00', '30.00', 'Purpose: Zqtext', 'Claims/1.pdf'],
+    );
+    assert.deepEqual(
+      tableIn(own, 'Clocking').map(({ Time }) => Time),
+      ['2027-03-01 09:00', '2027-03-01 17:00'],
+    );
+    assert.deepEqual(
+      tableIn(own, 'Pay documents').map(({ Opened }) => Opened),
+      ['2027-03-01 17:00', ''],
+    );
+    const downloads = tableIn(forAdmin, 'Audit log').filter(
+      ({ Action }) => Action === 'Downloaded personal data',
+    );
+    assert.deepEqual(
+      downloads.map(({ By }) => By),
+      ['Ada Lim', MARRIED_NAME],
+    );
 
     const { url } = await admin.get(`/employees/${person.id}/data/link`);
     await assertRefused(admin.try.get(url.replace('/admin?', '/own?')), 404);
@@ -192,8 +246,14 @@ describeOnEachDatabase('personal data', (server) => {
     await clock('out', 'Mon 17:00');
     await publishOne(admin, employee);
     const space = await admin.get('/settings/space');
-    assert.deepEqual(Object.values(space).map(({ count }) => count), [1, 0, 1]);
-    assert.equal(space.selfies.bytes, (await employee.get((await employee.get(`/files/${photoFileId}/link`)).url)).length);
+    assert.deepEqual(
+      Object.values(space).map(({ count }) => count),
+      [1, 0, 1],
+    );
+    assert.equal(
+      space.selfies.bytes,
+      (await employee.get((await employee.get(`/files/${photoFileId}/link`)).url)).length,
+    );
 
     async function keptOn(date) {
       for (const time of ['00:00', '00:10']) await server.setTime(`${date}T${time}:00Z`);

@@ -60,6 +60,21 @@ describeOnEachDatabase('own profile sections', (server) => {
     assert.equal((await valuesOf(employee, bank)).account, '99994567');
   });
 
+  it('gives a section a flow of its own, and the others the profile’s', async () => {
+    const { admin, manager, employee } = await staffedCompany(server);
+    const [bank, pass] = [await addSection(admin, BANK_SECTION), await addSection(admin, PASS_SECTION)];
+    await admin.put('/approval-flows/profile', { section: bank.id, steps: [MANAGER, ADMIN] });
+    const change = await askWithProof(employee, { section: bank.id, after: ACCOUNT });
+    await decideItem(admin, (await askToChange(employee, { kind: 'Seasonal' }, pass.id)).id);
+    await decideItem(manager, change.id);
+    assert.deepEqual(
+      [await valuesOf(employee, bank), await valuesOf(employee, pass)],
+      [{}, { kind: 'Seasonal' }],
+    );
+    await decideItem(admin, change.id);
+    assert.deepEqual(await valuesOf(employee, bank), ACCOUNT);
+  });
+
   it('takes keys that mean something elsewhere', async () => {
     const { admin, employee } = await staffedCompany(server);
     const keys = ['id', 'remove', 'constructor', 'a.b', 'nationalId', 'dateOfBirth'];

@@ -16,6 +16,8 @@ import {
   WeekdaysField,
 } from '../common';
 import RecountNotice from '../Leave/RecountNotice';
+import RetentionFields from '../Privacy/RetentionFields';
+import SpaceUsed from '../Privacy/SpaceUsed';
 import DatedChanges from '../Terms/DatedChanges';
 import DatingFields from '../Terms/DatingFields';
 
@@ -87,6 +89,8 @@ export default function SettingsForm({ settings }) {
           />
         </Card>
       </Section>
+      <RetentionFields form={form} settings={settings} />
+      <SpaceUsed />
     </Screen>
   );
 }

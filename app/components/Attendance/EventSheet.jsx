@@ -23,6 +23,9 @@ export default function EventSheet({ event, onClose }) {
           <DetailRow label="Place" value={describePlace(event)} />
           {hasPosition && <DetailRow label="Position" value={formatCoordinates(event)} />}
           {hasPosition && <DetailRow label="Accuracy" value={`±${formatDistance(event.accuracyM)}`} />}
+          {!hasPosition && !flags.includes('no_position') && (
+            <DetailRow label="Position" value="No longer kept" />
+          )}
           {!!photoFileId && (
             <DetailRow label="Selfie">
               <FileThumbnail fileId={photoFileId} label="Selfie" size={120} />

@@ -1,12 +1,7 @@
-import { formatNumber, plural } from '../../utils/format';
+import { formatSize, plural } from '../../utils/format';
 import { Banner, Button, Card, IconButton, ListRow, ProgressBar, Stack, Text } from '../common';
 
 const FILES_LISTED = 5;
-
-const formatSize = (bytes) =>
-  bytes < 1024 * 1024
-    ? `${Math.ceil(bytes / 1024)} KB`
-    : `${formatNumber((bytes / 1024 / 1024).toFixed(1))} MB`;
 
 // `uploads` is what usePayUploads gives.
 export default function UploadCard({ uploads, chooseTitle, hint }) {

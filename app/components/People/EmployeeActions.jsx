@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { isWorking } from '../../../core/people/rules.js';
 import useEmployeeAccess from '../../hooks/people/useEmployeeAccess';
 import { Card, ListRow, Section, Sheet, SwitchField } from '../common';
+import DataRow from '../Privacy/DataRow';
+import EraseSheet from '../Privacy/EraseSheet';
 import RehireSheet from '../Terms/RehireSheet';
 import InviteCard from './InviteCard';
 
@@ -12,7 +14,9 @@ export default function EmployeeActions({ employee }) {
     useEmployeeAccess(employee);
   const { id, activated, documentsOnly } = employee;
   const [isRehiring, setRehiring] = useState(false);
+  const [isErasing, setErasing] = useState(false);
   const works = isWorking(employee);
+  const isLeaver = !works && !employee.erasedAt;
   const purpose = activated ? 'Reset password' : 'Invite';
   const inviteTitle = mailCode ? 'Hand over a code' : purpose;
 
@@ -47,7 +51,8 @@ export default function EmployeeActions({ employee }) {
           title="Timesheet"
           onPress={() => navigation.navigate('Timesheet', { employeeId: id })}
         />
-        {works ? (
+        <DataRow employeeId={id} />
+        {works && (
           <ListRow
             icon="exit-outline"
             tone="danger"
@@ -55,7 +60,8 @@ export default function EmployeeActions({ employee }) {
             subtitle="Review what is open first"
             onPress={() => navigation.navigate('LeaverReview', { id })}
           />
-        ) : (
+        )}
+        {isLeaver && (
           <ListRow
             icon="refresh-outline"
             title="Reactivate"
@@ -63,7 +69,7 @@ export default function EmployeeActions({ employee }) {
             onPress={reactivate}
           />
         )}
-        {!works && (
+        {isLeaver && (
           <ListRow
             icon="enter-outline"
             title="Rehire"
@@ -71,7 +77,7 @@ export default function EmployeeActions({ employee }) {
             onPress={() => setRehiring(true)}
           />
         )}
-        {!works && (
+        {isLeaver && (
           <SwitchField
             label="Access to pay documents"
             hint="They can sign in for those, and nothing else."
@@ -79,11 +85,21 @@ export default function EmployeeActions({ employee }) {
             onChange={allowDocuments}
           />
         )}
+        {isLeaver && (
+          <ListRow
+            icon="trash-outline"
+            tone="danger"
+            title="Erase"
+            subtitle="Remove who they were, and keep the totals"
+            onPress={() => setErasing(true)}
+          />
+        )}
       </Card>
       <Sheet visible={!!inviteCode} title={inviteTitle} onClose={closeInvite}>
         <InviteCard person={employee} code={inviteCode} />
       </Sheet>
       {isRehiring && <RehireSheet employee={employee} onClose={() => setRehiring(false)} />}
+      {isErasing && <EraseSheet employee={employee} onClose={() => setErasing(false)} />}
     </Section>
   );
 }

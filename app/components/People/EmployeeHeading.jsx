@@ -3,6 +3,7 @@ import { Avatar, Card, Row, Stack, StatusPill, Text } from '../common';
 
 export default function EmployeeHeading({ employee }) {
   const standing = standingOf(employee);
+  const signIn = employee.email ?? `Signs in with the number ${employee.employeeNumber}`;
   return (
     <Card>
       <Row gap="lg">
@@ -12,7 +13,7 @@ export default function EmployeeHeading({ employee }) {
             {employee.fullName}
           </Text>
           <Text tone="secondary" selectable>
-            {employee.email ?? `Signs in with the number ${employee.employeeNumber}`}
+            {employee.erasedAt ? 'Only their dates and totals are kept.' : signIn}
           </Text>
           {!!standing && <StatusPill {...standing} />}
         </Stack>

@@ -1,6 +1,8 @@
 import { settingsSchema } from '../../../core/company/schemas';
 import { useUpdateSettingsMutation } from '../../services/api/session';
+import { confirmOrStay } from '../../utils/confirm';
 import { toNumber } from '../../utils/numberText';
+import { warnOfDeletion } from '../../utils/privacy';
 import { showToast } from '../../utils/toast';
 import useDatedForm from '../terms/useDatedForm';
 import useUnsavedPrompt from '../useUnsavedPrompt';
@@ -23,6 +25,14 @@ export default function useSettingsForm(settings) {
       graceMinutes: graceMinutes === '' && 'Enter the minutes, or 0 for none.',
     }),
     async onSubmit(_body, { changes }) {
+      const message = warnOfDeletion(settings, changes);
+      if (message)
+        await confirmOrStay({
+          title: 'Delete older records?',
+          message,
+          confirmLabel: 'Save and delete',
+          tone: 'danger',
+        });
       await update(changes).unwrap();
       showToast({ title: 'Settings saved' });
     },

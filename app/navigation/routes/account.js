@@ -1,7 +1,6 @@
 import Account from '../../screens/Account/Account';
 import ChangePassword from '../../screens/Account/ChangePassword';
 import NotFound from '../../screens/Account/NotFound';
-import Privacy from '../../screens/Account/Privacy';
 import Activate from '../../screens/Auth/Activate';
 import SignIn from '../../screens/Auth/SignIn';
 
@@ -36,7 +35,13 @@ export default {
       access: 'public',
       load: () => import('../../screens/Auth/Setup'),
     },
-    { name: 'Privacy', path: 'privacy', title: 'Privacy', access: 'public', component: Privacy },
+    {
+      name: 'Privacy',
+      path: 'privacy',
+      title: 'Privacy',
+      access: 'public',
+      load: () => import('../../screens/Account/Privacy'),
+    },
     { name: 'NotFound', path: 'not-found', title: 'Not found', access: 'documentsOnly', component: NotFound },
     {
       name: 'Account',
@@ -80,7 +85,7 @@ export default {
   adminSections: [
     {
       title: 'Settings',
-      description: 'Company, working week, server time and selfies',
+      description: 'Company, working week, clocking, retention and space',
       icon: 'settings-outline',
       group: 'Company',
       screen: 'Settings',

@@ -1,4 +1,8 @@
-import { Card, IconTile, Row, Screen, Section, Stack, Text } from '../../components/common';
+import { Card, DetailRow, IconTile, Row, Screen, Section, Stack, Text } from '../../components/common';
+import DataRow from '../../components/Privacy/DataRow';
+import useSession from '../../hooks/useSession';
+import { sessionApi } from '../../services/api/session';
+import { describeKeptDays, KEPT_THINGS } from '../../utils/privacy';
 
 const SECTIONS = {
   'What your company’s server stores': [
@@ -6,6 +10,11 @@ const SECTIONS = {
       'person-outline',
       'Your record',
       'Your particulars, emergency contacts and family, so that your employer’s records are right. Of a national ID, only the last four characters.',
+    ],
+    [
+      'card-outline',
+      'Sensitive details',
+      'A value that your company marks as sensitive, such as a bank account, is whole only for you, an admin who is deciding its change, and payroll. Each look by someone else is recorded.',
     ],
     [
       'calendar-outline',
@@ -60,7 +69,29 @@ const SECTIONS = {
   ],
 };
 
+function Periods() {
+  // Asking again brings the session's company up to date.
+  sessionApi.useGetSessionQuery();
+  const { company } = useSession();
+  return (
+    <Section title={`How long ${company.name} keeps your data`}>
+      <Card divided>
+        {Object.entries(KEPT_THINGS).map(([setting, things]) => (
+          <DetailRow
+            key={setting}
+            label={things}
+            value={company[setting] ? describeKeptDays(company[setting]) : 'No limit'}
+          />
+        ))}
+        <DetailRow label="Your inbox" value="1 year" />
+        <DetailRow label="Other records" value="No limit" />
+      </Card>
+    </Section>
+  );
+}
+
 export default function Privacy() {
+  const { employee, documentsOnly } = useSession();
   return (
     <Screen width="form" gap="xxl">
       <Card tone="accent" gap="xs">
@@ -72,6 +103,11 @@ export default function Privacy() {
           to no other.
         </Text>
       </Card>
+      {!!employee && !documentsOnly && (
+        <Card divided>
+          <DataRow />
+        </Card>
+      )}
       {Object.entries(SECTIONS).map(([heading, items]) => (
         <Section key={heading} title={heading}>
           <Card gap="lg">
@@ -87,9 +123,10 @@ export default function Privacy() {
           </Card>
         </Section>
       ))}
+      {!!employee && <Periods />}
       <Text tone="secondary">
-        Your employer runs the server and decides how long records are kept. Ask your admin for a copy or a
-        correction of yours.
+        Your employer runs the server and decides how long records and backups are kept. After you leave, an
+        admin can give you a copy of your data, or erase who you were.
       </Text>
     </Screen>
   );

@@ -12,7 +12,8 @@ export default function Employee({ navigation, route }) {
   const { id } = route.params;
   const query = useEmployeeQuery(id);
   const edit = () => navigation.navigate('EmployeeForm', { id });
-  useHeader({ actions: query.currentData && [{ icon: 'create-outline', label: 'Edit', onPress: edit }] });
+  const isEditable = query.currentData && !query.currentData.erasedAt;
+  useHeader({ actions: isEditable ? [{ icon: 'create-outline', label: 'Edit', onPress: edit }] : [] });
 
   return (
     <Screen onRefresh={query.refetch}>
@@ -28,7 +29,7 @@ export default function Employee({ navigation, route }) {
               </Stack>
               <Stack gap="xxl">
                 <EmployeeDetails employee={employee} />
-                <EmployeeProfile employeeId={id} />
+                {!employee.erasedAt && <EmployeeProfile employeeId={id} />}
               </Stack>
             </Columns>
           </>
