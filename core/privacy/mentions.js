@@ -37,7 +37,7 @@ export async function readIdentifiers({ db, company }, employee) {
   return { names: await ownValuesOf('fullName'), emails: await ownValuesOf('email') };
 }
 
-const idsOf = (build) => pagedList(build, { toItem: ({ id }) => id });
+const idsOf = (build) => pagedList(build, { toItem: ({ id }) => id, oldestFirst: true });
 
 const ofCompany = (table) =>
   idsOf((db, p) => db.selectFrom(table).select('id').where('companyId', '=', p.companyId));
@@ -87,9 +87,21 @@ async function renameInBatch({ db }, id, { names, standIn }) {
   }
 }
 
+/** An answer about the person is emptied. Its key stays, so that a repeat of the request still does nothing. */
+function answerWithout({ id, names, emails, fileIds, standIn }) {
+  const marks = new Set([id, ...emails, ...fileIds]);
+  const isTheirs = (value) =>
+    value && typeof value === 'object' ? Object.values(value).some(isTheirs) : marks.has(value);
+  return (key, value) => {
+    if (key === '') return isTheirs(value) && !value.erasedAt ? {} : value;
+    const mayName = typeof value === 'string' && (key === 'text' || NAME_KEY.test(key));
+    return mayName ? names.reduce((text, name) => text.replaceAll(name, standIn), value) : value;
+  };
+}
+
 export const eraseMentions = {
   async run(job) {
-    const { id, names, emails, fileIds, standIn } = job.input;
+    const { names, standIn } = job.input;
     const withoutName = (key, value) => (names.includes(value) && NAME_KEY.test(key) ? standIn : value);
     for (const place of HOLDING_NAMES) await rewriteAll(job, place, withoutName);
 
@@ -98,12 +110,6 @@ export const eraseMentions = {
       for (const batchId of batchIds) await job.write((inside) => renameInBatch(inside, batchId, job.input));
     }
 
-    // The key stays, so that a repeat of its request still does nothing.
-    const marks = new Set([id, ...emails, ...fileIds]);
-    const isTheirs = (value) =>
-      value && typeof value === 'object' ? Object.values(value).some(isTheirs) : marks.has(value);
-    await rewriteAll(job, STORED_ANSWERS, (key, value) =>
-      key === '' && !value?.erasedAt && isTheirs(value) ? {} : withoutName(key, value),
-    );
+    await rewriteAll(job, STORED_ANSWERS, answerWithout(job.input));
   },
 };
