@@ -167,6 +167,11 @@ export async function eraseLeaver(ctx, id, { fullName: typedName }) {
   };
   await storeStaffChanges(ctx, [{ before, after, action: 'employee_erased', audit: { changes: null } }]);
   await eraseRecords(ctx, id);
+  await ctx.db
+    .updateTable('periodRows')
+    .set({ fullName: standIn, email: null, employeeNumber: null })
+    .where('employeeId', '=', id)
+    .execute();
   await eraseAuditValues(ctx, id);
   await discardFiles(ctx, id, fileIds);
   for (const remove of [removeSelfies, removePositions])

@@ -64,7 +64,7 @@ const listBatchIds = ofCompany('payBatches');
 async function rewriteAll({ reading, write, signal }, { table, column, list, limit }, revise) {
   const ctx = reading();
   for await (const ids of everyPage(ctx, list, { companyId: ctx.company.id }, limit)) {
-    signal.throwIfAborted();
+    if (signal.aborted) throw signal.reason;
     const page = [table, (eb) => eb(column, 'in', ids), revise];
     if (ids.length > 0 && (await planRewrites(ctx, ...page)).length > 0)
       await write((inside) => rewriteJson(inside, ...page));

@@ -53,7 +53,7 @@ async function applyPeriod({ reading, write, signal }, company, { setting, findO
   }
   for await (const ids of everyPage(reading(), listEveryoneIds, { companyId: company.id })) {
     for (const employeeId of ids) {
-      signal.throwIfAborted();
+      if (signal.aborted) throw signal.reason;
       const span = { employeeId, before };
       if (await findOld(reading(), span))
         await write((ctx) => removeUnlessChanged(ctx, span), { company, personId: employeeId });

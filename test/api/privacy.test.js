@@ -141,8 +141,13 @@ describeOnEachDatabase('personal data', (server) => {
     const made = await admin.post('/claims/exports', { from: '2027-03-01', to: '2027-03-05' });
     await admin.post(`/claims/exports/${made.id}/payment`, { paidOn: '2027-03-05' });
     await assertRefused(erase('Eli Novak'), 422, { field: 'fullName' });
+    const period = await admin.post('/periods', { from: '2027-03-01', to: '2027-03-04' });
 
     async function totals() {
+      const closed = (await admin.get(`/periods/${period.id}`)).rows.map(({ minutes, leave }) => [
+        minutes,
+        leave,
+      ]);
       const { days } = await admin.get(`/timesheet?week=2027-03-01&employeeId=${person.id}`);
       const [{ taken, available }] = (await admin.get(`/leave/balances?year=2027&employeeId=${person.id}`))
         .items;
@@ -150,7 +155,7 @@ describeOnEachDatabase('personal data', (server) => {
         { 'owed.csv': await admin.get(`/claims/exports/${made.id}/owed`) },
         'owed',
       );
-      return { hours: days.map(({ minutes, flags }) => [minutes, flags]), taken, available, Amount };
+      return { hours: days.map(({ minutes, flags }) => [minutes, flags]), taken, available, Amount, closed };
     }
     const tablesWithTraces = async () =>
       Object.entries(await readEveryTable(server.db)).flatMap(([table, rows]) =>
