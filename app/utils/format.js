@@ -5,6 +5,7 @@ import {
   MINUTE_MS,
   MONTH_NAMES,
   timeAtOffset,
+  WEEKDAY_NAMES,
 } from '../../core/common/dates';
 
 export { describeWeekdays as formatWeekdays, WEEKDAY_NAMES } from '../../core/common/dates';
