@@ -123,13 +123,18 @@ function shiftsByPerson(employeeIds, events, corrections) {
 
 /**
  * A map from each person's id to the shifts that decide their hours on these dates. Clocked shifts follow each
- * other, so only where there are corrections need it look further than the night before.
+ * other, so only for someone with corrections need it look further than the night before.
  */
 export async function readShiftsOfMany(ctx, employeeIds, from, to) {
   const wide = rangeOf(from, to, SHIFT_REACH_DAYS);
   const corrections = await selectCorrectionsOfMany(ctx, employeeIds, wide);
-  const range = corrections.length > 0 ? wide : rangeOf(addDays(from, -1), to, 0);
-  return shiftsByPerson(employeeIds, await selectEventsOfMany(ctx, employeeIds, range), corrections);
+  const corrected = new Set(corrections.map(({ employeeId }) => employeeId));
+  const others = employeeIds.filter((id) => !corrected.has(id));
+  const events = await Promise.all([
+    selectEventsOfMany(ctx, [...corrected], wide),
+    selectEventsOfMany(ctx, others, rangeOf(addDays(from, -1), to, 0)),
+  ]);
+  return shiftsByPerson(employeeIds, [].concat(...events), corrections);
 }
 
 /** A map from each person's id to their shifts of these dates, with whole events. Enough for flags, not for hours. */

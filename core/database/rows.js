@@ -23,10 +23,11 @@ export const decoder =
     return record;
   };
 
-export const chunksOf = (list, size) =>
-  Array.from({ length: Math.ceil(list.length / size) }, (_, index) =>
-    list.slice(index * size, (index + 1) * size),
-  );
+export function chunksOf(list, size) {
+  const chunks = [];
+  for (let start = 0; start < list.length; start += size) chunks.push(list.slice(start, start + size));
+  return chunks;
+}
 
 /** Inserts rows that all have the same columns, pausing between statements so that reads are still answered. */
 export async function insertRows(ctx, table, rows) {

@@ -1,4 +1,4 @@
-import { fileTypeFromFile } from 'file-type';
+import { fileTypeFromBuffer, fileTypeFromFile } from 'file-type';
 import { PDF } from '../../core/files/rules.js';
 
 // Web shops' invoices often have blank lines before the header, and every viewer opens them.
@@ -11,5 +11,7 @@ const paddedPdf = {
   },
 };
 
-export const readMediaType = async (path) =>
-  (await fileTypeFromFile(path, { customDetectors: [paddedPdf] }))?.mime;
+const OPTIONS = { customDetectors: [paddedPdf] };
+
+export const readMediaType = async ({ path, content }) =>
+  (await (content ? fileTypeFromBuffer(content, OPTIONS) : fileTypeFromFile(path, OPTIONS)))?.mime;

@@ -10,6 +10,8 @@ import { isCutOffPdf } from './pdfEnd.js';
 
 const PRIVATE_FILE = { mode: 0o600 };
 const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
+// An upload as small as a selfie also stays in memory, which spares reading it back for each check.
+const HELD_BYTES = 256 * 1024;
 
 // sharp is loaded with the first photo.
 const preparePhotoFor = async (...job) => (await import('./photos.js')).preparePhotoFor(...job);
@@ -60,25 +62,34 @@ export async function openFileStore(folder, { diskReserve } = {}) {
     remove,
     read: async (id) => (await open(pathOf(id))).createReadStream(),
 
-    /** Lends `use` an upload as `{path, size, sha256}`, and removes what it does not `keep`. */
+    /** Lends `use` an upload as `{path, size, sha256}`, with the `content` of a small one. Removes what it does not `keep`. */
     async receive(stream, use) {
       const path = join(incoming, randomUUID());
       const output = createWriteStream(path, PRIVATE_FILE);
+      const held = [];
+      let size = 0;
       let sha256;
+      async function* holding() {
+        for await (const chunk of stream) {
+          size += chunk.length;
+          if (size <= HELD_BYTES) held.push(chunk);
+          yield chunk;
+        }
+      }
       try {
         await pipeline(
-          digesting(stream, (digest) => {
+          digesting(holding(), (digest) => {
             sha256 = digest;
           }),
           output,
         );
-        return await use({ path, size: output.bytesWritten, sha256 });
+        return await use({ path, size, sha256, content: size <= HELD_BYTES ? Buffer.concat(held) : undefined });
       } finally {
         await rm(path, { force: true });
       }
     },
 
-    mediaTypeOf: async (upload) => (await import('./mediaType.js')).readMediaType(upload.path),
+    mediaTypeOf: async (upload) => (await import('./mediaType.js')).readMediaType(upload),
 
     likenessOf: async ({ id, mediaType, size }) =>
       (await preparePhotoFor(null, { path: pathOf(id), mediaType, size })).likeness,
@@ -87,9 +98,9 @@ export async function openFileStore(folder, { diskReserve } = {}) {
      * Stores an upload, a photo without its metadata, and returns the stored `{mediaType, size}`, with a photo's
      * `likeness` and whether a PDF `isCutOff`.
      */
-    async keep(id, { path, size, isSelfie }, mediaType, uploaderId) {
+    async keep(id, { path, size, content, isSelfie }, mediaType, uploaderId) {
       const { bytes, ...details } = isPhotoUpload(mediaType)
-        ? await preparePhotoFor(uploaderId, { path, size, mediaType, isSelfie })
+        ? await preparePhotoFor(uploaderId, { path, size, content, mediaType, isSelfie })
         : { mediaType, isCutOff: mediaType === PDF && (await isCutOffPdf({ path, size })) };
       await (bytes ? put(id, bytes) : place(id, (target) => rename(path, target)));
       return { ...details, size: bytes?.length ?? size };

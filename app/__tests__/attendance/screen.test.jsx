@@ -75,6 +75,29 @@ test('a queued punch outlasts a 401 and a restart, and nobody else sees or sends
   expect(await storedEvents(admin)).toEqual([]);
 });
 
+test("a leaver's queued clock-in of their last day arrives with its selfie, and they can clock out", async () => {
+  const { admin, employee, pickNext, restart, setNow, setOnline } = await requireSelfies();
+  await screen.findByText('Clocking in takes a selfie.');
+  await setOnline(false);
+  pickNext(photo());
+  await press('Clock In');
+  await screen.findByText('1 clock event queued');
+
+  setNow('2031-03-03T16:00:00Z');
+  await admin.patch(`/employees/${employee.id}`, { active: false, documentsOnly: true, endDate: '2031-03-03' });
+  await restart();
+  await setOnline(true);
+  await screen.findByText('You are still clocked in');
+  await press('Clock Out');
+  await screen.findByText(/^Clocked out at/);
+
+  const { items } = await admin.get('/attendance/team?date=2031-03-03');
+  expect(items.find(({ employeeId }) => employeeId === employee.id)).toMatchObject({
+    pairs: [{ status: 'awaiting_review' }],
+    selfies: [expect.any(String)],
+  });
+});
+
 test('a punch whose reply is lost is queued, and stored once', async () => {
   const { employee, fail } = await openAttendance();
   fail('lostReply', { route: 'POST /clock-events', times: 1 });
