@@ -3,11 +3,19 @@ import { workedOn } from '../../core/attendance/rules/days';
 import { totalOf } from '../../core/attendance/rules/pairs';
 import { LONGEST_CORRECTION_MINUTES } from '../../core/attendance/rules/review';
 import { minutesIn } from '../../core/attendance/rules/spans';
-import { toInstant } from '../../core/common/dates';
+import { workDayAmong } from '../../core/attendance/rules/workDays';
+import { addDays, toInstant } from '../../core/common/dates';
 
-const opening = ({ id, at, date, time }) => ({
+function workDayIn(days, date, time) {
+  const [last, own, next] = [-1, 0, 1].map(
+    (offset) => days.find((day) => day.date === addDays(date, offset))?.shift,
+  );
+  return workDayAmong({ last, own, next }, date, time);
+}
+
+const opening = (days, { id, at, date, time }) => ({
   id,
-  day: date,
+  day: workDayIn(days, date, time),
   inAt: toInstant(at),
   inDate: date,
   inTime: time,
@@ -31,7 +39,7 @@ function queuedPairs(days, queued) {
   const pairs = new Map();
   let last = stored.at(-1);
   for (const event of queued.filter(({ id }) => !storedIds.has(id))) {
-    if (event.type === 'in') last = opening(event);
+    if (event.type === 'in') last = opening(days, event);
     else if (last && !last.outAt) last = closing(last, event);
     if (last?.status === 'queued') pairs.set(last.id, last);
   }

@@ -8,6 +8,7 @@ import { readTimezone, readToday } from '../people/calendars.js';
 import { isWorking } from '../people/rules.js';
 import { localDate } from '../runtime/zone.js';
 import { describeStanding } from './clockStatus.js';
+import { readCalendarAround, workDayOf } from './dueTimes.js';
 import { pairUp, readShifts } from './records.js';
 import { statusOf } from './rules/pairs.js';
 import { DAYS_TO_SEND_PUNCHES, phoneTimeOf } from './rules/sequence.js';
@@ -18,12 +19,12 @@ const findDeparture = preparedOne((db, p) =>
 
 const deleteDeparture = prepared((db, p) => db.deleteFrom('departures').where('id', '=', p.id));
 
-/** Access can end in the middle of a day, or before the end date, so the moment is kept. */
+/** An admin can end access in the middle of a day, so that moment is kept. A last day that runs out needs none. */
 export async function noteDepartures(ctx, staffChanges) {
   for (const { before, after } of staffChanges) {
     if (!before || isWorking(before) === isWorking(after)) continue;
     if (isWorking(after)) await deleteDeparture(ctx, after);
-    else await insertRow(ctx, 'departures', { id: after.id, leftAt: ctx.now });
+    else if (ctx.caller) await insertRow(ctx, 'departures', { id: after.id, leftAt: ctx.now });
   }
 }
 
@@ -31,7 +32,11 @@ async function wasMadeBeforeLeaving(ctx, body) {
   const { caller } = ctx;
   const at = Math.min(phoneTimeOf(body), ctx.now);
   const { leftAt = Infinity } = (await findDeparture(ctx, caller)) ?? {};
-  return body.offline && at <= leftAt && localDate(await readTimezone(ctx, caller, at), at) <= caller.endDate;
+  if (!body.offline || at > leftAt) return false;
+  const timezone = await readTimezone(ctx, caller, at);
+  if (localDate(timezone, at) <= caller.endDate) return true;
+  // The night shift of the last day runs on after midnight.
+  return workDayOf(await readCalendarAround(ctx, caller, at), timezone, at) <= caller.endDate;
 }
 
 const employmentEnded = () =>

@@ -21,7 +21,9 @@ const prepareLarge = (photo) =>
 
 async function prepare({ content, ...photo }) {
   if (HEIC_TYPES.includes(photo.mediaType)) return prepareLarge(photo);
-  const header = await openPhoto(content ?? photo.path).metadata().catch(refuseDamaged);
+  const header = await openPhoto(content ?? photo.path)
+    .metadata()
+    .catch(refuseDamaged);
   const { width, height, channels, depth, isProgressive, exif, xmp, iptc, comments } = header;
   // The limit is for three bytes a pixel. Transparency or deep colour lowers it, as memory is what it guards.
   // So does progressive or interlaced encoding, which cannot be read a few rows at a time.

@@ -83,7 +83,12 @@ export async function openFileStore(folder, { diskReserve } = {}) {
           }),
           output,
         );
-        return await use({ path, size, sha256, content: size <= HELD_BYTES ? Buffer.concat(held) : undefined });
+        return await use({
+          path,
+          size,
+          sha256,
+          content: size <= HELD_BYTES ? Buffer.concat(held) : undefined,
+        });
       } finally {
         await rm(path, { force: true });
       }

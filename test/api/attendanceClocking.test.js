@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  assignSchedule,
   at,
   clockEvent,
   createWorkplace,
@@ -113,6 +114,20 @@ describeOnEachDatabase('clocking', (server) => {
 
     await setTime('2027-04-02T09:00:00+08:00');
     await assertRefused(upload(), 403, { code: 'employment_ended' });
+  });
+
+  test("a leaver's queued clock-in after midnight counts for the night shift of their last day", async () => {
+    await server.setTime(at('Mon 08:00'));
+    const workplace = await createWorkplace(server);
+    const { admin, employee, sync, tryClock } = workplace;
+    await assignSchedule(workplace, Array(7).fill({ start: '22:00', end: '06:00' }));
+    await admin.patch(`/employees/${employee.id}`, { endDate: MONDAY });
+    await sync('in', 'Tue 00:30', 'Tue 10:00');
+    await sync('out', 'Tue 06:00', 'Tue 10:00');
+    const { days } = await admin.get(`/timesheet?employeeId=${employee.id}`);
+    assert.deepEqual(hoursOf(days[0]), [0, 330]);
+    const afterwards = tryClock('in', 'Tue 10:00', { offline: true, deviceTime: at('Tue 06:30') });
+    await assertRefused(afterwards, 403, { code: 'employment_ended' });
   });
 
   test('in and out alternate, even when sent at once', async () => {

@@ -84,7 +84,11 @@ test("a leaver's queued clock-in of their last day arrives with its selfie, and 
   await screen.findByText('1 clock event queued');
 
   setNow('2031-03-03T16:00:00Z');
-  await admin.patch(`/employees/${employee.id}`, { active: false, documentsOnly: true, endDate: '2031-03-03' });
+  await admin.patch(`/employees/${employee.id}`, {
+    active: false,
+    documentsOnly: true,
+    endDate: '2031-03-03',
+  });
   await restart();
   await setOnline(true);
   await screen.findByText('You are still clocked in');

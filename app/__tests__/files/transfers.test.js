@@ -59,6 +59,8 @@ test.each([
 ])('an upload that %s', async (_, happen, error) => {
   const controller = new AbortController();
   const upload = uploadFile(file, { signal: controller.signal });
+  // The upload starts a moment later. Acting before then would leave it waiting on a fake clock for ever.
+  await jest.advanceTimersByTimeAsync(0);
   happen(controller);
   await expect(upload).rejects.toMatchObject(error);
 });

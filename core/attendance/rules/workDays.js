@@ -22,15 +22,18 @@ const isDueBy = (shift, minute) =>
 const patternOn = (calendar, date) =>
   workOn(calendar, date).scheduled ?? scheduleOn(calendar, date).days.find(runsNoonToNoon);
 
-/** The day to which work that starts at a date and HH:mm belongs. The calendar must reach a day to either side. */
-export function workDayAt(calendar, date, time) {
-  const [yesterday, tomorrow] = [addDays(date, -1), addDays(date, 1)];
-  const [last, own] = [patternOn(calendar, yesterday), workOn(calendar, date).scheduled];
+/** The day to which work that starts at a date and HH:mm belongs, given the shifts of that date and those beside it. */
+export function workDayAmong({ last, own, next }, date, time) {
   const minute = minutesOfDay(time);
-  if (isBeforeEnd(last, minute + DAY_MINUTES)) return yesterday;
-  if (runsNoonToNoon(last) && time < NOON && !isDueBy(own, minute)) return yesterday;
-  const isEarlyForTomorrow = isDueBy(workOn(calendar, tomorrow).scheduled, minute - DAY_MINUTES);
-  return isEarlyForTomorrow && !isBeforeEnd(own, minute) ? tomorrow : date;
+  const isLastNight = runsNoonToNoon(last) && time < NOON && !isDueBy(own, minute);
+  if (isBeforeEnd(last, minute + DAY_MINUTES) || isLastNight) return addDays(date, -1);
+  return isDueBy(next, minute - DAY_MINUTES) && !isBeforeEnd(own, minute) ? addDays(date, 1) : date;
+}
+
+/** As `workDayAmong`, by a calendar that reaches a day to either side. */
+export function workDayAt(calendar, date, time) {
+  const [own, next] = [date, addDays(date, 1)].map((day) => workOn(calendar, day).scheduled);
+  return workDayAmong({ last: patternOn(calendar, addDays(date, -1)), own, next }, date, time);
 }
 
 /** `{date, time}` at which a shift that starts on `date` is scheduled to end, or null. */
