@@ -1,5 +1,4 @@
 import { startOfMonth } from '../common/dates.js';
-import { workdaysOn } from '../company/rules/calendar.js';
 import { chunksOf } from '../database/rows.js';
 import { readCalendar } from '../people/calendars.js';
 import { readLedger, readLedgers } from './ledger.js';
@@ -53,9 +52,7 @@ export async function readPlanner(ctx, employee, { from = ctx.today }) {
     since: starts.at(-1) ?? from,
     types: typesSeenBy(whole, earliest),
     ledger: { employeeId, addedOn, entitlements, requests, credits, openings },
-    calendar,
-    workdays: workdaysOn(calendar, from > ctx.today ? from : ctx.today),
-    holidays: calendar.holidays,
+    calendar: { ...calendar, ...whole.calendar },
   };
 }
 

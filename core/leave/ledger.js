@@ -1,7 +1,6 @@
 // Reads the ledgers of rules/ledger.js: one person's by prepared queries, or a page of the staff's.
 import { groupBy } from '../common/lists.js';
 import { schedules } from '../company/groups.js';
-import { valuesWithin } from '../company/rules/terms.js';
 import { forIds } from '../database/idLists.js';
 import { prepared } from '../database/prepared.js';
 import { spellsOf } from '../people/rules.js';
@@ -9,10 +8,9 @@ import { localDate } from '../runtime/zone.js';
 import { ENTITLEMENT_COLUMNS, listLeaveTypes, toEntitlement, toRequest, withStatus } from './records.js';
 import { inferOpening, openingOf, periodBefore } from './rules/openings.js';
 import { findPeriod } from './rules/policy.js';
-import { monthsAfter } from './rules/service.js';
 import { HOLDING_STATUSES } from './rules/slots.js';
 
-const [BEFORE_ANY_DATE, AFTER_ANY_DATE] = ['0', '9'];
+const BEFORE_ANY_DATE = '0';
 
 /** Makes `(ctx, employeeIds, since)`, which answers a function from a person's id to their records. */
 function readerOf(build, toRecord = (row) => row) {
@@ -48,32 +46,39 @@ const readEarlierEvents = readerOf(
   toRequest,
 );
 
-const readCredits = readerOf((db, p) =>
+const readEarlierRequests = readerOf(
+  (db, p) => holdingRequests(db).where('endDate', '<', p.since),
+  toRequest,
+);
+
+const approvedCredits = (db) =>
   db
     .selectFrom('leaveCredits')
     .select(['id', 'leaveTypeId', 'workedOn', 'expiresOn', 'days'])
-    .where('expiresOn', '>=', p.since)
-    .where('status', '=', 'approved'),
-);
+    .where('status', '=', 'approved');
+
+const readCredits = readerOf((db, p) => approvedCredits(db).where('expiresOn', '>=', p.since));
+
+const readEarlierCredits = readerOf((db, p) => approvedCredits(db).where('expiresOn', '<', p.since));
+
+/** Every schedule that the people have had: a month of service or an event can take its rate from before the year. */
+const readSchedules = (ctx, ledgers) =>
+  schedules.readTerms(
+    ctx,
+    ledgers.flatMap(({ calendar }) => calendar.terms.flatMap(({ scheduleId }) => scheduleId ?? [])),
+  );
 
 const everHas = (types, test) => types.some((type) => test(type) || type.earlierTerms.some(test));
 
 async function readSince(ctx, ledgers, since) {
   const [{ types }] = ledgers;
   const ids = ledgers.map(({ employeeId }) => employeeId);
-  // A month of service that ends in a year is earned at the rate of its first day, which can be before the year.
-  const ratesSince = since === BEFORE_ANY_DATE ? since : monthsAfter(since, -2);
   const [entitlementsOf, requestsOf, earlierEventsOf, creditsOf, scheduleTerms] = await Promise.all([
     readEntitlements(ctx, ids, since),
     readRequests(ctx, ids, since),
     everHas(types, ({ earning }) => earning === 'per_event') ? readEarlierEvents(ctx, ids, since) : () => [],
     readCredits(ctx, ids, since),
-    schedules.readTerms(
-      ctx,
-      ledgers.flatMap(({ calendar }) =>
-        valuesWithin(calendar.terms, 'scheduleId', ratesSince, AFTER_ANY_DATE),
-      ),
-    ),
+    readSchedules(ctx, ledgers),
   ]);
   return ledgers.map(({ employeeId, addedOn, calendar: { spells, terms, company } }) => ({
     employeeId,
@@ -84,6 +89,20 @@ async function readSince(ctx, ledgers, since) {
     requests: earlierEventsOf(employeeId).concat(requestsOf(employeeId)),
     credits: creditsOf(employeeId),
     openings: {},
+  }));
+}
+
+/** Ledgers that were read since a date, with all that came before it. */
+async function withHistory(ctx, ledgers, since) {
+  const ids = ledgers.map(({ employeeId }) => employeeId);
+  const [requestsOf, creditsOf] = await Promise.all([
+    readEarlierRequests(ctx, ids, since),
+    readEarlierCredits(ctx, ids, since),
+  ]);
+  return ledgers.map((ledger) => ({
+    ...ledger,
+    requests: requestsOf(ledger.employeeId).concat(ledger.requests.filter(({ endDate }) => endDate >= since)),
+    credits: creditsOf(ledger.employeeId).concat(ledger.credits),
   }));
 }
 
@@ -118,13 +137,15 @@ async function readRecent(ctx, outlines, when) {
     Object.values(ledgers[index].openings).includes(undefined),
   );
   if (open.length === 0) return ledgers;
-  const whole = await readSince(
+  const whole = await withHistory(
     ctx,
-    open.map((index) => outlines[index]),
-    BEFORE_ANY_DATE,
+    open.map((index) => ledgers[index]),
+    since,
   );
   open.forEach((index, place) => {
-    ledgers[index] = withOpenings(whole[place], periodsOf[index], openingOf);
+    ledgers[index] = withOpenings(ledgers[index], periodsOf[index], (_, period) =>
+      openingOf(whole[place], period),
+    );
   });
   return ledgers;
 }

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { assessRequest, effectOf } from '../../core/leave/rules/assessment.js';
+import { ledgerOf } from '../../core/leave/rules/ledger.js';
 import { assertRefused } from '../../sample/client.js';
 import { assertHas, leaveScene } from '../../sample/leave.js';
 import { MORNING, NINE_TO_SIX } from '../../sample/terms.js';
@@ -156,6 +158,31 @@ describeOnEachDatabase('earning leave', (server) => {
     assert.deepEqual((await shownFor(second)).warnings, [
       'They also have this leave for an event on 20 Apr 2027.',
     ]);
+  });
+
+  async function movedToFullTime(type, effectiveFrom) {
+    const scene = await withType(type);
+    const days = [NINE_TO_SIX, NINE_TO_SIX, ...Array(5).fill(null)];
+    const { id } = await scene.admin.post('/schedules', { name: 'Two days', days });
+    await scene.employ({ scheduleId: id, effectiveFrom: 'always' });
+    await scene.employ({ workdays: [1, 2, 3, 4, 5], effectiveFrom });
+    return scene;
+  }
+
+  it("gives the form last year's schedule, at whose rate the first month is earned", async () => {
+    const type = { earning: 'monthly', defaultDays: 24, rounding: 'none' };
+    const { employee, asking } = await movedToFullTime(type, '2027-01-01');
+    const ledger = ledgerOf(await employee.get('/leave/planner'));
+    const { request } = assessRequest(ledger, ledger.types[0], asking('2027-06-07'));
+    assert.equal(effectOf(ledger, request, '2027-02-01')[0].with, 21.8);
+  });
+
+  it('scales an event of years ago by the schedule of its date', async () => {
+    const type = { earning: 'per_event', defaultDays: 5, scaleByWorkdays: true };
+    const { apply, tryToApply } = await movedToFullTime(type, '2024-01-01');
+    await apply('2023-03-06', '2023-03-07', { eventDate: '2023-03-05' });
+    await assertRefused(tryToApply('2027-03-01', '2027-03-01', { eventDate: '2023-03-05' }), 422, SHORT);
+    await apply('2027-03-01', '2027-03-05', { eventDate: '2027-02-28' });
   });
 
   it("keeps a person's own yearly figure until it is ended, under any figure for one year", async () => {

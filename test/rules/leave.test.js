@@ -9,7 +9,13 @@ import { exampleLedger } from '../../core/leave/rules/example.js';
 import { withEntitlement } from '../../core/leave/rules/ledger.js';
 import { inferOpening, openingOf, periodBefore } from '../../core/leave/rules/openings.js';
 import { editType, newType, periodOn } from '../../core/leave/rules/policy.js';
-import { monthsEndingWithin } from '../../core/leave/rules/service.js';
+import {
+  endOfMonths,
+  monthsAfter,
+  monthsBegunBefore,
+  monthsServedBefore,
+  monthsServedBy,
+} from '../../core/leave/rules/service.js';
 import { statementOf } from '../../core/leave/rules/statement.js';
 
 const WEEK = [1, 2, 3, 4, 5];
@@ -35,11 +41,18 @@ it('rounds a tie up', () => {
   );
 });
 
-it('completes twelve months of service in every later year, without a gap, from any join date', () => {
+it('counts months of service without a gap, from any join date', () => {
   for (const joinDate of eachDate('2024-01-01', '2024-12-31')) {
-    const months = monthsEndingWithin(joinDate, '2027-04-01', '2028-03-31');
-    assert.equal(months.length, 12, joinDate);
-    months.slice(1).forEach(({ from }, index) => assert.equal(from, addDays(months[index].to, 1)));
+    for (let count = 1; count <= 14; count += 1) {
+      const [from, to] = [monthsAfter(joinDate, count - 1), endOfMonths(joinDate, count)];
+      assert.equal(addDays(to, 1), monthsAfter(joinDate, count));
+      const counted = [monthsServedBefore, monthsServedBy, monthsBegunBefore].map((countOn) =>
+        [from, addDays(from, 1), addDays(to, -1), to]
+          .map((date) => countOn(joinDate, date) - count + 1)
+          .join(''),
+      );
+      assert.deepEqual(counted, ['0000', '0001', '0111'], `${joinDate}, month ${count}`);
+    }
   }
 });
 

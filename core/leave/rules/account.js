@@ -144,7 +144,7 @@ function settleYear(ledger, period) {
 const withoutYear = (ledger, period, source, grantedOn) => ({
   period,
   entitlement: { ...entitlementOf(ledger, period), carriedDays: null, adjustments: [], takenBefore: null },
-  grant: { source, grantedOn, earnedBy: grantedOn, usableBy: grantedOn, dates: [] },
+  grant: { source, grantedOn, earnedBy: grantedOn, usableBy: grantedOn, risesOn: () => [] },
   adjusted: 0,
   carried: 0,
   carryExpiresOn: null,

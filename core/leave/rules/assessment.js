@@ -110,7 +110,11 @@ function findDateThatFits(ledger, type, request) {
   const candidates = typesDrawnOn(ledger, type).flatMap((drawnOn) => {
     const period = periodOn(ledger, drawnOn, request.startDate);
     const next = periodOf(ledger, drawnOn, period.year + 1, period.spell);
-    return [...accountOf(ledger, period).grant.dates, next.from, ...accountOf(ledger, next).grant.dates];
+    return [
+      ...accountOf(ledger, period).grant.risesOn(),
+      next.from,
+      ...accountOf(ledger, next).grant.risesOn(),
+    ];
   });
   const fitsOn = (date) => {
     const dates = request.dates.map(({ part }) => ({ date, part }));

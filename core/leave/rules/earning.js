@@ -5,7 +5,13 @@ import { scheduleOn } from '../../company/rules/calendar.js';
 import { termOn } from '../../company/rules/terms.js';
 import { roundDays, total } from './days.js';
 import { entitlementOf } from './ledger.js';
-import { monthsAfter, monthsEndingWithin } from './service.js';
+import {
+  endOfMonths,
+  monthsAfter,
+  monthsBegunBefore,
+  monthsServedBefore,
+  monthsServedBy,
+} from './service.js';
 
 const sum = (entries, valueOf) => entries.reduce((result, entry) => result + valueOf(entry), 0);
 
@@ -54,7 +60,7 @@ function ratesWithin(ledger, period, first, last, ownDays) {
 const daysFrom = (first, last) => Math.max(0, daysBetween(first, last) + 1);
 
 // Each way of earning answers the stretches that have been earned by a date: a rate, its dates, and the share of a
-// year that they are worth. `dates` are those on which more can be taken than the day before.
+// year that they are worth. `risesOn` lists the dates on which more can be taken than the day before.
 const METHODS = {
   upfront(period, first, last, ratesFrom) {
     const rates = ratesFrom(first);
@@ -66,21 +72,31 @@ const METHODS = {
           const to = begun[index + 1] ? addDays(begun[index + 1].from, -1) : date;
           return { rate, from: rate.from, to, years: daysFrom(rate.from, to) / yearLength };
         });
-    return { stretchesBy, dates: [] };
+    return { stretchesBy, risesOn: () => [] };
   },
 
   monthly(period, first, last, ratesFrom) {
-    const months = monthsEndingWithin(period.joinDate ?? period.from, first, last);
-    const rates = ratesFrom(months[0]?.from ?? first);
+    const start = period.joinDate ?? period.from;
+    const earlier = monthsServedBefore(start, first);
+    const rates = ratesFrom(monthsAfter(start, earlier));
+    const monthsBeforeRate = rates.map(({ from }) => monthsBegunBefore(start, from));
     const stretchesBy = (date) =>
-      rates
-        .map((rate, index) => {
-          const until = rates[index + 1]?.from;
-          const own = months.filter(({ from, to }) => to <= date && from >= rate.from && !(from >= until));
-          return { rate, from: own[0]?.from, to: own.at(-1)?.to, years: own.length / 12 };
-        })
-        .filter(({ years }) => years > 0);
-    return { stretchesBy, dates: months.map(({ to }) => to) };
+      rates.flatMap((rate, index) => {
+        const since = monthsBeforeRate[index];
+        const until = Math.min(monthsServedBy(start, date), monthsBeforeRate[index + 1] ?? Infinity);
+        if (until <= since) return [];
+        return {
+          rate,
+          from: monthsAfter(start, since),
+          to: endOfMonths(start, until),
+          years: (until - since) / 12,
+        };
+      });
+    const risesOn = () =>
+      Array.from({ length: monthsServedBy(start, last) - earlier }, (_, index) =>
+        endOfMonths(start, earlier + index + 1),
+      );
+    return { stretchesBy, risesOn };
   },
 
   fixed(period, first, last, ratesFrom) {
@@ -89,11 +105,11 @@ const METHODS = {
       const rate = rates.findLast(({ from }) => from <= date) ?? rates[0];
       return [{ rate, from: rate.from, to: last, years: 1 }];
     };
-    return { stretchesBy, dates: rates.map(({ from }) => from) };
+    return { stretchesBy, risesOn: () => rates.map(({ from }) => from) };
   },
 };
 
-const NOT_EMPLOYED = { stretchesBy: () => [], dates: [] };
+const NOT_EMPLOYED = { stretchesBy: () => [], risesOn: () => [] };
 
 const employedPart = ({ from, to, joinDate, endDate }) => [
   joinDate > from ? joinDate : from,
@@ -123,14 +139,14 @@ function sourceOf({ defaultDays, serviceSteps }, typedDays, ownDays) {
 }
 
 /**
- * A period's grant. Each function takes a date.
+ * A period's grant. Each function but the last takes a date.
  *
  *   source       `own` for a figure typed for this year, `continuing`, `default` or `none`
  *   grantedOn    the year's days, which depend on the date only for a `fixed` type
  *   stretchesOn  what those days are made of, before rounding
  *   earnedBy     the part that has been earned
  *   usableBy     the part that can be taken on days up to the date
- *   dates        those on which `usableBy` may rise
+ *   risesOn      lists the dates on which `usableBy` may rise
  */
 export function grantOf(ledger, period) {
   const { policy } = period;
@@ -160,6 +176,6 @@ export function grantOf(ledger, period) {
     stretchesOn: (date) => (isFixed ? method.stretchesBy(date) : whole),
     earnedBy,
     usableBy: policy.earning === 'upfront' ? () => wholeDays : earnedBy,
-    dates: method.dates,
+    risesOn: method.risesOn,
   };
 }

@@ -22,18 +22,24 @@ export function monthsAfter(date, months) {
 }
 
 /** The day before `monthsAfter`. */
-function endOfMonths(date, months) {
+export function endOfMonths(date, months) {
   const month = monthNumberOf(date) + months;
   if (dayOf(date) === 1) return dateIn(month - 1, lengthOf(month - 1));
   return dateIn(month, Math.min(dayOf(date) - 1, lengthOf(month)));
 }
 
-/** The months of service since `start` that end from one date to another, as `[{from, to}]`. */
-export function monthsEndingWithin(start, first, last) {
-  const months = [];
-  for (let count = Math.max(1, monthNumberOf(first) - monthNumberOf(start)); ; count += 1) {
-    const to = endOfMonths(start, count);
-    if (to > last) return months;
-    if (to >= first) months.push({ from: monthsAfter(start, count - 1), to });
-  }
+/** How many months of service since `start` are complete at the end of a date. */
+export function monthsServedBy(start, date) {
+  const byMonthEnd = monthNumberOf(date) - monthNumberOf(start) + (dayOf(start) === 1 ? 1 : 0);
+  return Math.max(0, date < endOfMonths(start, byMonthEnd) ? byMonthEnd - 1 : byMonthEnd);
+}
+
+export function monthsServedBefore(start, date) {
+  const served = monthsServedBy(start, date);
+  return served > 0 && endOfMonths(start, served) === date ? served - 1 : served;
+}
+
+export function monthsBegunBefore(start, date) {
+  const served = monthsServedBy(start, date);
+  return monthsAfter(start, served) < date ? served + 1 : served;
 }
