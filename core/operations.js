@@ -19,6 +19,7 @@ import * as people from './people/operations.js';
 import * as periods from './periods/operations.js';
 import * as privacy from './privacy/operations.js';
 import * as profile from './profile/operations.js';
+import * as reports from './reports/operations.js';
 import * as staffImport from './staffImport/operations.js';
 
 const FEATURES = {
@@ -36,6 +37,7 @@ const FEATURES = {
   staffImport,
   leavers,
   notices,
+  reports,
   audit,
   privacy,
   errorReports,

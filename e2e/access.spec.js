@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { REPORTS } from '../core/reports/rules/catalogue.js';
 import { seedSampleCompany } from '../scripts/demo/run.js';
 import { startTestServer } from '../test/support/server.js';
 import { button } from './support/controls.js';
@@ -8,14 +9,15 @@ import { doubleTextSize, expectNothingClipped } from './support/layout.js';
 
 const ROUTES = new URL('../app/navigation/routes/', import.meta.url);
 const NARROWEST = { width: 320, height: 640 };
-const NEEDS_ID = /:(id|\w+Id|draftKey)\b/;
+const NEEDS_ID = /:(id|\w+Id|draftKey|report)\b/;
 const SIGNED_OUT = ['sign-in', 'activate', 'setup'];
 
 // The route files import screens, which Node cannot load, so their paths are read as text.
 const PATHS = readdirSync(ROUTES)
   .flatMap((file) => [...readFileSync(new URL(file, ROUTES), 'utf8').matchAll(/\bpath: '(.*?)'/g)])
   .map(([, path]) => path.replace(':section', 'particulars').replace(':module', 'profile'))
-  .filter((path) => !NEEDS_ID.test(path));
+  .filter((path) => !NEEDS_ID.test(path))
+  .concat(Object.keys(REPORTS).map((name) => `reports/${name}`));
 
 async function expectLoaded(page) {
   await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
@@ -61,7 +63,7 @@ const sampled = test.extend({
 
 function visitorOf(path, { admin, manager, employee }) {
   if (path.startsWith('admin')) return admin;
-  return /^(approvals|deputy|attendance\/team)/.test(path) ? manager : employee;
+  return /^(approvals|deputy|reports|attendance\/team)/.test(path) ? manager : employee;
 }
 
 sampled.describe('every screen', () => {

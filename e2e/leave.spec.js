@@ -158,12 +158,13 @@ test('the approver and the team see who is away, but not why', async ({ page, sc
     await expect(shown(manager, text)).toBeVisible();
   await expectAccessible(manager);
 
-  await open(scene.employee, 'leave/team');
-  await expect(shown(page, 'Wed 10 Feb – Fri 12 Feb')).toBeVisible();
+  await open(scene.employee, 'leave/team?date=2027-02-08');
+  await expect(page.getByRole('img', { name: 'Priya Raman: away Wed 10 Feb – Fri 12 Feb' })).toBeVisible();
+  await expect(shown(page, /^Covers 3 people/)).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: /11 February 2027, Priya Raman away/ }).click();
-  await expect(shown(page, 'Eli Novak')).toBeHidden();
+  await page.getByRole('button', { name: /1 away, Thursday 11 February 2027/ }).click();
+  await expect(page.getByRole('img', { name: /: away/ })).toHaveCount(1);
   await expect(page.getByText(/Surgery/)).toHaveCount(0);
-  await button(page, 'Next month').click();
-  await expect(shown(page, 'Nobody is on leave')).toBeVisible();
+  await button(page, 'Next week').click();
+  await expect(page.getByRole('img', { name: 'Priya Raman: no leave' })).toBeVisible();
 });

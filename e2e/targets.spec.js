@@ -4,7 +4,7 @@ const PHONE_WIDTHS = [320, 359, 360, 375, 390];
 
 for (const [path, role, name] of [
   ['leave/apply', 'button', /^\w+day \d+ /],
-  ['leave/team', 'button', /^\w+day \d+ /],
+  ['leave/team', 'button', /\d+ away, /],
   ['admin/settings', 'checkbox', /^\w+day$/],
 ]) {
   test(`the days on /${path} are 44 points wide, and on the screen, on any phone`, async ({

@@ -9,6 +9,7 @@ import pay from './routes/pay';
 import people from './routes/people';
 import periods from './routes/periods';
 import profile from './routes/profile';
+import reports from './routes/reports';
 import terms from './routes/terms';
 
 /** Every feature's routes, in the order of the tabs and menus. docs/app.md describes an entry. */
@@ -23,6 +24,7 @@ export default [
   periods,
   pay,
   approvals,
+  reports,
   notices,
   account,
 ];

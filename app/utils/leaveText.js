@@ -31,6 +31,12 @@ export function formatRuns(dates) {
   );
 }
 
+// `[{date, part, pending}]` as runs, the approved ones first.
+export const formatAbsence = (dates) => [
+  ...formatRuns(dates.filter(({ pending }) => !pending)),
+  ...formatRuns(dates.filter(({ pending }) => pending)).map((run) => `${run}, pending`),
+];
+
 const formatMonthDay = (monthDay) => formatDate(`2000-${monthDay}`).split(' ', 2).join('\u00A0');
 
 export const describeExpiring = ({ expiring, expiresOn }) =>

@@ -1,10 +1,12 @@
 // What features may use of approvals. Each also exports `approvalKinds` from its operations.js.
+export { stepsFor } from './flows.js';
 export { countStepsOlderThan, filterHeldSteps, listHeldAsDeputy } from './heldSteps.js';
 export { openApproval, recordAdminAction, updateApprovalSummary, withdrawApproval } from './lifecycle.js';
 export { listQueue, readItemAsOf } from './queue.js';
 export { handOverSteps } from './rerouting.js';
 export {
   canSeeItem,
+  filterVisibleIds,
   isDeciding,
   listOpenItems,
   readDeciderIds,

@@ -1,7 +1,7 @@
 import { notFound } from '../common/errors.js';
-import { distinct } from '../common/lists.js';
+import { distinct, groupBy } from '../common/lists.js';
 import { can } from '../common/permissions.js';
-import { forIds } from '../database/idLists.js';
+import { forIds, preparedForIds } from '../database/idLists.js';
 import { prepared } from '../database/prepared.js';
 import { decoder } from '../database/rows.js';
 import { openDirectory } from './directory.js';
@@ -110,6 +110,20 @@ export async function canSee(ctx, ownerId, approvals) {
 
 export const canSeeItem = async (ctx, itemId, ownerId) =>
   canSee(ctx, ownerId, ownerId === ctx.caller.id ? [] : await approvalsOf(ctx, itemId));
+
+const selectOfItems = preparedForIds((db, _, ids) =>
+  db.selectFrom('approvals').selectAll().where('itemId', 'in', ids),
+);
+
+/** The set of those submitted items that the caller may open. */
+export async function filterVisibleIds(ctx, itemIds) {
+  const approvals = (await selectOfItems(ctx, distinct(itemIds))).map(toApproval);
+  const visible = new Set();
+  for (const [itemId, own] of groupBy(approvals, (approval) => approval.itemId)) {
+    if (await canSee(ctx, own[0].requesterId, own)) visible.add(itemId);
+  }
+  return visible;
+}
 
 /** Answers the item. To anyone who may not see it, there is no such `what`. */
 export async function requireVisible(ctx, item, what) {

@@ -1,2 +1,3 @@
 // What other features may use of claims.
 export { CLAIMS_PAID, PAYMENTS_UNDONE } from './events.js';
+export { listSpend } from './spend.js';

@@ -39,6 +39,8 @@ export function addMonths(month, months) {
 
 export const addDays = (date, days) => dateAtOffset(Date.parse(date) + days * DAY_MS, 0);
 
+export const endOfMonth = (date) => addDays(`${addMonths(monthOf(date), 1)}-01`, -1);
+
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 /** Monday is 1 and Sunday 7. */

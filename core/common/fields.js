@@ -2,7 +2,7 @@
 // add `.nullable()` where null clears a value. Schemas run strict: no casts and no defaults.
 import { array, boolean, mixed, number, object, setLocale, string, ValidationError } from 'yup';
 import { isCurrency } from './currencies.js';
-import { FIRST_YEAR, isDate, isInstant, LAST_YEAR } from './dates.js';
+import { daysBetween, FIRST_YEAR, isDate, isInstant, LAST_YEAR } from './dates.js';
 import { LIMITS } from './limits.js';
 
 export const REQUIRED = 'This is required.';
@@ -107,6 +107,18 @@ export const lastDate = (startKey) =>
     'The end date cannot be before the start date.',
     (end, { parent }) => !(end < parent[startKey]),
   );
+
+/** The fields `from` and `to` of a period. */
+export const periodFields = (mostDays) => ({
+  from: date().required(),
+  to: lastDate('from')
+    .required()
+    .test(
+      'not-too-long',
+      `Choose at most ${mostDays} days at a time.`,
+      (to, { parent }) => !(daysBetween(parent.from, to) >= mostDays),
+    ),
+});
 
 export const instant = () => satisfying(string(), isInstant, 'Enter a time such as 2027-04-09T08:30:00Z.');
 

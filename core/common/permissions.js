@@ -27,6 +27,7 @@ const HOLDERS = {
   finance: isFinance,
   payroll: isPayroll,
   approverOrPayroll: (person) => isApprover(person) || isPayroll(person),
+  approverOrFinance: (person) => isApprover(person) || isFinance(person),
   console: (person) => isFinance(person) || isPayroll(person),
   admin: isAdmin,
 };

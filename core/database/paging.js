@@ -18,6 +18,12 @@ export function toPage(rows, limit, toItem = (row) => row, cursorOf = (row) => r
   };
 }
 
+/** A page of a list that was sorted in memory. Its cursor is a position in that list. */
+export function pageOfList(list, { limit = DEFAULT_PAGE_SIZE, cursor = 0 }) {
+  const end = Number(cursor) + limit;
+  return { items: list.slice(Number(cursor), end), nextCursor: list.length > end ? String(end) : null };
+}
+
 const NEWEST_FIRST = { comparison: '<', direction: 'desc', start: BEFORE_NEWEST };
 const OLDEST_FIRST = { comparison: '>', direction: 'asc', start: '' };
 

@@ -1,4 +1,5 @@
 import { findEmployee } from '../people/records.js';
+import { othersAwayDuring } from './away.js';
 import { ownBalanceKind } from './balanceChanges.js';
 import { creditKind } from './credits.js';
 import { giveBackDisplaced } from './displacement.js';
@@ -7,18 +8,7 @@ import { changeRequest, requireRequest, summaryOf } from './requests.js';
 import { effectOf } from './rules/assessment.js';
 import { listLeaveTypes } from './records.js';
 import { LEAVE_FLOW } from './rules/flow.js';
-import { overlapTest } from './rules/slots.js';
 import { warningsOf } from './rules/warnings.js';
-import { readAbsences } from './team.js';
-
-async function othersAwayDuring(ctx, employee, request) {
-  const coincides = overlapTest(request.dates);
-  const { people, withoutPeers } = await readAbsences(ctx, employee, request.startDate, request.endDate);
-  const othersAway = people
-    .map((person) => ({ ...person, dates: person.dates.filter(coincides) }))
-    .filter(({ employeeId, dates }) => employeeId !== employee.id && dates.length > 0);
-  return { othersAway, withoutPeers };
-}
 
 /** The request, each year's balance `before` and `after` an approval, what to beware of, and who else is away then. */
 async function describe(ctx, { itemId, itemType }) {

@@ -1,7 +1,6 @@
 import { withTrail } from '../approvals/index.js';
-import { isDate } from '../common/dates.js';
 import { forbidden } from '../common/errors.js';
-import { choice, date, flag, id, pageQuery, queryOf, satisfying, text } from '../common/fields.js';
+import { choice, date, flag, id, pageQuery, queryOf } from '../common/fields.js';
 import { onlyPage } from '../common/lists.js';
 import { can } from '../common/permissions.js';
 import { requireEmployee } from '../people/records.js';
@@ -28,9 +27,6 @@ import {
   shortenSchema,
   yearQuery,
 } from './schemas.js';
-import { readTeamMonth } from './team.js';
-
-const month = () => satisfying(text(), (value) => isDate(`${value}-01`), 'Enter a month, as YYYY-MM.');
 
 const lockOwner = async (ctx, { params }) => (await requireRequest(ctx, params.id)).employeeId;
 
@@ -68,12 +64,6 @@ export const requestOperations = [
     'All that a form needs to count a request',
     queryOf({ from: date() }),
     readPlanner,
-  ),
-  personalRead(
-    '/leave/team',
-    'Who in the team is away in a month',
-    queryOf({ month: month() }),
-    (ctx, employee, query) => readTeamMonth(ctx, employee, query.month),
   ),
   personalRead(
     '/leave/requests',

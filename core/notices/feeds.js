@@ -9,13 +9,13 @@ import { findCompanyById } from '../company/records.js';
 import { ownHolidays } from '../company/rules/calendar.js';
 import { everyPage, pagedList } from '../database/paging.js';
 import { prepared, preparedOne } from '../database/prepared.js';
-import { findRow, insertRow } from '../database/rows.js';
+import { chunksOf, findRow, insertRow } from '../database/rows.js';
 import { withStatus } from '../leave/index.js';
 import { TAKEN_STATUSES } from '../leave/rules/slots.js';
 import { readToday } from '../people/calendars.js';
 import { findEmployee } from '../people/records.js';
 import { withAccessOn } from '../people/rules.js';
-import { aboutTeammates } from '../people/visibility.js';
+import { forScopes, teamOf } from '../people/scopes.js';
 import { Download } from '../runtime/download.js';
 import { absenceEvents, FEED_PERMISSIONS, FEED_TITLES, holidayEvent } from './rules/feeds.js';
 
@@ -74,18 +74,20 @@ export async function revokeLostFeeds(ctx, staffChanges) {
   }
 }
 
-const absencesOf = (people, p) =>
-  people
+const selectAbsences = (ctx, ids, { from, to }) =>
+  ctx.db
+    .selectFrom('employees')
     .innerJoin('leaveRequests', 'employeeId', 'employees.id')
     .select(['leaveRequests.id', 'fullName', 'dates'])
-    .where('leaveRequests.endDate', '>=', p.from)
-    .where('startDate', '<=', p.to)
-    .$call(withStatus(TAKEN_STATUSES));
+    .where('employees.id', 'in', ids)
+    .where('leaveRequests.endDate', '>=', from)
+    .where('startDate', '<=', to)
+    .$call(withStatus(TAKEN_STATUSES))
+    .execute();
 
-const selectAbsences = (ctx, ids, period) =>
-  absencesOf(ctx.db.selectFrom('employees').where('employees.id', 'in', ids), period).execute();
-
-const selectTeamAbsences = aboutTeammates(absencesOf);
+const selectPeople = forScopes((narrow) =>
+  prepared((db, p) => narrow(db.selectFrom('employees').select('id'), p)),
+);
 
 const listStaffIds = pagedList(
   (db, p) => db.selectFrom('employees').select('id').where('companyId', '=', p.companyId),
@@ -94,8 +96,13 @@ const listStaffIds = pagedList(
 
 async function* absencesIn(ctx, scope, owner, period) {
   if (scope === 'me') yield await selectAbsences(ctx, [owner.id], period);
-  else if (scope === 'team') yield (await selectTeamAbsences(ctx, owner, period)).rows;
-  else {
+  else if (scope === 'team') {
+    const team = (await selectPeople(ctx, teamOf(owner))).map(({ id }) => id);
+    for (const ids of chunksOf(team, PEOPLE_BETWEEN_PAUSES)) {
+      yield await selectAbsences(ctx, ids, period);
+      await ctx.pause();
+    }
+  } else {
     for await (const ids of everyPage(
       ctx,
       listStaffIds,

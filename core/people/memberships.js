@@ -39,15 +39,15 @@ export async function updateMemberships(ctx, staffChanges) {
   );
 }
 
-/** Narrows a query over `employees` to those in a region, a department or a schedule on a date. */
-export const memberOf = (query, groupId, date) =>
+/** Narrows a query over `employees` to those in a region, a department or a schedule on any of some dates. */
+export const memberOf = (query, groupId, from, to = from) =>
   query.where(({ exists, selectFrom }) =>
     exists(
       selectFrom('memberships')
         .select('groupId')
         .where('groupId', '=', groupId)
         .whereRef('memberships.employeeId', '=', 'employees.id')
-        .where('fromDate', '<=', date)
-        .where('untilDate', '>', date),
+        .where('fromDate', '<=', to)
+        .where('untilDate', '>', from),
     ),
   );

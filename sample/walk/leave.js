@@ -63,7 +63,6 @@ export async function createRecords({ admin, employee }) {
     },
     'GET /leave/exports/taken': { as: admin, query: { from: `${year}-01-01`, to: `${year}-12-31` } },
     'GET /leave/statement': { as: admin, query: own },
-    'GET /leave/team': { as: employee, query: { month: `${year + 1}-02` } },
     'POST /leave/requests': { as: employee, body: asking(3) },
     'GET /leave/requests/:id': { as: employee, params: viewed },
     'POST /leave/requests/:id/cancel': { as: employee, params: await applied(4) },

@@ -4,7 +4,7 @@ import { readdirSync } from 'node:fs';
 
 const LINES = [
   ['privacy'],
-  ['leavers', 'periods', 'staffImport', 'notices', 'home', 'audit', 'errorReports'],
+  ['reports', 'leavers', 'periods', 'staffImport', 'notices', 'home', 'audit', 'errorReports'],
   ['pay', 'claims', 'attendance', 'profile', 'leave', 'accounts'],
   ['files', 'approvals'],
   ['people'],

@@ -124,6 +124,7 @@ describeOnEachDatabase('every route', (server) => {
         employee: [leaver],
         approver: [leaver, home.employee, finance, payroll],
         approverOrPayroll: [leaver, home.employee, finance],
+        approverOrFinance: [leaver, home.employee, payroll],
         finance: [leaver, home.employee, home.manager, payroll],
         payroll: [leaver, home.employee, home.manager, finance],
         console: [leaver, home.employee, home.manager],

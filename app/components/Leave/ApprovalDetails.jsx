@@ -1,6 +1,6 @@
 import { describeDays } from '../../../core/leave/rules/days';
-import { Banner, Card, DetailRow, ListRow, Section, Stack } from '../common';
-import AbsenceRow from './AbsenceRow';
+import OthersAway from '../Away/OthersAway';
+import { Banner, Card, DetailRow, Section, Stack } from '../common';
 import RequestFacts from './RequestFacts';
 
 // What an approver weighs: the request, the balance before and after, and who else is away.
@@ -21,19 +21,7 @@ export default function ApprovalDetails({ item, isWaiting }) {
           </Card>
         </Section>
       ))}
-      <Section
-        title="Also away then"
-        description={item.withoutPeers && 'Among their manager and their own reports'}
-      >
-        <Card divided>
-          {item.othersAway.length === 0 && (
-            <ListRow icon="people-outline" tone="success" title="Nobody else in the team" />
-          )}
-          {item.othersAway.map((person) => (
-            <AbsenceRow key={person.employeeId} person={person} />
-          ))}
-        </Card>
-      </Section>
+      <OthersAway request={item} />
     </Stack>
   );
 }

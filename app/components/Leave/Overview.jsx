@@ -45,9 +45,9 @@ export default function Overview({ employeeId, mainAction, notice, links }) {
           title="Requests"
           gap="sm"
           action={{
-            title: 'Team calendar',
+            title: 'Who is away',
             icon: 'people-outline',
-            onPress: () => navigation.navigate('TeamCalendar', { employeeId }),
+            onPress: () => navigation.navigate('WhoIsAway', { employeeId }),
           }}
         >
           <Requests

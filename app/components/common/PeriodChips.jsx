@@ -1,6 +1,7 @@
-import { addDays, startOfMonth, startOfWeek } from '../../../core/common/dates';
+import { addDays, startOfMonth, startOfWeek, yearOf } from '../../../core/common/dates';
 import Chips from './Chips';
 
+const startOfYear = (date) => `${yearOf(date)}-01-01`;
 const upTo = (to, startOf) => ({ from: startOf(to), to });
 const before = (today, startOf) => upTo(addDays(startOf(today), -1), startOf);
 
@@ -9,6 +10,8 @@ const usualPeriods = (today) => ({
   'This month': upTo(today, startOfMonth),
   'Last month': before(today, startOfMonth),
   'Last week': before(today, startOfWeek),
+  'This year': upTo(today, startOfYear),
+  'Last year': before(today, startOfYear),
 });
 
 // Shortcuts to a `{from, to}`. `names` says which of the usual periods to offer.

@@ -3,7 +3,6 @@ import LeaveForm from '../../screens/Leave/LeaveForm';
 import LeaveList from '../../screens/Leave/LeaveList';
 import LeaveRequests from '../../screens/Leave/LeaveRequests';
 import LeaveStatement from '../../screens/Leave/LeaveStatement';
-import TeamCalendar from '../../screens/Leave/TeamCalendar';
 
 const adminScreens = [
   {
@@ -103,7 +102,12 @@ export default {
       title: 'Balance',
       component: LeaveStatement,
     },
-    { name: 'TeamCalendar', path: 'leave/team', title: 'Team calendar', component: TeamCalendar },
+    {
+      name: 'WhoIsAway',
+      path: 'leave/team',
+      title: 'Who is away',
+      load: () => import('../../screens/Leave/WhoIsAway'),
+    },
     {
       name: 'DaysInLieu',
       path: 'leave/in-lieu',
