@@ -26,6 +26,7 @@ import hours from './024-hours.js';
 import profileSections from './025-profileSections.js';
 import periods from './026-periods.js';
 import retention from './027-retention.js';
+import leaveByDates from './028-leaveByDates.js';
 
 // Append only: a database records each number that it has applied.
 const MIGRATIONS = [
@@ -56,6 +57,7 @@ const MIGRATIONS = [
   profileSections,
   periods,
   retention,
+  leaveByDates,
 ];
 
 const LATEST_VERSION = MIGRATIONS.length;
