@@ -7,6 +7,7 @@ import { ROOT } from '../support/install.js';
 import { createDemoMail } from './mail.js';
 import { seedPeople } from './people.js';
 
+const HOST = '127.0.0.1';
 const FEATURES = ['leave', 'claims', 'attendance', 'periods', 'profile', 'pay', 'notices'];
 
 const SIGN_INS = {
@@ -27,10 +28,8 @@ export async function seedSampleCompany(server) {
   return people;
 }
 
-/** The sample's password is public, so it starts afresh in its own folder and listens on loopback only. */
-export async function runDemo() {
-  const data = join(ROOT, 'demo-data');
-  await rm(data, { recursive: true, force: true });
+/** The history is written through a server of its own, which can be set to past times and sends no mail. */
+async function seedFolder(data) {
   let seedTime = null;
   let idsMade = 0;
   const clock = () => seedTime ?? Date.now();
@@ -39,24 +38,24 @@ export async function runDemo() {
     idsMade += 1;
     return timeOrderedId({ msecs: clock(), seq: idsMade });
   };
-  const port = Number(process.env.PORT ?? 8080);
-  const mail = createDemoMail(join(data, 'mail.txt'));
-  const server = await runServer({
-    data,
-    host: '127.0.0.1',
-    port,
-    publicUrl: `http://127.0.0.1:${port}`,
-    mail,
-    clock,
-    newId,
-  });
   const setTime = (instant) => {
     seedTime = instant && new Date(instant).getTime();
   };
+  const server = await runServer({ data, host: HOST, port: 0, clock, newId });
   const people = await seedSampleCompany({ ...server, setTime });
-  setTime(null);
-  await server.runDueJobs();
-  mail.show();
+  await server.stop();
+  return people;
+}
+
+/** The sample's password is public, so it starts afresh in its own folder and listens on loopback only. */
+export async function runDemo() {
+  const data = join(ROOT, 'demo-data');
+  await rm(data, { recursive: true, force: true });
+  console.log('Making the sample company…');
+  const people = await seedFolder(data);
+  const port = Number(process.env.PORT ?? 8080);
+  const mail = createDemoMail(join(data, 'mail.txt'));
+  const server = await runServer({ data, host: HOST, port, publicUrl: `http://${HOST}:${port}`, mail });
 
   console.log(`The sample company is running at ${server.url}/app/\n`);
   const emails = Object.entries(SIGN_INS).map(([key, label]) => [label, people[key].email]);
