@@ -7,7 +7,7 @@ import { decideItem, findInQueue, PASSWORD, staffedCompany } from '../../sample/
 import { assertHas, leaveScene } from '../../sample/leave.js';
 import { linksIn, PUBLIC_URL } from '../../sample/mailServer.js';
 import { publishBatch, readBatch, statementText } from '../../sample/pay.js';
-import { addSection, ADMIN, askWithProof, BANK_SECTION } from '../../sample/profile.js';
+import { addSection, askWithProof, BANK_SECTION } from '../../sample/profile.js';
 import { samplePdf } from '../../sample/samples.js';
 import { readEveryTable } from '../../sample/walk.js';
 import { startMailingServer } from '../support/mail.js';
@@ -94,7 +94,6 @@ function declareTests(server) {
   it('always tells of a change to a sensitive field, without its value', async () => {
     const { admin, employee } = await staffedCompany(server);
     const { id: section } = await addSection(admin, BANK_SECTION);
-    await admin.put('/approval-flows/profile', { section, steps: [ADMIN] });
     await employee.put('/mail-preferences', { wantsMail: false });
     const change = await quiet(
       askWithProof(employee, { section, after: { bank: 'Harbour Bank', account: 'ZZ99-WXYZ' } }),
