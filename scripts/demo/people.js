@@ -36,6 +36,7 @@ export async function seedPeople({ admin, hire, today }) {
     jobTitle: 'Head of HR',
     employeeNumber: 'E100',
     joinDate: '2018-03-01',
+    effectiveFrom: 'always',
   });
 
   let count = 0;
