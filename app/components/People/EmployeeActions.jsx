@@ -10,20 +10,21 @@ import InviteCard from './InviteCard';
 
 export default function EmployeeActions({ employee }) {
   const navigation = useNavigation();
-  const { inviteCode, invite, mailCode, closeInvite, reactivate, allowDocuments } =
+  const { isReady, inviteCode, invite, mailCode, closeInvite, reactivate, allowDocuments } =
     useEmployeeAccess(employee);
   const { id, activated, documentsOnly } = employee;
   const [isRehiring, setRehiring] = useState(false);
   const [isErasing, setErasing] = useState(false);
   const works = isWorking(employee);
   const isLeaver = !works && !employee.erasedAt;
+  const offersCode = isReady && (works || documentsOnly);
   const purpose = activated ? 'Reset password' : 'Invite';
   const inviteTitle = mailCode ? 'Hand over a code' : purpose;
 
   return (
     <Section title="Manage">
       <Card divided>
-        {(works || documentsOnly) && !!mailCode && (
+        {offersCode && !!mailCode && (
           <ListRow
             icon="mail-outline"
             tone={activated ? undefined : 'accent'}
@@ -32,7 +33,7 @@ export default function EmployeeActions({ employee }) {
             onPress={mailCode}
           />
         )}
-        {(works || documentsOnly) && (
+        {offersCode && (
           <ListRow
             icon={activated ? 'key-outline' : 'qr-code-outline'}
             tone={activated || mailCode ? undefined : 'accent'}

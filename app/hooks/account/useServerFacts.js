@@ -2,5 +2,6 @@ import { useServerFactsQuery } from '../../services/api/session';
 
 /** `isSetUp` and `sendsMail`, which are undefined until the server has said. `options` are RTK Query's. */
 export default function useServerFacts(options) {
-  return useServerFactsQuery(undefined, options).data ?? {};
+  const { data, isLoading } = useServerFactsQuery(undefined, options);
+  return { ...data, isLoading };
 }

@@ -8,7 +8,7 @@ const showFailure = (error) =>
 
 export default function useEmployeeAccess({ id, fullName, email, activated }) {
   const [issue, invitation] = useInviteEmployeeMutation();
-  const { sendsMail } = useServerFacts();
+  const { sendsMail, isLoading } = useServerFacts();
   const [update] = useUpdateEmployeeMutation();
 
   const change = (fields, title) =>
@@ -53,6 +53,8 @@ export default function useEmployeeAccess({ id, fullName, email, activated }) {
   }
 
   return {
+    // Until the server has said whether it sends mail, "Reset password" could mean either way of giving a code.
+    isReady: !isLoading,
     inviteCode: invitation.data?.inviteCode,
     invite,
     mailCode: sendsMail && email ? mailCode : undefined,
