@@ -2,7 +2,7 @@ import { ListRow, QueryList, Screen, StatusPill, Text } from '../../components/c
 import useCompanyTime from '../../hooks/useCompanyTime';
 import { useProfileChangesInfiniteQuery } from '../../services/api/profile';
 import { formatInstant } from '../../utils/format';
-import { describeChange, SECTIONS } from '../../utils/profile';
+import { describeChange, sectionIcon } from '../../utils/profile';
 
 export default function ProfileChanges({ navigation }) {
   const { utcOffsetMinutes } = useCompanyTime();
@@ -10,7 +10,7 @@ export default function ProfileChanges({ navigation }) {
   const drawChange = (change) => (
     <ListRow
       {...describeChange(change)}
-      icon={SECTIONS[change.section].icon}
+      icon={sectionIcon(change.section)}
       trailing={<StatusPill status={change.status} />}
       chevron={false}
       onPress={() => navigation.navigate('ProfileChangeDetail', { id: change.id })}
