@@ -46,7 +46,7 @@ const wasEmployed = (eb, p) =>
   ]);
 
 const IS_IN_GROUP = {
-  missing: (eb, p) => eb.and([wasEmployed(eb, p), eb.not(hasDocument(eb, p))]),
+  missing: (eb, p) => eb.and([wasEmployed(eb, p), eb('erasedAt', 'is', null), eb.not(hasDocument(eb, p))]),
   unopened: hasUnopened,
   opened: (eb, p) => eb.and([hasDocument(eb, p), eb.not(hasUnopened(eb, p))]),
   // Someone who cannot sign in needs paper whatever they agreed to.

@@ -192,6 +192,12 @@ describeOnEachDatabase('personal data', (server) => {
     await assertRefused(admin.try.post(`${path}/rehire`, { joinDate: '2027-04-01' }), 409, {
       code: 'erased',
     });
+    const missing = await admin.get('/pay-deliveries?kind=tax_statement&period=2026&show=missing');
+    assert.deepEqual(missing.items.map(({ fullName }) => fullName).sort(), [
+      'Ada Lim',
+      'Eli Novak',
+      'Mei Tan',
+    ]);
     await admin.post('/employees', LEAVER);
   });
 

@@ -93,7 +93,12 @@ for (const kind of DATABASES) {
         const words = wording.auditActions.describe(action, JSON.parse(details));
         return [words.text ?? words, words.changes ?? JSON.parse(changes)];
       });
-      assert.deepEqual(shown, [...ACTIONS, ...SITES]);
+      // A reassignment once read as a change of manager.
+      const reworded = ACTIONS.map(([text, changes]) => [
+        text,
+        text.startsWith('Reassigned') ? { waitingFor: changes.approver } : changes,
+      ]);
+      assert.deepEqual(shown, [...reworded, ...SITES]);
       assert.equal(rows.filter(({ action }) => action === 'verbatim').length, 1);
     });
 

@@ -15,7 +15,7 @@ export default function RetentionFields({ form, settings }) {
   return (
     <Section
       title="Retention"
-      description="Older ones are deleted each day. Hours and flags stay, and staff see these periods under Privacy."
+      description="Older selfies and positions are deleted each day. Hours and flags stay, and staff see these periods under Privacy."
     >
       <Card>
         <Grid gap="lg">

@@ -17,7 +17,7 @@ const describeFiles = ({ count, bytesAYear }, kind) =>
 export default function SpaceUsed() {
   return (
     <Section title="Space used" description="By your company’s files, besides the database and backups.">
-      <QueryView query={useSpaceUsedQuery()}>
+      <QueryView query={useSpaceUsedQuery(undefined, { refetchOnFocus: false })}>
         {(space) => (
           <Card divided>
             {Object.entries(KINDS).map(([kind, look]) => (

@@ -54,17 +54,20 @@ export default function AuditLog() {
   return (
     <Screen scroll={false} width="form">
       <Stack gap="sm">
-        <SearchField label="Search the log" value={typed} onChange={setTyped} />
-        <Row wrap gap="sm" justify="space-between">
+        <Row wrap gap="sm">
+          <Stack grow style={{ minWidth: 160 }}>
+            <SearchField label="Search the log" value={typed} onChange={setTyped} />
+          </Stack>
           <Button
             title={filterCount > 0 ? `Filters (${filterCount})` : 'Filters'}
             icon="options-outline"
             variant={filterCount > 0 ? 'tinted' : 'outline'}
-            size="small"
             onPress={() => setFiltering(true)}
           />
-          <ExportButton size="small" url="/audit-log/export" params={params} />
         </Row>
+        <Stack align="flex-end">
+          <ExportButton size="small" url="/audit-log/export" params={params} />
+        </Stack>
       </Stack>
       <QueryList
         query={query}

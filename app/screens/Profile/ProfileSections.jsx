@@ -18,6 +18,8 @@ export default function ProfileSections({ navigation }) {
   const query = useProfileSectionsQuery();
   const build = (params) => navigation.navigate('SectionBuilder', params);
   const add = { title: 'New section', icon: 'add', onPress: () => build() };
+  const names = itemsOf(query.data).map(({ name }) => name);
+  const unused = Object.entries(STARTERS).filter(([, { name }]) => !names.includes(name));
   const empty = {
     icon: 'albums-outline',
     title: 'No sections of your own yet',
@@ -45,7 +47,9 @@ export default function ProfileSections({ navigation }) {
             )}
           />
         </Section>
-        <Starters starters={STARTERS} onChoose={(starter) => build({ starter })} />
+        {unused.length > 0 && (
+          <Starters starters={Object.fromEntries(unused)} onChoose={(starter) => build({ starter })} />
+        )}
       </Columns>
     </Screen>
   );
