@@ -92,7 +92,7 @@ test("builds a section's flow, reorders it and tries it for someone", async ({ p
   const { admin } = company;
   const { manager } = await company.hireTeam();
   await signIn(page, admin, 'admin/flows');
-  await expect(page.getByText('Profile sections')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Profile sections' })).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: /Personal particulars/ }).click();
   await expect(page.getByRole('button', { name: 'Remove step 1' })).toBeDisabled();
