@@ -10,7 +10,7 @@ import { doubleTextSize, expectNothingClipped } from './support/layout.js';
 const ROUTES = new URL('../app/navigation/routes/', import.meta.url);
 const NARROWEST = { width: 320, height: 640 };
 const NEEDS_ID = /:(id|\w+Id|draftKey|report)\b/;
-const SIGNED_OUT = ['sign-in', 'activate', 'setup'];
+const SIGNED_OUT = ['sign-in', 'activate', 'forgot-password', 'setup'];
 
 // The route files import screens, which Node cannot load, so their paths are read as text.
 const PATHS = readdirSync(ROUTES)
