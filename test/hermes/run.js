@@ -10,7 +10,7 @@ import babel from '@babel/core';
 import { build } from 'esbuild';
 import { findHermes } from '../../scripts/support/hermes.js';
 
-const RULE_TESTS = ['approvals', 'attendance', 'claims', 'errorReports', 'leave', 'terms'];
+const RULE_TESTS = ['approvals', 'attendance', 'claims', 'errorReports', 'leave', 'profile', 'terms'];
 
 // Each has changed its offset. Samoa skipped a day, and Santiago skips a midnight every year.
 const ZONES = ['Europe/Istanbul', 'Europe/London', 'Asia/Singapore', 'Pacific/Apia', 'America/Santiago'];
