@@ -44,7 +44,7 @@ export const describeExpiring = ({ expiring, expiresOn }) =>
 
 function describeAllowance({ earning, defaultDays, serviceSteps = [], creditLastsMonths }) {
   const figures = [defaultDays, ...serviceSteps.map(({ days }) => days)].filter((days) => days !== null);
-  if (figures.length === 0) return creditLastsMonths ? 'Earned by working days off' : 'Days set per person';
+  if (figures.length === 0) return creditLastsMonths ? 'Earned by work on a day off' : 'Days set per person';
   const range = figures.length > 1 ? `${figures[0]} to ` : '';
   return `${range}${describeDays(figures.at(-1))} ${earning === 'per_event' ? 'for each event' : 'a year'}`;
 }

@@ -13,6 +13,7 @@ import { takesCredits } from './rules/days.js';
 import { LEAVE_FLOW } from './rules/flow.js';
 import { isOffered } from './rules/policy.js';
 import { monthsAfter } from './rules/service.js';
+import { creditWarningsOf } from './rules/warnings.js';
 
 const selectPage = pagedList(
   (db, p) =>
@@ -98,14 +99,14 @@ export const creditKind = {
   flow: LEAVE_FLOW,
   async describe(ctx, { itemId }) {
     const credit = await requireCredit(ctx, itemId);
-    const { employeeId, workedOn, expiresOn } = credit;
-    const calendar = await readCalendar(ctx, await findEmployee(ctx, employeeId), workedOn, workedOn);
+    const { employeeId, workedOn } = credit;
+    const employee = await findEmployee(ctx, employeeId);
+    const calendar = await readCalendar(ctx, employee, workedOn, workedOn);
     const { holiday, shift } = workOn(calendar, workedOn);
     return {
       ...credit,
       holidayName: holiday?.name ?? null,
-      wasWorkingDay: Boolean(shift),
-      hasExpired: expiresOn < ctx.today,
+      warnings: creditWarningsOf(employee, credit, shift, ctx.today),
     };
   },
   finish: (ctx, { itemId, decision }) => updateRow(ctx, 'leaveCredits', itemId, { status: decision }),

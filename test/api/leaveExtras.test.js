@@ -58,7 +58,7 @@ describeOnEachDatabase('leave that is given back, earned in lieu, or entered for
   it('credits days in lieu once they are approved, and once for each date worked', async () => {
     const { employee, hire, ask, tryToAsk, decide, tryToApply, balance, shownFor } = await inLieu();
     const credit = await ask('2027-01-30');
-    assertHas(await shownFor(credit), { expiresOn: '2027-04-30', wasWorkingDay: false });
+    assertHas(await shownFor(credit), { expiresOn: '2027-04-30', warnings: [] });
     await assertRefused(tryToApply('2027-03-01'), 422, SHORT);
     for (const date of ['2027-01-30', '2027-02-02', '2019-01-05'])
       await assertRefused(tryToAsk(date), 422, { field: 'workedOn' });
@@ -67,6 +67,16 @@ describeOnEachDatabase('leave that is given back, earned in lieu, or entered for
     await decide(await ask('2027-01-30'), 'rejected');
     await decide(await ask('2027-01-30', 0.5));
     assertHas(await balance(), { credited: 0.5, available: 0.5, expiring: 0.5, expiresOn: '2027-04-30' });
+  });
+
+  it('warns of days in lieu for a leaver, for a usual working day, and that have run out', async () => {
+    const { employ, ask, shownFor } = await inLieu();
+    await employ({ endDate: '2027-03-31' });
+    assert.deepEqual((await shownFor(await ask('2026-10-09'))).warnings, [
+      "Eli Novak's last day is 31 Mar 2027.",
+      'This was one of their usual working days.',
+      'The time for taking these days has passed.',
+    ]);
   });
 
   it('spends the days that expire first, and keeps days in lieu over the year end', async () => {

@@ -7,12 +7,7 @@ import DateTile from './DateTile';
 export default function CreditFacts({ item, isWaiting }) {
   return (
     <Stack gap="xl">
-      {isWaiting && item.wasWorkingDay && (
-        <Banner tone="warning" title="This was one of their usual working days." />
-      )}
-      {isWaiting && item.hasExpired && (
-        <Banner tone="warning" title="The time for taking these days has passed." />
-      )}
+      {isWaiting && item.warnings.map((warning) => <Banner key={warning} tone="warning" title={warning} />)}
       <Card divided>
         <ListRow
           leading={<DateTile date={item.workedOn} tone="accent" />}

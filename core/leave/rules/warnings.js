@@ -42,3 +42,11 @@ export function warningsOf(employee, ledger, request, today) {
   if (request.status !== 'pending') return [];
   return [leaving, warnOfOtherEvents(ledger, request), ...describeDisplaced(ledger, request)].filter(Boolean);
 }
+
+/** What whoever decides days in lieu should know. `shift` is the person's on the date worked, if they had one. */
+export const creditWarningsOf = (employee, credit, shift, today) =>
+  [
+    warnOfLeaving(employee, credit, today),
+    shift && 'This was one of their usual working days.',
+    credit.expiresOn < today && 'The time for taking these days has passed.',
+  ].filter(Boolean);
