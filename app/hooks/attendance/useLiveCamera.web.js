@@ -40,11 +40,14 @@ export default function useLiveCamera(onError) {
       const { signal } = closing;
       const play = (stream) => {
         if (signal.aborted) return stream;
+        const video = videoRef.current;
         stream
           .getVideoTracks()[0]
           .addEventListener('ended', () => onError(fileError('camera_busy')), { signal });
-        videoRef.current.addEventListener('playing', () => setIsReady(true), { signal });
-        videoRef.current.srcObject = stream;
+        video.addEventListener('playing', () => setIsReady(true), { signal });
+        video.srcObject = stream;
+        // WebKitGTK can freeze when a track is stopped while a video still plays it.
+        signal.addEventListener('abort', () => Object.assign(video, { srcObject: null }));
         return stream;
       };
       const opening = openStream().then(play, onError);
