@@ -1,5 +1,4 @@
 import sharp from 'sharp';
-import { launchOptions } from '../scripts/support/chromium.js';
 import {
   eventRow,
   openAttendance,
@@ -9,10 +8,10 @@ import {
   travelTo,
 } from './support/attendance.js';
 import { button, shown } from './support/controls.js';
+import { WITH_CAMERA } from './support/engines.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 
-const usual = launchOptions();
-test.use({ launchOptions: { ...usual, args: [...usual.args, '--use-fake-device-for-media-stream'] } });
+test.use(WITH_CAMERA);
 
 const SHUTTER = 'Take photo and clock in';
 

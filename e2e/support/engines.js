@@ -1,4 +1,5 @@
 import { test as base } from '@playwright/test';
+import { launchOptions } from '../../scripts/support/chromium.js';
 import { ENGINE } from '../../scripts/support/engines.js';
 import { openWebKit } from './webkit/context.js';
 
@@ -28,6 +29,9 @@ const FIXTURES = {
       use(async (options) => {
         const context = await browser.newContext(options);
         await context.addInitScript(showFillsToReact);
+        // Firefox cannot be granted the camera this way. A preference in playwright.config.js allows it.
+        const grant = context.grantPermissions.bind(context);
+        context.grantPermissions = (names) => grant(names.filter((name) => name !== 'camera'));
         return context.newPage();
       }),
   },
@@ -42,6 +46,10 @@ const FIXTURES = {
       }),
   },
 };
+
+/** For `test.use`: a camera that shows a test picture. Firefox and WebKit always have one. */
+export const WITH_CAMERA =
+  ENGINE === 'chromium' ? { launchOptions: launchOptions('--use-fake-device-for-media-stream') } : {};
 
 /** Playwright's `test` for the engine in use. `openPage(options)` opens a page in a context of its own. */
 export const test = base.extend(FIXTURES[ENGINE]);

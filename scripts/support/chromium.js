@@ -28,7 +28,7 @@ export function installChromiumIfMissing() {
   }
 }
 
-export const launchOptions = () => ({
+export const launchOptions = (...flags) => ({
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic'],
+  args: ['--disable-gpu', '--disable-quic', ...flags],
 });
