@@ -24,16 +24,22 @@ const shownWithin = (query, p, from = p.from, to = p.to) =>
     .where((where) => where('status', '<>', 'pending').or(isSeen(where, p)))
     .$call(withStatus(HOLDING_STATUSES));
 
+// For a crowd, one range of the company's leave costs less than a search for each person. SQLite keeps the order of a
+// cross join, and would otherwise start from the people.
 const selectOfScope = forScopes((narrow, isCompanyWide) =>
-  prepared((db, p) =>
-    shownWithin(narrow(db.selectFrom('employees'), p), p)
-      .innerJoin('leaveRequests', 'leaveRequests.employeeId', 'employees.id')
-      .select(['employeeId', 'fullName', 'approverId', 'status', 'dates'])
-      // One range of the company's index costs less than a search for each of its people.
-      .$if(isCompanyWide, (query) =>
-        query.where('leaveRequests.companyId', '=', p.companyId).where('status', 'in', HOLDING_STATUSES),
-      ),
-  ),
+  prepared((db, p) => {
+    const tables = isCompanyWide
+      ? db
+          .selectFrom('leaveRequests')
+          .crossJoin('employees')
+          .where('leaveRequests.companyId', '=', p.companyId)
+          .where('status', 'in', HOLDING_STATUSES)
+      : db.selectFrom('employees').crossJoin('leaveRequests');
+    return shownWithin(narrow(tables, p), p)
+      .whereRef('leaveRequests.employeeId', '=', 'employees.id')
+      .select(['employeeId', 'status', 'dates'])
+      .$if(!isCompanyWide, (query) => query.select(['fullName', 'approverId']));
+  }),
 );
 
 const selectOfPeople = preparedForIds((db, p, ids) =>

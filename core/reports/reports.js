@@ -2,7 +2,7 @@
 import { currencyDigits } from '../common/currencies.js';
 import { byText } from '../common/lists.js';
 import { departments } from '../company/groups.js';
-import { pageOfList } from '../database/paging.js';
+import { DEFAULT_PAGE_SIZE, pageOfList } from '../database/paging.js';
 import { chunksOf } from '../database/rows.js';
 import { dateColumn, exportDownload, numberColumn } from '../runtime/exports.js';
 import { attendance } from './attendance.js';
@@ -17,6 +17,8 @@ const SOURCES = { 'leave-taken': leaveTaken, 'leave-earned': leaveEarned, spend,
 
 const MOST_BARS = 8;
 const ROWS_PER_WRITE = 500;
+
+const byDate = byText('date');
 
 function withDefaults({ groupings, main, onOneDate }, query) {
   const { by = groupings[0], sort = main, direction = sort === 'name' ? 'asc' : 'desc', asOf } = query;
@@ -87,16 +89,21 @@ export async function readReport(ctx, name, asked) {
 export async function readRecords(ctx, name, asked) {
   const report = REPORTS[name];
   const query = withDefaults(report, asked);
-  const { by, row: key } = query;
-  const batches = [];
-  for await (const entries of entriesOf(ctx, name, { employeeId: personIdOf(by, key), ...query }))
-    batches.push(entries.filter((entry) => GROUPINGS[by].keyOf(entry) === key));
-  const [[row]] = await rowsOf(ctx, report, batches, [by]);
-  const records = await SOURCES[name].toRecords(ctx, batches.flat());
-  return {
-    row: row ? showRow(ctx, report, row) : null,
-    ...pageOfList(records.sort(byText('date')).reverse(), query),
-  };
+  const { by, row: key, cursor = 0, limit = DEFAULT_PAGE_SIZE } = query;
+  let newest = [];
+  // A department's year can hold a million days, so only those up to just past this page are kept.
+  async function* entriesOfRow() {
+    for await (const all of entriesOf(ctx, name, { employeeId: personIdOf(by, key), ...query })) {
+      const entries = all.filter((entry) => GROUPINGS[by].keyOf(entry) === key);
+      newest = newest
+        .concat(await SOURCES[name].toRecords(ctx, entries))
+        .sort((one, other) => byDate(other, one))
+        .slice(0, Number(cursor) + limit + 1);
+      yield entries;
+    }
+  }
+  const [[row]] = await rowsOf(ctx, report, entriesOfRow(), [by]);
+  return { row: row ? showRow(ctx, report, row) : null, ...pageOfList(newest, query) };
 }
 
 function figureColumn({ title, unit }, currency) {

@@ -112,6 +112,14 @@ describeOnEachDatabase('reports', (server) => {
       ['No category', '0.20'],
       ['Fare', '0.10'],
     ]);
+    const pageOfItems = (cursor = '') => read(admin, 'spend/records', { row: template.id, limit: 2, cursor });
+    const first = await pageOfItems();
+    const second = await pageOfItems(first.nextCursor);
+    assert.deepEqual(
+      [first, second].flatMap((page) => cellsOf(page, 'amount').flat()),
+      ['0.20', '0.10', '54.50'],
+    );
+    assert.deepEqual([first.row.amount, second.nextCursor], ['54.80', null]);
     const { chart, ...months } = await read(admin, 'spend', { by: 'month', direction: 'asc' });
     assert.deepEqual(cellsOf(months, 'name').flat(), ['February 2027', 'January 2027']);
     assert.deepEqual(cellsOf({ items: chart.bars }, 'name', 'value'), [
