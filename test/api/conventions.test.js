@@ -56,7 +56,8 @@ describeOnEachDatabase('API conventions', (server) => {
     const { nextCursor } = await admin.get('/employees?limit=1');
     const lists = server.application.operations.filter(({ query }) => query?.fields.cursor);
     assert.ok(lists.length > 20);
-    const required = `year=2027&kind=payslip&period=2027-01&leaveTypeId=${admin.id}`;
+    const ofReports = 'from=2027-01-01&to=2027-01-31&asOf=2027-01-31&row=none';
+    const required = `${ofReports}&year=2027&kind=payslip&period=2027-01&leaveTypeId=${admin.id}`;
     for (const { path } of lists) {
       for (const cursor of ['nonsense', path === '/employees' ? nextCursor.slice(1) : nextCursor]) {
         const address = `${path.replace(/:\w+/g, admin.id)}?${required}&cursor=${encodeURIComponent(cursor)}`;
