@@ -2,6 +2,7 @@
 import { findCompanyById } from '../company/records.js';
 import { auditSheet } from '../audit/log.js';
 import { preparedOne } from '../database/prepared.js';
+import { chunksOf } from '../database/rows.js';
 import { safeNameOf, ZIP } from '../files/rules.js';
 import { readFilesById } from '../files/uses.js';
 import { markAllOpened } from '../pay/inbox.js';
@@ -10,6 +11,9 @@ import { Download } from '../runtime/download.js';
 import { exportDownload } from '../runtime/exports.js';
 import { signLink } from '../runtime/signedLinks.js';
 import { TABLES } from './tables.js';
+
+const SMALL_FILE_BYTES = 256 * 1024;
+const SMALL_FILES_AT_ONCE = 64;
 
 const selectEmployee = preparedOne((db, p) => db.selectFrom('employees').selectAll().where('id', '=', p.id));
 
@@ -22,20 +26,22 @@ export async function linkToArchive(ctx, { id }) {
   return signLink(ctx, `/personal-data/${id}/${isOwn ? 'own' : 'admin'}`);
 }
 
-/** Adds the files of the rows to `paths`, by id, as the sheet is read. */
-function sheetOf(ctx, copy, name, paths) {
+/** Adds the files of the rows to `named`, by id, as the sheet is read. */
+function sheetOf(ctx, copy, name, named) {
   const { columns, read, fileOf } = TABLES[name];
   async function* batches() {
     for await (const rows of read(ctx, copy)) {
       const fileIds = rows.flatMap((row) => fileOf?.(row) ?? []);
       const files = await readFilesById(ctx, fileIds);
       for (const id of fileIds) {
-        if (files.has(id) && !paths.has(id))
-          paths.set(id, `${name}/${safeNameOf({ ...files.get(id), name: String(paths.size + 1) })}`);
+        const file = files.get(id);
+        if (!file || named.has(id)) continue;
+        const path = `${name}/${safeNameOf({ ...file, name: String(named.size + 1) })}`;
+        named.set(id, { fileId: id, path, size: Number(file.size) });
       }
       yield rows.map((row) => [
         ...columns.map(([, cellOf]) => cellOf(row, ctx)),
-        ...(fileOf ? [paths.get(fileOf(row))] : []),
+        ...(fileOf ? [named.get(fileOf(row))?.path] : []),
       ]);
     }
   }
@@ -64,9 +70,12 @@ async function* entriesOf(ctx, copy) {
   }
   yield { path: 'Read me.txt', content: [introduction(ctx, copy)] };
   for (const name of Object.keys(TABLES)) {
-    const paths = new Map();
-    yield asEntry(sheetOf(ctx, copy, name, paths));
-    for (const [fileId, path] of paths) yield { fileId, path };
+    const named = new Map();
+    yield asEntry(sheetOf(ctx, copy, name, named));
+    const isSmall = ({ size }) => size <= SMALL_FILE_BYTES;
+    const files = [...named.values()];
+    for (const smallFiles of chunksOf(files.filter(isSmall), SMALL_FILES_AT_ONCE)) yield { smallFiles };
+    yield* files.filter((file) => !isSmall(file));
   }
   yield asEntry(await auditSheet(ctx, { subjectId: copy.employee.id }));
 }
