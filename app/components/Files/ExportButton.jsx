@@ -40,7 +40,7 @@ export default function ExportButton({
   });
 
   return (
-    <Row wrap gap="sm" justify="center">
+    <Row wrap gap="sm" justify="center" style={{ maxWidth: '100%' }}>
       <Button
         title={`${title} for Excel`}
         variant={variant}
