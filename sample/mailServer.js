@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { openSmtp } from '../server/mail/smtp.js';
 import { eventually } from './eventually.js';
 
 export const MAIL_FROM = 'hr@example.com';
@@ -16,6 +17,12 @@ export const mailFlags = (smtpUrl) => [
   '--public-url',
   PUBLIC_URL,
 ];
+
+/** The same for `runServer`. */
+export const mailOptions = (smtp, perMinute = 100_000) => ({
+  publicUrl: PUBLIC_URL,
+  mail: { from: { address: MAIL_FROM }, perMinute, open: (signal) => openSmtp(smtp, signal) },
+});
 
 const refusal = (responseCode) => Object.assign(new Error('Refused'), { responseCode });
 
@@ -59,6 +66,7 @@ export async function startMailServer({ password, ...tls } = {}) {
 
   return Object.assign(mailServer, {
     port,
+    smtp: { host: '127.0.0.1', port },
     url: `smtp://127.0.0.1:${port}`,
     to,
     /** Waits for a mail to an address whose subject matches, and returns the latest. */

@@ -112,7 +112,7 @@ export async function resetPassword({ url, anonymous }, admin, { id, companyCode
     companyCode,
     email,
     password,
-    code: code ?? (await admin.post(`/employees/${id}/invite`)).inviteCode,
+    code: code ?? (await admin.post(`/employees/${id}/invite`, { handOver: true })).inviteCode,
   });
   return createClient(url, token);
 }

@@ -6,8 +6,9 @@ import { createClient } from '../../sample/client.js';
 import { createCompany, decideItem } from '../../sample/company.js';
 import { eventually } from '../../sample/eventually.js';
 import { PAY_SLIP, readBatch, resetPassword } from '../../sample/pay.js';
+import { csv, importStaff } from '../../sample/people.js';
 import { addRelative, SAMPLE_CONTACT } from '../../sample/profile.js';
-import { samplePdf, samplePhoto } from '../../sample/samples.js';
+import { samplePdf, samplePhoto, sampleReceipt } from '../../sample/samples.js';
 import { createFullCompany, readEveryTable, routeOf, send } from '../../sample/walk.js';
 
 /** What the walk's examples leave out. */
@@ -37,6 +38,19 @@ async function addTheRest({ admin, manager, employee, code, hire }, anonymous, u
     admin,
     await hire({ fullName: 'Rosa Diaz', approverId: manager.id }),
   );
+  await employee.upload(await sampleReceipt([40, 25, 52]));
+  await importStaff(admin, csv('Nr;Mitarbeiter', '7;Jan Roth'), {
+    mapping: JSON.stringify({ Nr: 'employeeNumber', Mitarbeiter: 'fullName' }),
+  });
+  const otherAdmin = await hire({ fullName: 'Omar Haddad', role: 'admin' });
+  const [{ leaveTypeId, year }] = (await otherAdmin.get('/leave/balances')).items;
+  await otherAdmin.post('/leave/adjustments', {
+    employeeId: otherAdmin.id,
+    leaveTypeId,
+    year,
+    days: 2,
+    reason: 'Audit',
+  });
   await anonymous.try.post('/auth/sign-in', {
     companyCode: code,
     email: 'nobody@example.com',

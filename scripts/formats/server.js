@@ -3,6 +3,7 @@ import { gzipSync } from 'node:zlib';
 import { operations } from '../../core/operations.js';
 import { createBackup } from '../../server/backup/create.js';
 import { createClient } from '../../sample/client.js';
+import { mailOptions, startMailServer } from '../../sample/mailServer.js';
 import { createStorage } from '../../sample/storage.js';
 import { digestOfLinked, digestOfStored, packFolder, partsIn, serveAt } from '../support/storedFormats.js';
 import { routeOf } from '../../sample/walk.js';
@@ -60,13 +61,15 @@ export async function recordServer(fixture) {
   const parts = partsIn(fixture);
   const moment = new Date().toISOString();
   const storage = await createStorage();
-  async function whileServing(work) {
-    const running = await serveAt(moment, storage);
+  // Only mail that was not delivered stays in the outbox.
+  const mailServer = Object.assign(await startMailServer(), { behaviour: { refuseRecipient: 550 } });
+  async function whileServing(work, options) {
+    const running = await serveAt(moment, storage, options);
     return work(running).finally(running.stop);
   }
 
   try {
-    const company = await whileServing(fillEveryTable);
+    const company = await whileServing(fillEveryTable, mailOptions(mailServer.smtp));
     packFolder(storage.data, parts.folder);
     await createBackup(parts.backup, storage);
     const people = Object.fromEntries(
@@ -78,6 +81,6 @@ export async function recordServer(fixture) {
     const read = await whileServing((running) => readEverything(running, company));
     await writeFile(parts.record, gzipSync(JSON.stringify({ moment, people, ...read })));
   } finally {
-    await storage.remove();
+    await Promise.all([storage.remove(), mailServer.stop()]);
   }
 }

@@ -20,8 +20,8 @@ export const packFolder = (data, archive) =>
 export const unpackFolder = (archive, data) =>
   execFileSync('tar', ['--no-same-owner', '-xzf', archive, '-C', data]);
 
-export const serveAt = (moment, { data, databaseUrl }) =>
-  runServer({ data, databaseUrl, host: '127.0.0.1', port: 0, clock: () => Date.parse(moment) });
+export const serveAt = (moment, { data, databaseUrl }, options) =>
+  runServer({ data, databaseUrl, host: '127.0.0.1', port: 0, clock: () => Date.parse(moment), ...options });
 
 export const digestOfStored = async ({ application }, fileId) =>
   hash('sha256', await buffer(await application.services.fileStore.read(fileId)));

@@ -26,7 +26,9 @@ function asRecorded(answer, recorded) {
   );
 }
 
-// The parts of recorded answers that later rules correct.
+const BEFORE_CORRECTIONS = ['format-1', 'format-2'];
+
+// The parts of their recorded answers that later rules correct.
 const CORRECTED = [
   // A final balance is earned up to the last day. The waiting leave is next year's, which now counts on its carried days.
   { path: /leaver-review|^\/approvals\//, keys: ['balances'] },
@@ -59,7 +61,7 @@ async function columnsOf({ application }) {
 }
 
 /** The tests run in the order of the recording, since the later ones write. */
-function describeOpening(title, { moment, people, answers, downloads, files }, database, load) {
+function describeOpening(title, { format, moment, people, answers, downloads, files }, database, load) {
   describe(title, () => {
     let storage;
     let running;
@@ -82,9 +84,11 @@ function describeOpening(title, { moment, people, answers, downloads, files }, d
 
     it('answers every recorded value to the people who were signed in', async () => {
       for (const { role, path, body: recorded } of answers) {
-        const body = withoutCorrected(path, recorded);
-        const answer = asRecorded(withoutAdded(path, await as(role).get(path)), body);
-        assert.deepEqual({ role, path, body: answer }, { role, path, body });
+        const today = await as(role).get(path);
+        const [answer, body] = BEFORE_CORRECTIONS.includes(format)
+          ? [withoutAdded(path, today), withoutCorrected(path, recorded)]
+          : [today, recorded];
+        assert.deepEqual({ role, path, body: asRecorded(answer, body) }, { role, path, body });
       }
     });
 
@@ -117,7 +121,7 @@ function describeOpening(title, { moment, people, answers, downloads, files }, d
 
 for (const format of readdirSync(FIXTURES).filter((name) => name.startsWith('format-'))) {
   const parts = partsIn(join(FIXTURES, format));
-  const record = JSON.parse(gunzipSync(readFileSync(parts.record)));
+  const record = { format, ...JSON.parse(gunzipSync(readFileSync(parts.record))) };
   describeOpening(`a data folder of ${format}`, record, 'sqlite', ({ data }) =>
     unpackFolder(parts.folder, data),
   );

@@ -1,15 +1,11 @@
-import { MAIL_FROM, PUBLIC_URL, startMailServer } from '../../sample/mailServer.js';
-import { openSmtp } from '../../server/mail/smtp.js';
+import { mailOptions, startMailServer } from '../../sample/mailServer.js';
 import { startTestServer } from './server.js';
 
 /** A test server whose mail goes to `server.mail`, a real SMTP server. A test may change `server.smtp`. */
-export async function startMailingServer(database, { perMinute = 100_000 } = {}) {
+export async function startMailingServer(database, { perMinute } = {}) {
   const mail = await startMailServer();
-  const smtp = { host: '127.0.0.1', port: mail.port };
-  const server = await startTestServer(database, {
-    publicUrl: PUBLIC_URL,
-    mail: { from: { address: MAIL_FROM }, perMinute, open: (signal) => openSmtp(smtp, signal) },
-  });
+  const { smtp } = mail;
+  const server = await startTestServer(database, mailOptions(smtp, perMinute));
   const { stop } = server;
   return Object.assign(server, {
     mail,
