@@ -63,7 +63,9 @@ const sampled = test.extend({
 
 function visitorOf(path, { admin, manager, employee }) {
   if (path.startsWith('admin')) return admin;
-  return /^(approvals|deputy|reports|attendance\/team|leave\/record)/.test(path) ? manager : employee;
+  return /^(approvals|deputy|reports|attendance\/(team|roster)|leave\/record)/.test(path)
+    ? manager
+    : employee;
 }
 
 sampled.describe('every screen', () => {

@@ -11,7 +11,7 @@ import { fillEveryTable } from './fill.js';
 
 const ROLES = ['admin', 'manager', 'employee'];
 // These tell of the program, are packed afresh each time, or repeat other answers in no fixed order.
-const LEFT_OUT = /^\/(health|holidays\/|leave\/planner)|\/receipts/;
+const LEFT_OUT = /^\/(health|holidays\/|leave\/planner)|\/(receipts|data)\b/;
 
 const isLink = (path) => path.endsWith('/link');
 const reads = operations.filter(

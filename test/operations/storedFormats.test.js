@@ -26,6 +26,9 @@ function asRecorded(answer, recorded) {
   );
 }
 
+// The requests that this route listed are in other recorded answers too.
+const REMOVED = /^\/leave\/team/;
+
 const BEFORE_CORRECTIONS = ['format-1', 'format-2'];
 
 // The parts of their recorded answers that later rules correct.
@@ -34,6 +37,8 @@ const CORRECTED = [
   { path: /leaver-review|^\/approvals\//, keys: ['balances'] },
   // Years end by themselves, and a type's history is kept by date.
   { path: /^\/leave\/(year-end|types)/, keys: ['isDone', 'problem', 'termsSince', 'earlierTerms'] },
+  // No team is too large for an approver to be told who else is away.
+  { path: /^\/approvals\//, keys: ['withoutPeers'] },
   // A reassignment read as a change of manager.
   { path: /^\/audit-log/, keys: ['approver'] },
   // Someone who never activated their account needs paper.
@@ -83,7 +88,7 @@ function describeOpening(title, { format, moment, people, answers, downloads, fi
     });
 
     it('answers every recorded value to the people who were signed in', async () => {
-      for (const { role, path, body: recorded } of answers) {
+      for (const { role, path, body: recorded } of answers.filter((answer) => !REMOVED.test(answer.path))) {
         const today = await as(role).get(path);
         const [answer, body] = BEFORE_CORRECTIONS.includes(format)
           ? [withoutAdded(path, today), withoutCorrected(path, recorded)]
