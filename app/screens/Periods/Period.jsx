@@ -19,7 +19,7 @@ import { ExportButton } from '../../components/Files';
 import ReopenSheet from '../../components/Periods/ReopenSheet';
 import useCompanyTime from '../../hooks/useCompanyTime';
 import { usePeriodQuery, usePeriodRowsInfiniteQuery } from '../../services/api/periods';
-import { dotted, formatDateRange, formatInstant, plural } from '../../utils/format';
+import { formatDateRange, formatInstant, plural } from '../../utils/format';
 import { listFigures } from '../../utils/periods';
 
 function Heading({ period }) {
@@ -86,14 +86,14 @@ function Totals({ totals }) {
   );
 }
 
-const renderAdjusted = (row) => (
-  <ListRow title={row.fullName} subtitle={describeDates(row.adjustedDates)}>
-    <Text>
-      {dotted(listFigures(row, 'adjustment').map(({ label, value }) => `${label} ${value}`)) ||
-        'Moved between days'}
-    </Text>
-  </ListRow>
-);
+function renderAdjusted(row) {
+  const lines = listFigures(row, 'adjustment').map(({ label, value }) => `${label} ${value}`);
+  return (
+    <ListRow title={row.fullName} subtitle={describeDates(row.adjustedDates)}>
+      <Text>{lines.join('\n') || 'Moved between days'}</Text>
+    </ListRow>
+  );
+}
 
 function Adjustments({ periodId }) {
   const query = usePeriodRowsInfiniteQuery({ id: periodId, adjusted: true });
