@@ -1,6 +1,8 @@
-import { date, lastDate, note, record } from '../common/fields.js';
+import { note, periodFields, record } from '../common/fields.js';
 
-export const PERIOD_DATES = { from: date().required(), to: lastDate('from').required() };
+const LONGEST_PERIOD_DAYS = 366;
+
+export const PERIOD_DATES = periodFields(LONGEST_PERIOD_DAYS);
 
 export const periodSchema = record(PERIOD_DATES);
 

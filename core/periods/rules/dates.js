@@ -3,17 +3,13 @@ import {
   addMonths,
   daysBetween,
   describeDate,
+  endOfMonth,
   isDate,
   monthOf,
   startOfMonth,
 } from '../../common/dates.js';
 
-const LONGEST_PERIOD_DAYS = 366;
 const SHORTEST_MONTH_DAYS = 28;
-
-const lengthOf = ({ from, to }) => daysBetween(from, to) + 1;
-
-const endOfMonth = (month) => addDays(`${addMonths(month, 1)}-01`, -1);
 
 /** Why these dates cannot be closed next, as `{field: message}`, or null. */
 export function findDatesProblem({ from, to }, latest, today) {
@@ -22,21 +18,19 @@ export function findDatesProblem({ from, to }, latest, today) {
     return { from: `Everything up to ${closed} is closed, so the next period starts on ${next}.` };
   }
   if (from > today) return { from: 'This period has not begun yet.' };
-  if (lengthOf({ from, to }) > LONGEST_PERIOD_DAYS)
-    return { to: `Close at most ${LONGEST_PERIOD_DAYS} days at a time.` };
   return null;
 }
 
 function monthFrom(from) {
   const nextMonth = addMonths(monthOf(from), 1);
   const sameDay = nextMonth + from.slice(nextMonth.length);
-  return isDate(sameDay) ? addDays(sameDay, -1) : endOfMonth(nextMonth);
+  return isDate(sameDay) ? addDays(sameDay, -1) : endOfMonth(`${nextMonth}-01`);
 }
 
 function likelyEnd(latest, from) {
-  const [length, month] = [lengthOf(latest), monthOf(from)];
+  const [length, month] = [daysBetween(latest.from, from), monthOf(from)];
   if (latest.to === monthFrom(latest.from)) return monthFrom(from);
-  if (latest.from === `${month}-01` && from === `${month}-16`) return endOfMonth(month);
+  if (latest.from === `${month}-01` && from === `${month}-16`) return endOfMonth(from);
   if (latest.from === `${addMonths(month, -1)}-16` && from === `${month}-01`) return `${month}-15`;
   return length % 7 === 0 && length <= SHORTEST_MONTH_DAYS ? addDays(latest.to, length) : monthFrom(from);
 }
