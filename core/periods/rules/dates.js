@@ -12,7 +12,7 @@ import {
 const SHORTEST_MONTH_DAYS = 28;
 
 /** Why these dates cannot be closed next, as `{field: message}`, or null. */
-export function findDatesProblem({ from, to }, latest, today) {
+export function findDatesProblem({ from }, latest, today) {
   if (latest && from !== addDays(latest.to, 1)) {
     const [closed, next] = [latest.to, addDays(latest.to, 1)].map(describeDate);
     return { from: `Everything up to ${closed} is closed, so the next period starts on ${next}.` };
