@@ -4,7 +4,7 @@ import { groupBy } from '../common/lists.js';
 import { can } from '../common/permissions.js';
 import { spellOn } from '../company/rules/calendar.js';
 import { listLeaveTaken, listLeaveTypes, readBalancesOf, requireTypeAmong } from '../leave/index.js';
-import { hasFigures } from '../leave/rules/balance.js';
+import { hasFigures, isAllowance } from '../leave/rules/balance.js';
 import { total, totalDays } from '../leave/rules/days.js';
 import { LEAVE_FLOW } from '../leave/rules/flow.js';
 import { spellsOf } from '../people/rules.js';
@@ -67,9 +67,6 @@ async function listTypesWithBalances(ctx, query) {
   }
   return types;
 }
-
-// Unused sick days are not owed to anyone, and would swamp the total of those that are.
-const isAllowance = ({ earning, granted }) => earning === 'fixed' && granted > 0;
 
 async function readEarned(ctx, people, query) {
   const { to: date } = query;

@@ -42,6 +42,25 @@ describeOnEachDatabase('reports', (server) => {
     assert.equal((await read(manager, 'leave-earned', { asOf: '2027-03-16' })).rowCount, 0);
   });
 
+  it('gives no figure for a date before leave was kept here', async () => {
+    const { admin, manager, employee, addType } = await leaveScene(server);
+    const { id: leaveTypeId } = await addType({
+      name: 'Holiday',
+      defaultDays: 25,
+      yearStartsOn: '04-01',
+      rounding: 'none',
+    });
+    const accruedOn = async (asOf) =>
+      cellsOf(await read(manager, 'leave-earned', { asOf, leaveTypeId }), 'accrued');
+    for (const figure of [{ daysLeft: 8 }, { daysTaken: 17 }]) {
+      const entries = [{ employeeId: employee.id, ...figure }];
+      await admin.post('/leave/openings', { leaveTypeId, on: '2027-02-01', entries });
+      assert.deepEqual(await accruedOn('2027-02-01'), [[4.03]]);
+      assert.deepEqual(await accruedOn('2027-01-31'), []);
+      assert.deepEqual(await accruedOn('2026-03-31'), []);
+    }
+  });
+
   it('counts a fixed allowance as earned only when its type is chosen', async () => {
     const { manager, annual } = await leaveScene(server, { type: { defaultDays: 14, earning: 'fixed' } });
     assert.equal((await read(manager, 'leave-earned')).rowCount, 0);

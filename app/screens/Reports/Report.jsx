@@ -24,11 +24,11 @@ import { formatReportPeriod } from '../../utils/reports';
 /** What each report counts, and then what a manager must know besides. */
 const NOTES = {
   'leave-taken': [
-    'Approved days of leave that fall in the period.',
+    'Approved days of leave that fall in the period. Starting balances have no dates, and are left out.',
     'The type is not shown where the request did not come to you.',
   ],
   'leave-earned': [
-    'Days earned or carried by the date, less those expired or taken by then. Later and pending leave is not taken off. A fixed allowance, such as sick leave, shows only when you choose its type.',
+    'Days earned or carried by the date, less those expired or taken by then. Later and pending leave is not taken off. A fixed allowance, such as sick leave, shows only when you choose its type. Anyone whose starting balance is of a later date is left out.',
     'It has the leave types that you approve.',
   ],
   spend: [

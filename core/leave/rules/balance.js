@@ -10,6 +10,13 @@ const isPending = ({ request }) => request?.status === 'pending';
 export const eligibleFrom = ({ waitMonths }, { joinDate }) =>
   waitMonths && joinDate ? monthsAfter(joinDate, waitMonths) : null;
 
+/** Leave from before it was kept here has no dates, so nobody can say how much of it was taken by such a day. */
+function isBeforeRecords({ period, entitlement, spendings }, date) {
+  const { takenBefore, leaveTypeId } = entitlement;
+  if (takenBefore?.days) return date < takenBefore.on;
+  return period.to < period.type.madeOn && !leaveTypeId && spendings.length === 0;
+}
+
 /**
  * One type's balance as it stands on a date. Every figure in the product comes from here, and docs/leave.md says what
  * each means. `when` is `{asOf, year?, yearOffset?}`, as for `findPeriod`.
@@ -69,7 +76,7 @@ export function balanceOf(ledger, type, when) {
     lasting: limited(grant.grantedOn(to), adjusted, credited, carried, -lapsing, -taken, -pending),
     usable: limited(grant.usableBy(asOf), addedSoFar, carried, -expired, -heldSoFar),
     accrued:
-      policy.earning === 'per_event'
+      policy.earning === 'per_event' || isBeforeRecords(account, asOf)
         ? null
         : limited(earned, carried, -expired, -heldSoFar, totalDays(spentSoFar.filter(isPending))),
     eligibleFrom: waitEnds > asOf ? waitEnds : null,
@@ -81,6 +88,9 @@ export const hasFigures = ({ grantSource, adjusted, credited, carried, taken, pe
   Boolean(
     !['none', 'unlimited'].includes(grantSource) || adjusted || credited || carried || taken || pending,
   );
+
+/** Whether a balance is a limit, as for sick leave, whose unused days are not owed to anyone. */
+export const isAllowance = ({ earning, granted }) => earning === 'fixed' && granted > 0;
 
 /** Whether a type is in use and for this person, on the date of a balance's year that is nearest to `asOf`. */
 export function isOnOffer(ledger, type, { from, to }, asOf) {
