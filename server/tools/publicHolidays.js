@@ -8,8 +8,9 @@ const catalogue = new Holidays();
 // The catalogue names some countries in their own language ("Italia") and some formally ("Kingdom of Morocco").
 const countryNames = new Intl.DisplayNames(LANGUAGE, { type: 'region' });
 
-// Holidays that the catalogue has for no year, so that nothing in it shows the gap.
-const NEVER_LISTED = {
+// Holidays of a whole country that the catalogue has for no year, or only by region, so that nothing shows the gap.
+const EXPECTED = {
+  GB: ['Summer bank holiday'],
   IN: ['Diwali', 'Dussehra', 'Holi', 'Eid al-Fitr', 'Eid al-Adha', 'Guru Nanak Jayanti', 'Buddha Purnima'],
 };
 
@@ -64,5 +65,6 @@ export function listPublicHolidays({ country, region, year }) {
   const days = [year - 1, year].flatMap((each) => calendar.getHolidays(each, LANGUAGE)).flatMap(daysOf);
   const distinct = new Map(days.map((day) => [`${day.date} ${day.name}`, day]));
   const holidays = [...distinct.values()].filter(({ date }) => yearOf(date) === year).sort(byText('date'));
-  return { holidays, missing: [...missingFrom(calendar, year, holidays), ...(NEVER_LISTED[country] ?? [])] };
+  const unlisted = (EXPECTED[country] ?? []).filter((name) => !holidays.some((day) => day.name === name));
+  return { holidays, missing: [...missingFrom(calendar, year, holidays), ...unlisted] };
 }

@@ -272,6 +272,9 @@ describeOnEachDatabase('dated terms and leave', (server) => {
     const suggest = (country) => admin.get(`/holidays/suggestions?country=${country}&year=2027`);
     assert.deepEqual((await suggest('SG')).missing, ['Vesak Day']);
     assert.ok((await suggest('IN')).missing.includes('Diwali'));
+    assert.deepEqual((await suggest('GB')).missing, ['Summer bank holiday']);
+    for (const nation of ['ENG', 'NIR', 'SCT', 'WLS'])
+      assert.deepEqual((await suggest(`GB&region=${nation}`)).missing, []);
     const ireland = await suggest('IE');
     assert.deepEqual(ireland.missing, []);
     assert.ok(ireland.items.find(({ date }) => date === '2027-03-17').suggested);

@@ -65,7 +65,12 @@ export default function PublicHolidays() {
           <Grid minWidth={200}>
             <SelectField label="Country" required {...countryField} />
             {regionField.options.length > 0 && (
-              <SelectField label="State or province" placeholder="Whole country" {...regionField} />
+              <SelectField
+                label="State or province"
+                placeholder="Whole country"
+                hint="Choose yours, or holidays that differ by area are left out."
+                {...regionField}
+              />
             )}
           </Grid>
         )}
