@@ -53,11 +53,8 @@ test('from an empty server to an employee’s first leave request, claim and clo
     await button(page, /^Enter leave already taken/).click();
     await button(page, 'Nobody has taken any').click();
 
-    for (const [index, subject] of ['leave', 'claims', 'profile changes'].entries()) {
-      await expect(shown(page, `${4 + index} of 8 done`)).toBeVisible();
-      await button(page, `Choose who approves ${subject}`).click();
-      await button(page, 'Save flow').click();
-    }
+    await expect(shown(page, '4 of 8 done')).toBeVisible();
+    await button(page, 'Keep the standard approvers').click();
     await expect(button(page, /^Import staff/)).toBeVisible();
     await expect(page.getByText('Setup checklist')).toHaveCount(0);
   });

@@ -2,6 +2,7 @@ const flowStep = (module, title) => ({
   key: `${module}Flow`,
   title,
   icon: 'git-branch-outline',
+  isFlow: true,
   opens: ['FlowEditor', { module }],
 });
 
@@ -54,5 +55,6 @@ export function checklistOf(setup) {
   if (!setup) return null;
   const steps = STEPS.filter(({ key }) => key in setup).map((step) => ({ ...step, done: setup[step.key] }));
   if (steps.every(({ done, optional }) => done || optional)) return null;
-  return { steps, doneCount: steps.filter(({ done }) => done).length };
+  const finished = steps.filter(({ done }) => done);
+  return { steps, doneCount: finished.length, hasFlow: finished.some(({ isFlow }) => isFlow) };
 }

@@ -3,6 +3,7 @@ import useRefreshInView from '../../hooks/useRefreshInView';
 import { useHomeQuery } from '../../services/api/home';
 import { checklistOf } from '../../utils/homeSetup';
 import { Card, ListRow, ProgressBar, Section, StatusPill } from '../common';
+import StandardFlows from './StandardFlows';
 
 export default function SetupChecklist() {
   const navigation = useNavigation();
@@ -11,7 +12,7 @@ export default function SetupChecklist() {
   const checklist = checklistOf(query.data?.setup);
   if (!checklist) return null;
 
-  const { steps, doneCount } = checklist;
+  const { steps, doneCount, hasFlow } = checklist;
   return (
     <Section title="Setup checklist" description={`${doneCount} of ${steps.length} done`}>
       <ProgressBar value={doneCount} max={steps.length} />
@@ -37,6 +38,7 @@ export default function SetupChecklist() {
           ),
         )}
       </Card>
+      {!hasFlow && <StandardFlows />}
     </Section>
   );
 }
