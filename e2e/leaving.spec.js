@@ -16,6 +16,7 @@ test('an admin hands over a manager’s work and sets their last day, after whic
   const scene = await leaveScene(server);
   const { admin, manager, employee, hire } = scene;
   const heir = await hire({ fullName: 'Ola Berg' });
+  await scene.addType({ name: 'Sick', earning: 'fixed', defaultDays: 10 });
   await scene.apply('2027-03-01');
   await admin.post('/leave/records', {
     ...scene.asking('2027-01-11'),
@@ -32,6 +33,7 @@ test('an admin hands over a manager’s work and sets their last day, after whic
   await expect(button(page, 'End employment')).toBeDisabled();
   await field(page, 'Last day').fill('2027-02-05');
   await expect(shown(page, 'Eli Novak is waiting for them')).toBeVisible();
+  await expect(shown(page, 'Sick (a fixed allowance, not earned)')).toBeVisible();
   await expectAccessible(page);
   await press(page, /^Who takes over/);
   await press(page, /^Ola Berg ola/);

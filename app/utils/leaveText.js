@@ -77,6 +77,9 @@ export const NOBODY_MATCHES = {
   message: 'Try a name, email or employee number.',
 };
 
+export const BOOKED_IS_NOT_TAKEN =
+  'Do not take off leave that is booked for later: it comes off when you record it here.';
+
 export const OWN_CHANGE_WAITS = 'The change to your own balance waits for another admin.';
 
 export const typeOptions = (types) => types.map(({ id, name }) => ({ value: id, label: name }));

@@ -6,7 +6,7 @@ import useForm from '../../hooks/useForm';
 import useUnsavedPrompt, { confirmDiscard } from '../../hooks/useUnsavedPrompt';
 import { useGiveOpeningsMutation, useOpeningsInfiniteQuery } from '../../services/api/leave';
 import { dotted, formatDate } from '../../utils/format';
-import { NOBODY_MATCHES, OWN_CHANGE_WAITS, typeOptions } from '../../utils/leaveText';
+import { BOOKED_IS_NOT_TAKEN, NOBODY_MATCHES, OWN_CHANGE_WAITS, typeOptions } from '../../utils/leaveText';
 import { toNumber } from '../../utils/numberText';
 import { showToast } from '../../utils/toast';
 import {
@@ -98,9 +98,7 @@ export default function OpeningsEditor({ type, types, onChooseType, onSaved }) {
       <ChoiceField
         label="The figures are"
         required
-        hint={
-          type.earning === 'monthly' ? 'Days left are those earned by today and not yet taken.' : undefined
-        }
+        hint={`${type.earning === 'monthly' ? 'Days left are those earned by today and not yet taken. ' : ''}${BOOKED_IS_NOT_TAKEN}`}
         options={MEASURES}
         {...form.field('measure')}
       />

@@ -1,3 +1,4 @@
+import { isAllowance } from '../../../core/leave/rules/balance';
 import { formatDateRange, formatDays } from '../../utils/format';
 import kinds from '../Approvals/kinds';
 import { Banner, Card, DetailRow, ListRow, Section, Text } from '../common';
@@ -34,7 +35,7 @@ export default function LeaverFindings({ employee, review }) {
       </Findings>
       <Findings
         title="Leave after the last day"
-        description="These days are cancelled and given back."
+        description="These days are cancelled and given back once the last day has passed. The final balance already allows for that."
         nothing="They have none."
       >
         {futureLeave.map(({ id, leaveTypeName, startDate, endDate, daysAfter }) => (
@@ -53,13 +54,13 @@ export default function LeaverFindings({ employee, review }) {
       >
         {balances
           .filter(({ available }) => available !== null)
-          .map(({ leaveTypeId, name, available }) => (
+          .map(({ leaveTypeId, name, available, ...balance }) => (
             <DetailRow
               key={leaveTypeId}
-              label={name}
+              label={isAllowance(balance) ? `${name} (a fixed allowance, not earned)` : name}
               value={formatDays(available)}
               tone={available < 0 ? 'danger' : undefined}
-              strong
+              strong={!isAllowance(balance)}
             />
           ))}
       </Findings>

@@ -2,6 +2,7 @@
 import { firstFew } from '../../../core/common/lists';
 import { ALWAYS } from '../../../core/company/rules/terms';
 import { plural } from '../../utils/format';
+import { BOOKED_IS_NOT_TAKEN } from '../../utils/leaveText';
 import { Card, CheckField, ChoiceField, DateField } from '../common';
 
 const DATE_ORDERS = [
@@ -25,6 +26,7 @@ export default function ImportQuestions({ preview, options, choose, typedDates, 
       <DateField
         key="daysLeftOn"
         label="The days left are as of"
+        hint={BOOKED_IS_NOT_TAKEN}
         value={typedDates.daysLeftOn ?? options.daysLeftOn ?? ''}
         onChange={(daysLeftOn) => onTypeDate({ daysLeftOn })}
       />
