@@ -9,9 +9,14 @@ import { describeOnEachDatabase } from '../support/suite.js';
 
 const ISO_DATE = /^\d{4}-\d\d-\d\d( \d\d:\d\d)?$/;
 
+// These columns hold fields of every type, so they are text.
+const MIXED_COLUMN = /: (Old|New) value$/;
+
 function assertSameCell(value, text, place) {
-  if (ISO_DATE.test(text)) assert.deepEqual(value, new Date(`${text} UTC`), place);
-  else if (typeof value === 'number' || /^-?\d+\.\d+$/.test(text)) assert.equal(value, Number(text), place);
+  const isTyped = !MIXED_COLUMN.test(place);
+  if (isTyped && ISO_DATE.test(text)) assert.deepEqual(value, new Date(`${text} UTC`), place);
+  else if (isTyped && (typeof value === 'number' || /^-?\d+\.\d+$/.test(text)))
+    assert.equal(value, Number(text), place);
   else assert.equal(value ?? '', text.replace(/^'/, ''), place);
 }
 
