@@ -4,7 +4,7 @@ import { addDays, describeDate, startOfWeek } from '../common/dates.js';
 import { invalid } from '../common/errors.js';
 import { firstFew, groupBy } from '../common/lists.js';
 import { findProblems } from '../common/validation.js';
-import { headingFits, isDayHeading, readShift, weekdayIn } from '../company/rules/shiftText.js';
+import { headingFits, isDayHeading, readShift } from '../company/rules/shiftText.js';
 import { shiftSchema } from '../company/schemas.js';
 import { everyPage } from '../database/paging.js';
 import { isWorking } from './rules.js';
@@ -14,7 +14,7 @@ import { fold } from './words.js';
 
 const PEOPLE_PER_PAGE = 250;
 const PROBLEMS_SHOWN = 8;
-const DAYS_WITHOUT_HEADINGS = 7;
+const DAYS_IN_WEEK = 7;
 
 const keyOf = (text) => fold(text).replace(/\s+/g, ' ');
 
@@ -36,11 +36,13 @@ function readLayout(firstRow, monday) {
   const headings = firstRow.slice(0, firstRow.findLastIndex(Boolean) + 1);
   const nameColumns = headings.findLastIndex((cell) => !isDayHeading(cell)) + 1;
   const days = headings.slice(nameColumns);
-  if (days.length < 2)
-    return { headingRows: 0, firstDay: 1, dates: datesFrom(monday, DAYS_WITHOUT_HEADINGS) };
+  const week = datesFrom(monday, DAYS_IN_WEEK);
+  if (days.length < 2) return { headingRows: 0, firstDay: 1, dates: week };
 
-  // A sheet whose weeks start on Sunday begins the day before ours.
-  const dates = datesFrom(addDays(monday, ((weekdayIn(days[0]) || 1) % 7) - 1), days.length);
+  // A month's sheet begins on any day of our week, and one whose weeks start on Sunday begins the day before it.
+  const possibleStarts = [addDays(monday, -1), ...week];
+  const start = possibleStarts.find((date) => headingFits(days[0], date)) ?? monday;
+  const dates = datesFrom(start, days.length);
   const misfit = days.findIndex((heading, index) => !headingFits(heading, dates[index]));
   if (misfit >= 0) {
     throw invalid({

@@ -49,6 +49,8 @@ describeOnEachDatabase('a pasted roster', (server) => {
     assert.deepEqual(await datesOf('|Mon|Tue\nW1|9-17|9-17'), [WEEK, '2027-03-02']);
     assert.deepEqual(await datesOf('No.|Name|1/3/2027|2/3/2027\nW1|Eli Novak|9-17'), [WEEK, '2027-03-02']);
     assert.deepEqual(await datesOf('Name|Sunday|Monday\nW1|9-17|9-17'), ['2027-02-28', WEEK]);
+    assert.deepEqual(await datesOf('Name|3/3/2027|4/3/2027\nW1|9-17|RD'), ['2027-03-03', '2027-03-04']);
+    assert.deepEqual(await datesOf('Name|Sun 7|Mon 8\nW1|Rest day|9-17'), ['2027-03-07', '2027-03-08']);
   });
 
   it('saves nothing where a person, a date or a time is in doubt', async () => {

@@ -1,7 +1,7 @@
 // Reads a shift as people type it in a spreadsheet's cell, and the heading above such cells.
 import { describeDate, isoWeekday } from '../../common/dates.js';
 
-const DAY_OFF = /^(|off|day off|rest|x|[-–—])$/;
+const DAY_OFF = /^(|off|day off|off day|rest|rest day|rd|x|[-–—])$/;
 const TIME = String.raw`(\d{1,2})(?:[:.h]?(\d\d))?h? ?(am|pm)?`;
 const SHIFT = new RegExp(String.raw`^${TIME} ?(?:[-–—]|to) ?${TIME}(?: ?\((\d+) ?(?:min)?\))? ?(half|½)?$`);
 const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
@@ -36,7 +36,7 @@ export function readShift(cell, usualBreakMinutes = 0) {
 }
 
 /** The ISO weekday that a heading starts with, or 0. */
-export const weekdayIn = (heading) => WEEKDAYS.indexOf(heading.slice(0, 3).toLowerCase()) + 1;
+const weekdayIn = (heading) => WEEKDAYS.indexOf(heading.slice(0, 3).toLowerCase()) + 1;
 
 export const isDayHeading = (cell) =>
   Boolean(weekdayIn(cell)) || (/\d/.test(cell) && readShift(cell).problem === NOT_A_SHIFT);
