@@ -13,6 +13,7 @@ import { entitlementOf } from './rules/ledger.js';
 import { findOverdrawn } from './rules/overdraft.js';
 import { findPeriod } from './rules/policy.js';
 import { describeChange, describeOverdraft } from './rules/wording.js';
+import { isOfferedSince } from './typeViews.js';
 
 const ROWS_PER_STATEMENT = 150;
 
@@ -30,6 +31,7 @@ function planChange(ctx, ledger, { employee, ...change }) {
     change,
     row: { ...entitlement, employeeId: employee.id, id: entitlement.id ?? ctx.newId() },
     isChanged: contentOf(entitlement) !== contentOf(entitlementOf(ledger, period)),
+    isOffered: isOfferedSince(ledger, type, period.from),
     yearlyDaysBefore: continuingDaysOf(ledger, period),
     before: balanceOf(ledger, type, when),
     after: balanceOf(changed, type, when),

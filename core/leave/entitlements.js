@@ -65,16 +65,22 @@ async function listGrantees(ctx, employeeIds) {
   return people;
 }
 
-/** Gives days to the named people, or to all the staff. Those with a figure of their own keep it unless `replace`. */
+/**
+ * Gives days to the named people, or to all the staff, where the type is offered to them. Those with a figure of
+ * their own keep it unless `replace`.
+ */
 export async function grantDays(ctx, { employeeIds, replace, ...change }) {
   const type = await requireYearlyType(ctx, change.leaveTypeId);
   const people = await listGrantees(ctx, employeeIds);
-  const plans = (
+  const offered = (
     await planBalanceChanges(
       ctx,
       people.map((employee) => ({ employee, ...change })),
     )
-  ).filter(({ before }) => replace || !['own', 'continuing'].includes(before.grantSource));
+  ).filter(({ isOffered }) => isOffered);
+  const plans = offered.filter(
+    ({ before }) => replace || !['own', 'continuing'].includes(before.grantSource),
+  );
   requireNoProblem(plans, 'entitledDays');
   const waiting = (await saveBalanceChanges(ctx, plans)).length;
   const granted = plans.length - waiting;
@@ -82,7 +88,7 @@ export async function grantDays(ctx, { employeeIds, replace, ...change }) {
     recordId: type.id,
     details: { typeName: type.name, year: change.year, days: change.entitledDays, people: granted },
   });
-  return { granted, kept: people.length - plans.length, ...(waiting > 0 && { waiting }) };
+  return { granted, kept: offered.length - plans.length, ...(waiting > 0 && { waiting }) };
 }
 
 /** A page of the staff, each with what they have left of a type today, and what was `given` for its start. */

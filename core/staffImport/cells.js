@@ -29,7 +29,8 @@ export const shorten = (text) => (text.length > 60 ? `${text.slice(0, 60).toWell
 export const quote = (text) => `"${shorten(text)}"`;
 
 // Databases write the last two for "no date".
-export const isBlank = (text = '') => /^(|[-–—]+|N\/A|n\/a|NULL|null|0000-00-00|9999-12-31)$/.test(text);
+export const isBlank = (text = '') =>
+  /^(|[-–—]+|N\/A|n\/a|N\.A\.?|n\.a\.?|NULL|null|0000-00-00|9999-12-31)$/.test(text);
 
 export const readText = (text) => ({ value: text.replace(/\s+/g, ' ') });
 
@@ -44,12 +45,16 @@ export function readDigits(text) {
 }
 
 // Mail programs copy an address as "Name <address>".
+const withoutMailWrapping = (text) => (/<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/i, '');
+
+// Nil and Na are also names, so they are not blank in every column.
 export const readEmail = (text) => ({
-  value: (/<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/i, ''),
+  value: /^(nil|na|none|no e-?mail)$/i.test(text) ? undefined : withoutMailWrapping(text),
 });
 
-export const readManager = (text) =>
-  /^(none|no[ _]manager)$/i.test(text) ? { value: undefined } : readEmail(withoutDecimals(text));
+export const readManager = (text) => ({
+  value: /^(none|no[ _]manager)$/i.test(text) ? undefined : withoutMailWrapping(withoutDecimals(text)),
+});
 
 export function readStatus(text) {
   const value = Object.keys(STATUSES).find((status) => STATUSES[status].test(text));

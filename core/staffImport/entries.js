@@ -99,7 +99,7 @@ function readEntry({ line, cells }, { columns, width, schema, takesEncoding }) {
       entry.errors.push(`${leaveType?.name ?? column.title ?? column.name}: ${problem}`);
       entry.faultyFields.push(field);
     } else if (leaveType) entry.entitlements.push({ leaveType, figure, days: value });
-    else values[field] = value;
+    else if (value !== undefined) values[field] = value;
   }
 
   const { approverId: manager, status, firstName, middleName, lastName, ...fields } = values;

@@ -38,7 +38,7 @@ const FIELDS = {
   phone: [
     'Phone',
     combine(
-      ['Phone', 'Mobile', 'Mobile phone', 'Cell', 'Work mobile', 'Telephone', 'Tel'],
+      ['Phone', 'Mobile', 'Mobile phone', 'Cell', 'Work mobile', 'Telephone', 'Tel', 'Handphone', 'HP'],
       ['', 'number', 'no'],
     ),
   ],
@@ -103,7 +103,7 @@ const MEANINGS = new Map(
 );
 
 // These say how to fill a column. Any other aside says whose it is, or which: "Name (next of kin)", "Email (work)".
-const INSTRUCTION = /\([^()]*\b(required|optional|mandatory|format|yy|yyyy|hh)\b[^()]*\)/gi;
+const INSTRUCTION = /\([^()]*\b(required|optional|mandatory|format|as per|as in|yy|yyyy|hh)\b[^()]*\)/gi;
 
 export function meaningOf(header) {
   const bare = header.replace(INSTRUCTION, '');

@@ -5,6 +5,8 @@ import { findOverdrafts, planBalanceChanges, saveBalanceChanges } from '../leave
 import { withTitles } from './fields.js';
 
 const ROWS_BETWEEN_PAUSES = 500;
+const NOT_OFFERED =
+  'This type is not offered to them. Check their region and department, or move the days to their own type’s column.';
 
 /** The days that were set for this person and year, or null where they follow from a policy or a yearly figure. */
 export const ownDaysOf = ({ grantSource, granted }) => (grantSource === 'own' ? granted : null);
@@ -83,6 +85,11 @@ export async function planLeave(ctx, rows, query) {
     for (const item of kept) item.row.leave.kept.push(item);
     for (const item of taken) {
       const { row, leaveType, plan } = item;
+      if (plan.isChanged && !plan.isOffered) {
+        // Sheets write 0 under the types that are not a person's.
+        if (item.days !== 0) row.errors.push(`${leaveType.name}: ${NOT_OFFERED}`);
+        continue;
+      }
       row.leave.taken.push(item);
       if (plan.isChanged && plan.problem) row.errors.push(`${leaveType.name}: ${plan.problem}`);
     }

@@ -124,6 +124,13 @@ describeOnEachDatabase('leave balances', (server) => {
     assertHas(await balance(), { entitled: 20, carried: 2 });
   });
 
+  it('grants days only to those who are offered the type', async () => {
+    const { admin, employee, annual } = await leaveScene(server);
+    await admin.patch(`/leave/types/${annual.id}`, { offeredTo: { employeeIds: [employee.id] } });
+    const grant = { leaveTypeId: annual.id, year: 2027, entitledDays: 20 };
+    assert.deepEqual(await admin.post('/leave/grants', grant), { granted: 1, kept: 0 });
+  });
+
   it('explains a balance line by line', async () => {
     const { admin, employee, own, entitle, take, apply } = await leaveScene(server, {
       type: { carryExpiresOn: '03-31' },

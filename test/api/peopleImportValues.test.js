@@ -149,6 +149,41 @@ describeOnEachDatabase('what a staff import stores', (server) => {
     assert.deepEqual(actionsOf(await importStaff(admin, file, query)), ['unchanged']);
   });
 
+  it('gives nobody a balance of a type that is not offered to them', async () => {
+    const { admin, annual } = await leaveScene(server);
+    const { id } = await admin.post('/regions', { name: 'Singapore', timezone: 'Asia/Singapore' });
+    await admin.post('/regions', { name: 'Jakarta', timezone: 'Asia/Jakarta' });
+    await admin.patch(`/leave/types/${annual.id}`, { offeredTo: { regionIds: [id] } });
+    const withDays = (days) =>
+      csv('Staff no,Name,Region,Annual balance', '1,Bo,Singapore,6', `2,Dewi,Jakarta,${days}`);
+    const query = { daysLeftOn: '2027-01-04' };
+    const [bo, dewi] = (await previewStaff(admin, withDays(4), query)).rows;
+    assert.deepEqual(bo.errors, []);
+    assert.match(dewi.errors[0], /^Annual: This type is not offered to them/);
+
+    const daysLeftOf = async ({ employee }) =>
+      (await admin.get(`/leave/balances?employeeId=${employee.id}`)).items.map(({ available }) => available);
+    const { rows } = await importStaff(admin, withDays(0), query);
+    assert.deepEqual(await Promise.all(rows.map(daysLeftOf)), [[6], []]);
+  });
+
+  it('reads a Singapore sheet’s headers, and its ways to say that there is no email', async () => {
+    const { admin } = await server.createCompany();
+    const header = 'Emp No.,Name (as per NRIC),Email,HP No.';
+    await importStaff(admin, csv(header, '3,Siti,siti@example.com,93'));
+    await importStaff(admin, csv(header, '1,Na,NIL,91', '2,Nil,N.A.,92', '3,Siti,nil,93'));
+    const [, ...staff] = (await admin.get('/employees')).items;
+    const records = await Promise.all(staff.map(({ id }) => admin.get(`/employees/${id}`)));
+    assert.deepEqual(
+      records.map(({ fullName, email, phone }) => [fullName, email, phone]),
+      [
+        ['Na', null, '91'],
+        ['Nil', null, '92'],
+        ['Siti', 'siti@example.com', '93'],
+      ],
+    );
+  });
+
   it('keeps leave figures that were changed since the last import', async () => {
     const { admin, annual } = await leaveScene(server);
     const file = csv('Staff no,Name,Annual', '1,Bo,12');
