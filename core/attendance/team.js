@@ -10,6 +10,7 @@ import { describeStanding } from './clockStatus.js';
 import { readDays, withLatenessOfMany } from './days.js';
 import { describeDay, describeEvent } from './descriptions.js';
 import { pairUp, readShiftsInFull } from './records.js';
+import { isUnplannedOvernight } from './rules/flags.js';
 import { eventsOf } from './rules/shifts.js';
 
 export const isOnStaff = (person, from, to) =>
@@ -66,8 +67,9 @@ export async function listFlagged(ctx, { week = ctx.today, ...query }) {
   const items = [];
   for (const { person, pairs } of await withLatenessOfMany(ctx, entries)) {
     for (const pair of pairs) {
+      const overnight = isUnplannedOvernight(pair);
       const flagged = eventsOf(pair.shift)
-        .map((event) => describeEvent(event, pair))
+        .map((event) => describeEvent(event, { ...pair, overnight }))
         .filter(({ flags }) => flags.length);
       items.push(...flagged.map((event) => ({ ...event, ...nameOf(person) })));
     }

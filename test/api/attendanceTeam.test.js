@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createWorkplace, fixNear, HEAD_OFFICE, MONDAY } from '../../sample/attendance.js';
+import { assignSchedule, createWorkplace, fixNear, HEAD_OFFICE, MONDAY } from '../../sample/attendance.js';
 import { assertRefused } from '../../sample/client.js';
 import { decideItem } from '../../sample/company.js';
 import { exportedHours } from '../support/hours.js';
@@ -65,6 +65,23 @@ describeOnEachDatabase("a team's attendance", (server) => {
     assert.equal((await manager.get(timesheet)).minutes, 540);
     await assertRefused(stranger.try.get(timesheet), 404);
     await assertRefused((await server.createCompany()).admin.try.get(timesheet), 404);
+  });
+
+  test('a night that is worked as scheduled is not among the flagged events', async () => {
+    const workplace = await createWorkplace(server);
+    const { admin, manager, clock } = workplace;
+    await assignSchedule(workplace, Array(7).fill({ start: '22:00', end: '07:00' }));
+    await clock('in', 'Mon 22:00');
+    await clock('out', 'Tue 07:00');
+    await clock('in', 'Tue 23:00');
+    await clock('out', 'Wed 07:00');
+    await clock('in', 'Sat 22:00', {}, manager);
+    await clock('out', 'Sun 07:00', {}, manager);
+    const { items } = await admin.get(`/attendance/flagged?week=${MONDAY}`);
+    assert.deepEqual(
+      items.map(({ fullName, flags }) => `${fullName}: ${flags}`),
+      ['Eli Novak: late', 'Mei Tan: overnight', 'Mei Tan: overnight'],
+    );
   });
 
   test("the export keeps settled and unsettled hours apart, and includes a leaver's", async () => {

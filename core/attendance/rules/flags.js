@@ -14,6 +14,10 @@ function flagsOf(events, { lateMinutes, missing, overnight }) {
   });
 }
 
+/** A night shift is meant to pass midnight, so it is news to a manager only if it outlasted its day. */
+export const isUnplannedOvernight = ({ overnight, worked, shift: { clockIn } }) =>
+  overnight && !(clockIn?.openUntil && worked.to <= clockIn.openUntil);
+
 export const pairFlags = (pair) => flagsOf(eventsOf(pair.shift), pair);
 
 export const eventFlags = (event, pair) =>
