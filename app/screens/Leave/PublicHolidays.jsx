@@ -75,7 +75,12 @@ export default function PublicHolidays() {
           </Grid>
         )}
       </QueryView>
-      <GroupField label="Add them for" placeholder="Everyone" {...audienceField} />
+      <GroupField
+        label="Add them for"
+        placeholder="Everyone"
+        hint="Everyone includes every region. If your head office has holidays of its own, make it a region too."
+        {...audienceField}
+      />
       {missing.length > 0 && (
         <Banner
           tone="warning"
