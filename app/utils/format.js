@@ -79,7 +79,7 @@ export function formatAge(instant, now = Date.now()) {
 // 450 as '7h 30m'.
 export function formatMinutes(minutes) {
   const whole = Math.round(Math.abs(minutes));
-  return `${minutes < 0 ? '-' : ''}${Math.floor(whole / 60)}h ${String(whole % 60).padStart(2, '0')}m`;
+  return `${minutes < 0 ? '-' : ''}${groupThousands(Math.floor(whole / 60))}h ${String(whole % 60).padStart(2, '0')}m`;
 }
 
 // ('1234.50', 'USD') as 'USD 1,234.50'. The digits are never turned into a float.

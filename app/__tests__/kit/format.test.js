@@ -26,6 +26,7 @@ test.each([
   [formatDays, [1], '1 day'],
   [formatDays, [1.5], '1.5 days'],
   [formatMinutes, [485], '8h 05m'],
+  [formatMinutes, [1_582_050], '26,367h 30m'],
   [formatMoney, ['-1234.500', 'KWD'], 'KWD -1,234.500'],
   [formatMoney, ['90071992547409.93', 'USD'], 'USD 90,071,992,547,409.93'],
 ])('%p of %j is %j', (format, args, expected) => {

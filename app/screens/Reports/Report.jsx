@@ -36,7 +36,7 @@ const NOTES = {
     'It has the claims that came to you.',
   ],
   attendance: [
-    'Absence and extra time are counted only for people whose schedule has an end time. Extra time includes work on rest days and holidays.',
+    'Absence and extra time are counted only for people whose schedule has an end time. Extra time includes unscheduled work on rest days and holidays.',
   ],
 };
 
