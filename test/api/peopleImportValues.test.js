@@ -171,9 +171,8 @@ describeOnEachDatabase('what a staff import stores', (server) => {
     const { admin } = await server.createCompany();
     const header = 'Emp No.,Name (as per NRIC),Email,HP No.';
     await importStaff(admin, csv(header, '3,Siti,siti@example.com,93'));
-    await importStaff(admin, csv(header, '1,Na,NIL,91', '2,Nil,N.A.,92', '3,Siti,nil,93'));
-    const [, ...staff] = (await admin.get('/employees')).items;
-    const records = await Promise.all(staff.map(({ id }) => admin.get(`/employees/${id}`)));
+    const { rows } = await importStaff(admin, csv(header, '1,Na,NIL,91', '2,Nil,N.A.,92', '3,Siti,nil,93'));
+    const records = await Promise.all(rows.map(({ employee }) => admin.get(`/employees/${employee.id}`)));
     assert.deepEqual(
       records.map(({ fullName, email, phone }) => [fullName, email, phone]),
       [
