@@ -117,6 +117,16 @@ describeOnEachDatabase('leave that is given back, earned in lieu, or entered for
     assert.match((await shownFor(early)).warnings[0], /have passed. Approving gives back 1 day/);
   });
 
+  it('warns the approver of leave from before a starting balance', async () => {
+    const { admin, employee, annual, apply, shownFor } = await leaveScene(server);
+    await admin.post('/leave/openings', {
+      leaveTypeId: annual.id,
+      entries: [{ employeeId: employee.id, daysLeft: 8 }],
+    });
+    assert.match((await shownFor(await apply('2027-01-29'))).warnings[0], /starting balance of 1 Feb 2027/);
+    assert.deepEqual((await shownFor(await apply('2027-02-01'))).warnings, []);
+  });
+
   it("records a shutdown by each person's schedule, after a preview, and says who is left out", async () => {
     const { admin, manager, employee, hire, employ, asking, balance } = await leaveScene(server);
     await employ({ workdays: [1, 2, 3], effectiveFrom: 'always' });

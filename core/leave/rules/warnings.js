@@ -2,7 +2,8 @@ import { daysBetween, describeDate, describeDates } from '../../common/dates.js'
 import { distinct } from '../../common/lists.js';
 import { findDisplaced } from './assessment.js';
 import { describeDays } from './days.js';
-import { typeIn } from './ledger.js';
+import { entitlementOf, typeIn } from './ledger.js';
+import { periodOn } from './policy.js';
 import { countDays, withoutSlots } from './slots.js';
 
 function warnOfLeaving({ fullName, endDate }, request, today) {
@@ -28,6 +29,12 @@ function warnOfOtherEvents({ requests }, { leaveTypeId, eventDate }) {
   return dates.length > 0 ? `They also have this leave for an event on ${describeDates(dates)}.` : null;
 }
 
+function warnOfStartingBalance(ledger, { leaveTypeId, startDate }) {
+  const { takenBefore } = entitlementOf(ledger, periodOn(ledger, typeIn(ledger, leaveTypeId), startDate));
+  if (!takenBefore || startDate >= takenBefore.on) return null;
+  return `Their starting balance of ${describeDate(takenBefore.on)} may already allow for this leave. If so, approving counts it twice.`;
+}
+
 const describeDisplaced = (ledger, request) =>
   findDisplaced(ledger, request).map(({ leaveTypeId, dates }) => {
     const days = countDays(dates) - countDays(withoutSlots(dates, request.dates));
@@ -40,7 +47,12 @@ export function warningsOf(employee, ledger, request, today) {
   if (request.status === 'cancel_pending')
     return [warnOfPassedDates(request, today), leaving].filter(Boolean);
   if (request.status !== 'pending') return [];
-  return [leaving, warnOfOtherEvents(ledger, request), ...describeDisplaced(ledger, request)].filter(Boolean);
+  return [
+    leaving,
+    warnOfOtherEvents(ledger, request),
+    warnOfStartingBalance(ledger, request),
+    ...describeDisplaced(ledger, request),
+  ].filter(Boolean);
 }
 
 /** What whoever decides days in lieu should know. `shift` is the person's on the date worked, if they had one. */
