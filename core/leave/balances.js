@@ -22,7 +22,7 @@ export async function readBalancesOf(ctx, employees, query) {
   const when = whenOf(ctx, query);
   const rows = [];
   for (const people of chunksOf(employees, PEOPLE_PER_PAGE)) {
-    for (const { employee, ledger } of await readLedgers(ctx, people, when))
+    for (const { employee, ledger } of await readLedgers(ctx, people, { ...when, withoutLater: true }))
       rows.push({ employee, balances: balancesOf(ledger, when) });
     await ctx.pause();
   }

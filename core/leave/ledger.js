@@ -10,18 +10,18 @@ import { inferOpening, openingOf, periodBefore } from './rules/openings.js';
 import { findPeriod } from './rules/policy.js';
 import { HOLDING_STATUSES } from './rules/slots.js';
 
-const BEFORE_ANY_DATE = '0';
+const [BEFORE_ANY_DATE, AFTER_ANY_DATE] = ['0', '9'];
 
-/** Makes `(ctx, employeeIds, since)`, which answers a function from a person's id to their records. */
+/** Makes `(ctx, employeeIds, since, until?)`, which answers a function from a person's id to their records. */
 function readerOf(build, toRecord = (row) => row) {
   const ofOne = prepared((db, p) => build(db, p).where('employeeId', '=', p.employeeId));
-  return async (ctx, employeeIds, since) => {
+  return async (ctx, employeeIds, since, until) => {
     if (employeeIds.length === 1) {
-      const records = (await ofOne(ctx, { employeeId: employeeIds[0], since })).map(toRecord);
+      const records = (await ofOne(ctx, { employeeId: employeeIds[0], since, until })).map(toRecord);
       return () => records;
     }
     const rows = await forIds(ctx, employeeIds, (ids) =>
-      build(ctx.db, { since }).select('employeeId').where('employeeId', 'in', ids),
+      build(ctx.db, { since, until }).select('employeeId').where('employeeId', 'in', ids),
     );
     const byPerson = groupBy(rows.map(toRecord), ({ employeeId }) => employeeId);
     return (id) => byPerson.get(id) ?? [];
@@ -39,7 +39,13 @@ const readEntitlements = readerOf(
   toEntitlement,
 );
 
-const readRequests = readerOf((db, p) => holdingRequests(db).where('endDate', '>=', p.since), toRequest);
+const readRequests = readerOf(
+  (db, p) =>
+    holdingRequests(db)
+      .where('endDate', '>=', p.since)
+      .where((where) => where('startDate', '<=', p.until).or('eventDate', 'is not', null)),
+  toRequest,
+);
 
 const readEarlierEvents = readerOf(
   (db, p) => holdingRequests(db).where('eventDate', 'is not', null).where('endDate', '<', p.since),
@@ -70,12 +76,12 @@ const readSchedules = (ctx, ledgers) =>
 
 const everHas = (types, test) => types.some((type) => test(type) || type.earlierTerms.some(test));
 
-async function readSince(ctx, ledgers, since) {
+async function readSince(ctx, ledgers, since, until = AFTER_ANY_DATE) {
   const [{ types }] = ledgers;
   const ids = ledgers.map(({ employeeId }) => employeeId);
   const [entitlementsOf, requestsOf, earlierEventsOf, creditsOf, scheduleTerms] = await Promise.all([
     readEntitlements(ctx, ids, since),
-    readRequests(ctx, ids, since),
+    readRequests(ctx, ids, since, until),
     everHas(types, ({ earning }) => earning === 'per_event') ? readEarlierEvents(ctx, ids, since) : () => [],
     readCredits(ctx, ids, since),
     readSchedules(ctx, ledgers),
@@ -130,7 +136,13 @@ async function readRecent(ctx, outlines, when) {
     }),
   );
   const [since] = periodsOf.flatMap((periods) => periods.map(({ before }) => before.from)).sort();
-  const ledgers = (await readSince(ctx, outlines, since)).map((ledger, index) =>
+  const until =
+    when.withoutLater &&
+    periodsOf
+      .flatMap((periods) => periods.map(({ period }) => period.to))
+      .sort()
+      .at(-1);
+  const ledgers = (await readSince(ctx, outlines, since, until)).map((ledger, index) =>
     withOpenings(ledger, periodsOf[index], inferOpening),
   );
   const open = [...ledgers.keys()].filter((index) =>
@@ -152,7 +164,8 @@ async function readRecent(ctx, outlines, when) {
 
 /**
  * `[{employee, ledger}]` for up to a few hundred whole employee records, in their order. Each ledger is good for the
- * periods that `when` names (see `findPeriod`) and all later ones. With a `when` of null it is good for any.
+ * periods that `when` names (see `findPeriod`) and, unless it says `withoutLater`, all later ones. With a `when` of
+ * null it is good for any.
  */
 export async function readLedgers(ctx, employees, when, knownTypes = undefined) {
   const types = knownTypes ?? (await listLeaveTypes(ctx));

@@ -5,7 +5,7 @@ import { everyPage } from '../database/paging.js';
 import { findEmployee, requireEmployee } from '../people/records.js';
 import { listVisibleEmployees, maySee } from '../people/visibility.js';
 
-const PEOPLE_PER_BATCH = 500;
+const PEOPLE_PER_BATCH = 250;
 
 const GROUP_FILTERS = { departmentId: departments, regionId: regions };
 
