@@ -1,8 +1,8 @@
 // Plans and stores the changes of rules/changes.js, for one person or many.
 import { openApproval } from '../approvals/index.js';
 import { invalid } from '../common/errors.js';
-import { byText, distinct, groupBy } from '../common/lists.js';
-import { chunksOf, insertRow, requireRow, updateRow } from '../database/rows.js';
+import { byText, groupBy } from '../common/lists.js';
+import { chunksOf, insertRow, requireRow } from '../database/rows.js';
 import { findEmployee, listAdminIds } from '../people/records.js';
 import { readLedgers } from './ledger.js';
 import { ENTITLEMENT_COLUMNS, listLeaveTypes, PEOPLE_PER_PAGE, requireTypeAmong } from './records.js';
@@ -26,7 +26,8 @@ function planChange(ctx, ledger, { employee, ...change }) {
   const period = findPeriod(ledger, type, when);
   const changed = withChange(ledger, period, change);
   const entitlement = entitlementOf(changed, period);
-  const overdrawn = findOverdrawn(ledger, changed, type.id);
+  // A starting balance states a fact, so it may be overdrawn.
+  const overdrawn = !change.on && findOverdrawn(ledger, changed, type.id);
   const plan = {
     change,
     row: { ...entitlement, employeeId: employee.id, id: entitlement.id ?? ctx.newId() },
@@ -120,8 +121,6 @@ export async function saveBalanceChanges(ctx, plans) {
     changed.filter((plan) => !waiting.includes(plan)),
   );
   for (const plan of waiting) await askAnotherAdmin(ctx, plan);
-  for (const id of distinct(plans.filter(({ change }) => change.on).map(({ row }) => row.leaveTypeId)))
-    await updateRow(ctx, 'leaveTypes', id, { needsOpening: false });
   return waiting;
 }
 

@@ -45,13 +45,13 @@ export async function readPlanner(ctx, employee, { from = ctx.today }) {
     .sort();
   const [earliest] = [...starts, startOfMonth(from)].sort();
   const calendar = await readCalendar(ctx, employee, earliest);
-  const { employeeId, addedOn, entitlements, credits, openings } = whole;
+  const { employeeId, addedOn, leavesOn, entitlements, credits, openings } = whole;
   const requests = whole.requests.filter(({ endDate, eventDate }) => eventDate || endDate >= earliest);
   return {
     employeeName: employee.fullName,
     since: starts.at(-1) ?? from,
     types: typesSeenBy(whole, earliest),
-    ledger: { employeeId, addedOn, entitlements, requests, credits, openings },
+    ledger: { employeeId, addedOn, leavesOn, entitlements, requests, credits, openings },
     calendar: { ...calendar, ...whole.calendar },
   };
 }

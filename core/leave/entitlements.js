@@ -105,16 +105,15 @@ export async function pageOfOpenings(ctx, { leaveTypeId, ...page }) {
   return { items: items.filter(({ isOffered }) => isOffered), nextCursor };
 }
 
-/** With no entries, it says that nobody had taken any. */
-export async function giveOpenings(ctx, { leaveTypeId, on = ctx.today, entries }) {
+/** `complete`, or a list with no entries, says that nobody without a figure had taken any. */
+export async function giveOpenings(ctx, { leaveTypeId, on = ctx.today, entries, complete }) {
   const type = await requireYearlyType(ctx, leaveTypeId);
   const changes = [];
   for (const { employeeId, ...figure } of entries)
     changes.push({ employee: await requireEmployee(ctx, employeeId), leaveTypeId, on, ...figure });
   const plans = await planBalanceChanges(ctx, changes);
-  plans.forEach((plan, index) => requireNoProblem([plan], `entries.${index}`));
   const waiting = await saveBalanceChanges(ctx, plans);
-  await updateRow(ctx, 'leaveTypes', type.id, { needsOpening: false });
+  if (complete ?? entries.length === 0) await updateRow(ctx, 'leaveTypes', type.id, { needsOpening: false });
 
   const entry = { recordId: type.id, details: { typeName: type.name } };
   const saved = plans.filter((plan) => plan.isChanged && !waiting.includes(plan));

@@ -18,7 +18,10 @@ function overdraftOf({ after, balanceChanges = [] }, ledger, today) {
       withChange(sum, periodOn(sum, typeIn(sum, change.leaveTypeId), change.on ?? today), change),
     withSpell(ledger, { joinDate: after.joinDate }),
   );
-  const overdrawn = ledger.types.map(({ id }) => findOverdrawn(ledger, changed, id)).find(Boolean);
+  const isStarted = (id) => balanceChanges.some(({ leaveTypeId, on }) => on && leaveTypeId === id);
+  const overdrawn = ledger.types
+    .map(({ id }) => !isStarted(id) && findOverdrawn(ledger, changed, id))
+    .find(Boolean);
   return overdrawn && `${describeOverdraft(after.fullName, overdrawn)} Set their own entitlement first.`;
 }
 

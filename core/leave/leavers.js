@@ -24,16 +24,12 @@ const keptUntil = (request, endDate) =>
 /** The requests that run past the last day, each with its `daysAfter`, and that day's balances without them. */
 export async function reviewLeave(ctx, employee, endDate) {
   const ledger = await readLedger(ctx, { ...employee, endDate }, { asOf: endDate });
-  const requests = ledger.requests.map((request) => ({
-    ...request,
-    dates: keptUntil(request, endDate).dates,
-  }));
   return {
     futureLeave: (await listLeaveAfter(ctx, employee, endDate)).map((request) => ({
       ...request,
       daysAfter: request.days - countDays(keptUntil(request, endDate).dates),
     })),
-    balances: balancesOf({ ...ledger, requests }, { asOf: endDate }).filter(
+    balances: balancesOf({ ...ledger, leavesOn: endDate }, { asOf: endDate }).filter(
       ({ earning }) => earning !== 'per_event',
     ),
   };

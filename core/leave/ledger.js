@@ -3,7 +3,7 @@ import { groupBy } from '../common/lists.js';
 import { schedules } from '../company/groups.js';
 import { forIds } from '../database/idLists.js';
 import { prepared } from '../database/prepared.js';
-import { spellsOf } from '../people/rules.js';
+import { isWorking, spellsOf } from '../people/rules.js';
 import { localDate } from '../runtime/zone.js';
 import { ENTITLEMENT_COLUMNS, listLeaveTypes, toEntitlement, toRequest, withStatus } from './records.js';
 import { inferOpening, openingOf, periodBefore } from './rules/openings.js';
@@ -86,9 +86,10 @@ async function readSince(ctx, ledgers, since, until = AFTER_ANY_DATE) {
     readCredits(ctx, ids, since),
     readSchedules(ctx, ledgers),
   ]);
-  return ledgers.map(({ employeeId, addedOn, calendar: { spells, terms, company } }) => ({
+  return ledgers.map(({ employeeId, addedOn, leavesOn, calendar: { spells, terms, company } }) => ({
     employeeId,
     addedOn,
+    leavesOn,
     types,
     calendar: { spells, terms, company, schedules: scheduleTerms },
     entitlements: entitlementsOf(employeeId),
@@ -116,6 +117,7 @@ async function withHistory(ctx, ledgers, since) {
 const outlineOf = ({ company }, employee, types) => ({
   employeeId: employee.id,
   addedOn: employee.joinDate ? null : localDate(company.timezone, Date.parse(employee.createdAt)),
+  leavesOn: isWorking(employee) ? employee.endDate : null,
   types,
   calendar: { spells: spellsOf(employee), terms: employee.terms, company: company.terms },
 });

@@ -32,6 +32,8 @@ const MOST_PEOPLE_AT_ONCE = 20_000;
 export const days = (least = 0) =>
   satisfying(decimal(least, MOST_DAYS), isExact, 'Use at most three decimals.');
 
+export const signedDays = () => days(-MOST_DAYS);
+
 const monthDay = () =>
   satisfying(text(), (value) => isDate(`2000-${value}`), 'Enter a month and day as MM-DD, such as 03-31.');
 
@@ -84,11 +86,7 @@ export const entitlementSchema = record({
 export const adjustmentSchema = record({
   employeeId: id().required(),
   ...typeAndYear,
-  days: satisfying(
-    days(-MOST_DAYS),
-    (value) => value !== 0,
-    'Enter the days to add or take away.',
-  ).required(),
+  days: satisfying(signedDays(), (value) => value !== 0, 'Enter the days to add or take away.').required(),
   reason: note().required(),
 });
 
@@ -102,7 +100,7 @@ export const grantSchema = record({
 
 const opening = () =>
   satisfying(
-    record({ employeeId: id().required(), daysLeft: days().nullable(), daysTaken: days().nullable() }),
+    record({ employeeId: id().required(), daysLeft: signedDays().nullable(), daysTaken: days().nullable() }),
     ({ daysLeft, daysTaken }) => (daysLeft === undefined) !== (daysTaken === undefined),
     'Give either the days left or the days taken.',
   );
@@ -111,6 +109,7 @@ export const openingsSchema = record({
   leaveTypeId: id().required(),
   on: date(),
   entries: listOf(opening(), MOST_NAMED_PEOPLE).required(),
+  complete: flag(),
 });
 
 export const creditSchema = record({

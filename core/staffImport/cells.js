@@ -2,7 +2,7 @@
 import { groupBy } from '../common/lists.js';
 import { findProblems } from '../common/validation.js';
 import { record } from '../common/fields.js';
-import { days } from '../leave/schemas.js';
+import { days, signedDays } from '../leave/schemas.js';
 import { ROLES } from '../people/schemas.js';
 import { nameKey } from './names.js';
 
@@ -10,8 +10,6 @@ const ROLE_SYNONYMS = new Map([
   ['staff', 'employee'],
   ['manager', 'approver'],
 ]);
-
-const daysSchema = record({ days: days() });
 
 const STATUSES = {
   current:
@@ -68,13 +66,17 @@ export function readRole(text) {
     : { problem: `${quote(text)} is not one of: ${ROLES.join(', ')}.` };
 }
 
-export function readDays(text) {
+const daysReader = (schema) => (text) => {
   const figure = /^(-?\d*[.,]?\d+(e[+-]\d+)?) ?(d|days?)?$/i.exec(text.normalize('NFKC').slice(0, 60))?.[1];
   if (!figure) return { problem: `${quote(text)} is not a number of days.` };
   const value = Number(figure.replace(',', '.'));
-  const problem = findProblems(daysSchema, { days: value })?.days;
+  const problem = findProblems(schema, { days: value })?.days;
   return problem ? { problem } : { value };
-}
+};
+
+export const readDays = daysReader(record({ days: days() }));
+
+export const readDaysLeft = daysReader(record({ days: signedDays() }));
 
 export function sitesReader(sites) {
   const byName = groupBy(sites, ({ name }) => nameKey(name));

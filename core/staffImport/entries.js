@@ -10,6 +10,7 @@ import {
   isBlank,
   quote,
   readDays,
+  readDaysLeft,
   readDigits,
   readEmail,
   readManager,
@@ -62,8 +63,10 @@ const undecoded = (takesEncoding) =>
 
 function readerOf({ field, texts, leaveType, isOpen }, { ctx, query, sites }) {
   if (isOpen) return () => ({ problem: 'Choose what this column holds.', need: 'mapping' });
-  if (field.startsWith('left:') && !query.daysLeftOn)
-    return () => ({ problem: 'Choose the date on which these days were left.' });
+  if (field.startsWith('left:'))
+    return query.daysLeftOn
+      ? readDaysLeft
+      : () => ({ problem: 'Choose the date on which these days were left.' });
   if (leaveType) return readDays;
   if (field === 'siteIds') return sitesReader(sites);
   if (!(field in YEARS_AHEAD)) return READERS[field] ?? readText;

@@ -117,6 +117,26 @@ describeOnEachDatabase('leave that is given back, earned in lieu, or entered for
     assert.match((await shownFor(early)).warnings[0], /have passed. Approving gives back 1 day/);
   });
 
+  it('takes leave that is booked past a last day off no balance, unless that day is cleared', async () => {
+    const { admin, employee, employ, take, apply, balance, addType, shownFor } = await leaveScene(server, {
+      type: { defaultDays: 24 },
+    });
+    const birth = await addType({ name: 'Birth', defaultDays: 10, earning: 'per_event' });
+    await take('2027-03-29', '2027-04-02');
+    await apply('2027-05-03');
+    const paternity = await apply('2027-06-01', '2027-06-02', {
+      leaveTypeId: birth.id,
+      eventDate: '2027-06-01',
+    });
+    await employ({ endDate: '2027-03-31' });
+    const review = await admin.get(`/employees/${employee.id}/leaver-review?endDate=2027-03-31`);
+    for (const figures of [await balance(), review.balances[0]])
+      assertHas(figures, { entitled: 6, taken: 3, pending: 0, available: 3 });
+    assertHas((await shownFor(paternity)).balances[0], { before: 10, after: 10 });
+    await employ({ endDate: null });
+    assertHas(await balance(), { taken: 5, pending: 1, available: 18 });
+  });
+
   it('warns the approver of leave from before a starting balance', async () => {
     const { admin, employee, annual, apply, shownFor } = await leaveScene(server);
     await admin.post('/leave/openings', {
@@ -168,11 +188,11 @@ describeOnEachDatabase('leave that is given back, earned in lieu, or entered for
     const scene = await leaveScene(server, { type, now: '2027-10-01T01:00:00Z' });
     const { admin, manager, employee, annual, take, employ, balance, addType } = scene;
     const isDone = async () => (await admin.get('/home')).setup.leaveOpenings;
-    const give = (entries) => admin.try.post('/leave/openings', { leaveTypeId: annual.id, entries });
+    const give = (entries) =>
+      admin.post('/leave/openings', { leaveTypeId: annual.id, entries, complete: true });
     assert.equal(await isDone(), false);
     await take('2027-09-27');
     await take('2027-11-01');
-    await assertRefused(give([{ employeeId: employee.id, daysLeft: 0 }]), 422, SHORT);
     await give([
       { employeeId: employee.id, daysLeft: 3 },
       { employeeId: manager.id, daysTaken: 16 },

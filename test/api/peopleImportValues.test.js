@@ -149,6 +149,14 @@ describeOnEachDatabase('what a staff import stores', (server) => {
     assert.deepEqual(actionsOf(await importStaff(admin, file, query)), ['unchanged']);
   });
 
+  it('takes an overdrawn balance, also with a later join date, and still asks for the others’', async () => {
+    const { admin, employee, balance } = await leaveScene(server);
+    const file = csv('Email,Join date,Annual balance', `${employee.email},2027-01-11,-1.5`);
+    await importStaff(admin, file, { daysLeftOn: '2027-02-01', overwrite: true });
+    assert.equal((await balance()).available, -1.5);
+    assert.equal((await admin.get('/home')).setup.leaveOpenings, false);
+  });
+
   it('gives nobody a balance of a type that is not offered to them', async () => {
     const { admin, annual } = await leaveScene(server);
     const { id } = await admin.post('/regions', { name: 'Singapore', timezone: 'Asia/Singapore' });

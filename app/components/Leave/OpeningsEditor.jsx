@@ -11,9 +11,11 @@ import { toNumber } from '../../utils/numberText';
 import { showToast } from '../../utils/toast';
 import {
   Button,
+  CheckField,
   Chips,
   ChoiceField,
   FormError,
+  itemsOf,
   NumberField,
   QueryList,
   Screen,
@@ -27,12 +29,18 @@ const MEASURES = [
   { value: 'daysTaken', label: 'Days already taken' },
 ];
 
+const NOBODY_ELSE = 'Nobody else has taken any';
+
 const ROW = { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md };
 
 const typedIn = ({ figures }) => Object.entries(figures).filter(([, text]) => text);
 
 const describeNow = ({ employeeNumber, daysLeft, given }) =>
-  dotted([employeeNumber, `${daysLeft} left as it stands`, given && `last given on ${formatDate(given.on)}`]);
+  dotted([
+    employeeNumber,
+    `${daysLeft} left as it stands`,
+    given ? `last given on ${formatDate(given.on)}` : 'no figure given',
+  ]);
 
 // Where each person stood in one type when the company began to keep it here.
 export default function OpeningsEditor({ type, types, onChooseType, onSaved }) {
@@ -40,7 +48,7 @@ export default function OpeningsEditor({ type, types, onChooseType, onSaved }) {
   const query = useOpeningsInfiniteQuery({ leaveTypeId: type.id, search: useDebounced(search) });
   const [give] = useGiveOpeningsMutation();
   const form = useForm({
-    initialValues: { measure: 'daysLeft', figures: {} },
+    initialValues: { measure: 'daysLeft', figures: {}, complete: false },
     subject: type.id,
     schema: openingsSchema,
     toBody: (values) => ({
@@ -49,6 +57,7 @@ export default function OpeningsEditor({ type, types, onChooseType, onSaved }) {
         employeeId,
         [values.measure]: toNumber(text),
       })),
+      complete: values.complete || typedIn(values).length === 0,
     }),
     async onSubmit(body, { idempotencyKey }) {
       const { waiting } = await give({ ...body, idempotencyKey }).unwrap();
@@ -63,6 +72,7 @@ export default function OpeningsEditor({ type, types, onChooseType, onSaved }) {
   useUnsavedPrompt(form);
 
   const typedIds = typedIn(form.values).map(([id]) => id);
+  const nobody = itemsOf(query.data).some(({ given }) => given) ? NOBODY_ELSE : 'Nobody has taken any';
   const errorFor = (id) => {
     const path = `entries.${typedIds.indexOf(id)}`;
     return form.errorOf(path) ?? form.errorOf(`${path}.${form.values.measure}`);
@@ -78,8 +88,11 @@ export default function OpeningsEditor({ type, types, onChooseType, onSaved }) {
         (typedIds.length > 0 || type.needsOpening) && (
           <>
             <FormError error={form.error} />
+            {typedIds.length > 0 && type.needsOpening && (
+              <CheckField label={NOBODY_ELSE} {...form.field('complete')} />
+            )}
             <Button
-              title={typedIds.length > 0 ? 'Save' : 'Nobody has taken any'}
+              title={typedIds.length > 0 ? 'Save' : nobody}
               loading={form.submitting}
               onPress={form.submit}
             />
@@ -110,6 +123,7 @@ export default function OpeningsEditor({ type, types, onChooseType, onSaved }) {
             <NumberField
               label={person.fullName}
               hint={describeNow(person)}
+              signed={form.values.measure === 'daysLeft'}
               suffix={form.values.measure === 'daysLeft' ? 'left' : 'taken'}
               {...form.field(`figures.${person.id}`)}
               value={form.values.figures[person.id] ?? ''}

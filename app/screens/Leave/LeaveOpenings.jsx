@@ -9,7 +9,7 @@ import { useLeaveTypesQuery } from '../../services/api/leave';
 function EachType({ types, onDone }) {
   const [typeId, setTypeId] = useState((types.find(({ needsOpening }) => needsOpening) ?? types[0]).id);
   const type = types.find(({ id }) => id === typeId) ?? types[0];
-  const next = types.find((other) => other.needsOpening && other !== type);
+  const next = types.slice(types.indexOf(type) + 1).find(({ needsOpening }) => needsOpening);
   return (
     <OpeningsEditor
       key={type.id}

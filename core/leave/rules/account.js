@@ -80,6 +80,26 @@ function spareOutliving(outliving, surplus) {
   return spared;
 }
 
+/** What the leave before a date cost that date's balance: nothing, where its days would have expired by then. */
+export function costBefore({ spendings, expiring }, on) {
+  const lapsed = expiring
+    .filter(({ expiresOn }) => expiresOn < on)
+    .map((grant) => ({ ...grant, left: grant.days }));
+  const earlier = spendings.filter(({ date }) => date < on);
+  return total(...earlier.map((spending) => payFrom(lapsed, spending)));
+}
+
+/**
+ * The days of a starting balance that no request accounts for. Earlier leave, beyond the days that were counted
+ * `besides` the figure when it was given, is part of the figure. Days left stand however much of it is recorded.
+ */
+function undatedDaysOf({ on, days, daysLeft, besides = 0 }, { spendings, expiring }) {
+  const rest = (recorded) => total(days, -Math.max(0, total(recorded, -besides)));
+  return daysLeft === null
+    ? Math.max(0, rest(totalDays(spendings.filter(({ date }) => date < on))))
+    : rest(costBefore({ spendings, expiring }, on));
+}
+
 function settleYear(ledger, period) {
   const entitlement = entitlementOf(ledger, period);
   const grant = grantOf(ledger, period);
@@ -99,11 +119,13 @@ function settleYear(ledger, period) {
 
   // More days left at the start than the policy gives are an addition, and fewer are leave taken.
   const { takenBefore } = entitlement;
-  const adjusted = total(totalDays(entitlement.adjustments), takenBefore?.days < 0 ? -takenBefore.days : 0);
-  const spendings = spendingsOf(ledger, period);
-  if (takenBefore?.days > 0)
-    spendings.push({ date: takenBefore.date, days: takenBefore.days, request: null });
-  spendings.sort(byDate);
+  const spendings = spendingsOf(ledger, period).sort(byDate);
+  const undated = takenBefore ? undatedDaysOf(takenBefore, { spendings, expiring }) : 0;
+  const adjusted = total(totalDays(entitlement.adjustments), Math.max(0, -undated));
+  if (undated > 0) {
+    spendings.push({ date: takenBefore.date, days: undated, request: null });
+    spendings.sort(byDate);
+  }
 
   const besidesGrant = total(adjusted, carryExpiresOn ? 0 : carried);
   let [drawn, usable, tooEarly] = [0, -Infinity, 0];
@@ -125,6 +147,7 @@ function settleYear(ledger, period) {
     entitlement,
     grant,
     adjusted,
+    undated,
     carried,
     carryExpiresOn,
     credits,
@@ -146,6 +169,7 @@ const withoutYear = (ledger, period, source, grantedOn) => ({
   entitlement: { ...entitlementOf(ledger, period), carriedDays: null, adjustments: [], takenBefore: null },
   grant: { source, grantedOn, earnedBy: grantedOn, usableBy: grantedOn, risesOn: () => [] },
   adjusted: 0,
+  undated: 0,
   carried: 0,
   carryExpiresOn: null,
   credits: [],

@@ -36,6 +36,7 @@ const withApproved = (ledger, request) =>
 function effectOnEvent(after, period, request) {
   const event = accountOf(after, period).events.find(({ date }) => date === eventDateOf(request));
   const [days, left] = [countDays(request.dates), total(event.days, -totalDays(event.spendings))];
+  const cost = totalDays(event.spendings.filter((spending) => spending.request === request));
   const { type, year } = period;
   return {
     leaveTypeId: type.id,
@@ -43,7 +44,7 @@ function effectOnEvent(after, period, request) {
     year,
     yearName: null,
     days,
-    without: total(left, days),
+    without: total(left, cost),
     with: left,
   };
 }

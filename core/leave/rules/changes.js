@@ -2,9 +2,9 @@
 //   entitledDays, continuing, carriedDays, carriedFixed   as PUT /leave/entitlements takes them, and a grant's `prorate`
 //   adjustment                                            `{days, reason, date, byName}`
 //   daysLeft or daysTaken, with `on`                      where the person stood when the company began to keep leave here
-import { accountOf } from './account.js';
+import { accountOf, costBefore } from './account.js';
 import { balanceOf } from './balance.js';
-import { total } from './days.js';
+import { total, totalDays } from './days.js';
 import { continuingDaysOf, prorate } from './earning.js';
 import { entitlementOf, withEntitlement } from './ledger.js';
 
@@ -31,15 +31,22 @@ function carryFields(ledger, period, change) {
 function startFields(ledger, period, { daysLeft, daysTaken, on }) {
   if (daysLeft === undefined && daysTaken === undefined) return {};
   if (daysLeft === null || daysTaken === null) return { takenBefore: null };
-  // When they were taken is not known, so they are counted first, and spend carried days before those expire.
-  if (daysLeft === undefined)
-    return { takenBefore: { on, date: period.from, days: daysTaken, daysLeft: null } };
+  const untouched = withEntitlement(ledger, period, { takenBefore: null });
+  const account = accountOf(untouched, period);
+  if (daysLeft === undefined) {
+    const besides = totalDays(
+      account.spendings.filter(({ date }) => date >= period.type.madeOn && date < on),
+    );
+    // When they were taken is not known, so they are counted first, and spend carried days before those expire.
+    return { takenBefore: { on, date: period.from, days: daysTaken, daysLeft: null, besides } };
+  }
 
   const stored = entitlementOf(ledger, period).takenBefore;
   if (stored?.on === on && stored.daysLeft === daysLeft) return {};
-  const untouched = withEntitlement(ledger, period, { takenBefore: null });
   const { usable } = balanceOf(untouched, period.type, { asOf: on });
-  return { takenBefore: { on, date: on, days: total(usable, -daysLeft), daysLeft } };
+  return {
+    takenBefore: { on, date: on, days: total(usable, -daysLeft), daysLeft, besides: costBefore(account, on) },
+  };
 }
 
 /** The ledger after a change. */

@@ -1,5 +1,6 @@
 // A ledger is all that one person's balances are worked out from. It is never changed in place.
 //   employeeId, addedOn   who and, if they have no join date, when their record was made
+//   leavesOn              their last day, if they have one and have not left yet
 //   types                 the company's leave types
 //   calendar              at least its spells, terms, company and schedules: see company/rules/calendar.js
 //   entitlements          what admins have set for a type and year

@@ -25,12 +25,16 @@ export function requestsOn(ledger, { id }) {
   );
 }
 
-/** A spell also answers for dates after its end, so that leave booked past a last day is never uncounted. */
+/** A spell also answers for dates after its end, so that leave that was taken past a last day is never uncounted. */
 function dateTest({ calendar }, { from, to, spell, joinDate }) {
   const first = spell > 0 && joinDate > from ? joinDate : from;
   const nextSpell = calendar.spells[spell + 1];
   return (date) => date >= first && date <= to && !(nextSpell && date >= nextSpell.joinDate);
 }
+
+/** Leave that is booked past a coming last day costs nothing, since it is cancelled when the person leaves. */
+const keptDatesOf = ({ leavesOn }, { dates }) =>
+  leavesOn ? dates.filter(({ date }) => date <= leavesOn) : dates;
 
 const toSpending = (request, { date, part }) => ({ date, days: dayShare(part), request });
 
@@ -40,7 +44,8 @@ export function spendingsOf(ledger, period) {
   const spendings = [];
   for (const request of requestsOn(ledger, period.type)) {
     if (request.endDate < period.from || request.startDate > period.to) continue;
-    for (const day of request.dates) if (isInPeriod(day.date)) spendings.push(toSpending(request, day));
+    for (const day of keptDatesOf(ledger, request))
+      if (isInPeriod(day.date)) spendings.push(toSpending(request, day));
   }
   return spendings;
 }
@@ -62,6 +67,8 @@ export function eventsOf(ledger, period) {
     .map(([date, requests]) => ({
       date,
       days: daysForEvent(ledger, period, date),
-      spendings: requests.flatMap((request) => request.dates.map((day) => toSpending(request, day))),
+      spendings: requests.flatMap((request) =>
+        keptDatesOf(ledger, request).map((day) => toSpending(request, day)),
+      ),
     }));
 }

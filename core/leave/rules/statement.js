@@ -52,9 +52,9 @@ function carryLines({ carried, carryExpiresOn, entitlement }) {
   return carried ? [{ kind: 'carried', days: carried, text, note }] : [];
 }
 
-function startLines({ entitlement: { takenBefore } }) {
-  if (!takenBefore?.days) return [];
-  const { on, days, daysLeft } = takenBefore;
+function startLines({ entitlement: { takenBefore }, undated: days }) {
+  if (!days) return [];
+  const { on, daysLeft } = takenBefore;
   const text = days > 0 ? 'Taken before leave was kept here' : 'Brought from earlier records';
   const note = `${daysLeft === null ? 'As given' : `${describeDays(daysLeft)} left`} on ${describeDate(on)}`;
   return [{ kind: 'opening', days: -days, date: takenBefore.date, text, note }];

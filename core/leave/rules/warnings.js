@@ -32,7 +32,7 @@ function warnOfOtherEvents({ requests }, { leaveTypeId, eventDate }) {
 function warnOfStartingBalance(ledger, { leaveTypeId, startDate }) {
   const { takenBefore } = entitlementOf(ledger, periodOn(ledger, typeIn(ledger, leaveTypeId), startDate));
   if (!takenBefore || startDate >= takenBefore.on) return null;
-  return `Their starting balance of ${describeDate(takenBefore.on)} may already allow for this leave. If so, approving counts it twice.`;
+  return `Their starting balance of ${describeDate(takenBefore.on)} is taken to include leave before that date. If it left this leave out, ask an admin to adjust the balance.`;
 }
 
 const describeDisplaced = (ledger, request) =>
