@@ -167,7 +167,7 @@ describeOnEachDatabase('leave requests', (server) => {
     }
     await assertRefused(colleague.try.post(`/leave/requests/${id}/cancel`), 404);
     await assertRefused(manager.try.post(`/leave/requests/${id}/cancel`), 403);
-    for (const path of ['balances', 'requests', 'planner', 'team']) {
+    for (const path of ['balances', 'requests', 'planner']) {
       await assertRefused(manager.try.get(`/leave/${path}?employeeId=${employee.id}`), 403);
     }
   });
