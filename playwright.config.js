@@ -26,7 +26,7 @@ export default defineConfig({
   outputDir: `test-results/${ENGINE}`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: '100%',
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
