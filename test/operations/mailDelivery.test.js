@@ -106,7 +106,7 @@ for (const database of DATABASES) {
     it('loses no notice when two processes are killed in turn, and repeats a mail as it was', async (test) => {
       const [storage, mail] = [await createStorage(database), await startMailServer()];
       const serve = () => serveWithCli(storage, ...mailFlags(mail.url), '--mail-rate', '1000');
-      let servers = [await serve(), await serve()];
+      const servers = [await serve(), await serve()];
       test.after(async () => {
         await Promise.all(servers.map(({ stop }) => stop()));
         await Promise.all([storage.remove(), mail.stop()]);
@@ -128,7 +128,7 @@ for (const database of DATABASES) {
       const [unanswered] = mail.received.splice(0);
       for (const { stop } of servers) await stop('SIGKILL');
       mail.behaviour = {};
-      servers = [await serve(), await serve()];
+      for (const index of servers.keys()) servers[index] = await serve();
       await eventually(isEmpty);
 
       assert.equal(
