@@ -1,4 +1,4 @@
-import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
+import { createHmac, createSecretKey, hash, randomBytes, timingSafeEqual } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { createApplication } from '../core/application.js';
 import { openDatabase } from './database/open.js';
@@ -7,7 +7,8 @@ import { createIds } from './ids.js';
 import { passwords } from './passwords.js';
 
 function createCrypto(signingKey) {
-  const sign = (text) => createHmac('sha256', signingKey).update(text).digest('base64url');
+  const key = createSecretKey(signingKey, 'utf8');
+  const sign = (text) => createHmac('sha256', key).update(text).digest('base64url');
   return {
     randomBytes,
     sign,

@@ -1,4 +1,4 @@
-import { addDays, dateAtOffset } from '../common/dates.js';
+import { dateAtOffset, DAY_MS } from '../common/dates.js';
 import { invalid } from '../common/errors.js';
 import { isTimezone, localDate } from '../runtime/zone.js';
 import { termOn } from './rules/terms.js';
@@ -8,10 +8,11 @@ import { termOn } from './rules/terms.js';
  * to the west: the new terms begin when their date does on the old clock, and stay though the new clock is behind.
  */
 export function termsDateAt(timezoneOn, ms) {
+  const hasEnded = (date) => localDate(timezoneOn(date), ms) > date;
   const utcDate = dateAtOffset(ms, 0);
-  const dayBefore = addDays(utcDate, -1);
-  if (localDate(timezoneOn(utcDate), ms) > utcDate) return addDays(utcDate, 1);
-  return localDate(timezoneOn(dayBefore), ms) > dayBefore ? utcDate : dayBefore;
+  if (hasEnded(utcDate)) return dateAtOffset(ms + DAY_MS, 0);
+  const dayBefore = dateAtOffset(ms - DAY_MS, 0);
+  return hasEnded(dayBefore) ? utcDate : dayBefore;
 }
 
 /** As `termsDateAt`, for the terms of the company or of a region, which hold their own zone. */

@@ -2,9 +2,10 @@ import { setupSection } from './setup.js';
 
 function joinSections(sections) {
   const home = {};
-  for (const [key, value] of sections.flatMap(Object.entries)) {
-    if (Object.hasOwn(home, key)) throw new Error(`Two Home sections give "${key}".`);
-    home[key] = value;
+  for (const section of sections) {
+    const clash = Object.keys(section).find((key) => Object.hasOwn(home, key));
+    if (clash) throw new Error(`Two Home sections give "${clash}".`);
+    Object.assign(home, section);
   }
   return home;
 }

@@ -4,7 +4,7 @@ import { ownBalanceKind } from './balanceChanges.js';
 import { creditKind } from './credits.js';
 import { giveBackDisplaced } from './displacement.js';
 import { readLedger } from './ledger.js';
-import { changeRequest, requireRequest, summaryOf } from './requests.js';
+import { changeRequest, readStanding, requireRequest } from './requests.js';
 import { effectOf } from './rules/assessment.js';
 import { listLeaveTypes } from './records.js';
 import { LEAVE_FLOW } from './rules/flow.js';
@@ -34,12 +34,9 @@ async function describe(ctx, { itemId, itemType }) {
 /** An admin can shorten or cancel leave after it was decided. A decided cancellation keeps its own outcome. */
 function present(ctx, rows) {
   const changesOf = async (row) => {
-    const request = await requireRequest(ctx, row.itemId);
+    const { status, summary } = await readStanding(ctx, row.itemId);
     const isOfRequest = row.itemType === 'leave' || row.status === 'recorded';
-    return [
-      row,
-      { summary: summaryOf(request), ...(isOfRequest && { itemType: 'leave', status: request.status }) },
-    ];
+    return [row, isOfRequest ? { summary, itemType: 'leave', status } : { summary }];
   };
   return Promise.all(rows.filter(({ status }) => status !== 'pending').map(changesOf));
 }

@@ -74,6 +74,19 @@ export function summaryOf({ leaveTypeName, startDate, endDate, startHalf, endHal
   return { leaveTypeName, startDate, endDate, startHalf, endHalf, days };
 }
 
+const selectSummary = preparedOne((db, p) =>
+  listedRequests(db)
+    .clearSelect()
+    .select(['status', 'name as leaveTypeName', 'startDate', 'endDate', 'startHalf', 'endHalf', 'days'])
+    .where('leaveRequests.id', '=', p.id),
+);
+
+/** The `status` and `summary` of the request that an approval names. Home reads several, so it reads no more. */
+export async function readStanding(ctx, id) {
+  const row = await selectSummary(ctx, { id });
+  return { status: row.status, summary: summaryOf(row) };
+}
+
 export const approvalItemOf = (request, itemType = 'leave') => ({
   itemType,
   itemId: request.id,

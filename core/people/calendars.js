@@ -1,5 +1,5 @@
 // Reads what company/rules/calendar.js works on. The people must be whole employee records.
-import { addDays, dateAtOffset, monthOf } from '../common/dates.js';
+import { dateAtOffset, DAY_MS, monthOf } from '../common/dates.js';
 import { groupBy } from '../common/lists.js';
 import { termsDateAt } from '../company/clock.js';
 import { regions, schedules } from '../company/groups.js';
@@ -62,8 +62,7 @@ export const readCalendar = async (ctx, employee, from, to) =>
  * their `timezone`, and the `termsDate` whose terms those are. It reads only the regions that they are in.
  */
 export async function withTermsAt(ctx, people, ms = ctx.now, company = ctx.company) {
-  const utcDate = dateAtOffset(ms, 0);
-  const regionIds = namedBy(people, 'regionId', addDays(utcDate, -1), addDays(utcDate, 1));
+  const regionIds = namedBy(people, 'regionId', dateAtOffset(ms - DAY_MS, 0), dateAtOffset(ms + DAY_MS, 0));
   const regionTerms = await regions.readTerms(ctx, regionIds);
   return people.map((person) => {
     const calendar = { terms: person.terms, company: company.terms, regions: regionTerms };
