@@ -16,8 +16,11 @@ async function reloadWithLapsedSession(page, server) {
     const { session, preferences } = JSON.parse(localStorage.getItem('persist:cache'));
     return JSON.parse(session).employee && JSON.parse(preferences).companyCode;
   });
+  // The app is closed meanwhile, or a request of its own could meet the refusal first.
+  const address = page.url();
+  await page.goto('/health');
   await server.anonymous.post('/auth/sign-out', undefined, { authorization: `Bearer ${token}` });
-  await page.reload();
+  await page.goto(address);
 }
 
 test("the setup link creates the company, in the device's zone, though its first answer is lost", async ({

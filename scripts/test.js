@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { prepareProject, ROOT, run } from './support/install.js';
 
@@ -27,7 +28,12 @@ async function testServer() {
     file.endsWith('.test.js'),
   );
   try {
-    const parameters = ['--test', '--test-reporter=spec', ...files.map((file) => join('test', file))];
+    const parameters = [
+      '--test',
+      '--test-reporter=spec',
+      `--test-concurrency=${availableParallelism()}`,
+      ...files.map((file) => join('test', file)),
+    ];
     return run(process.execPath, parameters, { env: { ...process.env, TEST_DATABASE_URL: url } });
   } finally {
     postgres?.stop();
@@ -36,7 +42,7 @@ async function testServer() {
 
 const SUITES = {
   server: testServer,
-  app: () => run('npx', ['jest', '--ci'], { cwd: join(ROOT, 'app') }),
+  app: () => run('npx', ['jest', '--ci', '--maxWorkers=100%'], { cwd: join(ROOT, 'app') }),
   browser() {
     installChromiumIfMissing();
     return testInBrowser('chromium');
