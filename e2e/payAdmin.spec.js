@@ -149,7 +149,8 @@ test('the delivery report exports, withdraws, and leads to a correction that is 
   await expect(page.getByRole('button', { name: /Eli Novak.*Not opened/ })).toBeVisible();
   expect(await textFor(eli)).toContain('42,000.00');
 
-  await press(page, /Eli Novak.*Not opened/);
+  // Reading the text opened it, which the row shows at its next refresh.
+  await press(page, /Eli Novak.*(Not opened|Opened)/);
   await page.getByRole('button', { name: 'Withdraw P60' }).first().click();
   await page.getByLabel('Reason').fill('Sent too early');
   await expect(page.getByText(/It replaced 1 earlier document/)).toBeVisible();
