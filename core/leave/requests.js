@@ -78,12 +78,13 @@ const selectSummary = preparedOne((db, p) =>
   listedRequests(db)
     .clearSelect()
     .select(['status', 'name as leaveTypeName', 'startDate', 'endDate', 'startHalf', 'endHalf', 'days'])
-    .where('leaveRequests.id', '=', p.id),
+    .where('leaveRequests.id', '=', p.id)
+    .where('leaveRequests.companyId', '=', p.companyId),
 );
 
 /** The `status` and `summary` of the request that an approval names. Home reads several, so it reads no more. */
 export async function readStanding(ctx, id) {
-  const row = await selectSummary(ctx, { id });
+  const row = await selectSummary(ctx, { id, companyId: ctx.company.id });
   return { status: row.status, summary: summaryOf(row) };
 }
 
